@@ -1,0 +1,5 @@
+export * from './api'
+export * from './errors'
+export * from './realtime'
+export * from './transport'
+export * from './watchNearby'

@@ -1,0 +1,61 @@
+import { distanceKm, type KindFilter, LIMITS, type Marker, type MarkerFrame, type Point, TIMES } from '@cargo/domain'
+import type { Api } from './api'
+import type { Realtime, Unsubscribe } from './realtime'
+
+interface NearbyWatch {
+  api: Api
+  realtime: Realtime
+  kind: KindFilter
+  center: Point
+  /** Nearest first. A marker that did not change is the same object as before. */
+  onMarkers(markers: Marker[]): void
+}
+
+/** Keeps the free providers around a point current: from the socket, and by polling while it is down. */
+export function watchNearby({ api, realtime, kind, center, onMarkers }: NearbyWatch): Unsubscribe {
+  const markers = new Map<string, Marker>()
+  let heardAt = Date.now()
+  let watching = true
+
+  function apply({ isSnapshot, changes }: MarkerFrame): void {
+    if (isSnapshot) markers.clear()
+    for (const change of changes) {
+      if (change.type === 'shown') markers.set(change.marker.id, change.marker)
+      else if (change.type === 'hidden') markers.delete(change.id)
+      else {
+        const known = markers.get(change.id)
+        if (known) markers.set(change.id, { ...known, lat: change.lat, lng: change.lng })
+      }
+    }
+    onMarkers(
+      [...markers.values()]
+        .map((marker) => ({ marker, km: distanceKm(center, marker) }))
+        .filter(({ km }) => km <= LIMITS.nearbyKm)
+        .sort((a, b) => a.km - b.km)
+        .slice(0, LIMITS.nearbyMarkers)
+        .map(({ marker }) => marker),
+    )
+  }
+
+  async function poll(): Promise<void> {
+    if (realtime.connected) {
+      heardAt = Date.now()
+      return
+    }
+    const page = await api.getNearby({ query: { lat: center.lat, lng: center.lng, kind } }).catch(() => null)
+    if (!watching || realtime.connected) return
+    if (page) heardAt = Date.now()
+    // With no news at all, markers are kept only as long as the server would keep them.
+    else if (Date.now() - heardAt < TIMES.markerLifetime) return
+    apply({ isSnapshot: true, changes: (page?.items ?? []).map((marker) => ({ type: 'shown', marker })) })
+  }
+
+  const unfollow = realtime.followRegion(kind, center, apply)
+  const timer = setInterval(poll, TIMES.pollInterval)
+  void poll()
+  return () => {
+    watching = false
+    clearInterval(timer)
+    unfollow()
+  }
+}

@@ -1,0 +1,36 @@
+import type { en } from '../text/en'
+import type { NotificationSettings, Role } from './user'
+
+export type NotificationType = keyof typeof en.notification
+
+/** The same payload arrives by push and on the socket. */
+export interface Notification {
+  title: string
+  body: string
+  data: {
+    /** Equal in both deliveries, so that the app shows it once. */
+    id: string
+    type: NotificationType
+    orderId: string | null
+    userId: string
+    /** The role in which the recipient should open it. */
+    role: Role
+  }
+}
+
+const SETTING: Partial<Record<NotificationType, keyof NotificationSettings>> = {
+  newOrder: 'newOrders',
+  newOffer: 'offers',
+  offerDeclined: 'offers',
+  orderEdited: 'offers',
+  status: 'statuses',
+  expired: 'statuses',
+  delayed: 'statuses',
+  message: 'chat',
+}
+
+/** Winning or losing a job, and moderation, cannot be switched off. */
+export function isWanted(type: NotificationType, settings: NotificationSettings): boolean {
+  const setting = SETTING[type]
+  return setting === undefined || settings[setting]
+}

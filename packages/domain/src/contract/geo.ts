@@ -1,0 +1,46 @@
+import { z } from 'zod'
+import { foundPlaceSchema, localitySchema, routeSchema } from '../geo/geocoder'
+import { latInQuery, lngInQuery } from '../geo/point'
+import { choice } from '../input/common'
+import { text } from '../input/text'
+import { VEHICLE_KINDS } from '../providers/vehicleKind'
+import { type Endpoints, pageOf } from './endpoint'
+
+const pointQuery = z.object({ lat: latInQuery, lng: lngInQuery })
+
+export const geoEndpoints = {
+  suggestPlaces: {
+    method: 'GET',
+    path: '/geo/suggest',
+    summary: 'Find places as they are typed, nearer ones first',
+    query: pointQuery.partial().extend({ text: text({ max: 1000 }) }),
+    reply: pageOf(foundPlaceSchema),
+  },
+  reversePlace: {
+    method: 'GET',
+    path: '/geo/reverse',
+    summary: 'Name a point',
+    query: pointQuery,
+    reply: foundPlaceSchema,
+  },
+  getLocality: {
+    method: 'GET',
+    path: '/geo/locality',
+    summary: 'Read the city, currency and time zone of a point',
+    query: pointQuery,
+    reply: localitySchema,
+  },
+  getRoute: {
+    method: 'GET',
+    path: '/geo/eta',
+    summary: 'Find the way and the driving time between two points',
+    query: z.object({
+      fromLat: latInQuery,
+      fromLng: lngInQuery,
+      toLat: latInQuery,
+      toLng: lngInQuery,
+      vehicleKind: choice(VEHICLE_KINDS).optional(),
+    }),
+    reply: routeSchema,
+  },
+} as const satisfies Endpoints

@@ -1,0 +1,32 @@
+import { z } from 'zod'
+import type { VehicleKind } from '../providers/vehicleKind'
+import { type Point, pointSchema } from './point'
+
+export const foundPlaceSchema = z.object({
+  formatted: z.string(),
+  ...pointSchema.shape,
+  kind: z.enum(['house', 'street', 'district', 'place', 'city', 'pin']),
+  approximate: z.boolean().describe('The point is only near what was asked for, so ask for the exact spot.'),
+})
+export type FoundPlace = z.infer<typeof foundPlaceSchema>
+
+export const routeSchema = z.object({
+  etaMin: z.int(),
+  distanceKm: z.number(),
+  source: z.enum(['road', 'estimate']),
+  line: z.array(pointSchema),
+})
+export type Route = z.infer<typeof routeSchema>
+
+export const localitySchema = z.object({
+  city: z.string().describe('The nearest city.'),
+  currency: z.string(),
+  timeZone: z.string(),
+})
+export type Locality = z.infer<typeof localitySchema>
+
+export interface Geocoder {
+  suggest(text: string, near?: Point): Promise<FoundPlace[]>
+  reverse(lat: number, lng: number): Promise<FoundPlace>
+  eta(from: Point, to: Point, vehicleKind?: VehicleKind): Promise<Route>
+}

@@ -1,0 +1,3 @@
+export * from './estimateRoute'
+export * from './geocoder'
+export * from './point'

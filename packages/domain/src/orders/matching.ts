@@ -1,0 +1,26 @@
+import { distanceKm, type Point } from '../geo/point'
+import type { VehicleKind } from '../providers/vehicleKind'
+
+export interface Demand {
+  clientId: string
+  vehicleKind: VehicleKind
+  pickup: Point
+  weightKg: number | null
+  /** The provider who cancelled the order that this one repeats. */
+  excludedProviderId: string | null
+}
+
+export interface Supply {
+  userId: string
+  vehicleKind: VehicleKind
+  capacityKg: number
+  regionCenter: Point
+  regionRadiusKm: number
+}
+
+export const matches = (order: Demand, provider: Supply): boolean =>
+  order.vehicleKind === provider.vehicleKind &&
+  order.clientId !== provider.userId &&
+  order.excludedProviderId !== provider.userId &&
+  (order.weightKg ?? 0) <= provider.capacityKg &&
+  distanceKm(order.pickup, provider.regionCenter) <= provider.regionRadiusKm

@@ -1,0 +1,82 @@
+import { z } from 'zod'
+import { pointSchema } from '../geo/point'
+import { isoTime } from '../input/common'
+import { VEHICLE_KINDS } from '../providers/vehicleKind'
+import { offerSchema } from './offer'
+import { PRICING_MODES } from './orderForm'
+import { reviewSchema } from './review'
+import type { Timing } from './schedule'
+import { ORDER_STATUSES, type OrderStatus } from './status'
+
+const shownPlace = pointSchema.extend({ address: z.string() })
+
+const partySchema = z.object({
+  name: z.string(),
+  photoUrl: z.string().nullable(),
+  phone: z.string().nullable().describe('From acceptance until a day after the end.'),
+  deleted: z.boolean().describe('Show "Deleted user". A deleted client leaves no places, description or photos.'),
+})
+export type Party = z.infer<typeof partySchema>
+
+export const ORDER_VIEWERS = ['client', 'provider', 'bidder', 'moderator'] as const
+/** How the caller stands to an order. A bidder is a provider whom an open order matches. */
+export type OrderViewer = (typeof ORDER_VIEWERS)[number]
+
+export const orderSchema = z.object({
+  id: z.string(),
+  viewer: z.enum(ORDER_VIEWERS),
+  version: z.int().describe('Grows with every change; of two copies, the higher is newer.'),
+  revision: z.int().describe('Grows when the client edits the order.'),
+  clientId: z.string(),
+  vehicleKind: z.enum(VEHICLE_KINDS),
+  pickup: shownPlace,
+  dropoff: shownPlace.nullable(),
+  scheduledAt: isoTime.describe('For an order for "now", the time of posting.'),
+  isBooking: z.boolean(),
+  description: z.string(),
+  weightKg: z.int().nullable(),
+  photoUrls: z.array(z.string()),
+  pricingMode: z.enum(PRICING_MODES),
+  shiftCount: z.int().nullable(),
+  clientPrice: z.int().nullable(),
+  currency: z.string(),
+  timeZone: z.string(),
+  status: z.enum(ORDER_STATUSES),
+  acceptedOfferId: z.string().nullable(),
+  providerId: z.string().nullable(),
+  agreedPrice: z.int().nullable(),
+  agreedTotal: z.int().nullable(),
+  cancelledBy: z.string().nullable().describe('A user id.'),
+  cancelledByRole: z.enum(['client', 'provider', 'moderator']).nullable(),
+  cancelReason: z.string().nullable(),
+  helpRequestedAt: isoTime.nullable(),
+  helpReason: z.string().nullable(),
+  delayed: z.boolean().describe('The provider is still on an earlier job.'),
+  createdAt: isoTime,
+  expiresAt: isoTime,
+  acceptedAt: isoTime.nullable(),
+  completedAt: isoTime.nullable(),
+  endedAt: isoTime.nullable(),
+  client: partySchema.nullable().describe('Null for a bidder.'),
+  provider: partySchema.extend({ plate: z.string(), ratingAvg: z.number(), ratingCount: z.int() }).nullable(),
+  alertedCount: z.int().describe('Providers alerted. For the client alone, like `offerCount`.'),
+  offerCount: z.int().describe('Pending offers.'),
+  chatOpen: z.boolean(),
+  unreadCount: z.int(),
+  review: reviewSchema.nullable(),
+})
+export type Order = z.infer<typeof orderSchema>
+
+export const feedOrderSchema = orderSchema.extend({
+  distanceKm: z.number().describe('Straight-line distance from the provider to the pickup.'),
+  myOffer: offerSchema.nullable().describe("The caller's pending offer."),
+})
+export type FeedOrder = z.infer<typeof feedOrderSchema>
+
+/** An order as `clashes` takes it. */
+export const timingOf = (order: Order): Timing & { status: OrderStatus } => ({
+  status: order.status,
+  isBooking: order.isBooking,
+  shiftCount: order.shiftCount,
+  startsAt: Date.parse(order.isBooking ? order.scheduledAt : (order.acceptedAt ?? order.scheduledAt)),
+})

@@ -1,0 +1,50 @@
+import { z } from 'zod'
+import { placeSchema } from '../geo/point'
+import { alongsideOtherIssues, choice, fileUrl, isoTime } from '../input/common'
+import { issue } from '../input/issue'
+import { text } from '../input/text'
+import { optionalWholeNumber } from '../input/wholeNumber'
+import { LIMITS } from '../limits'
+import { needsDropoff, VEHICLE_KINDS } from '../providers/vehicleKind'
+import { PRICE_RANGE } from './price'
+
+export const PRICING_MODES = ['trip', 'shift'] as const
+export type PricingMode = (typeof PRICING_MODES)[number]
+
+const orderFields = z.object({
+  vehicleKind: choice(VEHICLE_KINDS),
+  pickup: placeSchema,
+  dropoff: placeSchema.nullish(),
+  scheduledAt: isoTime.nullish().describe('Absent or null means now.'),
+  description: text(LIMITS.description),
+  weightKg: optionalWholeNumber({ min: 1, max: LIMITS.weightKg, unit: 'kg' }),
+  photoUrls: z
+    .array(fileUrl)
+    .max(LIMITS.orderPhotos, { error: issue('tooMany', { max: LIMITS.orderPhotos }) })
+    .optional(),
+  pricingMode: choice(PRICING_MODES),
+  shiftCount: optionalWholeNumber({ min: 1, max: LIMITS.shifts }),
+  clientPrice: optionalWholeNumber(PRICE_RANGE),
+})
+
+/** The start time also has to pass `scheduleIssue`, which needs a clock. */
+export const orderFormSchema = orderFields
+  .extend({ repeatOf: z.uuid().optional().describe('"Post again": leaves out a provider who cancelled that order.') })
+  .refine((order) => Boolean(order.dropoff) || !needsDropoff(order.vehicleKind), {
+    path: ['dropoff'],
+    error: issue('dropoffRequired'),
+    when: alongsideOtherIssues,
+  })
+  .refine((order) => order.pricingMode !== 'shift' || Boolean(order.shiftCount), {
+    path: ['shiftCount'],
+    error: issue('shiftCountRequired'),
+    when: alongsideOtherIssues,
+  })
+export type OrderForm = z.output<typeof orderFormSchema>
+export type OrderFormInput = z.input<typeof orderFormSchema>
+
+/** Null clears an optional field. The changed order has to pass `orderFormSchema` as a whole. */
+export const orderChangesSchema = orderFields.partial()
+export type OrderChanges = z.output<typeof orderChangesSchema>
+
+export const optionalReasonSchema = z.object({ reason: text(LIMITS.reason).nullish() })

@@ -1,0 +1,25 @@
+import { z } from 'zod'
+import { isoTime } from '../input/common'
+import { text } from '../input/text'
+import { wholeNumber } from '../input/wholeNumber'
+import { LIMITS, TIMES } from '../limits'
+
+export const reviewSchema = z.object({
+  id: z.string(),
+  orderId: z.string(),
+  clientId: z.string(),
+  providerId: z.string(),
+  stars: z.int(),
+  text: z.string(),
+  createdAt: isoTime,
+  editedAt: isoTime.nullable(),
+})
+export type Review = z.infer<typeof reviewSchema>
+
+export const reviewFormSchema = z.object({
+  stars: wholeNumber({ min: 1, max: 5 }),
+  text: text(LIMITS.review).nullish(),
+})
+export type ReviewForm = z.output<typeof reviewFormSchema>
+
+export const canEditReview = (createdAt: number, now: number): boolean => now <= createdAt + TIMES.reviewEdit

@@ -1,0 +1,44 @@
+import { issue } from '../input/issue'
+import { TIMES } from '../limits'
+import { DAY } from '../time'
+import { isHeld, isUnderWay, type OrderStatus } from './status'
+
+export interface Timing {
+  isBooking: boolean
+  /** For an order for "now": when it was posted, or once assigned, when it was accepted. */
+  startsAt: number
+  shiftCount: number | null
+}
+
+/** Why a start time cannot be booked, as an `issue`. */
+export function scheduleIssue(startsAt: number, now: number): string | null {
+  if (startsAt < now - TIMES.scheduleGrace) return issue('timePast')
+  if (startsAt > now + TIMES.scheduleAhead) return issue('timeTooFar', { days: TIMES.scheduleAhead / DAY })
+  return null
+}
+
+export const expiryOf = ({ isBooking, startsAt }: Pick<Timing, 'isBooking' | 'startsAt'>): number =>
+  startsAt + (isBooking ? TIMES.bookingLifetimeAfterStart : TIMES.immediateOrderLifetime)
+
+function spansOf({ startsAt, shiftCount }: Timing): [start: number, end: number][] {
+  if (shiftCount === null) return [[startsAt, startsAt + TIMES.trip]]
+  return Array.from({ length: shiftCount }, (_, day) => [startsAt + day * DAY, startsAt + day * DAY + TIMES.shift])
+}
+
+/** Whether a provider who holds `jobs` must leave an open order to others. */
+export function clashes(order: Timing, jobs: (Timing & { status: OrderStatus })[], now: number): boolean {
+  const wanted = spansOf({ ...order, startsAt: order.isBooking ? order.startsAt : now })
+  return jobs.some((job) => {
+    if (!isHeld(job.status)) return false
+    if (!order.isBooking && (isUnderWay(job.status) || !job.isBooking)) return true
+    return spansOf(job).some(([start, end]) => wanted.some(([from, to]) => from < end && start < to))
+  })
+}
+
+/** Whether a job keeps its provider off the home map. */
+export const occupiesNow = (job: { status: OrderStatus; isBooking: boolean }): boolean =>
+  isUnderWay(job.status) || (isHeld(job.status) && !job.isBooking)
+
+/** Phone numbers and the chat: from acceptance until a day after the end. */
+export const isContactOpen = (order: { providerId: string | null; endedAt: number | null }, now: number): boolean =>
+  order.providerId !== null && (order.endedAt === null || now < order.endedAt + TIMES.contactAfterEnd)

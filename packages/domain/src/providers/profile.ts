@@ -1,0 +1,78 @@
+import { z } from 'zod'
+import { pointSchema } from '../geo/point'
+import { choice, fileUrl, isoTime } from '../input/common'
+import { optionalWholeNumber, wholeNumber } from '../input/wholeNumber'
+import { LIMITS } from '../limits'
+import { PRICE_RANGE } from '../orders/price'
+import { plateSchema } from './plate'
+import { VEHICLE_KINDS } from './vehicleKind'
+
+export const DOCUMENT_TYPES = ['id', 'licence', 'registration', 'vehiclePhoto'] as const
+export type DocumentType = (typeof DOCUMENT_TYPES)[number]
+
+export const PROVIDER_STATUSES = ['draft', 'pending', 'approved', 'rejected'] as const
+export type ProviderStatus = (typeof PROVIDER_STATUSES)[number]
+
+export const documentSchema = z.object({
+  id: z.string(),
+  providerId: z.string(),
+  type: z.enum(DOCUMENT_TYPES),
+  fileUrl: z.string(),
+  contentType: z.string(),
+  uploadedAt: isoTime,
+})
+export type ProviderDocument = z.infer<typeof documentSchema>
+
+export const documentFormSchema = z.object({ type: choice(DOCUMENT_TYPES), fileUrl })
+export type DocumentForm = z.output<typeof documentFormSchema>
+
+export const missingDocuments = (documents: { type: DocumentType }[]): DocumentType[] =>
+  DOCUMENT_TYPES.filter((type) => !documents.some((document) => document.type === type))
+
+export const profileFormSchema = z.object({
+  vehicleKind: choice(VEHICLE_KINDS),
+  plate: plateSchema,
+  capacityKg: wholeNumber({ min: 1, max: LIMITS.weightKg, unit: 'kg' }),
+  shiftRate: wholeNumber(PRICE_RANGE),
+  tripRateFrom: optionalWholeNumber(PRICE_RANGE),
+  regionCenter: pointSchema,
+  regionRadiusKm: wholeNumber({ ...LIMITS.regionRadiusKm, unit: 'km' }),
+})
+export type ProfileForm = z.output<typeof profileFormSchema>
+
+export const providerProfileSchema = z.object({
+  userId: z.string(),
+  name: z.string(),
+  phone: z.string(),
+  vehicleKind: z.enum(VEHICLE_KINDS),
+  plate: z.string(),
+  capacityKg: z.int(),
+  shiftRate: z.int(),
+  tripRateFrom: z.int().nullable(),
+  currency: z.string(),
+  regionCenter: pointSchema,
+  regionCity: z.string(),
+  regionRadiusKm: z.int(),
+  status: z.enum(PROVIDER_STATUSES),
+  revision: z.int().describe('Grows with each change that a moderator has to see.'),
+  rejectReason: z.string().nullable(),
+  submittedAt: isoTime.nullable(),
+  online: z.boolean(),
+  lastLocation: pointSchema.nullable().describe('For the provider alone.'),
+  lastLocationAt: isoTime.nullable(),
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  documents: z.array(documentSchema),
+})
+export type ProviderProfile = z.infer<typeof providerProfileSchema>
+
+/** A free provider on the home map. */
+export const markerSchema = z.object({
+  id: z.string().describe('Not a user id; it changes each time the provider appears.'),
+  vehicleKind: z.enum(VEHICLE_KINDS),
+  ...pointSchema.shape,
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  shiftRate: z.int(),
+})
+export type Marker = z.infer<typeof markerSchema>

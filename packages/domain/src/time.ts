@@ -1,0 +1,8 @@
+export const SECOND = 1000
+export const MINUTE = 60 * SECOND
+export const HOUR = 60 * MINUTE
+export const DAY = 24 * HOUR
+
+export const toIso = (time: number): string => new Date(time).toISOString()
+
+export const toIsoOrNull = (time: number | null): string | null => (time === null ? null : toIso(time))
