@@ -1,0 +1,99 @@
+import { DAY, describePrice, formatMoney, HOUR, type Language, MINUTE, pickLanguage } from '@cargo/domain'
+import { DateTime, Duration } from 'luxon'
+import { useTranslation } from 'react-i18next'
+import { i18n, localeOf } from './instance'
+
+/** An ISO time, or milliseconds. */
+type Moment = string | number
+
+export interface Format {
+  locale: string
+  number(value: number): string
+  rating(average: number): string
+  money(amount: number, currency: string): string
+  /** With its total, when the order is priced by the shift. */
+  price(price: number, order: { shiftCount: number | null; currency: string }): string
+  distance(km: number): string
+  weight(kg: number): string
+  minutes(minutes: number): string
+  /** These three use the phone's zone unless given one; an order's times take the order's. */
+  time(moment: Moment, zone?: string): string
+  date(moment: Moment, zone?: string): string
+  dateTime(moment: Moment, zone?: string): string
+  ago(moment: Moment, now: number): string
+  stopwatch(ms: number): string
+}
+
+const millisOf = (moment: Moment): number => (typeof moment === 'string' ? Date.parse(moment) : moment)
+
+const NEAR_DAYS: Record<number, 'unit.yesterday' | 'unit.today' | 'unit.tomorrow'> = {
+  [-1]: 'unit.yesterday',
+  0: 'unit.today',
+  1: 'unit.tomorrow',
+}
+
+function createFormat(language: Language): Format {
+  const t = i18n.getFixedT(language)
+  const locale = localeOf(language)
+  const decimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })
+  const tenths = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 })
+  const number = (value: number): string => decimal.format(value)
+  const at = (moment: Moment, zone?: string): DateTime => DateTime.fromMillis(millisOf(moment), { zone, locale })
+  const time: Format['time'] = (moment, zone) => at(moment, zone).toLocaleString(DateTime.TIME_SIMPLE)
+  const date: Format['date'] = (moment, zone) => {
+    const day = at(moment, zone)
+    const isThisYear = day.year === at(Date.now(), zone).year
+    return day.toLocaleString({
+      day: 'numeric',
+      month: 'short',
+      ...(isThisYear ? { weekday: 'short' } : { year: 'numeric' }),
+    })
+  }
+  return {
+    locale,
+    number,
+    time,
+    date,
+    rating: (average) => tenths.format(average),
+    money: (amount, currency) => formatMoney(amount, currency, locale),
+    price: (price, order) => describePrice(price, order, language, locale),
+    distance: (km) =>
+      km < 0.975
+        ? t('unit.m', { value: number(Math.max(50, Math.round(km * 20) * 50)) })
+        : t('unit.km', { value: number(km < 10 ? km : Math.round(km)) }),
+    // Tonnes only where they lose nothing, since a capacity is a limit.
+    weight: (kg) =>
+      kg >= 1000 && kg % 100 === 0
+        ? t('unit.tonnes', { value: number(kg / 1000) })
+        : t('unit.kg', { value: number(kg) }),
+    minutes(total) {
+      const whole = Math.max(1, Math.round(total))
+      const parts = { hours: Math.floor(whole / 60), minutes: whole % 60 }
+      if (parts.hours === 0) return t('unit.minutes', parts)
+      return parts.minutes === 0 ? t('unit.hours', parts) : t('unit.hoursAndMinutes', parts)
+    },
+    dateTime(moment, zone) {
+      const { days } = at(moment, zone).startOf('day').diff(at(Date.now(), zone).startOf('day'), 'days')
+      return t(NEAR_DAYS[days] ?? 'unit.onDate', { date: date(moment, zone), time: time(moment, zone) })
+    },
+    // Hermes has no Intl.RelativeTimeFormat.
+    ago(moment, now) {
+      const age = now - millisOf(moment)
+      if (age < MINUTE) return t('unit.justNow')
+      if (age < HOUR) return t('unit.minutesAgo', { count: Math.floor(age / MINUTE) })
+      if (age < DAY) return t('unit.hoursAgo', { count: Math.floor(age / HOUR) })
+      return t('unit.daysAgo', { count: Math.floor(age / DAY) })
+    },
+    stopwatch: (ms) => Duration.fromMillis(Math.max(0, ms)).toFormat(ms < HOUR ? 'm:ss' : 'h:mm:ss'),
+  }
+}
+
+const formats = new Map<Language, Format>()
+
+export function formatFor(language: Language): Format {
+  const format = formats.get(language) ?? createFormat(language)
+  formats.set(language, format)
+  return format
+}
+
+export const useFormat = (): Format => formatFor(pickLanguage(useTranslation().i18n.language))

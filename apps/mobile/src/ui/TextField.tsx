@@ -1,0 +1,118 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react'
+import { TextInput, type TextInputProps, View } from 'react-native'
+import { Icon } from './Icon'
+import { Stack } from './Stack'
+import { Text } from './Text'
+import { makeStyles, radius, SIGN_FONT, space, useTheme } from './theme'
+
+const KEYPADS = {
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+  number: { inputMode: 'numeric', autoComplete: 'off' },
+  code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+} satisfies Record<string, TextInputProps>
+
+export interface TextFieldProps extends TextInputProps {
+  label: string
+  /** Keeps the label for screen readers alone. */
+  hideLabel?: boolean
+  hint?: string
+  error?: string
+  /** A unit, or a control, at the end of the box. */
+  suffix?: ReactNode
+  /** Also sets the text in large figures. */
+  keypad?: keyof typeof KEYPADS
+  ref?: Ref<TextInput>
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, hideLabel, hint, error, suffix, keypad, style, onFocus, onBlur, ...input } = props
+  const styles = useStyles()
+  const { colors } = useTheme()
+  const [focused, setFocused] = useState(false)
+  return (
+    <Stack gap="xs">
+      {!hideLabel && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.wrong]}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.outline}
+          cursorColor={colors.ink}
+          {...(keypad && KEYPADS[keypad])}
+          {...input}
+          style={[styles.input, keypad && styles.figures, input.multiline && styles.multiline, style]}
+          onFocus={(event) => {
+            setFocused(true)
+            onFocus?.(event)
+          }}
+          onBlur={(event) => {
+            setFocused(false)
+            onBlur?.(event)
+          }}
+        />
+        {typeof suffix === 'string' ? (
+          <Text variant="strong" color="inkMuted" style={styles.unit}>
+            {suffix}
+          </Text>
+        ) : (
+          suffix
+        )}
+      </View>
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="caption" color="inkMuted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  )
+}
+
+export function FieldError({ message }: { message?: string }): ReactElement | null {
+  const styles = useStyles()
+  if (!message) return null
+  return (
+    <Stack row gap="xs" role="alert" aria-live="polite">
+      <Icon as={CircleAlert} size={16} color="stop" />
+      <Text variant="caption" color="stop" style={styles.message}>
+        {message}
+      </Text>
+    </Stack>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 1,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius,
+  },
+  focused: { padding: 0, borderWidth: 2, borderColor: colors.ink },
+  wrong: { padding: 0, borderWidth: 2, borderColor: colors.stop },
+  // The box shows focus, in place of the browser's ring.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    fontSize: 16,
+    color: colors.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  figures: { fontFamily: SIGN_FONT, fontSize: 22 },
+  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  unit: { paddingRight: space.md },
+  message: { flex: 1, fontWeight: '600' },
+}))
