@@ -1,3 +1,6 @@
 export * from './estimateRoute'
+export * from './flatEarth'
+export * from './gazetteerData'
 export * from './geocoder'
 export * from './point'
+export * from './remainingRoute'

@@ -1,0 +1,5 @@
+export type { Gazetteer } from '@cargo/domain/search'
+export { loadGazetteer } from './gazetteerFile'
+export { localityAt } from './locality'
+export { type CityFile, createPlaceSearch, type PlaceSearch } from './placeSearch'
+export { sendCityFile } from './sendCityFile'

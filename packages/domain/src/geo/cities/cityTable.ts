@@ -1,0 +1,58 @@
+import type { GazetteerData } from '../gazetteerData'
+import type { Point } from '../point'
+
+/** GeoNames places as `scripts/generateCities.ts` writes them. */
+export interface CityTable {
+  credit: string
+  /** "time zone|country code|country name|its other names…" */
+  zones: string[]
+  /** "lat|lng|hundreds of people|index into zones|name|other names…" */
+  rows: string[]
+}
+
+export interface Zone {
+  timeZone: string
+  country: string
+  countryNames: string[]
+}
+
+export interface City extends Point {
+  names: string[]
+  people: number
+  zone: Zone
+}
+
+export function readCities({ zones, rows }: CityTable): City[] {
+  const parsedZones = zones.map((row): Zone => {
+    const [timeZone = '', country = '', ...countryNames] = row.split('|')
+    return { timeZone, country, countryNames }
+  })
+  return rows.map((row) => {
+    const fields = row.split('|')
+    return {
+      lat: Number(fields[0]),
+      lng: Number(fields[1]),
+      people: Number(fields[2]) * 100,
+      zone: parsedZones[Number(fields[3])] as Zone,
+      names: fields.slice(4),
+    }
+  })
+}
+
+/** Cities to search, each with its country where a street has its town. */
+export function citiesAsGazetteer(cities: City[], credit: string): GazetteerData {
+  const countries = new Map(cities.map(({ zone }) => [zone.country, zone.countryNames]))
+  const indexes = new Map([...countries.keys()].map((country, index) => [country, index]))
+  return {
+    credit,
+    towns: [...countries.values()].map((names) => ({ names })),
+    entries: cities.map(({ names, lat, lng, people, zone }) => ({
+      kind: 'city',
+      names,
+      town: indexes.get(zone.country),
+      lat,
+      lng,
+      people,
+    })),
+  }
+}

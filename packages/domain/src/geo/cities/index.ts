@@ -1,0 +1,9 @@
+import type { GazetteerData } from '../gazetteerData'
+import table from './cities.generated.json'
+import { type City, citiesAsGazetteer, readCities } from './cityTable'
+
+export * from './cityTable'
+
+export const largeCities: City[] = readCities(table)
+
+export const worldCities: GazetteerData = citiesAsGazetteer(largeCities, table.credit)

@@ -1,0 +1,112 @@
+import { nearestOnLine, pointBetween, rulerFrom } from '../flatEarth'
+import { type GazetteerData, type GazetteerEntry, type GazetteerTown, unpackPoints } from '../gazetteerData'
+import type { Point } from '../point'
+import { standingCost } from './costs'
+import { type Name, NameIndex } from './NameIndex'
+import { PointGrid } from './PointGrid'
+import { forEachInSlices } from './pace'
+import type { Token } from './query'
+import { hasCyrillic } from './spelling'
+import type { Word } from './words'
+
+/** An entry with what a search needs at hand. */
+export interface Listing extends Point {
+  entry: GazetteerEntry
+  town: number | undefined
+  /** How far it reaches from its point: a long street is near to anyone along it. */
+  reachKm: number
+}
+
+const CELL_DEGREES = 0.005
+/** A line is filed at points this far apart. */
+const LINE_STEP_KM = 0.2
+
+export const housePoints = (entry: GazetteerEntry): Point[] => unpackPoints(entry.houses?.points ?? [])
+
+/** The points of a line, with more between them so that none is over `LINE_STEP_KM` from the next. */
+export const pointsAlong = (line: Point[]): Point[] =>
+  line.flatMap((to, index) => {
+    const from = line[index - 1] ?? to
+    const steps = Math.ceil(rulerFrom(from)(to) / LINE_STEP_KM) || 1
+    return Array.from({ length: steps }, (_, step) => pointBetween(from, to, (step + 1) / steps))
+  })
+
+/** The streets, houses and places of one area, indexed by name and by position. */
+export class Gazetteer {
+  readonly settlements: GazetteerEntry[] = []
+  private readonly names = new NameIndex<Listing>()
+  private readonly grid = new PointGrid<GazetteerEntry>(CELL_DEGREES)
+  private readonly townWords: Word[][][] = []
+
+  private constructor(readonly data: GazetteerData) {}
+
+  /** Indexes in short slices, so nothing else waits for it. */
+  static async from(data: GazetteerData): Promise<Gazetteer> {
+    const gazetteer = new Gazetteer(data)
+    await forEachInSlices(data.towns, (town) => gazetteer.townWords.push(gazetteer.names.addTown(town.names)))
+    await forEachInSlices(data.entries, (entry) => gazetteer.add(entry))
+    await gazetteer.names.seal()
+    return gazetteer
+  }
+
+  /** The names most likely to be what was typed. */
+  shortlist(tokens: Token[], kmTo: (point: Point) => number): Name<Listing>[] {
+    return this.names.shortlist(tokens, (listing) =>
+      standingCost(listing.entry, Math.max(0, kmTo(listing) - listing.reachKm)),
+    )
+  }
+
+  /** The streets, districts and places within the radius, and some just beyond it. */
+  around(point: Point, radiusKm: number): GazetteerEntry[] {
+    return [...this.grid.around(point, radiusKm + LINE_STEP_KM / 2)]
+  }
+
+  nearestStreet(point: Point, radiusKm: number): { entry: GazetteerEntry; km: number } | undefined {
+    let nearest: { entry: GazetteerEntry; km: number } | undefined
+    for (const entry of this.around(point, radiusKm)) {
+      for (const line of entry.lines ?? []) {
+        const km = nearestOnLine(unpackPoints(line), point)?.km ?? Infinity
+        if (km < (nearest?.km ?? radiusKm)) nearest = { entry, km }
+      }
+    }
+    return nearest
+  }
+
+  townOf({ town }: GazetteerEntry): GazetteerTown | undefined {
+    return town === undefined ? undefined : this.data.towns[town]
+  }
+
+  /** The words of each name of an entry's town, the shown name first. */
+  townWordsOf({ town }: GazetteerEntry): Word[][] {
+    return (town !== undefined && this.townWords[town]) || []
+  }
+
+  /** An address as it is written there: "12 Industrial Street, Springfield", "ул. Абая, 12, Алматы", "Istedgade 12, København". */
+  format(entry: GazetteerEntry, detail?: { house: string } | { street: GazetteerEntry }): string {
+    const town = this.townOf(entry)
+    const name = entry.names[0] ?? ''
+    let parts = [name, detail && 'street' in detail ? detail.street.names[0] : undefined]
+    if (detail && 'house' in detail) {
+      if (hasCyrillic(name)) parts = [name, detail.house]
+      else parts = [town?.numberLast ? `${name} ${detail.house}` : `${detail.house} ${name}`]
+    }
+    return [...new Set([...parts, town?.names[0]])].filter(Boolean).join(', ')
+  }
+
+  private add(entry: GazetteerEntry): void {
+    const listing: Listing = { entry, lat: entry.lat, lng: entry.lng, town: entry.town, reachKm: 0 }
+    entry.names.forEach((name, index) => {
+      this.names.addName(name, listing, index === 0)
+    })
+    if (entry.kind === 'city') {
+      this.settlements.push(entry)
+      return
+    }
+    const kmTo = rulerFrom(entry)
+    const lines = (entry.lines ?? []).flatMap((line) => pointsAlong(unpackPoints(line)))
+    for (const point of [entry, ...lines, ...housePoints(entry)]) {
+      this.grid.add(point, entry)
+      listing.reachKm = Math.max(listing.reachKm, kmTo(point))
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import type { GazetteerEntry } from '../gazetteerData'
+
+/** What each difference between the typed text and a place counts against the place. The lowest sum comes first. */
+export const COST = {
+  otherSpelling: 0.15,
+  otherName: 0.1,
+  joinedWords: 0.2,
+  unfinishedWord: 0.55,
+  shortenedWord: 0.8,
+  typo: 1,
+  unfinishedWithTypo: 1.5,
+  wordsOutOfOrder: 0.15,
+  strayNumberInName: 0.5,
+  missingWord: 0.6,
+  missingMinorWord: 0.06,
+  extraMinorWord: 0.2,
+  extraType: 0.15,
+  wrongType: 0.7,
+  extraNumber: 0.5,
+  numberWithoutStreet: 1,
+  unknownWord: 1.8,
+  widerTown: 0.25,
+  lookalikeLetter: 0.1,
+  unknownHouse: 0.45,
+  longerHouseNumber: 0.6,
+} as const
+
+/** Shorter words are one typo away from too many others. */
+export const MIN_TYPO_LENGTH = 4
+export const MIN_SHORTENED_LENGTH = 3
+
+/** Streets come before places of the same name, large cities before small ones, and near things before far ones. */
+export function standingCost({ kind, people = 0 }: GazetteerEntry, km: number): number {
+  if (kind === 'city') return 0.1 * Math.log1p(km) + 0.35 - 0.15 * (Math.log10(Math.max(people, 1000)) - 4)
+  return 0.15 * Math.log1p(km) + (kind === 'street' ? 0 : kind === 'district' ? 0.05 : 0.15)
+}

@@ -1,0 +1,64 @@
+import { COST } from './costs'
+import type { Gazetteer, Listing } from './Gazetteer'
+import { extraNumberCost, findHouse, readHouse } from './houseNumber'
+import { matchName, wordCost } from './matchName'
+import type { Name } from './NameIndex'
+import type { Token } from './query'
+import type { Word } from './words'
+
+export interface EntryMatch {
+  cost: number
+  /** The typed house number, and its index among the street's houses if it is known. */
+  house?: { key: string; index?: number; isUnfinished: boolean }
+}
+
+/** Text with more unknown letters than this share is about something else. */
+const MAX_UNKNOWN_SHARE = 0.7
+
+function townCost(token: Token, townNames: Word[][]): number {
+  let best = Infinity
+  townNames.forEach((words, index) => {
+    for (const word of words) best = Math.min(best, wordCost(token, word) + (index === 0 ? 0 : COST.widerTown))
+  })
+  return best
+}
+
+/** The cost of a token that is not part of the name, the house or the town. */
+function extraCost(token: Token, missingTypes: number, hasHouse: boolean): number {
+  if (token.role === 'number') return hasHouse ? extraNumberCost(token) : COST.numberWithoutStreet
+  if (token.role === 'minor')
+    return token.isUnfinished ? COST.unfinishedWord + COST.extraMinorWord : COST.extraMinorWord
+  const typeCost = missingTypes ? COST.wrongType : COST.extraType
+  if (token.role === 'type') return typeCost
+  return token.likeTypes ? typeCost + COST.unfinishedWord : COST.unknownWord
+}
+
+/** Accounts for every typed word as part of the name, the house number or the town, and sums what that costs. */
+export function matchEntry(tokens: Token[], name: Name<Listing>, gazetteer: Gazetteer): EntryMatch | undefined {
+  const named = matchName(tokens, name.words)
+  if (!named) return undefined
+  const { entry } = name.owner
+  const match: EntryMatch = { cost: named.cost + (name.isMain ? 0 : COST.otherName) }
+  let used = named.used
+
+  const readings = entry.kind === 'street' ? readHouse(tokens, used) : []
+  for (const reading of readings) {
+    const found = findHouse(entry.houses?.numbers ?? [], reading.key)
+    if (!found && reading !== readings[readings.length - 1]) continue
+    match.house = { key: reading.key, index: found?.index, isUnfinished: reading.used >= 1 << (tokens.length - 1) }
+    match.cost += found?.cost ?? COST.unknownHouse
+    used |= reading.used
+    break
+  }
+
+  let [letters, unknownLetters] = [0, 0]
+  tokens.forEach((token, index) => {
+    letters += token.plain.length
+    if (used & (1 << index)) return
+    const asExtra = extraCost(token, named.missingTypes, match.house !== undefined)
+    const cost = Math.min(asExtra, townCost(token, gazetteer.townWordsOf(entry)))
+    if (cost === COST.unknownWord) unknownLetters += token.plain.length
+    match.cost += cost
+  })
+  return unknownLetters > letters * MAX_UNKNOWN_SHARE ? undefined : match
+}
