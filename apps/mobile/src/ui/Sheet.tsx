@@ -1,6 +1,14 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Animated, type LayoutChangeEvent, PanResponder, Pressable, ScrollView, View } from 'react-native'
+import {
+  Animated,
+  type LayoutChangeEvent,
+  PanResponder,
+  Pressable,
+  ScrollView,
+  View,
+  type ViewStyle,
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Footer } from './Screen'
 import { makeStyles, radius, space, useIsWide } from './theme'
@@ -160,7 +168,8 @@ const useStyles = makeStyles((colors) => ({
   },
   panel: { flex: 1, width: PANEL_WIDTH, backgroundColor: colors.surface, boxShadow: '2px 0 12px #00000040' },
   fill: { flex: 1 },
-  head: { userSelect: 'none' },
+  // Dragging with a mouse would select the header's text.
+  head: { userSelect: 'none' } as ViewStyle,
   handle: { height: 24, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 44, height: 4, backgroundColor: colors.outline },
 }))

@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#141511" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html, body, #root { height: 100%; }
+      body { margin: 0; overflow: hidden; background: #141511; }
+      #root { display: flex; }
+    </style>
+  </head>
+  <body>
+    <noscript>Cargo Booking needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

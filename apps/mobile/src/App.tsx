@@ -1,0 +1,45 @@
+import { useFonts } from 'expo-font'
+import { StatusBar } from 'expo-status-bar'
+import { type ReactElement, useEffect } from 'react'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { DataProvider, stayConnected, useOnline } from './data'
+import { SignInScreen } from './features/signIn/SignInScreen'
+import { WelcomeScreen } from './features/signIn/WelcomeScreen'
+import { AppNavigator } from './navigation/AppNavigator'
+import { CrashBoundary } from './navigation/CrashBoundary'
+import { ToastHost } from './platform/toast/ToastHost'
+import { SignedInServices } from './SignedInServices'
+import { useSession } from './session'
+import { AboveKeyboard, ConfirmHost, OfflineFrame, SIGN_FONT } from './ui'
+
+const FONTS = { [SIGN_FONT]: require('../assets/fonts/FiraSansCondensed-Bold.ttf') }
+
+function Session(): ReactElement | null {
+  const { user, isStarting } = useSession()
+  if (isStarting) return null
+  if (!user) return <SignInScreen />
+  if (!user.name || !user.activeRole) return <WelcomeScreen user={user} />
+  return (
+    <DataProvider key={user.id} userId={user.id}>
+      <AppNavigator activeRole={user.activeRole} />
+      <SignedInServices />
+    </DataProvider>
+  )
+}
+
+export function App(): ReactElement {
+  const [fontLoaded, fontError] = useFonts(FONTS)
+  useEffect(stayConnected, [])
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="light" />
+      <AboveKeyboard>
+        <OfflineFrame online={useOnline()}>
+          <CrashBoundary>{fontLoaded || fontError ? <Session /> : null}</CrashBoundary>
+        </OfflineFrame>
+      </AboveKeyboard>
+      <ConfirmHost />
+      <ToastHost />
+    </SafeAreaProvider>
+  )
+}

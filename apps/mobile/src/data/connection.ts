@@ -1,0 +1,68 @@
+import { SECOND, TIMES } from '@cargo/domain'
+import { AppState } from 'react-native'
+import { watchNetwork } from '../platform/network/network'
+import { tokens } from '../platform/tokens/tokens'
+import { api, getUser, reachable, realtime, refreshConfig, refreshUser, whileSignedIn } from '../session'
+import { revalidate, revalidateChanged } from './freshness'
+import { useStore } from './store'
+
+const PROBE_EVERY_MS = 5 * SECOND
+
+export const useOnline = (): boolean => useStore(reachable)
+export const isOnline = reachable.get
+
+const stopAll =
+  (...stops: ((() => void) | undefined)[]) =>
+  (): void => {
+    for (const stop of stops) stop?.()
+  }
+
+/** Timers rest while the app is in the background; waking catches up. */
+function whileInFront(everyMs: number, action: () => void): () => void {
+  const timer = setInterval(() => AppState.currentState !== 'background' && action(), everyMs)
+  return () => clearInterval(timer)
+}
+
+/** Its outcome reaches `reachable`, as every call's does. */
+const probe = (): void => void api.health().catch(() => {})
+
+function catchUp(): void {
+  void refreshUser()
+  void revalidate()
+}
+
+function followUser(): () => void {
+  realtime.start()
+  return stopAll(
+    realtime.onConnectionChange((connected) => (connected ? catchUp() : probe())),
+    realtime.onUserEvent(({ name, data }) => {
+      if (name !== 'changed') return
+      if (data.orderId === null) void refreshUser()
+      void revalidateChanged(data.orderId)
+    }),
+    whileInFront(TIMES.pollInterval, () => !realtime.connected && reachable.get() && catchUp()),
+    () => realtime.stop(),
+  )
+}
+
+function resume(): void {
+  void refreshConfig()
+  if (!getUser()) return
+  realtime.start()
+  catchUp()
+}
+
+/** Keeps the socket, the online state and everything on screen current, for as long as the app runs. */
+export function stayConnected(): () => void {
+  void refreshConfig()
+  void refreshUser()
+  const waking = AppState.addEventListener('change', (state) => state === 'active' && resume())
+  return stopAll(
+    whileSignedIn(followUser),
+    watchNetwork((connected) => (connected ? probe() : reachable.set(false))),
+    whileInFront(PROBE_EVERY_MS, () => !reachable.get() && probe()),
+    reachable.subscribe(() => reachable.get() && resume()),
+    tokens.onChangedElsewhere?.(refreshUser),
+    () => waking.remove(),
+  )
+}

@@ -1,0 +1,13 @@
+import { PERSONAL, saved } from '../platform/cache/saved'
+import { getUser } from '../session'
+
+const keyOf = (name: string): string => `${PERSONAL}drafts/${getUser()?.id}/${name}`
+
+/** What the signed-in person typed or chose. It survives a killed app, and goes at sign-out. */
+export const drafts = {
+  read: <Value>(name: string): Value | undefined => saved.read<Value>(keyOf(name)),
+  write(name: string, value: unknown): void {
+    if (getUser()) saved.write(keyOf(name), value)
+  },
+  remove: (name: string): void => saved.remove(keyOf(name)),
+}

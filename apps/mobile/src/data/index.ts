@@ -1,0 +1,7 @@
+export * from './connection'
+export * from './DataProvider'
+export * from './drafts'
+export * from './freshness'
+export * from './store'
+export * from './useAction'
+export * from './useCached'

@@ -1,0 +1,74 @@
+import { canAskForHelp, canCancel, type Order, optionalReasonSchema } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAction } from '../../data'
+import { showToast } from '../../platform/toast/toast'
+import { api } from '../../session'
+import { Banner, Button, Chip, Dialog, FormField, Stack, showFormErrors, Text, useSchemaForm } from '../../ui'
+import { putOrder } from './hooks'
+
+const COMMON_REASONS = {
+  client: ['plansChanged', 'foundAnother', 'tooLong'],
+  provider: ['breakdown', 'notAsDescribed', 'noAnswer'],
+} as const
+
+/** The way out of an order: cancelling, and once the work has started, asking a moderator. */
+export function OrderExit({ order }: { order: Order }): ReactElement | null {
+  const { t } = useTranslation()
+  const [isOpen, setOpen] = useState(false)
+  const way = canCancel(order.status) ? 'cancel' : 'help'
+  const form = useSchemaForm(optionalReasonSchema, { defaultValues: { reason: '' } })
+  const send = useAction(
+    async (reason: string | null) => {
+      const call = way === 'cancel' ? api.cancelOrder : api.askForHelp
+      putOrder(await call({ params: { id: order.id }, body: { reason } }))
+      setOpen(false)
+      showToast({ kind: 'done', title: t(`orders.${way}.done`) })
+    },
+    { onError: (error) => showFormErrors(form, error) },
+  )
+
+  if (way === 'help' && !canAskForHelp(order.status)) return null
+  if (way === 'help' && order.helpRequestedAt) {
+    return <Banner title={t('orders.helpAsked.title')} message={t('orders.helpAsked.message')} />
+  }
+  const reasons = way === 'cancel' ? COMMON_REASONS[order.viewer === 'client' ? 'client' : 'provider'] : []
+  const variant = way === 'cancel' ? 'danger' : 'secondary'
+  const footer = (
+    <>
+      <Button
+        variant={way === 'cancel' ? 'danger' : 'primary'}
+        label={t(`orders.${way}.confirm`)}
+        busy={send.busy}
+        disabled={send.disabled}
+        onPress={form.handleSubmit(({ reason }) => send.run(reason || null))}
+      />
+      <Button variant="quiet" label={t(`orders.${way}.dismiss`)} onPress={() => setOpen(false)} />
+    </>
+  )
+  return (
+    <>
+      <Button
+        compact
+        variant={variant}
+        label={t(`orders.${way}.open`)}
+        disabled={send.disabled}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Dialog title={t(`orders.${way}.title`)} onClose={() => setOpen(false)} footer={footer}>
+          <Text>{t(`orders.${way}.message`)}</Text>
+          <FormField control={form.control} name="reason" label={t(`orders.${way}.field`)} multiline={way === 'help'} />
+          {reasons.length > 0 && (
+            <Stack row wrap gap="sm">
+              {reasons.map((key) => {
+                const reason = t(`orders.reasons.${key}`)
+                return <Chip key={key} label={reason} onPress={() => form.setValue('reason', reason)} />
+              })}
+            </Stack>
+          )}
+        </Dialog>
+      )}
+    </>
+  )
+}

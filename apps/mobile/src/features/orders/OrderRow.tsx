@@ -1,0 +1,46 @@
+import { isActive, type Order, totalPrice } from '@cargo/domain'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import Star from 'lucide-react-native/icons/star'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../i18n'
+import { useAppNavigation } from '../../navigation/routes'
+import { Badge, Row, Stack, Text, VehiclePlate } from '../../ui'
+import { StatusBadge } from './StatusBadge'
+
+/** An order in a list, with what is new about it. It opens the order unless told otherwise. */
+export function OrderRow({ order, onPress }: { order: Order; onPress?(): void }): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const navigation = useAppNavigation()
+  const price = order.agreedPrice ?? order.clientPrice
+  const awaitsReview = order.viewer === 'client' && order.status === 'completed' && !order.review
+  return (
+    <Row
+      leading={<VehiclePlate kind={order.vehicleKind} muted={!isActive(order.status)} />}
+      trailing={null}
+      onPress={onPress ?? (() => navigation.navigate('Order', { orderId: order.id }))}
+    >
+      <Stack row wrap spread>
+        <Text variant="button">{t(`vehicle.${order.vehicleKind}`)}</Text>
+        {price !== null && <Text variant="figure">{format.money(totalPrice(price, order), order.currency)}</Text>}
+      </Stack>
+      <Text variant="caption" numberOfLines={1}>
+        {order.client?.deleted ? t('common.deletedUser') : order.pickup.address}
+      </Text>
+      <Text variant="caption" color="inkMuted">
+        {format.dateTime(order.scheduledAt, order.timeZone)}
+      </Text>
+      <Stack row wrap gap="xs" style={{ marginTop: 2 }}>
+        <StatusBadge order={order} />
+        {order.status === 'open' && order.offerCount > 0 && (
+          <Badge tone="signal" label={t('orders.offers', { count: order.offerCount })} />
+        )}
+        {order.unreadCount > 0 && (
+          <Badge tone="stop" icon={MessageSquare} label={t('orders.unread', { count: order.unreadCount })} />
+        )}
+        {awaitsReview && <Badge icon={Star} label={t('orders.notRated')} />}
+      </Stack>
+    </Row>
+  )
+}

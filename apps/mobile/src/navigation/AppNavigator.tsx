@@ -1,0 +1,73 @@
+import type { Role } from '@cargo/domain'
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { type ReactElement, useEffect, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { CoveredEdges, useTheme } from '../ui'
+import { CrashBoundary } from './CrashBoundary'
+import { forgetAddress, linking } from './linking'
+import { OrderRoute } from './OrderRoute'
+import { useWantedRoute } from './open'
+import { navigationRef, ROLE_TABS, type Routes, type TabRoutes } from './routes'
+import { stackScreens, tabScreens } from './screens'
+import { TabBar } from './TabBar'
+
+const Stack = createNativeStackNavigator<Routes>()
+const Tab = createBottomTabNavigator<TabRoutes>()
+
+/** Screens draw their own headers. */
+const NO_HEADER = { headerShown: false }
+
+function RoleTabs({ role }: { role: Role }): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => (
+        <CoveredEdges bottom>
+          <CrashBoundary>{children}</CrashBoundary>
+        </CoveredEdges>
+      )}
+    >
+      {ROLE_TABS[role].map((name) => (
+        <Tab.Screen key={name} name={name} component={tabScreens[name]} />
+      ))}
+    </Tab.Navigator>
+  )
+}
+
+export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement {
+  const { t } = useTranslation()
+  const { colors, dark } = useTheme()
+  const [isReady, setReady] = useState(false)
+  useWantedRoute(isReady)
+  useEffect(() => forgetAddress, [])
+  const theme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme
+    return { ...base, colors: { ...base.colors, background: colors.ground } }
+  }, [colors, dark])
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={NO_HEADER}
+        screenLayout={({ children }) => <CrashBoundary back>{children}</CrashBoundary>}
+      >
+        <Stack.Screen name="Tabs">{() => <RoleTabs role={activeRole} />}</Stack.Screen>
+        <Stack.Screen name="Order" component={OrderRoute} />
+        <Stack.Screen name="Chat" component={stackScreens.Chat} />
+        <Stack.Screen name="History" component={stackScreens.History} />
+        <Stack.Screen name="Review" component={stackScreens.Review} />
+        <Stack.Screen name="NewOrder" component={stackScreens.NewOrder} />
+        <Stack.Screen name="Verification" component={stackScreens.Verification} />
+        <Stack.Screen name="Application" component={stackScreens.Application} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

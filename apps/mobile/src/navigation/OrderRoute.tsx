@@ -1,0 +1,51 @@
+import { isActive, isHeld, type Order } from '@cargo/domain'
+import { useIsFocused } from '@react-navigation/native'
+import { type ComponentType, type ReactElement, useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ClosedOrderScreen, useOrder } from '../features/orders'
+import { ErrorState, LoadingState, Screen } from '../ui'
+import { type ScreenProps, useAppNavigation } from './routes'
+import { orderScreens } from './screens'
+
+function screenFor({ viewer, status }: Order): ComponentType<{ order: Order; orderId: string }> {
+  if (viewer === 'moderator') return orderScreens.moderatedJob
+  if (!isActive(status)) return orderScreens.pastOrder
+  if (viewer === 'bidder') return orderScreens.orderDetail
+  if (viewer === 'provider') return orderScreens.activeJob
+  return status === 'open' ? orderScreens.offers : orderScreens.activeOrder
+}
+
+/** Opens Review, once, for a client who watched the job end. It waits while the chat is in front. */
+function useReviewPrompt(order: Order | undefined): void {
+  const navigation = useAppNavigation()
+  const focused = useIsFocused()
+  const watched = useRef(false)
+  useEffect(() => {
+    if (order?.viewer !== 'client') return
+    if (isHeld(order.status)) watched.current = true
+    if (!watched.current || !focused || order.status !== 'completed' || order.review) return
+    watched.current = false
+    navigation.navigate('Review', { orderId: order.id })
+  }, [order, focused, navigation])
+}
+
+function OrderView({ orderId }: { orderId: string }): ReactElement {
+  const { t } = useTranslation()
+  const { order, isGone, error, refresh } = useOrder(orderId)
+  useReviewPrompt(order)
+  if (isGone) return <ClosedOrderScreen orderId={orderId} />
+  if (!order) {
+    return (
+      <Screen title={t('orders.title')} back>
+        {error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />}
+      </Screen>
+    )
+  }
+  const Shown = screenFor(order)
+  return <Shown order={order} orderId={orderId} />
+}
+
+/** One address for an order's whole life, so that links and notifications never go stale. */
+export const OrderRoute = ({ route }: ScreenProps<'Order'>): ReactElement => (
+  <OrderView key={route.params.orderId} orderId={route.params.orderId} />
+)

@@ -1,0 +1,39 @@
+import type { LinkingOptions } from '@react-navigation/native'
+import { Platform } from 'react-native'
+import type { Routes } from './routes'
+
+const WEB_ROOT = 'app'
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: ['cargobooking://'],
+  config: {
+    ...(Platform.OS === 'web' && { path: WEB_ROOT }),
+    // Puts the tabs under a screen that was opened by its address, so that Back leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: 'map',
+          Orders: 'orders',
+          Work: 'work',
+          Earnings: 'earnings',
+          Queue: 'queue',
+          Jobs: 'jobs',
+          Profile: 'profile',
+        },
+      },
+      Order: 'orders/:orderId',
+      Chat: 'orders/:orderId/chat',
+      Review: 'orders/:orderId/review',
+      History: 'history',
+      NewOrder: 'new-order',
+      Verification: 'verification',
+      Application: 'applications/:userId',
+    },
+  },
+}
+
+/** The next person to sign in starts at their own first screen. */
+export function forgetAddress(): void {
+  if (Platform.OS === 'web') history.replaceState(null, '', `/${WEB_ROOT}/`)
+}

@@ -1,0 +1,34 @@
+import type { Role, VehicleKind } from '@cargo/domain'
+import { createNavigationContainerRef, type NavigatorScreenParams, useNavigation } from '@react-navigation/native'
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
+
+/** The first tab is where a role starts. */
+export const ROLE_TABS = {
+  client: ['Home', 'Orders', 'Profile'],
+  provider: ['Work', 'Earnings', 'Profile'],
+  moderator: ['Queue', 'Jobs', 'Profile'],
+} as const satisfies Record<Role, string[]>
+
+export type TabName = (typeof ROLE_TABS)[Role][number]
+export type TabRoutes = Record<TabName, undefined>
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  /** Whichever screen suits the order's viewer and status. */
+  Order: { orderId: string }
+  Chat: { orderId: string }
+  History: undefined
+  Review: { orderId: string }
+  /** The ids name an order to change, to post again, or to add another vehicle to. */
+  NewOrder: { vehicleKind?: VehicleKind; editId?: string; repeatId?: string; besideId?: string } | undefined
+  Verification: undefined
+  Application: { userId: string }
+}
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
+
+export type AppNavigation = NativeStackNavigationProp<Routes>
+
+export const useAppNavigation = (): AppNavigation => useNavigation() as AppNavigation
+
+export const navigationRef = createNavigationContainerRef<Routes>()

@@ -1,0 +1,7 @@
+/** Text that outlives the app. Any call may throw when the disk is full or storage is blocked. */
+export interface Cache {
+  get(key: string): string | null
+  set(key: string, value: string): void
+  remove(key: string): void
+  keys(): string[]
+}

@@ -1,0 +1,2 @@
+/** Phones draw toasts themselves. */
+export const ToastHost = (): null => null

@@ -1,0 +1,5 @@
+export interface Toast {
+  title: string
+  message?: string
+  kind?: 'done' | 'error' | 'info'
+}

@@ -1,0 +1,19 @@
+import type { AppConfig } from '@cargo/domain'
+import { createStore, useStore } from '../data/store'
+import { saved } from '../platform/cache/saved'
+import { api } from './api'
+
+const KEY = 'config'
+
+const config = createStore(saved.read<AppConfig>(KEY))
+
+/** Undefined until the server has answered once. */
+export const getConfig = config.get
+export const useConfig = (): AppConfig | undefined => useStore(config)
+
+export async function refreshConfig(): Promise<void> {
+  const fresh = await api.getConfig().catch(getConfig)
+  if (JSON.stringify(fresh) === JSON.stringify(getConfig())) return
+  saved.write(KEY, fresh)
+  config.set(fresh)
+}

@@ -1,0 +1,35 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon } from './Icon'
+import { CoveredEdges } from './Insets'
+import { Stack } from './Stack'
+import { Text } from './Text'
+import { makeStyles, space } from './theme'
+
+/** Puts the offline banner above every screen. */
+export function OfflineFrame({ online, children }: { online: boolean; children: ReactNode }): ReactElement {
+  const styles = useStyles()
+  const { t } = useTranslation()
+  const { top } = useSafeAreaInsets()
+  return (
+    <Stack grow style={styles.frame}>
+      {!online && (
+        <Stack row gap="sm" pad="sm" role="alert" aria-live="polite" style={[styles.banner, { marginTop: top }]}>
+          <Icon as={WifiOff} size={18} color="surface" />
+          <Text variant="caption" color="surface" style={styles.text}>
+            {t('common.offline')}
+          </Text>
+        </Stack>
+      )}
+      <CoveredEdges top={!online}>{children}</CoveredEdges>
+    </Stack>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { backgroundColor: colors.bar },
+  banner: { justifyContent: 'center', paddingHorizontal: space.lg, backgroundColor: colors.stop },
+  text: { flexShrink: 1, fontWeight: '600' },
+}))
