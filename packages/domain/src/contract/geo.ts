@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { gazetteerDataSchema } from '../geo/gazetteerData'
 import { foundPlaceSchema, localitySchema, routeSchema } from '../geo/geocoder'
 import { latInQuery, lngInQuery } from '../geo/point'
 import { choice } from '../input/common'
@@ -29,6 +30,13 @@ export const geoEndpoints = {
     summary: 'Read the city, currency and time zone of a point',
     query: pointQuery,
     reply: localitySchema,
+  },
+  getGazetteer: {
+    method: 'GET',
+    path: '/geo/gazetteer',
+    summary: 'Download the streets and places around a point, to search them offline',
+    query: pointQuery,
+    reply: gazetteerDataSchema,
   },
   getRoute: {
     method: 'GET',

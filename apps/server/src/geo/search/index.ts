@@ -1,4 +1,6 @@
 export type { Gazetteer } from '@cargo/domain/search'
+export { createGazetteerBuilder, type GazetteerSummary } from './build/gazetteerBuilder'
+export { isSearchable } from './build/osmTags'
 export { loadGazetteer } from './gazetteerFile'
 export { localityAt } from './locality'
 export { type CityFile, createPlaceSearch, type PlaceSearch } from './placeSearch'

@@ -1,0 +1,119 @@
+import { identityOf } from '@cargo/domain/search'
+
+type Tags = Record<string, string>
+
+/** The usual size of a settlement whose population is not tagged. */
+const PEOPLE_BY_PLACE = new Map([
+  ['city', 200_000],
+  ['town', 15_000],
+  ['village', 2000],
+  ['hamlet', 200],
+])
+const DISTRICTS = ['borough', 'suburb', 'quarter', 'neighbourhood', 'city_block', 'allotments']
+const LARGER_THAN_A_TOWN = [
+  'continent',
+  'country',
+  'state',
+  'region',
+  'province',
+  'district',
+  'county',
+  'municipality',
+  'sea',
+  'ocean',
+]
+const PLACE_KEYS = [
+  'place',
+  'amenity',
+  'shop',
+  'office',
+  'craft',
+  'tourism',
+  'leisure',
+  'historic',
+  'healthcare',
+  'building',
+  'landuse',
+  'industrial',
+  'man_made',
+]
+const STATIONS = ['station', 'halt', 'yard', 'aerodrome', 'terminal']
+/** Named things that nobody sends a truck to. */
+const NOT_PLACES = ['information', 'artwork', 'bench', 'atm', 'vending_machine', 'bicycle_rental', 'charging_station']
+const NOT_STREETS = ['bus_stop', 'platform', 'proposed', 'abandoned', 'razed', 'elevator', 'corridor']
+const NAME_KEYS = [
+  'name',
+  'name:ru',
+  'name:kk',
+  'name:en',
+  'alt_name',
+  'old_name',
+  'short_name',
+  'official_name',
+  'int_name',
+  'loc_name',
+]
+const MAX_NAMES = 12
+const MAX_NAME_LENGTH = 80
+const MAX_NUMBER_LENGTH = 16
+
+export type NamedKind = 'street' | 'city' | 'district' | 'place'
+
+export function kindOf(tags: Tags): NamedKind | undefined {
+  const { name, highway, place = '' } = tags
+  if (!name || LARGER_THAN_A_TOWN.includes(place)) return undefined
+  if (PEOPLE_BY_PLACE.has(place)) return 'city'
+  if (DISTRICTS.includes(place) || tags.landuse === 'residential') return 'district'
+  if (highway) return NOT_STREETS.includes(highway) ? undefined : 'street'
+  if (STATIONS.includes(tags.railway ?? tags.aeroway ?? '')) return 'place'
+  return PLACE_KEYS.some((key) => tags[key]) && !NOT_PLACES.includes(tags.tourism ?? tags.amenity ?? '')
+    ? 'place'
+    : undefined
+}
+
+/** Whether the importer should pass on an object with these tags. */
+export const isSearchable = (tags: Tags): boolean => 'addr:housenumber' in tags || kindOf(tags) !== undefined
+
+export function peopleIn(tags: Tags): number {
+  const tagged = Number((tags.population ?? '').replace(/[ ,.]/g, ''))
+  return Number.isInteger(tagged) && tagged > 0 && tagged < 50_000_000
+    ? tagged
+    : (PEOPLE_BY_PLACE.get(tags.place ?? '') ?? 0)
+}
+
+const tidy = (text: string): string =>
+  text
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .slice(0, MAX_NAME_LENGTH)
+
+/** "пр. Достык (Ленина)" is shown as "пр. Достык", and found by either name. */
+export const namesIn = (value = ''): string[] =>
+  value
+    .split(/[;|]/)
+    .flatMap((name) => [name.replace(/\(.*?\)/g, ' '), ...(name.match(/(?<=\().*?(?=\))/g) ?? [])])
+    .map(tidy)
+    .filter((name) => /[\p{L}\d]/u.test(name))
+
+/** The first of each set of names that search cannot tell apart. */
+export function distinctNames(names: string[]): string[] {
+  if (names.length < 2) return names
+  const byKey = new Map<string, string>()
+  for (const name of names) {
+    const { key } = identityOf(name)
+    if (!byKey.has(key)) byKey.set(key, name)
+  }
+  return [...byKey.values()].slice(0, MAX_NAMES)
+}
+
+export function namesOf(tags: Tags): string[] {
+  const otherLanguages = Object.keys(tags).filter((key) => /^name:[a-z]{2}$/.test(key))
+  return distinctNames([...NAME_KEYS, ...otherLanguages].flatMap((key) => namesIn(tags[key])))
+}
+
+/** "7;9" and "1 & 3" are two houses. A number starts with a digit: mappers also put shop names in this tag. */
+export const houseNumbersOf = (tags: Tags): string[] =>
+  (tags['addr:housenumber'] ?? '')
+    .split(/[;,&]/)
+    .map((number) => tidy(number.replace(/["«»“”]/g, '')))
+    .filter((number) => /^\d/.test(number) && !/^\d+\. /.test(number) && number.length <= MAX_NUMBER_LENGTH)
