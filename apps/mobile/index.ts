@@ -1,3 +1,4 @@
+import './src/features/tracking/backgroundTask'
 import { registerRootComponent } from 'expo'
 import { App } from './src/App'
 

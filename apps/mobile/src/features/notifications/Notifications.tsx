@@ -1,0 +1,52 @@
+import type { Notification } from '@cargo/domain'
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+import { openRoute } from '../../navigation/open'
+import { navigationRef } from '../../navigation/routes'
+import { push } from '../../platform/push/push'
+import { showToast } from '../../platform/toast/toast'
+import { getUser, realtime, whileSignedIn } from '../../session'
+import { Inbox } from './Inbox'
+import { registerForPush } from './registerForPush'
+
+function openScreen({ type, role, orderId }: Notification['data']): void {
+  if (orderId) void openRoute(role, type === 'message' ? 'Chat' : 'Order', { orderId })
+  else
+    void openRoute(role, 'Tabs', { screen: ({ client: 'Home', provider: 'Work', moderator: 'Queue' } as const)[role] })
+}
+
+function isReadingChat(orderId: string | null): boolean {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
+  return route?.name === 'Chat' && (route.params as { orderId?: string }).orderId === orderId
+}
+
+// The next person to hold the phone must not read them.
+whileSignedIn(() => () => void push.dismissAll().catch(() => {}))
+
+/** Turns pushes and socket events into toasts, and taps on pushes into screens. */
+export function Notifications(): null {
+  useEffect(registerForPush, [])
+
+  useEffect(() => {
+    const inbox = new Inbox({
+      user: getUser,
+      isReadingChat,
+      show: ({ title, body }) => showToast({ title, message: body, kind: 'info' }),
+      open: openScreen,
+    })
+    const stopPushes = push.listen({
+      onReceived: (message) => inbox.receive(message),
+      onOpened: (message) => inbox.open(message),
+    })
+    const stopEvents = realtime.onUserEvent((event) => {
+      // Behind another app the socket may still be open, but the system is showing the push.
+      if (event.name === 'notification' && AppState.currentState !== 'background') inbox.receive(event.data)
+    })
+    return () => {
+      stopPushes()
+      stopEvents()
+    }
+  }, [])
+
+  return null
+}

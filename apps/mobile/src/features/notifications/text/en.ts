@@ -1,0 +1,3 @@
+export const en = {
+  channel: { orders: 'New orders', default: 'Offers, jobs and chat' },
+} as const

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, Dialog, Text } from '../../ui'
+import { checkAccess, type LocationPurpose, locationSource } from './locationAccess'
+
+export type Obstacle = 'notAsked' | 'denied' | 'approximate' | 'switchedOff' | 'noFix'
+
+interface Props {
+  obstacle: Obstacle
+  purpose: LocationPurpose
+  onAsk(): void
+  onClose(): void
+}
+
+/** Says why the app wants the position before the system asks, and what to do after a refusal. */
+export function LocationPrompt({ obstacle, purpose, onAsk, onClose }: Props): ReactElement {
+  const { t } = useTranslation()
+  const { openSettings } = locationSource()
+
+  function remedy(): { text: string; label: string; onPress(): void } {
+    if (obstacle === 'notAsked') return { text: '', label: t('tracking.continue'), onPress: onAsk }
+    if (obstacle === 'noFix') return { text: t('tracking.remedy.noFix'), label: t('common.close'), onPress: onClose }
+    if (!openSettings) return { text: t('tracking.remedy.browser'), label: t('tracking.checkAgain'), onPress: onAsk }
+    return {
+      text: t(`tracking.remedy.${obstacle}`),
+      label: t('tracking.openSettings'),
+      onPress: () => void openSettings(obstacle).catch(checkAccess),
+    }
+  }
+
+  const { text, label, onPress } = remedy()
+  const isAboutAccess = obstacle !== 'noFix'
+  return (
+    <Dialog
+      title={t(`tracking.title.${obstacle}`)}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={label} onPress={onPress} />
+          {isAboutAccess && <Button variant="quiet" label={t('tracking.notNow')} onPress={onClose} />}
+        </>
+      }
+    >
+      {isAboutAccess && <Text>{t(`tracking.why.${purpose}`)}</Text>}
+      {obstacle === 'notAsked' && purpose === 'provider' && <Text color="inkMuted">{t('tracking.whoSees')}</Text>}
+      {text !== '' && <Text variant="strong">{text}</Text>}
+    </Dialog>
+  )
+}

@@ -1,0 +1,99 @@
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick, types } from '@react-native-documents/picker'
+import { viewDocument } from '@react-native-documents/viewer'
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import * as ImagePicker from 'expo-image-picker'
+import { fitWithin } from './fitWithin'
+import type { Files, LocalFile } from './types'
+
+const DOWNLOADS = 'downloads'
+/** Where the picker and the manipulator leave their copies. */
+const LIBRARY_FOLDERS = ['ImagePicker', 'ImageManipulator']
+
+/** Expo's `fetch` takes this `File` in a form, and throws on React Native's `{ uri, name, type }`. */
+function toLocalFile(uri: string): LocalFile {
+  const file = new File(uri)
+  return { uri, size: file.size, blob: file }
+}
+
+const toLocalFiles = ({ assets }: ImagePicker.ImagePickerResult): LocalFile[] =>
+  (assets ?? []).map(({ uri }) => toLocalFile(uri))
+
+function downloadNamed(name: string): File {
+  const folder = new Directory(Paths.cache, DOWNLOADS)
+  folder.create({ idempotent: true })
+  return new File(folder, name)
+}
+
+async function pickDocument(): Promise<LocalFile[]> {
+  try {
+    const [{ uri }] = await pick({ type: [types.pdf, types.images] })
+    // The picked address may be a cloud file, or stop being readable before a retry.
+    const [copy] = await keepLocalCopy({ files: [{ uri, fileName: 'document' }], destination: 'cachesDirectory' })
+    if (copy.status === 'error') throw new Error(copy.copyError)
+    const file = new File(copy.localUri)
+    file.moveSync(downloadNamed(`picked-${Date.now()}`))
+    return [toLocalFile(file.uri)]
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return []
+    throw error
+  }
+}
+
+export const files: Files = {
+  origins: (allowPdf) => (allowPdf ? ['camera', 'gallery', 'documents'] : ['camera', 'gallery']),
+
+  async pick({ origin, limit }) {
+    if (origin === 'documents') return pickDocument()
+    if (origin === 'gallery') {
+      // The system's picker needs no permission.
+      const options = { allowsMultipleSelection: limit > 1, selectionLimit: limit }
+      return toLocalFiles(await ImagePicker.launchImageLibraryAsync(options))
+    }
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync()
+    return granted ? toLocalFiles(await ImagePicker.launchCameraAsync()) : 'cameraRefused'
+  },
+
+  async shrink({ uri }, { longestSide, quality }) {
+    const context = ImageManipulator.manipulate(uri)
+    const original = await context.renderAsync()
+    const resized = await context.resize(fitWithin(original, longestSide)).renderAsync()
+    try {
+      return toLocalFile((await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri)
+    } finally {
+      // Bitmaps this large cannot wait for the garbage collector.
+      for (const held of [context, original, resized]) held.release()
+    }
+  },
+
+  async readStart({ uri }, length) {
+    const handle = new File(uri).open(FileMode.ReadOnly)
+    try {
+      return handle.readBytes(length)
+    } finally {
+      handle.close()
+    }
+  },
+
+  find(name) {
+    const file = downloadNamed(name)
+    return file.exists ? file.uri : null
+  },
+
+  keep(name, bytes) {
+    const file = downloadNamed(name)
+    file.write(new Uint8Array(bytes))
+    return file.uri
+  },
+
+  forgetAll() {
+    for (const name of [DOWNLOADS, ...LIBRARY_FOLDERS]) {
+      const folder = new Directory(Paths.cache, name)
+      if (folder.exists) folder.delete()
+    }
+  },
+
+  async openPdf(uri) {
+    await viewDocument({ uri, mimeType: 'application/pdf' })
+  },
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react'
+
+export type FileOrigin = 'camera' | 'gallery' | 'documents'
+
+export interface LocalFile {
+  uri: string
+  size: number
+  /** What a multipart form takes. */
+  blob: Blob
+}
+
+export interface PickRequest {
+  origin: FileOrigin
+  allowPdf: boolean
+  limit: number
+}
+
+export interface PhotoTarget {
+  longestSide: number
+  /** JPEG quality, from 0 to 1. */
+  quality: number
+}
+
+export interface Files {
+  /** Where a file can come from here. */
+  origins(allowPdf: boolean): FileOrigin[]
+  /** Empty when the user backs out. */
+  pick(request: PickRequest): Promise<LocalFile[] | 'cameraRefused'>
+  /** An upright JPEG within the target. Rejects for anything that this device cannot decode. */
+  shrink(file: LocalFile, target: PhotoTarget): Promise<LocalFile>
+  /** The first bytes, which tell the type. */
+  readStart(file: LocalFile, length: number): Promise<Uint8Array>
+  /** The address of a download that `keep` holds. */
+  find(name: string): string | null
+  keep(name: string, bytes: ArrayBuffer, contentType: string): string
+  /** Removes every download, and the copies that picking and shrinking left. */
+  forgetAll(): void
+  /** Opens a kept PDF in the system's reader. */
+  openPdf(uri: string): Promise<void>
+}
+
+export interface InlinePdfProps {
+  uri: string
+  label: string
+  /** Shown where a PDF cannot be drawn inside the app. */
+  fallback: ReactNode
+}

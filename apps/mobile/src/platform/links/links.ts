@@ -1,0 +1,23 @@
+import type { Point } from '@cargo/domain'
+import { Linking, Platform } from 'react-native'
+
+const open = (url: string): Promise<boolean> =>
+  Linking.openURL(url).then(
+    () => true,
+    () => false,
+  )
+
+/** Resolves to false when no app can place a call. */
+export const dial = (phone: string): Promise<boolean> => open(`tel:${phone.replace(/[^\d+]/g, '')}`)
+
+/** Resolves to false when no app can show the way. */
+export async function openNavigation({ lat, lng }: Point): Promise<boolean> {
+  const place = `${lat.toFixed(6)},${lng.toFixed(6)}`
+  const navigator = Platform.select({
+    // Android offers every installed navigator for a geo: link.
+    android: `geo:${place}?q=${place}`,
+    ios: `maps://?daddr=${place}&dirflg=d`,
+  })
+  if (navigator && (await open(navigator))) return true
+  return open(`https://www.google.com/maps/dir/?api=1&destination=${place}&travelmode=driving`)
+}

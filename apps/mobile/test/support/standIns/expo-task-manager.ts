@@ -1,0 +1,3 @@
+export const tasks = new Map()
+
+export const defineTask = (name, run) => void tasks.set(name, run)
