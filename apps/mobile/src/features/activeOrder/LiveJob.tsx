@@ -1,0 +1,30 @@
+import { type Order, type Ping, type Route, TIMES } from '@cargo/domain'
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react'
+import { useNow } from '../../ui'
+import { routeTarget, useLiveRoute } from '../places'
+import { useProviderPosition } from './useProviderPosition'
+
+interface Live {
+  position: Ping | null
+  /** The position is too old to say where the vehicle is, or when it will come. */
+  isStale: boolean
+  route: Route | null
+  now: number
+}
+
+const LiveContext = createContext<Live>({ position: null, isStale: false, route: null, now: 0 })
+
+export const useLiveJob = (): Live => useContext(LiveContext)
+
+/** Holds what changes with every ping, so that only the parts that show it re-render. */
+export function LiveJob({ order, children }: { order: Order; children: ReactNode }): ReactElement {
+  const position = useProviderPosition(order)
+  const now = useNow(TIMES.pingInterval)
+  const isStale = position !== null && now - Date.parse(position.at) > TIMES.markerLifetime
+  const route = useLiveRoute({
+    from: isStale ? null : position,
+    to: routeTarget(order),
+    vehicleKind: order.vehicleKind,
+  })
+  return <LiveContext value={{ position, isStale, route, now }}>{children}</LiveContext>
+}

@@ -1,0 +1,26 @@
+import Building from 'lucide-react-native/icons/building'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Icon, Row, Stack, space } from '../../ui'
+import { CityPicker, chooseCity } from '../places'
+import { LocationNotice } from '../tracking/LocationNotice'
+
+/** Without a position, a chosen city says where to look. */
+export function LocationHelp({ cityName }: { cityName: string | null }): ReactElement {
+  const { t } = useTranslation()
+  const [isChoosing, setChoosing] = useState(false)
+  return (
+    <>
+      <Row
+        title={cityName ?? t('home.chooseCity')}
+        subtitle={t(cityName ? 'home.changeCity' : 'home.chooseCityHint')}
+        leading={<Icon as={Building} />}
+        onPress={() => setChoosing(true)}
+      />
+      <Stack style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
+        <LocationNotice purpose="client" />
+      </Stack>
+      <CityPicker visible={isChoosing} onPick={chooseCity} onClose={() => setChoosing(false)} />
+    </>
+  )
+}

@@ -1,0 +1,57 @@
+import type { Place, Point } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
+import { type PinKind, useMapAvailability } from '../../platform/map'
+import { PickerModal } from './PickerModal'
+import { PlaceSearch } from './PlaceSearch'
+import { rememberPlace } from './recentPlaces'
+import { SpotPage } from './SpotPage'
+import type { Spot } from './spot'
+
+interface PlacePickerProps {
+  visible: boolean
+  title: string
+  /** Nearer suggestions come first, and the map opens here. */
+  near: Point | null
+  initial?: Place | null
+  pin?: PinKind
+  onPick(place: Place): void
+  onClose(): void
+}
+
+function Steps({ title, near, initial, pin = 'pickup', onPick, onClose }: PlacePickerProps): ReactElement {
+  const map = useMapAvailability()
+  const [text, setText] = useState('')
+  const [spot, setSpot] = useState<Spot | null>(null)
+
+  function pick({ address, lat, lng }: Place): void {
+    rememberPlace({ address, lat, lng })
+    onPick({ address, lat, lng })
+    onClose()
+  }
+
+  const backToSearch = (): void => setSpot(null)
+  return (
+    <PickerModal title={title} onBack={spot ? backToSearch : onClose}>
+      {spot ? (
+        <SpotPage title={title} start={spot} pin={pin} map={map} onPick={pick} onBack={backToSearch} />
+      ) : (
+        <PlaceSearch
+          title={title}
+          text={text}
+          near={near}
+          current={initial ?? null}
+          hasMap={map.available}
+          onChangeText={setText}
+          onPick={pick}
+          onRefine={setSpot}
+          onClose={onClose}
+        />
+      )}
+    </PickerModal>
+  )
+}
+
+/** Search first; whatever is not an exact address goes on to the pin. Closes itself after a choice. */
+export function PlacePicker(props: PlacePickerProps): ReactElement | null {
+  return props.visible ? <Steps {...props} /> : null
+}

@@ -1,0 +1,109 @@
+import type { FoundPlace, Place, Point } from '@cargo/domain'
+import Clock from 'lucide-react-native/icons/clock'
+import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import MapPinned from 'lucide-react-native/icons/map-pinned'
+import Pencil from 'lucide-react-native/icons/pencil'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Icon, Row } from '../../ui'
+import { useLocationGate } from '../tracking/useLocationGate'
+import { geocoder, nameOf } from './geocoder'
+import { recentPlaces } from './recentPlaces'
+import { SearchPage } from './SearchPage'
+import { SuggestionRow } from './SuggestionRow'
+import { type Spot, spotOf } from './spot'
+import { useSuggestions } from './useSuggestions'
+
+interface PlaceSearchProps {
+  title: string
+  text: string
+  near: Point | null
+  current: Place | null
+  hasMap: boolean
+  onChangeText(text: string): void
+  onPick(place: Place): void
+  /** The place needs its pin or its wording checked first. */
+  onRefine(spot: Spot): void
+  onClose(): void
+}
+
+export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }: PlaceSearchProps): ReactElement {
+  const { t } = useTranslation()
+  const gate = useLocationGate('client')
+  const [isLocating, setLocating] = useState(false)
+  const { places, state } = useSuggestions(page.text, (text) => geocoder.suggest(text, near ?? undefined))
+  const isUnmatched = state === 'failed' || (state === 'found' && places.length === 0)
+  // What the search did not know is still the user's address: the pin only adds the point.
+  const ownWording = isUnmatched ? page.text.trim() : ''
+  const mapStart = current ?? near
+
+  function choose(place: FoundPlace): void {
+    const spot = spotOf(place, page.text)
+    if (spot.precision === 'exact' && place.kind !== 'pin') onPick(spot)
+    else onRefine(spot)
+  }
+
+  async function refineAt({ lat, lng }: Point, precision: Spot['precision']): Promise<void> {
+    const address = ownWording || (await nameOf({ lat, lng }))
+    onRefine({ address, lat, lng, precision, isOwnWording: ownWording !== '' })
+  }
+
+  async function locate(): Promise<void> {
+    if (isLocating) return
+    setLocating(true)
+    const position = await gate.locate()
+    if (position) await refineAt(position, 'exact')
+    setLocating(false)
+  }
+
+  const unmatchedNote = hasMap && mapStart ? t('places.none') : t('places.noneWithoutMap')
+  const searchingNote = state === 'searching' && places.length === 0 ? t('places.searching') : null
+  return (
+    <SearchPage
+      {...page}
+      label={t('places.search')}
+      placeholder={t('places.searchExample')}
+      note={isUnmatched ? unmatchedNote : searchingNote}
+      onSubmit={() => state === 'found' && places[0] && choose(places[0])}
+    >
+      {places.map((place) => (
+        <SuggestionRow
+          key={`${place.formatted} ${place.lat} ${place.lng}`}
+          place={place}
+          near={near}
+          onPress={() => choose(place)}
+        />
+      ))}
+      {state === 'idle' && current && (
+        <Row
+          title={t('places.adjust')}
+          subtitle={current.address}
+          leading={<Icon as={Pencil} />}
+          onPress={() => onRefine({ ...current, precision: 'exact', isOwnWording: false })}
+        />
+      )}
+      <Row
+        title={t('places.whereIAm')}
+        subtitle={isLocating ? t('places.locating') : undefined}
+        leading={<Icon as={LocateFixed} />}
+        onPress={locate}
+      />
+      {hasMap && mapStart && (
+        <Row title={t('places.onMap')} leading={<Icon as={MapPinned} />} onPress={() => refineAt(mapStart, 'street')} />
+      )}
+      {state === 'idle' &&
+        recentPlaces()
+          .filter(({ address }) => address !== current?.address)
+          .map((place) => (
+            <Row
+              key={place.address}
+              title={place.address}
+              subtitle={t('places.recent')}
+              leading={<Icon as={Clock} />}
+              onPress={() => onPick(place)}
+            />
+          ))}
+      {gate.prompt}
+    </SearchPage>
+  )
+}

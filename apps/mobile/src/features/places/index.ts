@@ -1,0 +1,7 @@
+export { CityPicker } from './CityPicker'
+export { geocoder, nameOf } from './geocoder'
+export { useOfflineSearch } from './localGeocoder'
+export { PlacePicker } from './PlacePicker'
+export { routeTarget, useLiveRoute, useRouteText } from './useLiveRoute'
+export { useLocality } from './useLocality'
+export { chooseCity, useWhereabouts } from './useWhereabouts'

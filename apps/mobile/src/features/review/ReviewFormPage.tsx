@@ -1,0 +1,101 @@
+import { DAY, type Order, type ReviewForm, reviewFormSchema, TIMES } from '@cargo/domain'
+import { type ReactElement, useEffect, useState } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import type { z } from 'zod'
+import { drafts, useAction } from '../../data'
+import { useFormat } from '../../i18n'
+import { useAppNavigation } from '../../navigation/routes'
+import { showToast } from '../../platform/toast/toast'
+import { api } from '../../session'
+import {
+  Button,
+  FieldError,
+  FormField,
+  Plate,
+  Screen,
+  Stack,
+  Stars,
+  showFormErrors,
+  Text,
+  useSchemaForm,
+} from '../../ui'
+import { PartyCard } from '../orders'
+
+const VERDICTS = ['none', 'bad', 'poor', 'fair', 'good', 'excellent'] as const
+
+function AmountDue({ order }: { order: Order }): ReactElement | null {
+  const { t } = useTranslation()
+  const format = useFormat()
+  if (order.agreedPrice === null) return null
+  return (
+    <Plate gap="xs">
+      <Text variant="label" color="inkMuted">
+        {t('review.agreed')}
+      </Text>
+      <Text variant={order.shiftCount === null ? 'display' : 'figure'}>{format.price(order.agreedPrice, order)}</Text>
+      <Text variant="caption" color="inkMuted">
+        {t('review.payDirectly')}
+      </Text>
+    </Plate>
+  )
+}
+
+export function ReviewFormPage({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const navigation = useAppNavigation()
+  const [review] = useState(order.review)
+  const draftName = `review.${order.id}`
+  const form = useSchemaForm(reviewFormSchema, {
+    defaultValues: drafts.read<z.input<typeof reviewFormSchema>>(draftName) ?? {
+      stars: review?.stars ?? 0,
+      text: review?.text ?? '',
+    },
+  })
+  const { field: stars, fieldState } = useController({ control: form.control, name: 'stars' })
+  // Skipping, or a killed app, loses nothing that was typed.
+  useEffect(
+    () => form.watch((values, { type }) => type === 'change' && drafts.write(draftName, values)).unsubscribe,
+    [form, draftName],
+  )
+
+  const send = useAction(
+    async (body: ReviewForm) => {
+      await api.saveReview({ params: { id: order.id }, body })
+      drafts.remove(draftName)
+      showToast({ title: t('review.sent'), kind: 'done' })
+      navigation.goBack()
+    },
+    { onError: (error) => showFormErrors(form, error) },
+  )
+
+  const footer = (
+    <>
+      <Button
+        label={t(review ? 'review.update' : 'review.send')}
+        busy={send.busy}
+        disabled={send.disabled}
+        onPress={form.handleSubmit((body) => send.run(body))}
+      />
+      {!review && <Button variant="quiet" label={t('review.skip')} onPress={() => navigation.goBack()} />}
+    </>
+  )
+  const hint = review
+    ? t('review.editableUntil', { time: format.dateTime(Date.parse(review.createdAt) + TIMES.reviewEdit) })
+    : t('review.editableFor', { count: TIMES.reviewEdit / DAY })
+  return (
+    <Screen back title={t(review ? 'review.title' : 'review.jobDone')} footer={footer}>
+      {!review && <AmountDue order={order} />}
+      <PartyCard order={order} />
+      <Stack gap="xs">
+        <Text variant="title" center aria-live="polite">
+          {t(`review.verdict.${VERDICTS[Number(stars.value)] ?? 'none'}`)}
+        </Text>
+        <Stars value={Number(stars.value)} onChange={stars.onChange} />
+        <FieldError message={fieldState.error && t('review.chooseStars')} />
+      </Stack>
+      <FormField control={form.control} name="text" multiline label={t('review.text')} hint={hint} />
+    </Screen>
+  )
+}

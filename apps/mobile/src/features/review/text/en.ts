@@ -1,0 +1,18 @@
+export const en = {
+  title: 'Your review',
+  jobDone: 'Job done',
+  agreed: 'Agreed price',
+  payDirectly: 'Pay the provider directly. There is no fee.',
+  verdict: { none: 'How did it go?', bad: 'Bad', poor: 'Poor', fair: 'Fair', good: 'Good', excellent: 'Excellent' },
+  chooseStars: 'Choose from one to five stars',
+  text: 'Comment (optional)',
+  editableFor_one: 'You can change your review for {{count}} day.',
+  editableFor_other: 'You can change your review for {{count}} days.',
+  editableUntil: 'You can change it until: {{time}}',
+  send: 'Send review',
+  update: 'Save review',
+  skip: 'Skip',
+  sent: 'Thank you. Your review is saved.',
+  notYet: 'Nothing to review',
+  notYetHint: 'A client can review an order once it is completed.',
+} as const

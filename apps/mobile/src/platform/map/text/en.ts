@@ -1,0 +1,4 @@
+export const en = {
+  youAreHere: 'You are here',
+  recentre: 'Centre the map',
+} as const
