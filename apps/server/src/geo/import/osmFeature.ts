@@ -6,6 +6,8 @@ export interface OsmFeature {
   shape: 'point' | 'line' | 'area'
   /** One point, a line, or an area's outer ring. Never empty. */
   points: Point[]
+  /** A multipolygon in full: each outer ring followed by its holes. `points` is then the longest outer ring. */
+  polygons?: Point[][][]
 }
 
 /** Builds one part of a region, such as its search index, into the region's folder. */

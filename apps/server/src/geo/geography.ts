@@ -1,0 +1,29 @@
+import type { Geocoder, Locality, Point } from '@cargo/domain'
+import type { Logger } from 'pino'
+import { type BaseMap, createBaseMap } from './map/baseMap'
+import { LiveRegions } from './regions/LiveRegions'
+import { createRouter } from './roads/router'
+import { type CityFile, createPlaceSearch, localityAt } from './search'
+
+export interface Geography extends Geocoder {
+  localityAt(point: Point): Locality
+  /** The streets and places around a point, for the app to search offline. */
+  cityFile(point: Point): Promise<CityFile>
+  map: BaseMap
+  close(): Promise<void>
+}
+
+/** Returns at once: regions load in the background. With none, it knows the world's cities and estimates routes. */
+export async function openGeography({ dataDir, log }: { dataDir: string; log: Logger }): Promise<Geography> {
+  const regions = new LiveRegions(dataDir, log)
+  const search = createPlaceSearch(() => regions.gazetteers())
+  return {
+    localityAt,
+    suggest: (text, near) => regions.waitForIndexes().then(() => search.suggest(text, near)),
+    reverse: (lat, lng) => regions.waitForIndexes().then(() => search.reverse({ lat, lng })),
+    cityFile: (point) => regions.waitForIndexes().then(() => search.cityFile(point)),
+    eta: createRouter(() => regions.current()),
+    map: createBaseMap(() => regions.current()),
+    close: () => regions.close(),
+  }
+}

@@ -1,0 +1,98 @@
+import { type ChildProcess, spawn } from 'node:child_process'
+import { once } from 'node:events'
+import type { Logger } from 'pino'
+import { findValhalla, valhallaConfig } from './valhalla'
+
+export interface RoadPath {
+  km: number
+  /** At the speed limits, on empty roads. */
+  seconds: number
+  /** An encoded polyline with six decimals. */
+  shape: string
+}
+
+type Answer = { id: number; path: RoadPath | null }
+
+const ANSWER_WITHIN_MS = 10_000
+const MAX_WAITING = 500
+const REST_AFTER_FAILURE_MS = 30_000
+
+/** Kept as text so that it needs no file of its own, whether the server runs from source or from its bundle. */
+const ROUTING_PROCESS = `
+  const { Actor } = require(process.argv[1])
+  const actor = new Actor(process.argv[2])
+  let queue = Promise.resolve()
+  process.on('disconnect', () => process.exit())
+  process.on('message', ({ id, request }) => {
+    queue = queue
+      .then(() => actor.route(request))
+      .then(({ trip }) => ({ km: trip.summary.length, seconds: trip.summary.time, shape: trip.legs[0].shape }))
+      .catch(() => null)
+      .then((path) => process.send({ id, path }))
+  })
+`
+
+/**
+ * One region's Valhalla, in a process of its own that starts with the first route. Native code then cannot block or
+ * crash the server, and a replaced region gives its memory back.
+ */
+export class RoadGraph {
+  private child: ChildProcess | undefined
+  private readonly waiting = new Map<number, (path: RoadPath | null | undefined) => void>()
+  private lastId = 0
+  private restingUntil = 0
+
+  constructor(
+    private readonly folder: string,
+    private readonly log: Logger,
+  ) {}
+
+  /** `null` means that no road joins the points; `undefined`, that there is no answer for now. Never rejects. */
+  route(request: object): Promise<RoadPath | null | undefined> {
+    if (performance.now() < this.restingUntil || this.waiting.size >= MAX_WAITING) return Promise.resolve(undefined)
+    this.child ??= this.start()
+    const { child } = this
+    const id = ++this.lastId
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => this.fail(child, 'it did not answer in time'), ANSWER_WITHIN_MS)
+      this.waiting.set(id, (path) => {
+        clearTimeout(timer)
+        this.waiting.delete(id)
+        resolve(path)
+      })
+      child.send({ id, request })
+    })
+  }
+
+  async close(): Promise<void> {
+    const { child } = this
+    this.stop(Infinity)
+    if (child?.pid && child.exitCode === null && child.signalCode === null) await once(child, 'exit').catch(() => {})
+  }
+
+  private start(): ChildProcess {
+    const args = ['-e', ROUTING_PROCESS, findValhalla() ?? 'valhalla', JSON.stringify(valhallaConfig(this.folder))]
+    const child = spawn(process.execPath, args, { stdio: ['ignore', 'ignore', 'pipe', 'ipc'] })
+    let lastWords = ''
+    child.stderr?.on('data', (text) => {
+      lastWords = `${lastWords}${text}`.slice(-2000)
+    })
+    child.on('message', ({ id, path }: Answer) => this.waiting.get(id)?.(path))
+    child.on('error', (error) => this.fail(child, error.message))
+    child.on('close', (code, signal) => this.fail(child, lastWords || `it ended with ${signal ?? code}`))
+    return child
+  }
+
+  private fail(child: ChildProcess, cause: string): void {
+    if (child !== this.child) return
+    this.log.warn({ cause }, 'Valhalla stopped, so routes are estimates until it is started again')
+    this.stop(REST_AFTER_FAILURE_MS)
+  }
+
+  private stop(restMs: number): void {
+    this.restingUntil = performance.now() + restMs
+    this.child?.kill('SIGKILL')
+    this.child = undefined
+    for (const answer of this.waiting.values()) answer(undefined)
+  }
+}
