@@ -1,9 +1,19 @@
 import { sharedText } from '@cargo/domain'
+import { en as activeOrder } from '../features/activeOrder/text/en'
+import { en as chat } from '../features/chat/text/en'
+import { en as history } from '../features/history/text/en'
+import { en as home } from '../features/home/text/en'
+import { en as newOrder } from '../features/newOrder/text/en'
 import { en as notifications } from '../features/notifications/text/en'
+import { en as offers } from '../features/offers/text/en'
 import { en as orders } from '../features/orders/text/en'
+import { en as places } from '../features/places/text/en'
+import { en as profile } from '../features/profile/text/en'
+import { en as review } from '../features/review/text/en'
 import { en as signIn } from '../features/signIn/text/en'
 import { en as tracking } from '../features/tracking/text/en'
 import { en as uploads } from '../features/uploads/text/en'
+import { en as map } from '../platform/map/text/en'
 import { common, unit } from './common'
 
 /** Each feature's text, under the feature's name. */
@@ -11,9 +21,19 @@ export const en = {
   ...sharedText.en,
   common,
   unit,
+  history,
+  profile,
+  chat,
   signIn,
   orders,
   notifications,
   tracking,
   uploads,
+  map,
+  activeOrder,
+  home,
+  newOrder,
+  offers,
+  places,
+  review,
 } as const

@@ -1,13 +1,11 @@
 import { isActive, isHeld, type Order } from '@cargo/domain'
 import { useIsFocused } from '@react-navigation/native'
 import { type ComponentType, type ReactElement, useEffect, useRef } from 'react'
-import { useTranslation } from 'react-i18next'
-import { ClosedOrderScreen, useOrder } from '../features/orders'
-import { ErrorState, LoadingState, Screen } from '../ui'
+import { OrderLoader } from '../features/orders'
 import { type ScreenProps, useAppNavigation } from './routes'
 import { orderScreens } from './screens'
 
-function screenFor({ viewer, status }: Order): ComponentType<{ order: Order; orderId: string }> {
+function screenFor({ viewer, status }: Order): ComponentType<{ order: Order }> {
   if (viewer === 'moderator') return orderScreens.moderatedJob
   if (!isActive(status)) return orderScreens.pastOrder
   if (viewer === 'bidder') return orderScreens.orderDetail
@@ -16,12 +14,12 @@ function screenFor({ viewer, status }: Order): ComponentType<{ order: Order; ord
 }
 
 /** Opens Review, once, for a client who watched the job end. It waits while the chat is in front. */
-function useReviewPrompt(order: Order | undefined): void {
+function useReviewPrompt(order: Order): void {
   const navigation = useAppNavigation()
   const focused = useIsFocused()
   const watched = useRef(false)
   useEffect(() => {
-    if (order?.viewer !== 'client') return
+    if (order.viewer !== 'client') return
     if (isHeld(order.status)) watched.current = true
     if (!watched.current || !focused || order.status !== 'completed' || order.review) return
     watched.current = false
@@ -29,23 +27,13 @@ function useReviewPrompt(order: Order | undefined): void {
   }, [order, focused, navigation])
 }
 
-function OrderView({ orderId }: { orderId: string }): ReactElement {
-  const { t } = useTranslation()
-  const { order, isGone, error, refresh } = useOrder(orderId)
+function OrderView({ order }: { order: Order }): ReactElement {
   useReviewPrompt(order)
-  if (isGone) return <ClosedOrderScreen orderId={orderId} />
-  if (!order) {
-    return (
-      <Screen title={t('orders.title')} back>
-        {error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />}
-      </Screen>
-    )
-  }
   const Shown = screenFor(order)
-  return <Shown order={order} orderId={orderId} />
+  return <Shown order={order} />
 }
 
 /** One address for an order's whole life, so that links and notifications never go stale. */
 export const OrderRoute = ({ route }: ScreenProps<'Order'>): ReactElement => (
-  <OrderView key={route.params.orderId} orderId={route.params.orderId} />
+  <OrderLoader orderId={route.params.orderId}>{(order) => <OrderView key={order.id} order={order} />}</OrderLoader>
 )

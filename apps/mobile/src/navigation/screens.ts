@@ -1,30 +1,39 @@
+import { ActiveOrderScreen } from '../features/activeOrder/ActiveOrderScreen'
+import { ChatScreen } from '../features/chat/ChatScreen'
+import { HistoryScreen, PastOrderScreen } from '../features/history'
+import { HomeScreen } from '../features/home/HomeScreen'
+import { NewOrderScreen } from '../features/newOrder/NewOrderScreen'
+import { OffersScreen } from '../features/offers/OffersScreen'
+import { ProfileScreen } from '../features/profile/ProfileScreen'
+import { ReviewScreen } from '../features/review/ReviewScreen'
+
 const Missing = (): null => null
 
 export const tabScreens = {
-  Home: Missing,
-  Orders: Missing,
+  Home: HomeScreen,
+  Orders: HistoryScreen,
   Work: Missing,
   Earnings: Missing,
   Queue: Missing,
   Jobs: Missing,
-  Profile: Missing,
+  Profile: ProfileScreen,
 }
 
 export const stackScreens = {
-  Chat: Missing,
-  History: Missing,
-  Review: Missing,
-  NewOrder: Missing,
+  Chat: ChatScreen,
+  History: HistoryScreen,
+  Review: ReviewScreen,
+  NewOrder: NewOrderScreen,
   Verification: Missing,
   Application: Missing,
 }
 
 /** What the Order route can show. */
 export const orderScreens = {
-  offers: Missing,
-  activeOrder: Missing,
+  offers: OffersScreen,
+  activeOrder: ActiveOrderScreen,
   orderDetail: Missing,
   activeJob: Missing,
   moderatedJob: Missing,
-  pastOrder: Missing,
+  pastOrder: PastOrderScreen,
 }

@@ -3,6 +3,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square'
 import Phone from 'lucide-react-native/icons/phone'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { i18n } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { dial } from '../../platform/links/links'
 import { showToast } from '../../platform/toast/toast'
@@ -12,6 +13,10 @@ import { useFileSource } from '../uploads/useFileSource'
 type Side = 'client' | 'provider'
 
 export const otherSide = (order: Order): Side => (order.viewer === 'client' ? 'provider' : 'client')
+
+export async function call(phone: string): Promise<void> {
+  if (!(await dial(phone))) showToast({ title: i18n.t('orders.cannotCall'), message: phone })
+}
 
 interface PersonAvatarProps {
   person: Pick<Party, 'name' | 'photoUrl'>
@@ -77,9 +82,6 @@ export function ContactButtons({ order, side = otherSide(order), primary }: Cont
   const phone = order[side]?.phone
   const canChat = order.chatOpen && order.viewer !== 'moderator'
   if (!phone && !canChat) return null
-  const call = async (number: string): Promise<void> => {
-    if (!(await dial(number))) showToast({ title: t('orders.cannotCall'), message: number })
-  }
   return (
     <Stack row gap="sm">
       {phone ? (

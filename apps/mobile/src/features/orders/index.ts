@@ -1,6 +1,7 @@
 export * from './ClosedOrderScreen'
 export * from './hooks'
 export * from './OrderExit'
+export * from './OrderLoader'
 export * from './OrderRow'
 export * from './OrderSummary'
 export * from './PartyCard'

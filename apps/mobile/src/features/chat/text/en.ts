@@ -1,0 +1,21 @@
+export const en = {
+  title: 'Chat',
+  message: 'Message',
+  send: 'Send',
+  sending: 'Sending…',
+  waiting: 'Waiting for signal',
+  sendAgain: 'Send again',
+  discard: 'Delete',
+  mine: 'You, {{time}}: {{text}}',
+  theirs: '{{name}}, {{time}}: {{text}}',
+  empty: { title: 'No messages yet', message: 'Agree on the gate, the floor or who meets whom.' },
+  closed: 'This chat is closed. It is open from acceptance until a day after the job ends.',
+  quick: {
+    whereAreYou: 'Where are you?',
+    comingOut: 'I am coming out',
+    callMe: 'Please call me',
+    onMyWay: 'On my way',
+    arrived: 'I have arrived',
+    late: 'Running a little late',
+  },
+} as const

@@ -1,0 +1,65 @@
+import { canEditReview, type Order, type Review } from '@cargo/domain'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../i18n'
+import { useAppNavigation } from '../../navigation/routes'
+import { Banner, Button, Plate, Section, Stars, Text, useNow } from '../../ui'
+import { OrderSummary, otherSide, PartyCard } from '../orders'
+
+function Outcome({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const ended = order.endedAt ? format.dateTime(order.endedAt, order.timeZone) : undefined
+  if (order.status === 'completed') return <Banner tone="go" title={t('history.completed')} message={ended} />
+  if (!order.cancelledByRole) {
+    return <Banner tone="neutral" title={t('history.expired')} message={t('history.expiredWhy')} />
+  }
+  const who = order.cancelledByRole === order.viewer ? 'you' : order.cancelledByRole
+  return <Banner tone="stop" title={t(`history.cancelledBy.${who}`)} message={order.cancelReason || ended} />
+}
+
+function ReviewPlate({ review, isAuthor }: { review: Review; isAuthor: boolean }): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const editable = canEditReview(Date.parse(review.createdAt), useNow())
+  return (
+    <Section title={t(isAuthor ? 'history.yourReview' : 'history.clientReview')}>
+      <Plate>
+        <Stars value={review.stars} />
+        {review.text ? <Text>{review.text}</Text> : null}
+        {isAuthor && editable && (
+          <Button
+            compact
+            variant="secondary"
+            label={t('history.editReview')}
+            onPress={() => navigation.navigate('Review', { orderId: review.orderId })}
+          />
+        )}
+      </Plate>
+    </Section>
+  )
+}
+
+/** The record of an order that is over. */
+export function PastOrderDetails({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      <Outcome order={order} />
+      {order.providerId && order[otherSide(order)] ? (
+        <Plate>
+          <PartyCard order={order} contact />
+        </Plate>
+      ) : null}
+      <Plate>
+        <OrderSummary order={order} />
+      </Plate>
+      {order.review && <ReviewPlate review={order.review} isAuthor={order.viewer === 'client'} />}
+      {order.status === 'completed' && (
+        <Text variant="caption" color="inkMuted">
+          {t('history.paidDirectly')}
+        </Text>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,3 @@
+export * from './HistoryScreen'
+export * from './PastOrderDetails'
+export * from './PastOrderScreen'

@@ -1,0 +1,67 @@
+import type { Role } from '@cargo/domain'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Truck from 'lucide-react-native/icons/truck'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAction } from '../../data'
+import { openRoute } from '../../navigation/open'
+import { ROLE_TABS, useAppNavigation } from '../../navigation/routes'
+import { choosableRoles, switchRole, useUser } from '../../session'
+import { Icon, Row, Screen, Section, Segmented, Stack, space, Text } from '../../ui'
+import { PersonAvatar } from '../orders'
+import { AccountRows } from './AccountRows'
+import { EditProfileDialog } from './EditProfileDialog'
+import { NotificationSwitches } from './NotificationSwitches'
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const user = useUser()
+  const [editing, setEditing] = useState(false)
+  const changeRole = useAction(async (role: Role) => {
+    await switchRole(role)
+    await openRoute(role, 'Tabs', { screen: ROLE_TABS[role][0] })
+  })
+  return (
+    <Screen title={t('profile.title')} padded={false}>
+      <Row
+        leading={<PersonAvatar person={user} size={64} />}
+        trailing={<Icon as={Pencil} color="inkMuted" />}
+        label={t('profile.edit')}
+        onPress={() => setEditing(true)}
+      >
+        <Text variant="title">{user.name}</Text>
+        <Text color="inkMuted">{user.phone}</Text>
+      </Row>
+      <Stack style={{ paddingHorizontal: space.lg }}>
+        <Section title={t('profile.role')}>
+          <Segmented
+            label={t('profile.role')}
+            value={user.activeRole ?? 'client'}
+            options={choosableRoles(user).map((role) => ({ value: role, label: t(`common.role.${role}`) }))}
+            disabled={changeRole.disabled || changeRole.busy}
+            onChange={changeRole.run}
+          />
+        </Section>
+      </Stack>
+      {user.activeRole === 'provider' && (
+        <Section rows title={t('profile.work')}>
+          <Row
+            title={t('profile.vehicle')}
+            leading={<Icon as={Truck} />}
+            onPress={() => navigation.navigate('Verification')}
+          />
+          <Row
+            title={t('profile.jobs')}
+            leading={<Icon as={ClipboardList} />}
+            onPress={() => navigation.navigate('History')}
+          />
+        </Section>
+      )}
+      <NotificationSwitches user={user} />
+      <AccountRows />
+      {editing && <EditProfileDialog user={user} onClose={() => setEditing(false)} />}
+    </Screen>
+  )
+}
