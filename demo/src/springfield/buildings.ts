@@ -1,5 +1,5 @@
 import type { Tags } from '../osm/OsmPbfWriter'
-import { type Character, districtAt, fromHub } from './districts'
+import { type Character, districtAt, fromHub, HUB, RINGS } from './districts'
 import {
   along,
   bend,
@@ -133,7 +133,7 @@ function outlineOf({ middle, heading, width, depth }: Plot): Xy[] {
 }
 
 const SQUARE_METRES = 3
-const SQUARES_ACROSS = 4000
+const SQUARES_ACROSS = 3000
 const STREET_HALF_WIDTH = 8
 
 /** Remembers which ground is taken, in small squares. */
@@ -142,6 +142,7 @@ class Ground {
 
   constructor(streets: Street[]) {
     for (const [a, b] of streets.flatMap(({ line }) => segmentsOf(line))) {
+      if (distance(a, HUB) > RINGS.edge) continue
       const road = {
         middle: between(a, b, 0.5),
         heading: headingOf(a, b),

@@ -36,7 +36,7 @@ const ROWS: Row[] = [
   [
     'Abbey Quarter',
     'centre',
-    [125, 238],
+    [125, 215],
     INNER,
     165,
     'Chapel Cloister Priory Minster Belfry Candle Pilgrim Bishop Friar Vestry Steeple Chantry Deacon Temple Crown Castle Tower Guild Charter Herald Lantern Fountain Scholar Library',
@@ -44,10 +44,10 @@ const ROWS: Row[] = [
   [
     'Riverside',
     'flats',
-    [238, 295],
+    [215, 295],
     INNER,
     178,
-    'Ferry Anchor Barge Wharf Lock Weir Harbour Mariner Rope Compass Beacon Jetty Keel Rudder Sail Pilot',
+    'Ferry Anchor Barge Wharf Lock Weir Harbour Mariner Rope Compass Beacon Jetty Keel Rudder Sail Pilot Galley Helm Mast Tiller',
   ],
   [
     'Foundry Quarter',
@@ -84,7 +84,7 @@ const ROWS: Row[] = [
   [
     'Westbrook',
     'houses',
-    [165, 238],
+    [165, 215],
     MIDDLE,
     105,
     'Robin Finch Heron Swallow Kestrel Falcon Sparrow Linnet Plover Curlew Magpie Osprey Starling Thrush Wren Skylark Nightingale Kingfisher Pelican Raven Swift Dove Puffin Teal',
@@ -92,10 +92,10 @@ const ROWS: Row[] = [
   [
     'Southbank',
     'flats',
-    [238, 295],
+    [215, 295],
     MIDDLE,
     172,
-    'Amber Coral Garnet Jasper Opal Pearl Quartz Ruby Topaz Emerald Sapphire Crystal Marble Granite Slate Flint Onyx Agate Jade Basalt',
+    'Amber Coral Garnet Jasper Opal Pearl Quartz Ruby Topaz Emerald Sapphire Crystal Marble Granite Slate Flint Onyx Agate Jade Basalt Beryl Cobalt Mica Pumice Shale Zircon',
   ],
   [
     'Freight Yards',
@@ -116,7 +116,7 @@ const ROWS: Row[] = [
   [
     'Rosedale',
     'houses',
-    [222, 268],
+    [215, 258],
     OUTER,
     148,
     'Rose Tulip Daisy Violet Lilac Jasmine Poppy Iris Lavender Primrose Bluebell Heather Marigold Peony Aster Crocus Dahlia Lupin Orchid Snowdrop Camellia Lotus',

@@ -1,7 +1,8 @@
 import type { Tags } from '../osm/OsmPbfWriter'
 import { distance, headingOf, noise, radians, spaced, step, type Xy } from './geometry'
 
-export const EDGE = 4300
+/** The river, the railway and the main roads run on this far, so that they leave the screen rather than stop. */
+export const EDGE = 11_000
 
 export const riverY = (x: number): number => -560 - 0.16 * x + 230 * Math.sin(x / 850 + 0.6)
 export const railY = (x: number): number => 1850 - 0.3 * x
@@ -60,11 +61,26 @@ export const OPEN_SPACES: OpenSpace[] = [
   wood('Northgate Wood', [-3250, 2250], 380),
 ]
 
+/** Nameless woods, meadows and ponds around the town. */
+export const COUNTRYSIDE: OpenSpace[] = spaced(-EDGE, EDGE, 1500)
+  .flatMap((x) => spaced(-EDGE, EDGE, 1500).map((y): Xy => [x + 900 * noise([x, y]), y + 900 * noise([x, y], 1)]))
+  .filter((spot) => distance(spot, [-400, 200]) > 4700 && distance(spot, [0, 0]) < EDGE)
+  .filter((spot) => gapTo(riverY, spot) > 900 && noise(spot) < 0.5)
+  .map((centre) => {
+    const size = noise(centre, 2)
+    const natural = size < 0.12 ? 'water' : 'wood'
+    return {
+      centre,
+      radius: 160 + 560 * size,
+      tags: size > 0.5 && size < 0.75 ? { landuse: 'meadow' } : ({ natural } as Tags),
+    }
+  })
+
 function reachOf({ centre, radius }: OpenSpace, heading: number): number {
   const phase = noise(centre) * 6
   return (
     radius *
-    (1 + 0.13 * Math.sin(2 * heading + phase) + 0.08 * Math.sin(3 * heading - phase) + 0.03 * Math.sin(7 * heading))
+    (1 + 0.16 * Math.sin(2 * heading + phase) + 0.11 * Math.sin(3 * heading - phase) + 0.04 * Math.sin(5 * heading))
   )
 }
 

@@ -72,7 +72,7 @@ function isBuilt({ street: { district, highway }, line }: Stretch): boolean {
   const middle = along(line, length / 2)?.at
   if (!middle || !contains(district, middle) || [middle, ...line].some(isKeptOpen)) return false
   const hugsMainRoad = MAIN_ROADS.some((road) =>
-    road.line.some((spot) => distance(spot, middle) < Math.min(48, length / 4)),
+    road.line.some((spot) => distance(spot, middle) < Math.min(80, length / 3.2)),
   )
   return !hugsMainRoad && (highway === 'tertiary' || length < 100 || noise(middle) > SHARE_LEFT_OUT)
 }

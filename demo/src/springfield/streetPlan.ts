@@ -25,7 +25,7 @@ function ring(name: string, highway: string, metres: number, gapDegrees: number)
 const radial = (name: string, highway: string, degrees: number): Street => ({
   name,
   highway,
-  line: spaced(RINGS.circus - OVERSHOOT, EDGE - 200, POINT_GAP).map((metres) => fromHub(degrees, metres)),
+  line: spaced(RINGS.circus - OVERSHOOT, EDGE, POINT_GAP).map((metres) => fromHub(degrees, metres)),
 })
 
 const EMBANKMENT = RIVER_PARK_HALF_WIDTH + 14
@@ -38,7 +38,7 @@ export const MAIN_ROADS: Street[] = [
   radial(LOW_BRIDGE.street, 'secondary', 68),
   radial('North Avenue', 'primary', 125),
   radial('College Avenue', 'secondary', 165),
-  radial(WEAK_BRIDGE.street, 'secondary', 238),
+  radial(WEAK_BRIDGE.street, 'secondary', 215),
   radial('Bridge Avenue', 'primary', 295),
   { name: 'Industrial Street', highway: 'tertiary', line: spaced(-490, 2760, POINT_GAP).map((x) => [x, 34]) },
   { name: 'North Embankment', highway: 'tertiary', line: beside(riverY, EMBANKMENT, -3090, 1660) },

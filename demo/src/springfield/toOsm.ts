@@ -1,9 +1,11 @@
 import { OsmPbfWriter, type Tags } from '../osm/OsmPbfWriter'
-import { borderOf, DISTRICTS, HUB, middleOf } from './districts'
+import { borderOf, DISTRICTS, type District, HUB, middleOf } from './districts'
 import { bend, between, segmentsOf, toPoint, type Xy } from './geometry'
 import {
   beside,
+  COUNTRYSIDE,
   gapTo,
+  isKeptOpen,
   OPEN_SPACES,
   outlineOf,
   RIVER_PARK_HALF_WIDTH,
@@ -36,10 +38,10 @@ export function springfieldPbf(): Buffer {
 
   node(HUB, bend, { place: 'town', name: TOWN_NAME, note: 'A fictional sample town' })
   for (const district of DISTRICTS) {
-    node(middleOf(district), bend, { place: 'suburb', name: district.name })
+    node(labelSpotOf(district), bend, { place: 'suburb', name: district.name })
     area(borderOf(district), { landuse: district.character === 'works' ? 'industrial' : 'residential' })
   }
-  for (const space of OPEN_SPACES) area(outlineOf(space), space.tags)
+  for (const space of [...OPEN_SPACES, ...COUNTRYSIDE]) area(outlineOf(space), space.tags)
   area(
     riverStrip(() => RIVER_PARK_HALF_WIDTH),
     { landuse: 'grass' },
@@ -58,6 +60,14 @@ export function springfieldPbf(): Buffer {
   for (const [index, { refs, tags }] of ways.entries()) writer.way(index + 1, refs, tags)
   writer.flush()
   return Buffer.concat(chunks)
+}
+
+/** The district's middle, or near it where that is water or a park. */
+function labelSpotOf(district: District): Xy {
+  const middle = middleOf(district)
+  return (
+    [0, 320, -320, 480].map((north): Xy => [middle[0], middle[1] + north]).find((spot) => !isKeptOpen(spot)) ?? middle
+  )
 }
 
 function riverStrip(halfWidth: (x: number) => number): Xy[] {

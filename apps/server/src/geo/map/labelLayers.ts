@@ -30,7 +30,7 @@ export function labelLayers(colours: Palette): StyleLayer[] {
   }
   const limit = { 'text-font': font('Bold'), 'text-size': 12, 'text-padding': 24 }
   return [
-    label('road-label', 'road', { minzoom: 14, filter: ['!', mainRoads] }, streetName),
+    label('road-label', 'road', { minzoom: 14.2, filter: ['!', mainRoads] }, streetName),
     label('house-label', 'label', { minzoom: 16.5, filter: kindIs('house') }, { 'text-size': 11 }),
     label(
       'river-label',

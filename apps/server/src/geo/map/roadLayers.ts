@@ -11,7 +11,7 @@ const WIDTHS = {
   14: { motorway: 7.5, primary: 6.5, secondary: 5.5, tertiary: 4.2, street: 2.8, service: 1 },
   18: { motorway: 38, primary: 34, secondary: 30, tertiary: 26, street: 20, service: 9 },
 }
-const EDGES: Record<string, number> = { 6: 0.6, 11: 0.9, 14: 1.4, 18: 2.4 }
+const EDGES: Record<string, number> = { 6: 0.6, 11: 1.1, 14: 1.7, 18: 2.6 }
 
 function width(edges: number): Expression {
   const stops = Object.entries(WIDTHS).map(([zoom, widths]) => [
