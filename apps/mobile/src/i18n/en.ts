@@ -1,11 +1,16 @@
 import { sharedText } from '@cargo/domain'
+import { en as activeJob } from '../features/activeJob/text/en'
 import { en as activeOrder } from '../features/activeOrder/text/en'
 import { en as chat } from '../features/chat/text/en'
+import { en as earnings } from '../features/earnings/text/en'
+import { en as feed } from '../features/feed/text/en'
 import { en as history } from '../features/history/text/en'
 import { en as home } from '../features/home/text/en'
+import { en as moderation } from '../features/moderation/text/en'
 import { en as newOrder } from '../features/newOrder/text/en'
 import { en as notifications } from '../features/notifications/text/en'
 import { en as offers } from '../features/offers/text/en'
+import { en as orderDetail } from '../features/orderDetail/text/en'
 import { en as orders } from '../features/orders/text/en'
 import { en as places } from '../features/places/text/en'
 import { en as profile } from '../features/profile/text/en'
@@ -13,6 +18,7 @@ import { en as review } from '../features/review/text/en'
 import { en as signIn } from '../features/signIn/text/en'
 import { en as tracking } from '../features/tracking/text/en'
 import { en as uploads } from '../features/uploads/text/en'
+import { en as verification } from '../features/verification/text/en'
 import { en as map } from '../platform/map/text/en'
 import { common, unit } from './common'
 
@@ -36,4 +42,10 @@ export const en = {
   offers,
   places,
   review,
+  verification,
+  feed,
+  orderDetail,
+  activeJob,
+  earnings,
+  moderation,
 } as const

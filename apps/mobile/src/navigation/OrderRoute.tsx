@@ -5,8 +5,9 @@ import { OrderLoader } from '../features/orders'
 import { type ScreenProps, useAppNavigation } from './routes'
 import { orderScreens } from './screens'
 
-function screenFor({ viewer, status }: Order): ComponentType<{ order: Order }> {
+function screenFor({ viewer, status, chatOpen }: Order): ComponentType<{ order: Order }> {
   if (viewer === 'moderator') return orderScreens.moderatedJob
+  if (viewer === 'provider' && status === 'completed' && chatOpen) return orderScreens.jobDone
   if (!isActive(status)) return orderScreens.pastOrder
   if (viewer === 'bidder') return orderScreens.orderDetail
   if (viewer === 'provider') return orderScreens.activeJob

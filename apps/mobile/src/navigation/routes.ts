@@ -21,7 +21,7 @@ export type Routes = {
   Review: { orderId: string }
   /** The ids name an order to change, to post again, or to add another vehicle to. */
   NewOrder: { vehicleKind?: VehicleKind; editId?: string; repeatId?: string; besideId?: string } | undefined
-  Verification: undefined
+  Verification: { step?: 'vehicle' | 'terms' | 'documents' } | undefined
   Application: { userId: string }
 }
 

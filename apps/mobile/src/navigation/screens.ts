@@ -1,21 +1,29 @@
+import { ActiveJobScreen } from '../features/activeJob/ActiveJobScreen'
+import { JobDoneScreen } from '../features/activeJob/JobDoneScreen'
 import { ActiveOrderScreen } from '../features/activeOrder/ActiveOrderScreen'
 import { ChatScreen } from '../features/chat/ChatScreen'
+import { EarningsScreen } from '../features/earnings/EarningsScreen'
+import { FeedScreen } from '../features/feed/FeedScreen'
 import { HistoryScreen, PastOrderScreen } from '../features/history'
 import { HomeScreen } from '../features/home/HomeScreen'
+import { ApplicationScreen } from '../features/moderation/ApplicationScreen'
+import { JobScreen } from '../features/moderation/JobScreen'
+import { JobsScreen } from '../features/moderation/JobsScreen'
+import { QueueScreen } from '../features/moderation/QueueScreen'
 import { NewOrderScreen } from '../features/newOrder/NewOrderScreen'
 import { OffersScreen } from '../features/offers/OffersScreen'
+import { OrderDetailScreen } from '../features/orderDetail/OrderDetailScreen'
 import { ProfileScreen } from '../features/profile/ProfileScreen'
 import { ReviewScreen } from '../features/review/ReviewScreen'
-
-const Missing = (): null => null
+import { VerificationScreen } from '../features/verification/VerificationScreen'
 
 export const tabScreens = {
   Home: HomeScreen,
   Orders: HistoryScreen,
-  Work: Missing,
-  Earnings: Missing,
-  Queue: Missing,
-  Jobs: Missing,
+  Work: FeedScreen,
+  Earnings: EarningsScreen,
+  Queue: QueueScreen,
+  Jobs: JobsScreen,
   Profile: ProfileScreen,
 }
 
@@ -24,16 +32,17 @@ export const stackScreens = {
   History: HistoryScreen,
   Review: ReviewScreen,
   NewOrder: NewOrderScreen,
-  Verification: Missing,
-  Application: Missing,
+  Verification: VerificationScreen,
+  Application: ApplicationScreen,
 }
 
 /** What the Order route can show. */
 export const orderScreens = {
   offers: OffersScreen,
   activeOrder: ActiveOrderScreen,
-  orderDetail: Missing,
-  activeJob: Missing,
-  moderatedJob: Missing,
+  orderDetail: OrderDetailScreen,
+  activeJob: ActiveJobScreen,
+  jobDone: JobDoneScreen,
+  moderatedJob: JobScreen,
   pastOrder: PastOrderScreen,
 }

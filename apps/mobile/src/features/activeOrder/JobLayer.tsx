@@ -6,6 +6,18 @@ import { MapFrame, MapLine, PlacePin, VehicleMarker } from '../../platform/map'
 import { routeTarget } from '../places'
 import { useLiveJob } from './LiveJob'
 
+export function OrderPins({ order: { pickup, dropoff } }: { order: Order }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      <PlacePin kind="pickup" point={pickup} label={t('activeOrder.pickupPin', { address: pickup.address })} />
+      {dropoff && (
+        <PlacePin kind="dropoff" point={dropoff} label={t('activeOrder.dropoffPin', { address: dropoff.address })} />
+      )}
+    </>
+  )
+}
+
 /** The pins, the vehicle and the way that it still has to go. */
 export function JobLayer({ order, recentrings }: { order: Order; recentrings: number }): ReactElement {
   const { t } = useTranslation()
@@ -24,10 +36,7 @@ export function JobLayer({ order, recentrings }: { order: Order; recentrings: nu
         points={[...places, ...(position ? [position] : []), ...(route?.line ?? [])]}
       />
       {route && <MapLine points={route.line} dashed={route.source === 'estimate'} />}
-      <PlacePin kind="pickup" point={pickup} label={t('activeOrder.pickupPin', { address: pickup.address })} />
-      {dropoff && (
-        <PlacePin kind="dropoff" point={dropoff} label={t('activeOrder.dropoffPin', { address: dropoff.address })} />
-      )}
+      <OrderPins order={order} />
       {position && (
         <VehicleMarker
           point={position}

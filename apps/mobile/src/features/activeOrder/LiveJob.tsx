@@ -16,9 +16,13 @@ const LiveContext = createContext<Live>({ position: null, isStale: false, route:
 
 export const useLiveJob = (): Live => useContext(LiveContext)
 
+interface LiveJobProps {
+  order: Order
+  children: ReactNode
+}
+
 /** Holds what changes with every ping, so that only the parts that show it re-render. */
-export function LiveJob({ order, children }: { order: Order; children: ReactNode }): ReactElement {
-  const position = useProviderPosition(order)
+export function LiveJobAt({ order, position, children }: LiveJobProps & { position: Ping | null }): ReactElement {
   const now = useNow(TIMES.pingInterval)
   const isStale = position !== null && now - Date.parse(position.at) > TIMES.markerLifetime
   const route = useLiveRoute({
@@ -27,4 +31,8 @@ export function LiveJob({ order, children }: { order: Order; children: ReactNode
     vehicleKind: order.vehicleKind,
   })
   return <LiveContext value={{ position, isStale, route, now }}>{children}</LiveContext>
+}
+
+export function LiveJob(props: LiveJobProps): ReactElement {
+  return <LiveJobAt {...props} position={useProviderPosition(props.order)} />
 }

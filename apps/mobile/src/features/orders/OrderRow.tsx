@@ -1,15 +1,22 @@
 import { isActive, type Order, totalPrice } from '@cargo/domain'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import Star from 'lucide-react-native/icons/star'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { Badge, Row, Stack, Text, VehiclePlate } from '../../ui'
 import { StatusBadge } from './StatusBadge'
 
+interface OrderRowProps {
+  order: Order
+  onPress?(): void
+  /** More lines, at the foot of the row. */
+  children?: ReactNode
+}
+
 /** An order in a list, with what is new about it. It opens the order unless told otherwise. */
-export function OrderRow({ order, onPress }: { order: Order; onPress?(): void }): ReactElement {
+export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
@@ -41,6 +48,7 @@ export function OrderRow({ order, onPress }: { order: Order; onPress?(): void })
         )}
         {awaitsReview && <Badge icon={Star} label={t('orders.notRated')} />}
       </Stack>
+      {children}
     </Row>
   )
 }

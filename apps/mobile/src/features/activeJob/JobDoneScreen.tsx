@@ -1,0 +1,39 @@
+import type { Order } from '@cargo/domain'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../i18n'
+import { useAppNavigation } from '../../navigation/routes'
+import { Button, makeStyles, Plate, Screen, Text } from '../../ui'
+import { PastOrderDetails } from '../history'
+
+/** A completed job while its client can still be reached: what is owed, and by whom. */
+export function JobDoneScreen({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const styles = useStyles()
+  const navigation = useAppNavigation()
+  const { agreedPrice, agreedTotal, shiftCount } = order
+  return (
+    <Screen
+      back
+      title={t(`vehicle.${order.vehicleKind}`)}
+      footer={<Button label={t('activeJob.done.next')} onPress={() => navigation.popTo('Tabs', { screen: 'Work' })} />}
+    >
+      <Plate gap="xs" pad style={styles.sum}>
+        <Text variant="label" color="go" heading>
+          {t('activeJob.done.collect')}
+        </Text>
+        {agreedTotal !== null && <Text variant="display">{format.money(agreedTotal, order.currency)}</Text>}
+        {agreedPrice !== null && shiftCount !== null && (
+          <Text variant="strong">{format.price(agreedPrice, order)}</Text>
+        )}
+        <Text variant="caption">{t('activeJob.done.note')}</Text>
+      </Plate>
+      <PastOrderDetails order={order} />
+    </Screen>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  sum: { backgroundColor: colors.goSoft, borderColor: colors.go, borderWidth: 2 },
+}))

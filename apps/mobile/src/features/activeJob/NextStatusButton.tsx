@@ -1,0 +1,61 @@
+import { isUnderWay, nextStatus, type Order, type OrderStatus, statusWord, TIMES } from '@cargo/domain'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAction } from '../../data'
+import { useFormat } from '../../i18n'
+import { useAppNavigation } from '../../navigation/routes'
+import { api } from '../../session'
+import { Banner, Button, confirm } from '../../ui'
+import { useSettled } from '../../ui/useSettled'
+import { useHeldJobs } from '../feed/useHeldJobs'
+import { putOrder } from '../orders'
+import type { en } from './text/en'
+
+const GLOVE_HEIGHT = 68
+
+/** No status can be taken back, so the button rests after each, and the two costly ones ask first. */
+export function NextStatusButton({ order }: { order: Order }): ReactElement | null {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const navigation = useAppNavigation()
+  const isSettled = useSettled(order.status)
+  const otherJob = useHeldJobs().find(({ id, status }) => id !== order.id && isUnderWay(status))
+
+  async function isMeant(status: OrderStatus): Promise<boolean> {
+    const { shiftCount, scheduledAt, timeZone } = order
+    if (status === 'completed') {
+      return confirm({
+        title: t('activeJob.finish.title'),
+        message: shiftCount ? t('activeJob.finish.shifts', { count: shiftCount }) : t('activeJob.finish.message'),
+        confirmLabel: t('activeJob.finish.confirm'),
+        cancelLabel: t('activeJob.finish.dismiss'),
+      })
+    }
+    if (status !== 'enRoute' || Date.parse(scheduledAt) - Date.now() < TIMES.trip) return true
+    return confirm({
+      title: t('activeJob.early.title'),
+      message: t('activeJob.early.message', { time: format.dateTime(scheduledAt, timeZone) }),
+      confirmLabel: t('activeJob.early.confirm'),
+    })
+  }
+  const advance = useAction(async (status: OrderStatus) => {
+    if (await isMeant(status)) putOrder(await api.setStatus({ params: { id: order.id }, body: { status } }))
+  })
+
+  const status = nextStatus(order)
+  if (!status) return null
+  if (status === 'enRoute' && otherJob) {
+    const onPress = (): void => navigation.push('Order', { orderId: otherJob.id })
+    return <Banner title={t('activeJob.blocked.title')} action={{ label: t('activeJob.blocked.action'), onPress }} />
+  }
+  const word = statusWord({ status, dropoff: order.dropoff }) as keyof typeof en.next
+  return (
+    <Button
+      label={t(`activeJob.next.${word}`)}
+      busy={advance.busy}
+      disabled={advance.disabled || !isSettled}
+      style={{ minHeight: GLOVE_HEIGHT }}
+      onPress={() => advance.run(status)}
+    />
+  )
+}

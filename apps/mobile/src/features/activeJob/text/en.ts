@@ -1,0 +1,32 @@
+export const en = {
+  navigate: 'Navigate',
+  noNavigator: 'No app on this device can show the way',
+  booked: 'Booked: {{time}}',
+  next: {
+    enRoute: 'Set off',
+    loading: 'Start loading',
+    working: 'Start working',
+    inTransit: 'Start delivery',
+    completed: 'Complete job',
+  },
+  early: {
+    title: 'Set off already?',
+    message:
+      'This job starts later: {{time}}. Once you set off, the client sees where you are, and you take no orders for now.',
+    confirm: 'Yes, set off',
+  },
+  finish: {
+    title: 'Is the job done?',
+    message: 'The client is told at once. This cannot be undone.',
+    shifts_one: 'It was booked for {{count}} shift. The client is told at once, and this cannot be undone.',
+    shifts_other: 'Complete it only after all {{count}} shifts. The client is told at once, and this cannot be undone.',
+    confirm: 'Yes, it is done',
+    dismiss: 'Not yet',
+  },
+  blocked: { title: 'Finish your current job first', action: 'Open that job' },
+  done: {
+    collect: 'Collect from the client',
+    note: 'All of it is yours. The client pays you directly, and we take no fee.',
+    next: 'Back to work',
+  },
+} as const

@@ -1,0 +1,56 @@
+import { isUnderWay, type Order } from '@cargo/domain'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useFormat } from '../../i18n'
+import { MapView, RecentreButton, useMapAvailability } from '../../platform/map'
+import { Column, HazardStripe, Screen, Sheet, type SheetCover, space } from '../../ui'
+import { JobLayer } from './JobLayer'
+
+interface JobFrameProps {
+  order: Order
+  headline: ReactNode
+  footer: ReactNode
+  children: ReactNode
+}
+
+/** A running job as both sides see it: a sheet over the map, or a plain page where there is no map. */
+export function JobFrame({ order, headline, footer, children }: JobFrameProps): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const map = useMapAvailability()
+  const [cover, setCover] = useState<SheetCover>({ bottom: 0, left: 0 })
+  const [recentrings, setRecentrings] = useState(0)
+  const header = {
+    back: true,
+    title: t(`vehicle.${order.vehicleKind}`),
+    subtitle: order.agreedPrice === null ? undefined : format.price(order.agreedPrice, order),
+  }
+  const stripe = isUnderWay(order.status) && <HazardStripe />
+
+  if (!map.available) {
+    return (
+      <Screen {...header} padded={false} footer={footer}>
+        {stripe}
+        <Column style={{ paddingTop: stripe ? 0 : space.lg }}>
+          {headline}
+          {children}
+        </Column>
+      </Screen>
+    )
+  }
+  return (
+    <Screen {...header} wide scroll={false}>
+      {stripe}
+      <View style={{ flex: 1, overflow: 'hidden' }}>
+        <MapView label={t('activeOrder.map')} center={order.pickup} inset={cover} onUnavailable={map.onUnavailable}>
+          <JobLayer order={order} recentrings={recentrings} />
+        </MapView>
+        <RecentreButton above={cover.bottom} onPress={() => setRecentrings(recentrings + 1)} />
+        <Sheet header={headline} footer={footer} onCover={setCover}>
+          {children}
+        </Sheet>
+      </View>
+    </Screen>
+  )
+}

@@ -1,0 +1,52 @@
+export const en = {
+  title: 'Work',
+  region: '{{city}}, within {{radius}}',
+  showMap: 'Show the map',
+  showList: 'Show the list',
+  map: 'Map of open orders',
+  noMap: 'The map cannot be shown here. The list has the same orders.',
+  marker: '{{price}}, {{address}}',
+  cluster_one: '{{count}} order',
+  cluster_other: '{{count}} orders',
+  jobs: 'Your jobs',
+  orders: 'Open orders',
+  switch: {
+    label: 'Online',
+    on: 'You are online',
+    off: 'Go online',
+    onHint: 'Tap to go offline',
+    offHint: 'You are offline',
+    unapproved: 'Available once you are approved',
+  },
+  leave: {
+    title: 'Go offline?',
+    message_one: 'This withdraws your offer on an order for now.',
+    message_other: 'This withdraws your {{count}} offers on orders for now.',
+    confirm: 'Go offline',
+  },
+  locked: {
+    title: 'Orders are locked',
+    offline: 'Go online to see the open orders in your region and get alerts.',
+    pending: {
+      message: 'A moderator is checking your documents. You get a notification as soon as they decide.',
+      action: 'View application',
+    },
+    rejected: {
+      message: 'Correct what the moderator asked for, and send your application again.',
+      action: 'Fix and resend',
+    },
+    draft: {
+      message: 'Finish your application and send it for review.',
+      action: 'Finish application',
+    },
+  },
+  empty: {
+    title: 'No open orders',
+    message: 'Stay online: new orders appear here at once, with an alert. A wider region brings more.',
+    action: 'Change region',
+  },
+  away: '{{distance}} away',
+  to: 'To {{address}}',
+  ownOffer: 'Your offer: {{price}}',
+  clash: 'Clashes with your job',
+} as const

@@ -1,0 +1,83 @@
+import type { Order, Point, Route } from '@cargo/domain'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useFormat } from '../../i18n'
+import { MapFrame, MapLine, MapView, OwnPosition, useMapAvailability } from '../../platform/map'
+import { Rule, Screen, Stack, space, Text, useNow } from '../../ui'
+import { OrderPins } from '../activeOrder/JobLayer'
+import { OrderPrice, OrderSummary } from '../orders'
+import { useLiveRoute, useRouteText } from '../places'
+import { useLocation } from '../tracking/useLocation'
+import { useProviderProfile } from '../verification/useProviderProfile'
+import { OfferPanel } from './OfferPanel'
+
+const MAP_HEIGHT = 168
+
+function Leg({ label, route }: { label: string; route: Route | null }): ReactElement {
+  const routeText = useRouteText()
+  return (
+    <Stack style={{ flexGrow: 1, flexBasis: 140 }}>
+      <Text variant="label" color="inkMuted">
+        {label}
+      </Text>
+      <Text variant="strong">{route ? routeText(route) : '—'}</Text>
+    </Stack>
+  )
+}
+
+/** What the job is worth against how far it is: the way to the pickup, then the trip itself. */
+function Journey({ order, lastKnown }: { order: Order; lastKnown: Point | null }): ReactElement {
+  const { t } = useTranslation()
+  const map = useMapAvailability()
+  const from = useLocation().position ?? lastKnown
+  const { pickup, dropoff, vehicleKind } = order
+  const approach = useLiveRoute({ from, to: pickup, vehicleKind })
+  const trip = useLiveRoute({ from: pickup, to: dropoff, vehicleKind })
+  const points = [from, pickup, dropoff].filter((point) => point !== null)
+  return (
+    <>
+      {map.available && (
+        // A picture, so that a drag across it scrolls the page.
+        <View style={{ height: MAP_HEIGHT, pointerEvents: 'none' }}>
+          <MapView label={t('orderDetail.map')} center={pickup} onUnavailable={map.onUnavailable}>
+            <MapFrame id={`${order.revision} ${points.length}`} points={points} />
+            {approach && <MapLine points={approach.line} dashed={trip !== null || approach.source === 'estimate'} />}
+            {trip && <MapLine points={trip.line} dashed={trip.source === 'estimate'} />}
+            {from && <OwnPosition point={from} />}
+            <OrderPins order={order} />
+          </MapView>
+        </View>
+      )}
+      <Stack gap="md" style={{ paddingHorizontal: space.lg, paddingTop: map.available ? 0 : space.lg }}>
+        <OrderPrice order={order} />
+        <Stack row wrap gap="sm" style={{ alignItems: 'flex-start' }}>
+          <Leg label={t('orderDetail.toPickup')} route={approach} />
+          {dropoff && <Leg label={t('orderDetail.trip')} route={trip} />}
+        </Stack>
+        <Rule />
+      </Stack>
+    </>
+  )
+}
+
+export function OrderDetailScreen({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const now = useNow()
+  const { profile } = useProviderProfile()
+  return (
+    <Screen
+      back
+      padded={false}
+      title={t(`vehicle.${order.vehicleKind}`)}
+      subtitle={t('orderDetail.posted', { ago: format.ago(order.createdAt, now) })}
+      footer={profile && <OfferPanel order={order} profile={profile} />}
+    >
+      <Journey order={order} lastKnown={profile?.lastLocation ?? profile?.regionCenter ?? null} />
+      <Stack pad style={{ paddingTop: 0 }}>
+        <OrderSummary order={order} hidePrice />
+      </Stack>
+    </Screen>
+  )
+}

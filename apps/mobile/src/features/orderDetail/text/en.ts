@@ -1,0 +1,38 @@
+export const en = {
+  posted: 'Posted {{ago}}',
+  map: 'Map of the order',
+  toPickup: 'From you',
+  trip: 'The trip',
+  accept: 'Accept {{price}}',
+  offer: 'Offer your price',
+  change: 'Change price',
+  withdraw: 'Withdraw offer',
+  sent: 'Offer sent',
+  form: {
+    title: 'Your offer',
+    trip: 'Your price for the trip',
+    shift: 'Your price per shift',
+    clientPrice: 'The client offers {{price}}',
+    total: 'You collect',
+    noFee: 'The client pays you directly. There is no fee.',
+    replaces: 'This replaces your offer of {{price}}.',
+    send: 'Send offer',
+  },
+  pending: {
+    title: 'Your offer: {{price}}',
+    message: 'Waiting for the client to choose. You get an alert if it is you.',
+  },
+  withdrawn: { title: 'Offer withdrawn', message: 'Your offer of {{price}} no longer stands. You can make another.' },
+  declined: { title: 'Offer declined', message: 'The client did not take your offer of {{price}}.' },
+  changed: {
+    title: 'The client changed this order',
+    message: 'Read the price, place and time again before you offer.',
+    action: 'I have read it',
+  },
+  clash: {
+    title: 'This clashes with your job',
+    now: 'Finish your job at {{address}} before you take another for that time.',
+    booked: 'You are booked at {{address}}: {{time}}.',
+    action: 'Open that job',
+  },
+} as const

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { FormField, fieldMessage } from '../../ui'
+import { KindPicker } from '../newOrder/KindPicker'
+import type { ApplicationForm } from './application'
+
+export function VehicleStep({ form: { control } }: { form: ApplicationForm }): ReactElement {
+  const { t } = useTranslation()
+  const { field, fieldState } = useController({ control, name: 'vehicleKind' })
+  return (
+    <>
+      <KindPicker
+        label={t('verification.kind')}
+        value={field.value}
+        error={fieldMessage(fieldState.error)}
+        onChange={field.onChange}
+      />
+      <FormField
+        control={control}
+        name="plate"
+        label={t('verification.plate')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      <FormField
+        control={control}
+        name="capacityKg"
+        keypad="number"
+        label={t('verification.capacity')}
+        hint={t('verification.capacityHint')}
+        suffix={t('verification.kg')}
+      />
+    </>
+  )
+}
