@@ -23,8 +23,15 @@ function whileInFront(everyMs: number, action: () => void): () => void {
   return () => clearInterval(timer)
 }
 
+let probing = false
+
 /** Its outcome reaches `reachable`, as every call's does. */
-const probe = (): void => void api.health().catch(() => {})
+async function probe(): Promise<void> {
+  if (probing) return
+  probing = true
+  await api.health().catch(() => {})
+  probing = false
+}
 
 function catchUp(): void {
   void refreshUser()

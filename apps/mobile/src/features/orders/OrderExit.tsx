@@ -60,7 +60,7 @@ export function OrderExit({ order }: { order: Order }): ReactElement | null {
           <Text>{t(`orders.${way}.message`)}</Text>
           <FormField control={form.control} name="reason" label={t(`orders.${way}.field`)} multiline={way === 'help'} />
           {reasons.length > 0 && (
-            <Stack row wrap gap="sm">
+            <Stack gap="sm">
               {reasons.map((key) => {
                 const reason = t(`orders.reasons.${key}`)
                 return <Chip key={key} label={reason} onPress={() => form.setValue('reason', reason)} />

@@ -1,7 +1,8 @@
 import { codeEntrySchema, SECOND } from '@cargo/domain'
 import SquareTerminal from 'lucide-react-native/icons/square-terminal'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { BackHandler, Platform } from 'react-native'
 import { useAction } from '../../data'
 import { useFormat } from '../../i18n'
 import { showToast } from '../../platform/toast/toast'
@@ -32,6 +33,16 @@ export function CodeStep({ sent: { phone, resendAt }, onResent, onBack }: CodeSt
     { onError },
   )
   const submit = form.handleSubmit(({ code }) => verify.run(code))
+
+  // No navigator runs before sign-in, so Android's Back would close the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return
+    const handler = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack()
+      return true
+    })
+    return () => handler.remove()
+  }, [onBack])
 
   function onTyped(code: string): void {
     form.clearErrors()

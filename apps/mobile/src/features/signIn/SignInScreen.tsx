@@ -57,7 +57,7 @@ export function SignInScreen(): ReactElement {
           keypad="phone"
           label={t('signIn.phone')}
           hint={t('signIn.phoneHint')}
-          placeholder={config?.examplePhone}
+          placeholder={config && t('signIn.example', { phone: config.examplePhone })}
           onSubmitEditing={() => submit()}
         />
       </Column>

@@ -1,7 +1,8 @@
 export const en = {
-  tagline: 'Trucks and machines at the price that you agree. No fees.',
+  tagline: 'Trucks and machines at a price you agree on. No fees.',
   phone: 'Phone number',
   phoneHint: 'We text you a code. There is no password.',
+  example: 'e.g. {{phone}}',
   getCode: 'Get code',
   codeTitle: 'Enter the code',
   code: 'Code',
@@ -15,7 +16,7 @@ export const en = {
   welcome: {
     title: 'Welcome',
     name: 'Your name',
-    nameHint: 'The people whom you work with see it.',
+    nameHint: 'Clients and providers see this name.',
     role: 'What brings you here?',
     roleHint: 'You can switch at any time in Profile.',
     client: 'I need a vehicle. Post an order and choose from offers.',

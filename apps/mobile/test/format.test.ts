@@ -1,0 +1,33 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@cargo/domain'
+import { formatFor } from '../src/i18n'
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-DE' }, { languageTag: 'en-GB' }] }))
+
+const format = formatFor('en')
+const NOW = Date.parse('2030-03-10T18:30:00Z')
+
+beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(NOW))
+afterEach(() => jest.restoreAllMocks())
+
+test("days are named in the order's zone and written in the phone's variant of the language", () => {
+  expect(format.dateTime(NOW + HOUR, 'Asia/Tashkent')).toMatch(/^Tomorrow, 0?0:30$/)
+  expect(format.dateTime(NOW + HOUR, 'Europe/London')).toBe('Today, 19:30')
+  expect(format.dateTime(NOW - DAY, 'Europe/London')).toBe('Yesterday, 18:30')
+  expect(format.dateTime(NOW + 5 * DAY, 'Europe/London')).toMatch(/^Fri,? 15 Mar, 18:30$/)
+  expect(format.date(NOW - 100 * DAY, 'Europe/London')).toBe('30 Nov 2029')
+})
+
+test('ages count down to "just now", also when the time lies ahead of a slow clock', () => {
+  const ages = [-HOUR, 59 * SECOND, 4 * MINUTE, HOUR, 3 * DAY].map((age) => format.ago(NOW - age, NOW))
+  expect(ages).toEqual(['just now', 'just now', '4 min ago', '1 hour ago', '3 days ago'])
+})
+
+test('a weight is never rounded', () => {
+  expect([800, 1500, 1550, 25_000].map(format.weight)).toEqual(['800 kg', '1.5 t', '1,550 kg', '25 t'])
+})
+
+test('distances and durations are as exact as a driver needs', () => {
+  expect([0, 0.43, 0.99, 4.14, 23.6].map(format.distance)).toEqual(['50 m', '450 m', '1 km', '4.1 km', '24 km'])
+  expect([0, 59.7, 95].map(format.minutes)).toEqual(['1 min', '1 h', '1 h 35 min'])
+  expect([-5, 65 * SECOND, HOUR + SECOND].map(format.stopwatch)).toEqual(['0:00', '1:05', '1:00:01'])
+})
