@@ -1,5 +1,5 @@
 import { ApiError } from '@cargo/client'
-import { DOCUMENT_TYPES, type DocumentType, type ProviderProfile, profileFormSchema } from '@cargo/domain'
+import { DOCUMENT_TYPES, type DocumentType, LIMITS, type ProviderProfile, profileFormSchema } from '@cargo/domain'
 import { api } from '../../session'
 import type { Application } from './application'
 
@@ -32,11 +32,12 @@ export async function sendApplication(application: Application): Promise<Provide
   const saved = await api.saveProfile({ body: profileFormSchema.parse(application) })
   if (saved.status === 'approved') return saved
   const wanted = DOCUMENT_TYPES.flatMap((type) => application[type].map(({ url }) => ({ type, fileUrl: url })))
-  for (const document of saved.documents) {
-    if (!isAmong(wanted, document)) await api.removeDocument({ params: { id: document.id } })
-  }
-  for (const attachment of wanted) {
-    if (!isAmong(saved.documents, attachment)) await attach(attachment)
-  }
+  const added = wanted.filter((attachment) => !isAmong(saved.documents, attachment))
+  const dropped = saved.documents.filter((document) => !isAmong(wanted, document))
+  // Adding comes first while there is room: an application that lacks a document loses its place in the queue.
+  const room = LIMITS.documents - saved.documents.length
+  for (const attachment of added.slice(0, room)) await attach(attachment)
+  for (const { id } of dropped) await api.removeDocument({ params: { id } })
+  for (const attachment of added.slice(room)) await attach(attachment)
   return api.submitProfile()
 }

@@ -67,6 +67,12 @@ export function useApplicationForm(
     return unsubscribe
   }, [form, step])
 
+  // The profile on screen may have been a saved copy. A newer one replaces it, but never what was typed.
+  const savedValues = JSON.stringify(valuesOf(profile))
+  useEffect(() => {
+    if (!drafts.read(DRAFT_KEY)) form.reset(JSON.parse(savedValues))
+  }, [form, savedValues])
+
   function startFrom(saved: ProviderProfile | null): void {
     form.reset(valuesOf(saved))
     drafts.remove(DRAFT_KEY)
