@@ -26,6 +26,7 @@ const SETTING: Partial<Record<NotificationType, keyof NotificationSettings>> = {
   status: 'statuses',
   expired: 'statuses',
   delayed: 'statuses',
+  reminder: 'statuses',
   message: 'chat',
 }
 

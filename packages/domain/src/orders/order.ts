@@ -25,7 +25,7 @@ export type OrderViewer = (typeof ORDER_VIEWERS)[number]
 export const orderSchema = z.object({
   id: z.string(),
   viewer: z.enum(ORDER_VIEWERS),
-  version: z.int().describe('Grows with every change; of two copies, the higher is newer.'),
+  version: z.int().describe('A copy with a lower version is older.'),
   revision: z.int().describe('Grows when the client edits the order.'),
   clientId: z.string(),
   vehicleKind: z.enum(VEHICLE_KINDS),

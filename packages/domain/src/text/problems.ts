@@ -25,6 +25,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   not_pending: 409,
   application_changed: 409,
   profile_locked: 409,
+  profile_missing: 409,
   chat_closed: 409,
   review_closed: 409,
   has_active_order: 409,

@@ -1,0 +1,62 @@
+import { sql } from 'kysely'
+import type { Context } from '../context'
+import { removeUnusedFiles } from '../files/attachments'
+import { type Transaction, transact } from '../infra/transaction'
+
+/** Other people keep the jobs that they shared with this user, with nothing that the user wrote or uploaded. */
+async function eraseFromOrders({ db }: Transaction, userId: string): Promise<void> {
+  const posted = db.selectFrom('orders').select('id').where('clientId', '=', userId)
+  const involved = db
+    .selectFrom('orders')
+    .select('id')
+    .where((order) => order('clientId', '=', userId).or('providerId', '=', userId))
+  await db.deleteFrom('pushOutbox').where('orderId', 'in', involved).execute()
+  await db.deleteFrom('orderPhotos').where('orderId', 'in', posted).execute()
+  await db.deleteFrom('orders').where('clientId', '=', userId).where('providerId', 'is', null).execute()
+  await db
+    .updateTable('orders')
+    .set({
+      pickupAddress: '',
+      pickupLat: 0,
+      pickupLng: 0,
+      dropoffAddress: sql`case when "dropoffAddress" is not null then '' end`,
+      dropoffLat: null,
+      dropoffLng: null,
+      description: '',
+    })
+    .where('clientId', '=', userId)
+    .execute()
+  const shared = db.updateTable('orders').where('id', 'in', involved)
+  await shared.set({ plate: null }).where('providerId', '=', userId).execute()
+  await shared.set({ cancelReason: null }).where('cancelledBy', '=', userId).execute()
+  await shared.set({ helpReason: null }).where('helpRequestedBy', '=', userId).execute()
+  await db.deleteFrom('messages').where('senderId', '=', userId).execute()
+  await db.deleteFrom('offers').where('providerId', '=', userId).where('status', '!=', 'accepted').execute()
+  await db.updateTable('reviews').set({ text: '' }).where('clientId', '=', userId).execute()
+}
+
+/** What remains of the user is a random id, which other people's history points to. */
+async function eraseUser(tx: Transaction, userId: string): Promise<void> {
+  const { db } = tx
+  await eraseFromOrders(tx, userId)
+  await db.deleteFrom('profiles').where('userId', '=', userId).execute()
+  await db.deleteFrom('locationPings').where('providerId', '=', userId).execute()
+  await db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute()
+  await db.updateTable('files').set({ checkAt: tx.now }).where('ownerId', '=', userId).execute()
+  await db
+    .updateTable('users')
+    .set({ name: '', photoId: null, city: '', isClient: 0, isProvider: 0, activeRole: null, notifications: '{}' })
+    .where('id', '=', userId)
+    .execute()
+}
+
+export async function eraseDeletedUsers(context: Context): Promise<void> {
+  const { db, clock, engine } = context
+  const due = await db.selectFrom('users').select('id').where('eraseAt', '<=', clock.now()).execute()
+  if (due.length === 0) return
+  for (const { id } of due) await transact(context, (tx) => eraseUser(tx, id))
+  await removeUnusedFiles(context)
+  await engine.scrub(db)
+  // Last, so that an interrupted erasure runs again.
+  for (const { id } of due) await db.updateTable('users').set({ eraseAt: null }).where('id', '=', id).execute()
+}

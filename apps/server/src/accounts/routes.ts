@@ -1,0 +1,18 @@
+import { contract } from '@cargo/domain'
+import type { Context } from '../context'
+import { DONE, type Router } from '../http/router'
+import { getMe, registerDevice, updateMe } from './account'
+import { deleteMe, signOut } from './leaving'
+import { refreshSession } from './sessions'
+import { requestCode, verifyCode } from './signIn'
+
+export function accountRoutes(route: Router, context: Context): void {
+  route(contract.requestCode, ({ body, network, language }) => requestCode(context, { ...body, network, language }))
+  route(contract.verifyCode, ({ body, network, language }) => verifyCode(context, { ...body, network, language }))
+  route(contract.refreshSession, ({ body }) => refreshSession(context, body.refreshToken))
+  route(contract.signOut, ({ caller }) => signOut(context, caller).then(DONE))
+  route(contract.getMe, ({ caller }) => getMe(context, caller))
+  route(contract.updateMe, ({ caller, body }) => updateMe(context, caller, body))
+  route(contract.deleteMe, ({ caller }) => deleteMe(context, caller).then(DONE))
+  route(contract.registerDevice, ({ caller, body }) => registerDevice(context, caller, body.pushToken).then(DONE))
+}

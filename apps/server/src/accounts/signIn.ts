@@ -1,0 +1,96 @@
+import { randomInt } from 'node:crypto'
+import { type Language, SECOND, type SignedIn, TIMES, translate } from '@cargo/domain'
+import { v7 as uuid } from 'uuid'
+import type { Context } from '../context'
+import type { UserRow } from '../infra/database/tables'
+import { fieldRefusal, Refusal } from '../infra/refusal'
+import { type Transaction, transact } from '../infra/transaction'
+import { readPhone } from './phone'
+import { startSession } from './sessions'
+import { countSignInEvent, enforceCodeLimits, enforceTryLimit, type SignInSource } from './signInLimits'
+import { userView } from './users'
+
+interface SignInRequest {
+  phone: string
+  network: string
+  language: Language
+}
+
+function identify({ settings, hash }: Context, request: SignInRequest): { phone: string; source: SignInSource } {
+  const phone = readPhone(request.phone, settings.PHONE_COUNTRIES)
+  return { phone, source: { phoneHash: hash('phone', phone), networkHash: hash('network', request.network) } }
+}
+
+const findCode = ({ db }: Transaction, phoneHash: string) =>
+  db.selectFrom('signInCodes').selectAll().where('phoneHash', '=', phoneHash).executeTakeFirst()
+
+export async function requestCode(
+  context: Context,
+  request: SignInRequest,
+): Promise<{ phone: string; resendAfterSeconds: number }> {
+  const { phone, source } = identify(context, request)
+  const { phoneHash } = source
+  const code = String(randomInt(1_000_000)).padStart(6, '0')
+  const codeHash = context.hash('code', phone + code)
+  const eventId = await transact(context, async (tx) => {
+    await context.engine.lockName(tx.db, 'sign-in codes')
+    const retryAfterMs = ((await findCode(tx, phoneHash))?.sentAt ?? 0) + TIMES.codeResend - tx.now
+    if (retryAfterMs > 0) throw new Refusal('resend_too_soon', { retryAfterMs })
+    await enforceCodeLimits(tx, source)
+    await tx.db
+      .insertInto('signInCodes')
+      .values({ phoneHash, codeHash, sentAt: tx.now })
+      .onConflict((conflict) => conflict.column('phoneHash').doUpdateSet({ codeHash, sentAt: tx.now }))
+      .execute()
+    return countSignInEvent(tx, 'code', source)
+  })
+  try {
+    await context.sendSms({ to: phone, text: translate(request.language, 'sms.code', { code }) })
+  } catch (error) {
+    // The relay's address can hold its password, so only the kind of failure is logged.
+    context.log.error({ reason: String(error).replace(/https?:\S+/g, '…') }, 'could not send a sign-in code')
+    // The person may try again at once. The attempt still counts for the network and the day: it may have been billed.
+    await context.db
+      .deleteFrom('signInCodes')
+      .where('phoneHash', '=', phoneHash)
+      .where('codeHash', '=', codeHash)
+      .execute()
+    await context.db.updateTable('signInEvents').set({ phoneHash: null }).where('id', '=', eventId).execute()
+    throw new Refusal('sms_failed')
+  }
+  return { phone, resendAfterSeconds: TIMES.codeResend / SECOND }
+}
+
+async function findOrCreateUser(tx: Transaction, phone: string, language: Language): Promise<UserRow> {
+  const known = tx.db.selectFrom('users').selectAll().where('phone', '=', phone)
+  const blank = { name: '', city: '', isClient: 0, isProvider: 0, notifications: '{}' } as const
+  return (
+    (await tx.context.engine.lockRows(known).executeTakeFirst()) ??
+    tx.db
+      .insertInto('users')
+      .values({ ...blank, id: uuid(), phone, language, createdAt: tx.now })
+      .returningAll()
+      .executeTakeFirstOrThrow()
+  )
+}
+
+export async function verifyCode(context: Context, request: SignInRequest & { code: string }): Promise<SignedIn> {
+  const { phone, source } = identify(context, request)
+  const signedIn = await transact(context, async (tx) => {
+    await context.engine.lockName(tx.db, source.phoneHash)
+    await enforceTryLimit(tx, source)
+    const sent = await findCode(tx, source.phoneHash)
+    if (!sent) return null
+    if (tx.now > sent.sentAt + TIMES.codeLifetime) throw fieldRefusal('code', 'codeExpired', 'code_expired')
+    if (sent.codeHash !== context.hash('code', phone + request.code)) {
+      // Returned and not thrown, so that the wrong try is committed.
+      await countSignInEvent(tx, 'wrongTry', source)
+      return null
+    }
+    await tx.db.deleteFrom('signInCodes').where('phoneHash', '=', source.phoneHash).execute()
+    const user = await findOrCreateUser(tx, phone, request.language)
+    return { ...(await startSession(tx, user.id)), user: userView(user, context.settings) }
+  })
+  if (!signedIn) throw fieldRefusal('code', 'codeIncorrect', 'code_incorrect')
+  return signedIn
+}

@@ -1,0 +1,29 @@
+import type { Settings } from '../infra/settings'
+import { startServer } from '../server'
+import { stopOnSignal } from './lifetime'
+
+function welcome(url: string, settings: Settings): string {
+  const { SMS_RELAY_URL, MODERATOR_PHONES, DATABASE_URL, DATA_DIR } = settings
+  const codes = SMS_RELAY_URL
+    ? `sent through the relay at ${new URL(SMS_RELAY_URL).host}`
+    : 'printed here; set SMS_RELAY_URL to text them'
+  const moderators =
+    MODERATOR_PHONES.length > 0
+      ? `${MODERATOR_PHONES.length}, named by MODERATOR_PHONES`
+      : 'none yet; put MODERATOR_PHONES=+77011234567 (your number) in .env and restart'
+  return `
+Cargo Transport Booking is ready.
+
+  App            ${url}/app/
+  API            ${url}/docs
+  Sign-in codes  ${codes}
+  Moderators     ${moderators}
+  Data           ${DATABASE_URL ? `PostgreSQL, with files in ${DATA_DIR}` : DATA_DIR}
+`
+}
+
+export async function serve(settings: Settings, webDir: string): Promise<void> {
+  const server = await startServer(settings, { webDir })
+  stopOnSignal(server.stop)
+  console.log(welcome(server.url, settings))
+}

@@ -1,0 +1,35 @@
+import type { Logger } from 'pino'
+import type { Geography } from './geo/geography'
+import type { Bus } from './infra/bus'
+import type { Clock } from './infra/clock'
+import type { Engine } from './infra/database/engines'
+import type { Database } from './infra/database/tables'
+import type { PushService } from './infra/expoPush'
+import type { KeyedHash } from './infra/secret'
+import type { Settings } from './infra/settings'
+import type { SmsSender } from './infra/sms'
+import type { Storage } from './infra/storage'
+import type { Presence } from './presence/presence'
+
+/** What one running server is made of. */
+export interface Context {
+  settings: Settings
+  log: Logger
+  clock: Clock
+  db: Database
+  engine: Engine
+  hash: KeyedHash
+  bus: Bus
+  storage: Storage
+  sendSms: SmsSender
+  push: PushService
+  geography: Geography
+  presence: Presence
+}
+
+/** Who is asking. Other roles can change, so use cases read them from the database. */
+export interface Caller {
+  id: string
+  sessionId: string
+  isModerator: boolean
+}

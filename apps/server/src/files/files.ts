@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto'
+import type { Readable } from 'node:stream'
+import { LIMITS, type Upload } from '@cargo/domain'
+import { lockCaller } from '../accounts/users'
+import type { Caller, Context } from '../context'
+import type { FileRow } from '../infra/database/tables'
+import { found, Refusal } from '../infra/refusal'
+import { transact } from '../infra/transaction'
+import { loadViewer, standingOf } from '../orders/access'
+import { loadOrders } from '../orders/orderRecord'
+import { UNUSED_FILE_LIFETIME } from './attachments'
+import { fileUrlOf, isPhoto, thumbnailKey } from './fileUrl'
+import { prepareUpload } from './prepareUpload'
+
+export async function uploadFile(context: Context, caller: Caller, original: Buffer): Promise<Upload> {
+  const { contentType, bytes, thumbnail } = await prepareUpload(original)
+  const id = randomUUID()
+  // The row comes first, so that no crash leaves bytes that erasure cannot find.
+  await transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    const { stored } = await tx.db
+      .selectFrom('files')
+      .select(({ fn }) => fn.sum<number | null>('bytes').as('stored'))
+      .where('ownerId', '=', caller.id)
+      .executeTakeFirstOrThrow()
+    if ((stored ?? 0) + bytes.length > LIMITS.storedBytesPerUser) throw new Refusal('limit_reached')
+    const file = { id, ownerId: caller.id, contentType, bytes: bytes.length, checkAt: tx.now + UNUSED_FILE_LIFETIME }
+    await tx.db.insertInto('files').values(file).execute()
+  })
+  await Promise.all([context.storage.put(id, bytes), thumbnail && context.storage.put(thumbnailKey(id), thumbnail)])
+  return { url: fileUrlOf(id), contentType }
+}
+
+async function mayRead({ db }: Context, caller: Caller, file: FileRow & { photoId: string | null }): Promise<boolean> {
+  // A profile photo's address is given only to people who deal with its owner, and cannot be guessed.
+  if (file.ownerId === caller.id || file.photoId === file.id) return true
+  const asDocument = db.selectFrom('documents').select('id').where('fileId', '=', file.id)
+  if (caller.isModerator && (await asDocument.executeTakeFirst())) return true
+  const showingIt = db.selectFrom('orderPhotos').select('orderId').where('fileId', '=', file.id)
+  const orders = await loadOrders(db, (all) => all.where('orders.id', 'in', showingIt))
+  const viewer = await loadViewer(db, caller)
+  return orders.some((order) => standingOf(order, viewer) !== null)
+}
+
+export async function readFile(
+  context: Context,
+  caller: Caller,
+  { id, wantsThumbnail }: { id: string; wantsThumbnail: boolean },
+): Promise<{ contentType: string; stream: Readable }> {
+  const file = found(
+    await context.db
+      .selectFrom('files')
+      .innerJoin('users', 'users.id', 'files.ownerId')
+      .selectAll('files')
+      .select('users.photoId')
+      .where('files.id', '=', id)
+      .where('users.deletionRequestedAt', 'is', null)
+      .executeTakeFirst(),
+  )
+  if (!(await mayRead(context, caller, file))) throw new Refusal('not_found')
+  const key = wantsThumbnail && isPhoto(file) ? thumbnailKey(id) : id
+  return { contentType: file.contentType, stream: await context.storage.get(key) }
+}

@@ -1,0 +1,99 @@
+import { type AppConfig, contract, MINUTE } from '@cargo/domain'
+import helmet from '@fastify/helmet'
+import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify'
+import { validatorCompiler } from 'fastify-type-provider-zod'
+import type { Authenticator } from '../accounts/authenticator'
+import { examplePhone } from '../accounts/phone'
+import { accountRoutes } from '../accounts/routes'
+import { chatRoutes } from '../chat/routes'
+import type { Context } from '../context'
+import { fileRoutes } from '../files/routes'
+import { geoRoutes } from '../geo/routes'
+import { Refusal } from '../infra/refusal'
+import { moderationRoutes } from '../moderation/routes'
+import { offerRoutes } from '../offers/routes'
+import { orderRoutes } from '../orders/routes'
+import { presenceRoutes } from '../presence/routes'
+import { providerRoutes } from '../providers/routes'
+import { reviewRoutes } from '../reviews/routes'
+import { serveApiDocs } from './apiDocs'
+import { installGate } from './gate'
+import { sendProblem } from './problems'
+import { DONE, type Router, routerFor } from './router'
+import { serveWebApp } from './webApp'
+
+export interface AppOptions {
+  /** The web export, served at /app/. */
+  webDir?: string
+  /** Only the demo passes this. */
+  demo?: { config: NonNullable<AppConfig['demo']>; addRoutes(route: Router): void }
+  /** Hears each route as it is added. */
+  onRoute?(route: { method: string; url: string }): void
+}
+
+const BODY_BYTES = 256 * 1024
+
+/** Many HTTP clients name JSON as the type even when they send nothing. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error')
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null, undefined)
+    else void parse(request, body, done)
+  })
+}
+
+export async function buildApp(
+  context: Context,
+  authenticate: Authenticator,
+  options: AppOptions,
+): Promise<FastifyInstance> {
+  const { settings } = context
+  const app = fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    // Addresses hold positions and search text.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_BYTES,
+    requestTimeout: 5 * MINUTE,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    frameworkErrors: sendProblem,
+  })
+  app.addHook('onRoute', ({ method, url }) => {
+    for (const one of [method].flat()) options.onRoute?.({ method: one, url })
+  })
+  app.setValidatorCompiler(validatorCompiler)
+  // Views list their fields, and the tests check each reply against its schema.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply))
+  app.setErrorHandler(sendProblem)
+  app.setNotFoundHandler((request, reply) => sendProblem(new Refusal('not_found'), request, reply))
+  acceptEmptyJson(app)
+  // Map tile services ask for a referrer, and whether to insist on HTTPS is for the proxy that serves it.
+  await app.register(helmet, { contentSecurityPolicy: false, hsts: false, referrerPolicy: { policy: 'strict-origin' } })
+  installGate(app, authenticate, settings)
+  await serveApiDocs(app)
+  if (options.webDir) await serveWebApp(app, options.webDir)
+
+  const route = routerFor(app)
+  const config: AppConfig = {
+    examplePhone: examplePhone(settings.PHONE_COUNTRIES),
+    codesInTerminal: !settings.SMS_RELAY_URL,
+    demo: options.demo?.config ?? null,
+  }
+  route(contract.health, DONE)
+  route(contract.getConfig, () => config)
+  const subjects = [
+    accountRoutes,
+    providerRoutes,
+    presenceRoutes,
+    orderRoutes,
+    offerRoutes,
+    chatRoutes,
+    reviewRoutes,
+    moderationRoutes,
+  ]
+  for (const addRoutes of subjects) addRoutes(route, context)
+  await app.register((scope) => fileRoutes(scope, context))
+  await app.register(async (scope) => geoRoutes(scope, context))
+  options.demo?.addRoutes(route)
+  return app
+}

@@ -1,0 +1,51 @@
+import type { Endpoint } from '@cargo/domain'
+import type { FastifyInstance } from 'fastify'
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible'
+import type { Authenticator } from '../accounts/authenticator'
+import type { Caller } from '../context'
+import { Refusal } from '../infra/refusal'
+import type { Settings } from '../infra/settings'
+import { networkOf } from './network'
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    caller: Caller
+  }
+  interface FastifyContextConfig {
+    access?: Endpoint['access']
+  }
+}
+
+/** A mobile carrier puts many people behind one address. */
+const NETWORK_ALLOWANCE = 10
+
+/** Every route needs a session unless its config says `public`. Runs before the body is read. */
+export function installGate(app: FastifyInstance, authenticate: Authenticator, settings: Settings): void {
+  const perUser = new RateLimiterMemory({ points: settings.REQUESTS_PER_MINUTE, duration: 60 })
+  const perNetwork = new RateLimiterMemory({ points: settings.REQUESTS_PER_MINUTE * NETWORK_ALLOWANCE, duration: 60 })
+  app.decorateRequest('caller')
+  app.addHook('onRequest', async (request, reply) => {
+    const { access } = request.routeOptions.config
+    const isPublic = access === 'public' || request.is404
+    const token = isPublic ? undefined : /^Bearer +(\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1]
+    const caller = token ? await authenticate(token) : null
+    await (caller ? perUser.consume(caller.id) : perNetwork.consume(networkOf(request.ip))).catch(
+      ({ msBeforeNext }: RateLimiterRes) => {
+        throw new Refusal('rate_limited', { retryAfterMs: msBeforeNext })
+      },
+    )
+    if (isPublic) return
+    reply.header('cache-control', 'no-store')
+    if (!caller) throw new Refusal('not_signed_in')
+    if (access === 'moderator' && !caller.isModerator) throw new Refusal('role_required')
+    request.caller = caller
+  })
+}
+
+/** For routes that a plugin adds, whose config we cannot write. */
+export function makeScopePublic(scope: FastifyInstance): void {
+  scope.addHook('onRoute', (route) => {
+    route.config = Object.assign(route.config ?? {}, { access: 'public' as const })
+  })
+}

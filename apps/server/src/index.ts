@@ -1,0 +1,5 @@
+export type { Router } from './http/router'
+export type { Clock } from './infra/clock'
+export { readSettings, type Settings, SetupError } from './infra/settings'
+export type { Sms, SmsSender } from './infra/sms'
+export { type RunningServer, type ServerOptions, startServer } from './server'

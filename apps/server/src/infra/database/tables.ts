@@ -1,0 +1,195 @@
+import type {
+  DocumentType,
+  Language,
+  NotificationType,
+  OfferStatus,
+  OrderStatus,
+  ProviderStatus,
+  Role,
+  Route,
+  VehicleKind,
+} from '@cargo/domain'
+import type { Generated, Kysely, Selectable } from 'kysely'
+
+// Times are milliseconds since 1970, and booleans are 0 or 1, on both databases.
+export type Flag = 0 | 1
+export const flag = (value: boolean): Flag => (value ? 1 : 0)
+
+export interface UserRow {
+  id: string
+  phone: string | null
+  name: string
+  photoId: string | null
+  isClient: Flag
+  isProvider: Flag
+  activeRole: Role | null
+  city: string
+  language: Language
+  /** JSON: the notification settings that the user has changed. */
+  notifications: string
+  createdAt: number
+  deletionRequestedAt: number | null
+  eraseAt: number | null
+}
+
+export interface SessionRow {
+  id: string
+  userId: string
+  sessionHash: string
+  sessionExpiresAt: number
+  refreshHash: string
+  refreshExpiresAt: number
+  previousRefreshHash: string | null
+  /** When the current tokens were first used, which proves that the device got them. */
+  confirmedAt: number | null
+  pushToken: string | null
+}
+
+export interface ProfileRow {
+  userId: string
+  vehicleKind: VehicleKind
+  plate: string
+  capacityKg: number
+  shiftRate: number
+  tripRateFrom: number | null
+  regionLat: number
+  regionLng: number
+  regionRadiusKm: number
+  status: ProviderStatus
+  revision: number
+  rejectReason: string | null
+  submittedAt: number | null
+  online: Flag
+  ratingAvg: number
+  ratingCount: number
+}
+
+interface OrdersTable {
+  id: string
+  clientId: string
+  version: Generated<number>
+  revision: Generated<number>
+  status: OrderStatus
+  vehicleKind: VehicleKind
+  pickupAddress: string
+  pickupLat: number
+  pickupLng: number
+  dropoffAddress: string | null
+  dropoffLat: number | null
+  dropoffLng: number | null
+  isBooking: Flag
+  scheduledAt: number
+  expiresAt: number
+  description: string
+  weightKg: number | null
+  /** Null for an order priced by the trip. */
+  shiftCount: number | null
+  clientPrice: number | null
+  currency: string
+  timeZone: string
+  excludedProviderId: string | null
+  alertedCount: Generated<number>
+  acceptedOfferId: string | null
+  providerId: string | null
+  /** As it was at acceptance. */
+  plate: string | null
+  agreedPrice: number | null
+  agreedTotal: number | null
+  cancelledBy: string | null
+  cancelReason: string | null
+  helpRequestedAt: number | null
+  helpRequestedBy: string | null
+  helpReason: string | null
+  delayed: Generated<Flag>
+  remindAt: number | null
+  messageCount: Generated<number>
+  clientUnread: Generated<number>
+  providerUnread: Generated<number>
+  createdAt: number
+  acceptedAt: number | null
+  endedAt: number | null
+  /** Set on completion alone: the week that the job's earnings count in. */
+  weekStart: string | null
+}
+export type OrderRow = Selectable<OrdersTable>
+
+export interface OfferRow {
+  id: string
+  orderId: string
+  providerId: string
+  price: number
+  total: number
+  currency: string
+  isClientPrice: Flag
+  etaMin: number
+  distanceKm: number
+  etaSource: Route['source']
+  status: OfferStatus
+  createdAt: number
+}
+
+export interface MessageRow {
+  id: string
+  orderId: string
+  senderId: string
+  text: string
+  key: string | null
+  sentAt: number
+}
+
+export interface ReviewRow {
+  id: string
+  orderId: string
+  clientId: string
+  providerId: string
+  stars: number
+  text: string
+  createdAt: number
+  editedAt: number | null
+}
+
+export interface FileRow {
+  id: string
+  /** Null once the file is being removed. */
+  ownerId: string | null
+  contentType: string
+  bytes: number
+  /** When to remove it if nothing uses it. */
+  checkAt: number | null
+}
+
+export interface PushRow {
+  id: string
+  sessionId: string
+  orderId: string | null
+  type: NotificationType
+  /** JSON: the notification. */
+  payload: string
+  /** Lower goes first. */
+  rank: number
+  attempts: number
+  dueAt: number
+  expiresAt: number
+}
+
+export interface Tables {
+  secrets: { name: string; value: string }
+  users: UserRow
+  sessions: SessionRow
+  signInCodes: { phoneHash: string; codeHash: string; sentAt: number }
+  signInEvents: { id: string; kind: 'code' | 'wrongTry'; phoneHash: string | null; networkHash: string; at: number }
+  files: FileRow
+  profiles: ProfileRow
+  documents: { id: string; providerId: string; type: DocumentType; fileId: string; uploadedAt: number }
+  locationPings: { providerId: string; orderId: string | null; lat: number; lng: number; at: number }
+  orders: OrdersTable
+  orderPhotos: { orderId: string; fileId: string; position: number }
+  offers: OfferRow
+  messages: MessageRow
+  reviews: ReviewRow
+  idempotencyKeys: { userId: string; key: string; requestHash: string; entityId: string; createdAt: number }
+  pushOutbox: PushRow
+  pushTickets: { id: string; sessionId: string; pushToken: string; sentAt: number; checkAt: number }
+}
+
+export type Database = Kysely<Tables>

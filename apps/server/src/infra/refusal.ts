@@ -1,0 +1,30 @@
+import { type IssueKey, issue, type ProblemCode } from '@cargo/domain'
+import type { z } from 'zod'
+
+export interface FieldIssue {
+  field: string
+  /** Made by `issue`; the error handler puts it into the caller's language. */
+  message: string
+}
+
+/** The one error that use cases throw. Anything else is a fault of ours. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ProblemCode,
+    readonly details: { issues?: FieldIssue[]; retryAfterMs?: number } = {},
+  ) {
+    super(code)
+  }
+}
+
+export const fieldRefusal = (field: string, key: IssueKey, code: ProblemCode = 'invalid_input'): Refusal =>
+  new Refusal(code, { issues: [{ field, message: issue(key) }] })
+
+export const inputRefusal = ({ issues }: z.ZodError): Refusal =>
+  new Refusal('invalid_input', { issues: issues.map(({ path, message }) => ({ field: path.join('.'), message })) })
+
+/** "Missing" and "not yours" get the same answer. */
+export function found<Value>(value: Value | null | undefined): Value {
+  if (value === null || value === undefined) throw new Refusal('not_found')
+  return value
+}

@@ -1,0 +1,97 @@
+import { resolve } from 'node:path'
+import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max'
+import { z } from 'zod'
+
+const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
+
+const count = (fallback: number) => z.coerce.number({ error: 'must be a number' }).int().positive().default(fallback)
+
+const commaList = z
+  .string()
+  .default('')
+  .transform((list) =>
+    list
+      .split(/[,;]/)
+      .map((item) => item.trim())
+      .filter(Boolean),
+  )
+
+const country = z
+  .string()
+  .toUpperCase()
+  .refine(isSupportedCountry, { error: ({ input }) => `"${input}" is not a two-letter country code` })
+  .transform((code) => code as CountryCode)
+
+const headers = z
+  .string()
+  .default('{}')
+  .transform((json, context): unknown => {
+    try {
+      return JSON.parse(json)
+    } catch {
+      context.addIssue('must be a JSON object, such as {"Authorization": "Bearer …"}')
+      return z.NEVER
+    }
+  })
+  .pipe(z.record(z.string(), z.string()))
+
+const settingsSchema = z
+  .object({
+    PORT: z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z
+      .string()
+      .default('./data')
+      .transform((path) => resolve(path)),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://' })
+      .optional(),
+    MODERATOR_PHONES: commaList,
+    PHONE_COUNTRIES: commaList.pipe(z.array(country)),
+    SMS_RELAY_URL: httpUrl.optional(),
+    SMS_RELAY_METHOD: z
+      .string()
+      .toUpperCase()
+      .pipe(z.enum(['GET', 'POST']))
+      .default('POST'),
+    SMS_RELAY_HEADERS: headers,
+    SMS_RELAY_BODY: z.string().default('{"to": "{to}", "text": "{text}"}'),
+    CODES_PER_IP_HOUR: count(30),
+    CODES_PER_NUMBER_DAY: count(20),
+    CODES_PER_DAY: count(5000),
+    REQUESTS_PER_MINUTE: count(3000),
+    TRUSTED_PROXIES: commaList.pipe(
+      z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], { error: 'must list IP addresses or ranges' })),
+    ),
+    EXPO_BASE_URL: httpUrl.default('https://exp.host'),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
+    MAP_STYLE_URL: httpUrl.optional(),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
+  })
+  .transform((settings, context) => {
+    const complain = (name: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [name], message })
+    if (settings.SMS_RELAY_URL && settings.PHONE_COUNTRIES.length === 0) {
+      complain('PHONE_COUNTRIES', 'is required with SMS_RELAY_URL, or anyone could text any country at your cost')
+    }
+    const MODERATOR_PHONES = settings.MODERATOR_PHONES.map((typed): string => {
+      const phone = parsePhoneNumberFromString(typed, settings.PHONE_COUNTRIES[0])
+      if (!phone?.isValid()) complain('MODERATOR_PHONES', `"${typed}" is not a phone number such as +77011234567`)
+      return phone?.number ?? typed
+    })
+    return { ...settings, MODERATOR_PHONES }
+  })
+
+export type Settings = z.output<typeof settingsSchema>
+
+/** A fault that the operator has to mend. The command prints its message without a stack. */
+export class SetupError extends Error {}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  // `NAME=` in a .env file means "not set".
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])
+  const result = settingsSchema.safeParse(Object.fromEntries(given))
+  if (result.success) return result.data
+  throw new SetupError(result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'))
+}

@@ -1,0 +1,94 @@
+import {
+  DAY,
+  isWanted,
+  type Language,
+  MINUTE,
+  type Notification,
+  type NotificationType,
+  type Role,
+  type TextValues,
+  translate,
+  type VehicleKind,
+} from '@cargo/domain'
+import { v7 as uuid } from 'uuid'
+import { notificationSettingsOf } from '../accounts/users'
+import { inBatches } from '../infra/batches'
+import type { PushRow } from '../infra/database/tables'
+import type { Transaction } from '../infra/transaction'
+
+export interface Recipient {
+  userId: string
+  role: Role
+}
+
+export interface Notice {
+  type: NotificationType
+  orderId: string | null
+  vehicleKind?: VehicleKind
+  values?: (language: Language) => TextValues
+}
+
+export const asProviders = (userIds: string[]): Recipient[] => userIds.map((userId) => ({ userId, role: 'provider' }))
+export const asModerators = (userIds: string[]): Recipient[] => userIds.map((userId) => ({ userId, role: 'moderator' }))
+
+/** Keeps a push under Expo's 4,096 bytes in any script. */
+const LONGEST_BODY = 500
+const NEW_ORDER_LIFETIME = 30 * MINUTE
+
+function wordsFor({ type, vehicleKind, values }: Notice, language: Language): Pick<Notification, 'title' | 'body'> {
+  const all = { ...values?.(language), vehicle: vehicleKind ? translate(language, `vehicle.${vehicleKind}`) : '' }
+  const body = [...translate(language, `notification.${type}.body`, all)]
+  return {
+    title: translate(language, `notification.${type}.title`, all),
+    body: body.length > LONGEST_BODY ? `${body.slice(0, LONGEST_BODY - 1).join('')}…` : body.join(''),
+  }
+}
+
+async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Notice): Promise<void> {
+  const { type, orderId } = notice
+  const ids = recipients.map(({ userId }) => userId)
+  const users = await tx.db
+    .selectFrom('users')
+    .select(['id', 'language', 'notifications'])
+    .where('id', 'in', ids)
+    .execute()
+  const languages = new Map(
+    users.filter((user) => isWanted(type, notificationSettingsOf(user))).map((user) => [user.id, user.language]),
+  )
+  const words = new Map([...new Set(languages.values())].map((language) => [language, wordsFor(notice, language)]))
+  const devices = new Map<string, string[]>()
+  const sessions = tx.db
+    .selectFrom('sessions')
+    .select(['id', 'userId'])
+    .where('userId', 'in', ids)
+    .where('pushToken', 'is not', null)
+  for (const { id, userId } of await sessions.execute()) devices.set(userId, [...(devices.get(userId) ?? []), id])
+
+  // New orders yield to news of running jobs, and go stale sooner.
+  const [rank, lifetime] = type === 'newOrder' ? [1, NEW_ORDER_LIFETIME] : [0, DAY]
+  const delivery = { orderId, type, rank, attempts: 0, dueAt: tx.now, expiresAt: tx.now + lifetime }
+  const pushes: PushRow[] = []
+  for (const { userId, role } of recipients) {
+    const language = languages.get(userId)
+    const text = language && words.get(language)
+    if (!text) continue
+    const notification: Notification = { ...text, data: { id: uuid(), type, orderId, userId, role } }
+    tx.publish({ type: 'user', userId, event: { name: 'notification', data: notification } })
+    for (const sessionId of devices.get(userId) ?? []) {
+      pushes.push({ ...delivery, id: uuid(), sessionId, payload: JSON.stringify(notification) })
+    }
+  }
+  for (const rows of inBatches(pushes)) await tx.db.insertInto('pushOutbox').values(rows).execute()
+  if (pushes.length > 0) tx.publish({ type: 'pushQueued' })
+}
+
+/** Alerts people in the given order, on their sockets and devices. The pushes commit with the change that caused them. */
+export async function notify(tx: Transaction, recipients: Recipient[], notice: Notice): Promise<void> {
+  for (const batch of inBatches(recipients)) await notifyBatch(tx, batch, notice)
+}
+
+/** Silently has open apps refresh an order, or with null, the account. */
+export function announceChange(tx: Transaction, userIds: string[], orderId: string | null): void {
+  for (const userId of new Set(userIds))
+    tx.publish({ type: 'user', userId, event: { name: 'changed', data: { orderId } } })
+}

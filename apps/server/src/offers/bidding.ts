@@ -1,0 +1,103 @@
+import { blur, describePrice, LIMITS, matches, type Offer, type OfferForm, type Route, totalPrice } from '@cargo/domain'
+import { v7 as uuid } from 'uuid'
+import { lockCaller } from '../accounts/users'
+import type { Caller, Context } from '../context'
+import { type Database, flag, type OrderRow, type ProfileRow } from '../infra/database/tables'
+import { createOnce } from '../infra/idempotency'
+import { fieldRefusal, found, Refusal } from '../infra/refusal'
+import { type Transaction, transact } from '../infra/transaction'
+import { notify } from '../notifications/notify'
+import { otherSide } from '../orders/access'
+import { demandOf, isOpen, lockOrder, pickupOf } from '../orders/orderRecord'
+import { approved, loadProfile, lockProfile, supplyOf, working } from '../providers/profileRecord'
+import { withdrawProviderOffers } from './closing'
+import { announceOffers, loadOffer, offerView } from './offerRecord'
+
+interface Bid {
+  orderId: string
+  form: OfferForm
+  key: string | undefined
+}
+
+const offersBy = (db: Database, providerId: string, orderId: string) =>
+  db.selectFrom('offers').selectAll().where('orderId', '=', orderId).where('providerId', '=', providerId).execute()
+
+/** Routing is slow, so it comes before the transaction. It starts from the blurred position, like all that a client sees. */
+async function approachTo({ db, presence, geography }: Context, caller: Caller, orderId: string): Promise<Route> {
+  const supply = supplyOf(approved(await loadProfile(db, caller.id)))
+  const order = found(await db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirst())
+  if (!matches(demandOf(order), supply) && (await offersBy(db, caller.id, orderId)).length === 0)
+    throw new Refusal('not_found')
+  return geography.eta(blur(presence.fixOf(caller.id) ?? supply.regionCenter), pickupOf(order), supply.vehicleKind)
+}
+
+async function placeOffer(
+  tx: Transaction,
+  { order, profile }: { order: OrderRow; profile: ProfileRow },
+  form: OfferForm,
+  approach: Route,
+): Promise<string> {
+  if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
+  if (form.revision !== undefined && form.revision !== order.revision) throw new Refusal('order_changed')
+  if (!matches(demandOf(order), supplyOf(profile))) throw new Refusal('not_found')
+  const price = form.isClientPrice ? order.clientPrice : form.price
+  if (!price) throw fieldRefusal('price', 'noClientPrice')
+  const isClientPrice = flag(form.isClientPrice === true)
+
+  const earlier = await offersBy(tx.db, profile.userId, order.id)
+  const pending = earlier.find(({ status }) => status === 'pending')
+  // A double tap is one offer, with or without a key.
+  if (pending?.price === price && pending.isClientPrice === isClientPrice) return pending.id
+  if (earlier.length >= LIMITS.offersPerProviderPerOrder) throw new Refusal('limit_reached')
+  if (pending) await withdrawProviderOffers(tx, profile.userId, ({ id }) => id === order.id)
+
+  const id = uuid()
+  const { etaMin, distanceKm, source: etaSource } = approach
+  const terms = {
+    price,
+    total: totalPrice(price, order),
+    currency: order.currency,
+    isClientPrice,
+    etaMin,
+    distanceKm,
+    etaSource,
+  }
+  await tx.db
+    .insertInto('offers')
+    .values({ ...terms, id, orderId: order.id, providerId: profile.userId, status: 'pending', createdAt: tx.now })
+    .execute()
+  await announceOffers(tx, [{ id }])
+  await notify(tx, otherSide(order, 'provider'), {
+    type: 'newOffer',
+    orderId: order.id,
+    vehicleKind: order.vehicleKind,
+    values: (language) => ({ price: describePrice(price, order, language), etaMin }),
+  })
+  return id
+}
+
+export async function makeOffer(context: Context, caller: Caller, { orderId, form, key }: Bid): Promise<Offer> {
+  const approach = await approachTo(context, caller, orderId)
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    const id = await createOnce(tx, { userId: caller.id, key, request: ['offer', orderId, form] }, async () => {
+      const order = found(await lockOrder(tx, orderId))
+      const profile = working(await lockProfile(tx, caller.id))
+      return placeOffer(tx, { order, profile }, form, approach)
+    })
+    return offerView(found(await loadOffer(tx.db, id)))
+  })
+}
+
+export function withdrawOffer(context: Context, caller: Caller, id: string): Promise<Offer> {
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    await lockProfile(tx, caller.id)
+    const offer = found(await loadOffer(tx.db, id))
+    if (offer.providerId !== caller.id) throw new Refusal('not_found')
+    if (offer.status === 'pending') await withdrawProviderOffers(tx, caller.id, (order) => order.id === offer.orderId)
+    const after = found(await loadOffer(tx.db, id))
+    if (after.status !== 'withdrawn') throw new Refusal('offer_closed')
+    return offerView(after)
+  })
+}

@@ -1,0 +1,59 @@
+import { clashes, degreesAround, describePrice, distanceKm, LIMITS, matches } from '@cargo/domain'
+import { inBatches } from '../infra/batches'
+import type { OrderRow } from '../infra/database/tables'
+import type { Transaction } from '../infra/transaction'
+import { announceChange, asProviders, notify } from '../notifications/notify'
+import { supplyOf } from '../providers/profileRecord'
+import { demandOf, heldJobs, timingOfRow } from './orderRecord'
+
+/** The ids of the online providers whose feed holds the order, nearest first. */
+export async function matchingProviders({ db, context }: Transaction, order: OrderRow): Promise<string[]> {
+  const demand = demandOf(order)
+  const reach = degreesAround(demand.pickup, LIMITS.regionRadiusKm.max).lat
+  const candidates = await db
+    .selectFrom('profiles')
+    .select(['userId', 'vehicleKind', 'capacityKg', 'regionLat', 'regionLng', 'regionRadiusKm'])
+    .where('online', '=', 1)
+    .where('vehicleKind', '=', order.vehicleKind)
+    .where((profile) => profile.between('regionLat', order.pickupLat - reach, order.pickupLat + reach))
+    .execute()
+  return candidates
+    .map(supplyOf)
+    .filter((supply) => matches(demand, supply))
+    .map(({ userId, regionCenter }) => ({
+      userId,
+      km: distanceKm(demand.pickup, context.presence.fixOf(userId) ?? regionCenter),
+    }))
+    .sort((a, b) => a.km - b.km)
+    .map(({ userId }) => userId)
+}
+
+/** Leaves out providers who could not take the order, so that nobody is disturbed at work for nothing. */
+export async function freeFor({ db, now }: Transaction, order: OrderRow, providerIds: string[]): Promise<string[]> {
+  const busy = new Set<string | null>()
+  for (const batch of inBatches(providerIds)) {
+    for (const job of await heldJobs(db, batch)) {
+      if (clashes(timingOfRow(order), [timingOfRow(job)], now)) busy.add(job.providerId)
+    }
+  }
+  return providerIds.filter((id) => !busy.has(id))
+}
+
+export const alertProviders = (tx: Transaction, order: OrderRow, providerIds: string[]): Promise<void> =>
+  notify(tx, asProviders(providerIds), {
+    type: 'newOrder',
+    orderId: order.id,
+    vehicleKind: order.vehicleKind,
+    values: (language) => ({
+      summary: [order.clientPrice && describePrice(order.clientPrice, order, language), order.description]
+        .filter(Boolean)
+        .join(' · '),
+    }),
+  })
+
+export const refreshFeeds = (tx: Transaction, order: OrderRow, providerIds: string[]): void =>
+  announceChange(tx, providerIds, order.id)
+
+/** For an order that is no longer open. */
+export const removeFromFeeds = async (tx: Transaction, order: OrderRow): Promise<void> =>
+  refreshFeeds(tx, order, await matchingProviders(tx, order))

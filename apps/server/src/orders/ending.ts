@@ -1,0 +1,42 @@
+import { canCancel, type Order, weekStartOf } from '@cargo/domain'
+import { moderatorIds } from '../accounts/users'
+import type { Caller, Context } from '../context'
+import type { OrderRow } from '../infra/database/tables'
+import { found, Refusal } from '../infra/refusal'
+import { type Transaction, transact } from '../infra/transaction'
+import { announceChange, asProviders, notify } from '../notifications/notify'
+import { closeOrderOffers } from '../offers/closing'
+import { announceAvailability } from '../presence/availability'
+import { lockOwnOrder, otherSide } from './access'
+import { removeFromFeeds } from './alerts'
+import { loadOrder, type OrderRecord, saveOrder } from './orderRecord'
+import { orderView } from './orderView'
+
+export type Ending =
+  { status: 'completed' | 'expired' } | { status: 'cancelled'; cancelledBy: string; cancelReason: string | null }
+
+/** The one way that a locked order ends. Its bidders are told here; telling its two sides is for the caller. */
+export async function endOrder(tx: Transaction, order: OrderRow, ending: Ending): Promise<OrderRecord> {
+  if (order.status === 'open') {
+    const bidders = await closeOrderOffers(tx, order.id, 'declined')
+    const type = ending.status === 'expired' ? 'expired' : 'cancelled'
+    await notify(tx, asProviders(bidders), { type, orderId: order.id, vehicleKind: order.vehicleKind })
+    await removeFromFeeds(tx, order)
+  }
+  const weekStart = ending.status === 'completed' ? weekStartOf(tx.now, order.timeZone) : null
+  const ended = await saveOrder(tx, order, { ...ending, endedAt: tx.now, weekStart, remindAt: null, delayed: 0 })
+  if (order.providerId) await announceAvailability(tx, order.providerId)
+  if (order.helpRequestedAt !== null) announceChange(tx, await moderatorIds(tx), order.id)
+  return ended
+}
+
+export function cancelOrder(context: Context, caller: Caller, id: string, reason: string | null): Promise<Order> {
+  return transact(context, async (tx) => {
+    const { order, side } = await lockOwnOrder(tx, caller, { id })
+    if (order.status === 'cancelled') return orderView(found(await loadOrder(tx.db, id)), side, tx.now)
+    if (!canCancel(order.status)) throw new Refusal('wrong_status')
+    const cancelled = await endOrder(tx, order, { status: 'cancelled', cancelledBy: caller.id, cancelReason: reason })
+    await notify(tx, otherSide(order, side), { type: 'cancelled', orderId: id, vehicleKind: order.vehicleKind })
+    return orderView(cancelled, side, tx.now)
+  })
+}

@@ -1,0 +1,109 @@
+import { type Demand, HELD_STATUSES, type OrderStatus, type Place, type Timing } from '@cargo/domain'
+import { sql, type Updateable } from 'kysely'
+import { fileUrlOf } from '../files/fileUrl'
+import type { Database, OrderRow, Tables } from '../infra/database/tables'
+import type { Transaction } from '../infra/transaction'
+
+const ordersWithPeople = (db: Database) =>
+  db
+    .selectFrom('orders')
+    .innerJoin('users as client', 'client.id', 'orders.clientId')
+    .leftJoin('users as provider', 'provider.id', 'orders.providerId')
+    .leftJoin('profiles', 'profiles.userId', 'orders.providerId')
+    .leftJoin('reviews', 'reviews.orderId', 'orders.id')
+    .selectAll('orders')
+    .select([
+      'client.name as clientName',
+      'client.photoId as clientPhotoId',
+      'client.phone as clientPhone',
+      'provider.name as providerName',
+      'provider.photoId as providerPhotoId',
+      'provider.phone as providerPhone',
+      'profiles.ratingAvg',
+      'profiles.ratingCount',
+      'reviews.id as reviewId',
+      'reviews.stars as reviewStars',
+      'reviews.text as reviewText',
+      'reviews.createdAt as reviewCreatedAt',
+      'reviews.editedAt as reviewEditedAt',
+      sql<number>`(select count(*) from "offers" where "orderId" = "orders"."id" and "status" = 'pending')`.as(
+        'offerCount',
+      ),
+      sql<
+        string | null
+      >`(select string_agg("fileId", ' ' order by "position") from "orderPhotos" where "orderId" = "orders"."id")`.as(
+        'photoIds',
+      ),
+    ])
+
+export type OrderQuery = ReturnType<typeof ordersWithPeople>
+
+/** An order with all that any view of it shows, from one query. A person with no phone has deleted their account. */
+export type OrderRecord = Awaited<ReturnType<OrderQuery['executeTakeFirstOrThrow']>>
+
+export const loadOrders = (db: Database, narrow: (all: OrderQuery) => OrderQuery): Promise<OrderRecord[]> =>
+  narrow(ordersWithPeople(db)).execute()
+
+export const loadOrder = (db: Database, id: string): Promise<OrderRecord | undefined> =>
+  ordersWithPeople(db).where('orders.id', '=', id).executeTakeFirst()
+
+export const lockOrder = ({ db, context }: Transaction, id: string): Promise<OrderRow | undefined> =>
+  context.engine.lockRows(db.selectFrom('orders').selectAll().where('id', '=', id)).executeTakeFirst()
+
+/** Tells everyone who follows the order how it now stands. */
+export async function announceOrder(tx: Transaction, id: string): Promise<OrderRecord> {
+  const order = await ordersWithPeople(tx.db).where('orders.id', '=', id).executeTakeFirstOrThrow()
+  tx.publish({ type: 'order', order })
+  return order
+}
+
+export async function saveOrder(
+  tx: Transaction,
+  order: OrderRow,
+  changes: Updateable<Tables['orders']>,
+): Promise<OrderRecord> {
+  await tx.db
+    .updateTable('orders')
+    .set({ ...changes, version: order.version + 1 })
+    .where('id', '=', order.id)
+    .execute()
+  return announceOrder(tx, order.id)
+}
+
+export const heldJobs = (db: Database, providerIds: string[]): Promise<OrderRow[]> =>
+  db
+    .selectFrom('orders')
+    .selectAll()
+    .where('providerId', 'in', providerIds)
+    .where('status', 'in', HELD_STATUSES)
+    .execute()
+
+/** An order past its time is closed, whether or not the sweep has reached it. */
+export const isOpen = (order: OrderRow, now: number): boolean => order.status === 'open' && now < order.expiresAt
+
+export const pickupOf = (order: OrderRow): Place => ({
+  address: order.pickupAddress,
+  lat: order.pickupLat,
+  lng: order.pickupLng,
+})
+
+export const dropoffOf = ({ dropoffAddress, dropoffLat, dropoffLng }: OrderRow): Place | null =>
+  dropoffAddress === null ? null : { address: dropoffAddress, lat: dropoffLat ?? 0, lng: dropoffLng ?? 0 }
+
+export const photoIdsOf = ({ photoIds }: OrderRecord): string[] => photoIds?.split(' ') ?? []
+export const photoUrlsOf = (order: OrderRecord): string[] => photoIdsOf(order).map(fileUrlOf)
+
+export const demandOf = (order: OrderRow): Demand => ({
+  clientId: order.clientId,
+  vehicleKind: order.vehicleKind,
+  pickup: pickupOf(order),
+  weightKg: order.weightKg,
+  excludedProviderId: order.excludedProviderId,
+})
+
+export const timingOfRow = (order: OrderRow): Timing & { status: OrderStatus } => ({
+  status: order.status,
+  isBooking: order.isBooking === 1,
+  shiftCount: order.shiftCount,
+  startsAt: order.isBooking ? order.scheduledAt : (order.acceptedAt ?? order.scheduledAt),
+})

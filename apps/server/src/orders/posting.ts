@@ -1,0 +1,65 @@
+import { LIMITS, type Order, type OrderForm } from '@cargo/domain'
+import { v7 as uuid } from 'uuid'
+import { lockCaller } from '../accounts/users'
+import type { Caller, Context } from '../context'
+import { createOnce } from '../infra/idempotency'
+import { found, Refusal } from '../infra/refusal'
+import { type Transaction, transact } from '../infra/transaction'
+import { alertProviders, freeFor, matchingProviders, refreshFeeds } from './alerts'
+import { attachPhotos, detailColumns } from './orderDetails'
+import { announceOrder } from './orderRecord'
+import { orderView } from './orderView'
+
+/** "Post again" leaves out the provider who cancelled. */
+async function providerToLeaveOut({ db }: Transaction, caller: Caller, repeatOf: string): Promise<string | null> {
+  const earlier = found(
+    await db
+      .selectFrom('orders')
+      .selectAll()
+      .where('id', '=', repeatOf)
+      .where('clientId', '=', caller.id)
+      .executeTakeFirst(),
+  )
+  return earlier.providerId !== null && earlier.cancelledBy === earlier.providerId
+    ? earlier.providerId
+    : earlier.excludedProviderId
+}
+
+async function post(tx: Transaction, caller: Caller, form: OrderForm): Promise<string> {
+  const details = detailColumns(tx, form)
+  const open = await tx.db
+    .selectFrom('orders')
+    .select('id')
+    .where('clientId', '=', caller.id)
+    .where('status', '=', 'open')
+    .execute()
+  if (open.length >= LIMITS.openOrders) throw new Refusal('too_many_open_orders')
+  const order = await tx.db
+    .insertInto('orders')
+    .values({
+      ...details,
+      id: uuid(),
+      clientId: caller.id,
+      status: 'open',
+      clientPrice: form.clientPrice ?? null,
+      excludedProviderId: form.repeatOf ? await providerToLeaveOut(tx, caller, form.repeatOf) : null,
+      createdAt: tx.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+  await attachPhotos(tx, caller, order.id, form.photoUrls ?? [])
+  const matching = await matchingProviders(tx, order)
+  const free = await freeFor(tx, order, matching)
+  await alertProviders(tx, order, free)
+  refreshFeeds(tx, order, matching)
+  await tx.db.updateTable('orders').set({ alertedCount: free.length }).where('id', '=', order.id).execute()
+  return order.id
+}
+
+export function createOrder(context: Context, caller: Caller, form: OrderForm, key?: string): Promise<Order> {
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller, 'client')
+    const id = await createOnce(tx, { userId: caller.id, key, request: ['order', form] }, () => post(tx, caller, form))
+    return orderView(await announceOrder(tx, id), 'client', tx.now)
+  })
+}

@@ -1,0 +1,94 @@
+import {
+  canAskForHelp,
+  isUnderWay,
+  nextStatus,
+  type Order,
+  type OrderStatus,
+  statusWord,
+  translate,
+} from '@cargo/domain'
+import { moderatorIds } from '../accounts/users'
+import type { Caller, Context } from '../context'
+import type { OrderRow } from '../infra/database/tables'
+import { found, Refusal } from '../infra/refusal'
+import { type Transaction, transact } from '../infra/transaction'
+import { announceChange, asModerators, notify, type Recipient } from '../notifications/notify'
+import { withdrawClashingOffers } from '../offers/closing'
+import { announceAvailability } from '../presence/availability'
+import { lockProfile } from '../providers/profileRecord'
+import { lockOwnOrder, otherSide } from './access'
+import { endOrder } from './ending'
+import { dropoffOf, heldJobs, loadOrder, type OrderRecord, saveOrder } from './orderRecord'
+import { orderView } from './orderView'
+
+export const notifyStatus = (tx: Transaction, order: OrderRow, recipients: Recipient[]): Promise<void> =>
+  notify(tx, recipients, {
+    type: 'status',
+    orderId: order.id,
+    vehicleKind: order.vehicleKind,
+    values: (language) => ({
+      status: translate(language, `status.${statusWord({ status: order.status, dropoff: dropoffOf(order) })}`),
+    }),
+  })
+
+/** Tells the client, once, that the provider is still on another job. */
+export async function markDelayed(tx: Transaction, order: OrderRow): Promise<void> {
+  if (order.delayed) return
+  await saveOrder(tx, order, { delayed: 1 })
+  await notify(tx, otherSide(order, 'provider'), { type: 'delayed', orderId: order.id, vehicleKind: order.vehicleKind })
+}
+
+/** Gives null when another job is still under way. */
+async function setOff(tx: Transaction, order: OrderRow, providerId: string): Promise<OrderRecord | null> {
+  await lockProfile(tx, providerId)
+  if ((await heldJobs(tx.db, [providerId])).some(({ status }) => isUnderWay(status))) {
+    // A tap on next week's booking is a slip, and no reason to worry its client.
+    if (order.remindAt === null || order.remindAt <= tx.now) await markDelayed(tx, order)
+    return null
+  }
+  const started = await saveOrder(tx, order, { status: 'enRoute', delayed: 0, remindAt: null })
+  await withdrawClashingOffers(tx, providerId)
+  await announceAvailability(tx, providerId)
+  return started
+}
+
+function moveOn(
+  tx: Transaction,
+  order: OrderRow,
+  status: OrderStatus,
+  providerId: string,
+): Promise<OrderRecord | null> {
+  if (status === 'enRoute') return setOff(tx, order, providerId)
+  return status === 'completed' ? endOrder(tx, order, { status }) : saveOrder(tx, order, { status })
+}
+
+export async function setStatus(context: Context, caller: Caller, id: string, status: OrderStatus): Promise<Order> {
+  const moved = await transact(context, async (tx) => {
+    const { order } = await lockOwnOrder(tx, caller, { id, only: 'provider' })
+    if (order.status === status) return found(await loadOrder(tx.db, id))
+    if (status !== nextStatus({ status: order.status, dropoff: dropoffOf(order) })) throw new Refusal('wrong_status')
+    const saved = await moveOn(tx, order, status, caller.id)
+    if (saved) await notifyStatus(tx, saved, otherSide(order, 'provider'))
+    return saved
+  })
+  // Refused after the commit, so that the client is still told of the delay.
+  if (!moved) throw new Refusal('job_under_way')
+  return orderView(moved, 'provider', context.clock.now())
+}
+
+export function askForHelp(context: Context, caller: Caller, id: string, reason: string | null): Promise<Order> {
+  return transact(context, async (tx) => {
+    const { order, side } = await lockOwnOrder(tx, caller, { id })
+    if (!canAskForHelp(order.status)) throw new Refusal('wrong_status')
+    if (order.helpRequestedAt !== null) return orderView(found(await loadOrder(tx.db, id)), side, tx.now)
+    const saved = await saveOrder(tx, order, {
+      helpRequestedAt: tx.now,
+      helpRequestedBy: caller.id,
+      helpReason: reason,
+    })
+    const moderators = await moderatorIds(tx)
+    announceChange(tx, moderators, id)
+    await notify(tx, asModerators(moderators), { type: 'help', orderId: id, vehicleKind: order.vehicleKind })
+    return orderView(saved, side, tx.now)
+  })
+}

@@ -1,0 +1,43 @@
+import { HELD_STATUSES, type Marker, occupiesNow } from '@cargo/domain'
+import type { Database, OrderRow, ProfileRow } from '../infra/database/tables'
+import type { Transaction } from '../infra/transaction'
+import { announceChange } from '../notifications/notify'
+import { heldJobs, timingOfRow } from '../orders/orderRecord'
+import { lockProfile } from '../providers/profileRecord'
+
+export type Listing = Omit<Marker, 'id' | 'lat' | 'lng'>
+
+/** How a provider whose position counts stands: on a job, or free and listed on the map. */
+export interface Availability {
+  orderId: string | null
+  listing: Listing | null
+}
+
+const isOccupying = (job: OrderRow): boolean => occupiesNow(timingOfRow(job))
+
+function availabilityOf(profile: ProfileRow, job: OrderRow | undefined): Availability | null {
+  if (job) return { orderId: job.id, listing: null }
+  const { vehicleKind, ratingAvg, ratingCount, shiftRate } = profile
+  return profile.online ? { orderId: null, listing: { vehicleKind, ratingAvg, ratingCount, shiftRate } } : null
+}
+
+/** Call it after any change to a provider's profile or jobs. */
+export async function announceAvailability(tx: Transaction, providerId: string): Promise<void> {
+  const profile = await lockProfile(tx, providerId)
+  const job = (await heldJobs(tx.db, [providerId])).find(isOccupying)
+  tx.publish({ type: 'availability', providerId, availability: profile ? availabilityOf(profile, job) : null })
+  announceChange(tx, [providerId], null)
+}
+
+export async function loadAvailabilities(db: Database): Promise<Map<string, Availability | null>> {
+  const held = db.selectFrom('orders').where('status', 'in', HELD_STATUSES)
+  const jobs = new Map((await held.selectAll().execute()).filter(isOccupying).map((job) => [job.providerId, job]))
+  const profiles = await db
+    .selectFrom('profiles')
+    .selectAll()
+    .where((profile) =>
+      profile('online', '=', 1).or('userId', 'in', held.select('providerId').$narrowType<{ providerId: string }>()),
+    )
+    .execute()
+  return new Map(profiles.map((profile) => [profile.userId, availabilityOf(profile, jobs.get(profile.userId))]))
+}

@@ -1,0 +1,65 @@
+import {
+  degreesAround,
+  distanceKm,
+  type FeedOrder,
+  matches,
+  type Page,
+  type PageQuery,
+  type Supply,
+} from '@cargo/domain'
+import type { Caller, Context } from '../context'
+import type { Database } from '../infra/database/tables'
+import { idCursor, toPage } from '../infra/paging'
+import { offersWithProviders, offerView } from '../offers/offerRecord'
+import { demandOf, loadOrders, type OrderRecord, pickupOf } from '../orders/orderRecord'
+import { orderView } from '../orders/orderView'
+import { loadProfile, supplyOf, working } from './profileRecord'
+
+/** The database narrows orders to a box around the region; `matches` decides. */
+async function findMatches(
+  db: Database,
+  supply: Supply,
+  { cursor, limit }: PageQuery,
+  now: number,
+): Promise<OrderRecord[]> {
+  const { lat, lng } = supply.regionCenter
+  const reach = degreesAround(supply.regionCenter, supply.regionRadiusKm)
+  const crossesDateLine = Math.abs(lng) + reach.lng > 180
+  const batchSize = 2 * (limit + 1)
+  const matching: OrderRecord[] = []
+  for (let before = cursor; ; ) {
+    const batch = await loadOrders(db, (all) => {
+      let open = all
+        .where('orders.status', '=', 'open')
+        .where('orders.vehicleKind', '=', supply.vehicleKind)
+        .where('orders.expiresAt', '>', now)
+        .where((order) => order.between('pickupLat', lat - reach.lat, lat + reach.lat))
+      if (!crossesDateLine) open = open.where((order) => order.between('pickupLng', lng - reach.lng, lng + reach.lng))
+      if (before) open = open.where('orders.id', '<', before)
+      return open.orderBy('orders.id', 'desc').limit(batchSize)
+    })
+    matching.push(...batch.filter((order) => matches(demandOf(order), supply)))
+    if (matching.length > limit || batch.length < batchSize) return matching
+    before = batch.at(-1)?.id
+  }
+}
+
+export async function getFeed(
+  { db, clock, presence }: Context,
+  caller: Caller,
+  query: PageQuery,
+): Promise<Page<FeedOrder>> {
+  const supply = supplyOf(working(await loadProfile(db, caller.id)))
+  const orders = await findMatches(db, supply, query, clock.now())
+  const pending = await offersWithProviders(db)
+    .where('offers.providerId', '=', caller.id)
+    .where('offers.status', '=', 'pending')
+    .execute()
+  const myOffers = new Map(pending.map((offer) => [offer.orderId, offerView(offer)]))
+  const position = presence.fixOf(caller.id) ?? supply.regionCenter
+  return toPage(orders, query.limit, idCursor, (order) => ({
+    ...orderView(order, 'bidder', clock.now()),
+    distanceKm: Math.round(distanceKm(position, pickupOf(order)) * 10) / 10,
+    myOffer: myOffers.get(order.id) ?? null,
+  }))
+}

@@ -1,0 +1,26 @@
+import type { OrderViewer } from '@cargo/domain'
+import type { Caller } from '../context'
+import type { Database } from '../infra/database/tables'
+import { loadViewer, mayTrack, standingOf, type Viewer } from '../orders/access'
+import { heldJobs } from '../orders/orderRecord'
+
+/** Why a socket may hear a private channel, with what it takes to check that again when the order changes. */
+export type Grant =
+  { type: 'order'; viewer: Viewer; standing: OrderViewer } | { type: 'location'; orderId: string | null }
+
+export interface PrivateChannel {
+  type: 'order' | 'location'
+  id: string
+}
+
+export async function grantFor(db: Database, caller: Caller, { type, id }: PrivateChannel): Promise<Grant | null> {
+  if (type === 'location') {
+    if (id === caller.id) return { type, orderId: null }
+    const job = (await heldJobs(db, [id])).find((held) => mayTrack(held, caller.id))
+    return job ? { type, orderId: job.id } : null
+  }
+  const viewer = await loadViewer(db, caller)
+  const order = await db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst()
+  const standing = order && standingOf(order, viewer)
+  return standing ? { type, viewer, standing } : null
+}

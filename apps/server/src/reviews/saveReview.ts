@@ -1,0 +1,42 @@
+import { canEditReview, type Review, type ReviewForm } from '@cargo/domain'
+import { v7 as uuid } from 'uuid'
+import type { Caller, Context } from '../context'
+import { Refusal } from '../infra/refusal'
+import { type Transaction, transact } from '../infra/transaction'
+import { lockOwnOrder } from '../orders/access'
+import { saveOrder } from '../orders/orderRecord'
+import { announceAvailability } from '../presence/availability'
+import { lockProfile } from '../providers/profileRecord'
+import { reviewView } from './reviewView'
+
+async function recomputeRating(tx: Transaction, providerId: string): Promise<void> {
+  await lockProfile(tx, providerId)
+  const rating = await tx.db
+    .selectFrom('reviews')
+    .select(({ fn }) => [fn.avg<number>('stars').as('ratingAvg'), fn.countAll<number>().as('ratingCount')])
+    .where('providerId', '=', providerId)
+    .executeTakeFirstOrThrow()
+  await tx.db.updateTable('profiles').set(rating).where('userId', '=', providerId).execute()
+  await announceAvailability(tx, providerId)
+}
+
+export function saveReview(context: Context, caller: Caller, orderId: string, form: ReviewForm): Promise<Review> {
+  return transact(context, async (tx) => {
+    const { order } = await lockOwnOrder(tx, caller, { id: orderId, only: 'client' })
+    const { providerId } = order
+    if (order.status !== 'completed' || providerId === null) throw new Refusal('wrong_status')
+    const content = { stars: form.stars, text: form.text ?? '' }
+    const earlier = await tx.db.selectFrom('reviews').selectAll().where('orderId', '=', orderId).executeTakeFirst()
+    if (earlier?.stars === content.stars && earlier.text === content.text) return reviewView(earlier)
+    if (earlier && !canEditReview(earlier.createdAt, tx.now)) throw new Refusal('review_closed')
+    const review = await tx.db
+      .insertInto('reviews')
+      .values({ ...content, id: uuid(), orderId, clientId: caller.id, providerId, createdAt: tx.now })
+      .onConflict((conflict) => conflict.column('orderId').doUpdateSet({ ...content, editedAt: tx.now }))
+      .returningAll()
+      .executeTakeFirstOrThrow()
+    await recomputeRating(tx, providerId)
+    await saveOrder(tx, order, {})
+    return reviewView(review)
+  })
+}

@@ -1,0 +1,4 @@
+export * from './market'
+export * from './person'
+export * from './samples'
+export * from './until'
