@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache'
 import type { OpenRegion } from '../regions/LiveRegions'
 import type { Tile } from './tileGrid'
 
-const MERGED_TILE_BYTES = 16 * 1024 * 1024
+const CACHED_BYTES = 16 * 1024 * 1024
 
 /** Tiles are gzipped; `undefined` means that there is nothing to draw. */
 export interface BaseMap {
@@ -15,21 +15,31 @@ export interface BaseMap {
 }
 
 export function createBaseMap(regions: () => OpenRegion[]): BaseMap {
-  const merged = new LRUCache<string, Buffer>({ maxSize: MERGED_TILE_BYTES, sizeCalculation: (tile) => tile.length })
+  const madeOnRequest = new LRUCache<string, Buffer>({ maxSize: CACHED_BYTES, sizeCalculation: (tile) => tile.length })
   const version = (): string => {
     const folders = regions().map(({ folder }) => basename(folder))
     return createHash('sha256').update(folders.sort().join()).digest('hex').slice(0, 12)
+  }
+  async function cached(
+    source: string,
+    { z, x, y }: Tile,
+    make: () => Promise<Buffer | undefined>,
+  ): Promise<Buffer | undefined> {
+    const key = [version(), source, z, x, y].join()
+    const data = madeOnRequest.get(key) ?? (await make())
+    madeOnRequest.set(key, data)
+    return data
   }
   return {
     version,
     async regionTile(tile) {
       const found = regions().flatMap(({ tiles }) => tiles.get(tile) ?? [])
       if (found.length <= 1) return found[0]
-      const key = [version(), tile.z, tile.x, tile.y].join()
-      const data = merged.get(key) ?? (await import('./tileCodec')).mergeTiles(found)
-      merged.set(key, data)
-      return data
+      return cached('regions', tile, async () => (await import('./tileCodec')).mergeTiles(found))
     },
-    worldTile: async (tile) => (await import('./worldTiles')).cutWorldTile(tile),
+    worldTile(tile) {
+      const covered = regions().map(({ bounds }) => bounds)
+      return cached('world', tile, async () => (await import('./worldTiles')).cutWorldTile(tile, covered))
+    },
   }
 }

@@ -3,21 +3,28 @@ import { type MapFeature, mapFeature } from './mapFeatures'
 
 /** Further out, the world outline shows the sea. */
 const FIRST_ZOOM = 9
+/** How far the sea runs on past the last road. */
+const OFFSHORE_DEGREES = 0.03
 
 /**
  * OpenStreetMap has no sea, only coastlines with the water on their right. This closes them along the region's edge.
- * Where they are too broken to tell sea from land, it draws no sea rather than flood a town.
+ * Where they are too broken to tell sea from land, it draws only the shore rather than flood a town.
  */
 export function coastFeatures(coastlines: Position[][], regionBounds: Bounds): MapFeature[] {
   const chains = joinChains(coastlines)
   const rings = chains.filter(isClosed)
   const shores = chains.filter((chain) => !isClosed(chain))
-  const box = boundsOf(shores.flat(), [...regionBounds])
+  const edges = boundsOf(shores.flat(), [...regionBounds])
+  const box = edges.map((degrees, side) => degrees + (side < 2 ? -1 : 1) * OFFSHORE_DEGREES) as Bounds
+  const seas = closeAlong(box, shores)
   const area = (kind: string) => (ring: Position[]) =>
     mapFeature({ type: 'Polygon', coordinates: [ring] }, { layer: 'coast', kind, minZoom: FIRST_ZOOM })
   return [
-    ...[...closeAlong(box, shores), ...rings.filter(isClockwise)].map(area('sea')),
+    ...[...seas, ...rings.filter(isClockwise)].map(area('sea')),
     ...rings.filter((ring) => !isClockwise(ring)).map(area('island')),
+    ...(seas.length > 0 ? [] : shores).map((coordinates) =>
+      mapFeature({ type: 'LineString', coordinates }, { layer: 'coast', kind: 'shore', minZoom: FIRST_ZOOM }),
+    ),
   ]
 }
 

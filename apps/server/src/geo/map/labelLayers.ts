@@ -29,6 +29,13 @@ export function labelLayers(colours: Palette): StyleLayer[] {
     'symbol-sort-key': byKind({ city: 0, town: 1 }, 2),
   }
   const limit = { 'text-font': font('Bold'), 'text-size': 12, 'text-padding': 24 }
+  const settlements = label(
+    'settlement-label',
+    'place',
+    { maxzoom: 14, filter: kindIs('city', 'town', 'village') },
+    settlement,
+    colours.placeText,
+  )
   return [
     label('road-label', 'road', { minzoom: 14.2, filter: ['!', mainRoads] }, streetName),
     label('house-label', 'label', { minzoom: 16.5, filter: kindIs('house') }, { 'text-size': 11 }),
@@ -48,12 +55,7 @@ export function labelLayers(colours: Palette): StyleLayer[] {
     label('main-road-label', 'road', { minzoom: 12.5, filter: mainRoads }, streetName),
     label('limit-label', 'label', { minzoom: 14, filter: kindIs('limit') }, limit, colours.limitText),
     label('district-label', 'place', { maxzoom: 15.5, filter: kindIs('district', 'neighbourhood') }, district),
-    label(
-      'settlement-label',
-      'place',
-      { maxzoom: 14, filter: kindIs('city', 'town', 'village') },
-      settlement,
-      colours.placeText,
-    ),
+    { ...settlements, id: 'world-town-label', source: 'world' },
+    settlements,
   ]
 }

@@ -30,9 +30,10 @@ export function roadLayers(colours: Palette): StyleLayer[] {
       layout: { 'line-cap': cap, 'line-join': 'round' },
       paint: { 'line-opacity': fadedInTunnels, ...paint },
     })
+  const surfaceColour = (mainRoad: string): Expression => ['case', kindIs(...MAIN_ROADS), mainRoad, colours.street]
   const surface = (id: string, filter: Expression): StyleLayer =>
     line(id, filter, {
-      'line-color': ['case', kindIs(...MAIN_ROADS), colours.mainRoad, colours.street],
+      'line-color': byZoom({ 10: surfaceColour(colours.distantRoad), 11: surfaceColour(colours.mainRoad) }),
       'line-width': width(0),
     })
   const edge = (id: string, filter: Expression, colour: string, edges = 1): StyleLayer =>
@@ -44,7 +45,7 @@ export function roadLayers(colours: Palette): StyleLayer[] {
   return [
     line('track', kindIs('track'), track, 'butt'),
     { ...edge('street-edge', kindIs(...SIDE_ROADS), colours.streetEdge), minzoom: 13 },
-    edge('main-road-edge', kindIs(...MAIN_ROADS), colours.mainRoadEdge),
+    { ...edge('main-road-edge', kindIs(...MAIN_ROADS), colours.mainRoadEdge), minzoom: 10.5 },
     surface('street', kindIs(...SIDE_ROADS)),
     surface('main-road', kindIs(...MAIN_ROADS)),
     line('rail', kindIs('rail'), rail),

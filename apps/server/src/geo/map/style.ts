@@ -7,6 +7,8 @@ import { REGION_ZOOMS, WORLD_MAX_ZOOM } from './tileGrid'
 const CREDIT =
   '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noopener">© OpenStreetMap contributors</a>'
 
+const TOWNS_CREDIT = '<a href="https://www.geonames.org" target="_blank" rel="noopener">GeoNames</a>'
+
 /** The outline is too rough for a close look, where it would put a harbour town in the sea, so it fades out. */
 const OUTLINE_FADES = { from: 7, to: 9 }
 
@@ -17,7 +19,12 @@ export function mapStyle(theme: Theme, origin: string, version: string): object 
     version: 8,
     name: theme,
     sources: {
-      world: { type: 'vector', tiles: [`${origin}/geo/world/{z}/{x}/{y}.pbf`], maxzoom: WORLD_MAX_ZOOM },
+      world: {
+        type: 'vector',
+        tiles: [`${origin}/geo/world/{z}/{x}/{y}.pbf?v=${version}`],
+        maxzoom: WORLD_MAX_ZOOM,
+        attribution: TOWNS_CREDIT,
+      },
       regions: {
         type: 'vector',
         tiles: [`${origin}/geo/tiles/{z}/{x}/{y}.pbf?v=${version}`],
@@ -44,9 +51,13 @@ function worldLayers({ ground, water, border }: Palette): StyleLayer[] {
 function groundLayers(colours: Palette): StyleLayer[] {
   const fill = (id: string, from: string, colour: unknown, where = {}): StyleLayer =>
     regionLayer(id, 'fill', from, { ...where, paint: { 'fill-color': colour } })
-  const riverWidth = byZoom({ 8: 0.6, 13: byKind({ river: 2.5 }, 0.8), 18: byKind({ river: 14 }, 4) }, 1.4)
+  const riverWidth = byZoom({ 8: 0.6, 13: byKind({ stream: 0.8 }, 2.5), 18: byKind({ stream: 4 }, 14) }, 1.4)
   return [
     fill('sea', 'coast', colours.water, { filter: kindIs('sea') }),
+    regionLayer('shore', 'line', 'coast', {
+      filter: kindIs('shore'),
+      paint: { 'line-color': colours.water, 'line-width': riverWidth },
+    }),
     fill('island', 'coast', colours.ground, { filter: kindIs('island') }),
     ...(['residential', 'industrial', 'green', 'wood'] as const).map((kind) =>
       fill(kind, 'landuse', colours[kind], { filter: kindIs(kind) }),

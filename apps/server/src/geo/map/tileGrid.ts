@@ -7,7 +7,7 @@ export interface Tile {
 }
 
 export const REGION_ZOOMS = { min: 6, max: 14 }
-export const WORLD_MAX_ZOOM = 4
+export const WORLD_MAX_ZOOM = 7
 
 const MAX_LAT = 85.0511
 

@@ -1,7 +1,11 @@
 import { createRequire } from 'node:module'
 import { feature, mesh } from 'topojson-client'
 import type { GeometryCollection, Topology } from 'topojson-specification'
-import { tileCutter } from './tileCodec'
+import { type Bounds, isNear, toPosition } from '../bounds'
+import { worldTowns } from '../search/worldTowns'
+import { mapFeature } from './mapFeatures'
+import { mergeTiles, tileCutter } from './tileCodec'
+import { boundsOfTiles, REGION_ZOOMS, type Tile, tilesUnder } from './tileGrid'
 
 type World = Topology<{ land: GeometryCollection; countries: GeometryCollection }>
 
@@ -25,7 +29,7 @@ const land = feature(world, world.objects.land).features.flatMap(
 const borders = mesh(world, world.objects.countries, (one, other) => one !== other)
 
 /** Land and borders from Natural Earth. */
-export const cutWorldTile = tileCutter([
+const cutOutline = tileCutter([
   {
     type: 'Feature',
     geometry: { type: 'MultiPolygon', coordinates: land.map((polygon) => polygon.map(unwrap)) },
@@ -33,3 +37,23 @@ export const cutWorldTile = tileCutter([
   },
   { type: 'Feature', geometry: borders, properties: { layer: 'border', minZoom: 0 } },
 ])
+
+/** The fewest people that earn a town its label, by zoom. */
+const PEOPLE_FOR_LABEL = [Infinity, 10_000_000, 5_000_000, 2_000_000, 700_000, 250_000, 80_000, 0]
+const PEOPLE_IN_A_CITY = 100_000
+
+/** The outline, and the towns outside the imported regions, which label their own. */
+export function cutWorldTile(tile: Tile, regions: Bounds[]): Buffer | undefined {
+  const bounds = boundsOfTiles(tilesUnder(tile, tile.z), 0)
+  const labels = worldTowns()
+    .towns.all.filter((town) => town.people >= (PEOPLE_FOR_LABEL[tile.z] ?? 0) && isNear(bounds, town, 0))
+    .filter((town) => tile.z < REGION_ZOOMS.min || !regions.some((region) => isNear(region, town, 0)))
+    .map((town) =>
+      mapFeature(
+        { type: 'Point', coordinates: toPosition(town) },
+        { layer: 'place', minZoom: 0, kind: town.people >= PEOPLE_IN_A_CITY ? 'city' : 'town', name: town.names[0] },
+      ),
+    )
+  const parts = [cutOutline(tile), tileCutter(labels)(tile)].filter((part) => part !== undefined)
+  return parts.length > 1 ? mergeTiles(parts) : parts[0]
+}
