@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger'
 import swaggerUi from '@fastify/swagger-ui'
 import type { FastifyInstance } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
-import { version } from '../../../../package.json'
+import manifest from '../../../../package.json' with { type: 'json' }
 import { makeScopePublic } from './gate'
 
 /** Must come before the routes that it describes. */
@@ -11,7 +11,7 @@ export async function serveApiDocs(app: FastifyInstance): Promise<void> {
     transform: jsonSchemaTransform,
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Cargo Transport Booking', version },
+      info: { title: 'Cargo Transport Booking', version: manifest.version },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       security: [{ session: [] }],
     },

@@ -2,7 +2,7 @@ import type { Point } from '@cargo/domain'
 import { type City, largeCities, readCities } from '@cargo/domain/cities'
 import { around } from 'geokdbush'
 import KDBush from 'kdbush'
-import table from './towns.generated.json'
+import table from './towns.generated.json' with { type: 'json' }
 
 export interface TownIndex {
   all: City[]

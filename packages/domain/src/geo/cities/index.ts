@@ -1,5 +1,5 @@
 import type { GazetteerData } from '../gazetteerData'
-import table from './cities.generated.json'
+import table from './cities.generated.json' with { type: 'json' }
 import { type City, citiesAsGazetteer, readCities } from './cityTable'
 
 export * from './cityTable'
