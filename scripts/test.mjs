@@ -1,0 +1,45 @@
+// `npm test` needs only Node. With --full it goes on to PostgreSQL, Chromium, the phone bundles and the packed file.
+import { delimiter, join } from 'node:path'
+import { findChromium, findPostgres, scratchFolder, startPostgres } from './programs.mjs'
+import { EXPO_ENV, install, npm, ROOT } from './steps.mjs'
+
+/** @type {(title: string, ...call: Parameters<typeof npm>) => void} */
+function step(title, args, options) {
+  console.log(`\n== ${title}`)
+  npm(args, options)
+}
+
+const isFull = process.argv.includes('--full')
+// Looked for first, so that nobody waits minutes to hear what is missing.
+const chromium = isFull ? findChromium() : ''
+const postgres = isFull && !process.env.DATABASE_URL ? findPostgres() : ''
+
+await install()
+step('Lint', ['run', 'lint'])
+step('Types', ['run', 'types'])
+step('Domain, client, demo, and the server on SQLite', ['exec', '--', 'vitest', 'run'], { env: { DATABASE_URL: '' } })
+step('The app under the iOS and Android presets', ['test', '-w', '@cargo/mobile'], {
+  env: { ...EXPO_ENV, DATABASE_URL: '' },
+})
+
+if (isFull) {
+  const DATABASE_URL = process.env.DATABASE_URL || (await startPostgres(postgres))
+  step('The server on PostgreSQL', ['exec', '--', 'vitest', 'run', 'apps/server'], { env: { DATABASE_URL } })
+  step('Build', ['run', 'build'])
+  step('The app in Chromium', ['exec', '--', 'playwright', 'test'], {
+    env: { CHROMIUM_PATH: chromium, DATABASE_URL: '' },
+  })
+  // Hermes's compiler has no build for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []
+  step(
+    'iOS and Android bundles',
+    ['exec', '--', 'expo', 'export', '-p', 'ios', '-p', 'android', '--output-dir', scratchFolder(), ...bytecode],
+    {
+      cwd: join(ROOT, 'apps/mobile'),
+      env: EXPO_ENV,
+    },
+  )
+  const otherNodes = process.env.OTHER_NODES?.split(delimiter) ?? []
+  step('The packed file', ['exec', '--', 'node', 'scripts/checkPackage.mjs', ...otherNodes])
+}
+console.log('\nEverything passed.')
