@@ -22,6 +22,8 @@ const ROUTING_PROCESS = `
   const { Actor } = require(process.argv[1])
   const actor = new Actor(process.argv[2])
   let queue = Promise.resolve()
+  // Ctrl-C reaches this process too, but it should end only with the server.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {})
   process.on('disconnect', () => process.exit())
   process.on('message', ({ id, request }) => {
     queue = queue
