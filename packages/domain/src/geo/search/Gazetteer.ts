@@ -1,21 +1,11 @@
 import { nearestOnLine, pointBetween, rulerFrom } from '../flatEarth'
 import { type GazetteerData, type GazetteerEntry, type GazetteerTown, unpackPoints } from '../gazetteerData'
 import type { Point } from '../point'
-import { standingCost } from './costs'
-import { type Name, NameIndex } from './NameIndex'
+import { NameIndex } from './NameIndex'
 import { PointGrid } from './PointGrid'
 import { forEachInSlices } from './pace'
-import type { Token } from './query'
 import { hasCyrillic } from './spelling'
 import type { Word } from './words'
-
-/** An entry with what a search needs at hand. */
-export interface Listing extends Point {
-  entry: GazetteerEntry
-  town: number | undefined
-  /** How far it reaches from its point: a long street is near to anyone along it. */
-  reachKm: number
-}
 
 const CELL_DEGREES = 0.005
 /** A line is filed at points this far apart. */
@@ -34,7 +24,7 @@ export const pointsAlong = (line: Point[]): Point[] =>
 /** The streets, houses and places of one area, indexed by name and by position. */
 export class Gazetteer {
   readonly settlements: GazetteerEntry[] = []
-  private readonly names = new NameIndex<Listing>()
+  readonly names = new NameIndex()
   private readonly grid = new PointGrid<GazetteerEntry>(CELL_DEGREES)
   private readonly townWords: Word[][][] = []
 
@@ -47,13 +37,6 @@ export class Gazetteer {
     await forEachInSlices(data.entries, (entry) => gazetteer.add(entry))
     await gazetteer.names.seal()
     return gazetteer
-  }
-
-  /** The names most likely to be what was typed. */
-  shortlist(tokens: Token[], kmTo: (point: Point) => number): Name<Listing>[] {
-    return this.names.shortlist(tokens, (listing) =>
-      standingCost(listing.entry, Math.max(0, kmTo(listing) - listing.reachKm)),
-    )
   }
 
   /** The streets, districts and places within the radius, and some just beyond it. */
@@ -94,19 +77,16 @@ export class Gazetteer {
   }
 
   private add(entry: GazetteerEntry): void {
-    const listing: Listing = { entry, lat: entry.lat, lng: entry.lng, town: entry.town, reachKm: 0 }
-    entry.names.forEach((name, index) => {
-      this.names.addName(name, listing, index === 0)
-    })
-    if (entry.kind === 'city') {
-      this.settlements.push(entry)
-      return
+    let reachKm = 0
+    if (entry.kind === 'city') this.settlements.push(entry)
+    else {
+      const kmTo = rulerFrom(entry)
+      const lines = (entry.lines ?? []).flatMap((line) => pointsAlong(unpackPoints(line)))
+      for (const point of [entry, ...lines, ...housePoints(entry)]) {
+        this.grid.add(point, entry)
+        reachKm = Math.max(reachKm, kmTo(point))
+      }
     }
-    const kmTo = rulerFrom(entry)
-    const lines = (entry.lines ?? []).flatMap((line) => pointsAlong(unpackPoints(line)))
-    for (const point of [entry, ...lines, ...housePoints(entry)]) {
-      this.grid.add(point, entry)
-      listing.reachKm = Math.max(listing.reachKm, kmTo(point))
-    }
+    this.names.add({ entry, reachKm })
   }
 }

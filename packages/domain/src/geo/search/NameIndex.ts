@@ -1,19 +1,26 @@
-import { COST } from './costs'
+import type { GazetteerEntry } from '../gazetteerData'
+import type { Point } from '../point'
+import { COST, distanceCost, kindCost } from './costs'
 import type { Token } from './query'
 import { TermIndex } from './TermIndex'
 import { isKeyWord, toWord, type Word, wordsOfName } from './words'
 
-/** One of the names of something. */
-export interface Name<Owner> {
-  owner: Owner
+export interface Listing {
+  entry: GazetteerEntry
+  /** How far it reaches from its point: a long street is near to anyone along it. */
+  reachKm: number
+}
+
+/** One of an entry's names. */
+export interface Name {
+  listing: Listing
   words: Word[]
   /** Whether it is the name that is shown. */
   isMain: boolean
 }
 
-export interface Owned {
-  town?: number
-}
+/** What the rough score needs of each name, side by side in one array: following objects costs ten times more. */
+const [KEY_WORDS, TYPES, TOWN, KIND_COST, IS_CITY, LAT, LNG, REACH_KM, FACTS_PER_NAME] = [0, 1, 2, 3, 4, 5, 6, 7, 8]
 
 /** How many names go on to the exact comparison. */
 const SHORTLIST = 32
@@ -23,8 +30,9 @@ const NUMBER_GAIN = 0.6
 const countBits = (bits: number): number => (bits === 0 ? 0 : 1 + countBits(bits & (bits - 1)))
 
 /** Narrows all names down to a few likely ones, by a rough score that is cheap enough for tens of thousands. */
-export class NameIndex<Owner extends Owned> {
-  private readonly names: (Name<Owner> & { keyWords: number; types: number })[] = []
+export class NameIndex {
+  private readonly names: Name[] = []
+  private readonly facts: number[] = []
   private readonly terms = new TermIndex()
   private readonly knownWords = new Map<string, Word>()
   private townCount = 0
@@ -33,10 +41,15 @@ export class NameIndex<Owner extends Owned> {
   private townHits = new Uint16Array(0)
   private gains = new Float32Array(0)
 
-  addName(text: string, owner: Owner, isMain: boolean): void {
-    const words = this.post(text, this.names.length)
-    const types = words.reduce((all, word) => all | word.types, 0)
-    this.names.push({ owner, words, isMain, types, keyWords: words.filter(isKeyWord).length })
+  add(listing: Listing): void {
+    const { entry, reachKm } = listing
+    entry.names.forEach((text, index) => {
+      const words = this.post(text, this.names.length)
+      const types = words.reduce((all, word) => all | word.types, 0)
+      this.names.push({ listing, words, isMain: index === 0 })
+      this.facts.push(words.filter(isKeyWord).length, types, entry.town ?? -1, kindCost(entry))
+      this.facts.push(Number(entry.kind === 'city'), entry.lat, entry.lng, reachKm)
+    })
   }
 
   /** Takes the next town, and gives the words of each of its names. */
@@ -53,32 +66,37 @@ export class NameIndex<Owner extends Owned> {
     this.townHits = new Uint16Array(this.townCount)
   }
 
-  shortlist(tokens: Token[], standingOf: (owner: Owner) => number): Name<Owner>[] {
-    const { hits, gains, townHits } = this
+  shortlist(tokens: Token[], kmTo: (point: Point) => number): Name[] {
+    const { hits, gains, townHits, facts } = this
+    const fact = (id: number, which: number): number => facts[id * FACTS_PER_NAME + which] as number
     const typedTypes = tokens.reduce((all, token) => all | token.types, 0)
-    let best: { name: Name<Owner>; cost: number }[] = []
+    let best: { id: number; cost: number }[] = []
     let cutOff = Infinity
     const trim = (): void => {
       best = best.sort((a, b) => a.cost - b.cost).slice(0, SHORTLIST)
       cutOff = best[SHORTLIST - 1]?.cost ?? Infinity
     }
     for (const id of this.collectHits(tokens)) {
-      const name = this.names[id] as (typeof this.names)[number]
       const ownHits = hits[id] as number
-      const inTown = name.owner.town === undefined ? 0 : (townHits[name.owner.town] as number) & ~ownHits
-      const textCost =
-        Math.max(0, name.keyWords - countBits(ownHits)) * COST.missingWord +
-        (typedTypes && !(typedTypes & name.types) ? (name.types ? COST.wrongType : COST.extraType) : 0) -
+      const town = fact(id, TOWN)
+      const types = fact(id, TYPES)
+      const inTown = town < 0 ? 0 : (townHits[town] as number) & ~ownHits
+      let cost =
+        fact(id, KIND_COST) +
+        Math.max(0, fact(id, KEY_WORDS) - countBits(ownHits)) * COST.missingWord +
+        (typedTypes && !(typedTypes & types) ? (types ? COST.wrongType : COST.extraType) : 0) -
         countBits(inTown) * (COST.unknownWord - COST.widerTown) -
         (gains[id] as number)
       hits[id] = 0
       gains[id] = 0
-      const cost = textCost + standingOf(name.owner)
-      if (cost < cutOff && best.push({ name, cost }) === 2 * SHORTLIST) trim()
+      if (cost >= cutOff) continue
+      const km = kmTo({ lat: fact(id, LAT), lng: fact(id, LNG) })
+      cost += distanceCost(Math.max(0, km - fact(id, REACH_KM)), fact(id, IS_CITY) === 1)
+      if (cost < cutOff && best.push({ id, cost }) === 2 * SHORTLIST) trim()
     }
     townHits.fill(0)
     trim()
-    return best.map(({ name }) => name)
+    return best.map(({ id }) => this.names[id] as Name)
   }
 
   private collectHits(tokens: Token[]): number[] {
@@ -87,15 +105,13 @@ export class NameIndex<Owner extends Owned> {
     tokens.forEach((token, index) => {
       const bit = 1 << index
       const fullGain = token.role === 'name' || tokens.length === 1 ? COST.unknownWord : NUMBER_GAIN
-      this.terms.find(token, (ids, cost) => {
-        for (const id of ids) {
-          if (id < 0) {
-            if (cost <= COST.typo && token.role === 'name') townHits[~id] = (townHits[~id] as number) | bit
-          } else if (!((hits[id] as number) & bit)) {
-            if (hits[id] === 0) hitNames.push(id)
-            hits[id] = (hits[id] as number) | bit
-            gains[id] = (gains[id] as number) + Math.max(0, fullGain - cost)
-          }
+      this.terms.find(token, (id, cost) => {
+        if (id < 0) {
+          if (cost <= COST.typo && token.role === 'name') townHits[~id] = (townHits[~id] as number) | bit
+        } else if (!((hits[id] as number) & bit)) {
+          if (hits[id] === 0) hitNames.push(id)
+          hits[id] = (hits[id] as number) | bit
+          gains[id] = (gains[id] as number) + Math.max(0, fullGain - cost)
         }
       })
     })

@@ -19,7 +19,8 @@ export class PointGrid<Item> {
 
   /** Everything within the radius, and some things just beyond it. */
   around(point: Point, radiusKm: number): Set<Item> {
-    const span = degreesAround(point, radiusKm)
+    // Closer to a pole, a small circle would take in every column.
+    const span = degreesAround({ lat: Math.min(85, Math.abs(point.lat)), lng: 0 }, radiusKm)
     const found = new Set<Item>()
     for (let row = this.step(point.lat - span.lat); row <= this.step(point.lat + span.lat); row++) {
       for (let column = this.step(point.lng - span.lng); column <= this.step(point.lng + span.lng); column++) {

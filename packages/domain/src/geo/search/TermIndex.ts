@@ -2,16 +2,24 @@ import { COST, MIN_SHORTENED_LENGTH, MIN_TYPO_LENGTH } from './costs'
 import { forEachInSlices } from './pace'
 import type { Token } from './query'
 
-/** A run of the sorted terms, from `from` up to but not including `to`. */
-type Run = [from: number, to: number]
+/** The sorted terms from `from` up to but not including `to`, which share their first `depth` letters. */
+interface Run {
+  from: number
+  to: number
+  depth: number
+}
 
-const AFTER_EVERY_LETTER = '\uffff'
+const END_OF_TERM = 0
 
-/** Which ids hold each word. The terms are sorted, so that they can be walked like a trie at no cost in memory. */
+/** Which ids hold each word. The terms are sorted, so that they can be walked like a trie. */
 export class TermIndex {
   private readonly idsByTerm = new Map<string, number[]>()
-  private readonly terms: string[] = []
-  private readonly ids: number[][] = []
+  /** All terms end to end, and where each starts: far quicker to search than scattered strings. */
+  private letters = new Uint16Array(0)
+  private readonly starts: number[] = []
+  /** The ids of all terms in the same order, and where each term's start. */
+  private readonly ids: number[] = []
+  private readonly idStarts: number[] = [0]
 
   add(term: string, id: number): void {
     const ids = this.idsByTerm.get(term)
@@ -22,80 +30,101 @@ export class TermIndex {
   /** Call once, after the last `add`. It sorts in batches, since one large sort would hold up everything else. */
   async seal(): Promise<void> {
     const batches = new Map<string, string[]>()
+    let [size, filled] = [0, 0]
     await forEachInSlices(this.idsByTerm.keys(), (term) => {
+      size += term.length + 1
       const start = term.slice(0, 2)
       if (!batches.get(start)?.push(term)) batches.set(start, [term])
     })
+    this.letters = new Uint16Array(size)
     await forEachInSlices([...batches.keys()].sort(), (start) => {
       for (const term of batches.get(start)?.sort() ?? []) {
-        this.terms.push(term)
-        this.ids.push(this.idsByTerm.get(term) ?? [])
+        this.starts.push(filled)
+        for (let at = 0; at < term.length; at++) this.letters[filled++] = term.charCodeAt(at)
+        this.letters[filled++] = END_OF_TERM
+        for (const id of this.idsByTerm.get(term) ?? []) this.ids.push(id)
+        this.idStarts.push(this.ids.length)
       }
     })
     this.idsByTerm.clear()
   }
 
   /** Reports the ids of each term that the token could mean, likeliest first. */
-  find(token: Token, report: (ids: number[], cost: number) => void): void {
+  find(token: Token, report: (id: number, cost: number) => void): void {
     const spellings = [...new Set([token.plain, token.sound, token.otherSound])].filter((text) => text !== '')
-    const all: Run = [0, this.terms.length]
-    const visit = ([from, to]: Run, cost: number): void => {
-      for (let index = from; index < to; index++) report(this.ids[index] as number[], cost)
+    const all: Run = { from: 0, to: this.starts.length, depth: 0 }
+    const reportTerms = (from: number, to: number, cost: number): void => {
+      const end = this.idStarts[to] as number
+      for (let at = this.idStarts[from] as number; at < end; at++) report(this.ids[at] as number, cost)
     }
-    const visitExact = (text: string, within: Run, cost: number): void => {
-      const index = this.firstFrom(text, within)
-      if (this.terms[index] === text) visit([index, index + 1], cost)
+    const reportWhole = (runs: Run[], cost: number): void => {
+      for (const { from, depth } of runs)
+        if (this.letterOf(from, depth) === END_OF_TERM) reportTerms(from, from + 1, cost)
     }
-    for (const text of spellings) visitExact(text, all, 0)
-    if (token.role === 'number' || (token.role !== 'name' && !token.isUnfinished)) return
-    if (token.isUnfinished || token.plain.length >= MIN_SHORTENED_LENGTH) {
-      const cost = token.isUnfinished ? COST.unfinishedWord : COST.shortenedWord
-      for (const text of spellings) visit(this.startingWith(text, all), cost)
+    const reportLonger = (runs: Run[], cost: number): void => {
+      for (const { from, to } of runs) reportTerms(from, to, cost)
     }
-    if (token.role !== 'name') return
-    const typos = spellings.filter((text) => text.length >= MIN_TYPO_LENGTH - 1).flatMap((text) => this.typosOf(text))
-    for (const [text, within] of typos) visitExact(text, within, COST.typo)
-    // The first of two words that were typed as one.
+    const asTyped = spellings.flatMap((text) => this.follow(all, text, 0) ?? [])
+    reportWhole(asTyped, 0)
+    if (token.role === 'number') return
+    if (token.isUnfinished) reportLonger(asTyped, COST.unfinishedWord)
+    if (token.role !== 'name' || token.plain.length < MIN_SHORTENED_LENGTH) return
+    if (!token.isUnfinished) reportLonger(asTyped, COST.shortenedWord)
+    const typos: Run[] = []
+    const firstWords: Run[] = []
     for (const text of spellings) {
-      for (let length = MIN_SHORTENED_LENGTH; length < text.length; length++) {
-        visitExact(text.slice(0, length), all, COST.typo)
+      for (let run: Run | undefined = all; run; run = this.narrow(run, text.charCodeAt(run.depth))) {
+        if (run.depth >= MIN_SHORTENED_LENGTH) firstWords.push(run)
+        this.addTyposAt(run, text, typos)
+        if (run.depth === text.length) break
       }
     }
-    if (!token.isUnfinished || token.sound.length < MIN_TYPO_LENGTH) return
-    for (const [text, within] of typos) visit(this.startingWith(text, within), COST.unfinishedWithTypo)
+    // A term that starts the token may be the first of two words that were typed as one.
+    reportWhole([...typos, ...firstWords], COST.typo)
+    if (token.isUnfinished && token.sound.length >= MIN_TYPO_LENGTH) reportLonger(typos, COST.unfinishedWithTypo)
   }
 
-  /** What the text would be without one typo, trying only letters that some term has there, and where to look. */
-  private typosOf(text: string): [string, Run][] {
-    const typos: [string, Run][] = []
-    let run: Run = [0, this.terms.length]
-    for (let at = 0; at <= text.length && run[0] < run[1]; at++) {
-      const start = text.slice(0, at)
-      if (at < text.length) typos.push([start + text.slice(at + 1), run])
-      if (at + 1 < text.length) typos.push([start + text[at + 1] + text[at] + text.slice(at + 2), run])
-      for (let index = run[0]; index < run[1]; ) {
-        const longer = (this.terms[index] as string).slice(0, at + 1)
-        const branch: Run = [index, longer === start ? index + 1 : this.startingWith(longer, [index, run[1]])[1]]
-        typos.push([longer + text.slice(at), branch], [longer + text.slice(at + 1), branch])
-        index = branch[1]
-      }
-      run = this.startingWith(text.slice(0, at + 1), run)
+  /** Adds where the text leads if its typo is the letter after those that the run shares. */
+  private addTyposAt(run: Run, text: string, typos: Run[]): void {
+    const at = run.depth
+    const add = (found: Run | undefined): void => {
+      if (found) typos.push(found)
     }
-    return typos
+    if (at < text.length) add(this.follow(run, text, at + 1))
+    if (at + 1 < text.length) add(this.follow(run, text.charAt(at + 1) + text.charAt(at) + text.slice(at + 2), 0))
+    for (let from = run.from; from < run.to; ) {
+      const letter = this.letterOf(from, at)
+      const branch = { from, to: this.firstFrom(letter + 1, at, from, run.to), depth: at + 1 }
+      from = branch.to
+      if (letter === END_OF_TERM) continue
+      add(this.follow(branch, text, at))
+      if (at < text.length && letter !== text.charCodeAt(at)) add(this.follow(branch, text, at + 1))
+    }
   }
 
-  private startingWith(start: string, within: Run): Run {
-    const from = this.firstFrom(start, within)
-    if (!this.terms[from]?.startsWith(start)) return [from, from]
-    return [from, this.firstFrom(start + AFTER_EVERY_LETTER, [from, within[1]])]
+  /** The terms of a run that go on as the text does from `start`. */
+  private follow(within: Run, text: string, start: number): Run | undefined {
+    let run: Run | undefined = within
+    for (let at = start; run && at < text.length; at++) run = this.narrow(run, text.charCodeAt(at))
+    return run
   }
 
-  private firstFrom(text: string, [from, to]: Run): number {
+  private narrow({ from, to, depth }: Run, letter: number): Run | undefined {
+    const first = this.firstFrom(letter, depth, from, to)
+    if (first === to || this.letterOf(first, depth) !== letter) return undefined
+    return { from: first, to: this.firstFrom(letter + 1, depth, first + 1, to), depth: depth + 1 }
+  }
+
+  private firstFrom(letter: number, depth: number, from: number, to: number): number {
     while (from < to) {
       const middle = (from + to) >>> 1
-      if ((this.terms[middle] as string) < text) from = middle + 1
+      if (this.letterOf(middle, depth) < letter) from = middle + 1
       else to = middle
     }
     return from
+  }
+
+  private letterOf(term: number, depth: number): number {
+    return this.letters[(this.starts[term] as number) + depth] as number
   }
 }

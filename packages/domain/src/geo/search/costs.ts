@@ -19,6 +19,7 @@ export const COST = {
   extraNumber: 0.5,
   numberWithoutStreet: 1,
   unknownWord: 1.8,
+  nextUnknownWord: 0.8,
   widerTown: 0.25,
   lookalikeLetter: 0.1,
   unknownHouse: 0.45,
@@ -29,8 +30,11 @@ export const COST = {
 export const MIN_TYPO_LENGTH = 4
 export const MIN_SHORTENED_LENGTH = 3
 
-/** Streets come before places of the same name, large cities before small ones, and near things before far ones. */
-export function standingCost({ kind, people = 0 }: GazetteerEntry, km: number): number {
-  if (kind === 'city') return 0.1 * Math.log1p(km) + 0.35 - 0.15 * (Math.log10(Math.max(people, 1000)) - 4)
-  return 0.15 * Math.log1p(km) + (kind === 'street' ? 0 : kind === 'district' ? 0.05 : 0.15)
+/** Streets come before places of the same name, and large cities before small ones. */
+export function kindCost({ kind, people = 0 }: GazetteerEntry): number {
+  if (kind === 'city') return 0.35 - 0.15 * (Math.log10(Math.max(people, 1000)) - 4)
+  return kind === 'street' ? 0 : kind === 'district' ? 0.05 : 0.15
 }
+
+/** Near things come first. A far city is a likelier destination than a far street. */
+export const distanceCost = (km: number, isCity: boolean): number => (isCity ? 0.1 : 0.15) * Math.log1p(km)

@@ -1,5 +1,5 @@
 import { COST } from './costs'
-import type { Gazetteer, Listing } from './Gazetteer'
+import type { Gazetteer } from './Gazetteer'
 import { extraNumberCost, findHouse, readHouse } from './houseNumber'
 import { matchName, wordCost } from './matchName'
 import type { Name } from './NameIndex'
@@ -8,12 +8,18 @@ import type { Word } from './words'
 
 export interface EntryMatch {
   cost: number
+  /** The tokens that its name accounts for and those that nothing does, one bit for each. */
+  named: number
+  unknown: number
+  /** It is a large city, and its whole name was typed. */
+  isNamedCity: boolean
   /** The typed house number, and its index among the street's houses if it is known. */
   house?: { key: string; index?: number; isUnfinished: boolean }
 }
 
 /** Text with more unknown letters than this share is about something else. */
 const MAX_UNKNOWN_SHARE = 0.7
+const LARGE_CITY_PEOPLE = 50_000
 
 function townCost(token: Token, townNames: Word[][]): number {
   let best = Infinity
@@ -34,11 +40,16 @@ function extraCost(token: Token, missingTypes: number, hasHouse: boolean): numbe
 }
 
 /** Accounts for every typed word as part of the name, the house number or the town, and sums what that costs. */
-export function matchEntry(tokens: Token[], name: Name<Listing>, gazetteer: Gazetteer): EntryMatch | undefined {
+export function matchEntry(tokens: Token[], name: Name, gazetteer: Gazetteer): EntryMatch | undefined {
   const named = matchName(tokens, name.words)
   if (!named) return undefined
-  const { entry } = name.owner
-  const match: EntryMatch = { cost: named.cost + (name.isMain ? 0 : COST.otherName) }
+  const { entry } = name.listing
+  const match: EntryMatch = {
+    cost: named.cost + (name.isMain ? 0 : COST.otherName),
+    named: named.used,
+    unknown: 0,
+    isNamedCity: (entry.people ?? 0) >= LARGE_CITY_PEOPLE && named.cost <= COST.joinedWords,
+  }
   let used = named.used
 
   const readings = entry.kind === 'street' ? readHouse(tokens, used) : []
@@ -57,8 +68,12 @@ export function matchEntry(tokens: Token[], name: Name<Listing>, gazetteer: Gaze
     if (used & (1 << index)) return
     const asExtra = extraCost(token, named.missingTypes, match.house !== undefined)
     const cost = Math.min(asExtra, townCost(token, gazetteer.townWordsOf(entry)))
-    if (cost === COST.unknownWord) unknownLetters += token.plain.length
-    match.cost += cost
+    // Unknown words side by side are one thing, such as a landmark or a province.
+    const goesOn = tokens[index - 1]?.part === token.part && (match.unknown << 1) & (1 << index)
+    match.cost += cost === COST.unknownWord && goesOn ? COST.nextUnknownWord : cost
+    if (cost !== COST.unknownWord) return
+    unknownLetters += token.plain.length
+    match.unknown |= 1 << index
   })
-  return unknownLetters > letters * MAX_UNKNOWN_SHARE ? undefined : match
+  return unknownLetters > letters * MAX_UNKNOWN_SHARE && !match.isNamedCity ? undefined : match
 }

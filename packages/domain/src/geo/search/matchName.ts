@@ -10,7 +10,7 @@ export function wordCost(token: Token, word: Word): number {
   if (plain === word.plain || token.types & word.types) return 0
   if (sound === word.sound || token.otherSound === word.sound) return COST.otherSpelling
   if (token.likeTypes & word.types) return COST.extraType
-  if (word.plain.startsWith(plain) || (sound !== '' && word.sound.startsWith(sound))) {
+  if (word.plain.startsWith(plain) || (2 * sound.length >= plain.length && word.sound.startsWith(sound))) {
     const spelling = word.plain.startsWith(plain) ? 0 : COST.otherSpelling
     if (token.isUnfinished) return COST.unfinishedWord + spelling
     if (token.role === 'name' && plain.length >= MIN_SHORTENED_LENGTH) return COST.shortenedWord + spelling

@@ -11,13 +11,13 @@ const LATIN_FOR_CYRILLIC = pairs(
 /** Where spellings of one sound differ between languages and romanisations, in the order applied. */
 const SAME_SOUNDS: [RegExp, string][] = [
   [/w/g, 'v'],
+  [/kh/g, 'h'],
   [/shch|sch|sh/g, 'w'],
   [/d?zh/g, 'Z'],
   [/t?ch/g, 'C'],
   [/c(?=[eiy])|t[sz]/g, 's'],
   [/[cq]/g, 'k'],
   [/x/g, 'ks'],
-  [/kh/g, 'h'],
   [/ph/g, 'f'],
   [/([gt])h/g, '$1'],
   [/[yj]/g, 'i'],

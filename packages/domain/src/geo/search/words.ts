@@ -18,7 +18,7 @@ const alone = (pattern: string): RegExp => new RegExp(`(^|[ ,.;(\\d])(?:${patter
 
 /** Brings the ways to write one thing to a single form, before the text is cut into words. */
 const REWRITES: [RegExp, string][] = [
-  [new RegExp(`(\\d)(?:-?(?:st|nd|rd|th|er|ere|eme|ая|ыи|ии|ои|го|ши|шы|ya|aya)|-[яие])(?!${LETTER})`, 'g'), '$1'],
+  [new RegExp(`(\\d)(?:-?(?:st|nd|rd|th|er|ere|eme|ая|ыи|ии|ои|го|ши|шы|ya|aya)|-[яи])(?!${LETTER})`, 'g'), '$1'],
   [/(\d[a-zа-я]?) *[/\\\u2044] *(?=[\da-zа-я])/g, '$1/'],
   [/(\d[a-zа-я]?),? *(?:корпус|корп|к|korpus|korp|k)\.? ?(?=\d{1,2}(?!\d))/g, '$1/'],
   [/(\d)(?:-([a-zа-я])| (bis|ter))(?![a-zа-я])/g, '$1$2$3'],
@@ -54,6 +54,6 @@ export function wordsOfName(name: string, wordFor: (plain: string) => Word = toW
 /** What spellings of one street have in common: "ул. Абая" and "Абая көшесі" agree in both parts. */
 export function identityOf(name: string): { key: string; types: number } {
   const words = wordsOfName(name)
-  const sounds = words.filter(({ role }) => role !== 'type').map(({ sound }) => sound)
+  const sounds = words.filter((word) => isKeyWord(word) || word.plain.length === 1).map(({ sound }) => sound)
   return { key: sounds.sort().join(' '), types: words.reduce((all, { types }) => all | (types & -types), 0) }
 }

@@ -2,7 +2,7 @@ import { type Point, packPoints, rulerFrom, unpackPoints } from '@cargo/domain'
 import { identityOf, pointsAlong } from '@cargo/domain/search'
 import { groupBy } from './clusters'
 import type { Piece } from './mergeStreets'
-import { namesIn } from './osmTags'
+import { keyOf, namesIn } from './osmTags'
 import type { TownFinder } from './TownFinder'
 
 interface Way {
@@ -31,8 +31,6 @@ function simplify(points: Point[]): Point[] {
   })
   return kept
 }
-
-const keyOf = ({ names }: { names: string[] }): string => identityOf(names[0] ?? '').key
 
 function housesIn({ names, city, numbers, points }: HouseRow, towns: TownFinder): Piece[] {
   const { types } = identityOf(names[0] ?? '')

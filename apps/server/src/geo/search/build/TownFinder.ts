@@ -73,13 +73,13 @@ export class TownFinder {
     return [cityAt(point).city, ...worldTowns().towns.nearest(point, 6)]
   }
 
-  /** A suburb's addresses are also found under the name of the city around it. */
+  /** A suburb's addresses are also found under the name of the city around it, and of the country. */
   private townFor(settlement: Settlement, id: Settlement | string = settlement): GazetteerTown {
     const known = this.towns.get(id)
     if (known) return known
     const { city, zone } = cityAt(settlement)
     const wider = rulerFrom(settlement)(city) <= 1.5 * settlementRadiusKm(city.people) + 2 ? city.names : []
-    const names = [...new Set([...settlement.names, ...wider])]
+    const names = [...new Set([...settlement.names, ...wider, ...zone.countryNames])]
     const town = NUMBER_FIRST.has(zone.country) ? { names } : { names, numberLast: true }
     this.towns.set(id, town)
     return town

@@ -4,7 +4,7 @@ import type { OsmFeature, RegionPartBuilder } from '../../import/osmFeature'
 import { type GazetteerLine, writeGazetteer } from '../gazetteerFile'
 import { clusters, groupBy } from './clusters'
 import { centreOf, type Located, mergeStreets, mostCentral, rounded } from './mergeStreets'
-import { distinctNames, houseNumbersOf, kindOf, namesOf, peopleIn } from './osmTags'
+import { distinctNames, houseNumbersOf, keyOf, kindOf, namesOf, peopleIn } from './osmTags'
 import { StreetPieces } from './StreetPieces'
 import { TownFinder } from './TownFinder'
 
@@ -20,8 +20,6 @@ const SAME_THING_KM = { place: 0.15, district: 0.7, city: 3 }
 const SAME_AS_STREET_KM = 0.7
 
 type Spot = GazetteerEntry & { kind: keyof typeof SAME_THING_KM }
-
-const keyOf = ({ names }: GazetteerEntry): string => identityOf(names[0] ?? '').key
 
 function pointOf({ shape, points }: OsmFeature): Point {
   if (shape === 'line') return mostCentral(points)
@@ -65,7 +63,11 @@ function* locateAll(streets: StreetPieces, spots: Spot[]): Generator<Located> {
         namesakes.filter((spot) => !merged.some((street) => repeatsStreet(spot, street))),
       )
   }
-  for (const entry of [...places.values()].flat()) yield { entry, town: towns.at(entry) }
+  for (const entry of [...places.values()].flat()) {
+    const town = towns.at(entry)
+    // A village's built-up area often carries the village's name.
+    if (entry.kind !== 'district' || keyOf(entry) !== keyOf(town)) yield { entry, town }
+  }
 }
 
 function* toLines(located: Iterable<Located>, summary: GazetteerSummary): Generator<GazetteerLine> {

@@ -1,4 +1,4 @@
-import { identityOf } from '@cargo/domain/search'
+import { hasCyrillic, identityOf } from '@cargo/domain/search'
 
 type Tags = Record<string, string>
 
@@ -95,13 +95,19 @@ export const namesIn = (value = ''): string[] =>
     .map(tidy)
     .filter((name) => /[\p{L}\d]/u.test(name))
 
+/** What all spellings of a thing's shown name have in common. */
+export const keyOf = ({ names }: { names: string[] }): string => identityOf(names[0] ?? '').key
+
 /** The first of each set of names that search cannot tell apart. */
 export function distinctNames(names: string[]): string[] {
   if (names.length < 2) return names
   const byKey = new Map<string, string>()
+  const seen = new Set<string>()
   for (const name of names) {
-    const { key } = identityOf(name)
-    if (!byKey.has(key)) byKey.set(key, name)
+    const { key, types } = identityOf(name)
+    const untyped = `${key} ${hasCyrillic(name)}`
+    if (!byKey.has(untyped + types) && (types !== 0 || !seen.has(untyped))) byKey.set(untyped + types, name)
+    seen.add(untyped)
   }
   return [...byKey.values()].slice(0, MAX_NAMES)
 }
@@ -115,5 +121,5 @@ export function namesOf(tags: Tags): string[] {
 export const houseNumbersOf = (tags: Tags): string[] =>
   (tags['addr:housenumber'] ?? '')
     .split(/[;,&]/)
-    .map((number) => tidy(number.replace(/["«»“”]/g, '')))
+    .map((number) => tidy(number.replace(/["«»“”]|\(.*?\)/g, '')))
     .filter((number) => /^\d/.test(number) && !/^\d+\. /.test(number) && number.length <= MAX_NUMBER_LENGTH)

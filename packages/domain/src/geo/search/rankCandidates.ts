@@ -1,0 +1,63 @@
+import { rulerFrom } from '../flatEarth'
+import type { GazetteerEntry } from '../gazetteerData'
+import type { Point } from '../point'
+import { COST, distanceCost, kindCost } from './costs'
+import type { Gazetteer } from './Gazetteer'
+import { longerHouses } from './houseNumber'
+import { type EntryMatch, matchEntry } from './matchEntry'
+import type { Token } from './query'
+
+export interface Candidate extends EntryMatch {
+  gazetteer: Gazetteer
+  entry: GazetteerEntry
+}
+
+const MAX_LONGER_HOUSES = 3
+/** A result that costs this much more than the best is noise. */
+const MAX_COST_BEHIND = 1.7
+const ANOTHER_CITY_KM = 50
+const DRIVING_RANGE_KM = 2000
+
+const byCost = (a: Candidate, b: Candidate): number => a.cost - b.cost
+
+/** Somewhere in the world, something loosely resembles any one word, and starts like "ул". */
+const isWildGuess = (tokens: Token[], match: EntryMatch): boolean =>
+  tokens.length === 1 && (match.cost >= COST.unfinishedWithTypo || (tokens[0]?.role === 'type' && !match.isNamedCity))
+
+function candidatesIn(gazetteer: Gazetteer, tokens: Token[], kmTo: (point: Point) => number): Candidate[] {
+  return gazetteer.names.shortlist(tokens, kmTo).flatMap((name) => {
+    const match = matchEntry(tokens, name, gazetteer)
+    const { entry, reachKm } = name.listing
+    const km = kmTo(entry)
+    if (!match || (km > ANOTHER_CITY_KM && isWildGuess(tokens, match))) return []
+    // Among streets that all pass close by, the one whose middle is nearest comes first.
+    match.cost += kindCost(entry) + distanceCost(Math.max(km / 4, km - reachKm), entry.kind === 'city')
+    return Object.assign(match, { gazetteer, entry })
+  })
+}
+
+/** "Абая 10, Астана" does not mean Абая 10 in Алматы, and "Астана" does not mean the café of that name. */
+function isMeantInstead(city: Candidate, best: Candidate): boolean {
+  if (!city.isNamedCity || best.entry.kind === 'city') return false
+  const km = rulerFrom(best.entry)(city.entry)
+  if (km > DRIVING_RANGE_KM) return false
+  return best.unknown === city.named ? km > ANOTHER_CITY_KM : best.entry.kind === 'place' && best.named === city.named
+}
+
+function withLongerHouses(candidate: Candidate): Candidate[] {
+  const { house, entry } = candidate
+  if (!house?.isUnfinished) return [candidate]
+  const cost = candidate.cost + COST.longerHouseNumber - (house.index === undefined ? COST.unknownHouse : 0)
+  const indexes = longerHouses(entry.houses?.numbers ?? [], house.key, MAX_LONGER_HOUSES)
+  return [candidate, ...indexes.map((index) => ({ ...candidate, cost, house: { ...house, index } }))]
+}
+
+/** Everything that the tokens could mean, best first. */
+export function rankCandidates(gazetteers: Gazetteer[], tokens: Token[], near: Point | undefined): Candidate[] {
+  const kmTo = near ? rulerFrom(near) : (): number => 0
+  const [best, ...others] = gazetteers.flatMap((gazetteer) => candidatesIn(gazetteer, tokens, kmTo)).sort(byCost)
+  if (!best) return []
+  const close = [...withLongerHouses(best), ...others].filter(({ cost }) => cost <= best.cost + MAX_COST_BEHIND)
+  const city = others.find((other) => isMeantInstead(other, best))
+  return [...(city ? [city] : []), ...close.sort(byCost)]
+}
