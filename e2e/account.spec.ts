@@ -133,3 +133,12 @@ test('the profile saves a name, a photo and settings, and switches role', async 
       notifications: { chat: false, offers: true },
     })
 })
+
+test('deleting the account on another device signs this one out at once', async ({ market, phoneOf }) => {
+  const client = await market.client()
+  const phone = await phoneOf(client, { path: 'orders' })
+  await expect(phone.text('No orders yet')).toBeVisible()
+  await client.api.deleteMe()
+  await expect(phone.field('Phone number')).toBeVisible()
+  expect(await storedText(phone)).not.toContain(client.id)
+})

@@ -67,6 +67,8 @@ export class Phone {
   /** The app's own files still load, as an installed app's do, so a reload stands for a restart without signal. */
   async goOffline(): Promise<void> {
     this.hasLostSignal = true
+    // A page served this way counts as remote, and needs leave to reach the test's server again.
+    await this.context.grantPermissions(['local-network-access'])
     await this.context.route(APP_FILES, serveDespiteOffline)
     await this.context.setOffline(true)
     // Chromium's offline mode leaves sockets open.

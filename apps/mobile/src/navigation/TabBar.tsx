@@ -8,7 +8,7 @@ import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Column, Icon, type IconShape, makeStyles, space, Tappable, Text } from '../ui'
+import { Column, Icon, type IconShape, makeStyles, space, Tappable, Text, useKeyboardShown } from '../ui'
 import type { TabName } from './routes'
 
 const ICONS: Record<TabName, IconShape> = {
@@ -21,9 +21,10 @@ const ICONS: Record<TabName, IconShape> = {
   Profile: CircleUser,
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles()
   const { t } = useTranslation()
+  if (useKeyboardShown()) return null
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Column row role="tablist">

@@ -2,10 +2,9 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStore, useStore } from '../data/store'
 import { Button, IconButton } from './Button'
-import { AboveKeyboard } from './Insets'
+import { AboveKeyboard, useWindowInsets } from './Insets'
 import { Footer } from './Screen'
 import { Column, Stack } from './Stack'
 import { Text } from './Text'
@@ -22,7 +21,7 @@ interface DialogProps {
 export function Dialog({ title, onClose, footer, children }: DialogProps): ReactElement {
   const styles = useStyles()
   const { t } = useTranslation()
-  const { top, bottom } = useSafeAreaInsets()
+  const { top, bottom } = useWindowInsets()
   const wide = useIsWide()
   return (
     <Modal transparent aria-label={title} statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>

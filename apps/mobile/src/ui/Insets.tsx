@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react'
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo, useState } from 'react'
 import { Keyboard, KeyboardAvoidingView, Platform } from 'react-native'
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { type EdgeInsets, SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 interface CoveredEdgesProps {
   top?: boolean
@@ -18,22 +18,40 @@ export function CoveredEdges({ top, bottom, children }: CoveredEdgesProps): Reac
   return <SafeAreaInsetsContext value={left}>{children}</SafeAreaInsetsContext>
 }
 
-/** Wraps a whole window, the app's or a modal's, and ends it where the keyboard starts. */
-export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
-  const [typing, setTyping] = useState(false)
+const WindowInsets = createContext<EdgeInsets | null>(null)
+
+/** For a modal, which lies over whatever covers an edge for the screen that opened it. */
+export function useWindowInsets(): EdgeInsets {
+  const nearest = useSafeAreaInsets()
+  return use(WindowInsets) ?? nearest
+}
+
+export function useKeyboardShown(): boolean {
+  const [isShown, setShown] = useState(false)
   useEffect(() => {
     const ios = Platform.OS === 'ios'
-    const shown = Keyboard.addListener(ios ? 'keyboardWillShow' : 'keyboardDidShow', () => setTyping(true))
-    const hidden = Keyboard.addListener(ios ? 'keyboardWillHide' : 'keyboardDidHide', () => setTyping(false))
+    const shown = Keyboard.addListener(ios ? 'keyboardWillShow' : 'keyboardDidShow', () => setShown(true))
+    const hidden = Keyboard.addListener(ios ? 'keyboardWillHide' : 'keyboardDidHide', () => setShown(false))
     return () => {
       shown.remove()
       hidden.remove()
     }
   }, [])
+  return isShown
+}
+
+/** Wraps a whole window, the app's or a modal's, and ends it where the keyboard starts. */
+export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+  const insets = useWindowInsets()
+  const typing = useKeyboardShown()
   // Android draws edge to edge, so its window no longer shrinks by itself.
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <CoveredEdges bottom={typing}>{children}</CoveredEdges>
+      <WindowInsets value={insets}>
+        <SafeAreaInsetsContext value={insets}>
+          <CoveredEdges bottom={typing}>{children}</CoveredEdges>
+        </SafeAreaInsetsContext>
+      </WindowInsets>
     </KeyboardAvoidingView>
   )
 }

@@ -8,22 +8,22 @@ import { Stack } from './Stack'
 import { Text } from './Text'
 import { makeStyles, space } from './theme'
 
-/** Puts the offline banner above every screen. */
+/** Puts a dark ground under the status bar, and the offline banner above every screen. */
 export function OfflineFrame({ online, children }: { online: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles()
   const { t } = useTranslation()
-  const { top } = useSafeAreaInsets()
+  const { top, left, right } = useSafeAreaInsets()
   return (
-    <Stack grow style={styles.frame}>
+    <Stack grow style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {!online && (
-        <Stack row gap="sm" pad="sm" role="alert" aria-live="polite" style={[styles.banner, { marginTop: top }]}>
+        <Stack row gap="sm" pad="sm" role="alert" aria-live="polite" style={styles.banner}>
           <Icon as={WifiOff} size={18} color="surface" />
           <Text variant="caption" color="surface" style={styles.text}>
             {t('common.offline')}
           </Text>
         </Stack>
       )}
-      <CoveredEdges top={!online}>{children}</CoveredEdges>
+      <CoveredEdges top>{children}</CoveredEdges>
     </Stack>
   )
 }

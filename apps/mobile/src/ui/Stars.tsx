@@ -48,7 +48,7 @@ export function Rating({ average, count }: { average: number; count: number }): 
   const format = useFormat()
   return (
     <Stack row wrap gap="xs">
-      <StarIcon lit={count > 0} size={16} />
+      {count > 0 && <StarIcon lit size={16} />}
       {count > 0 && (
         <Text variant="caption" style={{ fontWeight: '600' }}>
           {format.rating(average)}

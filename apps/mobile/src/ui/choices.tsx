@@ -158,12 +158,12 @@ const useStyles = makeStyles((colors) => ({
   },
   selected: {
     backgroundColor: colors.signal,
-    borderColor: colors.onSignal,
+    borderColor: colors.signalEdge,
     borderWidth: 2,
     paddingHorizontal: space.md - 1,
   },
   chipLabel: { flexShrink: 1, fontSize: 15 },
-  grow: { flexGrow: 1, flexBasis: 88 },
+  grow: { flexGrow: 1 },
   faded: { opacity: 0.45 },
   switchRow: {
     minHeight: 56,
@@ -184,7 +184,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.sunken,
   },
-  trackOn: { alignItems: 'flex-end', borderColor: colors.onSignal, backgroundColor: colors.signal },
+  trackOn: { alignItems: 'flex-end', borderColor: colors.signalEdge, backgroundColor: colors.signal },
   thumb: {
     width: 24,
     height: 24,

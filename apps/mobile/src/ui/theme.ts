@@ -10,6 +10,8 @@ const light = {
   outline: '#74766D',
   signal: '#FFCC00',
   onSignal: '#141511',
+  /** Yellow needs an edge to stand out from a light ground. */
+  signalEdge: '#141511',
   bar: '#141511',
   onBar: '#FFFFFF',
   onBarMuted: '#B0B2A8',
@@ -34,6 +36,7 @@ const dark: Colors = {
   outline: '#8B8D83',
   signal: '#FFD21F',
   onSignal: '#141511',
+  signalEdge: '#FFD21F',
   bar: '#000000',
   onBar: '#F3F3EE',
   onBarMuted: '#B0B2A8',

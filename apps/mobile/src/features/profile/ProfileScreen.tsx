@@ -31,7 +31,9 @@ export function ProfileScreen(): ReactElement {
         label={t('profile.edit')}
         onPress={() => setEditing(true)}
       >
-        <Text variant="title">{user.name}</Text>
+        <Text variant="title" numberOfLines={2}>
+          {user.name}
+        </Text>
         <Text color="inkMuted">{user.phone}</Text>
       </Row>
       <Stack style={{ paddingHorizontal: space.lg }}>
@@ -59,7 +61,7 @@ export function ProfileScreen(): ReactElement {
           />
         </Section>
       )}
-      <NotificationSwitches user={user} />
+      {user.activeRole !== 'moderator' && <NotificationSwitches user={user} />}
       <AccountRows />
       {editing && <EditProfileDialog user={user} onClose={() => setEditing(false)} />}
     </Screen>

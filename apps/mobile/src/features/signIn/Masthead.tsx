@@ -1,17 +1,15 @@
-import { VEHICLE_KINDS } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Column, HazardStripe, makeStyles, Stack, space, Text, VehicleIcon } from '../../ui'
 
-const CONVOY = VEHICLE_KINDS.filter((kind) => ['van', 'crane', 'excavator'].includes(kind))
+const CONVOY = ['van', 'crane', 'excavator'] as const
 
 export function Masthead(): ReactElement {
   const styles = useStyles()
   const { t } = useTranslation()
   return (
-    <View style={[styles.masthead, { paddingTop: useSafeAreaInsets().top + space.xl }]}>
+    <View style={styles.masthead}>
       <Column gap="sm" style={styles.inner}>
         <Text variant="display" color="signal" heading>
           {t('common.appName')}
@@ -29,7 +27,7 @@ export function Masthead(): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => ({
-  masthead: { backgroundColor: colors.bar },
+  masthead: { paddingTop: space.xl, backgroundColor: colors.bar },
   inner: { paddingHorizontal: space.lg },
   convoy: { marginTop: space.lg, marginBottom: 1 },
 }))

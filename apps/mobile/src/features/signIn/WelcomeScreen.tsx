@@ -101,5 +101,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  selected: { padding: space.lg - 1, borderWidth: 2, borderColor: colors.onSignal, backgroundColor: colors.signal },
+  selected: { padding: space.lg - 1, borderWidth: 2, borderColor: colors.signalEdge, backgroundColor: colors.signal },
 }))
