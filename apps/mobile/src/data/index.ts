@@ -1,3 +1,4 @@
+export * from './clock'
 export * from './connection'
 export * from './DataProvider'
 export * from './drafts'

@@ -1,4 +1,5 @@
 import type { AppConfig } from '@cargo/domain'
+import { noteServerTime } from '../data/clock'
 import { createStore, useStore } from '../data/store'
 import { saved } from '../platform/cache/saved'
 import { api } from './api'
@@ -11,8 +12,14 @@ const config = createStore(saved.read<AppConfig>(KEY))
 export const getConfig = config.get
 export const useConfig = (): AppConfig | undefined => useStore(config)
 
+async function fetchConfig(): Promise<AppConfig> {
+  const { now, ...fetched } = await api.getConfig()
+  noteServerTime(now)
+  return fetched
+}
+
 export async function refreshConfig(): Promise<void> {
-  const fresh = await api.getConfig().catch(getConfig)
+  const fresh = await fetchConfig().catch(getConfig)
   if (JSON.stringify(fresh) === JSON.stringify(getConfig())) return
   saved.write(KEY, fresh)
   config.set(fresh)

@@ -1,4 +1,4 @@
-import { type AppConfig, contract, MINUTE } from '@cargo/domain'
+import { type AppConfig, contract, MINUTE, toIso } from '@cargo/domain'
 import helmet from '@fastify/helmet'
 import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify'
 import { validatorCompiler } from 'fastify-type-provider-zod'
@@ -80,7 +80,7 @@ export async function buildApp(
     demo: options.demo?.config ?? null,
   }
   route(contract.health, DONE)
-  route(contract.getConfig, () => config)
+  route(contract.getConfig, () => ({ ...config, now: toIso(context.clock.now()) }))
   const subjects = [
     accountRoutes,
     providerRoutes,

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { signedInSchema } from '../accounts/signIn'
 import { ROLES } from '../accounts/user'
 import { placeSchema } from '../geo/point'
-import { choice } from '../input/common'
+import { choice, isoTime } from '../input/common'
 import { done, type Endpoints } from './endpoint'
 
 const configSchema = z.object({
@@ -19,7 +19,7 @@ export const systemEndpoints = {
     path: '/config',
     summary: 'Read what the app needs before sign-in',
     access: 'public',
-    reply: configSchema,
+    reply: configSchema.extend({ now: isoTime.describe("The server's time, for phones whose clock is wrong.") }),
   },
 } as const satisfies Endpoints
 

@@ -1,4 +1,4 @@
-import { distanceKm, isTrackable, type Order, statusWord } from '@cargo/domain'
+import { distanceKm, isTrackable, type Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
@@ -15,7 +15,6 @@ export function Headline({ order }: { order: Order }): ReactElement {
   const routeText = useRouteText()
   const { position, isStale, route, now } = useLiveJob()
   const target = routeTarget(order)
-  const status = t(`status.${statusWord(order)}`)
 
   function words(): [title: string, detail: string] {
     if (!isTrackable(order)) {
@@ -24,8 +23,8 @@ export function Headline({ order }: { order: Order }): ReactElement {
     if (position && isStale) {
       return [t('activeOrder.lastSeen', { ago: format.ago(position.at, now) }), t('activeOrder.noSignal')]
     }
-    if (!target) return [status, t(order.dropoff ? 'activeOrder.loading' : 'activeOrder.working')]
-    if (!position || !route) return [status, t('activeOrder.noPosition')]
+    if (!target) return [t(order.dropoff ? 'activeOrder.loading' : 'activeOrder.working'), order.pickup.address]
+    if (!position || !route) return [t('activeOrder.locating'), t('activeOrder.locatingHint')]
     const leg = order.status === 'inTransit' ? 'dropoff' : 'pickup'
     if (distanceKm(position, target) <= ARRIVED_KM) return [t('activeOrder.arriving'), t(`activeOrder.near.${leg}`)]
     return [routeText(route), t(order.status === 'assigned' ? 'activeOrder.notStarted' : `activeOrder.heading.${leg}`)]

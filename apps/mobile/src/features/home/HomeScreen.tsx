@@ -49,6 +49,6 @@ const Home = memo(function Home({ center, cityName, needsLocation }: HomeProps):
 
 /** Takes each fix of the phone's position, and passes on only the moves that matter. */
 export function HomeScreen(): ReactElement {
-  const { center, cityName, position, isLocating } = useWhereabouts()
-  return <Home center={center} cityName={cityName} needsLocation={!position && !isLocating} />
+  const { center, cityName, hasPosition, isLocating } = useWhereabouts()
+  return <Home center={center} cityName={cityName} needsLocation={!hasPosition && !isLocating} />
 }

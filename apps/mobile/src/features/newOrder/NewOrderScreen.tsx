@@ -2,12 +2,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ScreenProps } from '../../navigation/routes'
 import { ErrorState, LoadingState, Screen } from '../../ui'
-import { useOrder } from '../orders'
+import { ClosedOrderScreen, useOrder } from '../orders'
 import { OrderFormPage } from './OrderFormPage'
 
 function FromOrder({ type, id }: { type: 'edit' | 'repeat' | 'alongside'; id: string }): ReactElement {
   const { t } = useTranslation()
-  const { order, error, refresh } = useOrder(id)
+  const { order, isGone, error, refresh } = useOrder(id)
+  if (isGone) return <ClosedOrderScreen orderId={id} />
   if (order) return <OrderFormPage purpose={{ type, source: order }} />
   return (
     <Screen back title={t(`newOrder.title.${type}`)}>

@@ -62,7 +62,7 @@ function PlaceField({ form, name, near, prompt, optional }: PlaceFieldProps): Re
 
 export function PlaceFields({ form }: { form: OrderFormState }): ReactElement {
   const { t } = useTranslation()
-  const { center, position, isLocating } = useWhereabouts()
+  const { center, exactPosition: position, isLocating } = useWhereabouts()
   const [pickup, kind] = useWatch({ control: form.control, name: ['pickup', 'vehicleKind'] })
 
   const prefill = useEffectEvent(async () => {

@@ -2,6 +2,7 @@ import { DateTime } from 'luxon'
 import { type ReactElement, useEffect, useMemo } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { serverNow } from '../../data'
 import { useFormat } from '../../i18n'
 import { FieldError, fieldMessage, Segmented, Stack, Text, useNow } from '../../ui'
 import type { OrderFormState } from './orderValues'
@@ -80,7 +81,7 @@ export function StartField({ form, zone }: { form: OrderFormState; zone: string 
             { value: false, label: t('newOrder.now') },
             { value: true, label: t('newOrder.later') },
           ]}
-          onChange={(isLater) => field.onChange(isLater ? (start ?? tomorrowMorning(shownZone, Date.now())) : null)}
+          onChange={(isLater) => field.onChange(isLater ? (start ?? tomorrowMorning(shownZone, serverNow())) : null)}
         />
         {start && <DayAndTime start={start} zone={shownZone} onChange={field.onChange} />}
       </Stack>

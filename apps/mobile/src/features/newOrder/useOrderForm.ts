@@ -9,7 +9,7 @@ import {
 } from '@cargo/domain'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { drafts, useAction } from '../../data'
+import { drafts, serverNow, useAction } from '../../data'
 import { errorMessage } from '../../i18n'
 import { api } from '../../session'
 import { showFormErrors, useSchemaForm } from '../../ui'
@@ -52,7 +52,7 @@ export function useOrderForm({ purpose, vehicleKind, onSaved, onInvalid }: Order
   const isSaved = useRef(false)
   const withKind = (values: OrderValues): OrderValues => (vehicleKind ? { ...values, vehicleKind } : values)
   const form = useSchemaForm<OrderFormInput, OrderForm>(orderFormSchema, {
-    defaultValues: withKind(restored?.values ?? startingValues(purpose, Date.now())),
+    defaultValues: withKind(restored?.values ?? startingValues(purpose, serverNow())),
     // The screen scrolls to the first error itself, since most fields here cannot take focus.
     shouldFocusError: false,
   })
@@ -67,7 +67,7 @@ export function useOrderForm({ purpose, vehicleKind, onSaved, onInvalid }: Order
 
   async function save(values: OrderForm): Promise<void> {
     const changes = purpose.type === 'edit' ? changesTo(purpose.source, values) : values
-    const lateness = changes.scheduledAt && scheduleIssue(Date.parse(changes.scheduledAt), Date.now())
+    const lateness = changes.scheduledAt && scheduleIssue(Date.parse(changes.scheduledAt), serverNow())
     if (lateness) {
       form.setError('scheduledAt', { message: lateness })
       return onInvalid()
@@ -104,7 +104,7 @@ export function useOrderForm({ purpose, vehicleKind, onSaved, onInvalid }: Order
     drafts.remove(name)
     idempotencyKey.current = newIdempotencyKey()
     setRestored(undefined)
-    form.reset(withKind(startingValues(purpose, Date.now())))
+    form.reset(withKind(startingValues(purpose, serverNow())))
   }
 
   return { form, isRestored: Boolean(restored), startOver, submit, busy, disabled, failure }

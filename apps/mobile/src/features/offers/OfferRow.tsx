@@ -33,7 +33,7 @@ export function OfferRow({
   const total = format.money(offer.total, offer.currency)
   const isAsAsked = offer.price === order.clientPrice
   return (
-    <Stack role="listitem" pad gap="md" style={styles.row}>
+    <Stack role="group" aria-label={t('offers.from', { name: provider.name })} pad gap="md" style={styles.row}>
       <Stack row gap="md" style={styles.top}>
         <PersonAvatar person={provider} />
         <Stack grow>

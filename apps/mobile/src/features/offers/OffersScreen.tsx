@@ -8,7 +8,7 @@ import { revalidate, useAction } from '../../data'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { api } from '../../session'
-import { Button, columnStyle, confirm, ErrorState, LoadingState, Screen, Section, Stack, useNow } from '../../ui'
+import { Button, columnStyle, confirm, ErrorState, LoadingState, Plate, Screen, Stack, useNow } from '../../ui'
 import { AnotherVehicleButton } from '../newOrder/AnotherVehicleButton'
 import { OrderExit, OrderSummary, useOffers } from '../orders'
 import { NoOffersPrompt } from './NoOffersPrompt'
@@ -57,9 +57,9 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
   )
   const footer = (
     <Stack pad gap="lg">
-      <Section title={t('offers.yourOrder')}>
+      <Plate>
         <OrderSummary order={order} />
-      </Section>
+      </Plate>
       <Stack gap="sm">
         <Button
           compact

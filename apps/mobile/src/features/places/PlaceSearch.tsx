@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Icon, Row } from '../../ui'
+import { checkAccess } from '../tracking/locationAccess'
 import { useLocationGate } from '../tracking/useLocationGate'
 import { geocoder, nameOf } from './geocoder'
 import { recentPlaces } from './recentPlaces'
@@ -52,7 +53,7 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
     if (isLocating) return
     setLocating(true)
     const position = await gate.locate()
-    if (position) await refineAt(position, 'exact')
+    if (position) await refineAt(position, (await checkAccess()) === 'approximate' ? 'street' : 'exact')
     setLocating(false)
   }
 

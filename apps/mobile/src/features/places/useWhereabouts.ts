@@ -20,19 +20,27 @@ export function chooseCity(city: FoundPlace): void {
 export interface Whereabouts {
   /** The phone's position, else the chosen city. The same object until it moves noticeably. */
   center: Point | null
-  position: Point | null
+  /** Null also when the user shares only a rough position, which is nobody's address. */
+  exactPosition: Point | null
+  hasPosition: boolean
   isLocating: boolean
   /** Set only while it stands in for the position. */
   cityName: string | null
 }
 
 export function useWhereabouts(): Whereabouts {
-  const { position, isLocating } = useLocation()
+  const { access, position, isLocating } = useLocation()
   useStore(cityChoices)
   const city = position ? null : drafts.read<FoundPlace>(CITY_KEY)
   const latest = position ?? city ?? null
   const [center, setCenter] = useState<Point | null>(latest)
   const hasMoved = latest && center ? distanceKm(latest, center) > NOTICEABLE_KM : latest !== center
   if (hasMoved) setCenter(latest)
-  return { center: hasMoved ? latest : center, position, isLocating, cityName: city?.formatted ?? null }
+  return {
+    center: hasMoved ? latest : center,
+    exactPosition: access === 'approximate' ? null : position,
+    hasPosition: position !== null,
+    isLocating,
+    cityName: city?.formatted ?? null,
+  }
 }

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ScreenProps } from '../../navigation/routes'
 import { Banner, EmptyState, ErrorState, LoadingState, Plate, Screen, Stars, Text, useNow } from '../../ui'
-import { useOrder } from '../orders'
+import { ClosedOrderScreen, useOrder } from '../orders'
 import { ReviewFormPage } from './ReviewFormPage'
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation()
   const now = useNow()
-  const { order, error, refresh } = useOrder(route.params.orderId)
+  const { order, isGone, error, refresh } = useOrder(route.params.orderId)
+  if (isGone) return <ClosedOrderScreen orderId={route.params.orderId} />
   const isReviewable = order?.status === 'completed' && order.viewer === 'client'
   const review = order?.review
   if (isReviewable && (!review || canEditReview(Date.parse(review.createdAt), now))) {

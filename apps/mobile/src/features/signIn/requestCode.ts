@@ -1,5 +1,6 @@
 import { ApiError, hasCode } from '@cargo/client'
 import { SECOND, TIMES } from '@cargo/domain'
+import { serverNow } from '../../data'
 import { errorMessage } from '../../i18n'
 import { api } from '../../session'
 
@@ -12,10 +13,10 @@ export interface SentCode {
 export async function requestCode(phone: string): Promise<SentCode> {
   try {
     const reply = await api.requestCode({ body: { phone } })
-    return { phone: reply.phone, resendAt: Date.now() + reply.resendAfterSeconds * SECOND }
+    return { phone: reply.phone, resendAt: serverNow() + reply.resendAfterSeconds * SECOND }
   } catch (error) {
     if (!hasCode(error, 'resend_too_soon')) throw error
-    return { phone, resendAt: Date.now() + (error.retryAfterSeconds ?? TIMES.codeResend / SECOND) * SECOND }
+    return { phone, resendAt: serverNow() + (error.retryAfterSeconds ?? TIMES.codeResend / SECOND) * SECOND }
   }
 }
 

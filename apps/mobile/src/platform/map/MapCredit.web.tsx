@@ -8,7 +8,7 @@ const OPENSTREETMAP = '© OpenStreetMap'
 export function MapCredit({ bottom, left }: { bottom: number; left: number }): ReactElement {
   const { colors } = useTheme()
   const { map } = useOpenMap()
-  const [credits, setCredits] = useState<string[]>([])
+  const [credits, setCredits] = useState(() => creditsOf(map))
   useEffect(() => {
     const subscription = map.on('sourcedata', ({ sourceDataType }) => {
       if (sourceDataType === 'metadata') setCredits(creditsOf(map))

@@ -8,7 +8,7 @@ export const en = {
   alerted_other: '{{count, number}} providers were alerted.',
   nobodyAlerted: 'No provider was alerted',
   nobodyAlertedHint: 'Nobody who fits this order is online here now. Those who come online will see it.',
-  openUntil: 'You can leave this screen. Open until: {{time}}',
+  openUntil: 'You can leave this screen: the order stays open.\nIt expires: {{time}}',
   details: 'Up to {{capacity}} · {{age}}',
   yourPrice: 'Your price',
   cheapest: 'Cheapest',
@@ -24,6 +24,6 @@ export const en = {
   newPrice: { trip: 'New price', shift: 'New price per shift' },
   savePrice: 'Set this price',
   priceSaved: 'Your price is now {{price}}',
-  yourOrder: 'Your order',
+  from: 'Offer from {{name}}',
   edit: 'Edit order',
 } as const
