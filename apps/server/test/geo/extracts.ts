@@ -6,7 +6,7 @@ import { VectorTile } from '@mapbox/vector-tile'
 import { PbfReader } from 'pbf'
 import { onTestFinished } from 'vitest'
 import { OsmPbfWriter } from '../../../../demo/src/osm/OsmPbfWriter'
-import { columnAt, rowAt } from '../../src/geo/map/tileGrid'
+import { tileAt as tileAround } from '../../src/geo/map/tileGrid'
 import { send } from '../support'
 
 /** A spot in the empty steppe, `east` and `north` in thousandths of a degree. */
@@ -64,14 +64,15 @@ export async function downloadSite(answer) {
   return `http://127.0.0.1:${server.address().port}`
 }
 
-export const tilePath = ({ lat, lng }, z, source = 'tiles') =>
-  `/geo/${source}/${z}/${Math.floor(columnAt(lng, z))}/${Math.floor(rowAt(lat, z))}.pbf`
+export function tilePath(point, z, source = 'tiles') {
+  const { x, y } = tileAround(point, z)
+  return `/geo/${source}/${z}/${x}/${y}.pbf`
+}
 
 /** The tile at a point, as GeoJSON features by layer. */
 export async function tileAt(market, point, z, source) {
-  const path = tilePath(point, z, source)
-  const { body } = await send(market.url + path)
-  const [x, y] = path.match(/\d+/g).slice(1).map(Number)
+  const { body } = await send(market.url + tilePath(point, z, source))
+  const { x, y } = tileAround(point, z)
   const layers = Object.entries(new VectorTile(new PbfReader(body)).layers)
   const featuresOf = (layer) =>
     Array.from({ length: layer.length }, (_, index) => layer.feature(index).toGeoJSON(x, y, z))

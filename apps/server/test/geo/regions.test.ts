@@ -172,6 +172,18 @@ test('missing nodes break a road instead of the import', async ({ market }) => {
   })
 })
 
+test("a region's centre is its largest city, or else on its roads", async () => {
+  const chunks = []
+  const writer = new OsmPbfWriter((bytes) => chunks.push(bytes))
+  writer.node(1, spot(0, 0), { place: 'city', name: 'Small', population: '90000' })
+  writer.node(2, spot(50, 0), { place: 'city', name: 'Large', population: '800000' })
+  writer.way(1, [1, 2], { highway: 'primary' })
+  writer.flush()
+  const dataDir = await scratchFolder()
+  expect((await importInto({ dataDir }, Buffer.concat(chunks))).centre).toEqual(spot(50, 0))
+  expect((await importInto({ dataDir }, village('Juniper Street'))).centre).toEqual(spot(0, 0))
+})
+
 test('a region is named after its file, and a name cannot leave the data folder', async () => {
   const sources = ['/maps/Kazakhstan-latest.osm.pbf', 'kazakhstan-270105.osm.pbf', 'C:\\maps\\Алматы 2012.pbf', '...']
   expect(sources.map(regionNameFor)).toEqual(['kazakhstan', 'kazakhstan', 'алматы-2012', 'region'])

@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises'
+import { open, readdir, rm } from 'node:fs/promises'
 import { join, resolve } from 'node:path'
 import { GeoError } from '../GeoError'
 import { createMapBuilder } from '../map/mapBuilder'
@@ -38,6 +38,7 @@ export async function importRegion({ dataDir, source, name, onProgress, signal }
     report('roads')
     const noRoutesBecause = await buildRoadGraph(path, folder, signal)
     await rm(downloaded, { force: true })
+    await flushToDisk(folder)
     signal?.throwIfAborted()
     return await publishRegion(folder, { ...facts, noRoutesBecause })
   } catch (error) {
@@ -74,5 +75,14 @@ async function buildSearchAndMap(path: string, folder: string, report: ReportPro
     bounds: roads.bounds,
     centre: roads.centre,
     counts: { ...fileCounts, ...roads.counts, ...searchCounts, ...mapCounts },
+  }
+}
+
+/** Publishing deletes the old region, so the new one must first be safe from a power cut. */
+async function flushToDisk(folder: string): Promise<void> {
+  for (const entry of await readdir(folder, { recursive: true, withFileTypes: true })) {
+    if (!entry.isFile()) continue
+    const file = await open(join(entry.parentPath, entry.name), 'r+')
+    await file.sync().finally(() => file.close())
   }
 }

@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto'
 import { basename } from 'node:path'
+import type { Point } from '@cargo/domain'
 import { LRUCache } from 'lru-cache'
 import type { OpenRegion } from '../regions/LiveRegions'
-import type { Tile } from './tileGrid'
+import { type Tile, tileAt } from './tileGrid'
 
 const CACHED_BYTES = 16 * 1024 * 1024
+/** A town that has a tile at this zoom lies inside a region, not merely beside it. */
+const STREET_ZOOM = 12
 
 /** Tiles are gzipped; `undefined` means that there is nothing to draw. */
 export interface BaseMap {
@@ -38,8 +41,9 @@ export function createBaseMap(regions: () => OpenRegion[]): BaseMap {
       return cached('regions', tile, async () => (await import('./tileCodec')).mergeTiles(found))
     },
     worldTile(tile) {
-      const covered = regions().map(({ bounds }) => bounds)
-      return cached('world', tile, async () => (await import('./worldTiles')).cutWorldTile(tile, covered))
+      const current = regions()
+      const isImported = (point: Point): boolean => current.some(({ tiles }) => tiles.get(tileAt(point, STREET_ZOOM)))
+      return cached('world', tile, async () => (await import('./worldTiles')).cutWorldTile(tile, isImported))
     },
   }
 }

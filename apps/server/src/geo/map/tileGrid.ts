@@ -1,3 +1,4 @@
+import type { Point } from '@cargo/domain'
 import type { Bounds } from '../bounds'
 
 export interface Tile {
@@ -18,6 +19,12 @@ export function rowAt(lat: number, z: number): number {
   const radians = (Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * Math.PI) / 180
   return ((1 - Math.asinh(Math.tan(radians)) / Math.PI) / 2) * 2 ** z
 }
+
+export const tileAt = ({ lat, lng }: Point, z: number): Tile => ({
+  z,
+  x: Math.floor(columnAt(lng, z)),
+  y: Math.floor(rowAt(lat, z)),
+})
 
 const lngAt = (column: number, z: number): number => (column / 2 ** z) * 360 - 180
 const latAt = (row: number, z: number): number =>

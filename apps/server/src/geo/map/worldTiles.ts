@@ -1,7 +1,8 @@
 import { createRequire } from 'node:module'
+import type { Point } from '@cargo/domain'
 import { feature, mesh } from 'topojson-client'
 import type { GeometryCollection, Topology } from 'topojson-specification'
-import { type Bounds, isNear, toPosition } from '../bounds'
+import { isNear, toPosition } from '../bounds'
 import { worldTowns } from '../search/worldTowns'
 import { mapFeature } from './mapFeatures'
 import { mergeTiles, tileCutter } from './tileCodec'
@@ -43,11 +44,11 @@ const PEOPLE_FOR_LABEL = [Infinity, 10_000_000, 5_000_000, 2_000_000, 700_000, 2
 const PEOPLE_IN_A_CITY = 100_000
 
 /** The outline, and the towns outside the imported regions, which label their own. */
-export function cutWorldTile(tile: Tile, regions: Bounds[]): Buffer | undefined {
+export function cutWorldTile(tile: Tile, isImported: (point: Point) => boolean): Buffer | undefined {
   const bounds = boundsOfTiles(tilesUnder(tile, tile.z), 0)
   const labels = worldTowns()
     .towns.all.filter((town) => town.people >= (PEOPLE_FOR_LABEL[tile.z] ?? 0) && isNear(bounds, town, 0))
-    .filter((town) => tile.z < REGION_ZOOMS.min || !regions.some((region) => isNear(region, town, 0)))
+    .filter((town) => tile.z < REGION_ZOOMS.min || !isImported(town))
     .map((town) =>
       mapFeature(
         { type: 'Point', coordinates: toPosition(town) },

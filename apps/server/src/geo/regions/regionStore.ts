@@ -22,7 +22,7 @@ const manifestSchema = z.object({
   format: z.literal(FORMAT),
   importedAt: z.iso.datetime(),
   bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]),
-  /** A point on a road, where the roads are thickest. */
+  /** Its largest city, or else where its roads are thickest. */
   centre: pointSchema,
   counts: z.record(z.enum(countNames), z.int()),
   noRoutesBecause: z.string().optional(),

@@ -1,6 +1,6 @@
 /** The first kilometres of a trip are driven in town traffic, and the rest on the open road. */
 const TOWN_KM = 25
-const TOWN = { shareOfFreeFlow: 0.6, slowestKmh: 25, fastestKmh: 35 }
+const TOWN = { shareOfFreeFlow: 0.5, slowestKmh: 25, fastestKmh: 35 }
 const OPEN_ROAD_SHARE_OF_FREE_FLOW = 0.9
 
 /** Valhalla assumes empty roads at the speed limit, which no driver in a town sees. */

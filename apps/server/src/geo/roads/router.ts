@@ -8,6 +8,8 @@ import type { RoadPath } from './RoadGraph'
 import { routeRequest, VEHICLES } from './vehicles'
 
 const CACHED_ROUTES = 5000
+/** Keeps the cache under 50 MB by leaving out trips across a country. */
+const LONGEST_CACHED_SHAPE = 10_000
 /** Points within about 10 m share a cached route. */
 const CACHE_DECIMALS = 4
 const REGION_MARGIN_DEGREES = 0.02
@@ -21,7 +23,7 @@ export function createRouter(regions: () => OpenRegion[]): Geocoder['eta'] {
     const answer = cache.get(key) ?? region.roads?.route(routeRequest(from, to, VEHICLES[kind]))
     cache.set(key, answer)
     const path = await answer
-    if (path === undefined) cache.delete(key)
+    if (path === undefined || (path && path.shape.length > LONGEST_CACHED_SHAPE)) cache.delete(key)
     return path ?? null
   }
 
