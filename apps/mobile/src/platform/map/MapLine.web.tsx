@@ -27,10 +27,12 @@ export function MapLine({ points, dashed }: MapLineProps): null {
       // Undefined while a style loads.
       if (!map.getStyle() || map.getSource(id)) return
       map.addSource(id, { type: 'geojson', data: currentLine() })
-      const firstLabels = map.getStyle().layers.find(({ type }) => type === 'symbol')?.id
+      const labels = map.getStyle().layers.filter(({ type }) => type === 'symbol')
+      // Over street names, whose halos would chop the line up, but under signs and place names.
+      const under = (labels.find((layer) => layer.id === 'limit-label') ?? labels[0])?.id
       for (const [index, paint] of strokes.entries()) {
         const layout = { 'line-cap': 'round', 'line-join': 'round' } as const
-        map.addLayer({ id: `${id}${index}`, source: id, type: 'line', layout, paint }, firstLabels)
+        map.addLayer({ id: `${id}${index}`, source: id, type: 'line', layout, paint }, under)
       }
     }
     draw()
