@@ -7,7 +7,7 @@ import { Phone } from './Phone'
 
 export { expect, Phone }
 
-const webDir = resolve(process.env.WEB_DIR ?? 'dist/web')
+export const webDir = resolve(process.env.WEB_DIR ?? 'dist/web')
 
 const SMALL_PHONE = { width: 360, height: 740 }
 
@@ -30,7 +30,8 @@ export const test = base.extend({
       throw new Error(`There is no web app in ${webDir}. Run \`npm run build\`, or set WEB_DIR.`)
     }
     const market = await Market.start({ webDir, settings: serverSettings })
-    await installSpringfield(market.dataDir)
+    // A running server would notice the town only after a while.
+    await market.restart(() => installSpringfield(market.dataDir))
     await use(market)
     await market.stop()
   },
