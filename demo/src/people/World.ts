@@ -1,0 +1,15 @@
+import type { Role } from '@cargo/domain'
+import type { DemoClock } from '../DemoClock'
+import type { Town } from '../town/Town'
+import type { Person } from './Switchboard'
+
+/** What all simulated people share. */
+export interface World {
+  clock: DemoClock
+  town: Town
+  /** A moderator of the demo's own, apart from the one that visitors use. */
+  backOffice: Person
+  /** Signs a new simulated person in. */
+  enrol(name: string, role: Role): Promise<Person>
+  isVisitor(userId: string): boolean
+}

@@ -1,0 +1,69 @@
+import { formatMoney, isActive, type Order, type OrderStatus, type ReviewForm } from '@cargo/domain'
+import { chance, oneOf } from '../chance'
+
+type Side = 'client' | 'provider'
+type Lines = Record<Side, string>
+
+const agreed = ({ agreedTotal, currency }: Order): string => formatMoney(agreedTotal ?? 0, currency, 'en')
+
+const PROGRESS: Partial<Record<OrderStatus, string>> = {
+  assigned: 'Setting off in a moment.',
+  enRoute: 'Less than a minute away. You can follow me on the map.',
+  loading: 'I am at your address, and have started.',
+  inTransit: 'On the road to the drop-off, nearly there.',
+}
+
+const TOPICS: [RegExp, (order: Order) => Lines][] = [
+  [
+    /price|pay|cost|cash|card|how much|discount|цен|оплат|стоит/i,
+    (order) => ({
+      provider: `${agreed(order)} as agreed, with nothing on top. Cash or a transfer, when the job is done.`,
+      client: `${agreed(order)} as agreed. I will pay you when the job is done.`,
+    }),
+  ],
+  [
+    /where|when|how long|\b(eta|far|late|address)\b|где|когда|адрес/i,
+    (order) => ({
+      provider: PROGRESS[order.status] ?? '',
+      client: `I am at ${order.pickup.address}. Come when you can.`,
+    }),
+  ],
+  [
+    /\b(help|carry|lift|floor|stairs|heavy|fragile)\b|помо|этаж/i,
+    () => ({
+      provider: 'No problem. I have straps, and will lend a hand.',
+      client: 'Two of us will be there to help.',
+    }),
+  ],
+  [
+    /\b(here|arrived|outside|gate|entrance|door)\b|ворот|подъезд|приехал/i,
+    () => ({ provider: 'Got it, I will pull up there.', client: 'The gate is open. I am coming out.' }),
+  ],
+  [/thank|спасибо|рахмет/i, () => ({ provider: 'You are welcome!', client: 'Thank you too!' })],
+  [/\b(hi|hello|hey)\b|привет|здравств|сәлем/i, () => ({ provider: 'Hello! I have your order.', client: 'Hello!' })],
+]
+
+export function answerTo(question: string, order: Order): string {
+  if (!isActive(order.status)) return 'Thank you. Until next time!'
+  const side = order.viewer === 'client' ? 'client' : 'provider'
+  const lines = TOPICS.find(([words]) => words.test(question))?.[1](order)
+  return lines?.[side] ?? oneOf(['Understood.', 'All right, noted.', 'Fine by me.'])
+}
+
+/** What a side says, unasked, when a job reaches its status. */
+export function remarkOn(order: Order): string | undefined {
+  const { status, viewer } = order
+  if (viewer === 'client') {
+    if (status === 'assigned') return `Hello! The job is yours. I am waiting at ${order.pickup.address}.`
+    return status === 'completed' ? `Thank you! Here is your ${agreed(order)}.` : undefined
+  }
+  if (status === 'assigned' && order.isBooking) return 'Booked. As this is a demo, I will set off now rather than wait.'
+  if (status === 'enRoute') return `Hello! I am on my way to ${order.pickup.address}.`
+  return status === 'loading' ? 'I have arrived.' : undefined
+}
+
+const PRAISE = ['On time and careful.', 'Quick work at the agreed price.', 'Would hire again.']
+const MILD_PRAISE = ['Good work, a little late.', 'Fine, though hard to reach by phone.']
+
+export const inventReview = (): ReviewForm =>
+  chance(0.7) ? { stars: 5, text: oneOf(PRAISE) } : { stars: 4, text: oneOf(MILD_PRAISE) }

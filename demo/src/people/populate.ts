@@ -1,0 +1,46 @@
+import { translate, VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
+import { cycle } from '../chance'
+import { drawTokenPapers, type Papers } from '../papers/papers'
+import { TRADES } from '../town/trades'
+import type { Actor } from './Actor'
+import { apply, approve, inventProfile } from './applying'
+import { Customer } from './Customer'
+import { Driver, type Provider } from './Driver'
+import { earnRating, giveHistory } from './history'
+import { type ReadyMade, VISITORS_KIND } from './ReadyMade'
+import { Recruiter } from './Recruiter'
+import type { World } from './World'
+
+const MARKUPS = [1, 1.14, 0.9, 1.25, 0.95, 1.07]
+/** A client for each kind, and more for the ready-made provider's feed. */
+const WANTED_KINDS: VehicleKind[] = [...VEHICLE_KINDS, VISITORS_KIND, VISITORS_KIND, VISITORS_KIND]
+
+async function hire(world: World, kind: VehicleKind, index: number, papers: Papers): Promise<Provider> {
+  const person = await world.enrol(`Demo ${translate('en', `vehicle.${kind}`)} ${index + 1}`, 'provider')
+  const markup = cycle(MARKUPS, index)
+  await apply(person, inventProfile(world.town, kind, index, markup), papers)
+  await approve(world.backOffice, person)
+  await person.api.setOnline({ body: { online: true } })
+  return { ...person, kind, markup }
+}
+
+/** Signs everyone up and plays their past. It ends in the present, with vehicles on the map and orders open. */
+export async function populate(world: World, readyMade: ReadyMade): Promise<Actor[]> {
+  const papers = await drawTokenPapers()
+  const clients = await Promise.all(WANTED_KINDS.map((_, index) => world.enrol(`Demo Client ${index + 1}`, 'client')))
+  const fleet = await Promise.all(
+    VEHICLE_KINDS.flatMap((kind) =>
+      Array.from({ length: TRADES[kind].fleetSize }, (_, index) => hire(world, kind, index, papers)),
+    ),
+  )
+  await Promise.all(fleet.map((provider, index) => earnRating(world, provider, cycle(clients, index), index)))
+  await giveHistory(world, readyMade, fleet, clients)
+  world.clock.catchUp()
+
+  const drivers = fleet.map((provider, index) => new Driver(provider, world, index % 3 !== 2))
+  const customers = clients.map(
+    (client, index) => new Customer(client, world, cycle(WANTED_KINDS, index), 2 * index + 1),
+  )
+  await Promise.all([...drivers.map((driver) => driver.appear()), ...customers.map((customer) => customer.post())])
+  return [...drivers, ...customers, new Recruiter(world)]
+}
