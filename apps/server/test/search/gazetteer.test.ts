@@ -93,9 +93,7 @@ describe('a built gazetteer', () => {
 describe('the offline file', () => {
   const serve = (regions) => {
     const places = createPlaceSearch(regions)
-    const app = Fastify().get('/', async (request, reply) =>
-      sendCityFile(await places.cityFile(at(0, 0)), request, reply),
-    )
+    const app = Fastify().get('/', async (_, reply) => sendCityFile(await places.cityFile(at(0, 0)), reply))
     return (headers = {}) => app.inject({ url: '/', headers })
   }
 

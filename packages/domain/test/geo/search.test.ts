@@ -67,7 +67,7 @@ describe.each([
   [
     '12 Industrial Street, Springfield',
     SPRINGFIELD,
-    '12 Industrial Street, Springfield|INDUSTRIAL ST. 12|springfield industrial str 12|12 industrail street|12 ndustrial st|12 Indus|Flat 4, 12 Industrial Street|12 Industrial St #14|12 Industrial Street 010000|индустриал стрит 12|12 Industrial Stret',
+    '12 Industrial Street, Springfield|INDUSTRIAL ST. 12|springfield industrial str 12|12 industrail street|12 ndustrial st|12 Industr|12 Indus|Flat 4, 12 Industrial Street|12 Industrial St #14|12 Industrial Street 010000|индустриал стрит 12|12 Industrial Stret',
   ],
   ['12A Industrial Street, Springfield', SPRINGFIELD, '12a industrial st|industrial street 12 а|12-A Industrial St'],
   ['12 Industrial Avenue, Springfield', SPRINGFIELD, '12 industrial ave'],
@@ -95,7 +95,7 @@ describe.each([
   ['Sølvgade 4, København', COPENHAGEN, 'solvgade 4|Soelvgade 4|солвгаде 4|Sølvgade 4, 1307 København K'],
   ['Sølvgade 4C, København', COPENHAGEN, 'Sølvgade 4с'],
   ['Gråbrødre Torv 1, København', COPENHAGEN, 'Graabroedre torv 1|grabrodretorv 1'],
-  ['Hauptstraße 9, København', COPENHAGEN, 'hauptstr. 9|Haupt Strasse 9'],
+  ['Hauptstraße 9, København', COPENHAGEN, 'hauptstr. 9|Haupt Strasse 9|Haupt-Str. 9|Hauptstraeß 9'],
   ['Медеу, Алматы', ALMATY, 'медеу|Medeu'],
   ['Astana, Kazakhstan', ALMATY, 'Astana|Астана|нур-султан|Абая 10, Астана|улица Кенесары хана 40 Астана'],
   ['Oral, Kazakhstan', ALMATY, 'Уральск'],

@@ -20,6 +20,8 @@ export interface EntryMatch {
 /** Text with more unknown letters than this share is about something else. */
 const MAX_UNKNOWN_SHARE = 0.7
 const LARGE_CITY_PEOPLE = 50_000
+/** Almost any shorter word is a city's name in some language. */
+const MIN_CITY_LETTERS = 4
 
 function townCost(token: Token, townNames: Word[][]): number {
   let best = Infinity
@@ -44,11 +46,12 @@ export function matchEntry(tokens: Token[], name: Name, gazetteer: Gazetteer): E
   const named = matchName(tokens, name.words)
   if (!named) return undefined
   const { entry } = name.listing
+  const isWhole = named.cost <= COST.joinedWords && name.words.some(({ plain }) => plain.length >= MIN_CITY_LETTERS)
   const match: EntryMatch = {
     cost: named.cost + (name.isMain ? 0 : COST.otherName),
     named: named.used,
     unknown: 0,
-    isNamedCity: (entry.people ?? 0) >= LARGE_CITY_PEOPLE && named.cost <= COST.joinedWords,
+    isNamedCity: (entry.people ?? 0) >= LARGE_CITY_PEOPLE && isWhole,
   }
   let used = named.used
 

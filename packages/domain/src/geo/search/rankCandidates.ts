@@ -16,6 +16,8 @@ const MAX_LONGER_HOUSES = 3
 /** A result that costs this much more than the best is noise. */
 const MAX_COST_BEHIND = 1.7
 const ANOTHER_CITY_KM = 50
+/** Only a city this well known comes before a nearby place of the same name. */
+const FAMOUS_CITY_PEOPLE = 200_000
 const DRIVING_RANGE_KM = 2000
 
 const byCost = (a: Candidate, b: Candidate): number => a.cost - b.cost
@@ -41,7 +43,8 @@ function isMeantInstead(city: Candidate, best: Candidate): boolean {
   if (!city.isNamedCity || best.entry.kind === 'city') return false
   const km = rulerFrom(best.entry)(city.entry)
   if (km > DRIVING_RANGE_KM) return false
-  return best.unknown === city.named ? km > ANOTHER_CITY_KM : best.entry.kind === 'place' && best.named === city.named
+  if (best.unknown === city.named) return km > ANOTHER_CITY_KM
+  return best.entry.kind === 'place' && best.named === city.named && (city.entry.people ?? 0) >= FAMOUS_CITY_PEOPLE
 }
 
 function withLongerHouses(candidate: Candidate): Candidate[] {

@@ -24,7 +24,6 @@ const SAME_SOUNDS: [RegExp, string][] = [
   [/i+e/g, 'e'],
   [/([aou])e+/g, '$1'],
   [/(.)\1+/g, '$1'],
-  [/strase$/, 'str'],
 ]
 
 export const hasCyrillic = (text: string): boolean => /[\u0400-\u04ff]/.test(text)

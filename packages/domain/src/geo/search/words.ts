@@ -22,6 +22,8 @@ const REWRITES: [RegExp, string][] = [
   [/(\d[a-zа-я]?) *[/\\\u2044] *(?=[\da-zа-я])/g, '$1/'],
   [/(\d[a-zа-я]?),? *(?:корпус|корп|к|korpus|korp|k)\.? ?(?=\d{1,2}(?!\d))/g, '$1/'],
   [/(\d)(?:-([a-zа-я])| (bis|ter))(?![a-zа-я])/g, '$1$2$3'],
+  // At the very end, "str" may be an unfinished "Industrial".
+  [/([a-z]{3}[ -]?)str(?=[^a-z])/g, '$1strasse'],
   [alone('пр-к?т|pr-k?t'), '$1 проспект'],
   [alone('б-р|b-r'), '$1 бульвар'],
   [alone('к-си'), '$1 кошеси'],
