@@ -31,15 +31,18 @@ export function App(): ReactElement {
   const [fontLoaded, fontError] = useFonts(FONTS)
   useEffect(stayConnected, [])
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar style="light" />
-      <AboveKeyboard>
-        <OfflineFrame online={useOnline()}>
-          <CrashBoundary>{fontLoaded || fontError ? <Session /> : null}</CrashBoundary>
-        </OfflineFrame>
-      </AboveKeyboard>
-      <ConfirmHost />
+    <>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <AboveKeyboard>
+          <OfflineFrame online={useOnline()}>
+            <CrashBoundary>{fontLoaded || fontError ? <Session /> : null}</CrashBoundary>
+          </OfflineFrame>
+        </AboveKeyboard>
+        <ConfirmHost />
+      </SafeAreaProvider>
+      {/* Outside every view, or a browser would draw modals over it. */}
       <ToastHost />
-    </SafeAreaProvider>
+    </>
   )
 }

@@ -1,6 +1,7 @@
 import { DAY, describePrice, formatMoney, HOUR, type Language, MINUTE, pickLanguage } from '@cargo/domain'
 import { DateTime, Duration } from 'luxon'
 import { useTranslation } from 'react-i18next'
+import { serverNow } from '../data/clock'
 import { i18n, localeOf } from './instance'
 
 /** An ISO time, or milliseconds. */
@@ -42,7 +43,7 @@ function createFormat(language: Language): Format {
   const time: Format['time'] = (moment, zone) => at(moment, zone).toLocaleString(DateTime.TIME_SIMPLE)
   const date: Format['date'] = (moment, zone) => {
     const day = at(moment, zone)
-    const isThisYear = day.year === at(Date.now(), zone).year
+    const isThisYear = day.year === at(serverNow(), zone).year
     return day.toLocaleString({
       day: 'numeric',
       month: 'short',
@@ -73,7 +74,7 @@ function createFormat(language: Language): Format {
       return parts.minutes === 0 ? t('unit.hours', parts) : t('unit.hoursAndMinutes', parts)
     },
     dateTime(moment, zone) {
-      const { days } = at(moment, zone).startOf('day').diff(at(Date.now(), zone).startOf('day'), 'days')
+      const { days } = at(moment, zone).startOf('day').diff(at(serverNow(), zone).startOf('day'), 'days')
       return t(NEAR_DAYS[days] ?? 'unit.onDate', { date: date(moment, zone), time: time(moment, zone) })
     },
     // Hermes has no Intl.RelativeTimeFormat.

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useOnline } from '../../data'
+import { serverNow, useOnline } from '../../data'
 import { useFormat } from '../../i18n'
 import { useUser } from '../../session'
 import { Button, FieldError, Icon, makeStyles, radius, Stack, space, Text } from '../../ui'
@@ -21,7 +21,7 @@ export function Bubble({ message: { senderId, text, sentAt }, otherName, timeZon
   const { t } = useTranslation()
   const format = useFormat()
   const mine = senderId === useUser().id
-  const isToday = format.date(sentAt, timeZone) === format.date(Date.now(), timeZone)
+  const isToday = format.date(sentAt, timeZone) === format.date(serverNow(), timeZone)
   const time = isToday ? format.time(sentAt, timeZone) : format.dateTime(sentAt, timeZone)
   return (
     <View
