@@ -22,6 +22,12 @@ program
   .description('serve the API and the web app')
   .action(async () => (await import('./serve')).serve(readSettings(process.env), webDir))
 
+program
+  .command('demo')
+  .description('try the product on throw-away data, with simulated people')
+  .option('--osm <file>', 'the path or URL of an .osm.pbf file, to run in a real city')
+  .action(async ({ osm }: { osm?: string }) => (await import('./demo')).demo(osm, webDir))
+
 program.addCommand(geoCommand(() => readSettings(process.env).DATA_DIR))
 
 try {

@@ -37,7 +37,7 @@ function relaySender(url: string, settings: Settings): SmsSender {
   }
 }
 
-const terminalSender: SmsSender = async ({ to, text }) => console.log(`Text to ${to}: ${text}`)
+export const printText: SmsSender = async ({ to, text }) => console.log(`Text to ${to}: ${text}`)
 
 export const smsSenderFor = (settings: Settings): SmsSender =>
-  settings.SMS_RELAY_URL ? relaySender(settings.SMS_RELAY_URL, settings) : terminalSender
+  settings.SMS_RELAY_URL ? relaySender(settings.SMS_RELAY_URL, settings) : printText
