@@ -9,6 +9,7 @@ import type { KeyedHash } from './infra/secret'
 import type { Settings } from './infra/settings'
 import type { SmsSender } from './infra/sms'
 import type { Storage } from './infra/storage'
+import type { WebPushService } from './infra/webPush'
 import type { Presence } from './presence/presence'
 
 /** What one running server is made of. */
@@ -23,6 +24,7 @@ export interface Context {
   storage: Storage
   sendSms: SmsSender
   push: PushService
+  webPush: WebPushService
   geography: Geography
   presence: Presence
 }

@@ -22,6 +22,9 @@ export interface TransportOptions {
   tokens?: TokenStore
   /** The language for error messages, and for a new account. */
   language?: () => string
+  /** The app's version, such as `1.2.0`. One below the server's minimum is refused, and `onOutdated` is called. */
+  appVersion?: string
+  onOutdated?: () => void
   /** The server ended the session; the tokens are already cleared. */
   onSignedOut?: () => void
   /** Each attempt's outcome: whether the server answered at all. */
@@ -106,6 +109,7 @@ export class Transport {
       } catch (error) {
         if (error instanceof ApiError) {
           this.options.onReachability?.(true)
+          if (error.code === 'app_outdated') this.options.onOutdated?.()
           throw error
         }
         if (!request.isRepeatable || attempt === ATTEMPTS) {
@@ -128,6 +132,7 @@ export class Transport {
         headers: {
           ...(typeof request.body === 'string' && { 'content-type': 'application/json' }),
           ...(this.options.language && { 'accept-language': this.options.language() }),
+          ...(this.options.appVersion && { 'app-version': this.options.appVersion }),
           ...(tokens && { authorization: `Bearer ${tokens.sessionToken}` }),
           ...request.headers,
         },

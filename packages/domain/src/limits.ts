@@ -10,6 +10,8 @@ export const LIMITS = {
   offersPerProviderPerOrder: 20,
   messagesPerOrder: 5000,
   documents: 20,
+  blocks: 1000,
+  openReports: 20,
   fileBytes: 10 * 1024 * 1024,
   storedBytesPerUser: 1024 * 1024 * 1024,
   pingsPerBatch: 1000,

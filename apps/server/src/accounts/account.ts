@@ -2,8 +2,7 @@ import type { User, UserChanges } from '@cargo/domain'
 import type { Caller, Context } from '../context'
 import { claimFiles, releaseFiles } from '../files/attachments'
 import { flag } from '../infra/database/tables'
-import { isPushToken } from '../infra/expoPush'
-import { fieldRefusal, Refusal } from '../infra/refusal'
+import { Refusal } from '../infra/refusal'
 import { transact } from '../infra/transaction'
 import { announceChange } from '../notifications/notify'
 import { lockCaller, notificationSettingsOf, userView } from './users'
@@ -37,15 +36,5 @@ export function updateMe(context: Context, caller: Caller, changes: UserChanges)
       .executeTakeFirstOrThrow()
     announceChange(tx, [caller.id], null)
     return userView(updated, context.settings)
-  })
-}
-
-/** A device belongs to whoever signed in on it last. */
-export async function registerDevice(context: Context, caller: Caller, pushToken: string): Promise<void> {
-  if (!isPushToken(pushToken)) throw fieldRefusal('pushToken', 'invalid')
-  await transact(context, async ({ db }) => {
-    await context.engine.lockName(db, pushToken)
-    await db.updateTable('sessions').set({ pushToken: null }).where('pushToken', '=', pushToken).execute()
-    await db.updateTable('sessions').set({ pushToken }).where('id', '=', caller.sessionId).execute()
   })
 }

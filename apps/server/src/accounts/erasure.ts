@@ -1,7 +1,11 @@
+import { DAY } from '@cargo/domain'
 import { sql } from 'kysely'
 import type { Context } from '../context'
 import { removeUnusedFiles } from '../files/attachments'
 import { type Transaction, transact } from '../infra/transaction'
+
+/** How long an open report can hold erasure up. A day short of the promised 30, to leave room for downtime. */
+const LONGEST_HOLD = 29 * DAY
 
 /** Other people keep the jobs that they shared with this user, with nothing that the user wrote or uploaded. */
 async function eraseFromOrders({ db }: Transaction, userId: string): Promise<void> {
@@ -41,6 +45,12 @@ async function eraseUser(tx: Transaction, userId: string): Promise<void> {
   await eraseFromOrders(tx, userId)
   await db.deleteFrom('profiles').where('userId', '=', userId).execute()
   await db.deleteFrom('locationPings').where('providerId', '=', userId).execute()
+  await db
+    .deleteFrom('blocks')
+    .where((block) => block('blockerId', '=', userId).or('blockedId', '=', userId))
+    .execute()
+  await db.deleteFrom('reports').where('accusedId', '=', userId).execute()
+  await db.updateTable('reports').set({ reason: '' }).where('reporterId', '=', userId).execute()
   await db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute()
   await db.updateTable('files').set({ checkAt: tx.now }).where('ownerId', '=', userId).execute()
   await db
@@ -52,7 +62,13 @@ async function eraseUser(tx: Transaction, userId: string): Promise<void> {
 
 export async function eraseDeletedUsers(context: Context): Promise<void> {
   const { db, clock, engine } = context
-  const due = await db.selectFrom('users').select('id').where('eraseAt', '<=', clock.now()).execute()
+  const underReport = db.selectFrom('reports').select('accusedId').where('resolvedAt', 'is', null)
+  const due = await db
+    .selectFrom('users')
+    .select('id')
+    .where('eraseAt', '<=', clock.now())
+    .where((user) => user('id', 'not in', underReport).or('eraseAt', '<=', clock.now() - LONGEST_HOLD))
+    .execute()
   if (due.length === 0) return
   for (const { id } of due) await transact(context, (tx) => eraseUser(tx, id))
   await removeUnusedFiles(context)

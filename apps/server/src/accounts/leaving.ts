@@ -1,11 +1,12 @@
-import { ACTIVE_STATUSES } from '@cargo/domain'
 import type { Caller, Context } from '../context'
 import { Refusal } from '../infra/refusal'
-import { transact } from '../infra/transaction'
+import { type Transaction, transact } from '../infra/transaction'
 import { withdrawProviderOffers } from '../offers/closing'
+import { activeOrderIds } from '../orders/orderRecord'
 import { takeOffline } from '../providers/online'
 import { lockProfile } from '../providers/profileRecord'
 import { endSessions } from './sessions'
+import { type CodeEntry, withProvenPhone } from './signIn'
 import { lockCaller } from './users'
 
 export function signOut(context: Context, caller: Caller): Promise<void> {
@@ -22,28 +23,30 @@ export function signOut(context: Context, caller: Caller): Promise<void> {
   })
 }
 
-/** Hides the account and frees its number at once. The next sweep erases it. */
-export function deleteMe(context: Context, caller: Caller): Promise<void> {
-  return transact(context, async (tx) => {
-    await lockCaller(tx, caller)
-    const profile = await lockProfile(tx, caller.id)
-    const active = await tx.db
-      .selectFrom('orders')
-      .select('id')
-      .where((order) => order('clientId', '=', caller.id).or('providerId', '=', caller.id))
-      .where('status', 'in', ACTIVE_STATUSES)
-      .executeTakeFirst()
-    if (active) throw new Refusal('has_active_order')
-    await tx.db
-      .updateTable('users')
-      .set({ phone: null, deletionRequestedAt: tx.now, eraseAt: tx.now })
-      .where('id', '=', caller.id)
-      .execute()
-    if (profile) {
-      await takeOffline(tx, caller.id)
-      await withdrawProviderOffers(tx, caller.id, () => true)
-      await tx.db.updateTable('profiles').set({ status: 'draft' }).where('userId', '=', caller.id).execute()
-    }
-    await endSessions(tx, 'userId', caller.id)
-  })
+/** Ends a user's sessions, offers and place on the map. */
+export async function withdrawFromMarket(tx: Transaction, userId: string): Promise<void> {
+  if (await lockProfile(tx, userId)) {
+    await takeOffline(tx, userId)
+    await withdrawProviderOffers(tx, userId, () => true)
+  }
+  await endSessions(tx, 'userId', userId)
 }
+
+/** Hides the account and frees its number at once. A sweep erases it. */
+async function deleteAccount(tx: Transaction, userId: string): Promise<void> {
+  await withdrawFromMarket(tx, userId)
+  if ((await activeOrderIds(tx.db, userId)).length > 0) throw new Refusal('has_active_order')
+  await tx.db.updateTable('profiles').set({ status: 'draft' }).where('userId', '=', userId).execute()
+  await tx.db
+    .updateTable('users')
+    .set({ phone: null, phoneHash: null, deletionRequestedAt: tx.now, eraseAt: tx.now })
+    .where('id', '=', userId)
+    .execute()
+}
+
+export const deleteMe = (context: Context, caller: Caller): Promise<void> =>
+  transact(context, async (tx) => deleteAccount(tx, (await lockCaller(tx, caller)).id))
+
+/** Needs no session, so it serves a suspended person too. */
+export const deleteByCode = (context: Context, entry: CodeEntry): Promise<void> =>
+  withProvenPhone(context, entry, async (tx, { user }) => user && deleteAccount(tx, user.id))

@@ -1,7 +1,9 @@
 import { contract } from '@cargo/domain'
 import type { Context } from '../context'
 import { DONE, type Router } from '../http/router'
-import { getMe, registerDevice, updateMe } from './account'
+import { getMe, updateMe } from './account'
+import { exportData } from './dataExport'
+import { registerBrowser, registerDevice } from './devices'
 import { deleteMe, signOut } from './leaving'
 import { refreshSession } from './sessions'
 import { requestCode, verifyCode } from './signIn'
@@ -14,5 +16,7 @@ export function accountRoutes(route: Router, context: Context): void {
   route(contract.getMe, ({ caller }) => getMe(context, caller))
   route(contract.updateMe, ({ caller, body }) => updateMe(context, caller, body))
   route(contract.deleteMe, ({ caller }) => deleteMe(context, caller).then(DONE))
+  route(contract.exportData, ({ caller }) => exportData(context, caller))
+  route(contract.registerBrowser, ({ caller, body }) => registerBrowser(context, caller, body).then(DONE))
   route(contract.registerDevice, ({ caller, body }) => registerDevice(context, caller, body.pushToken).then(DONE))
 }

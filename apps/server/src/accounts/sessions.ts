@@ -32,15 +32,6 @@ export async function startSession({ db, now }: Transaction, userId: string): Pr
 
 export async function endSessions(tx: Transaction, column: 'id' | 'userId', value: string): Promise<void> {
   const ended = await tx.db.deleteFrom('sessions').where(column, '=', value).returning(['id', 'userId']).execute()
-  if (ended.length > 0)
-    await tx.db
-      .deleteFrom('pushTickets')
-      .where(
-        'sessionId',
-        'in',
-        ended.map(({ id }) => id),
-      )
-      .execute()
   for (const { id, userId } of ended) tx.publish({ type: 'sessionEnded', sessionId: id, userId })
 }
 

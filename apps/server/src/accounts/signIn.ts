@@ -61,36 +61,60 @@ export async function requestCode(
   return { phone, resendAfterSeconds: TIMES.codeResend / SECOND }
 }
 
-async function findOrCreateUser(tx: Transaction, phone: string, language: Language): Promise<UserRow> {
-  const known = tx.db.selectFrom('users').selectAll().where('phone', '=', phone)
-  const blank = { name: '', city: '', isClient: 0, isProvider: 0, notifications: '{}' } as const
-  return (
-    (await tx.context.engine.lockRows(known).executeTakeFirst()) ??
-    tx.db
-      .insertInto('users')
-      .values({ ...blank, id: uuid(), phone, language, createdAt: tx.now })
-      .returningAll()
-      .executeTakeFirstOrThrow()
-  )
+export type CodeEntry = SignInRequest & { code: string }
+
+interface ProvenPhone {
+  phone: string
+  phoneHash: string
+  user: UserRow | undefined
 }
 
-export async function verifyCode(context: Context, request: SignInRequest & { code: string }): Promise<SignedIn> {
-  const { phone, source } = identify(context, request)
-  const signedIn = await transact(context, async (tx) => {
-    await context.engine.lockName(tx.db, source.phoneHash)
+/** Spends the code, and does `work` for the number's owner in the same transaction. */
+export async function withProvenPhone<Result>(
+  context: Context,
+  entry: CodeEntry,
+  work: (tx: Transaction, proven: ProvenPhone) => Promise<Result>,
+): Promise<Result> {
+  const { phone, source } = identify(context, entry)
+  const { phoneHash } = source
+  const done = await transact(context, async (tx) => {
+    await context.engine.lockName(tx.db, phoneHash)
     await enforceTryLimit(tx, source)
-    const sent = await findCode(tx, source.phoneHash)
+    const sent = await findCode(tx, phoneHash)
     if (!sent) return null
     if (tx.now > sent.sentAt + TIMES.codeLifetime) throw fieldRefusal('code', 'codeExpired', 'code_expired')
-    if (sent.codeHash !== context.hash('code', phone + request.code)) {
+    if (sent.codeHash !== context.hash('code', phone + entry.code)) {
       // Returned and not thrown, so that the wrong try is committed.
       await countSignInEvent(tx, 'wrongTry', source)
       return null
     }
-    await tx.db.deleteFrom('signInCodes').where('phoneHash', '=', source.phoneHash).execute()
-    const user = await findOrCreateUser(tx, phone, request.language)
+    await tx.db.deleteFrom('signInCodes').where('phoneHash', '=', phoneHash).execute()
+    const user = await context.engine
+      .lockRows(tx.db.selectFrom('users').selectAll().where('phone', '=', phone))
+      .executeTakeFirst()
+    return { result: await work(tx, { phone, phoneHash, user }) }
+  })
+  if (!done) throw fieldRefusal('code', 'codeIncorrect', 'code_incorrect')
+  return done.result
+}
+
+const NEW_USER = { name: '', city: '', isClient: 0, isProvider: 0, notifications: '{}' } as const
+
+export function verifyCode(context: Context, entry: CodeEntry): Promise<SignedIn> {
+  return withProvenPhone(context, entry, async (tx, { phone, phoneHash, user: known }) => {
+    const suspension = await tx.db
+      .selectFrom('suspensions')
+      .select('userId')
+      .where('phoneHash', '=', phoneHash)
+      .executeTakeFirst()
+    if (suspension) throw new Refusal('suspended')
+    const user =
+      known ??
+      (await tx.db
+        .insertInto('users')
+        .values({ ...NEW_USER, id: uuid(), phone, phoneHash, language: entry.language, createdAt: tx.now })
+        .returningAll()
+        .executeTakeFirstOrThrow())
     return { ...(await startSession(tx, user.id)), user: userView(user, context.settings) }
   })
-  if (!signedIn) throw fieldRefusal('code', 'codeIncorrect', 'code_incorrect')
-  return signedIn
 }

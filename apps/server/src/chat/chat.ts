@@ -15,7 +15,8 @@ export const messageView = (message: MessageRow, readerId: string): Message => (
   id: message.id,
   orderId: message.orderId,
   senderId: message.senderId,
-  text: message.text,
+  text: message.hidden ? '' : message.text,
+  hidden: message.hidden === 1,
   sentAt: toIso(message.sentAt),
   key: message.senderId === readerId ? message.key : null,
 })
@@ -56,7 +57,15 @@ export function sendMessage(
       const order = found(await loadOrder(tx.db, orderId))
       if (!isChatOpen(order, tx.now)) throw new Refusal('chat_closed')
       if (order.messageCount >= LIMITS.messagesPerOrder) throw new Refusal('limit_reached')
-      const message = { id: uuid(), orderId, senderId: caller.id, text, key: key ?? null, sentAt: tx.now }
+      const message: MessageRow = {
+        id: uuid(),
+        hidden: 0,
+        orderId,
+        senderId: caller.id,
+        text,
+        key: key ?? null,
+        sentAt: tx.now,
+      }
       await tx.db.insertInto('messages').values(message).execute()
       const unread = side === 'client' ? 'providerUnread' : 'clientUnread'
       await tx.db

@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream'
 import { LIMITS, type Upload } from '@cargo/domain'
 import { lockCaller } from '../accounts/users'
 import type { Caller, Context } from '../context'
-import type { FileRow } from '../infra/database/tables'
+import type { FileRow, UserRow } from '../infra/database/tables'
 import { found, Refusal } from '../infra/refusal'
 import { transact } from '../infra/transaction'
 import { loadViewer, standingOf } from '../orders/access'
@@ -31,7 +31,14 @@ export async function uploadFile(context: Context, caller: Caller, original: Buf
   return { url: fileUrlOf(id), contentType }
 }
 
-async function mayRead({ db }: Context, caller: Caller, file: FileRow & { photoId: string | null }): Promise<boolean> {
+async function mayRead(
+  { db }: Context,
+  caller: Caller,
+  file: FileRow & Pick<UserRow, 'photoId' | 'deletionRequestedAt'>,
+): Promise<boolean> {
+  const asEvidence = db.selectFrom('reportPhotos').select('fileId').where('fileId', '=', file.id)
+  if (caller.isModerator && (await asEvidence.executeTakeFirst())) return true
+  if (file.deletionRequestedAt !== null) return false
   // A profile photo's address is given only to people who deal with its owner, and cannot be guessed.
   if (file.ownerId === caller.id || file.photoId === file.id) return true
   const asDocument = db.selectFrom('documents').select('id').where('fileId', '=', file.id)
@@ -52,9 +59,8 @@ export async function readFile(
       .selectFrom('files')
       .innerJoin('users', 'users.id', 'files.ownerId')
       .selectAll('files')
-      .select('users.photoId')
+      .select(['users.photoId', 'users.deletionRequestedAt'])
       .where('files.id', '=', id)
-      .where('users.deletionRequestedAt', 'is', null)
       .executeTakeFirst(),
   )
   if (!(await mayRead(context, caller, file))) throw new Refusal('not_found')

@@ -1,5 +1,8 @@
 import { fileTypeFromBuffer } from 'file-type'
+import pLimit from 'p-limit'
+import type { Sharp } from 'sharp'
 import { Refusal } from '../infra/refusal'
+import { decodeHeic } from './decodeHeic'
 
 export interface PreparedUpload {
   contentType: string
@@ -8,31 +11,47 @@ export interface PreparedUpload {
 }
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/apng', 'image/webp']
+const HEIC_TYPES = ['image/heic', 'image/heif', 'image/heic-sequence', 'image/heif-sequence']
 /** Above a 108-megapixel phone camera. */
 const MOST_PIXELS = 120_000_000
 /** Enough to read a licence. */
 const PHOTO_SIDE = 2048
 const THUMBNAIL_SIDE = 320
 
+/** Decoding is what takes memory, so only this many photos are decoded at once. */
+const inTurn = pLimit(2)
+
+const shrink = (image: Sharp, side: number): Promise<Buffer> =>
+  image
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer()
+
+function refuseUndecodable(error: Error): never {
+  if (error instanceof Refusal) throw error
+  throw new Refusal(error.message.includes('pixel limit') ? 'image_too_large' : 'damaged_file')
+}
+
 /** Re-encoding turns a photo upright, and drops its location tags and anything hidden in it. */
-async function preparePhoto(original: Buffer): Promise<PreparedUpload> {
+async function preparePhoto(original: Buffer, isHeic: boolean): Promise<PreparedUpload> {
   const { default: sharp } = await import('sharp')
-  const shrink = (input: Buffer, side: number): Promise<Buffer> =>
-    sharp(input, { limitInputPixels: MOST_PIXELS, failOn: 'error', autoOrient: true })
-      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 82 })
-      .toBuffer()
-  const bytes = await shrink(original, PHOTO_SIDE).catch((error: Error) => {
-    throw new Refusal(error.message.includes('pixel limit') ? 'image_too_large' : 'damaged_file')
-  })
-  return { contentType: 'image/jpeg', bytes, thumbnail: await shrink(bytes, THUMBNAIL_SIDE) }
+  async function open(): Promise<Sharp> {
+    if (!isHeic) return sharp(original, { limitInputPixels: MOST_PIXELS, failOn: 'error', autoOrient: true })
+    const { width, height, data } = await decodeHeic(original)
+    return sharp(data, { raw: { width, height, channels: 4 } })
+  }
+  const bytes = await open()
+    .then((image) => shrink(image, PHOTO_SIDE))
+    .catch(refuseUndecodable)
+  return { contentType: 'image/jpeg', bytes, thumbnail: await shrink(sharp(bytes), THUMBNAIL_SIDE) }
 }
 
 /** The bytes decide the type, whatever the file's name says. */
 export async function prepareUpload(bytes: Buffer): Promise<PreparedUpload> {
   const mime = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime ?? ''
-  if (PHOTO_TYPES.includes(mime)) return preparePhoto(bytes)
+  const isHeic = HEIC_TYPES.includes(mime)
+  if (isHeic || PHOTO_TYPES.includes(mime)) return inTurn(() => preparePhoto(bytes, isHeic))
   if (mime !== 'application/pdf') throw new Refusal('unsupported_file')
   if (!bytes.includes('%%EOF')) throw new Refusal('damaged_file')
   return { contentType: mime, bytes }

@@ -13,9 +13,11 @@ import { Refusal } from '../infra/refusal'
 import { moderationRoutes } from '../moderation/routes'
 import { offerRoutes } from '../offers/routes'
 import { orderRoutes } from '../orders/routes'
+import { pageRoutes } from '../pages/routes'
 import { presenceRoutes } from '../presence/routes'
 import { providerRoutes } from '../providers/routes'
 import { reviewRoutes } from '../reviews/routes'
+import { safetyRoutes } from '../safety/routes'
 import { serveApiDocs } from './apiDocs'
 import { installGate } from './gate'
 import { sendProblem } from './problems'
@@ -77,6 +79,7 @@ export async function buildApp(
   const config: AppConfig = {
     examplePhone: examplePhone(settings.PHONE_COUNTRIES),
     codesInTerminal: !settings.SMS_RELAY_URL,
+    webPushKey: context.webPush.publicKey,
     demo: options.demo?.config ?? null,
   }
   route(contract.health, DONE)
@@ -89,11 +92,13 @@ export async function buildApp(
     offerRoutes,
     chatRoutes,
     reviewRoutes,
+    safetyRoutes,
     moderationRoutes,
   ]
   for (const addRoutes of subjects) addRoutes(route, context)
   await app.register((scope) => fileRoutes(scope, context))
   await app.register(async (scope) => geoRoutes(scope, context))
+  await app.register((scope) => pageRoutes(scope, context))
   options.demo?.addRoutes(route)
   return app
 }

@@ -20,12 +20,16 @@ declare module 'fastify' {
 /** A mobile carrier puts many people behind one address. */
 const NETWORK_ALLOWANCE = 10
 
+const byVersion = new Intl.Collator('en', { numeric: true }).compare
+
 /** Every route needs a session unless its config says `public`. Runs before the body is read. */
 export function installGate(app: FastifyInstance, authenticate: Authenticator, settings: Settings): void {
   const perUser = new RateLimiterMemory({ points: settings.REQUESTS_PER_MINUTE, duration: 60 })
   const perNetwork = new RateLimiterMemory({ points: settings.REQUESTS_PER_MINUTE * NETWORK_ALLOWANCE, duration: 60 })
   app.decorateRequest('caller')
   app.addHook('onRequest', async (request, reply) => {
+    const version = request.headers['app-version']
+    if (version && byVersion(String(version), settings.MIN_APP_VERSION) < 0) throw new Refusal('app_outdated')
     const { access } = request.routeOptions.config
     const isPublic = access === 'public' || request.is404
     const token = isPublic ? undefined : /^Bearer +(\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1]

@@ -66,6 +66,12 @@ const settingsSchema = z
     ),
     EXPO_BASE_URL: httpUrl.default('https://exp.host'),
     EXPO_ACCESS_TOKEN: z.string().optional(),
+    CONTACT_EMAIL: z.email({ error: 'must be an email address' }).optional(),
+    CONTACT_PHONE: z.string().optional(),
+    MIN_APP_VERSION: z
+      .string()
+      .regex(/^\d+\.\d+\.\d+$/, { error: 'must be a version such as 1.2.0' })
+      .default('0.0.0'),
     MAP_STYLE_URL: httpUrl.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   })

@@ -3,9 +3,8 @@ import type { Caller, Context } from '../context'
 import { idCursor, toPage } from '../infra/paging'
 import { found, Refusal } from '../infra/refusal'
 import { transact } from '../infra/transaction'
-import { notify } from '../notifications/notify'
-import { otherSide, sideOf } from '../orders/access'
-import { type Ending, endOrder } from '../orders/ending'
+import { bothSides, sideOf } from '../orders/access'
+import { cancelAsModerator, endOrder } from '../orders/ending'
 import { loadOrder, loadOrders, lockOrder } from '../orders/orderRecord'
 import { orderView } from '../orders/orderView'
 import { notifyStatus } from '../orders/progress'
@@ -23,18 +22,20 @@ export async function listJobs({ db, clock }: Context, caller: Caller, query: Jo
   return toPage(jobs, query.limit, idCursor, (job) => orderView(job, 'moderator', clock.now()))
 }
 
+type Settlement = { status: 'completed' } | { status: 'cancelled'; reason: string | null }
+
 /** Ends a job that its two sides cannot end themselves. */
-export function settleJob(context: Context, caller: Caller, id: string, ending: Ending): Promise<Order> {
+export function settleJob(context: Context, caller: Caller, id: string, ending: Settlement): Promise<Order> {
   return transact(context, async (tx) => {
     const job = found(await lockOrder(tx, id))
     if (sideOf(job, caller.id)) throw new Refusal('own_account')
     if (job.providerId === null) throw new Refusal('not_found')
     if (job.status === ending.status) return orderView(found(await loadOrder(tx.db, id)), 'moderator', tx.now)
     if (!isHeld(job.status)) throw new Refusal('wrong_status')
+    if (ending.status === 'cancelled')
+      return orderView(await cancelAsModerator(tx, caller, job, ending.reason), 'moderator', tx.now)
     const ended = await endOrder(tx, job, ending)
-    const bothSides = [...otherSide(job, 'client'), ...otherSide(job, 'provider')]
-    if (ending.status === 'completed') await notifyStatus(tx, ended, bothSides)
-    else await notify(tx, bothSides, { type: 'cancelled', orderId: id, vehicleKind: job.vehicleKind })
+    await notifyStatus(tx, ended, bothSides(job))
     return orderView(ended, 'moderator', tx.now)
   })
 }

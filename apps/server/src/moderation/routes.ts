@@ -1,8 +1,10 @@
 import { contract } from '@cargo/domain'
 import type { Context } from '../context'
-import type { Router } from '../http/router'
+import { DONE, type Router } from '../http/router'
 import { decideApplication, listApplications } from './applications'
 import { listJobs, settleJob } from './jobs'
+import { listReports, resolveReport } from './reportCases'
+import { liftSuspension, listSuspensions } from './suspensions'
 
 /** The gate lets only moderators through to these. */
 export function moderationRoutes(route: Router, context: Context): void {
@@ -13,13 +15,16 @@ export function moderationRoutes(route: Router, context: Context): void {
   route(contract.rejectProvider, ({ caller, params, body }) =>
     decideApplication(context, caller, { ...params, ...body, status: 'rejected' }),
   )
+  route(contract.listReports, ({ caller, query }) => listReports(context, caller, query))
+  route(contract.resolveReport, ({ caller, params, body }) => resolveReport(context, caller, params.id, body))
+  route(contract.listSuspensions, ({ query }) => listSuspensions(context, query))
+  route(contract.liftSuspension, ({ params }) => liftSuspension(context, params.userId).then(DONE))
   route(contract.listJobs, ({ caller, query }) => listJobs(context, caller, query))
   route(contract.completeJob, ({ caller, params }) => settleJob(context, caller, params.id, { status: 'completed' }))
   route(contract.cancelJob, ({ caller, params, body }) =>
     settleJob(context, caller, params.id, {
       status: 'cancelled',
-      cancelledBy: caller.id,
-      cancelReason: body.reason || null,
+      reason: body.reason || null,
     }),
   )
 }

@@ -66,7 +66,16 @@ async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Not
 
   // New orders yield to news of running jobs, and go stale sooner.
   const [rank, lifetime] = type === 'newOrder' ? [1, NEW_ORDER_LIFETIME] : [0, DAY]
-  const delivery = { orderId, type, rank, attempts: 0, dueAt: tx.now, expiresAt: tx.now + lifetime }
+  const delivery = {
+    orderId,
+    type,
+    rank,
+    attempts: 0,
+    ticketId: null,
+    sentTo: null,
+    dueAt: tx.now,
+    expiresAt: tx.now + lifetime,
+  }
   const pushes: PushRow[] = []
   for (const { userId, role } of recipients) {
     const language = languages.get(userId)

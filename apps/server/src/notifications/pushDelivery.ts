@@ -1,88 +1,63 @@
-import { MINUTE, type Notification, SECOND } from '@cargo/domain'
+import { type Notification, SECOND, type WebPushSubscription } from '@cargo/domain'
 import type { ExpoPushMessage, ExpoPushTicket } from 'expo-server-sdk'
 import type { Context } from '../context'
 import type { PushRow } from '../infra/database/tables'
 import { PUSH_BATCH } from '../infra/expoPush'
-import { forgetDeadTokens, isDeadToken, RECEIPT_DELAY } from './pushReceipts'
+import { type Attempt, isDeadToken, type Outcome, recordAttempts } from './outbox'
 
-type Push = PushRow & { pushToken: string }
+type Push = PushRow & { pushToken: string; webPushKeys: string | null }
 
-const FIRST_RETRY = 5 * SECOND
-const LONGEST_RETRY = 5 * MINUTE
+const secondsLeft = (push: Push, { clock }: Context): number =>
+  Math.max(1, Math.ceil((push.expiresAt - clock.now()) / SECOND))
+const attempt = (push: PushRow & { pushToken: string | null }, outcome: Outcome): Attempt => ({
+  push,
+  pushToken: push.pushToken,
+  outcome,
+})
 
-const messageOf = (push: Push, now: number): ExpoPushMessage => ({
+const messageOf = (push: Push, context: Context): ExpoPushMessage => ({
   ...(JSON.parse(push.payload) as Notification),
   to: push.pushToken,
   sound: 'default',
   priority: 'high',
   channelId: push.type === 'newOrder' ? 'orders' : 'default',
-  ttl: Math.ceil((push.expiresAt - now) / SECOND),
+  ttl: secondsLeft(push, context),
 })
 
-/** A ticket for each push, or null where the service gave none. */
-async function send(context: Context, pushes: Push[]): Promise<(ExpoPushTicket | null)[]> {
+function outcomeOf(ticket: ExpoPushTicket | undefined): Outcome {
+  if (ticket?.status === 'ok') return ticket.id ? { ticketId: ticket.id } : 'done'
+  return ticket && isDeadToken(ticket) ? 'deadToken' : 'retry'
+}
+
+async function sendToPhones(context: Context, pushes: Push[]): Promise<Attempt[]> {
+  if (pushes.length === 0) return []
   try {
-    return await context.push.send(pushes.map((push) => messageOf(push, context.clock.now())))
+    const tickets = await context.push.send(pushes.map((push) => messageOf(push, context)))
+    return pushes.map((push, index) => attempt(push, outcomeOf(tickets[index])))
   } catch (error) {
     const { statusCode } = error as { statusCode?: number }
     // One token from another project has the whole batch refused. Halving keeps it from holding up the rest.
     if (statusCode === 400 && pushes.length > 1) {
       const half = Math.ceil(pushes.length / 2)
-      return [...(await send(context, pushes.slice(0, half))), ...(await send(context, pushes.slice(half)))]
+      return [
+        ...(await sendToPhones(context, pushes.slice(0, half))),
+        ...(await sendToPhones(context, pushes.slice(half))),
+      ]
     }
     context.log.warn({ statusCode, count: pushes.length }, 'the push service failed; will retry')
-    return pushes.map(() => null)
+    return pushes.map((push) => attempt(push, 'retry'))
   }
 }
 
-async function postpone({ db, clock }: Context, pushes: Push[]): Promise<void> {
-  for (const attempts of new Set(pushes.map((push) => push.attempts))) {
-    const ids = pushes.filter((push) => push.attempts === attempts).map(({ id }) => id)
-    const dueAt = clock.now() + Math.min(LONGEST_RETRY, FIRST_RETRY * 2 ** attempts)
-    await db
-      .updateTable('pushOutbox')
-      .set({ attempts: attempts + 1, dueAt })
-      .where('id', 'in', ids)
-      .execute()
-  }
-}
-
-async function discard({ db }: Context, pushes: { id: string }[]): Promise<void> {
-  if (pushes.length > 0)
-    await db
-      .deleteFrom('pushOutbox')
-      .where(
-        'id',
-        'in',
-        pushes.map(({ id }) => id),
-      )
-      .execute()
-}
-
-async function deliver(context: Context, pushes: Push[]): Promise<void> {
-  const tickets = await send(context, pushes)
-  const sentAt = context.clock.now()
-  const accepted = pushes.flatMap(({ sessionId, pushToken }, index) => {
-    const ticket = tickets[index]
-    return ticket?.status === 'ok' && ticket.id
-      ? [{ id: ticket.id, sessionId, pushToken, sentAt, checkAt: sentAt + RECEIPT_DELAY }]
-      : []
-  })
-  const dead = pushes.filter((_, index) => isDeadToken(tickets[index]))
-  const failed = pushes.filter((push, index) => tickets[index]?.status !== 'ok' && !dead.includes(push))
-  await discard(
-    context,
-    pushes.filter((push) => !failed.includes(push)),
-  )
-  await postpone(context, failed)
-  await forgetDeadTokens(context, dead)
-  if (accepted.length > 0) {
-    await context.db
-      .insertInto('pushTickets')
-      .values(accepted)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute()
-  }
+async function sendToBrowser(context: Context, push: Push): Promise<Attempt> {
+  const keys = JSON.parse(push.webPushKeys ?? '') as WebPushSubscription['keys']
+  const status = await context.webPush
+    .send({ endpoint: push.pushToken, keys }, push.payload, secondsLeft(push, context))
+    .catch(() => 0)
+  if (status >= 200 && status < 300) return attempt(push, 'done')
+  if (status === 404 || status === 410) return attempt(push, 'deadToken')
+  context.log.warn({ status }, 'a web push failed; will retry')
+  return attempt(push, 'retry')
 }
 
 /** Sends what is due from the outbox: the most urgent first, and within that, in the order of queueing. */
@@ -94,7 +69,8 @@ export async function deliverPushes(context: Context): Promise<void> {
       .innerJoin('sessions', 'sessions.id', 'pushOutbox.sessionId')
       .leftJoin('orders', 'orders.id', 'pushOutbox.orderId')
       .selectAll('pushOutbox')
-      .select(['sessions.pushToken', 'orders.status'])
+      .select(['sessions.pushToken', 'sessions.webPushKeys', 'orders.status'])
+      .where('ticketId', 'is', null)
       .where('dueAt', '<=', now)
       .orderBy('rank')
       .orderBy('pushOutbox.id')
@@ -105,11 +81,15 @@ export async function deliverPushes(context: Context): Promise<void> {
       push.pushToken !== null &&
       push.expiresAt > now &&
       (push.status === 'open' || !['newOrder', 'newOffer'].includes(push.type))
-    await discard(
-      context,
-      due.filter((push) => !stillMatters(push)),
-    )
     const pushes = due.filter(stillMatters)
-    if (pushes.length > 0) await deliver(context, pushes)
+    const sent = await Promise.all([
+      sendToPhones(
+        context,
+        pushes.filter(({ webPushKeys }) => !webPushKeys),
+      ),
+      ...pushes.filter(({ webPushKeys }) => webPushKeys).map((push) => sendToBrowser(context, push)),
+    ])
+    const dropped = due.filter((push) => !stillMatters(push)).map((push) => attempt(push, 'done'))
+    await recordAttempts(context, [...sent.flat(), ...dropped])
   }
 }

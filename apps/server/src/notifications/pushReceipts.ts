@@ -1,60 +1,45 @@
-import { DAY, MINUTE } from '@cargo/domain'
-import type { ExpoPushReceipt, ExpoPushTicket } from 'expo-server-sdk'
+import { DAY } from '@cargo/domain'
+import type { ExpoPushReceipt } from 'expo-server-sdk'
 import type { Context } from '../context'
 import { RECEIPT_BATCH } from '../infra/expoPush'
+import { isDeadToken, type Outcome, recordAttempts } from './outbox'
 
-/** Expo advises this wait, and keeps a receipt for a day. */
-export const RECEIPT_DELAY = 15 * MINUTE
-
-export const isDeadToken = (answer: ExpoPushTicket | ExpoPushReceipt | null | undefined): boolean =>
-  answer?.status === 'error' && answer.details?.error === 'DeviceNotRegistered'
-
-/** Only on the session that the answer was about: the device may have signed in again since. */
-export async function forgetDeadTokens(
-  { db }: Context,
-  dead: { sessionId: string; pushToken: string }[],
-): Promise<void> {
-  if (dead.length === 0) return
-  await db
-    .updateTable('sessions')
-    .set({ pushToken: null })
-    .where((session) => session.or(dead.map(({ sessionId, pushToken }) => session.and({ id: sessionId, pushToken }))))
-    .execute()
+function outcomeOf({ log }: Context, receipt: ExpoPushReceipt): Outcome {
+  if (receipt.status === 'ok') return 'done'
+  if (isDeadToken(receipt)) return 'deadToken'
+  log.warn({ reason: receipt.details?.error }, 'a push was not delivered; will retry')
+  return 'retry'
 }
 
-/** A ticket only says that Expo took the push. The receipt says what Apple or Google made of the token. */
+/** A ticket only says that Expo took the push. The receipt says what Apple or Google made of it. */
 export async function checkPushReceipts(context: Context): Promise<void> {
-  const { db, clock, push, log } = context
+  const { db, clock, push: service, log } = context
+  // Expo keeps a receipt for a day.
   await db
-    .deleteFrom('pushTickets')
-    .where('checkAt', '<=', clock.now())
-    .where('sentAt', '<', clock.now() - DAY)
+    .deleteFrom('pushOutbox')
+    .where('ticketId', 'is not', null)
+    .where('expiresAt', '<', clock.now() - DAY)
     .execute()
   for (;;) {
     const due = await db
-      .selectFrom('pushTickets')
+      .selectFrom('pushOutbox')
       .selectAll()
-      .where('checkAt', '<=', clock.now())
+      .where('ticketId', 'is not', null)
+      .where('dueAt', '<=', clock.now())
       .limit(RECEIPT_BATCH)
+      .$narrowType<{ ticketId: string }>()
       .execute()
     if (due.length === 0) return
-    const ids = due.map(({ id }) => id)
-    await db
-      .updateTable('pushTickets')
-      .set({ checkAt: clock.now() + RECEIPT_DELAY })
-      .where('id', 'in', ids)
-      .execute()
-    const receipts = await push.receipts(ids)
-    await forgetDeadTokens(
-      context,
-      due.filter(({ id }) => isDeadToken(receipts[id])),
-    )
-    const reasons = Object.values(receipts).flatMap((receipt) =>
-      receipt.status === 'error' && !isDeadToken(receipt) ? [receipt.details?.error] : [],
-    )
-    if (reasons.length > 0)
-      log.warn({ reasons: [...new Set(reasons)], count: reasons.length }, 'pushes were not delivered')
-    const answered = ids.filter((id) => receipts[id])
-    if (answered.length > 0) await db.deleteFrom('pushTickets').where('id', 'in', answered).execute()
+    const receipts = await service.receipts(due.map(({ ticketId }) => ticketId)).catch(() => null)
+    if (!receipts) return log.warn('could not fetch push receipts; will retry')
+    const attempts = due.map((push) => {
+      const receipt = receipts[push.ticketId]
+      return {
+        push,
+        pushToken: push.sentTo,
+        outcome: receipt ? outcomeOf(context, receipt) : { ticketId: push.ticketId },
+      }
+    })
+    await recordAttempts(context, attempts)
   }
 }

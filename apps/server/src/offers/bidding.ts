@@ -10,6 +10,7 @@ import { notify } from '../notifications/notify'
 import { otherSide } from '../orders/access'
 import { demandOf, isOpen, lockOrder, pickupOf } from '../orders/orderRecord'
 import { approved, loadProfile, lockProfile, supplyOf, working } from '../providers/profileRecord'
+import { blockedWith } from '../safety/blockedPairs'
 import { withdrawProviderOffers } from './closing'
 import { announceOffers, loadOffer, offerView } from './offerRecord'
 
@@ -39,7 +40,8 @@ async function placeOffer(
 ): Promise<string> {
   if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
   if (form.revision !== undefined && form.revision !== order.revision) throw new Refusal('order_changed')
-  if (!matches(demandOf(order), supplyOf(profile))) throw new Refusal('not_found')
+  const isBlocked = (await blockedWith(tx.db, profile.userId)).has(order.clientId)
+  if (isBlocked || !matches(demandOf(order), supplyOf(profile))) throw new Refusal('not_found')
   const price = form.isClientPrice ? order.clientPrice : form.price
   if (!price) throw fieldRefusal('price', 'noClientPrice')
   const isClientPrice = flag(form.isClientPrice === true)

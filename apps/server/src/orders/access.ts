@@ -5,6 +5,7 @@ import type { Database, OrderRow } from '../infra/database/tables'
 import { found, Refusal } from '../infra/refusal'
 import type { Transaction } from '../infra/transaction'
 import { loadProfile, supplyOf } from '../providers/profileRecord'
+import { blockedWith } from '../safety/blockedPairs'
 import { demandOf, lockOrder, timingOfRow } from './orderRecord'
 
 // Who may see what of an order. Routes, sockets and files all ask here.
@@ -14,13 +15,15 @@ export interface Viewer {
   isModerator: boolean
   /** Null unless they are an approved provider. */
   supply: Supply | null
+  blocked: Set<string>
 }
 
 export type Side = 'client' | 'provider'
 
 export async function loadViewer(db: Database, { id, isModerator }: Caller): Promise<Viewer> {
   const profile = await loadProfile(db, id)
-  return { id, isModerator, supply: profile?.status === 'approved' ? supplyOf(profile) : null }
+  const supply = profile?.status === 'approved' ? supplyOf(profile) : null
+  return { id, isModerator, supply, blocked: await blockedWith(db, id) }
 }
 
 export function sideOf(order: Pick<OrderRow, 'clientId' | 'providerId'>, userId: string): Side | null {
@@ -28,11 +31,14 @@ export function sideOf(order: Pick<OrderRow, 'clientId' | 'providerId'>, userId:
   return order.providerId === userId ? 'provider' : null
 }
 
+const suits = (order: OrderRow, { supply, blocked }: Viewer): boolean =>
+  supply !== null && !blocked.has(order.clientId) && matches(demandOf(order), supply)
+
 /** Null means that, for this viewer, the order does not exist. */
 export function standingOf(order: OrderRow, viewer: Viewer): OrderViewer | null {
   const side = sideOf(order, viewer.id)
   if (side) return side
-  if (order.status === 'open') return viewer.supply && matches(demandOf(order), viewer.supply) ? 'bidder' : null
+  if (order.status === 'open') return suits(order, viewer) ? 'bidder' : null
   return viewer.isModerator && order.providerId !== null ? 'moderator' : null
 }
 
@@ -56,3 +62,8 @@ export const otherSide = (order: OrderRow, side: Side): { userId: string; role: 
   if (side === 'provider') return [{ userId: order.clientId, role: 'client' }]
   return order.providerId ? [{ userId: order.providerId, role: 'provider' }] : []
 }
+
+export const bothSides = (order: OrderRow): { userId: string; role: Side }[] => [
+  ...otherSide(order, 'client'),
+  ...otherSide(order, 'provider'),
+]

@@ -4,6 +4,7 @@ import type { OrderRow } from '../infra/database/tables'
 import type { Transaction } from '../infra/transaction'
 import { announceChange, asProviders, notify } from '../notifications/notify'
 import { supplyOf } from '../providers/profileRecord'
+import { blockedWith } from '../safety/blockedPairs'
 import { demandOf, heldJobs, timingOfRow } from './orderRecord'
 
 /** The ids of the online providers whose feed holds the order, nearest first. */
@@ -17,9 +18,10 @@ export async function matchingProviders({ db, context }: Transaction, order: Ord
     .where('vehicleKind', '=', order.vehicleKind)
     .where((profile) => profile.between('regionLat', order.pickupLat - reach, order.pickupLat + reach))
     .execute()
+  const blocked = await blockedWith(db, order.clientId)
   return candidates
     .map(supplyOf)
-    .filter((supply) => matches(demand, supply))
+    .filter((supply) => !blocked.has(supply.userId) && matches(demand, supply))
     .map(({ userId, regionCenter }) => ({
       userId,
       km: distanceKm(demand.pickup, context.presence.fixOf(userId) ?? regionCenter),

@@ -7,7 +7,7 @@ import { type Transaction, transact } from '../infra/transaction'
 import { announceChange, asProviders, notify } from '../notifications/notify'
 import { closeOrderOffers } from '../offers/closing'
 import { announceAvailability } from '../presence/availability'
-import { lockOwnOrder, otherSide } from './access'
+import { bothSides, lockOwnOrder, otherSide } from './access'
 import { removeFromFeeds } from './alerts'
 import { loadOrder, type OrderRecord, saveOrder } from './orderRecord'
 import { orderView } from './orderView'
@@ -28,6 +28,17 @@ export async function endOrder(tx: Transaction, order: OrderRow, ending: Ending)
   if (order.providerId) await announceAvailability(tx, order.providerId)
   if (order.helpRequestedAt !== null) announceChange(tx, await moderatorIds(tx), order.id)
   return ended
+}
+
+export async function cancelAsModerator(
+  tx: Transaction,
+  moderator: Caller,
+  order: OrderRow,
+  cancelReason: string | null,
+): Promise<OrderRecord> {
+  const cancelled = await endOrder(tx, order, { status: 'cancelled', cancelledBy: moderator.id, cancelReason })
+  await notify(tx, bothSides(order), { type: 'cancelled', orderId: order.id, vehicleKind: order.vehicleKind })
+  return cancelled
 }
 
 export function cancelOrder(context: Context, caller: Caller, id: string, reason: string | null): Promise<Order> {

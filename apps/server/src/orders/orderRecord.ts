@@ -1,4 +1,4 @@
-import { type Demand, HELD_STATUSES, type OrderStatus, type Place, type Timing } from '@cargo/domain'
+import { ACTIVE_STATUSES, type Demand, HELD_STATUSES, type OrderStatus, type Place, type Timing } from '@cargo/domain'
 import { sql, type Updateable } from 'kysely'
 import { fileUrlOf } from '../files/fileUrl'
 import type { Database, OrderRow, Tables } from '../infra/database/tables'
@@ -24,6 +24,9 @@ const ordersWithPeople = (db: Database) =>
       'reviews.id as reviewId',
       'reviews.stars as reviewStars',
       'reviews.text as reviewText',
+      'reviews.hidden as reviewHidden',
+      sql<number>`(select count(*) from "blocks" where "blockerId" in ("orders"."clientId", "orders"."providerId")
+        and "blockedId" in ("orders"."clientId", "orders"."providerId"))`.as('blockCount'),
       'reviews.createdAt as reviewCreatedAt',
       'reviews.editedAt as reviewEditedAt',
       sql<number>`(select count(*) from "offers" where "orderId" = "orders"."id" and "status" = 'pending')`.as(
@@ -77,6 +80,17 @@ export const heldJobs = (db: Database, providerIds: string[]): Promise<OrderRow[
     .where('providerId', 'in', providerIds)
     .where('status', 'in', HELD_STATUSES)
     .execute()
+
+/** As client or as provider. */
+export async function activeOrderIds(db: Database, userId: string): Promise<string[]> {
+  const orders = await db
+    .selectFrom('orders')
+    .select('id')
+    .where((order) => order('clientId', '=', userId).or('providerId', '=', userId))
+    .where('status', 'in', ACTIVE_STATUSES)
+    .execute()
+  return orders.map(({ id }) => id)
+}
 
 /** An order past its time is closed, whether or not the sweep has reached it. */
 export const isOpen = (order: OrderRow, now: number): boolean => order.status === 'open' && now < order.expiresAt

@@ -35,7 +35,17 @@ function reviewOf(order: OrderRecord): Review | null {
   const { id: orderId, clientId, providerId, reviewId: id, reviewStars: stars, reviewCreatedAt: createdAt } = order
   if (id === null || providerId === null || stars === null || createdAt === null) return null
   const text = order.clientPhone === null ? '' : (order.reviewText ?? '')
-  return reviewView({ id, orderId, clientId, providerId, stars, text, createdAt, editedAt: order.reviewEditedAt })
+  return reviewView({
+    id,
+    orderId,
+    clientId,
+    providerId,
+    stars,
+    text,
+    hidden: order.reviewHidden ?? 0,
+    createdAt,
+    editedAt: order.reviewEditedAt,
+  })
 }
 
 /** What a deleted user wrote is hidden at once, before erasure removes it. */
@@ -52,12 +62,13 @@ function helpReasonFor(order: OrderRecord, viewer: OrderViewer): string | null {
 }
 
 export const isChatOpen = (order: OrderRecord, now: number): boolean =>
-  isContactOpen(order, now) && order.clientPhone !== null && order.providerPhone !== null
+  isContactOpen(order, now) && order.blockCount === 0 && order.clientPhone !== null && order.providerPhone !== null
 
 export function orderView(order: OrderRecord, viewer: OrderViewer, now: number): Order {
   const isErased = order.clientPhone === null
   const isParty = viewer === 'client' || viewer === 'provider'
-  const showsPhones = isContactOpen(order, now)
+  // Blocked or not, two people with a load between them can still call.
+  const showsPhones = isContactOpen(order, now) && (order.blockCount === 0 || order.endedAt === null)
   const dropoff = dropoffOf(order)
   return {
     id: order.id,

@@ -4,7 +4,7 @@ import type { Context } from '../context'
 import type { OrderRow } from '../infra/database/tables'
 import { type Transaction, transact } from '../infra/transaction'
 import { notify } from '../notifications/notify'
-import { otherSide } from './access'
+import { bothSides, otherSide } from './access'
 import { endOrder } from './ending'
 import { lockOrder } from './orderRecord'
 import { markDelayed } from './progress'
@@ -47,7 +47,7 @@ export function remindOfBookings(context: Context): Promise<void> {
     await tx.db.updateTable('orders').set({ remindAt: null }).where('id', '=', order.id).execute()
     if (order.scheduledAt < tx.now) return
     const start = DateTime.fromMillis(order.scheduledAt, { zone: order.timeZone })
-    await notify(tx, [...otherSide(order, 'client'), ...otherSide(order, 'provider')], {
+    await notify(tx, bothSides(order), {
       type: 'reminder',
       orderId: order.id,
       vehicleKind: order.vehicleKind,

@@ -13,6 +13,7 @@ import { idCursor, toPage } from '../infra/paging'
 import { offersWithProviders, offerView } from '../offers/offerRecord'
 import { demandOf, loadOrders, type OrderRecord, pickupOf } from '../orders/orderRecord'
 import { orderView } from '../orders/orderView'
+import { blockedWith } from '../safety/blockedPairs'
 import { loadProfile, supplyOf, working } from './profileRecord'
 
 /** The database narrows orders to a box around the region; `matches` decides. */
@@ -26,6 +27,7 @@ async function findMatches(
   const reach = degreesAround(supply.regionCenter, supply.regionRadiusKm)
   const crossesDateLine = Math.abs(lng) + reach.lng > 180
   const batchSize = 2 * (limit + 1)
+  const blocked = await blockedWith(db, supply.userId)
   const matching: OrderRecord[] = []
   for (let before = cursor; ; ) {
     const batch = await loadOrders(db, (all) => {
@@ -38,7 +40,7 @@ async function findMatches(
       if (before) open = open.where('orders.id', '<', before)
       return open.orderBy('orders.id', 'desc').limit(batchSize)
     })
-    matching.push(...batch.filter((order) => matches(demandOf(order), supply)))
+    matching.push(...batch.filter((order) => !blocked.has(order.clientId) && matches(demandOf(order), supply)))
     if (matching.length > limit || batch.length < batchSize) return matching
     before = batch.at(-1)?.id
   }

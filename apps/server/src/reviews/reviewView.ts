@@ -7,7 +7,8 @@ export const reviewView = (review: ReviewRow): Review => ({
   clientId: review.clientId,
   providerId: review.providerId,
   stars: review.stars,
-  text: review.text,
+  text: review.hidden ? '' : review.text,
+  hidden: review.hidden === 1,
   createdAt: toIso(review.createdAt),
   editedAt: toIsoOrNull(review.editedAt),
 })

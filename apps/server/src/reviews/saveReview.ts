@@ -1,4 +1,5 @@
 import { canEditReview, type Review, type ReviewForm } from '@cargo/domain'
+import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 import type { Caller, Context } from '../context'
 import { Refusal } from '../infra/refusal'
@@ -9,12 +10,16 @@ import { announceAvailability } from '../presence/availability'
 import { lockProfile } from '../providers/profileRecord'
 import { reviewView } from './reviewView'
 
-async function recomputeRating(tx: Transaction, providerId: string): Promise<void> {
+export async function recomputeRating(tx: Transaction, providerId: string): Promise<void> {
   await lockProfile(tx, providerId)
   const rating = await tx.db
     .selectFrom('reviews')
-    .select(({ fn }) => [fn.avg<number>('stars').as('ratingAvg'), fn.countAll<number>().as('ratingCount')])
+    .select(({ fn }) => [
+      fn.coalesce(fn.avg<number>('stars'), sql.lit(0)).as('ratingAvg'),
+      fn.countAll<number>().as('ratingCount'),
+    ])
     .where('providerId', '=', providerId)
+    .where('hidden', '=', 0)
     .executeTakeFirstOrThrow()
   await tx.db.updateTable('profiles').set(rating).where('userId', '=', providerId).execute()
   await announceAvailability(tx, providerId)
@@ -31,7 +36,7 @@ export function saveReview(context: Context, caller: Caller, orderId: string, fo
     if (earlier && !canEditReview(earlier.createdAt, tx.now)) throw new Refusal('review_closed')
     const review = await tx.db
       .insertInto('reviews')
-      .values({ ...content, id: uuid(), orderId, clientId: caller.id, providerId, createdAt: tx.now })
+      .values({ ...content, id: uuid(), hidden: 0, orderId, clientId: caller.id, providerId, createdAt: tx.now })
       .onConflict((conflict) => conflict.column('orderId').doUpdateSet({ ...content, editedAt: tx.now }))
       .returningAll()
       .executeTakeFirstOrThrow()

@@ -135,7 +135,11 @@ export const ROUTES = [
   ['POST /reports', BOTH_SIDES.with(4, 404), { body: messageReport }],
 
   ['GET /moderation/reports', MODERATORS],
-  ['POST /moderation/reports/:id/resolve', MODERATORS, { params: async (scene) => scene.client.api.createReport({ body: await messageReport(scene) }) }],
+  [
+    'POST /moderation/reports/:id/resolve',
+    MODERATORS,
+    { params: async (scene) => scene.client.api.createReport({ body: await messageReport(scene) }) },
+  ],
   ['GET /moderation/suspensions', MODERATORS],
   ['DELETE /moderation/suspensions/:userId', MODERATORS, { params: ({ provider }) => ({ userId: provider.id }) }],
   ['GET /moderation/providers', MODERATORS],

@@ -53,6 +53,7 @@ export class Market {
     this.routes = []
     this.server = await startServer(readSettings(this.settings), {
       ...this.#options,
+      webPushOrigin: this.outside.url,
       clock: { now: () => this.now() },
       log: pino({ level: 'warn' }, { write: (line) => this.logs.push(JSON.parse(line)) }),
       onRoute: (route) => this.routes.push(route),

@@ -19,6 +19,9 @@ export class OutsideServices {
   answerPush = (_message) => ({ status: 'ok', id: randomUUID() })
   /** Gives a receipt, or undefined while there is none. */
   answerReceipt = (_ticketId) => ({ status: 'ok' })
+  /** `{path, headers, body}` of each Web Push, still encrypted. Endpoints in tests have paths under /web-push/. */
+  webPushes = []
+  webPushStatus = 201
   #server = createServer((request, response) => this.#answer(request, response).catch(() => response.destroy()))
 
   async start() {
@@ -34,6 +37,10 @@ export class OutsideServices {
 
   async #answer(request, response) {
     const raw = await buffer(request)
+    if (request.url.startsWith('/web-push/')) {
+      this.webPushes.push({ path: request.url, headers: request.headers, body: raw })
+      return response.writeHead(this.webPushStatus).end()
+    }
     const body = String(request.headers['content-encoding'] === 'gzip' ? gunzipSync(raw) : raw)
     const reply = (status, json) =>
       response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(json))

@@ -1,3 +1,4 @@
+import { createECDH, randomBytes, randomUUID } from 'node:crypto'
 import { KM_PER_DEGREE } from '@cargo/domain'
 import sharp from 'sharp'
 
@@ -27,3 +28,10 @@ export const PDF = Buffer.from(
   '%PDF-1.4\n1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj\n2 0 obj<</Type/Pages/Kids[3 0 R]/Count 1>>endobj\n' +
     '3 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 200]>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n',
 )
+
+/** What a browser gives when it subscribes to Web Push, with the private key that it keeps. The harness reroutes the host. */
+export function browserSubscription() {
+  const privateKey = createECDH('prime256v1')
+  const keys = { p256dh: privateKey.generateKeys('base64url'), auth: randomBytes(16).toString('base64url') }
+  return { privateKey, subscription: { endpoint: `https://fcm.googleapis.com/web-push/${randomUUID()}`, keys } }
+}

@@ -1,6 +1,8 @@
 import { z } from 'zod'
+import { dataExportSchema } from '../accounts/dataExport'
 import { codeEntrySchema, codeRequestSchema, signedInSchema, tokensSchema } from '../accounts/signIn'
 import { userChangesSchema, userSchema } from '../accounts/user'
+import { webPushSubscriptionSchema } from '../accounts/webPush'
 import { done, type Endpoints } from './endpoint'
 
 export const accountEndpoints = {
@@ -49,6 +51,19 @@ export const accountEndpoints = {
         .regex(/^[!-~]{1,200}$/),
     }),
     reply: done,
+  },
+  registerBrowser: {
+    method: 'PUT',
+    path: '/me/browser',
+    summary: "Send Web Pushes to this session's browser",
+    body: webPushSubscriptionSchema,
+    reply: done,
+  },
+  exportData: {
+    method: 'GET',
+    path: '/me/export',
+    summary: 'Read everything that is stored about you',
+    reply: dataExportSchema,
   },
 } as const satisfies Endpoints
 

@@ -23,6 +23,8 @@ export type ReplyOf<E extends Endpoint> = z.output<E['reply']>
 
 export const idParams = z.object({ id: z.uuid() })
 
+export const userParams = z.object({ userId: z.uuid() })
+
 export const done = z.object({ ok: z.literal(true) })
 
 export const pageQuery = z.object({

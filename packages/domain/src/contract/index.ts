@@ -3,6 +3,7 @@ import { geoEndpoints } from './geo'
 import { moderationEndpoints } from './moderation'
 import { orderEndpoints } from './orders'
 import { providerEndpoints } from './providers'
+import { safetyEndpoints } from './safety'
 import { systemEndpoints } from './system'
 
 export * from './accounts'
@@ -19,5 +20,6 @@ export const contract = {
   ...providerEndpoints,
   ...orderEndpoints,
   ...moderationEndpoints,
+  ...safetyEndpoints,
   ...geoEndpoints,
 }

@@ -5,9 +5,7 @@ import { LIMITS } from '../limits'
 import { orderSchema } from '../orders/order'
 import { optionalReasonSchema } from '../orders/orderForm'
 import { providerProfileSchema } from '../providers/profile'
-import { type Endpoints, idParams, pageOf, pageQuery } from './endpoint'
-
-const userParams = z.object({ userId: z.uuid() })
+import { type Endpoints, idParams, pageOf, pageQuery, userParams } from './endpoint'
 
 const decisionSchema = z.object({
   revision: z.int().optional().describe('The revision of the profile that the moderator saw; a stale one gets 409.'),

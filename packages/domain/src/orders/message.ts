@@ -8,6 +8,7 @@ export const messageSchema = z.object({
   orderId: z.string(),
   senderId: z.string(),
   text: z.string(),
+  hidden: z.boolean().describe('A moderator took it down, so its text is empty.'),
   sentAt: isoTime,
   key: z.string().nullable().describe("The sender's `Idempotency-Key`, to match a queued copy. For the sender alone."),
 })

@@ -61,7 +61,7 @@ export const orderSchema = z.object({
   provider: partySchema.extend({ plate: z.string(), ratingAvg: z.number(), ratingCount: z.int() }).nullable(),
   alertedCount: z.int().describe('Providers alerted. For the client alone, like `offerCount`.'),
   offerCount: z.int().describe('Pending offers.'),
-  chatOpen: z.boolean(),
+  chatOpen: z.boolean().describe('False too once either side has blocked the other.'),
   unreadCount: z.int(),
   review: reviewSchema.nullable(),
 })

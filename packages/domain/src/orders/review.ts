@@ -11,6 +11,7 @@ export const reviewSchema = z.object({
   providerId: z.string(),
   stars: z.int(),
   text: z.string(),
+  hidden: z.boolean().describe('A moderator took it down: its text is empty, and it does not count.'),
   createdAt: isoTime,
   editedAt: isoTime.nullable(),
 })

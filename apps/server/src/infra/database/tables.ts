@@ -5,6 +5,7 @@ import type {
   OfferStatus,
   OrderStatus,
   ProviderStatus,
+  ReportSubject,
   Role,
   Route,
   VehicleKind,
@@ -18,6 +19,7 @@ export const flag = (value: boolean): Flag => (value ? 1 : 0)
 export interface UserRow {
   id: string
   phone: string | null
+  phoneHash: string | null
   name: string
   photoId: string | null
   isClient: Flag
@@ -42,7 +44,9 @@ export interface SessionRow {
   previousRefreshHash: string | null
   /** When the current tokens were first used, which proves that the device got them. */
   confirmedAt: number | null
+  /** An Expo token, or with `webPushKeys` (JSON), a Web Push endpoint. */
   pushToken: string | null
+  webPushKeys: string | null
 }
 
 export interface ProfileRow {
@@ -134,6 +138,7 @@ export interface MessageRow {
   senderId: string
   text: string
   key: string | null
+  hidden: Flag
   sentAt: number
 }
 
@@ -143,6 +148,7 @@ export interface ReviewRow {
   clientId: string
   providerId: string
   stars: number
+  hidden: Flag
   text: string
   createdAt: number
   editedAt: number | null
@@ -168,8 +174,28 @@ export interface PushRow {
   /** Lower goes first. */
   rank: number
   attempts: number
+  /** Set while the push waits for its receipt, with the token that it went to. */
+  ticketId: string | null
+  sentTo: string | null
   dueAt: number
   expiresAt: number
+}
+
+export interface ReportRow {
+  id: string
+  reporterId: string
+  accusedId: string
+  /** Lets a suspension bar the number even after the account is deleted. */
+  accusedPhoneHash: string
+  subject: ReportSubject
+  subjectId: string
+  reason: string
+  content: string
+  createdAt: number
+  resolvedAt: number | null
+  resolvedBy: string | null
+  /** JSON. */
+  verdict: string | null
 }
 
 export interface Tables {
@@ -189,7 +215,10 @@ export interface Tables {
   reviews: ReviewRow
   idempotencyKeys: { userId: string; key: string; requestHash: string; entityId: string; createdAt: number }
   pushOutbox: PushRow
-  pushTickets: { id: string; sessionId: string; pushToken: string; sentAt: number; checkAt: number }
+  blocks: { blockerId: string; blockedId: string; knowsName: Flag; createdAt: number }
+  reports: ReportRow
+  reportPhotos: { reportId: string; fileId: string }
+  suspensions: { phoneHash: string; userId: string; suspendedAt: number }
 }
 
 export type Database = Kysely<Tables>

@@ -6,6 +6,7 @@ create table "secrets" ("name" text primary key, "value" text not null);
 create table "users" (
   "id" text primary key,
   "phone" text unique,
+  "phoneHash" text unique,
   "name" text not null,
   "photoId" text,
   "isClient" integer not null,
@@ -30,7 +31,8 @@ create table "sessions" (
   "refreshExpiresAt" bigint not null,
   "previousRefreshHash" text unique,
   "confirmedAt" bigint,
-  "pushToken" text unique
+  "pushToken" text unique,
+  "webPushKeys" text
 );
 create index "sessionsByUser" on "sessions" ("userId");
 create index "sessionsByExpiry" on "sessions" ("refreshExpiresAt");
@@ -186,6 +188,7 @@ create table "messages" (
   "senderId" text not null references "users",
   "text" text not null,
   "key" text,
+  "hidden" integer not null,
   "sentAt" bigint not null
 );
 create index "messagesByOrder" on "messages" ("orderId", "id");
@@ -197,11 +200,12 @@ create table "reviews" (
   "clientId" text not null references "users",
   "providerId" text not null references "users",
   "stars" integer not null check ("stars" between 1 and 5),
+  "hidden" integer not null,
   "text" text not null,
   "createdAt" bigint not null,
   "editedAt" bigint
 );
-create index "reviewsByProvider" on "reviews" ("providerId", "stars");
+create index "reviewsByProvider" on "reviews" ("providerId", "hidden", "stars");
 create index "reviewsByClient" on "reviews" ("clientId");
 
 create table "idempotencyKeys" (
@@ -222,21 +226,54 @@ create table "pushOutbox" (
   "payload" text not null,
   "rank" integer not null,
   "attempts" integer not null,
+  "ticketId" text,
+  "sentTo" text,
   "dueAt" bigint not null,
   "expiresAt" bigint not null
 );
-create index "pushOutboxInOrder" on "pushOutbox" ("rank", "id");
+create index "pushOutboxInOrder" on "pushOutbox" ("rank", "id") where "ticketId" is null;
+create index "pushOutboxToCheck" on "pushOutbox" ("dueAt") where "ticketId" is not null;
 create index "pushOutboxBySession" on "pushOutbox" ("sessionId");
 
-create table "pushTickets" (
-  "id" text primary key,
-  "sessionId" text not null,
-  "pushToken" text not null,
-  "sentAt" bigint not null,
-  "checkAt" bigint not null
+create table "blocks" (
+  "blockerId" text not null references "users",
+  "blockedId" text not null references "users",
+  "knowsName" integer not null,
+  "createdAt" bigint not null,
+  primary key ("blockerId", "blockedId")
 );
-create index "pushTicketsToCheck" on "pushTickets" ("checkAt");
-create index "pushTicketsBySession" on "pushTickets" ("sessionId")
+create index "blocksByBlocked" on "blocks" ("blockedId");
+
+create table "reports" (
+  "id" text primary key,
+  "reporterId" text not null references "users",
+  "accusedId" text not null references "users",
+  "accusedPhoneHash" text not null,
+  "subject" text not null,
+  "subjectId" text not null,
+  "reason" text not null,
+  "content" text not null,
+  "createdAt" bigint not null,
+  "resolvedAt" bigint,
+  "resolvedBy" text,
+  "verdict" text
+);
+create index "openReports" on "reports" ("id") where "resolvedAt" is null;
+create index "reportsByReporter" on "reports" ("reporterId");
+create index "reportsByAccused" on "reports" ("accusedId");
+
+create table "reportPhotos" (
+  "reportId" text not null references "reports" on delete cascade,
+  "fileId" text not null references "files",
+  primary key ("fileId", "reportId")
+);
+create index "reportPhotosByReport" on "reportPhotos" ("reportId");
+
+create table "suspensions" (
+  "phoneHash" text primary key,
+  "userId" text not null unique references "users",
+  "suspendedAt" bigint not null
+)
 `
 
 export async function up(db: Kysely<unknown>): Promise<void> {

@@ -1,0 +1,11 @@
+import type { FastifyInstance } from 'fastify'
+import type { Context } from '../context'
+import { makeScopePublic } from '../http/gate'
+import { deletionPage } from './deletionPage'
+import { legalPages } from './legalPages'
+
+export async function pageRoutes(scope: FastifyInstance, context: Context): Promise<void> {
+  makeScopePublic(scope)
+  legalPages(scope, context.settings)
+  deletionPage(scope, context)
+}

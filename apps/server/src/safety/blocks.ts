@@ -1,0 +1,81 @@
+import { type Block, LIMITS, type Page, type PageQuery, toIso } from '@cargo/domain'
+import { lockCaller } from '../accounts/users'
+import type { Caller, Context } from '../context'
+import { type Database, flag } from '../infra/database/tables'
+import { toPage } from '../infra/paging'
+import { found, Refusal } from '../infra/refusal'
+import { type Transaction, transact } from '../infra/transaction'
+import { announceChange } from '../notifications/notify'
+import { withdrawProviderOffers } from '../offers/closing'
+import { announceOrder } from '../orders/orderRecord'
+import { lockProfile } from '../providers/profileRecord'
+import { acquaintance } from './acquaintance'
+
+const blocksBy = (db: Database, blockerId: string) =>
+  db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blockedId')
+    .select(['blockedId', 'knowsName', 'blocks.createdAt', 'name', 'deletionRequestedAt'])
+    .where('blockerId', '=', blockerId)
+    .orderBy('blockedId')
+
+type BlockRecord = Awaited<ReturnType<ReturnType<typeof blocksBy>['executeTakeFirstOrThrow']>>
+
+const blockView = (block: BlockRecord): Block => ({
+  userId: block.blockedId,
+  name: block.knowsName && block.deletionRequestedAt === null ? block.name : '',
+  createdAt: toIso(block.createdAt),
+})
+
+export const allBlocks = async (db: Database, userId: string): Promise<Block[]> =>
+  (await blocksBy(db, userId).execute()).map(blockView)
+
+export async function listBlocks(
+  { db }: Context,
+  caller: Caller,
+  { cursor = '', limit }: PageQuery,
+): Promise<Page<Block>> {
+  const blocks = await blocksBy(db, caller.id)
+    .where('blockedId', '>', cursor)
+    .limit(limit + 1)
+    .execute()
+  return toPage(blocks, limit, ({ blockedId }) => blockedId, blockView)
+}
+
+/** Refreshes what the two see of each other: feeds, open subscriptions, and the chat of their latest job. */
+async function announcePair(tx: Transaction, pair: string[]): Promise<void> {
+  for (const userId of pair) tx.publish({ type: 'accessChanged', userId })
+  announceChange(tx, pair, null)
+  const latest = tx.db.selectFrom('orders').select('id').where('clientId', 'in', pair).where('providerId', 'in', pair)
+  const job = await latest.orderBy('id', 'desc').limit(1).executeTakeFirst()
+  if (job) await announceOrder(tx, job.id)
+}
+
+export function blockUser(context: Context, caller: Caller, userId: string): Promise<Block> {
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    const blocks = await allBlocks(tx.db, caller.id)
+    const earlier = blocks.find((block) => block.userId === userId)
+    if (earlier) return earlier
+    const knowsName = flag(found(await acquaintance(tx.db, caller.id, userId)) === 'named')
+    if (blocks.length >= LIMITS.blocks) throw new Refusal('limit_reached')
+    const pair = [caller.id, userId].sort()
+    for (const providerId of pair) {
+      await lockProfile(tx, providerId)
+      await withdrawProviderOffers(tx, providerId, ({ clientId }) => pair.includes(clientId))
+    }
+    await tx.db
+      .insertInto('blocks')
+      .values({ blockerId: caller.id, blockedId: userId, knowsName, createdAt: tx.now })
+      .execute()
+    await announcePair(tx, pair)
+    return blockView(await blocksBy(tx.db, caller.id).where('blockedId', '=', userId).executeTakeFirstOrThrow())
+  })
+}
+
+export function unblockUser(context: Context, caller: Caller, userId: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const removal = tx.db.deleteFrom('blocks').where('blockerId', '=', caller.id).where('blockedId', '=', userId)
+    if (await removal.returning('blockedId').executeTakeFirst()) await announcePair(tx, [caller.id, userId])
+  })
+}

@@ -1,0 +1,105 @@
+import type { ReportSubject } from '@cargo/domain'
+import type { Caller } from '../context'
+import { releaseFiles } from '../files/attachments'
+import { found } from '../infra/refusal'
+import type { Transaction } from '../infra/transaction'
+import { announceChange } from '../notifications/notify'
+import { loadViewer, sideOf, standingOf } from '../orders/access'
+import { cancelAsModerator } from '../orders/ending'
+import { loadOrder, lockOrder, photoIdsOf, saveOrder } from '../orders/orderRecord'
+import { recomputeRating } from '../reviews/saveReview'
+import { acquaintance } from './acquaintance'
+
+export interface Evidence {
+  accusedId: string
+  content: string
+  photoIds: string[]
+}
+
+/** What each kind of thing means to a report: who answers for it, and how it is taken down. */
+interface Subject {
+  /** Null unless the reporter can see it. */
+  evidence(tx: Transaction, reporter: Caller, id: string): Promise<Evidence | null>
+  hide(tx: Transaction, moderator: Caller, id: string): Promise<void>
+}
+
+const user: Subject = {
+  async evidence({ db }, reporter, id) {
+    if (!(await acquaintance(db, reporter.id, id))) return null
+    const { name, photoId } = found(await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst())
+    return { accusedId: id, content: name, photoIds: photoId ? [photoId] : [] }
+  },
+  // With no name, the app asks for one at its next start.
+  async hide(tx, _moderator, id) {
+    const { photoId } = found(await tx.db.selectFrom('users').select('photoId').where('id', '=', id).executeTakeFirst())
+    await releaseFiles(tx, photoId ? [photoId] : [])
+    await tx.db.updateTable('users').set({ name: '', photoId: null }).where('id', '=', id).execute()
+    announceChange(tx, [id], null)
+  },
+}
+
+const order: Subject = {
+  async evidence({ db }, reporter, id) {
+    const posted = await loadOrder(db, id)
+    if (!posted || !standingOf(posted, await loadViewer(db, reporter))) return null
+    // From its client, a report on a job is about how the provider did it.
+    const accusedId = posted.clientId === reporter.id ? posted.providerId : posted.clientId
+    const content = [posted.description, posted.pickupAddress, posted.dropoffAddress].filter(Boolean).join('\n')
+    if (accusedId === null) return null
+    return accusedId === posted.clientId
+      ? { accusedId, content, photoIds: photoIdsOf(posted) }
+      : { accusedId, content: '', photoIds: [] }
+  },
+  async hide(tx, moderator, id) {
+    if (!(await lockOrder(tx, id))) return
+    const posted = found(await loadOrder(tx.db, id))
+    await tx.db.deleteFrom('orderPhotos').where('orderId', '=', id).execute()
+    await releaseFiles(tx, photoIdsOf(posted))
+    const hidden = await saveOrder(tx, posted, { description: '' })
+    if (hidden.status === 'open') await cancelAsModerator(tx, moderator, hidden, null)
+  },
+}
+
+const message: Subject = {
+  async evidence({ db }, reporter, id) {
+    const sent = await db
+      .selectFrom('messages')
+      .innerJoin('orders', 'orders.id', 'messages.orderId')
+      .select(['senderId', 'text', 'clientId', 'providerId'])
+      .where('messages.id', '=', id)
+      .executeTakeFirst()
+    return sent && sideOf(sent, reporter.id) ? { accusedId: sent.senderId, content: sent.text, photoIds: [] } : null
+  },
+  async hide(tx, _moderator, id) {
+    const sent = await tx.db
+      .updateTable('messages')
+      .set({ hidden: 1 })
+      .where('id', '=', id)
+      .returning('orderId')
+      .executeTakeFirst()
+    const job = sent && (await lockOrder(tx, sent.orderId))
+    if (job) await saveOrder(tx, job, {})
+  },
+}
+
+const review: Subject = {
+  async evidence({ db }, reporter, id) {
+    const written = await db.selectFrom('reviews').selectAll().where('id', '=', id).executeTakeFirst()
+    if (written?.providerId !== reporter.id) return null
+    return { accusedId: written.clientId, content: `${'★'.repeat(written.stars)} ${written.text}`.trim(), photoIds: [] }
+  },
+  async hide(tx, _moderator, id) {
+    const written = await tx.db
+      .updateTable('reviews')
+      .set({ hidden: 1 })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst()
+    const job = written && (await lockOrder(tx, written.orderId))
+    if (!job) return
+    await recomputeRating(tx, written.providerId)
+    await saveOrder(tx, job, {})
+  },
+}
+
+export const SUBJECTS: Record<ReportSubject, Subject> = { user, order, message, review }
