@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
 import { Button, Dialog, Text } from '../../ui'
 import { checkAccess, type LocationPurpose, locationSource } from './locationAccess'
 
@@ -29,6 +30,7 @@ export function LocationPrompt({ obstacle, purpose, onAsk, onClose }: Props): Re
   }
 
   const { text, label, onPress } = remedy()
+  const reason = purpose === 'provider' && Platform.OS === 'web' ? 'providerInBrowser' : purpose
   const isAboutAccess = obstacle !== 'noFix'
   return (
     <Dialog
@@ -41,7 +43,7 @@ export function LocationPrompt({ obstacle, purpose, onAsk, onClose }: Props): Re
         </>
       }
     >
-      {isAboutAccess && <Text>{t(`tracking.why.${purpose}`)}</Text>}
+      {isAboutAccess && <Text>{t(`tracking.why.${reason}`)}</Text>}
       {obstacle === 'notAsked' && purpose === 'provider' && <Text color="inkMuted">{t('tracking.whoSees')}</Text>}
       {text !== '' && <Text variant="strong">{text}</Text>}
     </Dialog>

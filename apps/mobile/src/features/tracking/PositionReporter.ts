@@ -19,7 +19,7 @@ export class PositionReporter {
 
   constructor(
     private readonly send: (batch: PingBatch) => Promise<unknown>,
-    private readonly now: () => number = Date.now,
+    private readonly now = (): number => Date.now(),
   ) {}
 
   /** Takes readings, oldest first. */

@@ -4,7 +4,7 @@ import { useCached } from '../../data'
 import { realtime, useUser } from '../../session'
 import { useDemoDrive } from '../demo/useDemoDrive'
 import { fetchDuty } from './duty'
-import { isUsable, useLocationAccess } from './locationAccess'
+import { isUsable, useAccessChecks, useLocationAccess } from './locationAccess'
 import { sendWaitingPings, startReporting, stopReporting } from './reporting'
 
 /** Reports the position for as long as the server says that the provider is on duty. */
@@ -14,6 +14,7 @@ export function Tracking(): null {
   const access = useLocationAccess()
   const isKnown = duty !== undefined && access !== 'checking'
   const isWanted = duty?.isOn === true && isUsable(access, 'provider')
+  useAccessChecks()
   useDemoDrive(duty)
 
   useEffect(() => {

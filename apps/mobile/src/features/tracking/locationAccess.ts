@@ -29,8 +29,10 @@ async function remember(answer: Promise<LocationAccess>): Promise<LocationAccess
 export const checkAccess = (): Promise<LocationAccess> => remember(locationSource().getAccess())
 export const requestAccess = (): Promise<LocationAccess> => remember(locationSource().requestAccess())
 
-/** The state of the permission, kept current. It never asks the user. */
-export function useLocationAccess(): LocationAccess {
+export const useLocationAccess = (): LocationAccess => useStore(accessStore)
+
+/** Keeps `useLocationAccess` current, without ever asking the user. One caller serves the whole app. */
+export function useAccessChecks(): void {
   const source = useLocationSource()
   useEffect(() => {
     const check = (): void => void remember(source.getAccess())
@@ -42,7 +44,6 @@ export function useLocationAccess(): LocationAccess {
       returns.remove()
     }
   }, [source])
-  return useStore(accessStore)
 }
 
 /** The source is known only once the server has said whether it is the demo. */

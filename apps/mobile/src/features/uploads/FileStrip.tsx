@@ -63,7 +63,11 @@ export function FileStrip<File extends ShownFile>({ files, label, onRemove, chil
         </View>
       ))}
       {children}
-      <FileViewer files={named} index={viewed} onClose={() => setViewed(null)} />
+      <FileViewer
+        files={files.map((file) => ({ ...file, label: file.label ?? common }))}
+        index={viewed}
+        onClose={() => setViewed(null)}
+      />
     </View>
   )
 }

@@ -15,15 +15,32 @@ const toReading = ({ coords, timestamp }: GeolocationPosition): Reading => ({
   speed: coords.speed,
 })
 
-const locate = (): Promise<Reading> =>
+// Everything shares one watch: while it runs, a browser at rest gives any other caller nothing.
+const listeners = new Set<(reading: Reading) => void>()
+let watchId = 0
+let latest: Reading | null = null
+
+function tell(found: GeolocationPosition): void {
+  latest = toReading(found)
+  for (const listener of listeners) listener(latest)
+}
+
+function watch(listener: (reading: Reading) => void): () => void {
+  if (listeners.size === 0) watchId = navigator.geolocation.watchPosition(tell, null, PRECISE)
+  listeners.add(listener)
+  if (latest) listener(latest)
+  return () => {
+    if (!listeners.delete(listener) || listeners.size > 0) return
+    navigator.geolocation.clearWatch(watchId)
+    latest = null
+  }
+}
+
+const locate = async (): Promise<Reading> =>
+  latest ??
   new Promise<GeolocationPosition>((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(resolve, reject, { ...PRECISE, timeout: MINUTE / 4 }),
   ).then(toReading)
-
-function watch(listener: (reading: Reading) => void): () => void {
-  const id = navigator.geolocation.watchPosition((found) => listener(toReading(found)), null, PRECISE)
-  return () => navigator.geolocation.clearWatch(id)
-}
 
 async function getAccess(): Promise<LocationAccess> {
   if (!navigator.geolocation) return 'switchedOff'

@@ -6,7 +6,9 @@ export const en = {
   why: {
     client: 'Your position centres the map and fills in the pickup address. It is used only while the app is open.',
     provider:
-      'Clients find you by your position. While you are online or on a job, the app sends it every 10 seconds, even with the screen locked or the app closed.',
+      'Clients find you by your position. While you are online or on a job, the app sends it every 10 seconds, even with the screen locked or the app out of sight.',
+    providerInBrowser:
+      'Clients find you by your position. While you are online or on a job, this page sends it every 10 seconds, so keep it open.',
   },
   whoSees: 'The map shows it only to about 100 m. The client of your current job sees it exactly.',
   loss: {

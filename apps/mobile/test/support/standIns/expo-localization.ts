@@ -1,0 +1,2 @@
+export const getLocales = () => [{ languageTag: 'en-GB' }]
+export const getCalendars = () => [{ uses24hourClock: true }]

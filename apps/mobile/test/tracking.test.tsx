@@ -1,0 +1,154 @@
+/** @withServer */
+import { MINUTE, SECOND } from '@cargo/domain'
+import { screen, waitFor } from '@testing-library/react-native'
+import { gps } from 'expo-location'
+import { Linking, Platform } from 'react-native'
+import { signOut } from '../src/session'
+import {
+  allowLocation,
+  control,
+  market,
+  moveApp,
+  north,
+  openApp,
+  press,
+  requestsTo,
+  see,
+  TOWN,
+  until,
+} from './support/app'
+import { signal } from './support/signal'
+
+const batches = () => requestsTo('/provider/location').map(({ body }) => JSON.parse(body).pings)
+const isOnline = async (provider) => (await provider.api.getProfile()).online
+const isSeenAt = async (provider, { lat }) => (await provider.api.getProfile()).lastLocation?.lat === lat
+
+/** Moves the phone's clock and the server's together. */
+function pass(ms) {
+  const now = Date.now
+  Date.now = () => now() + ms
+  market.moveClock(ms)
+}
+
+async function startOnDuty(vehicleKind = 'crane') {
+  const provider = await market.provider({ silent: true, vehicleKind })
+  allowLocation()
+  await openApp(provider)
+  await until(() => isSeenAt(provider, TOWN))
+  return provider
+}
+
+test('the app says why before the system asks, and then reports from a background task', async () => {
+  const provider = await market.provider({ offline: true })
+  gps.position = TOWN
+  await openApp(provider)
+  await press('Online', 'switch')
+  await see(/even with the screen locked/)
+  expect(gps.timesAsked).toBe(0)
+
+  await press('Continue')
+  await until(() => isSeenAt(provider, TOWN))
+  expect(gps.task.options).toMatchObject({
+    distanceInterval: 0,
+    pausesUpdatesAutomatically: false,
+    foregroundService: { notificationTitle: 'Sharing your position' },
+  })
+
+  await control('Online', 'switch', { checked: true })
+  await press('Online', 'switch')
+  await until(() => gps.task === null)
+})
+
+test.each([
+  ['refused', { answer: 'denied' }, 'Location is not allowed'],
+  ['approximate', { answer: 'approximate' }, 'Precise location is off'],
+  ['switched off', { isOn: false }, 'Location is switched off'],
+])('with location %s a provider stays offline, until it is put right in the settings', async (_, state, title) => {
+  const provider = await market.provider({ offline: true })
+  Object.assign(gps, state)
+  await openApp(provider)
+  await press('Online', 'switch')
+  if (gps.isOn) await press('Continue')
+  await see(title)
+  await press('Open settings')
+  expect(!gps.isOn && Platform.OS === 'android' ? Linking.sendIntent : Linking.openSettings).toHaveBeenCalled()
+  expect(await isOnline(provider)).toBe(false)
+
+  gps.isOn = true
+  allowLocation()
+  moveApp('active')
+  await until(() => isSeenAt(provider, TOWN))
+})
+
+test('revoking the permission stops the reports and says so', async () => {
+  await startOnDuty()
+  gps.permission = 'denied'
+  moveApp('active')
+  await see('Clients cannot see where you are.')
+  await until(() => gps.task === null)
+})
+
+test('positions from a stretch without signal go up in one batch when it returns', async () => {
+  const provider = await startOnDuty()
+  signal.set(false)
+  for (const km of [0.1, 0.2, 0.3]) {
+    pass(10 * SECOND)
+    await gps.report(north(km))
+  }
+  signal.set(true)
+  await until(() => isSeenAt(provider, north(0.3)))
+  expect(
+    batches()
+      .at(-1)
+      .map(({ lat }) => lat),
+  ).toEqual(expect.arrayContaining([north(0.1).lat, north(0.3).lat]))
+})
+
+test('a parked vehicle whose phone is silent stays on the map', async () => {
+  const provider = await startOnDuty('excavator')
+  const before = Date.parse((await provider.api.getProfile()).lastLocationAt)
+  pass(3 * MINUTE)
+  await until(async () => Date.parse((await provider.api.getProfile()).lastLocationAt) > before + 2 * MINUTE)
+  await market.pass()
+  expect(await (await market.client()).nearby(TOWN, 'excavator')).toHaveLength(1)
+})
+
+test('a job is tracked while the provider is offline and in the client role, until it ends', async () => {
+  const { provider, client, order } = await market.job()
+  await provider.api.setOnline({ body: { online: false } })
+  await provider.api.updateMe({ body: { activeRole: 'client' } })
+  allowLocation(north(0.1))
+  await openApp(provider)
+  const shown = async () => (await client.api.getOrderLocation({ params: { id: order.id } })).location
+  await until(async () => (await shown())?.lat === north(0.1).lat)
+
+  await client.cancel(order)
+  await until(() => gps.task === null)
+})
+
+test('with its screens gone the app goes on reporting, and stops once the provider is offline', async () => {
+  const provider = await startOnDuty()
+  moveApp('background')
+  screen.unmount()
+  pass(10 * SECOND)
+  await gps.report(north(0.1))
+  await until(() => isSeenAt(provider, north(0.1)))
+
+  await provider.api.setOnline({ body: { online: false } })
+  pass(2 * MINUTE)
+  await gps.report(north(0.2))
+  await until(() => gps.task === null)
+})
+
+test('signing out stops the task, and a reading that was on its way is not sent', async () => {
+  await startOnDuty()
+  const { task } = gps
+  await signOut()
+  await waitFor(() => expect(gps.task).toBeNull())
+
+  const sent = batches().length
+  gps.task = task
+  pass(10 * SECOND)
+  await gps.report(north(0.1))
+  expect(batches()).toHaveLength(sent)
+})
