@@ -21,6 +21,9 @@ async function visit(phone, screens) {
   }
 }
 
+// Each test loads many screens.
+test.slow()
+
 for (const colorScheme of ['light', 'dark']) {
   const small = { colorScheme, viewport: { width: 320, height: 640 } }
 

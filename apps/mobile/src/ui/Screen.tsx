@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './Button'
 import { AboveKeyboard } from './Insets'
 import { Column, columnStyle, Stack } from './Stack'
+import { scrolling } from './scrolling'
 import { Text } from './Text'
 import { makeStyles, space } from './theme'
 
@@ -77,7 +78,7 @@ export function Screen(props: ScreenProps): ReactElement {
       {scroll ? (
         <ScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
+          {...scrolling}
           contentContainerStyle={[styles.fill, { paddingBottom: footer ? 0 : bottom }]}
         >
           <Stack gap="lg" pad={padded} style={[styles.fill, !header.wide && columnStyle]}>

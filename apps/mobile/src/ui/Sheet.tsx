@@ -11,6 +11,7 @@ import {
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Footer } from './Screen'
+import { scrolling } from './scrolling'
 import { makeStyles, radius, space, useIsWide } from './theme'
 
 type Stop = 'peek' | 'half' | 'full'
@@ -94,7 +95,7 @@ export function Sheet({
         </View>
         <Animated.View style={wide ? styles.fill : { height, overflow: 'hidden' }}>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled">
+            <ScrollView {...scrolling}>
               <View onLayout={measure(setContent)}>{children}</View>
             </ScrollView>
           ) : (

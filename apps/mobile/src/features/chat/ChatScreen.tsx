@@ -5,7 +5,17 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 import type { ScreenProps } from '../../navigation/routes'
-import { Banner, columnStyle, EmptyState, ErrorState, IconButton, LoadingState, Screen, space } from '../../ui'
+import {
+  Banner,
+  columnStyle,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  LoadingState,
+  Screen,
+  scrolling,
+  space,
+} from '../../ui'
 import { call, OrderLoader, otherSide } from '../orders'
 import { Bubble, UnsentBubble } from './Bubble'
 import { Composer } from './Composer'
@@ -36,7 +46,7 @@ function Messages({ order, otherName }: { order: Order; otherName: string }): Re
       }
       onEndReached={list.loadMore}
       ListFooterComponent={list.hasMore ? pending : null}
-      keyboardShouldPersistTaps="handled"
+      {...scrolling}
       contentContainerStyle={[columnStyle, { paddingHorizontal: space.lg, paddingVertical: space.sm }]}
     />
   )
