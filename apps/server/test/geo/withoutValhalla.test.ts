@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises'
 import { estimateRoute } from '@cargo/domain'
 import { expect, vi } from 'vitest'
 import { importRegion } from '../../src/geo'
+import { RoadGraph } from '../../src/geo/roads/RoadGraph'
 import { findValhalla } from '../../src/geo/roads/valhalla'
 import { test } from '../fixtures'
 import { fileOf, namesOf, routeFor, spot, streetsFound, tileAt, village } from './extracts'
@@ -41,4 +42,18 @@ test('when the routing process dies, routes become estimates and the cause is lo
   const client = await market.client()
   for (const kind of ['van', 'crane']) expect(await routeFor(client, from, to, kind)).toEqual(estimateRoute(from, to))
   expect(market.logs).toMatchObject([{ region: 'village', cause: expect.stringContaining('out of memory') }])
+})
+
+test('a routing process that hangs is ended, and whoever waited is told', async () => {
+  vi.mocked(findValhalla).mockReturnValue(
+    await fileOf('exports.Actor = class { route() { return new Promise(() => {}) } }', 'index.cjs'),
+  )
+  const log = { warn: vi.fn() }
+  const graph = new RoadGraph('nowhere', log)
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  const answers = Promise.all([graph.route({}), graph.route({})])
+  vi.advanceTimersByTime(10_000)
+  vi.useRealTimers()
+  expect(await answers).toEqual([undefined, undefined])
+  expect(log.warn.mock.calls).toMatchObject([[{ cause: 'it did not answer in time' }, expect.any(String)]])
 })

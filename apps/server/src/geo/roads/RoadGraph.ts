@@ -13,8 +13,9 @@ export interface RoadPath {
 
 type Answer = { id: number; path: RoadPath | null }
 
+/** For one route. Time spent in the queue does not count, so a busy process is not taken for a stuck one. */
 const ANSWER_WITHIN_MS = 10_000
-const MAX_WAITING = 500
+const MAX_WAITING = 200
 const REST_AFTER_FAILURE_MS = 30_000
 
 /** Kept as text so that it needs no file of its own, whether the server runs from source or from its bundle. */
@@ -41,6 +42,7 @@ const ROUTING_PROCESS = `
 export class RoadGraph {
   private child: ChildProcess | undefined
   private readonly waiting = new Map<number, (path: RoadPath | null | undefined) => void>()
+  private watchdog: NodeJS.Timeout | undefined
   private lastId = 0
   private restingUntil = 0
 
@@ -56,12 +58,12 @@ export class RoadGraph {
     const { child } = this
     const id = ++this.lastId
     return new Promise((resolve) => {
-      const timer = setTimeout(() => this.fail(child, 'it did not answer in time'), ANSWER_WITHIN_MS)
       this.waiting.set(id, (path) => {
-        clearTimeout(timer)
         this.waiting.delete(id)
+        this.watch(child)
         resolve(path)
       })
+      if (this.waiting.size === 1) this.watch(child)
       child.send({ id, request })
     })
   }
@@ -83,6 +85,12 @@ export class RoadGraph {
     child.on('error', (error) => this.fail(child, error.message))
     child.on('close', (code, signal) => this.fail(child, lastWords || `it ended with ${signal ?? code}`))
     return child
+  }
+
+  private watch(child: ChildProcess): void {
+    clearTimeout(this.watchdog)
+    if (this.waiting.size === 0) return
+    this.watchdog = setTimeout(() => this.fail(child, 'it did not answer in time'), ANSWER_WITHIN_MS)
   }
 
   private fail(child: ChildProcess, cause: string): void {
