@@ -1,4 +1,4 @@
-import { isTrackable, type Order, statusWord } from '@cargo/domain'
+import { isTrackable, type Order } from '@cargo/domain'
 import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -20,32 +20,29 @@ export function Destination({ order }: { order: Order }): ReactElement {
   const place = dropoff ?? order.pickup
   const placeName = t(dropoff ? 'orders.dropoff' : order.dropoff ? 'orders.pickup' : 'orders.site')
 
-  function headline(): string {
-    if (!isTrackable(order)) return t('activeJob.booked', { time: format.dateTime(order.scheduledAt, order.timeZone) })
-    return route ? routeText(route) : t(`status.${statusWord(order)}`)
-  }
   async function navigate(): Promise<void> {
     if (!(await openNavigation(place))) showToast({ kind: 'error', title: t('activeJob.noNavigator') })
   }
 
   return (
-    <Stack gap="xs" style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
-      <Text variant="figure" heading>
-        {headline()}
-      </Text>
-      <Stack row wrap gap="sm">
-        <Stack grow style={{ minWidth: 140 }}>
-          <Text variant="label" color="inkMuted">
-            {placeName}
+    <Stack row wrap gap="sm" style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
+      <Stack grow style={{ minWidth: 160 }}>
+        <Text variant="label" color="inkMuted">
+          {placeName}
+        </Text>
+        <Text variant="figure" heading numberOfLines={3}>
+          {place.address}
+        </Text>
+        {!isTrackable(order) && (
+          <Text variant="strong">
+            {t('activeJob.booked', { time: format.dateTime(order.scheduledAt, order.timeZone) })}
           </Text>
-          <Text variant="strong" numberOfLines={2}>
-            {place.address}
-          </Text>
-        </Stack>
-        {(dropoff || !isPastPickup) && (
-          <Button compact variant="secondary" icon={Navigation} label={t('activeJob.navigate')} onPress={navigate} />
         )}
+        {route && <Text>{routeText(route)}</Text>}
       </Stack>
+      {(dropoff || !isPastPickup) && (
+        <Button compact variant="secondary" icon={Navigation} label={t('activeJob.navigate')} onPress={navigate} />
+      )}
     </Stack>
   )
 }

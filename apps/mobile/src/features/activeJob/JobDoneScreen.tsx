@@ -20,14 +20,22 @@ export function JobDoneScreen({ order }: { order: Order }): ReactElement {
       footer={<Button label={t('activeJob.done.next')} onPress={() => navigation.popTo('Tabs', { screen: 'Work' })} />}
     >
       <Plate gap="xs" pad style={styles.sum}>
-        <Text variant="label" color="go" heading>
+        <Text variant="label" color="onBar" heading>
           {t('activeJob.done.collect')}
         </Text>
-        {agreedTotal !== null && <Text variant="display">{format.money(agreedTotal, order.currency)}</Text>}
-        {agreedPrice !== null && shiftCount !== null && (
-          <Text variant="strong">{format.price(agreedPrice, order)}</Text>
+        {agreedTotal !== null && (
+          <Text variant="display" color="signal">
+            {format.money(agreedTotal, order.currency)}
+          </Text>
         )}
-        <Text variant="caption">{t('activeJob.done.note')}</Text>
+        {agreedPrice !== null && shiftCount !== null && (
+          <Text variant="strong" color="onBar">
+            {format.price(agreedPrice, order)}
+          </Text>
+        )}
+        <Text variant="caption" color="onBarMuted">
+          {t('activeJob.done.note')}
+        </Text>
       </Plate>
       <PastOrderDetails order={order} />
     </Screen>
@@ -35,5 +43,5 @@ export function JobDoneScreen({ order }: { order: Order }): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => ({
-  sum: { backgroundColor: colors.goSoft, borderColor: colors.go, borderWidth: 2 },
+  sum: { backgroundColor: colors.bar },
 }))

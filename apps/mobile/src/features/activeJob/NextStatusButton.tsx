@@ -2,6 +2,7 @@ import { isUnderWay, nextStatus, type Order, type OrderStatus, statusWord, TIMES
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../data'
+import { serverNow } from '../../data/clock'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { api } from '../../session'
@@ -31,7 +32,7 @@ export function NextStatusButton({ order }: { order: Order }): ReactElement | nu
         cancelLabel: t('activeJob.finish.dismiss'),
       })
     }
-    if (status !== 'enRoute' || Date.parse(scheduledAt) - Date.now() < TIMES.trip) return true
+    if (status !== 'enRoute' || Date.parse(scheduledAt) - serverNow() < TIMES.trip) return true
     return confirm({
       title: t('activeJob.early.title'),
       message: t('activeJob.early.message', { time: format.dateTime(scheduledAt, timeZone) }),

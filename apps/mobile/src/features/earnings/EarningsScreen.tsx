@@ -8,7 +8,7 @@ import { usePaged } from '../../data'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { api } from '../../session'
-import { Banner, EmptyState, makeStyles, PagedList, Row, Screen, Stack, space, Text } from '../../ui'
+import { Banner, EmptyState, makeStyles, PagedList, Row, Screen, Stack, space, Text, useNow } from '../../ui'
 import { isEarning, ledgerOf, type Week } from './ledger'
 
 const NEAR_WEEKS: Record<number, 'earnings.thisWeek' | 'earnings.lastWeek'> = {
@@ -20,7 +20,7 @@ function WeekHeading({ week: { weekStart, totals } }: { week: Week }): ReactElem
   const { t } = useTranslation()
   const format = useFormat()
   const monday = DateTime.fromISO(weekStart)
-  const { weeks: weeksAgo } = DateTime.now().startOf('week').diff(monday, 'weeks')
+  const { weeks: weeksAgo } = DateTime.fromMillis(useNow()).startOf('week').diff(monday, 'weeks')
   const days = { from: format.date(monday.toMillis()), to: format.date(monday.endOf('week').toMillis()) }
   return (
     <Stack gap="xs" style={useStyles().week}>

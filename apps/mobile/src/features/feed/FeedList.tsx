@@ -1,10 +1,12 @@
 import type { FeedOrder, Order, ProviderProfile } from '@cargo/domain'
+import Hourglass from 'lucide-react-native/icons/hourglass'
 import Lock from 'lucide-react-native/icons/lock'
 import Radar from 'lucide-react-native/icons/radar'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppNavigation } from '../../navigation/routes'
 import {
+  Badge,
   Button,
   EmptyState,
   NumberPlate,
@@ -28,13 +30,21 @@ interface FeedListProps {
 }
 
 function OwnVehicle({ profile }: { profile: ProviderProfile }): ReactElement {
+  const { t } = useTranslation()
   const navigation = useAppNavigation()
   return (
     <Row
       leading={<VehiclePlate kind={profile.vehicleKind} size={52} muted={!profile.online} />}
       onPress={() => navigation.navigate('Verification')}
     >
-      <NumberPlate plate={profile.plate} />
+      <Stack row wrap gap="sm">
+        <NumberPlate plate={profile.plate} />
+        {profile.status === 'pending' && (
+          <Stack>
+            <Badge tone="notice" icon={Hourglass} label={t('verification.status.pending')} />
+          </Stack>
+        )}
+      </Stack>
       <Rating average={profile.ratingAvg} count={profile.ratingCount} />
     </Row>
   )

@@ -32,7 +32,7 @@ export function FeedRow({ order, jobs, now }: FeedRowProps): ReactElement {
   const navigation = useAppNavigation()
   const { clientPrice, shiftCount, weightKg, myOffer } = order
   return (
-    <Row onPress={() => navigation.navigate('Order', { orderId: order.id })}>
+    <Row trailing={null} onPress={() => navigation.navigate('Order', { orderId: order.id })}>
       <Stack row wrap spread gap="sm">
         <Text variant="figure" color={clientPrice === null ? 'inkMuted' : 'ink'}>
           {askingPrice(order)}

@@ -7,8 +7,8 @@ import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { showToast } from '../../platform/toast/toast'
 import { api } from '../../session'
-import { Banner, Button, confirm, Plate, Screen, Stack, useNow } from '../../ui'
-import { OrderSummary, PartyCard, putOrder, StatusBadge, StatusStepper } from '../orders'
+import { Banner, Button, confirm, Plate, Screen, Stack, Text, useNow } from '../../ui'
+import { ContactButtons, OrderSummary, PartyCard, putOrder, StatusBadge, StatusStepper } from '../orders'
 import { ReasonDialog } from './ReasonDialog'
 
 function Settlement({ order }: { order: Order }): ReactElement {
@@ -87,7 +87,14 @@ export function JobScreen({ order }: { order: Order }): ReactElement {
         (side) =>
           order[side] && (
             <Plate key={side} role="group" aria-label={t(`common.role.${side}`)}>
-              <PartyCard contact order={order} side={side} />
+              <PartyCard order={order} side={side} />
+              {/* Written out, since a desk computer cannot dial. */}
+              <Stack row wrap gap="md">
+                <Text selectable>{order[side].phone}</Text>
+                <Stack grow style={{ minWidth: 120 }}>
+                  <ContactButtons order={order} side={side} />
+                </Stack>
+              </Stack>
             </Plate>
           ),
       )}

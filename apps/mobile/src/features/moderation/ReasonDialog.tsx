@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { z } from 'zod'
 import { useAction } from '../../data'
 import { Button, Chip, Dialog, FormField, Stack, showFormErrors, useSchemaForm } from '../../ui'
@@ -21,7 +20,6 @@ interface ReasonDialogProps<Body extends Reasoned> {
 /** Stays mounted while it is closed, so that the reason survives another look at what it is about. */
 export function ReasonDialog<Body extends Reasoned>(props: ReasonDialogProps<Body>): ReactElement | null {
   const { visible, text, schema, presets = [], onSend, onClose } = props
-  const { t } = useTranslation()
   const form = useSchemaForm(schema, { defaultValues: { reason: '' } })
   const send = useAction(onSend, { onError: (error) => showFormErrors(form, error) })
   if (!visible) return null
@@ -31,16 +29,13 @@ export function ReasonDialog<Body extends Reasoned>(props: ReasonDialogProps<Bod
     if (!typed.includes(sentence)) form.setValue('reason', `${typed} ${sentence}`.trim(), { shouldValidate: true })
   }
   const footer = (
-    <>
-      <Button
-        variant="danger"
-        label={text.confirm}
-        busy={send.busy}
-        disabled={send.disabled}
-        onPress={form.handleSubmit(async (body) => (await send.run(body)) && onClose())}
-      />
-      <Button variant="quiet" label={t('common.back')} onPress={onClose} />
-    </>
+    <Button
+      variant="danger"
+      label={text.confirm}
+      busy={send.busy}
+      disabled={send.disabled}
+      onPress={form.handleSubmit(async (body) => (await send.run(body)) && onClose())}
+    />
   )
   return (
     <Dialog title={text.title} footer={footer} onClose={onClose}>
@@ -48,7 +43,7 @@ export function ReasonDialog<Body extends Reasoned>(props: ReasonDialogProps<Bod
       {presets.length > 0 && (
         <Stack row wrap gap="sm">
           {presets.map((preset) => (
-            <Chip key={preset.label} label={preset.label} onPress={() => add(preset.text)} />
+            <Chip key={preset.label} grow label={preset.label} onPress={() => add(preset.text)} />
           ))}
         </Stack>
       )}

@@ -68,7 +68,7 @@ export function OfferDialog({
             key={amount}
             grow
             label={money(amount)}
-            onPress={() => form.setValue('price', String(amount), { shouldValidate: true })}
+            onPress={() => form.setValue('price', format.number(amount), { shouldValidate: true })}
           />
         ))}
       </Stack>

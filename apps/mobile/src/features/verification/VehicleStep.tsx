@@ -1,11 +1,17 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormField, fieldMessage } from '../../ui'
 import { KindPicker } from '../newOrder/KindPicker'
 import type { ApplicationForm } from './application'
 
-export function VehicleStep({ form: { control } }: { form: ApplicationForm }): ReactElement {
+interface VehicleStepProps {
+  form: ApplicationForm
+  /** Follows the kind and the plate, which it is about. */
+  warning: ReactNode
+}
+
+export function VehicleStep({ form: { control }, warning }: VehicleStepProps): ReactElement {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control, name: 'vehicleKind' })
   return (
@@ -24,6 +30,7 @@ export function VehicleStep({ form: { control } }: { form: ApplicationForm }): R
         autoCorrect={false}
         autoComplete="off"
       />
+      {warning}
       <FormField
         control={control}
         name="capacityKg"

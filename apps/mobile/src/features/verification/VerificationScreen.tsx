@@ -1,10 +1,11 @@
-import type { ProviderProfile } from '@cargo/domain'
+import { DOCUMENT_TYPES, type ProviderProfile } from '@cargo/domain'
 import { type ReactElement, useEffect, useRef, useState } from 'react'
-import { useWatch } from 'react-hook-form'
+import { useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ScrollView, ViewStyle } from 'react-native'
 import type { ScreenProps } from '../../navigation/routes'
-import { Banner, Button, ErrorState, Header, LoadingState, Screen, Stack } from '../../ui'
+import { Banner, Button, ErrorState, FieldError, Header, LoadingState, Screen, Stack } from '../../ui'
+import { useHeldJobs } from '../feed/useHeldJobs'
 import { keepsApproval, type Step } from './application'
 import { ApprovedDocuments, DocumentsStep } from './DocumentsStep'
 import { StatusNotice } from './StatusNotice'
@@ -35,18 +36,28 @@ export function Verification({ profile, back, firstStep, onSent }: VerificationP
   const isSmallEdit = keepsApproval(profile, { vehicleKind, plate })
   const isNewVehicle = status === 'approved' && !isSmallEdit
   const sendLabel = t(status === 'rejected' || status === 'pending' ? 'verification.sendAgain' : 'verification.send')
+  const showsStatus = status === 'rejected' || step === 'vehicle'
   const hasNothingNew = !hasDraft && (status === 'approved' || status === 'pending')
 
+  const isRefused = useHeldJobs().length > 0 && isNewVehicle
+  const { errors } = useFormState({ control: form.control })
+  const missing = DOCUMENT_TYPES.filter((type) => errors[type]).map((type) => t(`verification.document.${type}`))
+
+  const warning = isRefused ? (
+    <Banner tone="stop" message={t('problem.holds_job')} />
+  ) : (
+    isNewVehicle && <Banner title={t('verification.newVehicle.title')} message={t('verification.newVehicle.message')} />
+  )
   const footer = (
     <>
-      {isNewVehicle && (
-        <Banner title={t('verification.newVehicle.title')} message={t('verification.newVehicle.message')} />
+      {step === 'documents' && missing.length > 0 && (
+        <FieldError message={t('verification.missing', { documents: missing.join(', ') })} />
       )}
       {isSmallEdit || step === 'documents' ? (
         <Button
           label={isSmallEdit ? t('verification.saveChanges') : sendLabel}
           busy={sending.busy}
-          disabled={sending.disabled || hasNothingNew || uploads > 0}
+          disabled={sending.disabled || hasNothingNew || isRefused || uploads > 0}
           onPress={send}
         />
       ) : (
@@ -62,9 +73,10 @@ export function Verification({ profile, back, firstStep, onSent }: VerificationP
       <Header title={t(status === 'approved' ? 'verification.editTitle' : 'verification.title')} back={back} />
       <StepTabs step={step} onChange={goTo} />
       <Screen scrollRef={scrollRef} footer={footer}>
-        {!isNewVehicle && (step === 'vehicle' || status === 'rejected') && <StatusNotice profile={profile} />}
+        {showsStatus && <StatusNotice profile={profile} />}
+        {step === 'documents' && warning}
         <Stack gap="lg" style={only('vehicle')}>
-          <VehicleStep form={form} />
+          <VehicleStep form={form} warning={step === 'vehicle' && warning} />
         </Stack>
         <Stack gap="lg" style={only('terms')}>
           <TermsStep form={form} />

@@ -7,7 +7,6 @@ export const en = {
   offer: 'Offer your price',
   change: 'Change price',
   withdraw: 'Withdraw offer',
-  sent: 'Offer sent',
   form: {
     title: 'Your offer',
     trip: 'Your price for the trip',

@@ -12,9 +12,9 @@ export const en = {
   saved: 'Changes saved',
   status: { draft: 'Draft', pending: 'Pending', approved: 'Approved', rejected: 'Rejected' },
   notice: {
-    draft: 'One check, then you work with no fees. What you enter stays on this phone until you send it.',
+    draft: 'One check, then you work with no fees. Your draft is saved as you go.',
     pending: 'A moderator is checking your documents. You can still correct them.',
-    approved: 'Change your rates, capacity and region at any time.',
+    approved: 'Rates, capacity and region can change without a new check.',
   },
   reason: 'Reason: {{reason}}',
   kind: 'Vehicle kind',
@@ -38,6 +38,7 @@ export const en = {
   shiftRateHint: 'For 8 hours. Clients see it on the map; you still name a price for each order.',
   tripRate: 'Trip rate from (optional)',
   documentsNote: 'Only you and the moderators see these. Use photos or PDFs of up to 10 MB.',
+  missing: 'Still needed: {{documents}}',
   documentsLocked: 'Approved documents change only with a new vehicle kind or plate.',
   document: {
     id: 'ID',
