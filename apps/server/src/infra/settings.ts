@@ -27,9 +27,9 @@ const headers = z
   .default('{}')
   .transform((json, context): unknown => {
     try {
-      return JSON.parse(json)
+      return Object.fromEntries(new Headers(JSON.parse(json)))
     } catch {
-      context.addIssue('must be a JSON object, such as {"Authorization": "Bearer …"}')
+      context.addIssue('must be a JSON object of HTTP headers, such as {"Authorization": "Bearer …"}')
       return z.NEVER
     }
   })
@@ -81,9 +81,20 @@ const settingsSchema = z
     if (settings.SMS_RELAY_URL && settings.PHONE_COUNTRIES.length === 0) {
       complain('PHONE_COUNTRIES', 'is required with SMS_RELAY_URL, or anyone could text any country at your cost')
     }
+    const isPost = settings.SMS_RELAY_METHOD === 'POST'
+    const relayRequest = `${settings.SMS_RELAY_URL} ${isPost ? settings.SMS_RELAY_BODY : ''}`
+    if (settings.SMS_RELAY_URL && !(relayRequest.includes('{to}') && relayRequest.includes('{text}'))) {
+      complain(isPost ? 'SMS_RELAY_BODY' : 'SMS_RELAY_URL', 'must hold {to} and {text}, or no code would reach anyone')
+    }
     const MODERATOR_PHONES = settings.MODERATOR_PHONES.map((typed): string => {
       const phone = parsePhoneNumberFromString(typed, settings.PHONE_COUNTRIES[0])
       if (!phone?.isValid()) complain('MODERATOR_PHONES', `"${typed}" is not a phone number such as +77011234567`)
+      else if (
+        settings.PHONE_COUNTRIES.length > 0 &&
+        !settings.PHONE_COUNTRIES.some((code) => code === phone.country)
+      ) {
+        complain('MODERATOR_PHONES', `"${typed}" could never sign in: PHONE_COUNTRIES lacks its country`)
+      }
       return phone?.number ?? typed
     })
     return { ...settings, MODERATOR_PHONES }

@@ -1,3 +1,4 @@
+import { unescape as percentDecode } from 'node:querystring'
 import { SECOND } from '@cargo/domain'
 import type { Settings } from './settings'
 
@@ -17,10 +18,16 @@ const escapeForJson = (value: string): string => JSON.stringify(value).slice(1, 
 const fill = (template: string, sms: Sms, escapeValue: (value: string) => string): string =>
   template.replace(/\{(to|text)\}/g, (_, name: keyof Sms) => escapeValue(sms[name]))
 
-function relaySender(url: string, settings: Settings): SmsSender {
+function relaySender(address: string, settings: Settings): SmsSender {
   const isJson = /^(\[|\{\s*")/.test(settings.SMS_RELAY_BODY)
   const hasBody = settings.SMS_RELAY_METHOD === 'POST'
   const headers = new Headers(settings.SMS_RELAY_HEADERS)
+  // Providers document `https://user:password@…`, which fetch refuses.
+  const { username, password } = new URL(address)
+  const url = address.replace(/(?<=^\w+:\/\/)[^/?#]*@/, '')
+  if (username || password) {
+    headers.set('authorization', `Basic ${Buffer.from(percentDecode(`${username}:${password}`)).toString('base64')}`)
+  }
   if (hasBody && !headers.has('content-type')) {
     headers.set('content-type', isJson ? 'application/json' : 'application/x-www-form-urlencoded')
   }
