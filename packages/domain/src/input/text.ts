@@ -3,10 +3,12 @@ import { issue, requiredOrInvalid } from './issue'
 
 // biome-ignore lint/suspicious/noControlCharactersInRegex: neither database stores a NUL, and no one types these
 const CONTROLS = /[\u0000-\u0008\u000b-\u001f\u007f]/g
+/** Half an emoji, as a length limit leaves it, is not text that UTF-8 can carry. */
+const LONE_SURROGATES = /[\ud800-\udfff]/gu
 const ONLY_BLANKS = /^[\s\u200b-\u200f\u2060]*$/
 
 function clean(typed: string): string {
-  const kept = typed.replace(CONTROLS, '').normalize('NFC').trim()
+  const kept = typed.replace(CONTROLS, '').replace(LONE_SURROGATES, '').normalize('NFC').trim()
   return ONLY_BLANKS.test(kept) ? '' : kept
 }
 

@@ -3,7 +3,7 @@ import { distanceKm, type Point, pointSchema } from '../geo/point'
 import { isoTime } from '../input/common'
 import { issue } from '../input/issue'
 import { LIMITS } from '../limits'
-import { HOUR } from '../time'
+import { DAY, HOUR, MINUTE } from '../time'
 
 export const pingSchema = pointSchema.extend({ at: isoTime })
 export type Ping = z.infer<typeof pingSchema>
@@ -23,7 +23,7 @@ export interface Track {
   fix: Fix | null
   /** Fixes that agree with each other but are an impossible jump away from `fix`. */
   dissent: Fix[]
-  /** The phone's own times on recent pings. A delayed repeat gets a later corrected time, so only these expose it. */
+  /** The phone's own times on recent pings. */
   seen: number[]
 }
 
@@ -33,14 +33,22 @@ const FASTEST_KMH = 200
 const GPS_SCATTER_KM = 0.3
 const FIXES_TO_OVERRULE = 3
 const PINGS_REMEMBERED = 8
+/** How long a request can be held up on the way. A longer step back is the phone's clock being set. */
+const LONGEST_DELAY = MINUTE
 
 const isReachable = (from: Fix, to: Fix): boolean =>
   distanceKm(from, to) <= GPS_SCATTER_KM + (FASTEST_KMH * Math.abs(to.at - from.at)) / HOUR
 
+/** A request that was held up gets a later corrected time, so only the phone's own times expose it. */
+function isRepeatedOrOvertaken({ seen }: Track, phoneTime: number): boolean {
+  const behind = (seen.at(-1) ?? phoneTime) - phoneTime
+  return seen.includes(phoneTime) || (behind > 0 && behind < LONGEST_DELAY)
+}
+
 function follow(track: Track, fix: Fix, phoneTime: number): Track {
   const lastDissent = track.dissent.at(-1)
   const latest = lastDissent ?? track.fix
-  if (track.seen.includes(phoneTime) || (latest && fix.at < latest.at)) return track
+  if (isRepeatedOrOvertaken(track, phoneTime) || (latest && fix.at < latest.at)) return track
   const seen = [...track.seen.slice(1 - PINGS_REMEMBERED), phoneTime]
   if (!track.fix || isReachable(track.fix, fix)) return { fix, dissent: [], seen }
   const dissent = lastDissent && isReachable(lastDissent, fix) ? [...track.dissent, fix] : [fix]
@@ -52,7 +60,7 @@ export function applyPings(track: Track, batch: PingBatch, receivedAt: number): 
   const sentAt = Date.parse(batch.sentAt)
   return batch.pings
     .map(({ lat, lng, at }) => ({ lat, lng, phoneTime: Date.parse(at) }))
-    .filter(({ lat, lng, phoneTime }) => phoneTime <= sentAt && (lat !== 0 || lng !== 0))
+    .filter(({ lat, lng, phoneTime }) => phoneTime <= sentAt && phoneTime > sentAt - DAY && (lat !== 0 || lng !== 0))
     .sort((a, b) => a.phoneTime - b.phoneTime)
     .reduce(
       (moved, { lat, lng, phoneTime }) => follow(moved, { lat, lng, at: receivedAt - (sentAt - phoneTime) }, phoneTime),
