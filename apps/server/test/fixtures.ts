@@ -23,3 +23,32 @@ export const outcome = (call) =>
     () => 'ok',
     (error) => error.code ?? Promise.reject(error),
   )
+
+/** What a call was refused with. Fails if it went through. */
+export const refusal = (call) =>
+  call.then(
+    (reply) => Promise.reject(new Error(`Expected a refusal, got ${JSON.stringify(reply)}`)),
+    (error) => error,
+  )
+
+/** The fields that a call was refused for, each with its message. */
+export async function fieldErrors(call) {
+  return Object.fromEntries((await refusal(call)).errors.map(({ field, message }) => [field, message]))
+}
+
+export const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)))
+
+export const idsOf = (items) => items.map(({ id }) => id)
+
+/** The types of the notifications that a socket has heard. */
+export const alertsOn = async (socket) => (await socket.events('notification')).map(({ data }) => data.type)
+
+/** The status of a provider's latest offer on an order. */
+export const offerStatus = async (provider, order) => (await provider.offers(order)).at(-1).status
+
+/** Like `times`, one after another. */
+export async function inTurn(count, make) {
+  const made = []
+  for (let index = 0; index < count; index++) made.push(await make(index))
+  return made
+}

@@ -1,0 +1,137 @@
+import { readdir, readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { CLOSE_UNAUTHORIZED, DAY, HOUR } from '@cargo/domain'
+import { expect } from 'vitest'
+import { outcome, test } from '../fixtures'
+import { PDF, until } from '../support'
+
+async function everyRow({ db }) {
+  const tables = await db.introspection.getTables()
+  return JSON.stringify(await Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute())))
+}
+
+async function everyByte({ dataDir }) {
+  const entries = await readdir(dataDir, { recursive: true, withFileTypes: true })
+  const paths = entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name))
+  return Buffer.concat([Buffer.from(paths.join()), ...(await Promise.all(paths.map((path) => readFile(path))))])
+}
+
+/** Those of the traces that are in a table, a file's name or a file. A number is also sought as SQLite stores it. */
+async function remaining(market, traces) {
+  const [rows, bytes] = [await everyRow(market), await everyByte(market)]
+  const stored = (trace) => (typeof trace === 'number' ? Buffer.from(Float64Array.of(trace).buffer).reverse() : trace)
+  return traces.filter((trace) => rows.includes(trace) || bytes.includes(stored(trace)))
+}
+
+const fileId = (url) => url.split('/').at(-1)
+
+test('deletion waits for open orders and held jobs', async ({ market }) => {
+  const [client, provider] = [await market.client(), await market.provider()]
+  const order = await client.order({ scheduledAt: market.in(DAY) })
+  expect(await outcome(client.api.deleteMe())).toBe('has_active_order')
+  await client.accept(await provider.offer(order))
+  expect(await outcome(provider.api.deleteMe())).toBe('has_active_order')
+  await client.cancel(order)
+  expect([await outcome(client.api.deleteMe()), await outcome(provider.api.deleteMe())]).toEqual(['ok', 'ok'])
+})
+
+test('a deleted provider is gone at once, and the number starts an empty account', async ({ market }) => {
+  const [client, provider, applicant] = [await market.client(), await market.provider(), await market.pendingProvider()]
+  const booking = await client.order({ scheduledAt: market.in(DAY) })
+  const offer = await provider.offer(booking)
+  const tablet = await market.signIn(provider.phone)
+  const socket = await tablet.connect()
+  await provider.api.deleteMe()
+  await applicant.api.deleteMe()
+
+  expect(await until(() => socket.closeCode)).toBe(CLOSE_UNAUTHORIZED)
+  expect(await outcome(tablet.api.getMe())).toBe('not_signed_in')
+  expect(await client.nearby()).toEqual([])
+  expect(await outcome(client.accept(offer))).not.toBe('ok')
+  expect(JSON.stringify(await client.offers(booking))).not.toMatch(/pending|Test Provider/)
+  const moderator = await market.moderator()
+  expect((await moderator.api.listApplications()).items).toEqual([])
+  expect(await outcome(moderator.api.download(applicant.documents[0].fileUrl))).toBe('not_found')
+
+  const again = await market.signIn(provider.phone)
+  await market.pass(HOUR)
+  expect(again.id).not.toBe(provider.id)
+  expect(await again.api.getMe()).toMatchObject({ name: '', roles: [] })
+  expect(await outcome(again.api.getProfile())).toBe('not_found')
+})
+
+test("erasure leaves nothing of a client, and the provider's history stands", async ({ market }) => {
+  const client = await market.client({ name: 'Erased-name' })
+  const provider = await market.provider()
+  // Pushes that are still waiting quote the client too.
+  market.outside.answerPush = () => 503
+  await provider.registerDevice()
+  const pushToken = await client.registerDevice('ExponentPushToken[Erased-device]')
+  const uploads = [await client.upload(), await client.upload(), await client.upload()]
+  await client.upload(Buffer.concat([PDF, Buffer.from('Erased-pdf')]))
+  await client.api.updateMe({ body: { city: 'Erased-city', photoUrl: uploads[0] } })
+  const fields = {
+    pickup: { address: 'Erased-pickup', lat: 51.123457, lng: 71.434567 },
+    dropoff: { address: 'Erased-dropoff', lat: 51.134568, lng: 71.445678 },
+    description: 'Erased-description',
+  }
+  await client.cancel(await client.order({ ...fields, photoUrls: [uploads[1]] }), 'Erased-open-reason')
+  await client.cancel((await market.job({ client, provider, ...fields })).order, 'Erased-job-reason')
+  const { order } = await market.job({ client, provider, ...fields, photoUrls: [uploads[2]] })
+  await client.say(order, 'Erased-message', 'Erased-key')
+  await provider.say(order, 'Kept message')
+  await provider.advance(order, 'enRoute', 'loading')
+  await client.api.askForHelp({ params: order, body: { reason: 'Erased-help' } })
+  await provider.advance(order, 'inTransit', 'completed')
+  await client.api.saveReview({ params: order, body: { stars: 3, text: 'Erased-review' } })
+  const words = 'name city pdf pickup dropoff description open-reason job-reason message key help review'.split(' ')
+  const traces = [...words.map((word) => `Erased-${word}`), client.phone.slice(2), pushToken, ...uploads.map(fileId)]
+  traces.push(51.123457, 71.434567, 51.134568, 71.445678)
+  expect(await remaining(market, traces)).toEqual(traces)
+
+  await client.api.deleteMe()
+  const providerView = () =>
+    Promise.all([provider.api.listOrders(), provider.api.listMessages({ params: order }), provider.api.getEarnings()])
+  const atOnce = JSON.stringify(await providerView())
+  expect(traces.filter((trace) => atOnce.includes(trace))).toEqual([])
+  expect(await outcome(provider.api.download(uploads[2]))).toBe('not_found')
+  expect(await outcome(provider.say(order, 'Are you there?'))).toBe('chat_closed')
+
+  await market.pass(23 * HOUR)
+  expect(await remaining(market, traces)).toEqual([])
+  expect(await providerView()).toMatchObject([
+    { items: [{ status: 'completed', client: { name: 'Deleted user', phone: null } }, { status: 'cancelled' }] },
+    { items: [{ text: 'Kept message' }] },
+    { weeks: [{ total: 20_000 }] },
+  ])
+  expect(await provider.api.getProfile()).toMatchObject({ ratingAvg: 3, ratingCount: 1 })
+})
+
+test('erasure leaves nothing of a provider, even if the server stops first', async ({ market }) => {
+  const at = { lat: 51.124681, lng: 71.435792 }
+  const provider = await market.provider({ name: 'Erased-name', plate: '777 ERS 01', at })
+  const client = await market.client()
+  market.outside.answerPush = () => 503
+  await client.registerDevice()
+  await provider.cancel((await market.job({ client, provider })).order, 'Erased-reason')
+  const { order } = await market.job({ client, provider })
+  await provider.say(order, 'Erased-message')
+  await provider.advance(order, 'enRoute', 'loading', 'completed')
+  await provider.ping({ lat: 51.124792, lng: 71.435803 })
+  await market.pass()
+  const traces = ['Erased-name', 'Erased-reason', 'Erased-message', '777 ERS 01', provider.phone.slice(2)]
+  traces.push(at.lat, at.lng, 51.124792, 71.435803, ...provider.documents.map(({ fileUrl }) => fileId(fileUrl)))
+  expect(await remaining(market, traces)).toEqual(traces)
+
+  await provider.api.deleteMe()
+  await market.restart(() => market.moveClock(23 * HOUR))
+  await market.pass()
+  expect(await remaining(market, traces)).toEqual([])
+  expect(await client.read(order)).toMatchObject({
+    status: 'completed',
+    description: order.description,
+    agreedPrice: 20_000,
+    provider: { name: 'Deleted user', phone: null, plate: '' },
+  })
+  expect(await outcome(client.api.saveReview({ params: order, body: { stars: 5 } }))).toBe('ok')
+})
