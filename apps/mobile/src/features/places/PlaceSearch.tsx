@@ -5,7 +5,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Icon, Row } from '../../ui'
+import { Button, Icon, Row, Stack } from '../../ui'
 import { checkAccess } from '../tracking/locationAccess'
 import { useLocationGate } from '../tracking/useLocationGate'
 import { geocoder, nameOf } from './geocoder'
@@ -28,14 +28,17 @@ interface PlaceSearchProps {
   onClose(): void
 }
 
+const SHORTCUT = { compact: true, variant: 'secondary', style: { flexGrow: 1, flexBasis: 140 } } as const
+
 export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation()
   const gate = useLocationGate('client')
   const [isLocating, setLocating] = useState(false)
   const { places, state } = useSuggestions(page.text, (text) => geocoder.suggest(text, near ?? undefined))
   const isUnmatched = state === 'failed' || (state === 'found' && places.length === 0)
-  // What the search did not know is still the user's address: the pin only adds the point.
-  const ownWording = isUnmatched ? page.text.trim() : ''
+  // Someone who wrote an address and took no suggestion needs only the point. A first few letters are no address.
+  const typed = page.text.trim()
+  const ownWording = isUnmatched || /\s/.test(typed) ? typed : ''
   const mapStart = current ?? near
 
   function choose(place: FoundPlace): void {
@@ -50,7 +53,6 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
   }
 
   async function locate(): Promise<void> {
-    if (isLocating) return
     setLocating(true)
     const position = await gate.locate()
     if (position) await refineAt(position, (await checkAccess()) === 'approximate' ? 'street' : 'exact')
@@ -59,9 +61,18 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
 
   const unmatchedNote = hasMap && mapStart ? t('places.none') : t('places.noneWithoutMap')
   const searchingNote = state === 'searching' && places.length === 0 ? t('places.searching') : null
+  const shortcuts = (
+    <Stack row wrap gap="sm" style={{ alignItems: 'stretch' }}>
+      <Button {...SHORTCUT} icon={LocateFixed} label={t('places.whereIAm')} busy={isLocating} onPress={locate} />
+      {hasMap && mapStart && (
+        <Button {...SHORTCUT} icon={MapPinned} label={t('places.onMap')} onPress={() => refineAt(mapStart, 'street')} />
+      )}
+    </Stack>
+  )
   return (
     <SearchPage
       {...page}
+      shortcuts={shortcuts}
       label={t('places.search')}
       placeholder={t('places.searchExample')}
       note={isUnmatched ? unmatchedNote : searchingNote}
@@ -82,15 +93,6 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
           leading={<Icon as={Pencil} />}
           onPress={() => onRefine({ ...current, precision: 'exact', isOwnWording: false })}
         />
-      )}
-      <Row
-        title={t('places.whereIAm')}
-        subtitle={isLocating ? t('places.locating') : undefined}
-        leading={<Icon as={LocateFixed} />}
-        onPress={locate}
-      />
-      {hasMap && mapStart && (
-        <Row title={t('places.onMap')} leading={<Icon as={MapPinned} />} onPress={() => refineAt(mapStart, 'street')} />
       )}
       {state === 'idle' &&
         recentPlaces()

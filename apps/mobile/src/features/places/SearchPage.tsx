@@ -9,6 +9,8 @@ interface SearchPageProps {
   text: string
   /** Said above the rows, when they do not speak for themselves. */
   note: string | null
+  /** Other ways to choose, kept above the rows so that the keyboard never hides them. */
+  shortcuts?: ReactNode
   onChangeText(text: string): void
   onSubmit?(): void
   onClose(): void
@@ -22,6 +24,7 @@ export function SearchPage({
   title,
   text,
   note,
+  shortcuts,
   onSubmit,
   onClose,
   children,
@@ -39,6 +42,7 @@ export function SearchPage({
           returnKeyType="search"
           onSubmitEditing={onSubmit}
         />
+        {shortcuts}
         {note && (
           <Text color="inkMuted" aria-live="polite">
             {note}

@@ -6,7 +6,7 @@ export const en = {
   noneWithoutMap: 'Nothing found. Try the street or the city alone, or use “Where I am”.',
   whereIAm: 'Where I am',
   locating: 'Finding you…',
-  onMap: 'Choose on the map',
+  onMap: 'On the map',
   adjust: 'Edit this place',
   recent: 'Used before',
   kind: {
