@@ -17,7 +17,7 @@ export interface DemoOptions {
   environment: Record<string, string | undefined>
   webDir?: string
   /** A real region instead of Springfield. */
-  osm?: Omit<ImportOptions, 'dataDir'>
+  osm?: Omit<ImportOptions, 'dataDir'> & { onImported?(): void }
   /** Shows a sign-in code that a visitor asked for. */
   onText(sms: Sms): void
   /** Hears what goes wrong for a simulated person, who then carries on. */
@@ -37,6 +37,7 @@ export interface Demo {
 async function installMap(dataDir: string, osm: DemoOptions['osm']): Promise<Place> {
   if (!osm) return installSpringfield(dataDir).then(() => SPRINGFIELD_CENTRE)
   const { name, centre } = await importRegion({ ...osm, dataDir })
+  osm.onImported?.()
   return { address: name, ...centre }
 }
 
@@ -67,7 +68,7 @@ export async function startDemo({ environment, webDir, osm, onText, onFault, pac
   const ending = new AbortController()
   setMaxListeners(0, ending.signal)
   let server: RunningServer | undefined
-  let lives: Promise<void>[] = []
+  let lives: Promise<unknown>[] = []
 
   async function stop(): Promise<void> {
     ending.abort()
@@ -103,6 +104,8 @@ export async function startDemo({ environment, webDir, osm, onText, onFault, pac
       switchboard.signIn(url, { phone: visitorPhones[role], name, role }),
     )
     lives = (await populate(world, readyMade)).map((actor) => actor.live(ending.signal, onFault))
+    // The server indexes the world's towns at its first search, which should not be a visitor's.
+    lives.push(world.backOffice.api.reversePlace({ query: world.town.centre }).catch(onFault))
     open(readyMade)
     return { url, townName: osm ? world.town.name : 'Springfield, a fictional town', dataDir: folder.path, stop }
   } catch (error) {

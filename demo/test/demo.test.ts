@@ -164,6 +164,15 @@ describe('the demo', () => {
     expect((await (await signIn('provider')).getProfile()).status).toBe('approved')
   })
 
+  test('one tap works after a suspension', async () => {
+    const [client, provider, moderator] = await Promise.all(['client', 'provider', 'moderator'].map(signIn))
+    const { params } = await post(client)
+    const { id } = await provider.createReport({ body: { subject: 'order', subjectId: params.id, reason: 'Spam' } })
+    await moderator.resolveReport({ params: { id }, body: { suspend: true } })
+    await expect(client.getMe()).rejects.toMatchObject({ status: 401 })
+    expect((await signIn('client')).user.id).toBe(client.user.id)
+  })
+
   test("any number signs in, and only visitors' codes are shown", async () => {
     const api = connect(demo.url)
     for (const typed of ['8 701 234-56-78', '+45 20 12 34 56']) {

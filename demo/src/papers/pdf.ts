@@ -5,7 +5,7 @@ const text = (size: number, x: number, y: number, words: string): string =>
 
 function page(title: string, fields: Field[]): string {
   return [
-    `q 0.98 0.84 0.82 rg 0.8 0.6 -0.6 0.8 150 170 cm ${text(120, 0, 0, 'SAMPLE')} Q`,
+    `q 0.98 0.84 0.82 rg 0.94 0.34 -0.34 0.94 150 520 cm ${text(96, 0, 0, 'SAMPLE')} Q`,
     '0.15 0.3 0.25 RG 2 w 36 36 523 770 re S 0.5 w',
     text(26, 64, 750, title),
     text(11, 64, 728, 'A sample for the demo. It is not a real document.'),

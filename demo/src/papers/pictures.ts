@@ -1,7 +1,7 @@
 import type { VehicleKind } from '@cargo/domain'
-import { VEHICLE_PATHS } from '../../../apps/mobile/src/ui/vehiclePaths'
 import { oneOf } from '../chance'
 import type { Field } from './pdf'
+import { VEHICLE_DRAWINGS } from './vehicles'
 
 const text = (x: number, y: number, size: number, words: string, attributes = ''): string =>
   `<text x="${x}" y="${y}" font-size="${size}" ${attributes}>${words.replace(/[<&]/g, (sign) => `&#${sign.charCodeAt(0)};`)}</text>`
@@ -12,7 +12,7 @@ const CENTRED = `${BOLD} text-anchor="middle"`
 const stamped = (drawing: string): string => `
   <svg xmlns="http://www.w3.org/2000/svg" width="960" height="640" font-family="sans-serif" fill="#1b1d1a">
     ${drawing}
-    <g transform="translate(770 520) rotate(-14)" opacity="0.8">
+    <g transform="translate(790 545) rotate(-10) scale(0.85)" opacity="0.8">
       <rect x="-150" y="-48" width="300" height="80" rx="8" fill="#fff" fill-opacity="0.6" stroke="#c62817" stroke-width="6"/>
       ${text(0, 12, 56, 'SAMPLE', `${CENTRED} fill="#c62817"`)}
     </g>
@@ -40,14 +40,16 @@ export function drawCard(title: string, colour: string, fields: Field[]): string
     ${text(90, 560, 18, 'Made for the demo. Not a real document.', 'fill="#555"')}`)
 }
 
-/** The app's own silhouette of the kind, in a yard. */
+/** A vehicle in a yard, over its plate. */
 export const drawVehicle = (kind: VehicleKind, plate: string): string =>
   stamped(`
     <rect width="960" height="640" fill="#cfe3f0"/>
     <path d="M0 440V250h120v-60h130v110h150v-70h110v100h190V210h140v80h120v150z" fill="#b7cad8"/>
     <rect y="420" width="960" height="220" fill="#8c8d88"/>
     <ellipse cx="480" cy="474" rx="370" ry="16" opacity="0.3"/>
-    <path transform="translate(128 45) scale(11)" d="${VEHICLE_PATHS[kind]}" fill-rule="evenodd"
-      fill="${oneOf(['#e8a800', '#d2571e', '#2d62a8', '#2f7d4f'])}" stroke="#1b1d1a" stroke-width="0.35" stroke-linejoin="round"/>
+    <g transform="translate(95 35) scale(11)"
+      fill="${oneOf(['#e8a800', '#d2571e', '#2d62a8', '#2f7d4f'])}" stroke="#1b1d1a" stroke-width="0.35" stroke-linejoin="round">
+      ${VEHICLE_DRAWINGS[kind]}
+    </g>
     <rect x="130" y="520" width="330" height="76" rx="8" fill="#fff" stroke="#1b1d1a" stroke-width="5"/>
     ${text(295, 574, 44, plate, CENTRED)}`)

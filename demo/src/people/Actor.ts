@@ -7,8 +7,9 @@ import type { World } from './World'
 const TICK = SECOND
 const PAUSE_AFTER_FAULT = 10 * SECOND
 
-/** Someone cancelled, edited or took the thing first. */
-export const isOvertaken = (error: unknown): boolean => error instanceof ApiError && [404, 409].includes(error.status)
+/** Someone cancelled, edited or took the thing first, or ended the session. */
+export const isOvertaken = (error: unknown): boolean =>
+  error instanceof ApiError && [401, 404, 409].includes(error.status)
 
 /**
  * A simulated person with an app open. Each step acts on what the server last said, and follows no script,
@@ -40,7 +41,7 @@ export abstract class Actor {
       this.isStale = true
     })
     realtime.start()
-    // The tokens go if a visitor signs in with this number and deletes the account.
+    // The tokens go if a visitor suspends or deletes this account.
     while (!signal.aborted && (await api.transport.tokens.read())) {
       try {
         if (this.isStale) {

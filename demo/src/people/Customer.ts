@@ -30,10 +30,10 @@ export class Customer extends Talker {
     return [...this.orders.values()].find(({ status }) => status === 'open')
   }
 
-  async post(): Promise<void> {
+  async post(patienceMs = between(3, 7) * MINUTE): Promise<void> {
     const { api } = this.person
     const now = this.world.clock.now()
-    const form = await inventOrder(api, this.world.town, this.kind, this.task++)
+    const form = inventOrder(this.world.town, this.kind, this.task++)
     const order = await api.createOrder({
       body: {
         ...form,
@@ -42,7 +42,7 @@ export class Customer extends Talker {
       },
     })
     this.orders.set(order.id, order)
-    this.patientUntil = now + between(3, 7) * MINUTE
+    this.patientUntil = now + patienceMs
   }
 
   protected async refresh(): Promise<void> {

@@ -27,7 +27,7 @@ interface PastJob {
 
 /** A whole job, from posting to review, with no waiting. The provider has to be online. */
 async function playJob({ town }: World, { client, provider, kind, task }: PastJob): Promise<void> {
-  const order = await client.api.createOrder({ body: await inventOrder(client.api, town, kind, task) })
+  const order = await client.api.createOrder({ body: inventOrder(town, kind, task) })
   const params = { id: order.id }
   const offer = await provider.api.makeOffer({ params, body: { isClientPrice: true } })
   await client.api.acceptOffer({ params: { id: offer.id } })

@@ -13,7 +13,11 @@ const PROGRESS: Partial<Record<OrderStatus, string>> = {
   inTransit: 'On the road to the drop-off, nearly there.',
 }
 
+const NO_CALLS = 'I am simulated, so I cannot call. Write to me here.'
+
 const TOPICS: [RegExp, (order: Order) => Lines][] = [
+  [/\bcall\b|позвон/i, () => ({ provider: NO_CALLS, client: NO_CALLS })],
+  [/on my way|\blate\b/i, (order) => ({ provider: PROGRESS[order.status] ?? '', client: 'No problem, I will wait.' })],
   [
     /price|pay|cost|cash|card|how much|discount|цен|оплат|стоит/i,
     (order) => ({
@@ -22,7 +26,7 @@ const TOPICS: [RegExp, (order: Order) => Lines][] = [
     }),
   ],
   [
-    /where|when|how long|\b(eta|far|late|address)\b|где|когда|адрес/i,
+    /where|when|how long|\b(eta|far|address)\b|где|когда|адрес/i,
     (order) => ({
       provider: PROGRESS[order.status] ?? '',
       client: `I am at ${order.pickup.address}. Come when you can.`,

@@ -41,6 +41,10 @@ export async function populate(world: World, readyMade: ReadyMade): Promise<Acto
   const customers = clients.map(
     (client, index) => new Customer(client, world, cycle(WANTED_KINDS, index), 2 * index + 1),
   )
-  await Promise.all([...drivers.map((driver) => driver.appear()), ...customers.map((customer) => customer.post())])
+  // Some first orders go to the first bidder, so that moderators soon have jobs to look at.
+  await Promise.all([
+    ...drivers.map((driver) => driver.appear()),
+    ...customers.map((customer, index) => customer.post(index % 3 === 2 ? 0 : undefined)),
+  ])
   return [...drivers, ...customers, new Recruiter(world)]
 }

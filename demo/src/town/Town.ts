@@ -1,5 +1,6 @@
 import type { Api } from '@cargo/client'
 import { type GazetteerData, type Place, type Point, rulerFrom, unpackPoints } from '@cargo/domain'
+import { Gazetteer, reversePlace } from '@cargo/domain/search'
 import { oneOf } from '../chance'
 
 /** Close enough to the centre that the first screen's map is busy. */
@@ -23,20 +24,22 @@ export class Town {
     readonly name: string,
     readonly currency: string,
     private readonly spots: Point[],
+    private readonly gazetteer: Gazetteer,
   ) {}
 
   static async explore(api: Api, { lat, lng }: Point): Promise<Town> {
     const query = { lat, lng }
     const [{ city, currency }, gazetteer] = await Promise.all([api.getLocality({ query }), api.getGazetteer({ query })])
-    return new Town(query, city, currency, spotsAround(query, gazetteer))
+    return new Town(query, city, currency, spotsAround(query, gazetteer), await Gazetteer.from(gazetteer))
   }
 
   anySpot(): Point {
     return oneOf(this.spots)
   }
 
-  async anyAddress(api: Api): Promise<Place> {
-    const { formatted, lat, lng } = await api.reversePlace({ query: this.anySpot() })
+  /** Named from the downloaded streets, as the app does offline. */
+  anyAddress(): Place {
+    const { formatted, lat, lng } = reversePlace([this.gazetteer], this.anySpot())
     return { address: formatted, lat, lng }
   }
 }
