@@ -25,6 +25,23 @@ test('an equipment job runs to its end, and a double tap skips no step', async (
   await expect(driver.text('No open orders')).toBeVisible()
 })
 
+test('a job under way holds back the next one, and a change of vehicle', async ({ market, phoneOf }) => {
+  const { client, provider, order: booking } = await market.job({ scheduledAt: market.in(2 * DAY) })
+  const { order } = await market.job({ client, provider })
+  await provider.advance(order, 'enRoute')
+  const driver = await phoneOf(provider, { path: `orders/${booking.id}` })
+  await expect(driver.text('Finish your current job first')).toBeVisible()
+  await expect(driver.button('Set off')).toHaveCount(0)
+  await driver.button('Open that job').click()
+  await expect(driver.button('Start working')).toBeVisible()
+
+  await driver.open('verification')
+  await driver.page.getByRole('radio', { name: 'Loader' }).click()
+  await expect(driver.text('You cannot change your vehicle while you hold a job')).toBeVisible()
+  await driver.button('Undo my changes').click()
+  await expect(driver.page.getByRole('radio', { name: 'Crane' })).toBeChecked()
+})
+
 test('earnings list completed jobs with a total for each week and currency', async ({ market, phoneOf }) => {
   const [client, provider] = [await market.client(), await market.provider()]
   async function work(fields) {

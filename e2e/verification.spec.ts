@@ -1,3 +1,4 @@
+import { DAY } from '@cargo/domain'
 import { PDF, photo } from '@cargo/server/testing'
 import { expect, test } from './support'
 
@@ -112,6 +113,27 @@ test('an approved provider changes a rate freely, and a plate only through moder
   const { documents, ...profile } = await provider.api.getProfile()
   expect(profile).toMatchObject({ status: 'pending', online: false, plate: '777 NEW 01' })
   expect(documents.filter(({ type }) => type === 'registration')).toMatchObject([{ contentType: 'application/pdf' }])
+})
+
+test('an upload that waited too long in a draft is asked for again, and nothing else is lost', async ({
+  market,
+  phoneOf,
+}) => {
+  const provider = await market.pendingProvider()
+  const driver = await phoneOf(provider, { path: 'verification' })
+  await driver.tab('Documents').click()
+  await driver.button('Remove: ID').click()
+  await attach(driver, 'ID', await photo())
+  await market.pass(8 * DAY)
+  await driver.button('Send again').click()
+  await expect(driver.text('Upload this file again')).toBeVisible()
+  expect(await provider.api.getProfile()).toMatchObject({ status: 'pending', documents: provider.documents })
+
+  await attach(driver, 'ID', PDF, 'application/pdf')
+  await driver.button('Send again').click()
+  await expect(driver.text('Orders are locked')).toBeVisible()
+  const { documents } = await provider.api.getProfile()
+  expect(documents.filter(({ type }) => type === 'id')).toMatchObject([{ contentType: 'application/pdf' }])
 })
 
 test('at a desk the queue sits beside the documents, and nothing is approved unread', async ({ market, phoneOf }) => {

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { openNavigation } from '../../platform/links/links'
 import { showToast } from '../../platform/toast/toast'
-import { Button, Stack, space, Text } from '../../ui'
+import { Icon, makeStyles, radius, Stack, space, Tappable, Text } from '../../ui'
 import { useLiveJob } from '../activeOrder/LiveJob'
 import { useRouteText } from '../places'
 
 /** Where the driver has to be next, and the way there in their own navigator. */
 export function Destination({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
+  const styles = useStyles()
   const format = useFormat()
   const routeText = useRouteText()
   const { route } = useLiveJob()
@@ -25,8 +26,8 @@ export function Destination({ order }: { order: Order }): ReactElement {
   }
 
   return (
-    <Stack row wrap gap="sm" style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
-      <Stack grow style={{ minWidth: 160 }}>
+    <Stack row gap="md" style={styles.destination}>
+      <Stack grow>
         <Text variant="label" color="inkMuted">
           {placeName}
         </Text>
@@ -41,8 +42,27 @@ export function Destination({ order }: { order: Order }): ReactElement {
         {route && <Text>{routeText(route)}</Text>}
       </Stack>
       {(dropoff || !isPastPickup) && (
-        <Button compact variant="secondary" icon={Navigation} label={t('activeJob.navigate')} onPress={navigate} />
+        <Tappable label={t('activeJob.navigate')} style={styles.navigate} onPress={navigate}>
+          <Icon as={Navigation} size={26} />
+          <Text variant="label" maxFontSizeMultiplier={1.3}>
+            {t('activeJob.navigate')}
+          </Text>
+        </Tappable>
       )}
     </Stack>
   )
 }
+
+const useStyles = makeStyles((colors) => ({
+  destination: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  navigate: {
+    minHeight: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.sm,
+    borderWidth: 2,
+    borderRadius: radius,
+    borderColor: colors.ink,
+  },
+}))

@@ -34,7 +34,7 @@ export function FeedMap({ profile, feed, jobs, onUnavailable }: FeedMapProps): R
     <Stack grow>
       <Stack grow>
         <MapView label={t('feed.map')} center={home} zoom={11} onUnavailable={onUnavailable}>
-          <MapFrame id={pins.length > 0 ? 'orders' : 'home'} points={[home, ...pins]} radiusKm={2} />
+          <MapFrame id={pins.length > 0 ? 'orders' : 'home'} points={[home, ...pins]} radiusKm={1} />
           <LivePosition />
           <Clusters
             items={pins}

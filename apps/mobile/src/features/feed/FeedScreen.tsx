@@ -1,13 +1,14 @@
-import type { ProviderProfile } from '@cargo/domain'
+import type { Order, ProviderProfile } from '@cargo/domain'
 import List from 'lucide-react-native/icons/list'
 import MapIcon from 'lucide-react-native/icons/map'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
+import { useAppNavigation } from '../../navigation/routes'
 import { useMapAvailability } from '../../platform/map'
 import { showToast } from '../../platform/toast/toast'
-import { Column, ErrorState, IconButton, LoadingState, Screen } from '../../ui'
-import { OrderRow } from '../orders'
+import { Column, ErrorState, IconButton, LoadingState, Row, Screen, Stack, Text } from '../../ui'
+import { StatusBadge } from '../orders'
 import { LocationNotice } from '../tracking/LocationNotice'
 import { useProviderProfile } from '../verification/useProviderProfile'
 import { Verification } from '../verification/VerificationScreen'
@@ -16,6 +17,27 @@ import { FeedMap } from './FeedMap'
 import { OnlineSwitch } from './OnlineSwitch'
 import { useFeed } from './useFeed'
 import { useHeldJobs } from './useHeldJobs'
+
+/** Keeps the next job one tap away without taking the map's room. */
+function JobStrip({ job }: { job: Order }): ReactElement {
+  const navigation = useAppNavigation()
+  return (
+    <Column>
+      <Row
+        leading={
+          <Stack>
+            <StatusBadge order={job} />
+          </Stack>
+        }
+        onPress={() => navigation.navigate('Order', { orderId: job.id })}
+      >
+        <Text variant="strong" numberOfLines={1}>
+          {job.pickup.address}
+        </Text>
+      </Row>
+    </Column>
+  )
+}
 
 function Feed({ profile }: { profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation()
@@ -57,7 +79,7 @@ function Feed({ profile }: { profile: ProviderProfile }): ReactElement {
     >
       {showsMap ? (
         <>
-          <Column>{nextJob && <OrderRow order={nextJob} />}</Column>
+          {nextJob && <JobStrip job={nextJob} />}
           <FeedMap profile={profile} feed={feed} jobs={jobs} onUnavailable={fallBackToList} />
         </>
       ) : (

@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next'
 import { useAction, useCached } from '../../data'
 import { useFormat } from '../../i18n'
 import { api } from '../../session'
-import { Button, Chip, FieldError, FormField, fieldMessage, Rule, Stack, Stepper, Text } from '../../ui'
+import { Button, FieldError, FormField, fieldMessage, Rule, Segmented, Stack, Stepper, Text } from '../../ui'
 import { CityPicker } from '../places'
 import { useLocationGate } from '../tracking/useLocationGate'
 import type { ApplicationForm } from './application'
 
 const RADIUS_STEP_KM = 5
-const USUAL_RADII_KM = [10, 30, 50, 100]
+const USUAL_RADII_KM = [30, 50, 100]
 
 interface StepProps {
   form: ApplicationForm
@@ -79,11 +79,12 @@ function RadiusField({ form: { control } }: StepProps): ReactElement {
         step={RADIUS_STEP_KM}
         onChange={field.onChange}
       />
-      <Stack row wrap spread gap="sm" role="radiogroup" aria-label={t('verification.radius')}>
-        {USUAL_RADII_KM.map((km) => (
-          <Chip key={km} label={format.distance(km)} selected={km === radiusKm} onPress={() => field.onChange(km)} />
-        ))}
-      </Stack>
+      <Segmented
+        label={t('verification.radius')}
+        value={radiusKm}
+        options={USUAL_RADII_KM.map((km) => ({ value: km, label: format.distance(km) }))}
+        onChange={field.onChange}
+      />
       <Text variant="caption" color="inkMuted">
         {t('verification.radiusHint')}
       </Text>
