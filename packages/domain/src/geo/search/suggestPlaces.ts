@@ -34,6 +34,10 @@ function isSameCity(a: GazetteerEntry, b: GazetteerEntry): boolean {
   return b.names.some((name) => keys.includes(identityOf(name).key))
 }
 
+/** An entry is a candidate once for each of its names that matches. */
+const withoutRepeats = (ranked: Candidate[]): Candidate[] =>
+  ranked.filter((a) => a === ranked.find((b) => a.entry === b.entry && a.house?.index === b.house?.index))
+
 /** What the text could mean, best first. Of two gazetteers that list one city, the earlier one names it. */
 export function suggestPlaces(gazetteers: Gazetteer[], text: string, near?: Point): FoundPlace[] {
   const pin = pastedPoint(text)
@@ -43,12 +47,12 @@ export function suggestPlaces(gazetteers: Gazetteer[], text: string, near?: Poin
     return [{ formatted: isAddress ? formatted : formatPoint(pin), ...pin, kind: 'pin', approximate: false }]
   }
   if (/^\s*https?:\/\//i.test(text)) return []
-  const ranked = rankCandidates(gazetteers, parseQuery(text), near)
+  const ranked = withoutRepeats(rankCandidates(gazetteers, parseQuery(text), near))
   const found = new Map<string, FoundPlace>()
   for (const candidate of ranked) {
     const namesItFirst = (other: Candidate): boolean =>
-      isSameCity(other.entry, candidate.entry) &&
-      gazetteers.indexOf(other.gazetteer) < gazetteers.indexOf(candidate.gazetteer)
+      gazetteers.indexOf(other.gazetteer) < gazetteers.indexOf(candidate.gazetteer) &&
+      isSameCity(other.entry, candidate.entry)
     const place = toFoundPlace(ranked.find(namesItFirst) ?? candidate)
     const key = place.formatted.toLowerCase()
     if (!found.has(key) && found.set(key, place).size === MAX_RESULTS) break
