@@ -19,6 +19,8 @@ export const common = {
   reviews_other: '{{count, number}} reviews',
   noReviews: 'No reviews yet',
   deletedUser: 'Deleted user',
+  unnamedUser: 'Unnamed user',
+  cannotOpen: 'No app here can open this link',
   offline: 'No connection. Showing what was saved.',
   noConnection: 'No connection',
   unreachable: 'The server cannot be reached. Check your signal and try again.',
@@ -33,6 +35,7 @@ export const common = {
     Earnings: 'Earnings',
     Queue: 'Queue',
     Jobs: 'Jobs',
+    Reports: 'Reports',
     Profile: 'Profile',
   },
 } as const

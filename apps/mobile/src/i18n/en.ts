@@ -15,8 +15,10 @@ import { en as orders } from '../features/orders/text/en'
 import { en as places } from '../features/places/text/en'
 import { en as profile } from '../features/profile/text/en'
 import { en as review } from '../features/review/text/en'
+import { en as safety } from '../features/safety/text/en'
 import { en as signIn } from '../features/signIn/text/en'
 import { en as tracking } from '../features/tracking/text/en'
+import { en as update } from '../features/update/text/en'
 import { en as uploads } from '../features/uploads/text/en'
 import { en as verification } from '../features/verification/text/en'
 import { en as map } from '../platform/map/text/en'
@@ -48,4 +50,6 @@ export const en = {
   activeJob,
   earnings,
   moderation,
+  safety,
+  update,
 } as const

@@ -16,6 +16,11 @@ export const en = {
     statuses: 'Order progress',
     chat: 'Chat messages',
   },
+  safety: 'Safety and your data',
+  export: 'Export my data',
+  exportHint: 'A JSON file of everything stored about you',
+  exporting: 'Preparing the file…',
+  about: 'About the service',
   account: 'Account',
   signOut: {
     action: 'Sign out',

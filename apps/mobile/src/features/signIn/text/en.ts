@@ -3,6 +3,7 @@ export const en = {
   phone: 'Phone number',
   phoneHint: 'We text you a code. There is no password.',
   example: 'e.g. {{phone}}',
+  agreement: 'By signing in you accept the terms of use.',
   getCode: 'Get code',
   codeTitle: 'Enter the code',
   code: 'Code',
