@@ -32,8 +32,8 @@ function actionsFor({ market, clients, providers, moderator }, { orders, offers,
         }),
       ),
     ],
-    offer: [16, on(open, (order, b, c) => pick(providers, b).offer(order, c % 3 ? 100 + c : undefined))],
-    accept: [9, on(pending, (offer) => clientOf(offer).accept(offer))],
+    offer: [20, on(open, (order, b, c) => pick(providers, b).offer(order, c % 3 ? 100 + c : undefined))],
+    accept: [14, on(pending, (offer) => clientOf(offer).accept(offer))],
     acceptAny: [2, on(offers, (offer) => clientOf(offer)?.accept(offer))],
     withdraw: [1, on(offers, (offer) => person(offer.providerId)?.api.withdrawOffer({ params: offer }))],
     edit: [
@@ -46,7 +46,7 @@ function actionsFor({ market, clients, providers, moderator }, { orders, offers,
       ),
     ],
     advance: [
-      16,
+      10,
       on(withStatus(isHeld), (order) =>
         person(order.providerId).advance(order, nextStatus({ status: order.status, dropoff: order.dropoffAddress })),
       ),
@@ -66,15 +66,15 @@ function actionsFor({ market, clients, providers, moderator }, { orders, offers,
     ],
     setOnline: [5, on(providers, (provider, b) => provider.api.setOnline({ body: { online: b % 4 > 0 } }))],
     changeVehicle: [
-      2,
+      1,
       on(providers, (provider, b) =>
         provider.api.saveProfile({
-          body: { ...provider.profile, ...(b % 4 ? { plate: `${b} NEW` } : { capacityKg: 5000 }) },
+          body: { ...provider.profile, ...(b % 2 ? { plate: `${b} NEW` } : { capacityKg: 5000 }) },
         }),
       ),
     ],
     approve: [
-      8,
+      5,
       on(
         profiles.filter(({ status }) => status === 'pending'),
         (params) => moderator.api.approveProvider({ params }),
@@ -87,6 +87,21 @@ function actionsFor({ market, clients, providers, moderator }, { orders, offers,
         const group = clients.includes(leaver) ? clients : providers
         group[group.indexOf(leaver)] = await (group === clients ? market.client() : market.provider())
       }),
+    ],
+    setOff: [
+      5,
+      on(
+        withStatus((status) => status === 'assigned'),
+        (order) => person(order.providerId).advance(order, 'enRoute'),
+      ),
+    ],
+    leaveMidOrder: [1, on(withStatus(isActive), (order, b) => sideOf(order, b).api.deleteMe())],
+    newPlateMidJob: [
+      1,
+      on(
+        withStatus(isHeld).map(({ providerId }) => person(providerId)),
+        (provider) => provider.api.saveProfile({ body: { ...provider.profile, plate: 'MID JOB' } }),
+      ),
     ],
     wait: [3, (a) => market.pass(pick([20 * MINUTE, 3 * HOUR, 9 * HOUR, 25 * HOUR], a))],
   }
@@ -136,9 +151,9 @@ test('random actions by several people break no rule, and reach every stage', { 
     ...ORDER_STATUSES,
     ...['review', 'settle', 'leave', 'approve', 'edit', 'withdraw'].map((name) => `${name}: ok`),
     'accept: provider_busy',
-    'advance: job_under_way',
-    'changeVehicle: holds_job',
-    'leave: has_active_order',
+    'setOff: job_under_way',
+    'newPlateMidJob: holds_job',
+    'leaveMidOrder: has_active_order',
     'cancel: wrong_status',
   ]
   expect(deepStates.filter((fact) => !reached.has(fact))).toEqual([])
