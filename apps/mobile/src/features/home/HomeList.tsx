@@ -36,9 +36,9 @@ export function HomeList({ onShowMap, ...parts }: HomeParts & { onShowMap?(): vo
           <Banner tone="neutral" message={t('home.noMap')} />
         </Stack>
       )}
-      {parts.locationHelp}
       <OwnOrders />
       <JustFinished />
+      {parts.locationHelp}
       <Column row style={{ paddingHorizontal: space.lg, paddingTop: space.lg }}>
         <NearbyCount nearby={parts.nearby} center={parts.center} />
       </Column>

@@ -52,9 +52,9 @@ export function HomeMap(props: HomeParts & { onUnavailable(): void; onShowList()
         footer={props.mainButton}
       >
         <View style={selectedId ? styles.hidden : null}>
-          {props.locationHelp}
           <OwnOrders />
           <JustFinished />
+          {props.locationHelp}
         </View>
       </Sheet>
     </View>

@@ -4,22 +4,28 @@ import { useTranslation } from 'react-i18next'
 import { Icon, Row, Stack, space } from '../../ui'
 import { CityPicker, chooseCity } from '../places'
 import { LocationNotice } from '../tracking/LocationNotice'
+import { useLocationAccess } from '../tracking/locationAccess'
 
 /** Without a position, a chosen city says where to look. */
 export function LocationHelp({ cityName }: { cityName: string | null }): ReactElement {
   const { t } = useTranslation()
   const [isChoosing, setChoosing] = useState(false)
+  const isAllowingEasiest = useLocationAccess() === 'notAsked' && !cityName
+  const notice = (
+    <Stack style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
+      <LocationNotice purpose="client" />
+    </Stack>
+  )
   return (
     <>
+      {isAllowingEasiest && notice}
       <Row
         title={cityName ?? t('home.chooseCity')}
         subtitle={t(cityName ? 'home.changeCity' : 'home.chooseCityHint')}
         leading={<Icon as={Building} />}
         onPress={() => setChoosing(true)}
       />
-      <Stack style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
-        <LocationNotice purpose="client" />
-      </Stack>
+      {!isAllowingEasiest && notice}
       <CityPicker visible={isChoosing} onPick={chooseCity} onClose={() => setChoosing(false)} />
     </>
   )

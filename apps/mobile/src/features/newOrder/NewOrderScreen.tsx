@@ -9,7 +9,8 @@ function FromOrder({ type, id }: { type: 'edit' | 'repeat' | 'alongside'; id: st
   const { t } = useTranslation()
   const { order, isGone, error, refresh } = useOrder(id)
   if (isGone) return <ClosedOrderScreen orderId={id} />
-  if (order) return <OrderFormPage purpose={{ type, source: order }} />
+  // The saved copy may predate an edit made on another device.
+  if (order) return <OrderFormPage key={order.revision} purpose={{ type, source: order }} />
   return (
     <Screen back title={t(`newOrder.title.${type}`)}>
       {error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />}

@@ -24,7 +24,7 @@ export function SuggestionRow({ place, near, onPress }: SuggestionRowProps): Rea
   return (
     <Row
       title={place.formatted}
-      subtitle={t(`places.kind.${place.kind}`)}
+      subtitle={place.kind === 'city' ? undefined : t(`places.kind.${place.kind}`)}
       leading={<Icon as={ICONS[place.kind]} />}
       trailing={
         near && (

@@ -1,5 +1,5 @@
 import { DAY, type Order, type ReviewForm, reviewFormSchema, TIMES } from '@cargo/domain'
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { z } from 'zod'
@@ -20,7 +20,7 @@ import {
   Text,
   useSchemaForm,
 } from '../../ui'
-import { PartyCard } from '../orders'
+import { PartyCard, putOrder } from '../orders'
 
 const VERDICTS = ['none', 'bad', 'poor', 'fair', 'good', 'excellent'] as const
 
@@ -45,7 +45,7 @@ export function ReviewFormPage({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
-  const [review] = useState(order.review)
+  const { review } = order
   const draftName = `review.${order.id}`
   const form = useSchemaForm(reviewFormSchema, {
     defaultValues: drafts.read<z.input<typeof reviewFormSchema>>(draftName) ?? {
@@ -62,8 +62,9 @@ export function ReviewFormPage({ order }: { order: Order }): ReactElement {
 
   const send = useAction(
     async (body: ReviewForm) => {
-      await api.saveReview({ params: { id: order.id }, body })
+      const saved = await api.saveReview({ params: { id: order.id }, body })
       drafts.remove(draftName)
+      putOrder({ ...order, review: saved })
       showToast({ title: t('review.sent'), kind: 'done' })
       navigation.goBack()
     },

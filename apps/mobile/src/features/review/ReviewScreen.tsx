@@ -15,7 +15,8 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const isReviewable = order?.status === 'completed' && order.viewer === 'client'
   const review = order?.review
   if (isReviewable && (!review || canEditReview(Date.parse(review.createdAt), now))) {
-    return <ReviewFormPage order={order} />
+    // The saved copy of the order may predate its review, so the form starts again when a newer one comes.
+    return <ReviewFormPage key={review?.editedAt ?? review?.createdAt} order={order} />
   }
 
   function content(): ReactElement {

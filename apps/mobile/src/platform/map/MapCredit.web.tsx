@@ -27,7 +27,7 @@ export function MapCredit({ bottom, left }: { bottom: number; left: number }): R
         left,
         maxWidth: '75%',
         padding: '2px 6px',
-        font: '11px/16px system-ui, sans-serif',
+        font: '10px/16px sans-serif',
         textDecoration: 'none',
         color: colors.inkMuted,
         background: colors.surface,

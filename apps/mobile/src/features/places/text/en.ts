@@ -14,7 +14,6 @@ export const en = {
     street: 'Street',
     district: 'District',
     place: 'Place',
-    city: 'City',
     pin: 'Point on the map',
   },
   map: 'Map for choosing the spot',
