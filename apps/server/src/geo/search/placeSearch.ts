@@ -3,7 +3,7 @@ import { promisify } from 'node:util'
 import { gzip } from 'node:zlib'
 import type { FoundPlace, GazetteerData, Point } from '@cargo/domain'
 import { citiesAsGazetteer, worldCities } from '@cargo/domain/cities'
-import { createLocalGeocoder, Gazetteer } from '@cargo/domain/search'
+import { createLocalGeocoder, Gazetteer, reversePlace } from '@cargo/domain/search'
 import { LRUCache } from 'lru-cache'
 import { cityCentreFor, cutCity } from './cityGazetteer'
 import { worldTowns } from './worldTowns'
@@ -45,7 +45,11 @@ export function createPlaceSearch(regions: () => Gazetteer[]): PlaceSearch {
   let filesCutFrom: WeakRef<Gazetteer>[] = []
   return {
     suggest: geocoder.suggest,
-    reverse: ({ lat, lng }) => geocoder.reverse(lat, lng),
+    async reverse(point) {
+      // A house or a street needs no wait for the world's index.
+      const found = reversePlace(regions(), point)
+      return found.kind === 'house' || found.kind === 'street' ? found : geocoder.reverse(point.lat, point.lng)
+    },
     cityGazetteer: (point) => cutCity(regions(), cityCentreFor(point)),
     cityFile(point) {
       const current = regions()
