@@ -41,7 +41,7 @@ test('a new client signs in, orders a crane, accepts an offer, chats, and review
   await press('Accept offer')
   await press('Call')
   expect(Linking.openURL).toHaveBeenCalledWith(`tel:${provider.phone}`)
-  expect(toastTitles()).toContainEqual(expect.stringMatching(/^New offer/))
+  expect(toastTitles()).not.toContainEqual(expect.stringMatching(/^New offer/))
 
   await press('Chat')
   await type('Message', 'Use the second gate')
@@ -54,7 +54,7 @@ test('a new client signs in, orders a crane, accepts an offer, chats, and review
   await press('Back')
 
   await provider.advance(order, 'enRoute', 'loading')
-  await see('The work has started.')
+  await see('Next: Completed')
   await provider.advance(order, 'completed')
   await press('4 stars', 'radio')
   await press('Send review')

@@ -53,6 +53,20 @@ test('a message shows no toast while its chat is open, or while the app is behin
   expect(toastTitles()).toEqual([provider.name])
 })
 
+test('a new order shows no toast over a job that is under way', async () => {
+  const { client, provider, order } = await market.job({ vehicleKind: 'towTruck' })
+  const token = await provider.registerDevice()
+  await provider.advance(order, 'enRoute')
+  await client.say(order, 'Hello')
+  const { data } = await pushTo(token, 'message')
+  tray.tap({ data: { ...data, type: 'offerAccepted' } })
+  await openApp(provider)
+  await control('Start working')
+
+  await tray.deliver({ title: 'New order', data: { ...data, id: 'another', type: 'newOrder' } })
+  expect(toastTitles()).toEqual([])
+})
+
 test('a push of a kind that the user has since switched off shows nothing', async () => {
   const { client, provider, order } = await market.job()
   const token = await client.registerDevice()

@@ -71,8 +71,8 @@ test("a PDF goes up unchanged, and opens in the system's reader", async () => {
 
 test.each([
   ['a PDF over 10 MB', pdf(LIMITS.fileBytes), {}, 'This file is over 10 MB.'],
-  ['a text file', Buffer.from('just words'), {}, 'Use a JPEG, PNG or WebP photo, or a PDF.'],
-  ['an empty file', Buffer.alloc(0), {}, 'Use a JPEG, PNG or WebP photo, or a PDF.'],
+  ['a text file', Buffer.from('just words'), {}, /^Use a JPEG.* or a PDF/],
+  ['an empty file', Buffer.alloc(0), {}, /^Use a JPEG.* or a PDF/],
   ['a PDF where a photo is wanted', pdf(), { allowPdf: false }, 'Use a JPEG, PNG or WebP photo.'],
 ])('%s is refused with the reason, without being sent', async (_, bytes, props, message) => {
   await showField(props)

@@ -13,7 +13,8 @@ const dataSchema = z.object({
 
 export interface InboxContext {
   user(): User | null
-  isReadingChat(orderId: string | null): boolean
+  /** Whether a toast would only be in the way of the current screen. */
+  isNeedless(data: Notification['data']): boolean
   show(notification: Notification): void
   open(data: Notification['data']): void
 }
@@ -32,8 +33,7 @@ export class Inbox {
     const user = this.context.user()
     const data = this.read(message)
     if (!user || !data || !isWanted(data.type, user.notifications)) return false
-    const isOnScreen = data.type === 'message' && this.context.isReadingChat(data.orderId)
-    if (this.markShown(data.id) && !isOnScreen) this.context.show({ ...message, data })
+    if (this.markShown(data.id) && !this.context.isNeedless(data)) this.context.show({ ...message, data })
     return data.type === 'newOrder'
   }
 

@@ -1,6 +1,7 @@
-import type { Notification } from '@cargo/domain'
+import { isUnderWay, type Notification, type Order } from '@cargo/domain'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
+import { readCached } from '../../data'
 import { openRoute } from '../../navigation/open'
 import { navigationRef } from '../../navigation/routes'
 import { push } from '../../platform/push/push'
@@ -15,9 +16,15 @@ function openScreen({ type, role, orderId }: Notification['data']): void {
     void openRoute(role, 'Tabs', { screen: ({ client: 'Home', provider: 'Work', moderator: 'Queue' } as const)[role] })
 }
 
-function isReadingChat(orderId: string | null): boolean {
+/** A chat and a list of offers show their own news, and a driver on a job needs the screen. */
+function isNeedless({ type, orderId }: Notification['data']): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
-  return route?.name === 'Chat' && (route.params as { orderId?: string }).orderId === orderId
+  const shownId = (route?.params as { orderId?: string } | undefined)?.orderId
+  if (route?.name === 'Chat') return type === 'message' && shownId === orderId
+  if (route?.name !== 'Order') return false
+  if (type === 'newOffer') return shownId === orderId
+  const shown = readCached<Order>(['order', shownId])
+  return type === 'newOrder' && shown?.viewer === 'provider' && isUnderWay(shown.status)
 }
 
 // The next person to hold the phone must not read them.
@@ -30,7 +37,7 @@ export function Notifications(): null {
   useEffect(() => {
     const inbox = new Inbox({
       user: getUser,
-      isReadingChat,
+      isNeedless,
       show: ({ title, body }) => showToast({ title, message: body, kind: 'info' }),
       open: openScreen,
     })
