@@ -143,8 +143,13 @@ test.each(['Almaty', 'Алматы'])('"%s" lists the city once, as the region n
   expect(cities).toMatchObject([{ formatted: 'Алматы', approximate: true }])
 })
 
-test.each(['', ' ,. ', 'qqqzzz', 'https://maps.app.goo.gl/Almaty'])('"%s" finds nothing', (text) => {
+test.each(['', ' ,. ', 'qqqzzz', 'Qwxz yard', 'https://maps.app.goo.gl/Almaty'])('"%s" finds nothing', (text) => {
   expect(suggest(text, ALMATY)).toEqual([])
+})
+
+test('far cities that only start like the text do not follow a street nearby', () => {
+  expect(labels('Indus', SPRINGFIELD).filter((label) => !label.startsWith('Industrial'))).toEqual([])
+  expect(labels('Spring', undefined)).toContain('Springfield, United States')
 })
 
 test('any text and position give a short, valid list without duplicates', () => {

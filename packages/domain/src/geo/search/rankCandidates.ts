@@ -23,8 +23,11 @@ const DRIVING_RANGE_KM = 2000
 const byCost = (a: Candidate, b: Candidate): number => a.cost - b.cost
 
 /** Somewhere in the world, something loosely resembles any one word, and starts like "ул". */
-const isWildGuess = (tokens: Token[], match: EntryMatch): boolean =>
-  tokens.length === 1 && (match.cost >= COST.unfinishedWithTypo || (tokens[0]?.role === 'type' && !match.isNamedCity))
+function isWildGuess(tokens: Token[], match: EntryMatch): boolean {
+  if (match.isNamedCity) return false
+  if (tokens.length > 1) return match.unknown !== 0 && match.cost >= COST.unknownWord + COST.typo
+  return match.cost >= COST.unfinishedWithTypo || tokens[0]?.role === 'type'
+}
 
 function candidatesIn(gazetteer: Gazetteer, tokens: Token[], kmTo: (point: Point) => number): Candidate[] {
   return gazetteer.names.shortlist(tokens, kmTo).flatMap((name) => {
@@ -60,7 +63,10 @@ export function rankCandidates(gazetteers: Gazetteer[], tokens: Token[], near: P
   const kmTo = near ? rulerFrom(near) : (): number => 0
   const [best, ...others] = gazetteers.flatMap((gazetteer) => candidatesIn(gazetteer, tokens, kmTo)).sort(byCost)
   if (!best) return []
-  const close = [...withLongerHouses(best), ...others].filter(({ cost }) => cost <= best.cost + MAX_COST_BEHIND)
+  // Beside a good answer nearby, another continent is listed only when it was asked for by name.
+  const range = kmTo(best.entry) <= ANOTHER_CITY_KM ? DRIVING_RANGE_KM : Infinity
+  const inRange = others.filter(({ entry, isNamedCity }) => isNamedCity || kmTo(entry) <= range)
+  const close = [...withLongerHouses(best), ...inRange].filter(({ cost }) => cost <= best.cost + MAX_COST_BEHIND)
   const city = others.find((other) => isMeantInstead(other, best))
   return [...(city ? [city] : []), ...close.sort(byCost)]
 }
