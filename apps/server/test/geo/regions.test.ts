@@ -194,7 +194,7 @@ test('a region is named after its file, and a name cannot leave the data folder'
 })
 
 test('the node store finds exactly the nodes that it was given, across its pages', () => {
-  const store = new NodeStore()
+  const store = new NodeStore(65_536)
   const [firstId, count] = [12_000_000_000, 200_000]
   for (let index = 0; index < count; index++) store.add(firstId + index * 2, index / 1e4, -index / 1e4 - 1)
   const offsets = fc.integer({ min: -10, max: count * 2 + 10 })

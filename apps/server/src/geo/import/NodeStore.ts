@@ -1,6 +1,7 @@
 import type { Point } from '@cargo/domain'
 
-const PAGE_SIZE = 65_536
+/** Arrays above 32 MB go back to the system when freed, and cost nothing until they are written. */
+const PAGE_SIZE = 5_000_000
 const UNITS_PER_DEGREE = 1e7
 
 interface Page {
@@ -14,10 +15,12 @@ export class NodeStore {
   private readonly pages: Page[] = []
   private readonly firstIds: number[] = []
 
+  constructor(private readonly pageSize = PAGE_SIZE) {}
+
   add(id: number, lat: number, lng: number): void {
     let page = this.pages.at(-1)
-    if (!page || page.length === PAGE_SIZE) {
-      page = { ids: new Float64Array(PAGE_SIZE), coordinates: new Int32Array(PAGE_SIZE * 2), length: 0 }
+    if (!page || page.length === this.pageSize) {
+      page = { ids: new Float64Array(this.pageSize), coordinates: new Int32Array(this.pageSize * 2), length: 0 }
       this.pages.push(page)
       this.firstIds.push(id)
     }
