@@ -104,7 +104,7 @@ export async function startDemo({ environment, webDir, osm, onText, onFault, pac
       switchboard.signIn(url, { phone: visitorPhones[role], name, role }),
     )
     lives = (await populate(world, readyMade)).map((actor) => actor.live(ending.signal, onFault))
-    // The server indexes the world's towns at its first search, which should not be a visitor's. The reply is not needed.
+    // Only a warm-up: the server indexes the world's towns at its first search, which should not be a visitor's.
     lives.push(world.backOffice.api.suggestPlaces({ query: { text: world.town.name } }).catch(() => {}))
     open(readyMade)
     return { url, townName: osm ? world.town.name : 'Springfield, a fictional town', dataDir: folder.path, stop }
