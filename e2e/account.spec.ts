@@ -100,10 +100,24 @@ test('signing out leaves nothing on the device, in any tab, and the next person 
   await phone.button('Sign out').click()
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
   await expect(secondTab.getByRole('textbox', { name: 'Phone number' })).toBeVisible()
-  expect(await phone.page.evaluate(() => Object.keys(localStorage))).toEqual(['config'])
+  await expect.poll(() => phone.page.evaluate(() => Object.keys(localStorage))).toEqual(['config'])
 
   await signUpAsClient(phone, market, market.newPhone())
   await expect(phone.tab('Map')).toHaveAttribute('aria-selected', 'true')
+})
+
+test('a sign-out made without signal ends the session once the signal returns', async ({ market, phoneOf }) => {
+  const client = await market.client()
+  const phone = await phoneOf(client, { path: 'profile' })
+  await expect(phone.button('Sign out')).toBeVisible()
+  await phone.goOffline()
+  await phone.button('Sign out').click()
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
+  await expect(phone.field('Phone number')).toBeVisible()
+  expect((await client.send('GET', '/me')).status).toBe(200)
+
+  await phone.goOnline()
+  await expect.poll(async () => (await client.send('GET', '/me')).status).toBe(401)
 })
 
 test('the profile saves a name, a photo and settings, and switches role', async ({ market, phoneOf }) => {

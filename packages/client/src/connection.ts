@@ -5,6 +5,7 @@ import type { Transport } from './transport'
 /** What this client needs of a WebSocket: browsers, React Native and `ws` all supply it. */
 interface Socket {
   binaryType: string
+  readyState: number
   onopen: (() => void) | null
   onmessage: ((event: { data: string | ArrayBuffer }) => void) | null
   onclose: ((event: { code: number }) => void) | null
@@ -19,6 +20,8 @@ interface ConnectionEvents {
   onBinary(buffer: ArrayBuffer): void
   onChange(connected: boolean): void
 }
+
+const OPEN = 1
 
 /** Silence for this long prompts a heartbeat, and as long again without an answer means a dead socket. */
 const QUIET_MS = 14 * SECOND
@@ -50,7 +53,7 @@ export class Connection {
   }
 
   send(frame: ClientFrame): void {
-    if (this.connected) this.socket?.send(JSON.stringify(frame))
+    if (this.connected && this.socket?.readyState === OPEN) this.socket.send(JSON.stringify(frame))
   }
 
   private async open(): Promise<void> {

@@ -2,7 +2,7 @@ import { SECOND, TIMES } from '@cargo/domain'
 import { AppState } from 'react-native'
 import { watchNetwork } from '../platform/network/network'
 import { tokens } from '../platform/tokens/tokens'
-import { api, getUser, reachable, realtime, refreshConfig, refreshUser, whileSignedIn } from '../session'
+import { api, finishSignOut, getUser, reachable, realtime, refreshConfig, refreshUser, whileSignedIn } from '../session'
 import { revalidate, revalidateChanged } from './freshness'
 import { useStore } from './store'
 
@@ -54,6 +54,7 @@ function followUser(): () => void {
 
 function resume(): void {
   void refreshConfig()
+  void finishSignOut()
   if (!getUser()) return
   realtime.start()
   catchUp()
@@ -62,6 +63,7 @@ function resume(): void {
 /** Keeps the socket, the online state and everything on screen current, for as long as the app runs. */
 export function stayConnected(): () => void {
   void refreshConfig()
+  void finishSignOut()
   void refreshUser()
   const waking = AppState.addEventListener('change', (state) => state === 'active' && resume())
   return stopAll(

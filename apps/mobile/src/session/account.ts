@@ -1,6 +1,6 @@
-import { createApi, memoryTokenStore } from '@cargo/client'
+import { createApi } from '@cargo/client'
 import { ROLES, type Role, type SignedIn, type User, type UserChanges } from '@cargo/domain'
-import { tokens } from '../platform/tokens/tokens'
+import { endingTokens, tokens } from '../platform/tokens/tokens'
 import { api, serverUrl } from './api'
 import { getUser, setUser } from './state'
 
@@ -39,11 +39,25 @@ async function forget(): Promise<void> {
   await tokens.write(null)
 }
 
+/** Until the server hears of a sign-out it keeps pushing to this device, so one made without signal is sent later. */
+export async function finishSignOut(): Promise<void> {
+  try {
+    if (!(await endingTokens.read())) return
+    await createApi({ baseUrl: serverUrl, tokens: endingTokens }).signOut()
+    await endingTokens.write(null)
+  } catch {
+    // The tokens stay for the next try, unless the server said that their session is over.
+  }
+}
+
 /** Takes effect on this device at once, with or without signal. */
 export async function signOut(): Promise<void> {
-  const leaving = createApi({ baseUrl: serverUrl, tokens: memoryTokenStore(await tokens.read().catch(() => null)) })
-  leaving.signOut().catch(() => {})
+  await tokens
+    .read()
+    .then(endingTokens.write)
+    .catch(() => {})
   await forget()
+  void finishSignOut()
 }
 
 export async function deleteAccount(): Promise<void> {

@@ -18,7 +18,7 @@ export async function openGeography({ dataDir, log }: { dataDir: string; log: Lo
   const regions = new LiveRegions(dataDir, log)
   const search = createPlaceSearch(() => regions.gazetteers())
   return {
-    localityAt,
+    localityAt: (point) => localityAt(point, regions.gazetteers()),
     suggest: (text, near) => regions.waitForIndexes().then(() => search.suggest(text, near)),
     reverse: (lat, lng) => regions.waitForIndexes().then(() => search.reverse({ lat, lng })),
     cityFile: (point) => regions.waitForIndexes().then(() => search.cityFile(point)),

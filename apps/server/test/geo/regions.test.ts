@@ -1,6 +1,7 @@
 import { readdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { gzipSync } from 'node:zlib'
+import { installSpringfield } from '@cargo/demo/springfield'
 import fc from 'fast-check'
 import { describe, expect } from 'vitest'
 import { OsmPbfWriter } from '../../../../demo/src/osm/OsmPbfWriter'
@@ -9,6 +10,7 @@ import { NodeStore } from '../../src/geo/import/NodeStore'
 import { regionNameFor } from '../../src/geo/regions/regionName'
 import { removeRegion } from '../../src/geo/regions/regionStore'
 import { test } from '../fixtures'
+import { TOWN } from '../support'
 import {
   downloadSite,
   extract,
@@ -28,6 +30,14 @@ const importInto = async ({ dataDir }, bytes, options) =>
 const filesIn = ({ dataDir }) => readdir(join(dataDir, 'geo'))
 
 describe('a running server', () => {
+  test("names a point by an imported region's own town", async ({ market }) => {
+    const { api } = await market.client()
+    expect(await api.getLocality({ query: TOWN })).toMatchObject({ city: 'Astana', currency: 'KZT' })
+    await installSpringfield(market.dataDir)
+    await api.reversePlace({ query: TOWN })
+    expect(await api.getLocality({ query: TOWN })).toMatchObject({ city: 'Springfield', currency: 'KZT' })
+  })
+
   test('follows an import, a replacement and a removal', async ({ market }) => {
     const client = await market.client()
     expect(await streetsFound(client, 'Juniper Street')).toEqual([])

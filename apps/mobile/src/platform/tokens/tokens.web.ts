@@ -2,16 +2,17 @@ import type { Tokens } from '@cargo/domain'
 import { saved } from '../cache/saved'
 import type { DeviceTokens } from './types'
 
-const KEY = 'tokens'
-
-export const tokens: DeviceTokens = {
-  read: async () => saved.read<Tokens>(KEY) ?? null,
-  write: async (next) => (next ? saved.write(KEY, next) : saved.remove(KEY)),
+const inBrowser = (key: string): DeviceTokens => ({
+  read: async () => saved.read<Tokens>(key) ?? null,
+  write: async (next) => (next ? saved.write(key, next) : saved.remove(key)),
   onChangedElsewhere(listener) {
-    const onStorage = ({ key }: StorageEvent): void => {
-      if (key === KEY || key === null) listener()
+    const onStorage = (event: StorageEvent): void => {
+      if (event.key === key || event.key === null) listener()
     }
     addEventListener('storage', onStorage)
     return () => removeEventListener('storage', onStorage)
   },
-}
+})
+
+export const tokens = inBrowser('tokens')
+export const endingTokens = inBrowser('endingTokens')

@@ -1,5 +1,6 @@
 import { type Locality, type Point, rulerFrom, settlementRadiusKm } from '@cargo/domain'
 import type { City, Zone } from '@cargo/domain/cities'
+import { type Gazetteer, nearestSettlement } from '@cargo/domain/search'
 import tzLookup from '@photostructure/tz-lookup'
 import countryToCurrency from 'country-to-currency'
 import { worldTowns } from './worldTowns'
@@ -46,8 +47,15 @@ export function cityAt({ lat, lng }: Point): { city: City; zone: Zone } {
   return { city, zone }
 }
 
-/** The city, currency and time zone of any point on Earth. */
-export function localityAt(point: Point): Locality {
+/** The city, currency and time zone of any point on Earth. An imported region knows its own towns best. */
+export function localityAt(point: Point, regions: Gazetteer[] = []): Locality {
   const { city, zone } = cityAt(point)
-  return { city: city.names[0] ?? '', currency: CURRENCIES[zone.country] ?? 'USD', timeZone: zone.timeZone }
+  const local = regions
+    .map((region) => nearestSettlement(region, point))
+    .find((found) => found && found.km <= TRUST_TOWN_KM)
+  return {
+    city: (local?.entry ?? city).names[0] ?? '',
+    currency: CURRENCIES[zone.country] ?? 'USD',
+    timeZone: zone.timeZone,
+  }
 }

@@ -36,7 +36,10 @@ function nearbyStreets(gazetteer: Gazetteer, point: Point): Nearby[] {
 }
 
 /** The settlement whose edge is nearest, and how far outside that edge the point is. */
-function nearestSettlement(gazetteer: Gazetteer, point: Point): { entry: GazetteerEntry; km: number } | undefined {
+export function nearestSettlement(
+  gazetteer: Gazetteer,
+  point: Point,
+): { entry: GazetteerEntry; km: number } | undefined {
   const kmTo = rulerFrom(point)
   let nearest: { entry: GazetteerEntry; km: number } | undefined
   for (const entry of gazetteer.settlements) {
