@@ -2,20 +2,23 @@ import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
 import { type ReactElement, useEffect } from 'react'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
-import { DataProvider, stayConnected, useOnline } from './data'
+import { DataProvider, stayConnected, useOnline, useStore } from './data'
 import { SignInScreen } from './features/signIn/SignInScreen'
 import { WelcomeScreen } from './features/signIn/WelcomeScreen'
+import { UpdateScreen } from './features/update/UpdateScreen'
 import { AppNavigator } from './navigation/AppNavigator'
 import { CrashBoundary } from './navigation/CrashBoundary'
 import { ToastHost } from './platform/toast/ToastHost'
 import { SignedInServices } from './SignedInServices'
-import { useSession } from './session'
+import { outdated, useSession } from './session'
 import { AboveKeyboard, ConfirmHost, OfflineFrame, SIGN_FONT } from './ui'
 
 const FONTS = { [SIGN_FONT]: require('../assets/fonts/FiraSansCondensed-Bold.ttf') }
 
 function Session(): ReactElement | null {
   const { user, isStarting } = useSession()
+  const isOutdated = useStore(outdated)
+  if (isOutdated) return <UpdateScreen />
   if (isStarting) return null
   if (!user) return <SignInScreen />
   if (!user.name || !user.activeRole) return <WelcomeScreen user={user} />

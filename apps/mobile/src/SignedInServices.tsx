@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { Notifications } from './features/notifications/Notifications'
+import { SafetyDialog } from './features/safety/SafetyDialog'
 import { Tracking } from './features/tracking/Tracking'
 
 /** What runs for as long as someone is signed in, whatever the screen. */
@@ -8,6 +9,7 @@ export function SignedInServices(): ReactElement {
     <>
       <Tracking />
       <Notifications />
+      <SafetyDialog />
     </>
   )
 }

@@ -67,6 +67,8 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
         <Stack.Screen name="NewOrder" component={stackScreens.NewOrder} />
         <Stack.Screen name="Verification" component={stackScreens.Verification} />
         <Stack.Screen name="Application" component={stackScreens.Application} />
+        <Stack.Screen name="Report" component={stackScreens.Report} />
+        <Stack.Screen name="Blocked" component={stackScreens.Blocked} />
       </Stack.Navigator>
     </NavigationContainer>
   )

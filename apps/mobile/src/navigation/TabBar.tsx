@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import CircleUser from 'lucide-react-native/icons/circle-user'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import FileCheck from 'lucide-react-native/icons/file-check'
+import Flag from 'lucide-react-native/icons/flag'
 import MapIcon from 'lucide-react-native/icons/map'
 import Truck from 'lucide-react-native/icons/truck'
 import Wallet from 'lucide-react-native/icons/wallet'
@@ -18,6 +19,7 @@ const ICONS: Record<TabName, IconShape> = {
   Earnings: Wallet,
   Queue: FileCheck,
   Jobs: Truck,
+  Reports: Flag,
   Profile: CircleUser,
 }
 

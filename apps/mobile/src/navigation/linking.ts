@@ -19,6 +19,7 @@ export const linking: LinkingOptions<Routes> = {
           Earnings: 'earnings',
           Queue: 'queue',
           Jobs: 'jobs',
+          Reports: 'reports',
           Profile: 'profile',
         },
       },
@@ -29,6 +30,8 @@ export const linking: LinkingOptions<Routes> = {
       NewOrder: 'new-order',
       Verification: 'verification',
       Application: 'applications/:userId',
+      Report: 'reports/:reportId',
+      Blocked: 'blocked',
     },
   },
 }

@@ -6,7 +6,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 export const ROLE_TABS = {
   client: ['Home', 'Orders', 'Profile'],
   provider: ['Work', 'Earnings', 'Profile'],
-  moderator: ['Queue', 'Jobs', 'Profile'],
+  moderator: ['Queue', 'Jobs', 'Reports', 'Profile'],
 } as const satisfies Record<Role, string[]>
 
 export type TabName = (typeof ROLE_TABS)[Role][number]
@@ -23,6 +23,8 @@ export type Routes = {
   NewOrder: { vehicleKind?: VehicleKind; editId?: string; repeatId?: string; besideId?: string } | undefined
   Verification: { step?: 'vehicle' | 'terms' | 'documents' } | undefined
   Application: { userId: string }
+  Report: { reportId: string }
+  Blocked: undefined
 }
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

@@ -10,11 +10,14 @@ import { ApplicationScreen } from '../features/moderation/ApplicationScreen'
 import { JobScreen } from '../features/moderation/JobScreen'
 import { JobsScreen } from '../features/moderation/JobsScreen'
 import { QueueScreen } from '../features/moderation/QueueScreen'
+import { ReportScreen } from '../features/moderation/reports/ReportScreen'
+import { ReportsScreen } from '../features/moderation/reports/ReportsScreen'
 import { NewOrderScreen } from '../features/newOrder/NewOrderScreen'
 import { OffersScreen } from '../features/offers/OffersScreen'
 import { OrderDetailScreen } from '../features/orderDetail/OrderDetailScreen'
 import { ProfileScreen } from '../features/profile/ProfileScreen'
 import { ReviewScreen } from '../features/review/ReviewScreen'
+import { BlockedScreen } from '../features/safety/BlockedScreen'
 import { VerificationScreen } from '../features/verification/VerificationScreen'
 
 export const tabScreens = {
@@ -24,6 +27,7 @@ export const tabScreens = {
   Earnings: EarningsScreen,
   Queue: QueueScreen,
   Jobs: JobsScreen,
+  Reports: ReportsScreen,
   Profile: ProfileScreen,
 }
 
@@ -34,6 +38,8 @@ export const stackScreens = {
   NewOrder: NewOrderScreen,
   Verification: VerificationScreen,
   Application: ApplicationScreen,
+  Report: ReportScreen,
+  Blocked: BlockedScreen,
 }
 
 /** What the Order route can show. */

@@ -1,4 +1,5 @@
 import { createApi, Realtime } from '@cargo/client'
+import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 import { createStore } from '../data/store'
 import { currentLanguage } from '../i18n/instance'
@@ -14,10 +15,18 @@ export const serverUrl = Platform.OS === 'web' && !__DEV__ ? location.origin : c
 /** Whether the server answered the last time that it was asked. */
 export const reachable = createStore(true)
 
+/** The web app names no version, since it is always the server's own. */
+export const appVersion = Platform.OS === 'web' ? undefined : Constants.expoConfig?.version
+
+/** Whether the server has refused this version. */
+export const outdated = createStore(false)
+
 export const api = createApi({
   baseUrl: serverUrl,
   tokens,
   language: currentLanguage,
+  appVersion,
+  onOutdated: () => outdated.set(true),
   onSignedOut: () => setUser(null),
   onReachability: reachable.set,
 })

@@ -60,13 +60,16 @@ export function Button(props: ButtonProps): ReactElement {
 
 interface IconButtonProps extends Action {
   icon: IconShape
-  /** `plate` stands out over a map, and `bar` sits in a header. */
-  variant?: 'plain' | 'plate' | 'bar' | 'primary'
+  /** `plate` stands out over a map, `bar` sits in a header, and `muted` is for what is seldom needed. */
+  variant?: 'plain' | 'muted' | 'plate' | 'bar' | 'primary'
   disabled?: boolean
   badge?: number
 }
 
-const ICON_INK = { plain: 'ink', plate: 'ink', bar: 'onBar', primary: 'onSignal' } satisfies Record<string, ColorName>
+const ICON_INK = { plain: 'ink', muted: 'inkMuted', plate: 'ink', bar: 'onBar', primary: 'onSignal' } satisfies Record<
+  string,
+  ColorName
+>
 
 export function IconButton({
   icon,
@@ -89,7 +92,7 @@ export function IconButton({
         disabled && styles.faded,
       ]}
     >
-      <Icon as={icon} size={24} color={ICON_INK[variant]} />
+      <Icon as={icon} size={variant === 'muted' ? 20 : 24} color={ICON_INK[variant]} />
       <View style={styles.corner}>
         <Count value={badge} />
       </View>

@@ -5,6 +5,7 @@ import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { Button, makeStyles, Plate, Screen, Text } from '../../ui'
 import { PastOrderDetails } from '../history'
+import { MoreButton, targetOn } from '../safety'
 
 /** A completed job while its client can still be reached: what is owed, and by whom. */
 export function JobDoneScreen({ order }: { order: Order }): ReactElement {
@@ -17,6 +18,7 @@ export function JobDoneScreen({ order }: { order: Order }): ReactElement {
     <Screen
       back
       title={t(`vehicle.${order.vehicleKind}`)}
+      actions={<MoreButton inHeader target={targetOn(order)} />}
       footer={<Button label={t('activeJob.done.next')} onPress={() => navigation.popTo('Tabs', { screen: 'Work' })} />}
     >
       <Plate gap="xs" pad style={styles.sum}>

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { useFormat } from '../../i18n'
 import { MapView, RecentreButton, useMapAvailability } from '../../platform/map'
 import { Column, HazardStripe, Screen, Sheet, type SheetCover, space } from '../../ui'
+import { MoreButton, targetOn } from '../safety'
 import { JobLayer } from './JobLayer'
 
 interface JobFrameProps {
@@ -25,6 +26,7 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
     back: true,
     title: t(`vehicle.${order.vehicleKind}`),
     subtitle: order.agreedPrice === null ? undefined : format.price(order.agreedPrice, order),
+    actions: <MoreButton inHeader target={targetOn(order)} />,
   }
   const stripe = isUnderWay(order.status) && <HazardStripe />
 

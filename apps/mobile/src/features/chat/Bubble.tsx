@@ -8,29 +8,36 @@ import { serverNow, useOnline } from '../../data'
 import { useFormat } from '../../i18n'
 import { useUser } from '../../session'
 import { Button, FieldError, Icon, makeStyles, radius, Stack, space, Text } from '../../ui'
+import { MoreButton, type SafetyTarget } from '../safety'
 import { discard, type QueuedMessage, sendAgain } from './outbox'
 
 interface BubbleProps {
   message: Message
   otherName: string
+  /** Null when there is nobody left to report. */
+  other: SafetyTarget | null
   timeZone: string
 }
 
-export function Bubble({ message: { senderId, text, sentAt }, otherName, timeZone }: BubbleProps): ReactElement {
+export function Bubble({ message, otherName, other, timeZone }: BubbleProps): ReactElement {
   const styles = useStyles()
   const { t } = useTranslation()
   const format = useFormat()
+  const { id, senderId, hidden, sentAt } = message
+  const text = hidden ? t('safety.hidden.message') : message.text
   const mine = senderId === useUser().id
   const isToday = format.date(sentAt, timeZone) === format.date(serverNow(), timeZone)
   const time = isToday ? format.time(sentAt, timeZone) : format.dateTime(sentAt, timeZone)
-  return (
+  const bubble = (
     <View
       accessible
       role="article"
       aria-label={t(mine ? 'chat.mine' : 'chat.theirs', { name: otherName, time, text })}
-      style={[styles.bubble, mine && styles.mine]}
+      style={[styles.bubble, mine && styles.mine, hidden && styles.hidden]}
     >
-      <Text selectable>{text}</Text>
+      <Text selectable={!hidden} color={hidden ? 'inkMuted' : 'ink'} style={hidden && styles.hiddenText}>
+        {text}
+      </Text>
       <Stack row gap="xs" style={styles.note}>
         <Text variant="caption" color="inkMuted">
           {time}
@@ -38,6 +45,16 @@ export function Bubble({ message: { senderId, text, sentAt }, otherName, timeZon
         {mine && <Icon as={Check} size={14} color="inkMuted" />}
       </Stack>
     </View>
+  )
+  if (mine || hidden || !other) return bubble
+  return (
+    <Stack row>
+      {bubble}
+      <MoreButton
+        target={{ ...other, content: { subject: 'message', subjectId: id } }}
+        label={t('safety.moreAboutMessage', { time })}
+      />
+    </Stack>
   )
 }
 
@@ -71,6 +88,7 @@ export function UnsentBubble({ unsent: { key, text, refusal } }: { unsent: Queue
 const useStyles = makeStyles((colors) => ({
   bubble: {
     alignSelf: 'flex-start',
+    flexShrink: 1,
     maxWidth: '85%',
     marginVertical: space.xs,
     paddingHorizontal: space.md,
@@ -81,6 +99,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   mine: { alignSelf: 'flex-end', backgroundColor: colors.noticeSoft },
+  hidden: { backgroundColor: 'transparent' },
+  hiddenText: { fontStyle: 'italic' },
   unsent: { borderStyle: 'dashed', borderColor: colors.outline },
   note: { alignSelf: 'flex-end' },
 }))

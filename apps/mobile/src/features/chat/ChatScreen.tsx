@@ -5,19 +5,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 import type { ScreenProps } from '../../navigation/routes'
-import {
-  Banner,
-  columnStyle,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  LoadingState,
-  Screen,
-  scrolling,
-  space,
-} from '../../ui'
-import { call, OrderLoader, otherSide } from '../orders'
+import { columnStyle, EmptyState, ErrorState, IconButton, LoadingState, Screen, scrolling, space } from '../../ui'
+import { call, nameOf, OrderLoader, otherSide } from '../orders'
+import { MoreButton, personOn } from '../safety'
 import { Bubble, UnsentBubble } from './Bubble'
+import { ClosedNotice } from './ClosedNotice'
 import { Composer } from './Composer'
 import { useConversation } from './useConversation'
 
@@ -39,7 +31,7 @@ function Messages({ order, otherName }: { order: Order; otherName: string }): Re
       initialNumToRender={15}
       renderItem={({ item }) =>
         'message' in item ? (
-          <Bubble message={item.message} otherName={otherName} timeZone={order.timeZone} />
+          <Bubble message={item.message} otherName={otherName} other={personOn(order)} timeZone={order.timeZone} />
         ) : (
           <UnsentBubble unsent={item.unsent} />
         )
@@ -55,7 +47,7 @@ function Messages({ order, otherName }: { order: Order; otherName: string }): Re
 function Chat({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const other = order[otherSide(order)]
-  const name = other?.deleted ? t('common.deletedUser') : (other?.name ?? t('chat.title'))
+  const name = other ? nameOf(other) : t('chat.title')
   const phone = other?.phone
   return (
     <Screen
@@ -64,9 +56,14 @@ function Chat({ order }: { order: Order }): ReactElement {
       back
       scroll={false}
       actions={
-        phone ? <IconButton icon={Phone} variant="bar" label={t('orders.call')} onPress={() => call(phone)} /> : null
+        <>
+          {phone ? (
+            <IconButton icon={Phone} variant="bar" label={t('orders.call')} onPress={() => call(phone)} />
+          ) : null}
+          <MoreButton inHeader target={personOn(order)} />
+        </>
       }
-      footer={order.chatOpen ? <Composer order={order} /> : <Banner tone="neutral" message={t('chat.closed')} />}
+      footer={order.chatOpen ? <Composer order={order} /> : <ClosedNotice order={order} />}
     >
       <Messages order={order} otherName={name} />
     </Screen>

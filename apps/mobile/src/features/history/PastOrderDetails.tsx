@@ -3,8 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
-import { Banner, Button, Plate, Section, Stars, Text, useNow } from '../../ui'
+import { Banner, Button, Plate, Section, Stack, space, Text, useNow } from '../../ui'
 import { OrderSummary, otherSide, PartyCard } from '../orders'
+import { ReviewContent } from '../review/ReviewContent'
+import { MoreButton, personOn } from '../safety'
 
 function Outcome({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
@@ -18,15 +20,28 @@ function Outcome({ order }: { order: Order }): ReactElement {
   return <Banner tone="stop" title={t(`history.cancelledBy.${who}`)} message={order.cancelReason || ended} />
 }
 
-function ReviewPlate({ review, isAuthor }: { review: Review; isAuthor: boolean }): ReactElement {
+function ReviewPlate({ order, review }: { order: Order; review: Review }): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const editable = canEditReview(Date.parse(review.createdAt), useNow())
+  const editable = canEditReview(Date.parse(review.createdAt), useNow()) && !review.hidden
+  const isAuthor = order.viewer === 'client'
+  const author = isAuthor || review.hidden ? null : personOn(order)
   return (
     <Section title={t(isAuthor ? 'history.yourReview' : 'history.clientReview')}>
       <Plate>
-        <Stars value={review.stars} />
-        {review.text ? <Text>{review.text}</Text> : null}
+        <Stack row style={{ alignItems: 'flex-start' }}>
+          <Stack grow gap="md">
+            <ReviewContent review={review} />
+          </Stack>
+          {author && (
+            <Stack style={{ margin: -space.md, marginLeft: 0 }}>
+              <MoreButton
+                target={{ ...author, content: { subject: 'review', subjectId: review.id } }}
+                label={t('safety.report.action.review')}
+              />
+            </Stack>
+          )}
+        </Stack>
         {isAuthor && editable && (
           <Button
             compact
@@ -54,7 +69,7 @@ export function PastOrderDetails({ order }: { order: Order }): ReactElement {
       <Plate>
         <OrderSummary order={order} />
       </Plate>
-      {order.review && <ReviewPlate review={order.review} isAuthor={order.viewer === 'client'} />}
+      {order.review && <ReviewPlate order={order} review={order.review} />}
       {order.status === 'completed' && (
         <Text variant="caption" color="inkMuted">
           {t('history.paidDirectly')}

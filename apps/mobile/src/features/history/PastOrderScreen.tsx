@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { Button, Screen } from '../../ui'
+import { MoreButton, targetOn } from '../safety'
 import { PastOrderDetails } from './PastOrderDetails'
 
 export function PastOrderScreen({ order }: { order: Order }): ReactElement {
@@ -29,6 +30,7 @@ export function PastOrderScreen({ order }: { order: Order }): ReactElement {
       title={t(`vehicle.${order.vehicleKind}`)}
       subtitle={format.date(order.scheduledAt, order.timeZone)}
       back
+      actions={<MoreButton inHeader target={targetOn(order)} />}
       footer={footer}
     >
       <PastOrderDetails order={order} />

@@ -8,7 +8,7 @@ import { useAllPages } from '../../data/useAllPages'
 import { useFormat } from '../../i18n'
 import { api } from '../../session'
 import { Badge, EmptyState, PagedList, Screen, Section, Text, useNow } from '../../ui'
-import { OrderRow } from '../orders'
+import { nameOf, OrderRow } from '../orders'
 
 function JobRow({ job, now }: { job: Order; now: number }): ReactElement {
   const { t } = useTranslation()
@@ -16,7 +16,10 @@ function JobRow({ job, now }: { job: Order; now: number }): ReactElement {
   return (
     <OrderRow order={job}>
       <Text variant="caption" numberOfLines={1}>
-        {t('moderation.jobs.parties', { provider: job.provider?.name ?? '', client: job.client?.name ?? '' })}
+        {t('moderation.jobs.parties', {
+          provider: job.provider ? nameOf(job.provider) : '',
+          client: job.client ? nameOf(job.client) : '',
+        })}
       </Text>
       {job.helpRequestedAt && (
         <Badge

@@ -2,13 +2,14 @@ import type { ProviderProfile } from '@cargo/domain'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
-import { EmptyState, makeStyles, PagedList, Row, Screen, Text, useIsWide, useNow, VehiclePlate } from '../../ui'
+import { EmptyState, PagedList, Row, Screen, Text, useIsWide, useNow, VehiclePlate } from '../../ui'
 import { useSettled } from '../../ui/useSettled'
 import { ApplicationPane } from './ApplicationPane'
+import { Desk } from './Desk'
 import { useApplications } from './useApplications'
+import { waitingLine } from './waitingLine'
 
 interface ApplicationRowProps {
   application: ProviderProfile
@@ -43,7 +44,6 @@ function ApplicationRow({ application, now, selected, onPress }: ApplicationRowP
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation()
-  const styles = useStyles()
   const navigation = useAppNavigation()
   const now = useNow()
   const wide = useIsWide()
@@ -52,47 +52,34 @@ export function QueueScreen(): ReactElement {
   const shown = wide ? (queue.items.find(({ userId }) => userId === chosenId) ?? queue.items.at(0)) : undefined
   // The next application slides in under the pointer, where a second click would approve it unread.
   const isSettled = useSettled(shown?.userId)
-  const count = queue.items.length
-  const waiting = queue.hasMore
-    ? t('moderation.queue.waitingMore', { shown: count })
-    : t('moderation.queue.waiting', { count })
 
   return (
-    <Screen wide={wide} scroll={false} title={t('moderation.queue.title')} subtitle={count > 0 ? waiting : undefined}>
-      <View style={styles.desk}>
-        <View style={shown ? styles.beside : styles.alone}>
-          <PagedList
-            list={queue}
-            keyOf={({ userId }) => userId}
-            renderItem={(application) => (
-              <ApplicationRow
-                application={application}
-                now={now}
-                selected={shown && application.userId === shown.userId}
-                onPress={() =>
-                  wide
-                    ? setChosenId(application.userId)
-                    : navigation.navigate('Application', { userId: application.userId })
-                }
-              />
-            )}
-            empty={
-              <EmptyState
-                icon={ClipboardCheck}
-                title={t('moderation.queue.empty.title')}
-                message={t('moderation.queue.empty.message')}
-              />
-            }
-          />
-        </View>
-        {shown && <ApplicationPane key={shown.userId} application={shown} disabled={!isSettled} />}
-      </View>
+    <Screen wide={wide} scroll={false} title={t('moderation.queue.title')} subtitle={waitingLine(queue)}>
+      <Desk pane={shown && <ApplicationPane key={shown.userId} application={shown} disabled={!isSettled} />}>
+        <PagedList
+          list={queue}
+          keyOf={({ userId }) => userId}
+          renderItem={(application) => (
+            <ApplicationRow
+              application={application}
+              now={now}
+              selected={shown && application.userId === shown.userId}
+              onPress={() =>
+                wide
+                  ? setChosenId(application.userId)
+                  : navigation.navigate('Application', { userId: application.userId })
+              }
+            />
+          )}
+          empty={
+            <EmptyState
+              icon={ClipboardCheck}
+              title={t('moderation.queue.empty.title')}
+              message={t('moderation.queue.empty.message')}
+            />
+          }
+        />
+      </Desk>
     </Screen>
   )
 }
-
-const useStyles = makeStyles((colors) => ({
-  desk: { flex: 1, flexDirection: 'row' },
-  alone: { flex: 1 },
-  beside: { width: 320, borderRightWidth: 1, borderRightColor: colors.rule, backgroundColor: colors.surface },
-}))

@@ -12,6 +12,7 @@ import { registerForPush } from './registerForPush'
 
 function openScreen({ type, role, orderId }: Notification['data']): void {
   if (orderId) void openRoute(role, type === 'message' ? 'Chat' : 'Order', { orderId })
+  else if (type === 'report') void openRoute(role, 'Tabs', { screen: 'Reports' })
   else
     void openRoute(role, 'Tabs', { screen: ({ client: 'Home', provider: 'Work', moderator: 'Queue' } as const)[role] })
 }

@@ -2,9 +2,10 @@ import type { Offer, Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
-import { Badge, Button, makeStyles, Rating, Stack, Text } from '../../ui'
-import { PersonAvatar } from '../orders'
+import { Badge, Button, makeStyles, Rating, Stack, space, Text } from '../../ui'
+import { nameOf, PersonAvatar } from '../orders'
 import { useRouteText } from '../places'
+import { MoreButton } from '../safety'
 
 interface OfferRowProps {
   offer: Offer
@@ -30,14 +31,15 @@ export function OfferRow({
   const format = useFormat()
   const routeText = useRouteText()
   const { provider } = offer
+  const name = nameOf(provider)
   const total = format.money(offer.total, offer.currency)
   const isAsAsked = offer.price === order.clientPrice
   return (
-    <Stack role="group" aria-label={t('offers.from', { name: provider.name })} pad gap="md" style={styles.row}>
+    <Stack role="group" aria-label={t('offers.from', { name })} pad gap="md" style={styles.row}>
       <Stack row gap="md" style={styles.top}>
         <PersonAvatar person={provider} />
         <Stack grow>
-          <Text variant="strong">{provider.name}</Text>
+          <Text variant="strong">{name}</Text>
           <Rating average={provider.ratingAvg} count={provider.ratingCount} />
           <Text variant="caption">{routeText({ ...offer, source: offer.etaSource })}</Text>
           <Text variant="caption" color="inkMuted">
@@ -46,6 +48,9 @@ export function OfferRow({
               age: format.ago(offer.createdAt, now),
             })}
           </Text>
+        </Stack>
+        <Stack style={styles.more}>
+          <MoreButton target={{ userId: offer.providerId, name }} label={t('safety.moreAbout', { name })} />
         </Stack>
       </Stack>
       {(isAsAsked || isCheapest || isNearest) && (
@@ -62,7 +67,7 @@ export function OfferRow({
         </Stack>
         <Button
           label={t('offers.accept')}
-          accessibilityLabel={t('offers.acceptFrom', { total, name: provider.name })}
+          accessibilityLabel={t('offers.acceptFrom', { total, name })}
           disabled={disabled}
           style={styles.accept}
           onPress={onAccept}
@@ -75,6 +80,7 @@ export function OfferRow({
 const useStyles = makeStyles((colors) => ({
   row: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.rule },
   top: { alignItems: 'flex-start' },
+  more: { margin: -space.md },
   price: { flexGrow: 100, flexShrink: 1 },
   accept: { flexGrow: 1, minWidth: 120 },
 }))

@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../navigation/routes'
 import { api } from '../../session'
 import { Button, columnStyle, confirm, ErrorState, LoadingState, Plate, Screen, Stack, useNow } from '../../ui'
 import { AnotherVehicleButton } from '../newOrder/AnotherVehicleButton'
-import { OrderExit, OrderSummary, useOffers } from '../orders'
+import { nameOf, OrderExit, OrderSummary, useOffers } from '../orders'
 import { NoOffersPrompt } from './NoOffersPrompt'
 import { OfferRow } from './OfferRow'
 import { WaitingSign } from './WaitingSign'
@@ -41,7 +41,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
   async function askToAccept(offer: Offer): Promise<void> {
     const confirmed = await confirm({
       title: format.price(offer.price, order),
-      message: t('offers.confirm', { name: offer.provider.name }),
+      message: t('offers.confirm', { name: nameOf(offer.provider) }),
       confirmLabel: t('offers.confirmAccept'),
       cancelLabel: t('offers.keepLooking'),
     })

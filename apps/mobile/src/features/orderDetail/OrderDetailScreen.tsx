@@ -8,6 +8,7 @@ import { Rule, Screen, Stack, space, Text, useNow } from '../../ui'
 import { OrderPins } from '../activeOrder/JobLayer'
 import { OrderPrice, OrderSummary } from '../orders'
 import { useLiveRoute, useRouteText } from '../places'
+import { MoreButton, targetOn } from '../safety'
 import { useLocation } from '../tracking/useLocation'
 import { useProviderProfile } from '../verification/useProviderProfile'
 import { OfferPanel } from './OfferPanel'
@@ -72,6 +73,7 @@ export function OrderDetailScreen({ order }: { order: Order }): ReactElement {
       padded={false}
       title={t(`vehicle.${order.vehicleKind}`)}
       subtitle={t('orderDetail.posted', { ago: format.ago(order.createdAt, now) })}
+      actions={<MoreButton inHeader target={targetOn(order)} />}
       footer={profile && <OfferPanel order={order} profile={profile} />}
     >
       <Journey order={order} lastKnown={profile?.lastLocation ?? profile?.regionCenter ?? null} />

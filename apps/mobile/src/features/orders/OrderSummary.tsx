@@ -62,7 +62,7 @@ export function OrderSummary({ order, hidePrice }: { order: Order; hidePrice?: b
         <>
           <Fact icon={MapPin} label={t(dropoff ? 'orders.pickup' : 'orders.site')} value={pickup.address} />
           {dropoff && <Fact icon={Flag} label={t('orders.dropoff')} value={dropoff.address} />}
-          <Fact icon={Package} label={load} value={order.description} />
+          <Fact icon={Package} label={load} value={order.description || t('safety.hidden.description')} />
           {photoUrls.length > 0 && <FileStrip files={photoUrls.map((url) => ({ url }))} />}
         </>
       )}

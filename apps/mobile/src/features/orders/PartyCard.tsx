@@ -9,6 +9,7 @@ import { dial } from '../../platform/links/links'
 import { showToast } from '../../platform/toast/toast'
 import { Avatar, Button, NumberPlate, Rating, Stack, Text } from '../../ui'
 import { useFileSource } from '../uploads/useFileSource'
+import { nameOf } from './nameOf'
 
 type Side = 'client' | 'provider'
 
@@ -47,7 +48,7 @@ export function PartyCard({ order, side = otherSide(order), contact }: PartyCard
         <PersonAvatar person={party.deleted ? { name: '', photoUrl: null } : party} />
         <Stack grow style={{ minWidth: 96 }}>
           <Text variant="strong" numberOfLines={2}>
-            {party.deleted ? t('common.deletedUser') : party.name}
+            {nameOf(party)}
           </Text>
           {provider ? (
             <Rating average={provider.ratingAvg} count={provider.ratingCount} />
@@ -80,7 +81,8 @@ export function ContactButtons({ order, side = otherSide(order), primary }: Cont
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const phone = order[side]?.phone
-  const canChat = order.chatOpen && order.viewer !== 'moderator'
+  // A chat that a block closed can still be read while the job runs.
+  const canChat = (order.chatOpen || Boolean(phone)) && order.viewer !== 'moderator'
   if (!phone && !canChat) return null
   return (
     <Stack row gap="sm">

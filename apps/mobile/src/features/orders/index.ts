@@ -1,5 +1,6 @@
 export * from './ClosedOrderScreen'
 export * from './hooks'
+export * from './nameOf'
 export * from './OrderExit'
 export * from './OrderLoader'
 export * from './OrderRow'

@@ -10,9 +10,11 @@ import { ROLE_TABS, useAppNavigation } from '../../navigation/routes'
 import { choosableRoles, switchRole, useUser } from '../../session'
 import { Icon, Row, Screen, Section, Segmented, Stack, space, Text } from '../../ui'
 import { PersonAvatar } from '../orders'
+import { AboutRows } from './AboutRows'
 import { AccountRows } from './AccountRows'
 import { EditProfileDialog } from './EditProfileDialog'
 import { NotificationSwitches } from './NotificationSwitches'
+import { SafetyRows } from './SafetyRows'
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation()
@@ -62,6 +64,8 @@ export function ProfileScreen(): ReactElement {
         </Section>
       )}
       {user.activeRole !== 'moderator' && <NotificationSwitches user={user} />}
+      <SafetyRows />
+      <AboutRows />
       <AccountRows />
       {editing && <EditProfileDialog user={user} onClose={() => setEditing(false)} />}
     </Screen>

@@ -3,8 +3,9 @@ import MessageSquareOff from 'lucide-react-native/icons/message-square-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ScreenProps } from '../../navigation/routes'
-import { Banner, EmptyState, ErrorState, LoadingState, Plate, Screen, Stars, Text, useNow } from '../../ui'
+import { Banner, EmptyState, ErrorState, LoadingState, Plate, Screen, useNow } from '../../ui'
 import { ClosedOrderScreen, useOrder } from '../orders'
+import { ReviewContent } from './ReviewContent'
 import { ReviewFormPage } from './ReviewFormPage'
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
@@ -14,7 +15,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   if (isGone) return <ClosedOrderScreen orderId={route.params.orderId} />
   const isReviewable = order?.status === 'completed' && order.viewer === 'client'
   const review = order?.review
-  if (isReviewable && (!review || canEditReview(Date.parse(review.createdAt), now))) {
+  if (isReviewable && (!review || (!review.hidden && canEditReview(Date.parse(review.createdAt), now)))) {
     // The saved copy of the order may predate its review, so the form starts again when a newer one comes.
     return <ReviewFormPage key={review?.editedAt ?? review?.createdAt} order={order} />
   }
@@ -26,10 +27,9 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
     return (
       <>
         <Plate>
-          <Stars value={review.stars} />
-          {review.text ? <Text>{review.text}</Text> : null}
+          <ReviewContent review={review} />
         </Plate>
-        <Banner tone="neutral" message={t('problem.review_closed')} />
+        {!review.hidden && <Banner tone="neutral" message={t('problem.review_closed')} />}
       </>
     )
   }

@@ -1,6 +1,7 @@
+import { hasCode } from '@cargo/client'
 import { codeEntrySchema, SECOND } from '@cargo/domain'
 import SquareTerminal from 'lucide-react-native/icons/square-terminal'
-import { type ReactElement, useEffect } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Platform } from 'react-native'
 import { useAction } from '../../data'
@@ -8,6 +9,7 @@ import { useFormat } from '../../i18n'
 import { showToast } from '../../platform/toast/toast'
 import { api, signIn, useConfig } from '../../session'
 import { Banner, Button, FormField, Screen, useNow, useSchemaForm } from '../../ui'
+import { SuspendedScreen } from '../safety/SuspendedScreen'
 import { requestCode, type SentCode, showBeside } from './requestCode'
 
 interface CodeStepProps {
@@ -22,7 +24,11 @@ export function CodeStep({ sent: { phone, resendAt }, onResent, onBack }: CodeSt
   const config = useConfig()
   const wait = resendAt - useNow(SECOND)
   const form = useSchemaForm(codeEntrySchema, { defaultValues: { phone, code: '' }, reValidateMode: 'onSubmit' })
-  const onError = (error: unknown): boolean => showBeside((message) => form.setError('code', { message }), error)
+  const [isSuspended, setSuspended] = useState(false)
+  function onError(error: unknown): boolean {
+    setSuspended(hasCode(error, 'suspended'))
+    return showBeside((message) => form.setError('code', { message }), error)
+  }
   const verify = useAction(async (code: string) => signIn(await api.verifyCode({ body: { phone, code } })), { onError })
   const resend = useAction(
     async () => {
@@ -49,6 +55,7 @@ export function CodeStep({ sent: { phone, resendAt }, onResent, onBack }: CodeSt
     if (codeEntrySchema.safeParse({ phone, code }).success) void submit()
   }
 
+  if (isSuspended) return <SuspendedScreen phone={phone} onBack={onBack} />
   return (
     <Screen
       title={t('signIn.codeTitle')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useAction } from '../../data'
 import { api, signIn, useConfig } from '../../session'
 import { Button, Column, FormField, Screen, Section, Stack, useSchemaForm } from '../../ui'
+import { Agreement } from './Agreement'
 import { CodeStep } from './CodeStep'
 import { Masthead } from './Masthead'
 import { requestCode, type SentCode, showBeside } from './requestCode'
@@ -60,6 +61,7 @@ export function SignInScreen(): ReactElement {
           placeholder={config && t('signIn.example', { phone: config.examplePhone })}
           onSubmitEditing={() => submit()}
         />
+        <Agreement />
       </Column>
     </Screen>
   )

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { useAction } from '../../data'
 import { choosableRoles, signOut, updateUser } from '../../session'
 import {
+  Banner,
   Button,
   FieldError,
   FormField,
@@ -68,6 +69,7 @@ export function WelcomeScreen({ user }: { user: User }): ReactElement {
       onBack={signOut}
       footer={<Button label={t('signIn.continue')} busy={save.busy} disabled={save.disabled} onPress={submit} />}
     >
+      {user.activeRole && !user.name && <Banner message={t('safety.hidden.name')} />}
       <FormField
         control={form.control}
         name="name"

@@ -3,6 +3,7 @@ import { viewDocument } from '@react-native-documents/viewer'
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
+import { shareAsync } from 'expo-sharing'
 import { fitWithin } from './fitWithin'
 import type { Files, LocalFile } from './types'
 
@@ -95,5 +96,11 @@ export const files: Files = {
 
   async openPdf(uri) {
     await viewDocument({ uri, mimeType: 'application/pdf' })
+  },
+
+  async exportJson(name, json) {
+    const file = downloadNamed(name)
+    file.write(json)
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' })
   },
 }

@@ -54,4 +54,9 @@ export const files: Files = {
   async openPdf(uri) {
     window.open(uri, '_blank')
   },
+
+  async exportJson(name, json) {
+    const { uri } = toLocalFile(new Blob([json], { type: 'application/json' }))
+    Object.assign(document.createElement('a'), { href: uri, download: name }).click()
+  },
 }

@@ -37,6 +37,8 @@ export interface Files {
   forgetAll(): void
   /** Opens a kept PDF in the system's reader. */
   openPdf(uri: string): Promise<void>
+  /** Hands the user a file to keep: a download in a browser, the share sheet on a phone. */
+  exportJson(name: string, json: string): Promise<void>
 }
 
 export interface InlinePdfProps {

@@ -1,14 +1,15 @@
 import type { Point } from '@cargo/domain'
 import { Linking, Platform } from 'react-native'
 
-const open = (url: string): Promise<boolean> =>
+/** Resolves to false when no app can open it. */
+export const openLink = (url: string): Promise<boolean> =>
   Linking.openURL(url).then(
     () => true,
     () => false,
   )
 
 /** Resolves to false when no app can place a call. */
-export const dial = (phone: string): Promise<boolean> => open(`tel:${phone.replace(/[^\d+]/g, '')}`)
+export const dial = (phone: string): Promise<boolean> => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)
 
 /** Resolves to false when no app can show the way. */
 export async function openNavigation({ lat, lng }: Point): Promise<boolean> {
@@ -18,6 +19,6 @@ export async function openNavigation({ lat, lng }: Point): Promise<boolean> {
     android: `geo:${place}?q=${place}`,
     ios: `maps://?daddr=${place}&dirflg=d`,
   })
-  if (navigator && (await open(navigator))) return true
-  return open(`https://www.google.com/maps/dir/?api=1&destination=${place}&travelmode=driving`)
+  if (navigator && (await openLink(navigator))) return true
+  return openLink(`https://www.google.com/maps/dir/?api=1&destination=${place}&travelmode=driving`)
 }

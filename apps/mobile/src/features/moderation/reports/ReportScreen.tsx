@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { ScreenProps } from '../../../navigation/routes'
+import { Screen } from '../../../ui'
+import { NotInQueue } from '../NotInQueue'
+import { ReportDetails } from './ReportDetails'
+import { useReports } from './useReports'
+import { VerdictButtons } from './VerdictButtons'
+
+/** One report on a narrow window. A wide one shows it beside the list. */
+export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
+  const { t } = useTranslation()
+  const queue = useReports()
+  const report = queue.items.find(({ id }) => id === route.params.reportId)
+  if (!report) return <NotInQueue kind="report" queue={queue} />
+  return (
+    <Screen
+      back
+      title={t('moderation.report.title')}
+      footer={<VerdictButtons key={report.id} report={report} onDecided={() => navigation.goBack()} />}
+    >
+      <ReportDetails report={report} />
+    </Screen>
+  )
+}
