@@ -15,7 +15,7 @@ export function Tracking(): null {
   const isKnown = duty !== undefined && access !== 'checking'
   const isWanted = duty?.isOn === true && isUsable(access, 'provider')
   useAccessChecks()
-  useDemoDrive(duty)
+  useDemoDrive(duty?.job)
 
   useEffect(() => {
     if (!isKnown) return
