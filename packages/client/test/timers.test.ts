@@ -14,6 +14,7 @@ afterEach(() => void vi.useRealTimers())
 function setUp() {
   const network = { isUp: true, sockets: [] }
   class ScriptedSocket {
+    readyState = 1
     sent = []
     close = vi.fn()
     constructor() {

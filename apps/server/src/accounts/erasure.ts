@@ -27,13 +27,13 @@ async function eraseFromOrders({ db }: Transaction, userId: string): Promise<voi
       dropoffLat: null,
       dropoffLng: null,
       description: '',
+      clientHelpReason: null,
     })
     .where('clientId', '=', userId)
     .execute()
   const shared = db.updateTable('orders').where('id', 'in', involved)
-  await shared.set({ plate: null }).where('providerId', '=', userId).execute()
+  await shared.set({ plate: null, providerHelpReason: null }).where('providerId', '=', userId).execute()
   await shared.set({ cancelReason: null }).where('cancelledBy', '=', userId).execute()
-  await shared.set({ helpReason: null }).where('helpRequestedBy', '=', userId).execute()
   await db.deleteFrom('messages').where('senderId', '=', userId).execute()
   await db.deleteFrom('offers').where('providerId', '=', userId).where('status', '!=', 'accepted').execute()
   await db.updateTable('reviews').set({ text: '' }).where('clientId', '=', userId).execute()

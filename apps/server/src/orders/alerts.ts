@@ -1,6 +1,7 @@
-import { clashes, degreesAround, describePrice, distanceKm, LIMITS, matches } from '@cargo/domain'
+import { clashes, describePrice, distanceKm, LIMITS, matches } from '@cargo/domain'
 import { inBatches } from '../infra/batches'
 import type { OrderRow } from '../infra/database/tables'
+import { withinBox } from '../infra/database/withinBox'
 import type { Transaction } from '../infra/transaction'
 import { announceChange, asProviders, notify } from '../notifications/notify'
 import { supplyOf } from '../providers/profileRecord'
@@ -10,13 +11,12 @@ import { demandOf, heldJobs, timingOfRow } from './orderRecord'
 /** The ids of the online providers whose feed holds the order, nearest first. */
 export async function matchingProviders({ db, context }: Transaction, order: OrderRow): Promise<string[]> {
   const demand = demandOf(order)
-  const reach = degreesAround(demand.pickup, LIMITS.regionRadiusKm.max).lat
   const candidates = await db
     .selectFrom('profiles')
     .select(['userId', 'vehicleKind', 'capacityKg', 'regionLat', 'regionLng', 'regionRadiusKm'])
     .where('online', '=', 1)
     .where('vehicleKind', '=', order.vehicleKind)
-    .where((profile) => profile.between('regionLat', order.pickupLat - reach, order.pickupLat + reach))
+    .where(withinBox('region', demand.pickup, LIMITS.regionRadiusKm.max))
     .execute()
   const blocked = await blockedWith(db, order.clientId)
   return candidates

@@ -112,7 +112,7 @@ export const demandOf = (order: OrderRow): Demand => ({
   vehicleKind: order.vehicleKind,
   pickup: pickupOf(order),
   weightKg: order.weightKg,
-  excludedProviderId: order.excludedProviderId,
+  excludedProviderIds: JSON.parse(order.excludedProviderIds) as string[],
 })
 
 export const timingOfRow = (order: OrderRow): Timing & { status: OrderStatus } => ({

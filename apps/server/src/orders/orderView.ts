@@ -56,9 +56,11 @@ function wordsOf(order: OrderRecord, authorId: string | null, words: string | nu
 
 /** A call for help may be about the other side, so they do not read it. */
 function helpReasonFor(order: OrderRecord, viewer: OrderViewer): string | null {
-  const author = order.helpRequestedBy
-  const mayRead = author !== null && (viewer === 'moderator' || viewer === sideOf(order, author))
-  return mayRead ? wordsOf(order, author, order.helpReason) : null
+  const reasons = (['client', 'provider'] as const)
+    .filter((side) => viewer === 'moderator' || viewer === side)
+    .map((side) => wordsOf(order, order[`${side}Id`], order[`${side}HelpReason`]))
+    .filter((reason) => reason !== null)
+  return reasons.length > 0 ? reasons.filter(Boolean).join('\n') : null
 }
 
 export const isChatOpen = (order: OrderRecord, now: number): boolean =>

@@ -7,11 +7,11 @@ import { found, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
 import { alertProviders, freeFor, matchingProviders, refreshFeeds } from './alerts'
 import { attachPhotos, detailColumns } from './orderDetails'
-import { announceOrder } from './orderRecord'
+import { announceOrder, demandOf } from './orderRecord'
 import { orderView } from './orderView'
 
-/** "Post again" leaves out the provider who cancelled. */
-async function providerToLeaveOut({ db }: Transaction, caller: Caller, repeatOf: string): Promise<string | null> {
+/** "Post again" leaves out each provider who cancelled, however many times it is posted. */
+async function providersToLeaveOut({ db }: Transaction, caller: Caller, repeatOf: string): Promise<string[]> {
   const earlier = found(
     await db
       .selectFrom('orders')
@@ -20,9 +20,9 @@ async function providerToLeaveOut({ db }: Transaction, caller: Caller, repeatOf:
       .where('clientId', '=', caller.id)
       .executeTakeFirst(),
   )
-  return earlier.providerId !== null && earlier.cancelledBy === earlier.providerId
-    ? earlier.providerId
-    : earlier.excludedProviderId
+  const { excludedProviderIds } = demandOf(earlier)
+  const { providerId, cancelledBy } = earlier
+  return providerId !== null && cancelledBy === providerId ? [...excludedProviderIds, providerId] : excludedProviderIds
 }
 
 async function post(tx: Transaction, caller: Caller, form: OrderForm): Promise<string> {
@@ -42,7 +42,7 @@ async function post(tx: Transaction, caller: Caller, form: OrderForm): Promise<s
       clientId: caller.id,
       status: 'open',
       clientPrice: form.clientPrice ?? null,
-      excludedProviderId: form.repeatOf ? await providerToLeaveOut(tx, caller, form.repeatOf) : null,
+      excludedProviderIds: JSON.stringify(form.repeatOf ? await providersToLeaveOut(tx, caller, form.repeatOf) : []),
       createdAt: tx.now,
     })
     .returningAll()

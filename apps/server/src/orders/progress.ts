@@ -80,11 +80,10 @@ export function askForHelp(context: Context, caller: Caller, id: string, reason:
   return transact(context, async (tx) => {
     const { order, side } = await lockOwnOrder(tx, caller, { id })
     if (!canAskForHelp(order.status)) throw new Refusal('wrong_status')
-    if (order.helpRequestedAt !== null) return orderView(found(await loadOrder(tx.db, id)), side, tx.now)
+    if (order[`${side}HelpReason`] !== null) return orderView(found(await loadOrder(tx.db, id)), side, tx.now)
     const saved = await saveOrder(tx, order, {
-      helpRequestedAt: tx.now,
-      helpRequestedBy: caller.id,
-      helpReason: reason,
+      helpRequestedAt: order.helpRequestedAt ?? tx.now,
+      [`${side}HelpReason`]: reason ?? '',
     })
     const moderators = await moderatorIds(tx)
     announceChange(tx, moderators, id)

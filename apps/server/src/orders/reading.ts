@@ -18,8 +18,15 @@ export async function listOrders({ db, clock }: Context, caller: Caller, query: 
   // A query for each side lets each walk its own index in order, however long the history.
   const asSide = (side: Side): Promise<OrderRecord[]> =>
     loadOrders(db, (all) => {
-      let mine = all.where(`orders.${side}Id`, '=', caller.id)
-      if (state) mine = mine.where('orders.status', state === 'active' ? 'in' : 'not in', ACTIVE_STATUSES)
+      // Found by status first: walking a long history in order would read all of it for a few rows.
+      const active = db
+        .selectFrom('orders')
+        .select('id')
+        .where(`${side}Id`, '=', caller.id)
+        .where('status', 'in', ACTIVE_STATUSES)
+      let mine =
+        state === 'active' ? all.where('orders.id', 'in', active) : all.where(`orders.${side}Id`, '=', caller.id)
+      if (state === 'past') mine = mine.where('orders.status', 'not in', ACTIVE_STATUSES)
       if (cursor) mine = mine.where('orders.id', '<', cursor)
       return mine.orderBy('orders.id', 'desc').limit(limit + 1)
     })

@@ -1,14 +1,7 @@
-import {
-  degreesAround,
-  distanceKm,
-  type FeedOrder,
-  matches,
-  type Page,
-  type PageQuery,
-  type Supply,
-} from '@cargo/domain'
+import { distanceKm, type FeedOrder, matches, type Page, type PageQuery, type Supply } from '@cargo/domain'
 import type { Caller, Context } from '../context'
 import type { Database } from '../infra/database/tables'
+import { withinBox } from '../infra/database/withinBox'
 import { idCursor, toPage } from '../infra/paging'
 import { offersWithProviders, offerView } from '../offers/offerRecord'
 import { demandOf, loadOrders, type OrderRecord, pickupOf } from '../orders/orderRecord'
@@ -23,9 +16,6 @@ async function findMatches(
   { cursor, limit }: PageQuery,
   now: number,
 ): Promise<OrderRecord[]> {
-  const { lat, lng } = supply.regionCenter
-  const reach = degreesAround(supply.regionCenter, supply.regionRadiusKm)
-  const crossesDateLine = Math.abs(lng) + reach.lng > 180
   const batchSize = 2 * (limit + 1)
   const blocked = await blockedWith(db, supply.userId)
   const matching: OrderRecord[] = []
@@ -35,8 +25,7 @@ async function findMatches(
         .where('orders.status', '=', 'open')
         .where('orders.vehicleKind', '=', supply.vehicleKind)
         .where('orders.expiresAt', '>', now)
-        .where((order) => order.between('pickupLat', lat - reach.lat, lat + reach.lat))
-      if (!crossesDateLine) open = open.where((order) => order.between('pickupLng', lng - reach.lng, lng + reach.lng))
+        .where(withinBox('pickup', supply.regionCenter, supply.regionRadiusKm))
       if (before) open = open.where('orders.id', '<', before)
       return open.orderBy('orders.id', 'desc').limit(batchSize)
     })

@@ -89,4 +89,8 @@ test('"Post again" leaves out a provider who cancelled, and only then', async ({
   expect([idsOf(await provider.feed()), idsOf(await other.feed())]).toEqual([[], [third.id]])
   expect(await outcome(provider.offer(third))).toBe('not_found')
   expect(await outcome((await market.client()).order({ repeatOf: order.id }))).toBe('not_found')
+
+  await client.accept(await other.offer(third))
+  await other.cancel(third)
+  expect((await client.order({ repeatOf: third.id })).alertedCount).toBe(0)
 })

@@ -93,3 +93,18 @@ test.for([
   expect((await provider.api.getEarnings()).items).toHaveLength(earned)
   expect(await client.nearby()).toHaveLength(1)
 })
+
+test('when both sides ask for help, the moderator reads both reasons and each side only its own', async ({
+  market,
+}) => {
+  const { client, provider, order } = await market.job()
+  await provider.advance(order, 'enRoute', 'loading')
+  await client.api.askForHelp({ params: order, body: { reason: 'The price rose' } })
+  await provider.api.askForHelp({ params: order, body: { reason: 'The load is heavier' } })
+  const readers = [client, provider, await market.moderator()]
+  expect(await Promise.all(readers.map(async (reader) => (await reader.read(order)).helpReason))).toEqual([
+    'The price rose',
+    'The load is heavier',
+    'The price rose\nThe load is heavier',
+  ])
+})

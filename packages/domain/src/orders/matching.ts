@@ -6,8 +6,8 @@ export interface Demand {
   vehicleKind: VehicleKind
   pickup: Point
   weightKg: number | null
-  /** The provider who cancelled the order that this one repeats. */
-  excludedProviderId: string | null
+  /** The providers who cancelled the orders that this one repeats. */
+  excludedProviderIds: string[]
 }
 
 export interface Supply {
@@ -21,6 +21,6 @@ export interface Supply {
 export const matches = (order: Demand, provider: Supply): boolean =>
   order.vehicleKind === provider.vehicleKind &&
   order.clientId !== provider.userId &&
-  order.excludedProviderId !== provider.userId &&
+  !order.excludedProviderIds.includes(provider.userId) &&
   (order.weightKg ?? 0) <= provider.capacityKg &&
   distanceKm(order.pickup, provider.regionCenter) <= provider.regionRadiusKm

@@ -50,7 +50,7 @@ export const orderSchema = z.object({
   cancelledByRole: z.enum(['client', 'provider', 'moderator']).nullable(),
   cancelReason: z.string().nullable(),
   helpRequestedAt: isoTime.nullable(),
-  helpReason: z.string().nullable(),
+  helpReason: z.string().nullable().describe('Null until you ask for help. A moderator reads both sides’ reasons.'),
   delayed: z.boolean().describe('The provider is still on an earlier job.'),
   createdAt: isoTime,
   expiresAt: isoTime,

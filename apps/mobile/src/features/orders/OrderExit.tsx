@@ -29,7 +29,7 @@ export function OrderExit({ order }: { order: Order }): ReactElement | null {
   )
 
   if (way === 'help' && !canAskForHelp(order.status)) return null
-  if (way === 'help' && order.helpRequestedAt) {
+  if (way === 'help' && order.helpReason !== null) {
     return <Banner title={t('orders.helpAsked.title')} message={t('orders.helpAsked.message')} />
   }
   const reasons = way === 'cancel' ? COMMON_REASONS[order.viewer === 'client' ? 'client' : 'provider'] : []

@@ -91,7 +91,8 @@ interface OrdersTable {
   clientPrice: number | null
   currency: string
   timeZone: string
-  excludedProviderId: string | null
+  /** JSON. */
+  excludedProviderIds: string
   alertedCount: Generated<number>
   acceptedOfferId: string | null
   providerId: string | null
@@ -102,8 +103,9 @@ interface OrdersTable {
   cancelledBy: string | null
   cancelReason: string | null
   helpRequestedAt: number | null
-  helpRequestedBy: string | null
-  helpReason: string | null
+  /** Null until that side asks for help, and empty if they gave no reason. */
+  clientHelpReason: string | null
+  providerHelpReason: string | null
   delayed: Generated<Flag>
   remindAt: number | null
   messageCount: Generated<number>

@@ -79,7 +79,7 @@ create table "profiles" (
   "ratingCount" integer not null,
   check ("online" = 0 or "status" = 'approved')
 );
-create index "profilesToMatch" on "profiles" ("online", "vehicleKind", "regionLat");
+create index "profilesToMatch" on "profiles" ("online", "vehicleKind", "regionLat", "regionLng");
 create index "profilesToModerate" on "profiles" ("status", "submittedAt", "userId");
 
 create table "documents" (
@@ -122,7 +122,7 @@ create table "orders" (
   "clientPrice" integer,
   "currency" text not null,
   "timeZone" text not null,
-  "excludedProviderId" text,
+  "excludedProviderIds" text not null,
   "alertedCount" integer not null default 0,
   "acceptedOfferId" text,
   "providerId" text references "users",
@@ -132,8 +132,8 @@ create table "orders" (
   "cancelledBy" text,
   "cancelReason" text,
   "helpRequestedAt" bigint,
-  "helpRequestedBy" text,
-  "helpReason" text,
+  "clientHelpReason" text,
+  "providerHelpReason" text,
   "delayed" integer not null default 0,
   "remindAt" bigint,
   "messageCount" integer not null default 0,
@@ -151,7 +151,7 @@ create index "ordersByClientStatus" on "orders" ("clientId", "status");
 create index "ordersByProvider" on "orders" ("providerId", "id");
 create index "ordersByProviderStatus" on "orders" ("providerId", "status", "endedAt", "id");
 create index "ordersByProviderWeek" on "orders" ("providerId", "weekStart") where "weekStart" is not null;
-create index "ordersToMatch" on "orders" ("status", "vehicleKind", "pickupLat");
+create index "ordersToMatch" on "orders" ("status", "vehicleKind", "pickupLat", "pickupLng");
 create index "ordersToExpire" on "orders" ("status", "expiresAt");
 create index "ordersToRemind" on "orders" ("remindAt") where "remindAt" is not null;
 
