@@ -98,3 +98,18 @@ test('a long trip leaves town speed after 25 km', () => {
   expect([drivingMinutes(10, 20), drivingMinutes(10, 60), drivingMinutes(10, 90)]).toEqual([24, 20, 17])
   expect(drivingMinutes(205, 80)).toBe(193)
 })
+
+test('a route crosses a country whose highways end at each town', async () => {
+  const [towns, gap, across] = [55, 120, 20]
+  const ways = Array.from({ length: towns ** 2 }).flatMap((_, index) => {
+    const [x, y] = [(index % towns) * gap + 10_000, Math.floor(index / towns) * gap]
+    return [
+      [{ highway: 'secondary' }, [x + across, y], [x, y], [x, y + across]],
+      [{ highway: 'primary' }, [x + across, y], [x + gap, y]],
+      [{ highway: 'primary' }, [x, y + across], [x, y + gap]],
+    ]
+  })
+  await importRegion({ dataDir: market.dataDir, source: await fileOf(extract(ways), 'country.osm.pbf') })
+  const side = (towns - 1) * gap
+  expect(await routeFor(client, spot(10_000 + side, 0), spot(10_000, side), 'crane')).toMatchObject({ source: 'road' })
+})

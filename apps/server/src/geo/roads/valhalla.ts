@@ -50,7 +50,16 @@ export const valhallaConfig = (regionFolder: string): object => ({
       mvt_max_age: '0',
     },
   },
-  thor: { source_to_target_algorithm: 'select_optimal' },
+  thor: {
+    source_to_target_algorithm: 'select_optimal',
+    // By default the search soon keeps to highways, and finds no way where they end at each town's streets.
+    bidirectional_astar: {
+      hierarchy_limits: {
+        max_up_transitions: { 1: 20_000, 2: 100 },
+        expand_within_distance: { 0: 1e8, 1: 20_000, 2: 5000 },
+      },
+    },
+  },
   meili: {
     mode: 'auto',
     customizable: [],
