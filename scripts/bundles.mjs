@@ -3,11 +3,14 @@ import { readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
+import { addServiceWorker } from './serviceWorker.mjs'
 import { digest, EXPO_ENV, npm, ROOT, unlessDone } from './steps.mjs'
 
 const DIST = join(ROOT, 'dist')
 const SHARED_SOURCES = ['package-lock.json', 'package.json', 'packages', 'scripts']
 const NOT_SOURCES = /^(node_modules|test|dist|android|ios|\..*)$/
+// The rest of that folder is written by the build itself.
+const PUBLIC_SOURCES = ['index.html', 'manifest.webmanifest', 'icons'].map((name) => `apps/mobile/public/${name}`)
 const COMPRESSIBLE = /\.(m?js|css|html|json|svg|ttf|webmanifest)$/
 
 /**
@@ -56,6 +59,7 @@ async function bundleWeb() {
     env: EXPO_ENV,
     quiet: true,
   })
+  await addServiceWorker(next)
   const files = readdirSync(next, { recursive: true, encoding: 'utf8' }).filter((name) => COMPRESSIBLE.test(name))
   await Promise.all(
     files.map(async (name) => {
@@ -80,7 +84,13 @@ export const buildWeb = () =>
     {
       label: 'Building the web app (about a minute)',
       stamp: 'dist/.web',
-      inputs: fingerprint(['apps/mobile/src', 'apps/mobile/assets', ...mobileConfigFiles()]),
+      inputs: fingerprint([
+        'apps/mobile/src',
+        'apps/mobile/assets',
+        'apps/mobile/worker',
+        ...PUBLIC_SOURCES,
+        ...mobileConfigFiles(),
+      ]),
     },
     bundleWeb,
   )

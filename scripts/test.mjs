@@ -36,7 +36,7 @@ if (isFull) {
     ['exec', '--', 'expo', 'export', '-p', 'ios', '-p', 'android', '--output-dir', scratchFolder(), ...bytecode],
     {
       cwd: join(ROOT, 'apps/mobile'),
-      env: EXPO_ENV,
+      env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: 'https://cargo.example.com' },
     },
   )
   const otherNodes = process.env.OTHER_NODES?.split(delimiter) ?? []

@@ -1,7 +1,19 @@
 import type { ExpoConfig } from 'expo/config'
+import { withInfoPlist } from 'expo/config-plugins'
+import english from './assets/locales/en.json'
+import { releaseServer, requireReleaseServer } from './buildSettings'
 
 const APP_ID = process.env.APP_ID ?? 'org.cargobooking.app'
 const { EAS_PROJECT_ID, GOOGLE_MAPS_KEY, GOOGLE_SERVICES_FILE } = process.env
+
+const BLACK = '#141511'
+const LANGUAGES = ['en', 'ru', 'kk']
+const reasons = english.ios
+
+// Every profile in eas.json is a release. Metro checks too, but only at the end of a long build.
+if (process.env.EAS_BUILD_PROFILE) requireReleaseServer()
+/** Links to this host's web app open the phone app instead. */
+const host = releaseServer()?.hostname
 
 const config: ExpoConfig = {
   name: 'Cargo Booking',
@@ -10,25 +22,50 @@ const config: ExpoConfig = {
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./assets/locales/${language}.json`])),
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: host ? [`applinks:${host}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     googleServicesFile: GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      backgroundImage: './assets/adaptive-background.png',
+      foregroundImage: './assets/adaptive-foreground.png',
+      monochromeImage: './assets/adaptive-monochrome.png',
+    },
+    // The saved orders and chats are personal, and the server has them.
+    allowBackup: false,
+    intentFilters: host
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host, pathPrefix: '/app/' }],
+          },
+        ]
+      : undefined,
     // WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9 and older.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_EXTERNAL_STORAGE'],
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'USE_BIOMETRIC', 'USE_FINGERPRINT'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: BLACK }],
     'expo-sqlite',
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification.png', color: BLACK, defaultChannel: 'default' }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Your position shows vehicles near you. While you are online or on a job, it shows clients where your vehicle is.',
+        locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
         // Reporting starts in front, as a foreground service on Android, so "always" is not needed.
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
@@ -40,8 +77,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'The camera takes photos of cargo, vehicles and documents.',
-        photosPermission: 'You choose photos of cargo, vehicles and documents to attach.',
+        cameraPermission: reasons.NSCameraUsageDescription,
+        photosPermission: reasons.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
@@ -50,4 +87,8 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY), eas: { projectId: EAS_PROJECT_ID } },
 }
 
-export default config
+// expo-task-manager declares background fetch for every app, and this one has no such task.
+export default withInfoPlist(config, (ios) => {
+  ios.modResults.UIBackgroundModes = ['location']
+  return ios
+})

@@ -3,6 +3,7 @@ import type { BrowserContext, ConsoleMessage, Locator, Page, Route, WebSocketRou
 
 const APP_FILES = /\/app\//
 const REFUSED_CALL = /^Failed to load resource: the server responded with a status of 4\d\d/
+const FAILED_CONNECTION = /^Failed to load resource: (net::|.* status of 502)|^WebSocket connection to|Failed to fetch/
 
 const serveDespiteOffline = async (route: Route): Promise<void> => route.fulfill({ response: await route.fetch() })
 
@@ -49,6 +50,16 @@ export class Phone {
     return this.page.getByText(text).filter({ visible: true })
   }
 
+  radio(name: string | RegExp): Locator {
+    return this.page.getByRole('radio', { name })
+  }
+
+  /** Changes the browser's font size setting, for the pages that load from now on. */
+  async setTextScale(scale: number): Promise<void> {
+    const session = await this.context.newCDPSession(this.page)
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } })
+  }
+
   moveTo({ lat, lng }: Point): Promise<void> {
     return this.context.setGeolocation({ latitude: lat, longitude: lng })
   }
@@ -65,6 +76,11 @@ export class Phone {
     this.socketsCut = true
     await Promise.all([...this.sockets].map((socket) => socket.close()))
     this.sockets.clear()
+  }
+
+  /** For a test that breaks connections outside the browser. */
+  expectPoorSignal(): void {
+    this.hasLostSignal = true
   }
 
   allowSockets(): void {
@@ -116,7 +132,7 @@ export class Phone {
     const { url } = message.location()
     const text = message.text()
     if (REFUSED_CALL.test(text) && !APP_FILES.test(url)) return
-    if (this.hasLostSignal && /ERR_INTERNET_DISCONNECTED|Failed to fetch/.test(text)) return
+    if (this.hasLostSignal && FAILED_CONNECTION.test(text)) return
     // Through the relay, the page learns of a close a moment after the real socket does.
     if (text.startsWith('WebSocket is already in CLOSING or CLOSED state')) return
     this.errors.push(`${text} (${url})`)

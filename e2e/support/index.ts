@@ -12,11 +12,11 @@ export const webDir = resolve(process.env.WEB_DIR ?? 'dist/web')
 const SMALL_PHONE = { width: 360, height: 740 }
 
 /** A session of its own, so that the browser and the test do not rotate each other's tokens. */
-async function signedInState(market, person) {
+async function signedInState(market, person, origin) {
   const tokens = await (await market.signIn(person.phone)).tokens()
   return {
     cookies: [],
-    origins: [{ origin: market.url, localStorage: [{ name: 'tokens', value: JSON.stringify(tokens) }] }],
+    origins: [{ origin, localStorage: [{ name: 'tokens', value: JSON.stringify(tokens) }] }],
   }
 }
 
@@ -38,21 +38,25 @@ export const test = base.extend({
 
   /**
    * `phoneOf(person, options)` opens the app in a browser of that person's own; with null, signed out.
-   * `path` is the first screen, `at` the position (null refuses location), and the rest goes to the browser context.
+   * `path` is the first screen, `at` the position (null refuses location), `through` the address of a proxy,
+   * and the rest goes to the browser context.
    */
   phoneOf: async ({ browser, market }, use) => {
     const phones: Phone[] = []
-    await use(async (person, { path = '', at = TOWN, ...options } = {}) => {
+    await use(async (person, { path = '', at = TOWN, through, textScale, ...options } = {}) => {
+      const origin = through ?? market.url
       const context = await browser.newContext({
-        baseURL: market.url,
+        baseURL: origin,
         viewport: SMALL_PHONE,
         locale: 'en-US',
         ...(at && { permissions: ['geolocation'], geolocation: { latitude: at.lat, longitude: at.lng } }),
-        storageState: person ? await signedInState(market, person) : undefined,
+        storageState: person ? await signedInState(market, person, origin) : undefined,
         ...options,
       })
       const phone = await Phone.on(context)
       phones.push(phone)
+      if (textScale) await phone.setTextScale(textScale)
+      if (through) phone.expectPoorSignal()
       await phone.open(path)
       return phone
     })

@@ -1,11 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native'
 import { Platform } from 'react-native'
+import { serverUrl } from '../session'
 import type { Routes } from './routes'
 
 const WEB_ROOT = 'app'
 
 export const linking: LinkingOptions<Routes> = {
-  prefixes: ['cargobooking://'],
+  prefixes: ['cargobooking://', `${serverUrl}/${WEB_ROOT}`],
   config: {
     ...(Platform.OS === 'web' && { path: WEB_ROOT }),
     // Puts the tabs under a screen that was opened by its address, so that Back leads somewhere.

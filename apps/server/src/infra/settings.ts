@@ -72,6 +72,21 @@ const settingsSchema = z
       .string()
       .regex(/^\d+\.\d+\.\d+$/, { error: 'must be a version such as 1.2.0' })
       .default('0.0.0'),
+    APP_ID: z.string().default('org.cargobooking.app'),
+    ANDROID_FINGERPRINTS: commaList.pipe(
+      z.array(
+        z
+          .string()
+          .toUpperCase()
+          .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, {
+            error: 'must list SHA-256 fingerprints, each 32 pairs such as AB:12:…',
+          }),
+      ),
+    ),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[0-9A-Z]{10}$/, { error: 'must be 10 capitals and digits' })
+      .optional(),
     MAP_STYLE_URL: httpUrl.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   })

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify'
 import type { Context } from '../context'
 import { makeScopePublic } from '../http/gate'
+import { appLinks } from './appLinks'
 import { deletionPage } from './deletionPage'
 import { legalPages } from './legalPages'
 
@@ -8,4 +9,5 @@ export async function pageRoutes(scope: FastifyInstance, context: Context): Prom
   makeScopePublic(scope)
   legalPages(scope, context.settings)
   deletionPage(scope, context)
+  appLinks(scope, context.settings)
 }

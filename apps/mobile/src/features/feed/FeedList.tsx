@@ -19,6 +19,7 @@ import {
   useNow,
   VehiclePlate,
 } from '../../ui'
+import { BrowserPushOffer } from '../notifications/BrowserPush'
 import { OrderRow } from '../orders'
 import { StatusNotice } from '../verification/StatusNotice'
 import { FeedRow } from './FeedRow'
@@ -60,7 +61,12 @@ function NoOrders({ profile: { status, online } }: { profile: ProviderProfile })
       label: t('feed.empty.action'),
       onPress: () => navigation.navigate('Verification', { step: 'terms' }),
     }
-    return <EmptyState icon={Radar} title={t('feed.empty.title')} message={t('feed.empty.message')} action={action} />
+    return (
+      <>
+        <BrowserPushOffer awaiting="orders" />
+        <EmptyState icon={Radar} title={t('feed.empty.title')} message={t('feed.empty.message')} action={action} />
+      </>
+    )
   }
   const title = t('feed.locked.title')
   if (status === 'approved') return <EmptyState icon={Lock} title={title} message={t('feed.locked.offline')} />

@@ -1,39 +1,48 @@
-import { isUnderWay, type Notification, type Order } from '@cargo/domain'
+import { isUnderWay, type Notification, type NotificationType, type Order } from '@cargo/domain'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { readCached } from '../../data'
+import { useLanguage } from '../../i18n'
 import { openRoute } from '../../navigation/open'
 import { navigationRef } from '../../navigation/routes'
 import { push } from '../../platform/push/push'
 import { showToast } from '../../platform/toast/toast'
-import { getUser, realtime, whileSignedIn } from '../../session'
+import { getUser, realtime, updateUser, useConfig, whileSignedIn } from '../../session'
 import { Inbox } from './Inbox'
 import { registerForPush } from './registerForPush'
 
 function openScreen({ type, role, orderId }: Notification['data']): void {
+  // At a cold start the saved role may look right, though another device has changed it since.
+  if (getUser()?.activeRole === role) void updateUser({ activeRole: role }).catch(() => {})
   if (orderId) void openRoute(role, type === 'message' ? 'Chat' : 'Order', { orderId })
   else if (type === 'report') void openRoute(role, 'Tabs', { screen: 'Reports' })
   else
     void openRoute(role, 'Tabs', { screen: ({ client: 'Home', provider: 'Work', moderator: 'Queue' } as const)[role] })
 }
 
-/** A chat and a list of offers show their own news, and a driver on a job needs the screen. */
+const SHOWN_BY_ORDER: NotificationType[] = ['newOffer', 'offerAccepted', 'status', 'cancelled', 'expired', 'delayed']
+
+/** A chat and an order show their own news, and a driver on a job needs the screen. */
 function isNeedless({ type, orderId }: Notification['data']): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
   const shownId = (route?.params as { orderId?: string } | undefined)?.orderId
   if (route?.name === 'Chat') return type === 'message' && shownId === orderId
   if (route?.name !== 'Order') return false
-  if (type === 'newOffer') return shownId === orderId
+  if (SHOWN_BY_ORDER.includes(type)) return shownId === orderId
   const shown = readCached<Order>(['order', shownId])
   return type === 'newOrder' && shown?.viewer === 'provider' && isUnderWay(shown.status)
 }
 
 // The next person to hold the phone must not read them.
-whileSignedIn(() => () => void push.dismissAll().catch(() => {}))
+whileSignedIn(() => () => void push.leave().catch(() => {}))
 
 /** Turns pushes and socket events into toasts, and taps on pushes into screens. */
 export function Notifications(): null {
-  useEffect(registerForPush, [])
+  const config = useConfig()
+  const webPushKey = push.browser && config?.webPushKey
+  const language = useLanguage()
+  // Registering again also renames Android's channels.
+  useEffect(() => registerForPush(webPushKey), [webPushKey, language])
 
   useEffect(() => {
     const inbox = new Inbox({

@@ -8,8 +8,20 @@ import { revalidate, useAction } from '../../data'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { api } from '../../session'
-import { Button, columnStyle, confirm, ErrorState, LoadingState, Plate, Screen, Stack, useNow } from '../../ui'
+import {
+  Button,
+  columnStyle,
+  confirm,
+  ErrorState,
+  LoadingState,
+  Plate,
+  Screen,
+  Stack,
+  scrolling,
+  useNow,
+} from '../../ui'
 import { AnotherVehicleButton } from '../newOrder/AnotherVehicleButton'
+import { BrowserPushOffer } from '../notifications/BrowserPush'
 import { nameOf, OrderExit, OrderSummary, useOffers } from '../orders'
 import { NoOffersPrompt } from './NoOffersPrompt'
 import { OfferRow } from './OfferRow'
@@ -31,7 +43,9 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
   const pending = offers?.filter(({ status }) => status === 'pending') ?? []
   const cheapest = soleBest(pending, 'price')
   const nearest = order.isBooking ? undefined : soleBest(pending, 'etaMin')
-  const isOverdue = offers && pending.length === 0 && now - Date.parse(order.createdAt) >= TIMES.noOfferPrompt
+  // New terms get their own half hour.
+  const waited = now - Date.parse(order.editedAt ?? order.createdAt)
+  const isOverdue = offers && pending.length === 0 && waited >= TIMES.noOfferPrompt
 
   const accept = useAction(async ({ id }: Offer) => {
     await api.acceptOffer({ params: { id } })
@@ -52,6 +66,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
     <>
       <WaitingSign order={order} offerCount={pending.length} />
       {isOverdue && <NoOffersPrompt order={order} />}
+      {offers && pending.length === 0 && <BrowserPushOffer awaiting="offers" />}
       {!offers && (error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />)}
     </>
   )
@@ -76,6 +91,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
   return (
     <Screen back scroll={false} title={t('offers.title')} subtitle={t(`vehicle.${order.vehicleKind}`)}>
       <FlatList
+        {...scrolling}
         data={pending}
         contentContainerStyle={[columnStyle, { paddingBottom: useSafeAreaInsets().bottom }]}
         ListHeaderComponent={header}

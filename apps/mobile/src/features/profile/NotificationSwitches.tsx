@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useAction } from '../../data'
 import { updateUser } from '../../session'
 import { Section, SwitchRow } from '../../ui'
+import { BrowserPushRow } from '../notifications/BrowserPush'
 
 type Setting = keyof NotificationSettings
 
@@ -31,6 +32,7 @@ export function NotificationSwitches({ user }: { user: User }): ReactElement {
   const settings: Setting[] = user.roles.includes('provider') ? ['newOrders', ...shared] : shared
   return (
     <Section rows title={t('profile.notifications.title')}>
+      <BrowserPushRow />
       {settings.map((setting) => (
         <SettingSwitch key={setting} setting={setting} saved={user.notifications[setting]} />
       ))}

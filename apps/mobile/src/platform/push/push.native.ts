@@ -55,5 +55,5 @@ export const push: Push = {
     }
   },
 
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  leave: () => Notifications.dismissAllNotificationsAsync(),
 }

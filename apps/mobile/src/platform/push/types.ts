@@ -1,3 +1,5 @@
+import type { WebPushSubscription } from '@cargo/domain'
+
 /** A push as the system hands it over. Its data is not yet checked. */
 export interface PushMessage {
   title: string
@@ -17,12 +19,18 @@ export interface PushSetup {
   channelNames: { orders: string; default: string }
   /** Whether the system's question may be shown. */
   mayAsk: boolean
+  /** The server's public key, to which a browser subscribes. */
+  webPushKey?: string
 }
+
+export type PushPermission = 'unsupported' | 'notAsked' | 'denied' | 'granted'
 
 export interface Push {
   /** The token to give the server, or null without permission. Rejects when the push service cannot be reached. */
-  getToken(setup: PushSetup): Promise<string | null>
+  getToken(setup: PushSetup): Promise<string | WebPushSubscription | null>
+  /** Only in a browser, which asks from a tap and never from `getToken`. */
+  browser?: { readPermission(): Promise<PushPermission>; ask(): Promise<unknown> }
   listen(listener: PushListener): () => void
-  /** Takes this app's notifications off the screen. */
-  dismissAll(): Promise<void>
+  /** Takes this app's notifications off the screen, and ends a browser's subscription. */
+  leave(): Promise<void>
 }
