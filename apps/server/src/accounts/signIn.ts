@@ -32,9 +32,10 @@ export async function requestCode(
   const { phoneHash } = source
   const code = String(randomInt(1_000_000)).padStart(6, '0')
   const codeHash = context.hash('code', phone + code)
-  const eventId = await transact(context, async (tx) => {
+  const { eventId, earlier } = await transact(context, async (tx) => {
     await context.engine.lockName(tx.db, 'sign-in codes')
-    const retryAfterMs = ((await findCode(tx, phoneHash))?.sentAt ?? 0) + TIMES.codeResend - tx.now
+    const earlier = await findCode(tx, phoneHash)
+    const retryAfterMs = (earlier?.sentAt ?? 0) + TIMES.codeResend - tx.now
     if (retryAfterMs > 0) throw new Refusal('resend_too_soon', { retryAfterMs })
     await enforceCodeLimits(tx, source)
     await tx.db
@@ -42,19 +43,23 @@ export async function requestCode(
       .values({ phoneHash, codeHash, sentAt: tx.now })
       .onConflict((conflict) => conflict.column('phoneHash').doUpdateSet({ codeHash, sentAt: tx.now }))
       .execute()
-    return countSignInEvent(tx, 'code', source)
+    return { earlier, eventId: await countSignInEvent(tx, 'code', source) }
   })
   try {
     await context.sendSms({ to: phone, text: translate(request.language, 'sms.code', { code }) })
   } catch (error) {
     // The relay's address can hold its password, so only the kind of failure is logged.
     context.log.error({ reason: String(error).replace(/https?:\S+/g, '…') }, 'could not send a sign-in code')
-    // The person may try again at once. The attempt still counts for the network and the day: it may have been billed.
-    await context.db
-      .deleteFrom('signInCodes')
-      .where('phoneHash', '=', phoneHash)
-      .where('codeHash', '=', codeHash)
-      .execute()
+    // The person may try again at once, or use the earlier code, whose text may only be late.
+    const unsent = { phoneHash, codeHash }
+    const undo = earlier
+      ? context.db
+          .updateTable('signInCodes')
+          .set(earlier)
+          .where((row) => row.and(unsent))
+      : context.db.deleteFrom('signInCodes').where((row) => row.and(unsent))
+    await undo.execute()
+    // The attempt still counts for the network and the day: it may have been billed.
     await context.db.updateTable('signInEvents').set({ phoneHash: null }).where('id', '=', eventId).execute()
     throw new Refusal('sms_failed')
   }

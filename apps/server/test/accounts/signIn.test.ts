@@ -136,6 +136,16 @@ test('when the relay fails, the person is told and may try again at once', async
   expect(await outcome(market.signIn(PHONE))).toBe('ok')
 })
 
+test('a resend that fails at the relay leaves the earlier code working', async ({ market }) => {
+  await ask(market)
+  market.moveClock(MINUTE)
+  market.outside.relayStatus = 503
+  expect([await outcome(ask(market)), await outcome(ask(market))]).toEqual(['sms_failed', 'sms_failed'])
+  market.logs.splice(0)
+  const body = { phone: PHONE, code: market.codeFor(PHONE) }
+  expect(await outcome(market.anonymous.verifyCode({ body }))).toBe('ok')
+})
+
 const BASIC = `Basic ${btoa('AC123:se cret')}`
 const TEXT = expect.stringMatching(/^\d{6} is your /)
 
