@@ -38,11 +38,14 @@ export function userView(user: UserRow, settings: Settings): User {
   }
 }
 
-/** Starts each write. One person's writes then run one after another, and none follows their deletion. */
+/** Starts each write. One person's writes then run one after another, and none follows their deletion or suspension. */
 export async function lockCaller(tx: Transaction, caller: Caller, role?: 'client' | 'provider'): Promise<UserRow> {
   const query = tx.db.selectFrom('users').selectAll().where('id', '=', caller.id)
   const user = await tx.context.engine.lockRows(query).executeTakeFirst()
   if (!user || user.deletionRequestedAt !== null) throw new Refusal('not_signed_in')
+  // A query of its own, so that it sees a suspension that committed while this write waited for the lock.
+  const suspension = tx.db.selectFrom('suspensions').select('userId').where('phoneHash', '=', user.phoneHash)
+  if (await suspension.executeTakeFirst()) throw new Refusal('not_signed_in')
   if (role && !(role === 'client' ? user.isClient : user.isProvider)) throw new Refusal('role_required')
   return user
 }

@@ -83,8 +83,8 @@ export function resolveReport(context: Context, caller: Caller, id: string, verd
     if (report.verdict === null) {
       if (verdict.suspend) await suspend(tx, caller, { userId: report.accusedId, phoneHash: report.accusedPhoneHash })
       // A client's report on their own job holds nothing of the provider's to hide.
-      if (verdict.hideContent && report.content !== '')
-        await SUBJECTS[report.subject].hide(tx, caller, report.subjectId)
+      const isAboutConduct = report.subject === 'order' && report.content === ''
+      if (verdict.hideContent && !isAboutConduct) await SUBJECTS[report.subject].hide(tx, caller, report.subjectId)
       const photos = await db.deleteFrom('reportPhotos').where('reportId', '=', id).returning('fileId').execute()
       await releaseFiles(
         tx,

@@ -1,3 +1,5 @@
+import { once } from 'node:events'
+import { request } from 'node:http'
 import { DAY } from '@cargo/domain'
 import { expect } from 'vitest'
 import { outcome, test } from '../fixtures'
@@ -114,4 +116,25 @@ test('an open report holds erasure up for less than 30 days', async ({ market })
   await market.pass(29.5 * DAY)
   expect(await storedName()).toBe('')
   expect(await market.db.selectFrom('reports').selectAll().execute()).toEqual([])
+})
+
+test('a photo can be hidden again, when its owner has no name left', async ({ market }) => {
+  const { client, provider } = await market.job()
+  await resolve(market, await report(client, 'user', provider), { hideContent: true })
+  await provider.api.updateMe({ body: { photoUrl: await provider.upload() } })
+  await resolve(market, await report(client, 'user', provider), { hideContent: true })
+  expect(await provider.api.getMe()).toMatchObject({ photoUrl: null })
+})
+
+test('a write that was on its way during a suspension is refused', async ({ market }) => {
+  const { client, provider } = await market.job()
+  const headers = {
+    authorization: `Bearer ${(await client.tokens()).sessionToken}`,
+    'content-type': 'application/json',
+  }
+  const slow = request(`${market.url}/me`, { method: 'PATCH', headers })
+  slow.write('{"name":')
+  await resolve(market, await report(provider, 'user', client), { suspend: true })
+  const [response] = await once(slow.end('"An insult"}'), 'response')
+  expect(response.resume().statusCode).toBe(401)
 })
