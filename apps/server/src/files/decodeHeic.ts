@@ -10,8 +10,8 @@ export interface Pixels {
   data: Uint8ClampedArray
 }
 
-/** Above an iPhone's 48 megapixels. The whole picture has to fit in memory, so this is lower than for other photos. */
-const MOST_PIXELS = 50_000_000
+/** Above an iPhone's 48 megapixels. The limit for any picture whose decoder holds all of it in memory. */
+export const MOST_PIXELS_AT_ONCE = 50_000_000
 const TIMEOUT_MS = 60_000
 
 const DECODER = `
@@ -24,7 +24,7 @@ require(workerData.library).all({ buffer: workerData.bytes }).then(async ([image
 /** sharp cannot decode HEIC. This decoder takes seconds and never gives memory back, so each photo gets a thread. */
 export async function decodeHeic(bytes: Buffer): Promise<Pixels> {
   const library = createRequire(import.meta.url).resolve('heic-decode')
-  const workerData = { library, bytes, mostPixels: MOST_PIXELS }
+  const workerData = { library, bytes, mostPixels: MOST_PIXELS_AT_ONCE }
   const worker = new Worker(DECODER, { eval: true, execArgv: [], workerData, stdout: true, stderr: true })
   try {
     const [pixels] = (await once(worker, 'message', { signal: AbortSignal.timeout(TIMEOUT_MS) })) as [Pixels | null]

@@ -1,8 +1,9 @@
+import { SECOND } from '@cargo/domain'
 import { fileTypeFromBuffer } from 'file-type'
 import pLimit from 'p-limit'
 import type { Sharp } from 'sharp'
 import { Refusal } from '../infra/refusal'
-import { decodeHeic } from './decodeHeic'
+import { decodeHeic, MOST_PIXELS_AT_ONCE } from './decodeHeic'
 
 export interface PreparedUpload {
   contentType: string
@@ -19,7 +20,26 @@ const PHOTO_SIDE = 2048
 const THUMBNAIL_SIDE = 320
 
 /** Decoding is what takes memory, so only this many photos are decoded at once. */
-const inTurn = pLimit(2)
+const decoders = pLimit(2)
+/** Photos can arrive faster than they are decoded, and wait in memory. */
+const MOST_WAITING_BYTES = 400_000_000
+let waitingBytes = 0
+
+function inTurn(original: Buffer, decode: () => Promise<PreparedUpload>): Promise<PreparedUpload> {
+  if (waitingBytes + original.length > MOST_WAITING_BYTES)
+    throw new Refusal('rate_limited', { retryAfterMs: 10 * SECOND })
+  waitingBytes += original.length
+  return decoders(decode).finally(() => {
+    waitingBytes -= original.length
+  })
+}
+
+/** Only a plain JPEG or PNG is shrunk a few rows at a time. A progressive one of 1 MB can unpack to 800. */
+async function withinMemory(image: Sharp): Promise<Sharp> {
+  const { width, height, format, isProgressive } = await image.metadata()
+  if ((isProgressive || format === 'webp') && width * height > MOST_PIXELS_AT_ONCE) throw new Refusal('image_too_large')
+  return image
+}
 
 const shrink = (image: Sharp, side: number): Promise<Buffer> =>
   image
@@ -37,7 +57,8 @@ function refuseUndecodable(error: Error): never {
 async function preparePhoto(original: Buffer, isHeic: boolean): Promise<PreparedUpload> {
   const { default: sharp } = await import('sharp')
   async function open(): Promise<Sharp> {
-    if (!isHeic) return sharp(original, { limitInputPixels: MOST_PIXELS, failOn: 'error', autoOrient: true })
+    if (!isHeic)
+      return withinMemory(sharp(original, { limitInputPixels: MOST_PIXELS, failOn: 'error', autoOrient: true }))
     const { width, height, data } = await decodeHeic(original)
     return sharp(data, { raw: { width, height, channels: 4 } })
   }
@@ -51,7 +72,7 @@ async function preparePhoto(original: Buffer, isHeic: boolean): Promise<Prepared
 export async function prepareUpload(bytes: Buffer): Promise<PreparedUpload> {
   const mime = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime ?? ''
   const isHeic = HEIC_TYPES.includes(mime)
-  if (isHeic || PHOTO_TYPES.includes(mime)) return inTurn(() => preparePhoto(bytes, isHeic))
+  if (isHeic || PHOTO_TYPES.includes(mime)) return inTurn(bytes, () => preparePhoto(bytes, isHeic))
   if (mime !== 'application/pdf') throw new Refusal('unsupported_file')
   if (!bytes.includes('%%EOF')) throw new Refusal('damaged_file')
   return { contentType: mime, bytes }
