@@ -48,6 +48,7 @@ test("the longest message fits the service's 4,096 bytes", async ({ market }) =>
 
 test.for([
   ['a 503', () => 503],
+  ['a 429', () => 429],
   ['a 400', () => 400],
   ['MessageRateExceeded', errorAnswer('MessageRateExceeded')],
   ['InvalidCredentials', errorAnswer('InvalidCredentials')],
@@ -159,4 +160,16 @@ test("a phone that changes hands gets nothing of its last owner's, even what was
   await second.provider.api.signOut()
   await second.client.say(second.order, 'After sign-out')
   expect(await delivered(market)).toEqual([])
+})
+
+test('the server stops while the push service hangs, and sends the push once it is back', async ({ market }) => {
+  const { say } = await chatWithDevice(market)
+  const { answerPush } = market.outside
+  const asked = new Promise((resolve) => {
+    market.outside.answerPush = () => new Promise(() => resolve())
+  })
+  await say('Hello')
+  await asked
+  await market.restart(() => Object.assign(market.outside, { answerPush }))
+  expect(await delivered(market, 30 * SECOND)).toMatchObject([{ body: 'Hello' }])
 })
