@@ -46,12 +46,22 @@ const region = await Gazetteer.from({
       ['12 микрорайон', '5'],
       ['улица 8 Марта', '8 20'],
       ['улица Исхакова', '3'],
+      ['улица Сатпаева', '76'],
+      ['улица Байтурсынова', '68'],
     ]),
     ...streetsOf(COPENHAGEN, [
       ['Sølvgade', '4 4C'],
       ['Gråbrødre Torv', '1'],
       ['Hauptstraße', '9'],
+      ['Sønder Boulevard', '20 31-35'],
     ]),
+    {
+      kind: 'street',
+      names: ['улица Жарокова'],
+      town: 1,
+      ...{ lat: 43.25, lng: 76.9475 },
+      lines: [packPoints([43.2437, 43.2555].map((lat) => ({ lat, lng: 76.9475 })))],
+    },
     { kind: 'city', names: ['Алматы'], lat: 43.24, lng: 76.94, people: 2_000_000 },
     { kind: 'district', names: ['Медеу'], town: 1, lat: 43.2, lng: 76.98 },
     { kind: 'place', names: ['Magnum'], town: 1, lat: 43.2504, lng: 76.94 },
@@ -224,4 +234,33 @@ test.each([
   [0, -140, 'pin', '0.00000, -140.00000'],
 ])('the local geocoder names %d, %d by its %s', async (lat, lng, kind, formatted) => {
   expect(await createLocalGeocoder(() => gazetteers).reverse(lat, lng)).toMatchObject({ formatted, kind, lat, lng })
+})
+
+test.each([
+  ['Сәтбаев көшесі 76', ALMATY, 'улица Сатпаева, 76, Алматы'],
+  ['Байтұрсынұлы 68', ALMATY, 'улица Байтурсынова, 68, Алматы'],
+  ['пр абая 31 дробь 1', ALMATY, 'проспект Абая, 31/1, Алматы'],
+  ['пр абая 45 уг. Жарокова', ALMATY, 'проспект Абая, 45, Алматы'],
+  ['f,fz 45', ALMATY, 'проспект Абая, 45, Алматы'],
+  ['Sdr. Boulevard 20', COPENHAGEN, 'Sønder Boulevard 20, København'],
+  ['Sønder Boulevard 33', COPENHAGEN, 'Sønder Boulevard 31-35, København'],
+  ['Sønder Boulevard 32', COPENHAGEN, 'Sønder Boulevard, København'],
+  ['Sølvgade 4, Bât. B', COPENHAGEN, 'Sølvgade 4, København'],
+])('%s is read as locals mean it', (text, near, label) => {
+  expect(labels(text, near)[0]).toBe(label)
+})
+
+test.each(['абая угол жарокова', 'Абая-Жарокова', 'на пересечении пр. Абая и ул. Жарокова', 'abaya / zharokova'])(
+  '%s is the point where the two streets cross',
+  (text) => {
+    expect(suggest(text, ALMATY)[0]).toMatchObject({
+      formatted: 'проспект Абая / улица Жарокова, Алматы',
+      lat: expect.closeTo(43.25, 3),
+      lng: expect.closeTo(76.9475, 3),
+    })
+  },
+)
+
+test('streets that do not meet have no crossroads', () => {
+  expect(labels('жандосова угол жарокова', ALMATY).join()).not.toContain('/')
 })

@@ -7,9 +7,9 @@ import { forEachInSlices } from './pace'
 import { hasCyrillic } from './spelling'
 import type { Word } from './words'
 
-const CELL_DEGREES = 0.005
+export const CELL_DEGREES = 0.005
 /** A line is filed at points this far apart. */
-const LINE_STEP_KM = 0.2
+export const LINE_STEP_KM = 0.2
 
 export const housePoints = (entry: GazetteerEntry): Point[] => unpackPoints(entry.houses?.points ?? [])
 

@@ -39,6 +39,15 @@ export function readHouse(tokens: Token[], used: number): HouseReading[] {
 
 export const extraNumberCost = (token: Token): number => (isPostcode(token) ? COST.missingMinorWord : COST.extraNumber)
 
+/** One building can have several numbers on its side of the street, as in "31-33". */
+function isInRange(range: string, key: string): boolean {
+  const [first = 0, last = 0] = range.split('-').map(Number)
+  const wanted = Number(key)
+  return (
+    first <= wanted && wanted <= last && (wanted - first) % 2 === 0 && (last - first) % 2 === 0 && last - first <= 10
+  )
+}
+
 /** The house with this key, as an index into a street's numbers. */
 export function findHouse(numbers: string[], key: string): { index: number; cost: number } | undefined {
   const digits = /^\d*/.exec(key)?.[0] ?? ''
@@ -51,7 +60,8 @@ export function findHouse(numbers: string[], key: string): { index: number; cost
     if (theirs === key) return { index, cost: 0 }
     if (byLook(theirs) === byLook(key)) lookalike = index
   }
-  return lookalike === undefined ? undefined : { index: lookalike, cost: COST.lookalikeLetter }
+  const index = lookalike ?? numbers.findIndex((number) => number.includes('-') && isInRange(number, key))
+  return index < 0 ? undefined : { index, cost: COST.lookalikeLetter }
 }
 
 /** The house whose number is closest, on the same side of the street if it can be. */

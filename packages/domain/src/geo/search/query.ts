@@ -21,11 +21,13 @@ const MAX_CHARACTERS = 200
 const MAX_TOKENS = 14
 
 const INSIDE =
-  'квартира|кв|kvartira|kv|патер|pater|офис|оф|ofis|подъезд|этаж|кабат|flat|apartment|apt|unit|suite|office|floor'
+  'квартира|кв|kvartira|kv|патер|pater|офис|оф|ofis|подъезд|этаж|кабат|flat|apartment|apt|unit|suite|office|floor|appt|etage'
 const START = '(^|[ ,.;(\\d-])'
 const FLAT_THEN_NUMBER = new RegExp(`${START}(?:${INSIDE})[ .#]*\\d+(?:${LETTER}(?!${LETTER}))?`, 'g')
 const NUMBER_THEN_FLAT = new RegExp(`(\\d.*[ ,])\\d+[ .-]*(?:${INSIDE})(?!${LETTER})`)
 const UNFINISHED_FLAT = new RegExp(`(\\d${LETTER}?[ ,]+)(?:${INSIDE})[ .]*$`)
+const BLOCK = new RegExp(`(\\d.*[ ,])(?:batiment|bat|block|блок)[ .]+(?:\\d+|${LETTER})(?!${LETTER})`)
+const CORNER = /(^|[ ,.(])(?:на )?(?:уг(?:ол|лу)?|пересечени[еи]|перекрест(?:ок|ке)|corner of)[ .]+|[ ,]киылысы/g
 const CITY_ABBREVIATION = new RegExp(`(^|[ ,])г\\. ?(?=${LETTER}{3})`, 'g')
 const HOUSE_THEN_NUMBER = /(^|[ ,.])(?:дом|д|dom|house|уи)[ .]*(?=\d)/g
 const NUMBER_THEN_HOUSE = /(\d[\d/a-zа-я]*)[ -]*уи(?![а-я])/g
@@ -36,12 +38,15 @@ function withoutFlat(text: string): string {
   const once = (typed: string): string => typed.replace(FLAT_THEN_NUMBER, '$1,')
   return once(once(text))
     .replace(NUMBER_THEN_FLAT, '$1,')
+    .replace(BLOCK, '$1,')
     .replace(UNFINISHED_FLAT, '$1')
     .replace(/(\d.*)# ?\d+[a-z]?/, '$1,')
 }
 
 function otherSoundOf({ plain, sound }: Word): string {
   if (/^\d/.test(plain)) return sound
+  // The Kazakh form of a surname: "Байтұрсынұлы" for "Байтурсынова".
+  if (/.{4}улы$/.test(plain)) return soundOf(plain.replace(/улы$/, 'ова'))
   if (plain.includes('j')) return soundOf(plain.replace(/j/g, 'zh'))
   return /ж|zh/.test(plain) ? soundOf(plain.replace(/д?ж|d?zh/g, 'j')) : sound
 }
@@ -49,6 +54,7 @@ function otherSoundOf({ plain, sound }: Word): string {
 /** Cuts typed text into words, leaving out the flat, entrance and floor. */
 export function parseQuery(text: string): Token[] {
   const typed = withoutFlat(normalise(text.slice(0, MAX_CHARACTERS).replace(/\s+/g, ' ')))
+    .replace(CORNER, ',')
     .replace(CITY_ABBREVIATION, '$1,')
     .replace(NUMBER_THEN_HOUSE, `,${HOUSE_MARK}$1,`)
     .replace(HOUSE_THEN_NUMBER, `$1,${HOUSE_MARK}`)
@@ -65,3 +71,10 @@ export function parseQuery(text: string): Token[] {
     return { ...word, otherSound: otherSoundOf(word), likeTypes, isUnfinished }
   })
 }
+
+const LATIN_KEYS = "qwertyuiop[]asdfghjkl;'zxcvbnm,.`"
+const RUSSIAN_KEYS = 'йцукенгшщзхъфывапролджэячсмитьбюё'
+
+/** What the same keys would have typed in the Russian layout: "f,fz" is "абая". */
+export const inRussianLayout = (text: string): string =>
+  text.toLowerCase().replace(/[^\d ]/g, (key) => RUSSIAN_KEYS[LATIN_KEYS.indexOf(key)] ?? key)

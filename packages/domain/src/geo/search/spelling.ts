@@ -19,6 +19,7 @@ const SAME_SOUNDS: [RegExp, string][] = [
   [/[cq]/g, 'k'],
   [/x/g, 'ks'],
   [/ph/g, 'f'],
+  [/tb/g, 'tp'],
   [/([gt])h/g, '$1'],
   [/[yj]/g, 'i'],
   [/i+e/g, 'e'],

@@ -2,10 +2,11 @@ import { rulerFrom } from '../flatEarth'
 import type { GazetteerEntry } from '../gazetteerData'
 import type { FoundPlace } from '../geocoder'
 import type { Point } from '../point'
+import { findCrossroads } from './crossroads'
 import { type Gazetteer, housePoints } from './Gazetteer'
 import { closestHouse } from './houseNumber'
 import { formatPoint, pastedPoint } from './pastedPoint'
-import { parseQuery } from './query'
+import { inRussianLayout, parseQuery } from './query'
 import { type Candidate, rankCandidates } from './rankCandidates'
 import { reversePlace } from './reversePlace'
 import { identityOf } from './words'
@@ -47,8 +48,18 @@ export function suggestPlaces(gazetteers: Gazetteer[], text: string, near?: Poin
     return [{ formatted: isAddress ? formatted : formatPoint(pin), ...pin, kind: 'pin', approximate: false }]
   }
   if (/^\s*https?:\/\//i.test(text)) return []
-  const ranked = withoutRepeats(rankCandidates(gazetteers, parseQuery(text), near))
-  const found = new Map<string, FoundPlace>()
+  const found = searchText(gazetteers, text, near)
+  const retyped = inRussianLayout(text)
+  if (found.length > 0 || retyped === text.toLowerCase()) return found
+  // A guess about the keyboard is not worth a far town.
+  return searchText(gazetteers, retyped, near).filter(({ kind }) => kind !== 'city')
+}
+
+function searchText(gazetteers: Gazetteer[], text: string, near: Point | undefined): FoundPlace[] {
+  const tokens = parseQuery(text)
+  const ranked = withoutRepeats(rankCandidates(gazetteers, tokens, near))
+  const crossroads = findCrossroads(tokens, ranked)
+  const found = new Map<string, FoundPlace>(crossroads && [[crossroads.formatted.toLowerCase(), crossroads]])
   for (const candidate of ranked) {
     const namesItFirst = (other: Candidate): boolean =>
       gazetteers.indexOf(other.gazetteer) < gazetteers.indexOf(candidate.gazetteer) &&

@@ -19,6 +19,7 @@ const alone = (pattern: string): RegExp => new RegExp(`(^|[ ,.;(\\d])(?:${patter
 /** Brings the ways to write one thing to a single form, before the text is cut into words. */
 const REWRITES: [RegExp, string][] = [
   [new RegExp(`(\\d)(?:-?(?:st|nd|rd|th|er|ere|eme|ая|ыи|ии|ои|го|ши|шы|ya|aya)|-[яи])(?!${LETTER})`, 'g'), '$1'],
+  [/(\d) *дробь *(?=\d)/g, '$1/'],
   [/(\d[a-zа-я]?) *[/\\\u2044] *(?=[\da-zа-я])/g, '$1/'],
   [/(\d[a-zа-я]?),? *(?:корпус|корп|к|korpus|korp|k)\.? ?(?=\d{1,2}(?!\d))/g, '$1/'],
   [/(\d)(?:-([a-zа-я])| (bis|ter))(?![a-zа-я])/g, '$1$2$3'],
@@ -29,6 +30,11 @@ const REWRITES: [RegExp, string][] = [
   [alone('к-си'), '$1 кошеси'],
   [alone('пр-д'), '$1 проезд'],
   [alone('мк?р?-о?н|м-рн|ш[/.] ?а|(?:шагын|ыкшам) ауданы?|(?:shag|yksha)[a-z]+ audany?'), '$1 мкр'],
+  // Danish. The dot or space shows that the word is finished.
+  [alone('gl(?=[. ])'), '$1gammel'],
+  [alone('kgs(?=[. ])'), '$1kongens'],
+  [alone('ndr(?=[. ])'), '$1nordre'],
+  [alone('sdr(?=[. ])'), '$1sonder'],
 ]
 
 export const normalise = (text: string): string =>
