@@ -1,3 +1,4 @@
+import { formatPhone } from '@cargo/domain'
 import UserX from 'lucide-react-native/icons/user-x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -14,7 +15,7 @@ export function SuspendedScreen({ phone, onBack }: { phone: string; onBack(): vo
     </>
   )
   return (
-    <Screen title={phone} onBack={onBack} footer={footer}>
+    <Screen title={formatPhone(phone)} onBack={onBack} footer={footer}>
       <EmptyState icon={UserX} title={t('safety.suspended.title')} message={t('safety.suspended.message')} />
     </Screen>
   )

@@ -1,4 +1,5 @@
 import type { ReportCase } from '@cargo/domain'
+import { formatPhone } from '@cargo/domain'
 import Phone from 'lucide-react-native/icons/phone'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -18,7 +19,7 @@ function Account({ person, children }: { person: ReportCase['reporter']; childre
         <Text variant="strong">{name}</Text>
         {phone && (
           <Text selectable variant="caption" color="inkMuted">
-            {phone}
+            {formatPhone(phone)}
           </Text>
         )}
         {children}

@@ -1,4 +1,5 @@
 import type { Suspension } from '@cargo/domain'
+import { formatPhone } from '@cargo/domain'
 import UserCheck from 'lucide-react-native/icons/user-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -27,7 +28,7 @@ function SuspensionRow({ account }: { account: Suspension }): ReactElement {
   return (
     <Row
       title={name}
-      subtitle={account.phone ?? undefined}
+      subtitle={formatPhone(account.phone)}
       trailing={
         <Button
           compact
