@@ -1,99 +1,170 @@
-import { AxeBuilder } from '@axe-core/playwright'
 import { DROPOFF } from '@cargo/server/testing'
-import { expect, test } from './support'
+import { test } from './support'
+import { LONG_NAME, tourOf } from './support/tour'
 
-const LONG_NAME = 'Northern Heavy Lifting and Long-Distance Haulage Partnership No. 12'
-
-async function inspect(phone, screen, ready) {
-  await expect(ready.first()).toBeVisible()
-  const { violations } = await new AxeBuilder({ page: phone.page }).analyze()
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`))
-  expect.soft(serious, screen).toEqual([])
-  await phone.page.screenshot({ path: test.info().outputPath(`${screen}.png`) })
+const READERS = {
+  'English, light': { language: 'en', colorScheme: 'light', width: 320 },
+  'English, dark': { language: 'en', colorScheme: 'dark', width: 320 },
+  Russian: { language: 'ru', colorScheme: 'dark', width: 320 },
+  Kazakh: { language: 'kk', colorScheme: 'light', width: 320 },
+  'Russian at 200%': { language: 'ru', colorScheme: 'light', width: 360, textScale: 2 },
 }
 
-async function visit(phone, screens) {
-  for (const [screen, [path, ready]] of Object.entries(screens)) {
-    await phone.open(path)
-    await inspect(phone, screen, ready)
+async function wayIn(market, { t, inspect, phoneFor }) {
+  const phone = await phoneFor(null)
+  await inspect(phone, 'sign-in', phone.button(t('signIn.getCode')))
+  const number = market.newPhone()
+  await phone.field(t('signIn.phone')).fill(number)
+  await phone.button(t('signIn.getCode')).click()
+  await inspect(phone, 'code', phone.field(t('signIn.code')))
+  await phone.field(t('signIn.code')).fill(market.codeFor(number))
+  await phone.field(t('signIn.welcome.name')).fill(LONG_NAME)
+  await phone.radio(new RegExp(`^${t('common.role.provider')}`)).click()
+  await inspect(phone, 'welcome', phone.field(t('signIn.welcome.name')))
+  await phone.button(t('signIn.continue')).click()
+  await inspect(phone, 'verification', phone.radio(t('vehicle.crane')))
+
+  const applicant = await phoneFor(await market.pendingProvider())
+  await inspect(applicant, 'feed-locked', applicant.text(t('feed.locked.title')))
+  await applicant.button(t('feed.locked.pending.action')).click()
+  await applicant.button(t('verification.next')).click()
+  await inspect(applicant, 'verification-terms', applicant.text(t('verification.radiusHint')))
+  await applicant.button(t('verification.next')).click()
+  await inspect(applicant, 'verification-documents', applicant.text(t('verification.documentsNote')))
+}
+
+async function moderation(market, { t, inspect, visit, phoneFor }) {
+  const applicant = await market.pendingProvider({ name: LONG_NAME })
+  const { order } = await market.job()
+  const phone = await phoneFor(await market.moderator())
+  await visit(phone, {
+    queue: ['queue', phone.text(LONG_NAME)],
+    jobs: ['jobs', phone.button(new RegExp(t('vehicle.crane')))],
+    job: [`orders/${order.id}`, phone.button(t('moderation.job.complete.open'))],
+    profile: ['profile', phone.button(t('profile.signOut.action'))],
+    application: [`applications/${applicant.id}`, phone.button(t('moderation.approve'))],
+  })
+  await phone.button(t('moderation.reject')).click()
+  await inspect(phone, 'rejection', phone.button(t('moderation.rejection.confirm')))
+}
+
+/** A finished job, an open order with an offer, and another driver's job, all of one client. */
+async function busyDay(market) {
+  const client = await market.client({ name: LONG_NAME })
+  const provider = await market.provider({ name: LONG_NAME })
+  const done = await market.job({ client, provider, pricingMode: 'shift', shiftCount: 10, clientPrice: 10_000_000 })
+  await provider.advance(done.order, 'enRoute', 'loading', 'completed')
+  const open = await client.order()
+  await provider.offer(open, 25_000)
+  const running = await market.job({ client, vehicleKind: 'van', dropoff: DROPOFF })
+  await running.provider.say(running.order, 'Which gate should I use?')
+  return { client, provider, done, open, running }
+}
+
+async function ordering(market, { t, like, inspect, visit, phoneFor }) {
+  const { client, done, open, running } = await busyDay(market)
+  const phone = await phoneFor(client)
+  await inspect(phone, 'home', phone.button(t('home.newOrder')))
+  await phone.button(t('home.newOrder')).click()
+  await phone.radio(t('newOrder.later')).click()
+  await phone.radio(t('newOrder.mode.shift')).click()
+  await inspect(phone, 'new-order', phone.button(t('newOrder.post')))
+  await phone.button(new RegExp(`^${t('newOrder.dropoff')}`)).click()
+  await phone.field(t('places.search')).fill('Industrial')
+  await inspect(phone, 'place-search', phone.text(t('places.kind.street')))
+  await phone.button(t('places.onMap')).click()
+  await inspect(phone, 'place-on-map', phone.button(t('places.confirm')))
+
+  await visit(phone, { offers: [`orders/${open.id}`, phone.button(like('offers.acceptFrom'))] })
+  await phone.button(like('offers.acceptFrom')).click()
+  await inspect(phone, 'accept', phone.button(t('offers.confirmAccept')))
+  await visit(phone, { 'active-order': [`orders/${running.order.id}`, phone.button(t('orders.call'))] })
+  await phone.button(t('orders.cancel.open')).click()
+  await inspect(phone, 'cancel', phone.button(t('orders.cancel.confirm')))
+  await visit(phone, {
+    history: ['orders', phone.button(new RegExp(t('status.completed')))],
+    'past-order': [`orders/${done.order.id}`, phone.button(t('history.postAgain'))],
+    review: [`orders/${done.order.id}/review`, phone.button(t('review.send'))],
+    chat: [`orders/${running.order.id}/chat`, phone.text('Which gate')],
+  })
+  await phone.goOffline()
+  await phone.button(t('chat.quick.comingOut')).click()
+  await inspect(phone, 'chat-offline', phone.text(t('chat.waiting')))
+}
+
+async function working(market, { t, inspect, visit, phoneFor }) {
+  const { provider, done, open, running } = await busyDay(market)
+  const phone = await phoneFor(provider)
+  await inspect(phone, 'feed', phone.button(/Industrial Street/))
+  await visit(phone, { 'order-detail': [`orders/${open.id}`, phone.text(open.description)] })
+  await phone.button(t('orderDetail.change')).click()
+  await inspect(phone, 'offer-form', phone.button(t('orderDetail.form.send')))
+  await visit(phone, {
+    earnings: ['earnings', phone.text(/100.000.000/)],
+    'job-done': [`orders/${done.order.id}`, phone.text(t('activeJob.done.collect'))],
+    'provider-profile': ['profile', phone.button(t('profile.edit'))],
+  })
+  await phone.button(t('profile.edit')).click()
+  await inspect(phone, 'edit-profile', phone.button(t('common.save')))
+  const onJob = await phoneFor(running.provider, { path: `orders/${running.order.id}` })
+  await inspect(onJob, 'active-job', onJob.button(t('activeJob.next.enRoute')))
+}
+
+async function safety(market, { t, like, inspect, visit, phoneFor }) {
+  const { client, provider, order } = await market.job({ provider: await market.provider({ name: LONG_NAME }) })
+  const { id: subjectId } = await provider.say(order, 'Pay double')
+  await provider.say(order, 'I am waiting')
+  const phone = await phoneFor(client, { path: `orders/${order.id}/chat` })
+  await phone.button(like('safety.moreAboutMessage')).last().click()
+  await inspect(phone, 'safety-menu', phone.button(t('safety.block.action')))
+  await phone.button(t('safety.report.action.message')).click()
+  await phone.radio(t('safety.reasons.fraud')).click()
+  await inspect(phone, 'report-form', phone.button(t('safety.report.send')))
+  await phone.button(t('safety.report.send')).click()
+  await inspect(phone, 'report-sent', phone.button(t('common.done')))
+  await phone.button(t('safety.block.action')).click()
+  await inspect(phone, 'block', phone.button(t('safety.block.confirm')))
+  await phone.button(t('safety.block.confirm')).click()
+  const report = await client.api.createReport({ body: { subject: 'message', subjectId, reason: 'Fraud' } })
+  await client.api.createReport({ body: { subject: 'user', subjectId: provider.id, reason: 'Never came' } })
+
+  const moderator = await phoneFor(await market.moderator())
+  await visit(moderator, {
+    reports: ['reports', moderator.text('Never came')],
+    report: [`reports/${report.id}`, moderator.button(t('moderation.verdict.dismiss.action'))],
+  })
+  await moderator.button(t('moderation.verdict.suspend.action')).click()
+  await moderator.page.getByRole('switch').click()
+  await inspect(moderator, 'suspend', moderator.button(t('moderation.verdict.suspend.confirm')))
+  await moderator.button(t('moderation.verdict.suspend.confirm')).click()
+  await moderator.tab(t('common.tab.Reports')).click()
+  await moderator.radio(t('moderation.reports.list.suspended')).click()
+  await inspect(moderator, 'suspensions', moderator.button(like('moderation.suspensions.restoreNamed')))
+  await visit(phone, {
+    'chat-blocked': [`orders/${order.id}/chat`, phone.button(t('safety.unblock.action'))],
+    blocked: ['blocked', phone.button(like('safety.unblock.named'))],
+  })
+
+  const stranger = await phoneFor(null)
+  await stranger.field(t('signIn.phone')).fill(provider.phone)
+  await stranger.button(t('signIn.getCode')).click()
+  await stranger.field(t('signIn.code')).waitFor()
+  await stranger.field(t('signIn.code')).fill(market.codeFor(provider.phone))
+  await inspect(stranger, 'suspended', stranger.button(t('safety.suspended.contact')))
+  for (const page of ['terms', 'contact', 'delete-account']) {
+    await stranger.page.goto(`/${page}`)
+    await inspect(stranger, page, stranger.page.getByRole('heading'))
   }
 }
+
+const TOURS = { 'the way in': wayIn, moderation, ordering, working, safety }
 
 // Each test loads many screens.
 test.slow()
 
-for (const colorScheme of ['light', 'dark']) {
-  const small = { colorScheme, viewport: { width: 320, height: 640 } }
-
-  test(`axe finds nothing serious on the way in and a moderator's screens, ${colorScheme}`, async ({
-    market,
-    phoneOf,
-  }) => {
-    const stranger = await phoneOf(null, small)
-    await inspect(stranger, 'sign-in', stranger.button('Get code'))
-    const number = market.newPhone()
-    await stranger.field('Phone number').fill(number)
-    await stranger.button('Get code').click()
-    await inspect(stranger, 'code', stranger.field('Code'))
-    await stranger.field('Code').fill(market.codeFor(number))
-    await stranger.field('Your name').fill(LONG_NAME)
-    await stranger.page.getByRole('radio', { name: /^Provider/ }).click()
-    await inspect(stranger, 'welcome', stranger.field('Your name'))
-    await stranger.button('Continue').click()
-    await inspect(stranger, 'verification', stranger.page.getByRole('radio', { name: 'Crane' }))
-
-    const applicant = await market.pendingProvider({ name: LONG_NAME })
-    const { order } = await market.job()
-    const phone = await phoneOf(await market.moderator(), small)
-    await visit(phone, {
-      queue: ['queue', phone.text(LONG_NAME)],
-      application: [`applications/${applicant.id}`, phone.button('Approve')],
-      jobs: ['jobs', phone.button(/Crane/)],
-      job: [`orders/${order.id}`, phone.button('Complete job')],
-      profile: ['profile', phone.button('Sign out')],
-    })
-  })
-
-  test(`axe finds nothing serious on a client's and a provider's screens, ${colorScheme}`, async ({
-    market,
-    phoneOf,
-  }) => {
-    const client = await market.client({ name: LONG_NAME })
-    const provider = await market.provider({ name: LONG_NAME })
-    const done = await market.job({ client, provider, pricingMode: 'shift', shiftCount: 10, clientPrice: 10_000_000 })
-    await provider.advance(done.order, 'enRoute', 'loading', 'completed')
-    const open = await client.order()
-    await provider.offer(open, 25_000)
-    const running = await market.job({ client, vehicleKind: 'van', dropoff: DROPOFF })
-    await running.provider.say(running.order, 'Which gate should I use?')
-
-    const phone = await phoneOf(client, small)
-    await visit(phone, {
-      home: ['map', phone.button('New order')],
-      'new-order': ['new-order', phone.button('Post order')],
-      offers: [`orders/${open.id}`, phone.button(/^Accept/)],
-      'active-order': [`orders/${running.order.id}`, phone.button('Call')],
-      history: ['orders', phone.button(/Completed/)],
-      'past-order': [`orders/${done.order.id}`, phone.button('Post again')],
-      review: [`orders/${done.order.id}/review`, phone.button('Send review')],
-      chat: [`orders/${running.order.id}/chat`, phone.text('Which gate')],
-    })
-    await phone.goOffline()
-    await phone.button('I am coming out').click()
-    await inspect(phone, 'chat-offline', phone.text('Waiting for signal'))
-
-    const driver = await phoneOf(provider, small)
-    await visit(driver, {
-      feed: ['work', driver.button(/Industrial Street/)],
-      'order-detail': [`orders/${open.id}`, driver.text(open.description)],
-      earnings: ['earnings', driver.text('100,000,000')],
-      'provider-profile': ['profile', driver.button('Edit name and photo')],
-    })
-    await driver.button('Edit name and photo').click()
-    await inspect(driver, 'edit-profile', driver.button('Save'))
-    const onJob = await phoneOf(running.provider, { ...small, path: `orders/${running.order.id}` })
-    await inspect(onJob, 'active-job', onJob.button('Set off'))
-  })
+for (const [reader, settings] of Object.entries(READERS)) {
+  for (const [name, walk] of Object.entries(TOURS)) {
+    test(`${reader}: every screen of ${name} is accessible and fits`, ({ market, phoneOf }) =>
+      walk(market, tourOf(phoneOf, settings)))
+  }
 }

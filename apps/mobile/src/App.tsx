@@ -1,11 +1,12 @@
 import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
-import { type ReactElement, useEffect } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { DataProvider, stayConnected, useOnline, useStore } from './data'
 import { SignInScreen } from './features/signIn/SignInScreen'
 import { WelcomeScreen } from './features/signIn/WelcomeScreen'
 import { UpdateScreen } from './features/update/UpdateScreen'
+import { loadText } from './i18n'
 import { AppNavigator } from './navigation/AppNavigator'
 import { CrashBoundary } from './navigation/CrashBoundary'
 import { ToastHost } from './platform/toast/ToastHost'
@@ -32,6 +33,8 @@ function Session(): ReactElement | null {
 
 export function App(): ReactElement {
   const [fontLoaded, fontError] = useFonts(FONTS)
+  const [hasText, setHasText] = useState(false)
+  useEffect(() => void loadText().then(() => setHasText(true)), [])
   useEffect(stayConnected, [])
   return (
     <>
@@ -39,7 +42,7 @@ export function App(): ReactElement {
         <StatusBar style="light" />
         <AboveKeyboard>
           <OfflineFrame online={useOnline()}>
-            <CrashBoundary>{fontLoaded || fontError ? <Session /> : null}</CrashBoundary>
+            <CrashBoundary>{hasText && (fontLoaded || fontError) ? <Session /> : null}</CrashBoundary>
           </OfflineFrame>
         </AboveKeyboard>
         <ConfirmHost />

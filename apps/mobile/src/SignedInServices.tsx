@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { AccountLanguage } from './features/language/AccountLanguage'
 import { Notifications } from './features/notifications/Notifications'
 import { SafetyDialog } from './features/safety/SafetyDialog'
 import { Tracking } from './features/tracking/Tracking'
@@ -7,6 +8,7 @@ import { Tracking } from './features/tracking/Tracking'
 export function SignedInServices(): ReactElement {
   return (
     <>
+      <AccountLanguage />
       <Tracking />
       <Notifications />
       <SafetyDialog />

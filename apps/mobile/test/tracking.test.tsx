@@ -1,8 +1,10 @@
 /** @withServer */
 import { MINUTE, SECOND } from '@cargo/domain'
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { gps } from 'expo-location'
+import { tray } from 'expo-notifications'
 import { Linking, Platform } from 'react-native'
+import { chooseLanguage } from '../src/i18n'
 import { signOut } from '../src/session'
 import {
   allowLocation,
@@ -151,4 +153,13 @@ test('signing out stops the task, and a reading that was on its way is not sent'
   pass(10 * SECOND)
   await gps.report(north(0.1))
   expect(batches()).toHaveLength(sent)
+})
+
+test("a new language reaches the account, Android's notice and its channels", async () => {
+  const provider = await startOnDuty()
+  await act(() => chooseLanguage('kk'))
+  await until(async () => (await provider.api.getMe()).language === 'kk')
+  await until(() => gps.task.options.foregroundService.notificationTitle === 'Геолокация жіберілуде')
+  if (Platform.OS === 'android') await until(() => tray.channels.orders.name === 'Жаңа тапсырыстар')
+  await act(() => chooseLanguage('en'))
 })

@@ -1,4 +1,5 @@
 export * from './accounts/dataExport'
+export * from './accounts/formatPhone'
 export * from './accounts/notification'
 export * from './accounts/signIn'
 export * from './accounts/user'

@@ -22,13 +22,12 @@ import { en as update } from '../features/update/text/en'
 import { en as uploads } from '../features/uploads/text/en'
 import { en as verification } from '../features/verification/text/en'
 import { en as map } from '../platform/map/text/en'
-import { common, unit } from './common'
+import { en as general } from './text/en'
 
 /** Each feature's text, under the feature's name. */
 export const en = {
   ...sharedText.en,
-  common,
-  unit,
+  ...general,
   history,
   profile,
   chat,

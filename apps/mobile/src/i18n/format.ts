@@ -1,14 +1,17 @@
-import { DAY, describePrice, formatMoney, HOUR, type Language, MINUTE, pickLanguage } from '@cargo/domain'
-import { DateTime, Duration } from 'luxon'
-import { useTranslation } from 'react-i18next'
+import { DAY, describePrice, formatMoney, HOUR, type Language, MINUTE } from '@cargo/domain'
+import { DateTime, Duration, Info } from 'luxon'
 import { serverNow } from '../data/clock'
-import { i18n, localeOf } from './instance'
+import { type DateStyle, writeDate } from './calendar'
+import { i18n, localeOf, useLanguage } from './instance'
 
 /** An ISO time, or milliseconds. */
 type Moment = string | number
 
+/** An old phone lacks the newer zones, such as Asia/Qostanay, and then its own stands in. */
+export const knownZone = (zone: string | undefined): string =>
+  zone && Info.normalizeZone(zone).isValid ? zone : 'system'
+
 export interface Format {
-  locale: string
   number(value: number): string
   rating(average: number): string
   money(amount: number, currency: string): string
@@ -17,10 +20,11 @@ export interface Format {
   distance(km: number): string
   weight(kg: number): string
   minutes(minutes: number): string
-  /** These three use the phone's zone unless given one; an order's times take the order's. */
+  /** These four use the phone's zone unless given one; an order's times take the order's. */
   time(moment: Moment, zone?: string): string
   date(moment: Moment, zone?: string): string
   dateTime(moment: Moment, zone?: string): string
+  calendar(moment: Moment, style: DateStyle, zone?: string): string
   ago(moment: Moment, now: number): string
   stopwatch(ms: number): string
 }
@@ -39,20 +43,15 @@ function createFormat(language: Language): Format {
   const decimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })
   const tenths = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 })
   const number = (value: number): string => decimal.format(value)
-  const at = (moment: Moment, zone?: string): DateTime => DateTime.fromMillis(millisOf(moment), { zone, locale })
+  const at = (moment: Moment, zone?: string): DateTime =>
+    DateTime.fromMillis(millisOf(moment), { zone: knownZone(zone), locale })
   const time: Format['time'] = (moment, zone) => at(moment, zone).toLocaleString(DateTime.TIME_SIMPLE)
-  const date: Format['date'] = (moment, zone) => {
-    const day = at(moment, zone)
-    const isThisYear = day.year === at(serverNow(), zone).year
-    return day.toLocaleString({
-      day: 'numeric',
-      month: 'short',
-      ...(isThisYear ? { weekday: 'short' } : { year: 'numeric' }),
-    })
-  }
+  const calendar: Format['calendar'] = (moment, style, zone) => writeDate(at(moment, zone), style, language)
+  const date: Format['date'] = (moment, zone) =>
+    calendar(moment, at(moment, zone).year === at(serverNow(), zone).year ? 'dayOfWeek' : 'dayOfYear', zone)
   return {
-    locale,
     number,
+    calendar,
     time,
     date,
     rating: (average) => tenths.format(average),
@@ -97,4 +96,4 @@ export function formatFor(language: Language): Format {
   return format
 }
 
-export const useFormat = (): Format => formatFor(pickLanguage(useTranslation().i18n.language))
+export const useFormat = (): Format => formatFor(useLanguage())

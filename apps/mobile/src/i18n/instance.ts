@@ -1,9 +1,11 @@
 import { ApiError, NetworkError } from '@cargo/client'
-import { DEFAULT_LANGUAGE, type Language, pickLanguage } from '@cargo/domain'
+import { DEFAULT_LANGUAGE, LANGUAGES, type Language, pickLanguage } from '@cargo/domain'
 import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
-import { initReactI18next } from 'react-i18next'
-import { en } from './en'
+import { initReactI18next, useTranslation } from 'react-i18next'
+import { saved } from '../platform/cache/saved'
+import { languages } from '../platform/languages/languages'
+import type { en } from './en'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,22 +13,55 @@ declare module 'i18next' {
   }
 }
 
+/** The choice belongs to the device, so it outlasts a sign-out. */
+const CHOICE_KEY = 'language'
+
 const phoneTags = (): string[] => getLocales().map(({ languageTag }) => languageTag)
 
+/** The latest choice, whose text may still be on its way. */
+let wanted = pickLanguage([saved.read<string>(CHOICE_KEY), ...phoneTags()].join())
+
 export const i18n = createInstance({
-  lng: pickLanguage(phoneTags().join()),
+  lng: wanted,
   fallbackLng: DEFAULT_LANGUAGE,
-  resources: { en: { translation: en } } satisfies Record<Language, unknown>,
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => {
+      const catalogue = languages.catalogues[language]
+      return [language, 'text' in catalogue ? { translation: catalogue.text } : {}]
+    }),
+  ),
   initAsync: false,
   // React shows the result as text, never as markup.
   interpolation: { escapeValue: false },
 })
 void i18n.use(initReactI18next).init()
 
+async function show(language: Language): Promise<void> {
+  const catalogue = languages.catalogues[language]
+  if ('fetch' in catalogue) i18n.addResourceBundle(language, 'translation', await catalogue.fetch())
+  if (language !== wanted) return
+  await i18n.changeLanguage(language)
+  languages.announce?.(language)
+}
+
+/** Call it once Expo has started, which brings the web's loader. If the text cannot be fetched, English stands in. */
+export const loadText = (): Promise<void> => show(wanted).catch(() => {})
+
+/** Rejects, and changes nothing, when the language's text cannot be fetched. */
+export async function chooseLanguage(language: Language): Promise<void> {
+  wanted = language
+  await show(language)
+  saved.write(CHOICE_KEY, currentLanguage())
+}
+
 export const currentLanguage = (): Language => pickLanguage(i18n.language)
+
+export const useLanguage = (): Language => pickLanguage(useTranslation().i18n.language)
 
 /** The phone's own variant of a language, such as `en-GB`, which decides how dates and numbers are written. */
 export function localeOf(language: Language): string {
+  // Chromium has no Kazakh formats. Numbers, money and the clock are written as in Russian.
+  if (language === 'kk') return 'ru-KZ'
   const tag = phoneTags().find((candidate) => candidate.split('-')[0] === language)
   // Some systems add endings that `Intl` refuses, as in "en-US@posix".
   return tag?.match(/^[a-z]+-[A-Z]{2}\b/)?.[0] ?? language

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Footer } from './Screen'
 import { scrolling } from './scrolling'
+import { useLargeText } from './textScale'
 import { makeStyles, radius, space, useIsWide } from './theme'
 
 type Stop = 'peek' | 'half' | 'full'
@@ -22,7 +23,7 @@ export interface SheetCover {
 }
 
 interface SheetProps {
-  /** Always in view, and the place to drag by. */
+  /** The place to drag by. Always in view, unless text is large. */
   header?: ReactNode
   footer?: ReactNode
   initial?: Stop
@@ -57,6 +58,8 @@ export function Sheet({
   const styles = useStyles()
   const { t } = useTranslation()
   const wide = useIsWide()
+  // Pinned, a header in large text would leave no room for the rest.
+  const headerScrolls = useLargeText() && scroll
   const insets = useSafeAreaInsets()
   const [stop, setStop] = useState(initial)
   const [room, setRoom] = useState(0)
@@ -91,12 +94,15 @@ export function Sheet({
               <View style={styles.grip} />
             </Pressable>
           )}
-          {header}
+          {!headerScrolls && header}
         </View>
         <Animated.View style={wide ? styles.fill : { height, overflow: 'hidden' }}>
           {scroll ? (
             <ScrollView {...scrolling}>
-              <View onLayout={measure(setContent)}>{children}</View>
+              <View onLayout={measure(setContent)}>
+                {headerScrolls && header}
+                {children}
+              </View>
             </ScrollView>
           ) : (
             children

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native'
+import { scaled } from './textScale'
 import { type ColorName, SIGN_FONT, useTheme } from './theme'
 
 const variants = StyleSheet.create({
@@ -16,7 +17,13 @@ const variants = StyleSheet.create({
 export type TextVariant = keyof typeof variants
 
 /** Text that is large already grows less with the phone's text size, so that its words stay whole. */
-const LARGEST_SCALE: Partial<Record<TextVariant, number>> = { display: 1.2, title: 1.5, figure: 1.5, button: 1.5 }
+const LARGEST_SCALE: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.5,
+  figure: 1.5,
+  button: 1.5,
+  label: 1.6,
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -27,11 +34,12 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'ink', center, heading, style, ...rest }: TextProps): ReactElement {
   const { colors } = useTheme()
+  const largest = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? LARGEST_SCALE[variant])
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
-      maxFontSizeMultiplier={LARGEST_SCALE[variant]}
-      style={[variants[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={largest}
+      style={scaled([variants[variant], { color: colors[color] }, center && { textAlign: 'center' }, style], largest)}
       {...rest}
     />
   )

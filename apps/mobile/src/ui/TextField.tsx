@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native'
 import { Icon } from './Icon'
 import { Stack } from './Stack'
 import { Text } from './Text'
+import { scaled } from './textScale'
 import { makeStyles, radius, SIGN_FONT, space, useTheme } from './theme'
 
 const KEYPADS = {
@@ -11,6 +12,9 @@ const KEYPADS = {
   number: { inputMode: 'numeric', autoComplete: 'off' },
   code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
 } satisfies Record<string, TextInputProps>
+
+/** Figures start large, and a whole phone number has to fit. */
+const LARGEST_FIGURE_SCALE = 1.4
 
 export interface TextFieldProps extends TextInputProps {
   label: string
@@ -30,6 +34,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const styles = useStyles()
   const { colors } = useTheme()
   const [focused, setFocused] = useState(false)
+  const largest = keypad ? LARGEST_FIGURE_SCALE : undefined
   return (
     <Stack gap="xs">
       {!hideLabel && (
@@ -46,7 +51,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           cursorColor={colors.ink}
           {...(keypad && KEYPADS[keypad])}
           {...input}
-          style={[styles.input, keypad && styles.figures, input.multiline && styles.multiline, style]}
+          maxFontSizeMultiplier={largest}
+          style={scaled([styles.input, keypad && styles.figures, input.multiline && styles.multiline, style], largest)}
           onFocus={(event) => {
             setFocused(true)
             onFocus?.(event)

@@ -1,10 +1,13 @@
 import { createInstance } from 'i18next'
 import { en } from './en'
+import { kk } from './kk'
+import { ru } from './ru'
 
-export const sharedText = { en }
+export const sharedText = { en, kk, ru }
 export type Language = keyof typeof sharedText
 export const LANGUAGES = Object.keys(sharedText) as [Language, ...Language[]]
 export const DEFAULT_LANGUAGE: Language = 'en'
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', kk: 'Қазақша', ru: 'Русский' }
 
 type Leaves<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string ? Key : `${Key}.${Leaves<Tree[Key]>}`

@@ -1,6 +1,5 @@
 import type { Order } from '@cargo/domain'
 import { useRoute } from '@react-navigation/native'
-import { DateTime } from 'luxon'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
@@ -12,13 +11,12 @@ import { OrderRow, useOrders } from '../orders'
 /** A client's orders or a provider's jobs, by the month in which they were posted. */
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation()
-  const { locale } = useFormat()
+  const format = useFormat()
   const navigation = useAppNavigation()
   const isTab = useRoute().name !== 'History'
   const role = useUser().activeRole === 'provider' ? 'provider' : 'client'
   const list = useOrders({ role })
-  const monthOf = (order: Order | undefined): string | undefined =>
-    order && DateTime.fromISO(order.createdAt, { locale }).toLocaleString({ month: 'long', year: 'numeric' })
+  const monthOf = (order: Order | undefined): string | undefined => order && format.calendar(order.createdAt, 'month')
   const newOrder = { label: t('history.newOrder'), onPress: () => navigation.navigate('NewOrder') }
   return (
     <Screen title={t(`history.${role}.title`)} back={!isTab} scroll={false}>

@@ -1,4 +1,5 @@
 import type { ProviderProfile } from '@cargo/domain'
+import { formatPhone } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
@@ -11,7 +12,7 @@ export function Applicant({ application }: { application: ProviderProfile }): Re
   const { name, vehicleKind, tripRateFrom, currency } = application
   const region = { city: application.regionCity, radius: format.distance(application.regionRadiusKm) }
   const facts = [
-    ['phone', application.phone],
+    ['phone', formatPhone(application.phone)],
     ['capacity', format.weight(application.capacityKg)],
     ['shiftRate', format.money(application.shiftRate, currency)],
     ['tripRate', tripRateFrom === null ? null : format.money(tripRateFrom, currency)],

@@ -1,4 +1,4 @@
-import { isHeld, type Order, optionalReasonSchema } from '@cargo/domain'
+import { formatPhone, isHeld, type Order, optionalReasonSchema } from '@cargo/domain'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -90,7 +90,7 @@ export function JobScreen({ order }: { order: Order }): ReactElement {
               <PartyCard order={order} side={side} />
               {/* Written out, since a desk computer cannot dial. */}
               <Stack row wrap gap="md">
-                <Text selectable>{order[side].phone}</Text>
+                <Text selectable>{formatPhone(order[side].phone)}</Text>
                 <Stack grow style={{ minWidth: 120 }}>
                   <ContactButtons order={order} side={side} />
                 </Stack>

@@ -2,7 +2,7 @@ import { VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
-import { FieldError, Stack, Text, VehicleIcon } from '../../ui'
+import { FieldError, Stack, Text, useFontScale, VehicleIcon } from '../../ui'
 import { Tile } from './Tile'
 
 interface KindPickerProps {
@@ -14,7 +14,8 @@ interface KindPickerProps {
 
 export function KindPicker({ label, value, error, onChange }: KindPickerProps): ReactElement {
   const { t } = useTranslation()
-  const { width, fontScale } = useWindowDimensions()
+  const { width } = useWindowDimensions()
+  const fontScale = useFontScale()
   const flexBasis = width / fontScale < 240 ? '45%' : width / fontScale < 350 ? '30%' : '22%'
   return (
     <Stack gap="xs">

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useMemo } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { serverNow } from '../../data'
-import { useFormat } from '../../i18n'
+import { knownZone, useFormat } from '../../i18n'
 import { FieldError, fieldMessage, Segmented, Stack, Text, useNow } from '../../ui'
 import type { OrderFormState } from './orderValues'
 import { bookableDays, dayOf, keepClockTime, moveToDay, slotsOn, tomorrowMorning } from './startTime'
@@ -22,16 +22,12 @@ function DayAndTime({ start, zone, onChange }: DayAndTimeProps): ReactElement {
   const day = dayOf(start, zone)
   const days = useMemo(
     () =>
-      bookableDays(zone, now).map((value) => {
-        const date = DateTime.fromMillis(value, { zone, locale: format.locale })
-        const above = date.toLocaleString({ weekday: 'short' })
-        return {
-          value,
-          label: format.date(value, zone),
-          above,
-          text: date.toLocaleString({ day: 'numeric', month: 'short' }),
-        }
-      }),
+      bookableDays(zone, now).map((value) => ({
+        value,
+        label: format.date(value, zone),
+        above: format.calendar(value, 'weekday', zone),
+        text: format.calendar(value, 'day', zone),
+      })),
     [zone, now, format],
   )
   const slots = useMemo(() => slotsOn(day, zone, now), [day, zone, now])
@@ -63,9 +59,9 @@ export function StartField({ form, zone }: { form: OrderFormState; zone: string 
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control: form.control, name: 'scheduledAt' })
   const start = field.value
-  const shownZone = zone ?? 'system'
+  const shownZone = knownZone(zone)
   useEffect(() => {
-    const moved = start && zone ? keepClockTime(start, zone) : start
+    const moved = start && zone ? keepClockTime(start, knownZone(zone)) : start
     if (moved !== start) form.setValue('scheduledAt', moved)
   }, [form, start, zone])
   return (

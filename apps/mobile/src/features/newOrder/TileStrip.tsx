@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react'
-import { ScrollView, useWindowDimensions } from 'react-native'
-import { space, Text } from '../../ui'
+import { ScrollView } from 'react-native'
+import { space, Text, useFontScale } from '../../ui'
 import { Tile } from './Tile'
 
 interface TileStripProps<Value> {
@@ -15,7 +15,7 @@ const TILE_WIDTH = 88
 /** A row of large choices that slides sideways, and opens at the chosen one. */
 export function TileStrip<Value>({ label, options, value, onChange }: TileStripProps<Value>): ReactElement {
   const scroller = useRef<ScrollView>(null)
-  const width = TILE_WIDTH * Math.min(1.5, Math.max(1, useWindowDimensions().fontScale))
+  const width = TILE_WIDTH * Math.min(1.5, Math.max(1, useFontScale()))
   const chosenAt = options.findIndex((option) => option.value === value)
   // Half a tile shows before it, as a sign that the row goes on.
   const openAtChosen = (): void =>

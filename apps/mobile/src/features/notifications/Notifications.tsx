@@ -27,7 +27,8 @@ function isNeedless({ type, orderId }: Notification['data']): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
   const shownId = (route?.params as { orderId?: string } | undefined)?.orderId
   if (route?.name === 'Chat') return type === 'message' && shownId === orderId
-  if (route?.name !== 'Order') return false
+  // Review opens on the same news, and may get there before the notification.
+  if (route?.name !== 'Order' && route?.name !== 'Review') return false
   if (SHOWN_BY_ORDER.includes(type)) return shownId === orderId
   const shown = readCached<Order>(['order', shownId])
   return type === 'newOrder' && shown?.viewer === 'provider' && isUnderWay(shown.status)

@@ -1,4 +1,5 @@
 import type { Order, Party } from '@cargo/domain'
+import { formatPhone } from '@cargo/domain'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import Phone from 'lucide-react-native/icons/phone'
 import type { ReactElement } from 'react'
@@ -16,7 +17,7 @@ type Side = 'client' | 'provider'
 export const otherSide = (order: Order): Side => (order.viewer === 'client' ? 'provider' : 'client')
 
 export async function call(phone: string): Promise<void> {
-  if (!(await dial(phone))) showToast({ title: i18n.t('orders.cannotCall'), message: phone })
+  if (!(await dial(phone))) showToast({ title: i18n.t('orders.cannotCall'), message: formatPhone(phone) })
 }
 
 interface PersonAvatarProps {

@@ -1,4 +1,4 @@
-import type { Role } from '@cargo/domain'
+import { formatPhone, type Role } from '@cargo/domain'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Truck from 'lucide-react-native/icons/truck'
@@ -9,6 +9,7 @@ import { openRoute } from '../../navigation/open'
 import { ROLE_TABS, useAppNavigation } from '../../navigation/routes'
 import { choosableRoles, switchRole, useUser } from '../../session'
 import { Icon, Row, Screen, Section, Segmented, Stack, space, Text } from '../../ui'
+import { LanguageSwitch } from '../language/LanguageSwitch'
 import { PersonAvatar } from '../orders'
 import { AboutRows } from './AboutRows'
 import { AccountRows } from './AccountRows'
@@ -36,9 +37,9 @@ export function ProfileScreen(): ReactElement {
         <Text variant="title" numberOfLines={2}>
           {user.name}
         </Text>
-        <Text color="inkMuted">{user.phone}</Text>
+        <Text color="inkMuted">{formatPhone(user.phone)}</Text>
       </Row>
-      <Stack style={{ paddingHorizontal: space.lg }}>
+      <Stack gap="lg" style={{ paddingHorizontal: space.lg }}>
         <Section title={t('profile.role')}>
           <Segmented
             label={t('profile.role')}
@@ -47,6 +48,9 @@ export function ProfileScreen(): ReactElement {
             disabled={changeRole.disabled || changeRole.busy}
             onChange={changeRole.run}
           />
+        </Section>
+        <Section title={t('common.language')}>
+          <LanguageSwitch />
         </Section>
       </Stack>
       {user.activeRole === 'provider' && (

@@ -1,5 +1,5 @@
 import { hasCode } from '@cargo/client'
-import { codeEntrySchema, SECOND } from '@cargo/domain'
+import { codeEntrySchema, formatPhone, SECOND } from '@cargo/domain'
 import SquareTerminal from 'lucide-react-native/icons/square-terminal'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -68,7 +68,7 @@ export function CodeStep({ sent: { phone, resendAt }, onResent, onBack }: CodeSt
         keypad="code"
         autoFocus
         label={t('signIn.code')}
-        hint={t('signIn.sentTo', { phone })}
+        hint={t('signIn.sentTo', { phone: formatPhone(phone) })}
         style={{ fontSize: 34, letterSpacing: 8, textAlign: 'center' }}
         onChangeText={onTyped}
         onSubmitEditing={() => submit()}

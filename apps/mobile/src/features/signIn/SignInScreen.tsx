@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useAction } from '../../data'
 import { api, signIn, useConfig } from '../../session'
 import { Button, Column, FormField, Screen, Section, Stack, useSchemaForm } from '../../ui'
+import { LanguageSwitch } from '../language/LanguageSwitch'
 import { Agreement } from './Agreement'
 import { CodeStep } from './CodeStep'
 import { Masthead } from './Masthead'
@@ -51,6 +52,7 @@ export function SignInScreen(): ReactElement {
     >
       <Masthead />
       <Column pad gap="xl">
+        <LanguageSwitch />
         {config?.demo && <DemoSignIn />}
         <FormField
           control={form.control}

@@ -1,4 +1,4 @@
-import { type Role, type User, userChangesSchema } from '@cargo/domain'
+import { formatPhone, type Role, type User, userChangesSchema } from '@cargo/domain'
 import Package from 'lucide-react-native/icons/package'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Truck from 'lucide-react-native/icons/truck'
@@ -65,7 +65,7 @@ export function WelcomeScreen({ user }: { user: User }): ReactElement {
   return (
     <Screen
       title={t('signIn.welcome.title')}
-      subtitle={user.phone}
+      subtitle={formatPhone(user.phone)}
       onBack={signOut}
       footer={<Button label={t('signIn.continue')} busy={save.busy} disabled={save.disabled} onPress={submit} />}
     >

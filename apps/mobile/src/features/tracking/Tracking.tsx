@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { useCached } from '../../data'
+import { useLanguage } from '../../i18n'
 import { realtime, useUser } from '../../session'
 import { useDemoDrive } from '../demo/useDemoDrive'
 import { fetchDuty } from './duty'
@@ -14,9 +15,11 @@ export function Tracking(): null {
   const access = useLocationAccess()
   const isKnown = duty !== undefined && access !== 'checking'
   const isWanted = duty?.isOn === true && isUsable(access, 'provider')
+  const language = useLanguage()
   useAccessChecks()
   useDemoDrive(duty?.job)
 
+  // Starting again also rewords Android's notice.
   useEffect(() => {
     if (!isKnown) return
     if (!isWanted) return void stopReporting()
@@ -28,7 +31,7 @@ export function Tracking(): null {
       returns.remove()
       stopListening()
     }
-  }, [isKnown, isWanted])
+  }, [isKnown, isWanted, language])
 
   return null
 }

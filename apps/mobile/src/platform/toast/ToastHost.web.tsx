@@ -1,19 +1,19 @@
 import { Toaster } from 'burnt/web'
 import type { ReactElement } from 'react'
 import { radius, space, TARGET, useTheme } from '../../ui/theme'
+import { BROWSER_SCALE } from '../fontScale/fontScale'
 
-const BACK_BUTTON = TARGET + space.xs
+const BELOW_HEADER = TARGET + 2 * space.sm + space.xs
 
-/** Toasts lie over the title and let taps through, so that they never stand between a thumb and a button. */
+/** Toasts lie below the header and let taps through, so that they never stand between a thumb and a button. */
 export function ToastHost(): ReactElement {
   const { colors, dark } = useTheme()
   const style = {
-    width: `min(356px, 100vw - ${BACK_BUTTON + space.xs}px)`,
     padding: `${space.sm}px ${space.md}px`,
     minHeight: TARGET,
     fontFamily: 'Roboto, Helvetica, Arial, sans-serif',
     gap: space.md,
-    fontSize: 15,
+    fontSize: 15 * Math.min(BROWSER_SCALE, 1.5),
     color: colors.ink,
     background: colors.surface,
     border: `2px solid ${colors.ink}`,
@@ -24,8 +24,8 @@ export function ToastHost(): ReactElement {
     <Toaster
       position="top-center"
       theme={dark ? 'dark' : 'light'}
-      offset={space.sm}
-      mobileOffset={{ top: space.xs, left: BACK_BUTTON }}
+      offset={BELOW_HEADER}
+      mobileOffset={{ top: BELOW_HEADER, left: space.sm, right: space.sm }}
       visibleToasts={1}
       toastOptions={{ style }}
     />

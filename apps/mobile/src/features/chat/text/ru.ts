@@ -1,0 +1,21 @@
+export const ru = {
+  title: 'Чат',
+  message: 'Сообщение',
+  send: 'Отправить',
+  sending: 'Отправка…',
+  waiting: 'Ждём связи',
+  sendAgain: 'Повторить',
+  discard: 'Удалить',
+  mine: 'Вы, {{time}}: {{text}}',
+  theirs: '{{name}}, {{time}}: {{text}}',
+  empty: { title: 'Сообщений пока нет', message: 'Договоритесь о въезде, этаже и о том, кто встречает.' },
+  closed: 'Чат закрыт. Он работает с выбора исполнителя и ещё сутки после завершения заказа.',
+  quick: {
+    whereAreYou: 'Вы где?',
+    comingOut: 'Выхожу',
+    callMe: 'Позвоните мне',
+    onMyWay: 'Уже еду',
+    arrived: 'Я на месте',
+    late: 'Немного опаздываю',
+  },
+} as const

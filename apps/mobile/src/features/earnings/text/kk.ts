@@ -1,0 +1,10 @@
+export const kk = {
+  title: 'Табыс',
+  note: 'Бұл ақшаны клиенттерден тікелей аласыз. Комиссия жоқ.',
+  thisWeek: 'Осы апта',
+  lastWeek: 'Өткен апта',
+  week: '{{from}} – {{to}}',
+  jobs_one: '{{count}} жұмыс',
+  jobs_other: '{{count}} жұмыс',
+  empty: { title: 'Әзірге табыс жоқ', message: 'Орындаған әр жұмысыңыз осында көрінеді.', action: 'Жұмыс табу' },
+} as const

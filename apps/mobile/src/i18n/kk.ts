@@ -1,0 +1,53 @@
+import { sharedText } from '@cargo/domain'
+import { kk as activeJob } from '../features/activeJob/text/kk'
+import { kk as activeOrder } from '../features/activeOrder/text/kk'
+import { kk as chat } from '../features/chat/text/kk'
+import { kk as earnings } from '../features/earnings/text/kk'
+import { kk as feed } from '../features/feed/text/kk'
+import { kk as history } from '../features/history/text/kk'
+import { kk as home } from '../features/home/text/kk'
+import { kk as moderation } from '../features/moderation/text/kk'
+import { kk as newOrder } from '../features/newOrder/text/kk'
+import { kk as notifications } from '../features/notifications/text/kk'
+import { kk as offers } from '../features/offers/text/kk'
+import { kk as orderDetail } from '../features/orderDetail/text/kk'
+import { kk as orders } from '../features/orders/text/kk'
+import { kk as places } from '../features/places/text/kk'
+import { kk as profile } from '../features/profile/text/kk'
+import { kk as review } from '../features/review/text/kk'
+import { kk as safety } from '../features/safety/text/kk'
+import { kk as signIn } from '../features/signIn/text/kk'
+import { kk as tracking } from '../features/tracking/text/kk'
+import { kk as update } from '../features/update/text/kk'
+import { kk as uploads } from '../features/uploads/text/kk'
+import { kk as verification } from '../features/verification/text/kk'
+import { kk as map } from '../platform/map/text/kk'
+import { kk as general } from './text/kk'
+
+export const kk = {
+  ...sharedText.kk,
+  ...general,
+  history,
+  profile,
+  chat,
+  signIn,
+  orders,
+  notifications,
+  tracking,
+  uploads,
+  map,
+  activeOrder,
+  home,
+  newOrder,
+  offers,
+  places,
+  review,
+  verification,
+  feed,
+  orderDetail,
+  activeJob,
+  earnings,
+  moderation,
+  safety,
+  update,
+} as const

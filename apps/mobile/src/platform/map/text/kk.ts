@@ -1,0 +1,4 @@
+export const kk = {
+  youAreHere: 'Сіз осындасыз',
+  recentre: 'Картаны ортаға келтіру',
+} as const

@@ -1,0 +1,4 @@
+export const ru = {
+  youAreHere: 'Вы здесь',
+  recentre: 'Вернуть карту к центру',
+} as const

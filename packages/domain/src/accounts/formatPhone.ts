@@ -1,0 +1,12 @@
+/** No calling code begins another, so a code's first digits give its length. */
+const CALLING_CODE = /^\+([17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})(\d{4,})$/
+const NO_BREAK_SPACE = '\u00a0'
+
+/** Spaces an E.164 number for reading, as "+7 701 234 56 78", without the weight of a numbering plan. */
+export function formatPhone(phone: string | null | undefined): string {
+  const [, code, national] = phone?.match(CALLING_CODE) ?? []
+  if (!code || !national) return phone ?? ''
+  // Threes, but never a lone digit at the end. Under +7 the last four are read in pairs.
+  const groups = national.match(code === '7' ? /\d\d(?=(\d\d)?$)|\d{1,3}/g : /\d{4}$|\d{1,3}/g) ?? []
+  return [`+${code}`, ...groups].join(NO_BREAK_SPACE)
+}
