@@ -242,6 +242,7 @@ test.each([
   ['пр абая 31 дробь 1', ALMATY, 'проспект Абая, 31/1, Алматы'],
   ['пр абая 45 уг. Жарокова', ALMATY, 'проспект Абая, 45, Алматы'],
   ['f,fz 45', ALMATY, 'проспект Абая, 45, Алматы'],
+  ['12 r. industrial', SPRINGFIELD, '12 Industrial Street, Springfield'],
   ['Sdr. Boulevard 20', COPENHAGEN, 'Sønder Boulevard 20, København'],
   ['Sønder Boulevard 33', COPENHAGEN, 'Sønder Boulevard 31-35, København'],
   ['Sønder Boulevard 32', COPENHAGEN, 'Sønder Boulevard, København'],
@@ -250,16 +251,19 @@ test.each([
   expect(labels(text, near)[0]).toBe(label)
 })
 
-test.each(['абая угол жарокова', 'Абая-Жарокова', 'на пересечении пр. Абая и ул. Жарокова', 'abaya / zharokova'])(
-  '%s is the point where the two streets cross',
-  (text) => {
-    expect(suggest(text, ALMATY)[0]).toMatchObject({
-      formatted: 'проспект Абая / улица Жарокова, Алматы',
-      lat: expect.closeTo(43.25, 3),
-      lng: expect.closeTo(76.9475, 3),
-    })
-  },
-)
+test.each([
+  'абая угол жарокова',
+  'Абая-Жарокова',
+  'на Абая возле Жарокова',
+  'на пересечении пр. Абая и ул. Жарокова',
+  'abaya / zharokova',
+])('%s is the point where the two streets cross', (text) => {
+  expect(suggest(text, ALMATY)[0]).toMatchObject({
+    formatted: 'проспект Абая / улица Жарокова, Алматы',
+    lat: expect.closeTo(43.25, 3),
+    lng: expect.closeTo(76.9475, 3),
+  })
+})
 
 test('streets that do not meet have no crossroads', () => {
   expect(labels('жандосова угол жарокова', ALMATY).join()).not.toContain('/')

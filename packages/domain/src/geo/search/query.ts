@@ -27,7 +27,8 @@ const FLAT_THEN_NUMBER = new RegExp(`${START}(?:${INSIDE})[ .#]*\\d+(?:${LETTER}
 const NUMBER_THEN_FLAT = new RegExp(`(\\d.*[ ,])\\d+[ .-]*(?:${INSIDE})(?!${LETTER})`)
 const UNFINISHED_FLAT = new RegExp(`(\\d${LETTER}?[ ,]+)(?:${INSIDE})[ .]*$`)
 const BLOCK = new RegExp(`(\\d.*[ ,])(?:batiment|bat|block|блок)[ .]+(?:\\d+|${LETTER})(?!${LETTER})`)
-const CORNER = /(^|[ ,.(])(?:на )?(?:уг(?:ол|лу)?|пересечени[еи]|перекрест(?:ок|ке)|corner of)[ .]+|[ ,]киылысы/g
+const CORNER =
+  /(^|[ ,.(])(?:на )?(?:уг(?:ол|лу)?|пересечени[еи]|перекрест(?:ок|ке)|возле|около|corner of|hjornet af)[ .]+|[ ,]киылысы/g
 const CITY_ABBREVIATION = new RegExp(`(^|[ ,])г\\. ?(?=${LETTER}{3})`, 'g')
 const HOUSE_THEN_NUMBER = /(^|[ ,.])(?:дом|д|dom|house|уи)[ .]*(?=\d)/g
 const NUMBER_THEN_HOUSE = /(\d[\d/a-zа-я]*)[ -]*уи(?![а-я])/g

@@ -30,6 +30,7 @@ const REWRITES: [RegExp, string][] = [
   [alone('к-си'), '$1 кошеси'],
   [alone('пр-д'), '$1 проезд'],
   [alone('мк?р?-о?н|м-рн|ш[/.] ?а|(?:шагын|ыкшам) ауданы?|(?:shag|yksha)[a-z]+ audany?'), '$1 мкр'],
+  [/^(\d+,? )r\. /g, '$1rue '],
   // Danish. The dot or space shows that the word is finished.
   [alone('gl(?=[. ])'), '$1gammel'],
   [alone('kgs(?=[. ])'), '$1kongens'],
