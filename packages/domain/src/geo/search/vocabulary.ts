@@ -26,7 +26,7 @@ const STREET_TYPES = [
 /** Words that people leave out of a name, or put around an address. */
 const MINOR_WORDS = new Set(
   plainSpelling(
-    'the of and de du des la le les di del der den am an im на имени им атындағы город гор қаласы қала city ' +
+    'the of and og de du des la le les di del der den am an im на имени им атындағы город гор қаласы қала city ' +
       'поселок пос село ауылы дом үй house no nr building жк',
   )
     .split(' ')
