@@ -51,7 +51,11 @@ test('after 30 minutes with no offer, the client is asked to raise the price or 
   await phone.page.getByRole('radio', { name: '₸25,000' }).click()
   await phone.button('Set this price').click()
   await expect.poll(async () => (await client.read(order)).clientPrice).toBe(25_000)
+  await expect(phone.button('Raise the price')).toBeHidden()
 
+  await market.pass(TIMES.noOfferPrompt)
+  await phone.page.reload()
+  await expect(phone.button('Raise the price')).toBeVisible()
   await phone.button('Cancel order').click()
   await phone.button('Yes, cancel order').click()
   await expect.poll(async () => (await client.read(order)).status).toBe('cancelled')

@@ -52,6 +52,7 @@ export function editOrder(context: Context, caller: Caller, id: string, changes:
       ...details,
       clientPrice,
       revision: before.revision + 1,
+      editedAt: tx.now,
       alertedCount: free.length,
     })
     return orderView(saved, 'client', tx.now)

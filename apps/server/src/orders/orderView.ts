@@ -77,6 +77,7 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
     viewer,
     version: order.version,
     revision: order.revision,
+    editedAt: toIsoOrNull(order.editedAt),
     clientId: order.clientId,
     vehicleKind: order.vehicleKind,
     pickup: isErased ? NOWHERE : pickupOf(order),

@@ -53,6 +53,7 @@ export const orderSchema = z.object({
   helpReason: z.string().nullable().describe('Null until you ask for help. A moderator reads both sides’ reasons.'),
   delayed: z.boolean().describe('The provider is still on an earlier job.'),
   createdAt: isoTime,
+  editedAt: isoTime.nullable(),
   expiresAt: isoTime,
   acceptedAt: isoTime.nullable(),
   completedAt: isoTime.nullable(),

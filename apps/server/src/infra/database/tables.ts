@@ -102,6 +102,7 @@ interface OrdersTable {
   agreedTotal: number | null
   cancelledBy: string | null
   cancelReason: string | null
+  editedAt: number | null
   helpRequestedAt: number | null
   /** Null until that side asks for help, and empty if they gave no reason. */
   clientHelpReason: string | null

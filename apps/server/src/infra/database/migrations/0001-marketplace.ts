@@ -131,6 +131,7 @@ create table "orders" (
   "agreedTotal" integer,
   "cancelledBy" text,
   "cancelReason" text,
+  "editedAt" bigint,
   "helpRequestedAt" bigint,
   "clientHelpReason" text,
   "providerHelpReason" text,
