@@ -122,3 +122,14 @@ test('with location refused, a chosen city centres the map, and a pickup needs i
   expect(pickup.address).toBe('Abay Avenue 10')
   expect(distanceKm(pickup, ALMATY)).toBeGreaterThan(0.5)
 })
+
+test('vehicles that are parked in one yard can each be tapped', async ({ market, phoneOf }) => {
+  const kinds = { crane: 'Crane', van: 'Van', loader: 'Loader' }
+  for (const vehicleKind of Object.keys(kinds)) await market.provider({ at: north(2), vehicleKind })
+  const phone = await phoneOf(await market.client())
+  await phone.button('3 vehicles here. Zoom in').click()
+  for (const name of Object.values(kinds)) {
+    await phone.button(new RegExp(`^${name}, `)).click()
+    await expect(phone.page.getByRole('group', { name: 'Chosen vehicle' })).toContainText(name)
+  }
+})

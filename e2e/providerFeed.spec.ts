@@ -92,3 +92,14 @@ test('going offline warns of the offers that it withdraws, and leaves held jobs 
   await driver.button('Set off').click()
   await expect(driver.text('Set off already?')).toBeVisible()
 })
+
+test('orders with one pickup can each be tapped on the map', async ({ market, phoneOf }) => {
+  const [client, provider] = [await market.client(), await market.provider()]
+  for (const clientPrice of [11_000, 22_000]) await client.order({ clientPrice, at: north(3) })
+  const driver = await phoneOf(provider)
+  await driver.button('Show the map').click()
+  for (const price of ['₸11,000', '₸22,000']) {
+    await driver.button(`${price}, 12 Industrial Street`).click()
+    await expect(driver.button(/km away/)).toContainText(price)
+  }
+})

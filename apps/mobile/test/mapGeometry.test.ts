@@ -1,5 +1,5 @@
 import { distanceKm } from '@cargo/domain'
-import { boundsOf, crowds, paddingFor } from '../src/platform/map/geometry'
+import { boundsOf, crowds, paddingFor, spreadOut } from '../src/platform/map/geometry'
 
 const vehicles = [
   { id: '1', lat: 51.12, lng: 71.43 },
@@ -27,4 +27,11 @@ test('a single point is framed with room around it', () => {
 test('a sheet that covers the whole map still leaves the camera something to frame', () => {
   const { top, bottom } = paddingFor({ top: 64, bottom: 700 }, 700)
   expect(700 - top - bottom).toBeGreaterThan(100)
+})
+
+test.each([2, 3, 7, 20])('%i markers on one spot are spread until none covers another', (count) => {
+  const yard = Array.from({ length: count }, (_, index) => ({ ...vehicles[0], id: `yard ${index}` }))
+  const spread = spreadOut([...yard, vehicles[2]], 16)
+  expect(crowds(spread, 16)).toHaveLength(count + 1)
+  expect(spread).toContain(vehicles[2])
 })

@@ -2,9 +2,9 @@ import type { FeedOrder, Order, ProviderProfile } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAllPages } from '../../data/useAllPages'
-import { Clusters, MapFrame, MapView, OwnPosition, PriceMarker } from '../../platform/map'
+import { Clusters, MapFrame, MapView, PriceMarker } from '../../platform/map'
 import { Column, type PagedItems, Stack, useNow } from '../../ui'
-import { useLocation } from '../tracking/useLocation'
+import { OwnMarker } from '../tracking/OwnMarker'
 import { FeedRow, useAskingPrice } from './FeedRow'
 
 interface FeedMapProps {
@@ -12,11 +12,6 @@ interface FeedMapProps {
   feed: PagedItems<FeedOrder>
   jobs: Order[]
   onUnavailable(): void
-}
-
-function LivePosition(): ReactElement | null {
-  const { position } = useLocation()
-  return position && <OwnPosition point={position} />
 }
 
 /** Open orders as price tags. The chosen one, at first the newest, is spelled out under the map. */
@@ -35,14 +30,14 @@ export function FeedMap({ profile, feed, jobs, onUnavailable }: FeedMapProps): R
       <Stack grow>
         <MapView label={t('feed.map')} center={home} zoom={11} onUnavailable={onUnavailable}>
           <MapFrame id={pins.length > 0 ? 'orders' : 'home'} points={[home, ...pins]} radiusKm={1} />
-          <LivePosition />
+          <OwnMarker />
           <Clusters
             items={pins}
             selectedId={chosen?.id}
             label={(count) => t('feed.cluster', { count })}
-            renderItem={({ id, order }) => (
+            renderItem={({ id, lat, lng, order }) => (
               <PriceMarker
-                point={order.pickup}
+                point={{ lat, lng }}
                 text={order.clientPrice === null ? '?' : askingPrice(order)}
                 label={t('feed.marker', { price: askingPrice(order), address: order.pickup.address })}
                 selected={id === chosen?.id}

@@ -3,8 +3,7 @@ import { memo, type ReactElement, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from '../../data'
 import { useFormat } from '../../i18n'
-import { Clusters, MapFrame, OwnPosition, VehicleMarker } from '../../platform/map'
-import { useLocation } from '../tracking/useLocation'
+import { Clusters, MapFrame, VehicleMarker } from '../../platform/map'
 import type { Nearby } from './useNearby'
 
 interface FreeVehicleProps {
@@ -44,11 +43,6 @@ export function NearbyMarkers({ nearby, selectedId, onSelect }: NearbyMarkersPro
       renderItem={(marker) => <FreeVehicle marker={marker} selected={marker.id === selectedId} onSelect={onSelect} />}
     />
   )
-}
-
-export function OwnMarker(): ReactElement | null {
-  const { position } = useLocation()
-  return position && <OwnPosition point={position} />
 }
 
 const VEHICLES_IN_VIEW = 8

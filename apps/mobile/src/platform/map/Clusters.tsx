@@ -1,13 +1,15 @@
+import type { Point } from '@cargo/domain'
 import { Fragment, type ReactElement, useContext } from 'react'
 import { Text } from '../../ui'
 import { CameraContext } from './camera'
-import { boundsOf, crowds, type Located, middleOf } from './geometry'
+import { boundsOf, crowds, type Located, middleOf, spreadOut } from './geometry'
 import { MapMarker } from './MapMarker'
 import { MarkerPlate } from './markers'
 
 interface ClustersProps<Item> {
   items: Item[]
   label(count: number): string
+  /** Draw it at the position that it is given, which may lie beside its own. */
   renderItem(item: Item): ReactElement
   /** Never hidden in a cluster. */
   selectedId?: string
@@ -15,7 +17,12 @@ interface ClustersProps<Item> {
 
 /** From here in, zooming further would part nothing, so every marker is drawn. */
 const CLOSEST_CLUSTER_ZOOM = 15
-const OPENED_RADIUS_KM = 0.1
+/** Small enough to pass that zoom in the strip of map above a raised sheet. */
+const OPENED_RADIUS_KM = 0.04
+
+/** The same object where it stays put, so that a memoised marker is not drawn again. */
+const movedTo = <Item extends Point>(item: Item, point: Point): Item =>
+  item.lat === point.lat && item.lng === point.lng ? item : { ...item, ...point }
 
 /** Draws markers that would overlap as one count, which zooms in on them when pressed. */
 export function Clusters<Item extends Located>(props: ClustersProps<Item>): ReactElement {
@@ -26,15 +33,16 @@ export function Clusters<Item extends Located>(props: ClustersProps<Item>): Reac
     items.filter((item) => !standsAlone(item)),
     zoom,
   ).concat(items.filter(standsAlone).map((item) => [item]))
+  const markers = groups.map((group) => ({ id: group[0].id, ...middleOf(group), group }))
   return (
     <>
-      {groups.map((group) =>
+      {spreadOut(markers, zoom).map(({ id, lat, lng, group }) =>
         group.length === 1 ? (
-          <Fragment key={group[0].id}>{renderItem(group[0])}</Fragment>
+          <Fragment key={id}>{renderItem(movedTo(group[0], { lat, lng }))}</Fragment>
         ) : (
           <MapMarker
-            key={`crowd ${group[0].id}`}
-            point={middleOf(group)}
+            key={`crowd ${id}`}
+            point={{ lat, lng }}
             label={label(group.length)}
             look={String(group.length)}
             level={3}

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native'
 import NativeMap, { type Details, type Region } from 'react-native-maps'
 import { useTheme } from '../../ui'
 import { CameraContext } from './camera'
@@ -8,6 +8,8 @@ import { toLatLng } from './latLng'
 import type { Bounds, MapViewProps } from './types'
 
 const edgePadding = { top: FRAME_MARGIN, right: FRAME_MARGIN, bottom: FRAME_MARGIN, left: FRAME_MARGIN }
+/** The map reports its centre to the nearest pixel, which is no move. */
+const NOTICEABLE_DP = 3
 
 export function MapView({ label, center, inset = {}, children, ...props }: MapViewProps): ReactElement {
   const { dark } = useTheme()
@@ -16,6 +18,7 @@ export function MapView({ label, center, inset = {}, children, ...props }: MapVi
   const framed = useRef<Bounds | null>(null)
   // Apple's map does not say who moved it.
   const dragged = useRef(false)
+  const rested = useRef(center)
   const [isReady, setReady] = useState(false)
   const [zoom, setZoom] = useState(props.zoom ?? DEFAULT_ZOOM)
   const { top, bottom, left } = paddingFor(inset, height)
@@ -31,11 +34,17 @@ export function MapView({ label, center, inset = {}, children, ...props }: MapVi
   const camera = useMemo(() => ({ zoom, fit }), [zoom, fit])
 
   function onMoveEnd(region: Region, details?: Details): void {
-    const byUser = dragged.current || details?.isGesture === true
+    const point = { lat: region.latitude, lng: region.longitude }
+    const noticeable = (region.longitudeDelta / width) * NOTICEABLE_DP
+    const hasShifted = Math.hypot(point.lat - rested.current.lat, point.lng - rested.current.lng) > noticeable
+    // A double tap shifts Apple's map without a drag. While nothing is framed, only the user moves it.
+    const wasTapped = Platform.OS === 'ios' && isReady && !framed.current && hasShifted
+    const byUser = dragged.current || wasTapped || details?.isGesture === true
+    rested.current = point
     dragged.current = false
     if (byUser) framed.current = null
     setZoom(zoomShowing(region.longitudeDelta, width))
-    props.onMoveEnd?.({ lat: region.latitude, lng: region.longitude }, byUser)
+    props.onMoveEnd?.(point, byUser)
   }
 
   const span = degreesAcross(width, zoom)

@@ -10,6 +10,8 @@ export const FRAME_MARGIN = 52
 const WORLD_DP_AT_ZOOM_0 = 512
 const SMALLEST_VIEW_DP = 180
 const CROWDED_DP = 46
+/** Room for a price tag, the widest marker. */
+const CELL_DP = { width: 96, height: 50 }
 
 /** The box around the points, grown to reach at least `radiusKm` from its middle. */
 export function boundsOf(points: Point[], radiusKm: number): Bounds {
@@ -59,3 +61,20 @@ export const middleOf = (points: Point[]): Point => ({
   lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
   lng: points.reduce((sum, { lng }) => sum + lng, 0) / points.length,
 })
+
+/** Moves markers that would cover each other into a grid around their middle, so that each can be tapped. */
+export function spreadOut<Item extends Located>(items: Item[], zoom: number): Item[] {
+  return crowds(items, zoom).flatMap((crowd) => {
+    if (crowd.length === 1) return crowd
+    const middle = middleOf(crowd)
+    const rows = Math.min(crowd.length, Math.ceil(Math.sqrt(2 * crowd.length)))
+    const columns = Math.ceil(crowd.length / rows)
+    const across = degreesAcross(CELL_DP.width, zoom)
+    const down = degreesAcross(CELL_DP.height, zoom) * Math.cos((middle.lat * Math.PI) / 180)
+    return crowd.map((item, index) => ({
+      ...item,
+      lat: middle.lat - ((index % rows) - (rows - 1) / 2) * down,
+      lng: middle.lng + (Math.floor(index / rows) - (columns - 1) / 2) * across,
+    }))
+  })
+}
