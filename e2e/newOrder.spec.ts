@@ -113,8 +113,12 @@ test('a draft survives a killed app, and an order whose reply was lost is posted
 
 test('addresses are found with no signal, in the city that the app saved', async ({ market, phoneOf }) => {
   const phone = await phoneOf(await market.client())
-  await phone.page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith('/gazetteer')))
+  const stored = async () => (await phone.context.storageState({ indexedDB: true })).origins[0]
+  const holdsCity = async () => JSON.stringify(await stored()).includes('"gazetteer"')
+  await expect.poll(holdsCity).toBe(true)
+  expect(JSON.stringify((await stored()).localStorage).length, 'the room that drafts need').toBeLessThan(20_000)
   await phone.goOffline()
+  await phone.page.reload()
   await phone.button('New order').click()
   await describeJob(phone, 'Van')
   await searchPlace(phone, 'Drop-off', '45 industrial')
@@ -124,6 +128,33 @@ test('addresses are found with no signal, in the city that the app saved', async
   await phone.goOnline()
   await phone.button('Post order').click()
   await expect(phone.text('Waiting for providers')).toBeVisible()
+
+  await phone.open('profile')
+  await phone.button('Sign out').click()
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
+  await expect.poll(holdsCity).toBe(false)
+})
+
+test('"Post order" waits for a pickup that is still being found', async ({ market, phoneOf }) => {
+  const client = await market.client()
+  const phone = await phoneOf(client)
+  let release
+  const released = new Promise((resolve) => {
+    release = resolve
+  })
+  await phone.context.route(/\/geo\/reverse/, (route) => released.then(() => route.fallback()))
+  await expect(phone.page.getByRole('img', { name: 'You are here' })).toBeVisible()
+  // Otherwise the app's own search would answer for the slow server.
+  await phone.whileTimeStands(async () => {
+    await phone.button('New order').click()
+    await choice(phone, 'Crane').click()
+    await phone.field('Cargo or job').fill('Lift six roof slabs')
+    await expect(phone.button(/^Pickup: Finding you/)).toBeVisible()
+    await phone.button('Post order').click()
+  })
+  release()
+  await expect(phone.text('Waiting for providers')).toBeVisible()
+  expect(await ordersOf(client)).toMatchObject([{ pickup: TOWN }])
 })
 
 test('a crane order and an excavator order run side by side for one client', async ({ market, phoneOf }) => {

@@ -31,3 +31,7 @@ test('distances and durations are as exact as a driver needs', () => {
   expect([0, 59.7, 95].map(format.minutes)).toEqual(['1 min', '1 h', '1 h 35 min'])
   expect([-5, 65 * SECOND, HOUR + SECOND].map(format.stopwatch)).toEqual(['0:00', '1:05', '1:00:01'])
 })
+
+test("a zone that the phone has never heard of gives way to the phone's own", () => {
+  expect(format.dateTime(NOW, 'Asia/Founded_Last_Year')).toBe(format.dateTime(NOW))
+})

@@ -32,7 +32,7 @@ export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehi
     if (isEdit) navigation.goBack()
     else navigation.dispatch(StackActions.replace('Order', { orderId: id }))
   }
-  const { form, isRestored, startOver, submit, busy, disabled, failure } = useOrderForm({
+  const { form, isRestored, isFindingPickup, startOver, submit, busy, disabled, failure } = useOrderForm({
     purpose,
     vehicleKind,
     onSaved,
@@ -85,7 +85,7 @@ export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehi
           <Banner message={t('newOrder.offersAtRisk', { count: source.offerCount })} />
         )}
         {part(['vehicleKind'], <KindField form={form} />)}
-        {part(['pickup', 'dropoff'], <PlaceFields form={form} />)}
+        {part(['pickup', 'dropoff'], <PlaceFields form={form} isFindingPickup={isFindingPickup} />)}
         {part(
           ['description'],
           <FormField

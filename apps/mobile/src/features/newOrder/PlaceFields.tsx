@@ -1,12 +1,12 @@
 import { needsDropoff, type Point } from '@cargo/domain'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Pin, type PinKind } from '../../platform/map'
 import { FieldError, fieldMessage, Icon, IconButton, makeStyles, radius, Stack, space, Tappable, Text } from '../../ui'
-import { nameOf, PlacePicker, useWhereabouts } from '../places'
+import { PlacePicker, useTownOnly, useWhereabouts } from '../places'
 import type { OrderFormState } from './orderValues'
 
 interface PlaceFieldProps {
@@ -51,6 +51,7 @@ function PlaceField({ form, name, near, prompt, optional }: PlaceFieldProps): Re
         visible={isPicking}
         title={label}
         pin={name}
+        pickup={name === 'dropoff' ? form.getValues('pickup') : null}
         near={near}
         initial={place}
         onPick={field.onChange}
@@ -60,21 +61,18 @@ function PlaceField({ form, name, near, prompt, optional }: PlaceFieldProps): Re
   )
 }
 
-export function PlaceFields({ form }: { form: OrderFormState }): ReactElement {
+export function PlaceFields({
+  form,
+  isFindingPickup,
+}: {
+  form: OrderFormState
+  isFindingPickup: boolean
+}): ReactElement {
   const { t } = useTranslation()
-  const { center, exactPosition: position, isLocating } = useWhereabouts()
+  const { center } = useWhereabouts()
   const [pickup, kind] = useWatch({ control: form.control, name: ['pickup', 'vehicleKind'] })
 
-  const prefill = useEffectEvent(async () => {
-    if (!position) return
-    const place = { address: await nameOf(position), lat: position.lat, lng: position.lng }
-    if (!form.getValues('pickup')) form.setValue('pickup', place, { shouldValidate: form.formState.isSubmitted })
-  })
-  const canPrefill = !pickup && position !== null
-  useEffect(() => {
-    if (canPrefill) void prefill()
-  }, [canPrefill])
-
+  const town = useTownOnly(pickup)
   const isOptional = kind !== undefined && !needsDropoff(kind)
   return (
     <Stack gap="xs">
@@ -82,8 +80,13 @@ export function PlaceFields({ form }: { form: OrderFormState }): ReactElement {
         form={form}
         name="pickup"
         near={pickup ?? center}
-        prompt={t(isLocating || canPrefill ? 'places.locating' : 'newOrder.pickupPrompt')}
+        prompt={t(isFindingPickup ? 'places.locating' : 'newOrder.pickupPrompt')}
       />
+      {town === pickup?.address && (
+        <Text variant="caption" color="inkMuted">
+          {t('places.townOnly')}
+        </Text>
+      )}
       <PlaceField
         form={form}
         name="dropoff"

@@ -9,7 +9,7 @@ export type OrderFormState = UseFormReturn<OrderFormInput, unknown, OrderForm>
 export type Purpose = { type: 'new' } | { type: 'edit' | 'repeat' | 'alongside'; source: Order }
 
 /** The kind and the pickup are named though empty, so that the server's complaints about them find their fields. */
-export const EMPTY_ORDER: OrderValues = {
+const EMPTY_ORDER: OrderValues = {
   vehicleKind: undefined,
   pickup: undefined,
   dropoff: null,

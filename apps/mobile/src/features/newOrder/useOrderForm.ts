@@ -15,6 +15,7 @@ import { api } from '../../session'
 import { showFormErrors, useSchemaForm } from '../../ui'
 import { putOrder } from '../orders'
 import { changesTo, type OrderFormState, type OrderValues, type Purpose, startingValues } from './orderValues'
+import { usePickupPrefill } from './usePickupPrefill'
 
 interface Draft {
   values: OrderValues
@@ -32,6 +33,7 @@ interface OrderFormOptions {
 export interface OrderFormControls {
   form: OrderFormState
   isRestored: boolean
+  isFindingPickup: boolean
   startOver(): void
   submit(): void
   busy: boolean
@@ -95,10 +97,18 @@ export function useOrderForm({ purpose, vehicleKind, onSaved, onInvalid }: Order
   }
   const { run, busy, disabled } = useAction(save, { onError })
 
+  // A quick user presses the button before the pickup has filled in, and has done nothing wrong.
+  const isFindingPickup = usePickupPrefill(form)
+  const [isWaiting, setWaiting] = useState(false)
   function submit(): void {
     setFailure(null)
-    void form.handleSubmit((values) => run(values), onInvalid)()
+    setWaiting(isFindingPickup)
+    if (!isFindingPickup) void form.handleSubmit((values) => run(values), onInvalid)()
   }
+  const resume = useEffectEvent(submit)
+  useEffect(() => {
+    if (isWaiting && !isFindingPickup) resume()
+  }, [isWaiting, isFindingPickup])
 
   function startOver(): void {
     drafts.remove(name)
@@ -107,5 +117,14 @@ export function useOrderForm({ purpose, vehicleKind, onSaved, onInvalid }: Order
     form.reset(withKind(startingValues(purpose, serverNow())))
   }
 
-  return { form, isRestored: Boolean(restored), startOver, submit, busy, disabled, failure }
+  return {
+    form,
+    isRestored: Boolean(restored),
+    isFindingPickup,
+    startOver,
+    submit,
+    busy: busy || isWaiting,
+    disabled,
+    failure,
+  }
 }

@@ -14,11 +14,13 @@ interface PlacePickerProps {
   near: Point | null
   initial?: Place | null
   pin?: PinKind
+  /** Shown on the map, to aim a drop-off by. */
+  pickup?: Point | null
   onPick(place: Place): void
   onClose(): void
 }
 
-function Steps({ title, near, initial, pin = 'pickup', onPick, onClose }: PlacePickerProps): ReactElement {
+function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }: PlacePickerProps): ReactElement {
   const map = useMapAvailability()
   const [text, setText] = useState('')
   const [spot, setSpot] = useState<Spot | null>(null)
@@ -33,7 +35,7 @@ function Steps({ title, near, initial, pin = 'pickup', onPick, onClose }: PlaceP
   return (
     <PickerModal title={title} onBack={spot ? backToSearch : onClose}>
       {spot ? (
-        <SpotPage title={title} start={spot} pin={pin} map={map} onPick={pick} onBack={backToSearch} />
+        <SpotPage title={title} start={spot} pin={pin} pickup={pickup} map={map} onPick={pick} onBack={backToSearch} />
       ) : (
         <PlaceSearch
           title={title}

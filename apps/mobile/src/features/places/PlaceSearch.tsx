@@ -40,6 +40,10 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
   const typed = page.text.trim()
   const ownWording = isUnmatched || /\s/.test(typed) ? typed : ''
   const mapStart = current ?? near
+  const markOnMap = hasMap && mapStart && (() => refineAt(mapStart, current ? 'street' : 'elsewhere'))
+  // Where no streets are imported, towns of a like name are all that an address finds.
+  const findsOnlyTowns = /\d/.test(ownWording) && state === 'found' && places.every(({ kind }) => kind === 'city')
+  const markTyped = findsOnlyTowns && markOnMap
 
   function choose(place: FoundPlace): void {
     const spot = spotOf(place, page.text)
@@ -59,14 +63,12 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
     setLocating(false)
   }
 
-  const unmatchedNote = hasMap && mapStart ? t('places.none') : t('places.noneWithoutMap')
+  const unmatchedNote = markOnMap ? t('places.none') : t('places.noneWithoutMap')
   const searchingNote = state === 'searching' && places.length === 0 ? t('places.searching') : null
   const shortcuts = (
     <Stack row wrap gap="sm" style={{ alignItems: 'stretch' }}>
       <Button {...SHORTCUT} icon={LocateFixed} label={t('places.whereIAm')} busy={isLocating} onPress={locate} />
-      {hasMap && mapStart && (
-        <Button {...SHORTCUT} icon={MapPinned} label={t('places.onMap')} onPress={() => refineAt(mapStart, 'street')} />
-      )}
+      {markOnMap && <Button {...SHORTCUT} icon={MapPinned} label={t('places.onMap')} onPress={markOnMap} />}
     </Stack>
   )
   return (
@@ -76,8 +78,16 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
       label={t('places.search')}
       placeholder={t('places.searchExample')}
       note={isUnmatched ? unmatchedNote : searchingNote}
-      onSubmit={() => state === 'found' && places[0] && choose(places[0])}
+      onSubmit={markTyped || (() => state === 'found' && places[0] && choose(places[0]))}
     >
+      {markTyped && (
+        <Row
+          title={t('places.useTyped', { address: ownWording })}
+          subtitle={t('places.useTypedHint')}
+          leading={<Icon as={MapPinned} />}
+          onPress={markTyped}
+        />
+      )}
       {places.map((place) => (
         <SuggestionRow
           key={`${place.formatted} ${place.lat} ${place.lng}`}

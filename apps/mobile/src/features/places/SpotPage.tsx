@@ -1,28 +1,34 @@
-import { type Place, type Point, placeSchema } from '@cargo/domain'
+import { distanceKm, type Place, type Point, placeSchema } from '@cargo/domain'
 import { type ReactElement, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { CentrePin, type MapAvailability, MapView, type PinKind } from '../../platform/map'
+import { useFormat } from '../../i18n'
+import { CentrePin, type MapAvailability, MapView, type PinKind, PlacePin } from '../../platform/map'
 import { Banner, Button, Column, FormField, Screen, Stack, useSchemaForm } from '../../ui'
+import { OwnMarker } from '../tracking/OwnMarker'
 import { nameOf } from './geocoder'
 import type { Spot } from './spot'
+import { useTownOnly } from './useTownOnly'
 
-const ZOOMS = { exact: 16.5, street: 15.5, city: 12 }
+const ZOOMS = { exact: 16.5, street: 15.5, elsewhere: 13.5, city: 12 }
 
 interface SpotPageProps {
   title: string
   start: Spot
   pin: PinKind
+  pickup?: Point | null
   map: MapAvailability
   onPick(place: Place): void
   onBack(): void
 }
 
 /** The exact spot under a fixed pin, and its address in the user's own words. */
-export function SpotPage({ title, start, pin, map, onPick, onBack }: SpotPageProps): ReactElement {
+export function SpotPage({ title, start, pin, pickup, map, onPick, onBack }: SpotPageProps): ReactElement {
   const { t } = useTranslation()
+  const format = useFormat()
   const form = useSchemaForm(placeSchema, { defaultValues: { address: start.address, lat: start.lat, lng: start.lng } })
-  const [hasMoved, setMoved] = useState(false)
+  const [movedTo, setMovedTo] = useState<Point | null>(null)
+  const hasMoved = movedTo !== null
   const [isNaming, setNaming] = useState(false)
   const [isRefused, setRefused] = useState(false)
   const suggested = useRef(start.isOwnWording ? null : start.address)
@@ -33,7 +39,7 @@ export function SpotPage({ title, start, pin, map, onPick, onBack }: SpotPagePro
     latestPoint.current = point
     form.setValue('lat', point.lat)
     form.setValue('lng', point.lng)
-    setMoved(true)
+    setMovedTo(point)
     setRefused(false)
     setNaming(!isOwnWording())
     if (isOwnWording()) return
@@ -46,13 +52,19 @@ export function SpotPage({ title, start, pin, map, onPick, onBack }: SpotPagePro
   }
 
   const confirm = form.handleSubmit((place) => {
-    // The middle of a city is nobody's address.
-    const isSettled = start.precision !== 'city' || (map.available ? hasMoved : isOwnWording())
+    // Neither the middle of a city nor wherever the map opened is anybody's address.
+    const isSettled =
+      start.precision === 'exact' || start.precision === 'street' || (map.available ? hasMoved : isOwnWording())
     if (isSettled) onPick(place)
     else setRefused(true)
   })
 
   const isRough = start.precision !== 'exact' && !hasMoved
+  const hint = useTownOnly(start) ? t('places.noStreets') : undefined
+  const guidance =
+    pickup && movedTo
+      ? t('places.fromPickup', { distance: format.distance(distanceKm(pickup, movedTo)) })
+      : t(start.precision === 'city' && isRefused ? 'places.cityIsNoSpot' : 'places.moveMap')
   return (
     <Screen
       title={title}
@@ -63,17 +75,14 @@ export function SpotPage({ title, start, pin, map, onPick, onBack }: SpotPagePro
       wide={map.available}
       footer={
         <Stack gap="md">
-          {map.available && <FormField control={form.control} name="address" label={t('places.address')} />}
+          {map.available && <FormField control={form.control} name="address" label={t('places.address')} hint={hint} />}
           <Button label={t('places.confirm')} busy={isNaming} onPress={confirm} />
         </Stack>
       }
     >
       {map.available ? (
         <>
-          <Banner
-            tone={isRefused ? 'stop' : 'notice'}
-            message={start.precision === 'city' && isRefused ? t('places.cityIsNoSpot') : t('places.moveMap')}
-          />
+          <Banner tone={isRefused ? 'stop' : 'notice'} message={guidance} />
           <View style={{ flex: 1 }}>
             <MapView
               label={t('places.map')}
@@ -81,7 +90,10 @@ export function SpotPage({ title, start, pin, map, onPick, onBack }: SpotPagePro
               zoom={ZOOMS[start.precision]}
               onUnavailable={map.onUnavailable}
               onMoveEnd={(point, byUser) => byUser && moveTo(point)}
-            />
+            >
+              <OwnMarker />
+              {pickup && <PlacePin point={pickup} kind="pickup" label={t('newOrder.pickup')} />}
+            </MapView>
             <CentrePin kind={pin} />
           </View>
         </>

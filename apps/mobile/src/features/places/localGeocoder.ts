@@ -11,15 +11,15 @@ import {
 } from '@cargo/domain'
 import type { Gazetteer } from '@cargo/domain/search'
 import { useEffect } from 'react'
-import { drafts, useOnline } from '../../data'
-import { api } from '../../session'
+import { useOnline } from '../../data'
+import { largeValue } from '../../platform/cache/largeValue'
+import { api, getUser, whileSignedIn } from '../../session'
 
 interface SavedCity {
   data: GazetteerData
   savedAt: number
 }
 
-const SAVED_CITY = 'gazetteer'
 const REFRESH_AFTER_MS = 7 * DAY
 /** The map and the orders get the connection first. */
 const DOWNLOAD_DELAY_MS = 3 * SECOND
@@ -40,15 +40,22 @@ async function indexOf(data: GazetteerData): Promise<Gazetteer> {
   return index
 }
 
-let savedCity: SavedCity | undefined
-function readSavedCity(): SavedCity | undefined {
-  savedCity ??= drafts.read<SavedCity>(SAVED_CITY)
+const storedCity = largeValue<SavedCity>('gazetteer')
+let savedCity: Promise<SavedCity | undefined> | undefined
+
+function readSavedCity(): Promise<SavedCity | undefined> {
+  savedCity ??= storedCity.read().catch(() => undefined)
   return savedCity
 }
 
+whileSignedIn(() => () => {
+  savedCity = undefined
+  storedCity.remove().catch(() => {})
+})
+
 async function openGeocoder(): Promise<Geocoder> {
   const [{ createLocalGeocoder }, bundled, cities] = await Promise.all([loadSearch(), loadBundled(), loadCities()])
-  const saved = readSavedCity()?.data
+  const saved = (await readSavedCity())?.data
   const isReplaced = saved && bundled.covers && gazetteerCovers(saved, bundled.covers)
   const sources = [saved, isReplaced ? undefined : bundled, cities].filter((data) => data !== undefined)
   return createLocalGeocoder(() => Promise.all(sources.map(indexOf)))
@@ -69,13 +76,14 @@ export async function suggestWorldCities(text: string): Promise<FoundPlace[]> {
 async function saveCityAround(point: Point): Promise<void> {
   // A browser has to fetch these too while it still can.
   await Promise.all([loadSearch(), loadBundled(), loadCities()])
-  const saved = readSavedCity()
+  const saved = await readSavedCity()
   if (saved && gazetteerCovers(saved.data, point) && Date.now() - saved.savedAt < REFRESH_AFTER_MS) return
   const data = await api.getGazetteer({ query: blur(point) })
   // A trip outside the mapped regions must not cost the user their city.
   if (data.entries.length === 0) return
-  savedCity = { data, savedAt: Date.now() }
-  drafts.write(SAVED_CITY, savedCity)
+  const city = { data, savedAt: Date.now() }
+  savedCity = Promise.resolve(city)
+  if (getUser()) await storedCity.write(city)
 }
 
 /** Keeps the streets and places around a point on the phone, for the time when there is no signal. */

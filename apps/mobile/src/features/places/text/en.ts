@@ -7,6 +7,11 @@ export const en = {
   whereIAm: 'Where I am',
   locating: 'Finding you…',
   onMap: 'On the map',
+  useTyped: 'Use “{{address}}”',
+  useTypedHint: 'Then mark it on the map',
+  noStreets: 'No street is known here. Write the address for the provider.',
+  townOnly: 'Only the town is known. Tap the pickup to add the street and number.',
+  fromPickup: 'The pin is {{distance}} from the pickup.',
   adjust: 'Edit this place',
   recent: 'Used before',
   kind: {
