@@ -1,5 +1,6 @@
 /** @withServer */
-import { Linking } from 'react-native'
+import { screen } from '@testing-library/react-native'
+import { Linking, ScrollView } from 'react-native'
 import { allowLocation, control, market, openApp, press, see, TOWN, toastTitles, type, until } from './support/app'
 import { chooser, photo } from './support/chooser'
 
@@ -53,11 +54,27 @@ test('a new client signs in, orders a crane, accepts an offer, chats, and review
   await see('Ten minutes away')
   await press('Back')
 
+  const toastsBefore = toastTitles()
   await provider.advance(order, 'enRoute', 'loading')
   await see('Next: Completed')
   await provider.advance(order, 'completed')
   await press('4 stars', 'radio')
+  expect(toastTitles()).toEqual(toastsBefore)
   await press('Send review')
   await until(async () => (await provider.api.getProfile()).ratingCount === 1)
   expect(await provider.api.getProfile()).toMatchObject({ ratingAvg: 4 })
+})
+
+test('with the keyboard open, the first tap reaches the button of a dialog that a list holds', async () => {
+  const client = await market.client()
+  await client.order()
+  await openApp(client)
+  await press(/Industrial Street/)
+  await press('Cancel order')
+  await control('Yes, cancel order')
+  // A scroll view would take the tap to close the keyboard, even from a modal inside it.
+  const holders = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .filter((view) => view.findAllByProps({ label: 'Yes, cancel order' }).length > 0)
+  expect(holders.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual(['handled'])
 })

@@ -7,7 +7,7 @@ import { usePaged } from '../../data'
 import { useAllPages } from '../../data/useAllPages'
 import { useFormat } from '../../i18n'
 import { api } from '../../session'
-import { Badge, EmptyState, PagedList, Screen, Section, Text, useNow } from '../../ui'
+import { Badge, EmptyState, PagedList, Screen, Section, Text, useIsWide, useNow } from '../../ui'
 import { nameOf, OrderRow } from '../orders'
 
 function JobRow({ job, now }: { job: Order; now: number }): ReactElement {
@@ -41,7 +41,7 @@ export function JobsScreen(): ReactElement {
   const callIds = new Set(calls.map(({ id }) => id))
   const items = [...calls, ...all.items.filter(({ id }) => !callIds.has(id))]
   return (
-    <Screen scroll={false} title={t('moderation.jobs.title')}>
+    <Screen wide={useIsWide()} scroll={false} title={t('moderation.jobs.title')}>
       <PagedList
         list={{ ...all, items }}
         renderItem={(job, index) => (

@@ -2,7 +2,6 @@ import { canAskForHelp, canCancel, type Order, optionalReasonSchema } from '@car
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../data'
-import { showToast } from '../../platform/toast/toast'
 import { api } from '../../session'
 import { Banner, Button, Chip, Dialog, FormField, Stack, showFormErrors, Text, useSchemaForm } from '../../ui'
 import { putOrder } from './hooks'
@@ -23,7 +22,6 @@ export function OrderExit({ order }: { order: Order }): ReactElement | null {
       const call = way === 'cancel' ? api.cancelOrder : api.askForHelp
       putOrder(await call({ params: { id: order.id }, body: { reason } }))
       setOpen(false)
-      showToast({ kind: 'done', title: t(`orders.${way}.done`) })
     },
     { onError: (error) => showFormErrors(form, error) },
   )

@@ -1,8 +1,11 @@
 export const AFTER_FIRST_UNLOCK = 0
 export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1
 
-export const keychain = new Map()
+export const keychain = Object.assign(new Map(), { isLocked: false })
 
-export const getItemAsync = async (key) => keychain.get(key) ?? null
+export async function getItemAsync(key) {
+  if (keychain.isLocked) throw new Error('User interaction is not allowed.')
+  return keychain.get(key) ?? null
+}
 export const setItemAsync = async (key, value) => void keychain.set(key, value)
 export const deleteItemAsync = async (key) => void keychain.delete(key)

@@ -34,7 +34,6 @@ export const en = {
     field: 'Reason (optional)',
     confirm: 'Yes, cancel order',
     dismiss: 'Keep order',
-    done: 'Order cancelled',
   },
   help: {
     open: 'Ask for help',
@@ -43,7 +42,6 @@ export const en = {
     field: 'What happened? (optional)',
     confirm: 'Send request',
     dismiss: 'Not now',
-    done: 'The moderators were alerted',
   },
   helpAsked: {
     title: 'Help was requested',
