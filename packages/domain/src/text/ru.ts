@@ -99,7 +99,8 @@ export const ru = {
   },
   page: {
     terms: 'Условия использования',
-    privacy: 'Конфиденциальность',
+    // A soft hyphen, since the word is wider than a phone in large text.
+    privacy: 'Конфиден\u00adциальность',
     contact: 'Контакты',
     contactIntro: 'Как связаться с командой сервиса:',
     notPublished: 'Оператор сервиса пока не опубликовал этот раздел.',
