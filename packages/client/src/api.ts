@@ -32,7 +32,7 @@ export interface Api extends Calls {
 }
 
 interface AnyInput {
-  params?: Record<string, string>
+  params?: Record<string, string | number>
   query?: Record<string, unknown>
   body?: unknown
   idempotencyKey?: string

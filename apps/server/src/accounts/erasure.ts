@@ -3,6 +3,7 @@ import { sql } from 'kysely'
 import type { Context } from '../context'
 import { removeUnusedFiles } from '../files/attachments'
 import { type Transaction, transact } from '../infra/transaction'
+import { eraseFromJobRecords } from '../jobs/erasure'
 
 /** How long an open report can hold erasure up. A day short of the promised 30, to leave room for downtime. */
 const LONGEST_HOLD = 29 * DAY
@@ -27,6 +28,9 @@ async function eraseFromOrders({ db }: Transaction, userId: string): Promise<voi
       dropoffLat: null,
       dropoffLng: null,
       description: '',
+      stops: '[]',
+      details: '{}',
+      priceArea: null,
       clientHelpReason: null,
     })
     .where('clientId', '=', userId)
@@ -42,7 +46,13 @@ async function eraseFromOrders({ db }: Transaction, userId: string): Promise<voi
 /** What remains of the user is a random id, which other people's history points to. */
 async function eraseUser(tx: Transaction, userId: string): Promise<void> {
   const { db } = tx
+  await eraseFromJobRecords(tx, userId)
   await eraseFromOrders(tx, userId)
+  await db.deleteFrom('places').where('userId', '=', userId).execute()
+  await db
+    .deleteFrom('favourites')
+    .where((favourite) => favourite('userId', '=', userId).or('providerId', '=', userId))
+    .execute()
   await db.deleteFrom('profiles').where('userId', '=', userId).execute()
   await db.deleteFrom('locationPings').where('providerId', '=', userId).execute()
   await db
@@ -55,7 +65,17 @@ async function eraseUser(tx: Transaction, userId: string): Promise<void> {
   await db.updateTable('files').set({ checkAt: tx.now }).where('ownerId', '=', userId).execute()
   await db
     .updateTable('users')
-    .set({ name: '', photoId: null, city: '', isClient: 0, isProvider: 0, activeRole: null, notifications: '{}' })
+    .set({
+      name: '',
+      photoId: null,
+      city: '',
+      isClient: 0,
+      isProvider: 0,
+      activeRole: null,
+      notifications: '{}',
+      clientStarSum: 0,
+      clientRatingCount: 0,
+    })
     .where('id', '=', userId)
     .execute()
 }

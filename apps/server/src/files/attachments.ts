@@ -53,6 +53,7 @@ export async function removeUnusedFiles({ db, clock, storage }: Context): Promis
           exists(selectFrom('users').select('photoId').whereRef('photoId', '=', 'files.id')),
           exists(selectFrom('documents').select('fileId').whereRef('fileId', '=', 'files.id')),
           exists(selectFrom('reportPhotos').select('fileId').whereRef('fileId', '=', 'files.id')),
+          exists(selectFrom('proofs').select('fileId').whereRef('fileId', '=', 'files.id')),
           exists(selectFrom('orderPhotos').select('fileId').whereRef('fileId', '=', 'files.id')),
         ]),
       ),

@@ -43,10 +43,14 @@ async function mayRead(
   if (file.ownerId === caller.id || file.photoId === file.id) return true
   const asDocument = db.selectFrom('documents').select('id').where('fileId', '=', file.id)
   if (caller.isModerator && (await asDocument.executeTakeFirst())) return true
-  const showingIt = db.selectFrom('orderPhotos').select('orderId').where('fileId', '=', file.id)
+  const showingIt = db
+    .selectFrom('orderPhotos')
+    .select('orderId')
+    .where('fileId', '=', file.id)
+    .union(db.selectFrom('proofs').select('orderId').where('fileId', '=', file.id))
   const orders = await loadOrders(db, (all) => all.where('orders.id', 'in', showingIt))
   const viewer = await loadViewer(db, caller)
-  return orders.some((order) => standingOf(order, viewer) !== null)
+  return orders.some((order) => order.clientPhone !== null && standingOf(order, viewer) !== null)
 }
 
 export async function readFile(

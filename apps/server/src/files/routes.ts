@@ -1,11 +1,14 @@
+import type { Readable } from 'node:stream'
 import { idParams, LIMITS, problemSchema, uploadSchema } from '@cargo/domain'
 import multipart from '@fastify/multipart'
-import type { FastifyInstance, FastifyRequest } from 'fastify'
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import type { Context } from '../context'
 import { fieldRefusal, Refusal } from '../infra/refusal'
+import { findVehiclePhoto } from '../offers/bidderProfile'
 import { readFile, uploadFile } from './files'
+import { thumbnailKey } from './fileUrl'
 
 async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   if (!request.isMultipart()) throw fieldRefusal('file', 'required')
@@ -18,6 +21,14 @@ async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   if (part.file.truncated) throw new Refusal('file_too_large')
   return bytes
 }
+
+const sizeQuery = z.object({ size: z.enum(['thumb']).optional() })
+
+const sendFile = (reply: FastifyReply, file: { contentType: string; stream: Readable }): FastifyReply =>
+  reply
+    .type(file.contentType)
+    .headers({ 'cache-control': 'private, max-age=3600', vary: 'authorization', 'content-security-policy': 'sandbox' })
+    .send(file.stream)
 
 export async function fileRoutes(app: FastifyInstance, context: Context): Promise<void> {
   await app.register(multipart, {
@@ -47,19 +58,29 @@ export async function fileRoutes(app: FastifyInstance, context: Context): Promis
         tags: ['files'],
         summary: 'Read an upload',
         params: idParams,
-        querystring: z.object({ size: z.enum(['thumb']).optional() }),
+        querystring: sizeQuery,
       },
     },
     async ({ caller, params, query }, reply) => {
       const file = await readFile(context, caller, { id: params.id, wantsThumbnail: query.size === 'thumb' })
-      return reply
-        .type(file.contentType)
-        .headers({
-          'cache-control': 'private, max-age=3600',
-          vary: 'authorization',
-          'content-security-policy': 'sandbox',
-        })
-        .send(file.stream)
+      return sendFile(reply, file)
+    },
+  )
+
+  typed.get(
+    '/offers/:id/photos/:photoId',
+    {
+      schema: {
+        tags: ['offers'],
+        summary: 'Read a photo of the vehicle behind an offer',
+        params: idParams.extend({ photoId: z.uuid() }),
+        querystring: sizeQuery,
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      const id = await findVehiclePhoto(context, caller, params)
+      const stream = await context.storage.get(query.size === 'thumb' ? thumbnailKey(id) : id)
+      return sendFile(reply, { contentType: 'image/jpeg', stream })
     },
   )
 }

@@ -10,14 +10,18 @@ import type { Context } from '../context'
 import { fileRoutes } from '../files/routes'
 import { geoRoutes } from '../geo/routes'
 import { Refusal } from '../infra/refusal'
+import { jobRoutes } from '../jobs/routes'
 import { moderationRoutes } from '../moderation/routes'
 import { offerRoutes } from '../offers/routes'
 import { orderRoutes } from '../orders/routes'
 import { pageRoutes } from '../pages/routes'
 import { presenceRoutes } from '../presence/routes'
+import { priceGuideRoutes } from '../priceGuide/routes'
 import { providerRoutes } from '../providers/routes'
+import { questionRoutes } from '../questions/routes'
 import { reviewRoutes } from '../reviews/routes'
 import { safetyRoutes } from '../safety/routes'
+import { shortcutRoutes } from '../shortcuts/routes'
 import { serveApiDocs } from './apiDocs'
 import { installGate } from './gate'
 import { sendProblem } from './problems'
@@ -90,6 +94,10 @@ export async function buildApp(
     presenceRoutes,
     orderRoutes,
     offerRoutes,
+    questionRoutes,
+    priceGuideRoutes,
+    shortcutRoutes,
+    jobRoutes,
     chatRoutes,
     reviewRoutes,
     safetyRoutes,

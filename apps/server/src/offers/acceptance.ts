@@ -1,11 +1,11 @@
-import { clashes, describePrice, type Offer, TIMES } from '@cargo/domain'
+import { clashes, describePrice, type Offer } from '@cargo/domain'
 import { lockCaller } from '../accounts/users'
 import type { Caller, Context } from '../context'
 import { found, Refusal } from '../infra/refusal'
 import { transact } from '../infra/transaction'
 import { asProviders, notify } from '../notifications/notify'
 import { removeFromFeeds } from '../orders/alerts'
-import { heldJobs, isOpen, lockOrder, saveOrder, timingOfRow } from '../orders/orderRecord'
+import { heldJobs, isOpen, lockOrder, reminderFor, saveOrder, timingOfRow } from '../orders/orderRecord'
 import { announceAvailability } from '../presence/availability'
 import { lockProfile } from '../providers/profileRecord'
 import { closeOrderOffers, withdrawClashingOffers } from './closing'
@@ -29,7 +29,6 @@ export function acceptOffer(context: Context, caller: Caller, id: string): Promi
     await tx.db.updateTable('offers').set({ status: 'accepted' }).where('id', '=', id).execute()
     await announceOffers(tx, [offer])
     const losers = await closeOrderOffers(tx, orderId, 'declined')
-    const remindAt = order.scheduledAt - TIMES.reminder
     await saveOrder(tx, order, {
       status: 'assigned',
       acceptedOfferId: id,
@@ -37,8 +36,10 @@ export function acceptOffer(context: Context, caller: Caller, id: string): Promi
       plate: profile.plate,
       agreedPrice: offer.price,
       agreedTotal: offer.total,
+      includes: offer.includes,
+      hourlyRate: offer.hourlyRate,
       acceptedAt: tx.now,
-      remindAt: remindAt > tx.now ? remindAt : null,
+      remindAt: reminderFor(order.scheduledAt, tx.now),
     })
     await withdrawClashingOffers(tx, providerId)
     await announceAvailability(tx, providerId)

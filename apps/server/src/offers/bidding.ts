@@ -1,4 +1,14 @@
-import { blur, describePrice, LIMITS, matches, type Offer, type OfferForm, type Route, totalPrice } from '@cargo/domain'
+import {
+  blur,
+  describePrice,
+  INCLUSIONS,
+  LIMITS,
+  matches,
+  type Offer,
+  type OfferForm,
+  type Route,
+  totalPrice,
+} from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import { lockCaller } from '../accounts/users'
 import type { Caller, Context } from '../context'
@@ -44,29 +54,41 @@ async function placeOffer(
   if (isBlocked || !matches(demandOf(order), supplyOf(profile))) throw new Refusal('not_found')
   const price = form.isClientPrice ? order.clientPrice : form.price
   if (!price) throw fieldRefusal('price', 'noClientPrice')
-  const isClientPrice = flag(form.isClientPrice === true)
+  const terms = {
+    price,
+    isClientPrice: flag(form.isClientPrice === true),
+    includes: JSON.stringify(INCLUSIONS.filter((inclusion) => form.includes?.includes(inclusion))),
+    hourlyRate: form.hourlyRate ?? null,
+  }
 
   const earlier = await offersBy(tx.db, profile.userId, order.id)
   const pending = earlier.find(({ status }) => status === 'pending')
   // A double tap is one offer, with or without a key.
-  if (pending?.price === price && pending.isClientPrice === isClientPrice) return pending.id
+  if (pending && Object.entries(terms).every(([name, value]) => pending[name as keyof typeof terms] === value))
+    return pending.id
   if (earlier.length >= LIMITS.offersPerProviderPerOrder) throw new Refusal('limit_reached')
   if (pending) await withdrawProviderOffers(tx, profile.userId, ({ id }) => id === order.id)
 
   const id = uuid()
   const { etaMin, distanceKm, source: etaSource } = approach
-  const terms = {
-    price,
-    total: totalPrice(price, order),
-    currency: order.currency,
-    isClientPrice,
-    etaMin,
-    distanceKm,
-    etaSource,
-  }
   await tx.db
     .insertInto('offers')
-    .values({ ...terms, id, orderId: order.id, providerId: profile.userId, status: 'pending', createdAt: tx.now })
+    .values({
+      ...terms,
+      id,
+      orderId: order.id,
+      providerId: profile.userId,
+      total: totalPrice(price, order),
+      currency: order.currency,
+      isCounterPrice: flag(pending?.counterPrice === price),
+      counterDeclined: 0,
+      counterCount: 0,
+      etaMin,
+      distanceKm,
+      etaSource,
+      status: 'pending',
+      createdAt: tx.now,
+    })
     .execute()
   await announceOffers(tx, [{ id }])
   await notify(tx, otherSide(order, 'provider'), {

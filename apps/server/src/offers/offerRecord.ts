@@ -1,4 +1,4 @@
-import { type Offer, toIso } from '@cargo/domain'
+import { type Inclusion, LIMITS, type Offer, toIso } from '@cargo/domain'
 import { DELETED_USER } from '../accounts/users'
 import { fileUrlOrNull } from '../files/fileUrl'
 import { inBatches } from '../infra/batches'
@@ -13,7 +13,13 @@ export const offersWithProviders = (db: Database) =>
     .leftJoin('profiles', 'profiles.userId', 'offers.providerId')
     .selectAll('offers')
     .select(['orders.clientId', 'users.name', 'users.photoId', 'users.deletionRequestedAt'])
-    .select(['profiles.capacityKg', 'profiles.ratingAvg', 'profiles.ratingCount'])
+    .select([
+      'profiles.capacityKg',
+      'profiles.ratingAvg',
+      'profiles.ratingCount',
+      'profiles.priceAnswers',
+      'profiles.priceKept',
+    ])
 
 export type OfferRecord = Awaited<ReturnType<ReturnType<typeof offersWithProviders>['executeTakeFirstOrThrow']>>
 
@@ -30,6 +36,11 @@ export function offerView(offer: OfferRecord): Offer {
     total: offer.total,
     currency: offer.currency,
     isClientPrice: offer.isClientPrice === 1,
+    isCounterPrice: offer.isCounterPrice === 1,
+    counter: offer.counterPrice === null ? null : { price: offer.counterPrice, declined: offer.counterDeclined === 1 },
+    countersLeft: LIMITS.countersPerOffer - offer.counterCount,
+    includes: JSON.parse(offer.includes) as Inclusion[],
+    hourlyRate: offer.hourlyRate,
     etaMin: offer.etaMin,
     distanceKm: offer.distanceKm,
     etaSource: offer.etaSource,
@@ -41,6 +52,7 @@ export function offerView(offer: OfferRecord): Offer {
       capacityKg: provider?.capacityKg ?? 0,
       ratingAvg: provider?.ratingAvg ?? 0,
       ratingCount: provider?.ratingCount ?? 0,
+      priceKept: { answers: provider?.priceAnswers ?? 0, yes: provider?.priceKept ?? 0 },
     },
   }
 }

@@ -13,7 +13,7 @@ export async function matchingProviders({ db, context }: Transaction, order: Ord
   const demand = demandOf(order)
   const candidates = await db
     .selectFrom('profiles')
-    .select(['userId', 'vehicleKind', 'capacityKg', 'regionLat', 'regionLng', 'regionRadiusKm'])
+    .select(['userId', 'vehicleKind', 'capacityKg', 'limits', 'regionLat', 'regionLng', 'regionRadiusKm'])
     .where('online', '=', 1)
     .where('vehicleKind', '=', order.vehicleKind)
     .where(withinBox('region', demand.pickup, LIMITS.regionRadiusKm.max))

@@ -4,9 +4,11 @@ import type { Caller, Context } from '../context'
 import type { OrderRow } from '../infra/database/tables'
 import { found, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
+import { lapseAmendments } from '../jobs/amendmentRecord'
 import { announceChange, asProviders, notify } from '../notifications/notify'
 import { closeOrderOffers } from '../offers/closing'
 import { announceAvailability } from '../presence/availability'
+import { priceAreaOf } from '../priceGuide/priceArea'
 import { bothSides, lockOwnOrder, otherSide } from './access'
 import { removeFromFeeds } from './alerts'
 import { loadOrder, type OrderRecord, saveOrder } from './orderRecord'
@@ -23,8 +25,19 @@ export async function endOrder(tx: Transaction, order: OrderRow, ending: Ending)
     await notify(tx, asProviders(bidders), { type, orderId: order.id, vehicleKind: order.vehicleKind })
     await removeFromFeeds(tx, order)
   }
-  const weekStart = ending.status === 'completed' ? weekStartOf(tx.now, order.timeZone) : null
-  const ended = await saveOrder(tx, order, { ...ending, endedAt: tx.now, weekStart, remindAt: null, delayed: 0 })
+  await lapseAmendments(tx, order.id, 'all')
+  const filing = ending.status === 'completed' && {
+    weekStart: weekStartOf(tx.now, order.timeZone),
+    priceArea: priceAreaOf(order),
+  }
+  const ended = await saveOrder(tx, order, {
+    ...ending,
+    ...filing,
+    endedAt: tx.now,
+    remindAt: null,
+    delayed: 0,
+    shareToken: null,
+  })
   if (order.providerId) await announceAvailability(tx, order.providerId)
   if (order.helpRequestedAt !== null) announceChange(tx, await moderatorIds(tx), order.id)
   return ended

@@ -1,10 +1,10 @@
-import { expiryOf, type OrderForm, type OrderFormInput, scheduleIssue, toIso } from '@cargo/domain'
+import { detailsFor, expiryOf, type OrderForm, type OrderFormInput, scheduleIssue, toIso } from '@cargo/domain'
 import type { Caller } from '../context'
 import { claimFiles } from '../files/attachments'
 import { flag, type OrderRow } from '../infra/database/tables'
 import { Refusal } from '../infra/refusal'
 import type { Transaction } from '../infra/transaction'
-import { dropoffOf, type OrderRecord, photoUrlsOf, pickupOf } from './orderRecord'
+import { detailsOf, dropoffOf, type OrderRecord, photoUrlsOf, pickupOf, stopsOf } from './orderRecord'
 
 // Between the order form and its columns, for posting and editing alike.
 
@@ -34,6 +34,8 @@ export function detailColumns({ now, context }: Transaction, form: OrderForm, be
     dropoffAddress: form.dropoff?.address ?? null,
     dropoffLat: form.dropoff?.lat ?? null,
     dropoffLng: form.dropoff?.lng ?? null,
+    stops: JSON.stringify((form.stops ?? []).map((stop) => ({ ...stop, doneAt: null }))),
+    details: JSON.stringify(detailsFor(form.vehicleKind, form.details)),
     description: form.description,
     weightKg: form.weightKg ?? null,
     shiftCount: form.pricingMode === 'shift' ? (form.shiftCount ?? null) : null,
@@ -46,6 +48,8 @@ export const formOf = (order: OrderRecord): OrderFormInput => ({
   vehicleKind: order.vehicleKind,
   pickup: pickupOf(order),
   dropoff: dropoffOf(order),
+  stops: stopsOf(order),
+  details: detailsOf(order),
   scheduledAt: order.isBooking ? toIso(order.scheduledAt) : null,
   description: order.description,
   weightKg: order.weightKg,

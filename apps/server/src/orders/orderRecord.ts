@@ -1,4 +1,15 @@
-import { ACTIVE_STATUSES, type Demand, HELD_STATUSES, type OrderStatus, type Place, type Timing } from '@cargo/domain'
+import {
+  ACTIVE_STATUSES,
+  type Demand,
+  HELD_STATUSES,
+  type JobDetails,
+  type OrderStatus,
+  type Place,
+  type Stop,
+  type Terms,
+  TIMES,
+  type Timing,
+} from '@cargo/domain'
 import { sql, type Updateable } from 'kysely'
 import { fileUrlOf } from '../files/fileUrl'
 import type { Database, OrderRow, Tables } from '../infra/database/tables'
@@ -16,6 +27,8 @@ const ordersWithPeople = (db: Database) =>
       'client.name as clientName',
       'client.photoId as clientPhotoId',
       'client.phone as clientPhone',
+      'client.clientStarSum',
+      'client.clientRatingCount',
       'provider.name as providerName',
       'provider.photoId as providerPhotoId',
       'provider.phone as providerPhone',
@@ -24,6 +37,18 @@ const ordersWithPeople = (db: Database) =>
       'reviews.id as reviewId',
       'reviews.stars as reviewStars',
       'reviews.text as reviewText',
+      'reviews.paidAsAgreed',
+      sql<
+        'client' | 'provider' | null
+      >`(select "proposedBy" from "amendments" where "orderId" = "orders"."id" and "status" = 'pending')`.as(
+        'amendmentFrom',
+      ),
+      sql<number>`(select count(*) from "shifts" where "orderId" = "orders"."id" and "status" = 'submitted')`.as(
+        'shiftsToConfirm',
+      ),
+      sql<number>`(select count(*) from "questions" where "orderId" = "orders"."id" and "answer" is null)`.as(
+        'unansweredCount',
+      ),
       'reviews.hidden as reviewHidden',
       sql<number>`(select count(*) from "blocks" where "blockerId" in ("orders"."clientId", "orders"."providerId")
         and "blockedId" in ("orders"."clientId", "orders"."providerId"))`.as('blockCount'),
@@ -104,6 +129,24 @@ export const pickupOf = (order: OrderRow): Place => ({
 export const dropoffOf = ({ dropoffAddress, dropoffLat, dropoffLng }: OrderRow): Place | null =>
   dropoffAddress === null ? null : { address: dropoffAddress, lat: dropoffLat ?? 0, lng: dropoffLng ?? 0 }
 
+export const stopsOf = (order: OrderRow): Stop[] => JSON.parse(order.stops) as Stop[]
+export const detailsOf = (order: OrderRow): JobDetails => JSON.parse(order.details) as JobDetails
+
+export const hasDeletedSide = (order: OrderRecord): boolean =>
+  order.clientPhone === null || (order.providerId !== null && order.providerPhone === null)
+
+/** What `billOf` needs of a job. */
+export const termsOf = ({ agreedPrice, shiftCount, hourlyRate, overtimeMinutes }: OrderRow): Terms => ({
+  price: agreedPrice ?? 0,
+  shiftCount,
+  hourlyRate,
+  overtimeMinutes,
+})
+
+/** Null for a job that starts too soon to need one. */
+export const reminderFor = (startsAt: number, now: number): number | null =>
+  startsAt - TIMES.reminder > now ? startsAt - TIMES.reminder : null
+
 export const photoIdsOf = ({ photoIds }: OrderRecord): string[] => photoIds?.split(' ') ?? []
 export const photoUrlsOf = (order: OrderRecord): string[] => photoIdsOf(order).map(fileUrlOf)
 
@@ -112,6 +155,7 @@ export const demandOf = (order: OrderRow): Demand => ({
   vehicleKind: order.vehicleKind,
   pickup: pickupOf(order),
   weightKg: order.weightKg,
+  details: detailsOf(order),
   excludedProviderIds: JSON.parse(order.excludedProviderIds) as string[],
 })
 

@@ -12,7 +12,8 @@ import { DELETED_USER } from '../accounts/users'
 import { fileUrlOrNull } from '../files/fileUrl'
 import { reviewView } from '../reviews/reviewView'
 import { sideOf } from './access'
-import { dropoffOf, type OrderRecord, photoUrlsOf, pickupOf } from './orderRecord'
+import { agreementView } from './agreementView'
+import { dropoffOf, hasDeletedSide, type OrderRecord, photoUrlsOf, pickupOf } from './orderRecord'
 
 const NOWHERE: Place = { address: '', lat: 0, lng: 0 }
 const DELETED: Party = { name: DELETED_USER, photoUrl: null, phone: null, deleted: true }
@@ -42,6 +43,7 @@ function reviewOf(order: OrderRecord): Review | null {
     providerId,
     stars,
     text,
+    paidAsAgreed: order.paidAsAgreed,
     hidden: order.reviewHidden ?? 0,
     createdAt,
     editedAt: order.reviewEditedAt,
@@ -64,7 +66,7 @@ function helpReasonFor(order: OrderRecord, viewer: OrderViewer): string | null {
 }
 
 export const isChatOpen = (order: OrderRecord, now: number): boolean =>
-  isContactOpen(order, now) && order.blockCount === 0 && order.clientPhone !== null && order.providerPhone !== null
+  isContactOpen(order, now) && order.blockCount === 0 && !hasDeletedSide(order)
 
 export function orderView(order: OrderRecord, viewer: OrderViewer, now: number): Order {
   const isErased = order.clientPhone === null
@@ -73,6 +75,7 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
   const showsPhones = isContactOpen(order, now) && (order.blockCount === 0 || order.endedAt === null)
   const dropoff = dropoffOf(order)
   return {
+    ...agreementView(order, viewer, showsPhones),
     id: order.id,
     viewer,
     version: order.version,

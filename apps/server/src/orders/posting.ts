@@ -5,6 +5,7 @@ import type { Caller, Context } from '../context'
 import { createOnce } from '../infra/idempotency'
 import { found, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
+import { newHandoverCode } from '../jobs/handoverCode'
 import { alertProviders, freeFor, matchingProviders, refreshFeeds } from './alerts'
 import { attachPhotos, detailColumns } from './orderDetails'
 import { announceOrder, demandOf } from './orderRecord'
@@ -41,6 +42,7 @@ async function post(tx: Transaction, caller: Caller, form: OrderForm): Promise<s
       id: uuid(),
       clientId: caller.id,
       status: 'open',
+      handoverCode: form.wantsCode ? await newHandoverCode(tx, caller.id) : null,
       clientPrice: form.clientPrice ?? null,
       excludedProviderIds: JSON.stringify(form.repeatOf ? await providersToLeaveOut(tx, caller, form.repeatOf) : []),
       createdAt: tx.now,

@@ -2,6 +2,7 @@ import {
   canAskForHelp,
   isUnderWay,
   nextStatus,
+  nextStopIndex,
   type Order,
   type OrderStatus,
   statusWord,
@@ -12,13 +13,15 @@ import type { Caller, Context } from '../context'
 import type { OrderRow } from '../infra/database/tables'
 import { found, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
+import { lapseAmendments } from '../jobs/amendmentRecord'
+import { checkHandoverCode } from '../jobs/handoverCode'
 import { announceChange, asModerators, notify, type Recipient } from '../notifications/notify'
 import { withdrawClashingOffers } from '../offers/closing'
 import { announceAvailability } from '../presence/availability'
 import { lockProfile } from '../providers/profileRecord'
 import { lockOwnOrder, otherSide } from './access'
 import { endOrder } from './ending'
-import { dropoffOf, heldJobs, loadOrder, type OrderRecord, saveOrder } from './orderRecord'
+import { dropoffOf, heldJobs, loadOrder, type OrderRecord, saveOrder, stopsOf } from './orderRecord'
 import { orderView } from './orderView'
 
 export const notifyStatus = (tx: Transaction, order: OrderRow, recipients: Recipient[]): Promise<void> =>
@@ -38,41 +41,49 @@ export async function markDelayed(tx: Transaction, order: OrderRow): Promise<voi
   await notify(tx, otherSide(order, 'provider'), { type: 'delayed', orderId: order.id, vehicleKind: order.vehicleKind })
 }
 
-/** Gives null when another job is still under way. */
-async function setOff(tx: Transaction, order: OrderRow, providerId: string): Promise<OrderRecord | null> {
+async function setOff(tx: Transaction, order: OrderRow, providerId: string): Promise<OrderRecord | Refusal> {
   await lockProfile(tx, providerId)
   if ((await heldJobs(tx.db, [providerId])).some(({ status }) => isUnderWay(status))) {
     // A tap on next week's booking is a slip, and no reason to worry its client.
     if (order.remindAt === null || order.remindAt <= tx.now) await markDelayed(tx, order)
-    return null
+    return new Refusal('job_under_way')
   }
+  await lapseAmendments(tx, order.id, 'newTime')
   const started = await saveOrder(tx, order, { status: 'enRoute', delayed: 0, remindAt: null })
   await withdrawClashingOffers(tx, providerId)
   await announceAvailability(tx, providerId)
   return started
 }
 
-function moveOn(
-  tx: Transaction,
-  order: OrderRow,
-  status: OrderStatus,
-  providerId: string,
-): Promise<OrderRecord | null> {
-  if (status === 'enRoute') return setOff(tx, order, providerId)
-  return status === 'completed' ? endOrder(tx, order, { status }) : saveOrder(tx, order, { status })
+interface Move {
+  status: OrderStatus
+  code?: string
 }
 
-export async function setStatus(context: Context, caller: Caller, id: string, status: OrderStatus): Promise<Order> {
+/** A refusal is given and not thrown where something has to be committed with it: a delay, or a wrong code. */
+async function moveOn(
+  tx: Transaction,
+  order: OrderRow,
+  { status, code }: Move,
+  providerId: string,
+): Promise<OrderRecord | Refusal> {
+  if (status === 'enRoute') return setOff(tx, order, providerId)
+  if (status !== 'completed') return saveOrder(tx, order, { status })
+  if (nextStopIndex(stopsOf(order)) !== -1) throw new Refusal('stops_remaining')
+  return (await checkHandoverCode(tx, order, code)) ?? endOrder(tx, order, { status })
+}
+
+export async function setStatus(context: Context, caller: Caller, id: string, move: Move): Promise<Order> {
   const moved = await transact(context, async (tx) => {
     const { order } = await lockOwnOrder(tx, caller, { id, only: 'provider' })
-    if (order.status === status) return found(await loadOrder(tx.db, id))
-    if (status !== nextStatus({ status: order.status, dropoff: dropoffOf(order) })) throw new Refusal('wrong_status')
-    const saved = await moveOn(tx, order, status, caller.id)
-    if (saved) await notifyStatus(tx, saved, otherSide(order, 'provider'))
+    if (order.status === move.status) return found(await loadOrder(tx.db, id))
+    if (move.status !== nextStatus({ status: order.status, dropoff: dropoffOf(order) }))
+      throw new Refusal('wrong_status')
+    const saved = await moveOn(tx, order, move, caller.id)
+    if (!(saved instanceof Refusal)) await notifyStatus(tx, saved, otherSide(order, 'provider'))
     return saved
   })
-  // Refused after the commit, so that the client is still told of the delay.
-  if (!moved) throw new Refusal('job_under_way')
+  if (moved instanceof Refusal) throw moved
   return orderView(moved, 'provider', context.clock.now())
 }
 

@@ -12,7 +12,7 @@ export function orderRoutes(route: Router, context: Context): void {
   route(contract.listOrders, ({ caller, query }) => listOrders(context, caller, query))
   route(contract.getOrder, ({ caller, params }) => getOrder(context, caller, params.id))
   route(contract.editOrder, ({ caller, params, body }) => editOrder(context, caller, params.id, body))
-  route(contract.setStatus, ({ caller, params, body }) => setStatus(context, caller, params.id, body.status))
+  route(contract.setStatus, ({ caller, params, body }) => setStatus(context, caller, params.id, body))
   route(contract.cancelOrder, ({ caller, params, body }) =>
     cancelOrder(context, caller, params.id, body.reason || null),
   )

@@ -1,8 +1,9 @@
-import { type Earning, type Page, type PageQuery, toIso, type WeekTotal } from '@cargo/domain'
+import { billOf, type Earning, type Page, type PageQuery, toIso, type WeekTotal } from '@cargo/domain'
 import type { Caller, Context } from '../context'
 import type { Database } from '../infra/database/tables'
 import { readTimeCursor, timeCursor, toPage } from '../infra/paging'
 import { Refusal } from '../infra/refusal'
+import { termsOf } from '../orders/orderRecord'
 
 type Completed = { endedAt: number; weekStart: string; agreedPrice: number; agreedTotal: number }
 
@@ -61,6 +62,7 @@ export async function getEarnings(
       weekStart: job.weekStart,
       price: job.agreedPrice,
       shiftCount: job.shiftCount,
+      overtime: billOf(termsOf(job)).overtime,
       total: job.agreedTotal,
       currency: job.currency,
     }),

@@ -1,10 +1,10 @@
-import { distanceKm, type FeedOrder, matches, type Page, type PageQuery, type Supply } from '@cargo/domain'
+import { clashes, distanceKm, type FeedOrder, matches, type Page, type PageQuery, type Supply } from '@cargo/domain'
 import type { Caller, Context } from '../context'
 import type { Database } from '../infra/database/tables'
 import { withinBox } from '../infra/database/withinBox'
 import { idCursor, toPage } from '../infra/paging'
 import { offersWithProviders, offerView } from '../offers/offerRecord'
-import { demandOf, loadOrders, type OrderRecord, pickupOf } from '../orders/orderRecord'
+import { demandOf, heldJobs, loadOrders, type OrderRecord, pickupOf, timingOfRow } from '../orders/orderRecord'
 import { orderView } from '../orders/orderView'
 import { blockedWith } from '../safety/blockedPairs'
 import { loadProfile, supplyOf, working } from './profileRecord'
@@ -47,10 +47,12 @@ export async function getFeed(
     .where('offers.status', '=', 'pending')
     .execute()
   const myOffers = new Map(pending.map((offer) => [offer.orderId, offerView(offer)]))
+  const jobs = (await heldJobs(db, [caller.id])).map(timingOfRow)
   const position = presence.fixOf(caller.id) ?? supply.regionCenter
   return toPage(orders, query.limit, idCursor, (order) => ({
     ...orderView(order, 'bidder', clock.now()),
     distanceKm: Math.round(distanceKm(position, pickupOf(order)) * 10) / 10,
+    clashes: clashes(timingOfRow(order), jobs, clock.now()),
     myOffer: myOffers.get(order.id) ?? null,
   }))
 }

@@ -1,4 +1,4 @@
-import type { Supply } from '@cargo/domain'
+import type { Supply, VehicleLimits } from '@cargo/domain'
 import type { Database, ProfileRow } from '../infra/database/tables'
 import { Refusal } from '../infra/refusal'
 import type { Transaction } from '../infra/transaction'
@@ -27,13 +27,14 @@ export function working(profile: ProfileRow | undefined): ProfileRow {
 
 type SupplyColumns = Pick<
   ProfileRow,
-  'userId' | 'vehicleKind' | 'capacityKg' | 'regionLat' | 'regionLng' | 'regionRadiusKm'
+  'userId' | 'vehicleKind' | 'capacityKg' | 'limits' | 'regionLat' | 'regionLng' | 'regionRadiusKm'
 >
 
 export const supplyOf = (profile: SupplyColumns): Supply => ({
   userId: profile.userId,
   vehicleKind: profile.vehicleKind,
   capacityKg: profile.capacityKg,
+  limits: JSON.parse(profile.limits) as VehicleLimits,
   regionCenter: { lat: profile.regionLat, lng: profile.regionLng },
   regionRadiusKm: profile.regionRadiusKm,
 })

@@ -55,6 +55,7 @@ export async function profileViews(
       lastLocationAt: toIsoOrNull(fix?.at ?? null),
       ratingAvg: profile.ratingAvg,
       ratingCount: profile.ratingCount,
+      priceKept: { answers: profile.priceAnswers, yes: profile.priceKept },
       documents: documents.filter(({ providerId }) => providerId === profile.userId),
     }
   })

@@ -1,4 +1,12 @@
-import { issue, matches, missingDocuments, type ProfileForm, type ProviderProfile, plateKey } from '@cargo/domain'
+import {
+  issue,
+  limitsFor,
+  matches,
+  missingDocuments,
+  type ProfileForm,
+  type ProviderProfile,
+  plateKey,
+} from '@cargo/domain'
 import { lockCaller, moderatorIds } from '../accounts/users'
 import type { Caller, Context } from '../context'
 import type { ProfileRow } from '../infra/database/tables'
@@ -43,14 +51,25 @@ async function changeProfile(tx: Transaction, before: ProfileRow, details: Parti
 
 export async function saveProfile(context: Context, caller: Caller, form: ProfileForm): Promise<ProviderProfile> {
   const { regionCenter, tripRateFrom = null, ...rest } = form
-  const details = { ...rest, tripRateFrom, regionLat: regionCenter.lat, regionLng: regionCenter.lng }
   const profile = await transact(context, async (tx) => {
     await lockCaller(tx, caller, 'provider')
     const before = await lockProfile(tx, caller.id)
+    const limits = JSON.stringify(limitsFor(form.vehicleKind, form.limits ?? (before && supplyOf(before).limits)))
+    const details = { ...rest, limits, tripRateFrom, regionLat: regionCenter.lat, regionLng: regionCenter.lng }
     if (before) return changeProfile(tx, before, details)
     return tx.db
       .insertInto('profiles')
-      .values({ ...details, userId: caller.id, status: 'draft', revision: 1, online: 0, ratingAvg: 0, ratingCount: 0 })
+      .values({
+        ...details,
+        userId: caller.id,
+        status: 'draft',
+        revision: 1,
+        online: 0,
+        ratingAvg: 0,
+        ratingCount: 0,
+        priceAnswers: 0,
+        priceKept: 0,
+      })
       .returningAll()
       .executeTakeFirstOrThrow()
   })

@@ -8,6 +8,7 @@ export const reviewView = (review: ReviewRow): Review => ({
   providerId: review.providerId,
   stars: review.stars,
   text: review.hidden ? '' : review.text,
+  paidAsAgreed: review.paidAsAgreed === null ? null : review.paidAsAgreed === 1,
   hidden: review.hidden === 1,
   createdAt: toIso(review.createdAt),
   editedAt: toIsoOrNull(review.editedAt),

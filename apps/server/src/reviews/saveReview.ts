@@ -2,6 +2,7 @@ import { canEditReview, type Review, type ReviewForm } from '@cargo/domain'
 import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 import type { Caller, Context } from '../context'
+import { flag } from '../infra/database/tables'
 import { Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
 import { lockOwnOrder } from '../orders/access'
@@ -17,6 +18,8 @@ export async function recomputeRating(tx: Transaction, providerId: string): Prom
     .select(({ fn }) => [
       fn.coalesce(fn.avg<number>('stars'), sql.lit(0)).as('ratingAvg'),
       fn.countAll<number>().as('ratingCount'),
+      fn.count<number>('paidAsAgreed').as('priceAnswers'),
+      fn.coalesce(fn.sum<number>('paidAsAgreed'), sql.lit(0)).as('priceKept'),
     ])
     .where('providerId', '=', providerId)
     .where('hidden', '=', 0)
@@ -30,9 +33,11 @@ export function saveReview(context: Context, caller: Caller, orderId: string, fo
     const { order } = await lockOwnOrder(tx, caller, { id: orderId, only: 'client' })
     const { providerId } = order
     if (order.status !== 'completed' || providerId === null) throw new Refusal('wrong_status')
-    const content = { stars: form.stars, text: form.text ?? '' }
+    const paidAsAgreed = typeof form.paidAsAgreed === 'boolean' ? flag(form.paidAsAgreed) : null
+    const content = { stars: form.stars, text: form.text ?? '', paidAsAgreed }
     const earlier = await tx.db.selectFrom('reviews').selectAll().where('orderId', '=', orderId).executeTakeFirst()
-    if (earlier?.stars === content.stars && earlier.text === content.text) return reviewView(earlier)
+    if (earlier?.stars === content.stars && earlier.text === content.text && earlier.paidAsAgreed === paidAsAgreed)
+      return reviewView(earlier)
     if (earlier && !canEditReview(earlier.createdAt, tx.now)) throw new Refusal('review_closed')
     const review = await tx.db
       .insertInto('reviews')

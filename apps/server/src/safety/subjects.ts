@@ -6,7 +6,8 @@ import type { Transaction } from '../infra/transaction'
 import { announceChange } from '../notifications/notify'
 import { loadViewer, sideOf, standingOf } from '../orders/access'
 import { cancelAsModerator } from '../orders/ending'
-import { loadOrder, lockOrder, photoIdsOf, saveOrder } from '../orders/orderRecord'
+import { detailsOf, loadOrder, lockOrder, photoIdsOf, saveOrder, stopsOf } from '../orders/orderRecord'
+import { visibleQuestions } from '../questions/questions'
 import { recomputeRating } from '../reviews/saveReview'
 import { acquaintance } from './acquaintance'
 
@@ -44,7 +45,15 @@ const order: Subject = {
     if (!posted || !standingOf(posted, await loadViewer(db, reporter))) return null
     // From its client, a report on a job is about how the provider did it.
     const accusedId = posted.clientId === reporter.id ? posted.providerId : posted.clientId
-    const content = [posted.description, posted.pickupAddress, posted.dropoffAddress].filter(Boolean).join('\n')
+    const content = [
+      posted.description,
+      detailsOf(posted).towedModel,
+      posted.pickupAddress,
+      ...stopsOf(posted).flatMap(({ address, note }) => [address, note]),
+      posted.dropoffAddress,
+    ]
+      .filter(Boolean)
+      .join('\n')
     if (accusedId === null) return null
     return accusedId === posted.clientId
       ? { accusedId, content, photoIds: photoIdsOf(posted) }
@@ -55,7 +64,11 @@ const order: Subject = {
     const posted = found(await loadOrder(tx.db, id))
     await tx.db.deleteFrom('orderPhotos').where('orderId', '=', id).execute()
     await releaseFiles(tx, photoIdsOf(posted))
-    const hidden = await saveOrder(tx, posted, { description: '' })
+    const hidden = await saveOrder(tx, posted, {
+      description: '',
+      stops: JSON.stringify(stopsOf(posted).map((stop) => ({ ...stop, note: '' }))),
+      details: JSON.stringify({ ...detailsOf(posted), towedModel: undefined }),
+    })
     if (hidden.status === 'open') await cancelAsModerator(tx, moderator, hidden, null)
   },
 }
@@ -102,4 +115,24 @@ const review: Subject = {
   },
 }
 
-export const SUBJECTS: Record<ReportSubject, Subject> = { user, order, message, review }
+const question: Subject = {
+  async evidence({ db }, reporter, id) {
+    const asked = await visibleQuestions(db).where('questions.id', '=', id).executeTakeFirst()
+    const posted = asked && (await loadOrder(db, asked.orderId))
+    if (!posted || !standingOf(posted, await loadViewer(db, reporter))) return null
+    // The client reports the question. Anyone else reports the answer, once there is one.
+    const isAnswer = reporter.id !== asked.clientId && asked.answer !== null
+    return {
+      accusedId: isAnswer ? asked.clientId : asked.providerId,
+      content: (isAnswer && asked.answer) || asked.text,
+      photoIds: [],
+    }
+  },
+  async hide(tx, _moderator, id) {
+    const asked = await tx.db.deleteFrom('questions').where('id', '=', id).returning('orderId').executeTakeFirst()
+    const posted = asked && (await lockOrder(tx, asked.orderId))
+    if (posted) await saveOrder(tx, posted, {})
+  },
+}
+
+export const SUBJECTS: Record<ReportSubject, Subject> = { user, order, message, review, question }

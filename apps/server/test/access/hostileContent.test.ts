@@ -29,7 +29,17 @@ const ANYTHING = [...TEXTS, ...TIMES, ...NUMBERS, ...SHAPES]
 
 /** Valid bodies with every optional field, where the table's leave some out. */
 const FULL_BODIES = {
-  'POST /orders': () => orderForm({ dropoff: DROPOFF, weightKg: 5, pricingMode: 'shift', shiftCount: 2 }),
+  'POST /orders': () =>
+    orderForm({
+      dropoff: DROPOFF,
+      weightKg: 5,
+      pricingMode: 'shift',
+      shiftCount: 2,
+      wantsCode: true,
+      details: { heightM: 5 },
+      stops: [{ ...DROPOFF, contactName: 'Gate', contactPhone: '12345', note: 'Ring' }],
+    }),
+  'POST /orders/:id/amendments': ({ market }) => ({ price: 5, scheduledAt: market.in(60_000), reason: 'Rain' }),
   'PATCH /orders/:id': () => orderForm({ dropoff: DROPOFF }),
   'POST /provider/location': ({ market }) => ({ pings: [{ ...TOWN, at: market.in(0) }], sentAt: market.in(0) }),
 }

@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { Market, SECOND_MODERATOR_PHONE } from '../support'
+import { DROPOFF, Market, SECOND_MODERATOR_PHONE } from '../support'
 
 export const CALLERS = ['signedOut', 'stranger', 'rival', 'client', 'provider', 'moderator']
 
@@ -17,12 +17,21 @@ export async function newCast(market) {
   return { market, stranger, rival, client, provider, moderator }
 }
 
-const STEPS = { assigned: [], loading: ['enRoute', 'loading'], completed: ['enRoute', 'loading', 'completed'] }
+const LOADING = ['enRoute', 'loading']
+const STEPS = {
+  assigned: [],
+  enRoute: ['enRoute'],
+  loading: LOADING,
+  onShift: LOADING,
+  inTransit: [...LOADING, 'inTransit'],
+  completed: [...LOADING, 'completed'],
+}
+const FIELDS = { onShift: { pricingMode: 'shift', shiftCount: 2 }, inTransit: { dropoff: DROPOFF, stops: [DROPOFF] } }
 
 /** The client's order, with an offer from both providers, taken as far as `stage` by the one who is not the rival. */
 export async function setScene(cast, stage = 'assigned') {
   const { client, provider, rival } = cast
-  const order = await client.order({ photoUrls: [await client.upload()] })
+  const order = await client.order({ ...FIELDS[stage], photoUrls: [await client.upload()] })
   const [offer] = await Promise.all([provider.offer(order), rival.offer(order)])
   if (stage !== 'open') {
     await client.accept(offer)

@@ -6,6 +6,9 @@ const everyone = (status = 200) => Array(6).fill(status)
 const SIGNED_IN = [401, 200, 200, 200, 200, 200]
 const PROVIDERS = [401, 403, 200, 403, 200, 403]
 const BOTH_SIDES = [401, 404, 404, 200, 200, 404]
+const ON_THE_JOB = [401, 404, 404, 200, 200, 200]
+const CLIENT_ONLY = [401, 404, 404, 200, 403, 404]
+const PROVIDER_ONLY = [401, 404, 404, 403, 200, 404]
 const MODERATORS = [401, 403, 403, 403, 403, 200]
 
 const HERE = `lat=${TOWN.lat}&lng=${TOWN.lng}`
@@ -23,6 +26,28 @@ async function messageReport({ provider, order }) {
   return { subject: 'message', subjectId: (await provider.say(order, 'Pay double')).id, reason: 'A threat' }
 }
 
+const CHANGE = { price: 30_000, reason: 'A heavier load' }
+const proposal = ({ provider, order }) => provider.api.proposeAmendment({ params: order, body: CHANGE })
+const question = ({ rival, order }) => rival.api.askQuestion({ params: order, body: { text: 'Is there a gate?' } })
+const shortDay = (scene) => ({ startedAt: now(scene), breaks: [], endedAt: scene.market.in(60_000) })
+
+async function endedDay(scene) {
+  const params = { id: scene.order.id, day: 1 }
+  await scene.provider.api.saveShift({ params, body: shortDay(scene) })
+  return params
+}
+
+async function vehiclePhoto({ client, offer }) {
+  const { photoUrls } = await client.api.getOfferVehicle({ params: offer })
+  return { photoId: fileId(photoUrls[0]).id }
+}
+
+async function proofPhoto({ provider, order }) {
+  const photoUrl = await provider.upload()
+  await provider.api.addProof({ params: order, body: { type: 'loading', photoUrl } })
+  return fileId(photoUrl)
+}
+
 async function codeEntry({ market }) {
   const phone = market.newPhone()
   await market.anonymous.requestCode({ body: { phone } })
@@ -31,7 +56,7 @@ async function codeEntry({ market }) {
 
 /**
  * Each row is `[route, statuses, options?]`, and a route may have several. The options:
- * - `stage`: how far the order has come: open, assigned (the default), loading or completed.
+ * - `stage`: how far the order has come: open, assigned (the default), or another of `STEPS` in scene.ts.
  * - `params`: the path's values. `id` is by default the order, or under /offers the assigned provider's offer.
  * - `query`, `body`. Like `params`, a body may be a function of the scene and the caller.
  * - `recast`: success changes the people for good, so the next row gets new ones.
@@ -128,6 +153,56 @@ export const ROUTES = [
   ['POST /orders/:id/messages', BOTH_SIDES, { body: { text: 'Hello' } }],
   ['POST /orders/:id/messages', [401, 404, 404, 409, 404, 404], { stage: 'open', body: { text: 'Hello' } }],
   ['POST /orders/:id/messages/read', BOTH_SIDES],
+
+  ['GET /price-guide', SIGNED_IN, { query: `vehicleKind=crane&${HERE}` }],
+  ['GET /orders/:id/questions', [401, 404, 200, 200, 200, 404], { stage: 'open' }],
+  ['GET /orders/:id/questions', ON_THE_JOB],
+  ['POST /orders/:id/questions', PROVIDERS, { stage: 'open', body: { text: 'Is there a gate?' } }],
+  [
+    'PUT /questions/:id/answer',
+    [401, 404, 404, 200, 404, 404],
+    { stage: 'open', params: question, body: { text: 'Yes' } },
+  ],
+  ['POST /offers/:id/counter', [401, 404, 404, 200, 404, 404], { stage: 'open', body: { price: 15_000 } }],
+  [
+    'POST /offers/:id/counter/decline',
+    [401, 404, 404, 404, 200, 404],
+    {
+      stage: 'open',
+      params: ({ client, offer }) => client.api.counterOffer({ params: offer, body: { price: 15_000 } }),
+    },
+  ],
+  ['GET /offers/:id/vehicle', BOTH_SIDES, { stage: 'open' }],
+  ['GET /offers/:id/photos/:photoId', BOTH_SIDES, { stage: 'open', params: vehiclePhoto }],
+  ['GET /offers/:id/reviews', BOTH_SIDES, { stage: 'open' }],
+  ['GET /places', SIGNED_IN],
+  ['POST /places', SIGNED_IN, { body: { label: 'Yard', address: '12 Industrial Street', ...TOWN } }],
+  ['DELETE /places/:id', SIGNED_IN],
+  ['GET /favourites', SIGNED_IN],
+  ['POST /favourites', [401, 404, 404, 200, 404, 404], { body: ({ provider }) => ({ providerId: provider.id }) }],
+  ['DELETE /favourites/:userId', SIGNED_IN, { params: ({ provider }) => ({ userId: provider.id }) }],
+
+  ['POST /orders/:id/stops/:number/done', PROVIDER_ONLY, { stage: 'inTransit', params: { number: 1 } }],
+  ['GET /orders/:id/amendments', ON_THE_JOB],
+  ['POST /orders/:id/amendments', BOTH_SIDES, { body: CHANGE }],
+  ['POST /amendments/:id/accept', CLIENT_ONLY, { params: proposal }],
+  ['POST /amendments/:id/refuse', CLIENT_ONLY, { params: proposal }],
+  ['POST /amendments/:id/withdraw', PROVIDER_ONLY, { params: proposal }],
+  ['GET /orders/:id/shifts', ON_THE_JOB, { stage: 'onShift' }],
+  ['PUT /orders/:id/shifts/:day', PROVIDER_ONLY, { stage: 'onShift', params: { day: 1 }, body: shortDay }],
+  ['POST /orders/:id/shifts/:day/confirm', CLIENT_ONLY, { stage: 'onShift', params: endedDay, body: { revision: 1 } }],
+  [
+    'POST /orders/:id/shifts/:day/dispute',
+    CLIENT_ONLY,
+    { stage: 'onShift', params: endedDay, body: { revision: 1, reason: 'Too long' } },
+  ],
+  ['GET /orders/:id/proof', ON_THE_JOB],
+  ['POST /orders/:id/proof', PROVIDER_ONLY, { stage: 'enRoute', body: { type: 'arrived' } }],
+  ['GET /files/:id', ON_THE_JOB, { about: 'a photo at loading', stage: 'loading', params: proofPhoto }],
+  ['PUT /orders/:id/proof/code', CLIENT_ONLY, { body: { wantsCode: true } }],
+  ['POST /orders/:id/share', CLIENT_ONLY],
+  ['DELETE /orders/:id/share', CLIENT_ONLY],
+  ['PUT /orders/:id/client-rating', PROVIDER_ONLY, { stage: 'completed', body: { stars: 5 } }],
 
   ['GET /blocks', SIGNED_IN],
   ['POST /blocks', [401, 404, 404, 200, 404, 404], { recast: true, body: ({ provider }) => ({ userId: provider.id }) }],

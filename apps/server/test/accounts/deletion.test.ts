@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { CLOSE_UNAUTHORIZED, DAY, HOUR } from '@cargo/domain'
 import { expect } from 'vitest'
 import { outcome, test } from '../fixtures'
-import { PDF, until } from '../support'
+import { DROPOFF, PDF, until } from '../support'
 
 async function everyRow({ db }) {
   const tables = await db.introspection.getTables()
@@ -134,4 +134,59 @@ test('erasure leaves nothing of a provider, even if the server stops first', asy
     provider: { name: 'Deleted user', phone: null, plate: '' },
   })
   expect(await outcome(client.api.saveReview({ params: order, body: { stars: 5 } }))).toBe('ok')
+})
+
+test.for(['client', 'provider'])('what the %s added to a deal is exported, then erased', async (side, { market }) => {
+  const [client, provider] = [await market.client(), await market.provider({ vehicleKind: 'towTruck' })]
+  market.outside.answerPush = () => 503
+  await Promise.all([client.registerDevice(), provider.registerDevice()])
+  const order = await client.order({
+    vehicleKind: 'towTruck',
+    pricingMode: 'shift',
+    shiftCount: 1,
+    dropoff: DROPOFF,
+    details: { towedModel: 'client-model' },
+    stops: [
+      {
+        ...DROPOFF,
+        address: 'client-stop',
+        contactName: 'client-contact',
+        contactPhone: '5550001234',
+        note: 'client-note',
+      },
+    ],
+  })
+  const question = await provider.api.askQuestion({ params: order, body: { text: 'provider-question' } })
+  await client.api.answerQuestion({ params: question, body: { text: 'client-answer' } })
+  await client.accept(await provider.offer(order))
+  await client.api.savePlace({ body: { ...DROPOFF, label: 'client-place' } })
+  await client.api.addFavourite({ body: { providerId: provider.id } })
+  for (const [name, { api }] of Object.entries({ client, provider })) {
+    await api.withdrawAmendment({
+      params: await api.proposeAmendment({ params: order, body: { price: 5, reason: `${name}-reason` } }),
+    })
+  }
+  await provider.advance(order, 'enRoute', 'loading')
+  const photoUrl = await provider.upload()
+  await provider.api.addProof({ params: order, body: { type: 'loading', photoUrl } })
+  const params = { id: order.id, day: 1 }
+  await provider.api.saveShift({ params, body: { startedAt: market.in(0), breaks: [], endedAt: market.in(1000) } })
+  await client.api.disputeShift({ params, body: { revision: 1, reason: 'client-dispute' } })
+  await provider.advance(order, 'inTransit')
+  await provider.api.finishStop({ params: { id: order.id, number: 1 } })
+  await provider.advance(order, 'completed')
+  const words = side === 'client' ? 'model stop contact note answer place reason dispute' : 'question reason'
+  const traces = [...words.split(' ').map((word) => `${side}-${word}`), fileId(photoUrl)]
+  const [leaver, other] = side === 'client' ? [client, provider] : [provider, client]
+  const exportedBy = async ({ api }) => {
+    const exported = JSON.stringify({ ...(await api.exportData()), files: [] })
+    return traces.filter((trace) => exported.includes(trace))
+  }
+  expect(await exportedBy(leaver)).toEqual(traces)
+
+  await leaver.api.deleteMe()
+  expect(await exportedBy(other)).toEqual([])
+  await market.pass(HOUR)
+  expect(await remaining(market, traces)).toEqual([])
+  expect(await market.db.selectFrom('favourites').selectAll().execute()).toEqual([])
 })

@@ -27,10 +27,16 @@ const SETTING: Partial<Record<NotificationType, keyof NotificationSettings>> = {
   expired: 'statuses',
   delayed: 'statuses',
   reminder: 'statuses',
+  question: 'offers',
+  answer: 'offers',
+  counter: 'offers',
+  counterDeclined: 'offers',
+  arrived: 'statuses',
+  stop: 'statuses',
   message: 'chat',
 }
 
-/** Winning or losing a job, and moderation, cannot be switched off. */
+/** Winning or losing a job, changes to its price or hours, and moderation cannot be switched off. */
 export function isWanted(type: NotificationType, settings: NotificationSettings): boolean {
   const setting = SETTING[type]
   return setting === undefined || settings[setting]

@@ -1,5 +1,7 @@
 import { accountEndpoints } from './accounts'
+import { dealingEndpoints } from './dealing'
 import { geoEndpoints } from './geo'
+import { jobEndpoints } from './jobs'
 import { moderationEndpoints } from './moderation'
 import { orderEndpoints } from './orders'
 import { providerEndpoints } from './providers'
@@ -7,8 +9,10 @@ import { safetyEndpoints } from './safety'
 import { systemEndpoints } from './system'
 
 export * from './accounts'
+export * from './dealing'
 export * from './endpoint'
 export * from './geo'
+export * from './jobs'
 export * from './moderation'
 export * from './orders'
 export * from './providers'
@@ -19,6 +23,8 @@ export const contract = {
   ...accountEndpoints,
   ...providerEndpoints,
   ...orderEndpoints,
+  ...dealingEndpoints,
+  ...jobEndpoints,
   ...moderationEndpoints,
   ...safetyEndpoints,
   ...geoEndpoints,

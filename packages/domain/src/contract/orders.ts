@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { choice } from '../input/common'
+import { handoverCodeSchema } from '../jobs/proof'
 import { messageFormSchema, messageSchema } from '../orders/message'
 import { OFFER_STATUSES, offerFormSchema, offerSchema } from '../orders/offer'
 import { orderSchema } from '../orders/order'
@@ -48,7 +49,10 @@ export const orderEndpoints = {
     path: '/orders/:id/status',
     summary: 'Move your job to its next status',
     params: idParams,
-    body: z.object({ status: choice(ORDER_STATUSES) }),
+    body: z.object({
+      status: choice(ORDER_STATUSES),
+      code: handoverCodeSchema.optional().describe('To complete a job that has a hand-over code.'),
+    }),
     reply: orderSchema,
   },
   cancelOrder: {

@@ -28,7 +28,7 @@ export const safetyEndpoints = {
   createReport: {
     method: 'POST',
     path: '/reports',
-    summary: 'Report a person, order, message or review to the moderators',
+    summary: 'Report a person, order, message, review or question to the moderators',
     body: reportFormSchema,
     reply: reportSchema,
   },

@@ -1,11 +1,13 @@
 import { distanceKm, type Point } from '../geo/point'
 import type { VehicleKind } from '../providers/vehicleKind'
+import { isWithinLimits, type JobDetails, type VehicleLimits } from './details'
 
 export interface Demand {
   clientId: string
   vehicleKind: VehicleKind
   pickup: Point
   weightKg: number | null
+  details: JobDetails
   /** The providers who cancelled the orders that this one repeats. */
   excludedProviderIds: string[]
 }
@@ -14,6 +16,7 @@ export interface Supply {
   userId: string
   vehicleKind: VehicleKind
   capacityKg: number
+  limits: VehicleLimits
   regionCenter: Point
   regionRadiusKm: number
 }
@@ -23,4 +26,5 @@ export const matches = (order: Demand, provider: Supply): boolean =>
   order.clientId !== provider.userId &&
   !order.excludedProviderIds.includes(provider.userId) &&
   (order.weightKg ?? 0) <= provider.capacityKg &&
+  isWithinLimits(order.details, provider.limits) &&
   distanceKm(order.pickup, provider.regionCenter) <= provider.regionRadiusKm

@@ -1,11 +1,33 @@
 import { z } from 'zod'
-import { isoTime } from '../input/common'
+import { choice, isoTime } from '../input/common'
 import { issue } from '../input/issue'
-import { optionalWholeNumber } from '../input/wholeNumber'
+import { optionalWholeNumber, wholeNumber } from '../input/wholeNumber'
+import type { VehicleKind } from '../providers/vehicleKind'
+import { vehicleLimitsSchema } from './details'
 import { PRICE_RANGE } from './price'
 
 export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'withdrawn'] as const
 export type OfferStatus = (typeof OFFER_STATUSES)[number]
+
+export const INCLUSIONS = ['fuel', 'travel', 'loaders', 'packing', 'rigger', 'waiting'] as const
+export type Inclusion = (typeof INCLUSIONS)[number]
+
+const VAN_INCLUSIONS = ['fuel', 'loaders', 'packing', 'waiting'] as const
+const MACHINE_INCLUSIONS = ['fuel', 'travel', 'waiting'] as const
+
+/** What an offer's form asks about. `travel` is bringing the machine to the site; `waiting`, the first half hour. */
+export const INCLUSIONS_OF_KIND: Record<VehicleKind, readonly Inclusion[]> = {
+  lightVan: VAN_INCLUSIONS,
+  van: VAN_INCLUSIONS,
+  crane: [...MACHINE_INCLUSIONS, 'rigger'],
+  excavator: MACHINE_INCLUSIONS,
+  loader: MACHINE_INCLUSIONS,
+  tractor: MACHINE_INCLUSIONS,
+  towTruck: MACHINE_INCLUSIONS,
+}
+
+/** How many clients answered "Did you pay what was agreed?", and how many said yes. */
+export const priceKeptSchema = z.object({ answers: z.int(), yes: z.int() })
 
 export const offerSchema = z.object({
   id: z.string(),
@@ -15,6 +37,11 @@ export const offerSchema = z.object({
   total: z.int(),
   currency: z.string(),
   isClientPrice: z.boolean(),
+  isCounterPrice: z.boolean().describe("It takes the client's counter-offer."),
+  counter: z.object({ price: z.int(), declined: z.boolean() }).nullable(),
+  countersLeft: z.int(),
+  includes: z.array(z.enum(INCLUSIONS)),
+  hourlyRate: z.int().nullable().describe('For overtime and waiting. Null means that neither costs extra.'),
   etaMin: z.int(),
   distanceKm: z.number(),
   etaSource: z.enum(['road', 'estimate']),
@@ -26,6 +53,7 @@ export const offerSchema = z.object({
     capacityKg: z.int(),
     ratingAvg: z.number(),
     ratingCount: z.int(),
+    priceKept: priceKeptSchema,
   }),
 })
 export type Offer = z.infer<typeof offerSchema>
@@ -34,6 +62,8 @@ export const offerFormSchema = z
   .object({
     price: optionalWholeNumber(PRICE_RANGE),
     isClientPrice: z.boolean().optional(),
+    includes: z.array(choice(INCLUSIONS)).max(INCLUSIONS.length).optional(),
+    hourlyRate: optionalWholeNumber(PRICE_RANGE),
     revision: z.int().optional().describe('The revision of the order that the provider saw; a stale one gets 409.'),
   })
   .refine((offer) => Boolean(offer.price) !== Boolean(offer.isClientPrice), {
@@ -41,3 +71,11 @@ export const offerFormSchema = z
     error: issue('priceOrClientPrice'),
   })
 export type OfferForm = z.output<typeof offerFormSchema>
+
+export const counterFormSchema = z.object({ price: wholeNumber(PRICE_RANGE) })
+
+export const offerVehicleSchema = z.object({
+  photoUrls: z.array(z.string()).describe('Read them like uploads.'),
+  limits: vehicleLimitsSchema,
+})
+export type OfferVehicle = z.infer<typeof offerVehicleSchema>

@@ -2,11 +2,14 @@ import { z } from 'zod'
 import { pointSchema } from '../geo/point'
 import { isoTime } from '../input/common'
 import { VEHICLE_KINDS } from '../providers/vehicleKind'
-import { offerSchema } from './offer'
+import { jobDetailsSchema } from './details'
+import { INCLUSIONS, offerSchema } from './offer'
 import { PRICING_MODES } from './orderForm'
+import { billSchema } from './price'
 import { reviewSchema } from './review'
 import type { Timing } from './schedule'
 import { ORDER_STATUSES, type OrderStatus } from './status'
+import { stopSchema } from './stop'
 
 const shownPlace = pointSchema.extend({ address: z.string() })
 
@@ -31,6 +34,8 @@ export const orderSchema = z.object({
   vehicleKind: z.enum(VEHICLE_KINDS),
   pickup: shownPlace,
   dropoff: shownPlace.nullable(),
+  stops: z.array(stopSchema),
+  details: jobDetailsSchema,
   scheduledAt: isoTime.describe('For an order for "now", the time of posting.'),
   isBooking: z.boolean(),
   description: z.string(),
@@ -45,7 +50,22 @@ export const orderSchema = z.object({
   acceptedOfferId: z.string().nullable(),
   providerId: z.string().nullable(),
   agreedPrice: z.int().nullable(),
-  agreedTotal: z.int().nullable(),
+  agreedTotal: z.int().nullable().describe("The bill's total."),
+  bill: billSchema.nullable(),
+  includes: z.array(z.enum(INCLUSIONS)),
+  hourlyRate: z.int().nullable(),
+  amendmentFrom: z.enum(['client', 'provider']).nullable().describe('Whose proposed change waits for an answer.'),
+  shiftsToConfirm: z.int(),
+  unansweredCount: z.int().describe('Questions.'),
+  arrivedAt: isoTime.nullable(),
+  wantsCode: z.boolean(),
+  handoverCode: z.string().nullable().describe('For the client alone, like `sharePath`.'),
+  codeTriesLeft: z.int(),
+  sharePath: z.string().nullable(),
+  clientRating: z
+    .object({ ratingAvg: z.number(), ratingCount: z.int() })
+    .describe('What providers think of the client.'),
+  clientReview: z.object({ stars: z.int(), createdAt: isoTime }).nullable().describe("For the job's provider alone."),
   cancelledBy: z.string().nullable().describe('A user id.'),
   cancelledByRole: z.enum(['client', 'provider', 'moderator']).nullable(),
   cancelReason: z.string().nullable(),
@@ -70,6 +90,7 @@ export type Order = z.infer<typeof orderSchema>
 
 export const feedOrderSchema = orderSchema.extend({
   distanceKm: z.number().describe('Straight-line distance from the provider to the pickup.'),
+  clashes: z.boolean().describe('The provider holds another job at that time.'),
   myOffer: offerSchema.nullable().describe("The caller's pending offer."),
 })
 export type FeedOrder = z.infer<typeof feedOrderSchema>

@@ -6,7 +6,9 @@ import { text } from '../input/text'
 import { optionalWholeNumber } from '../input/wholeNumber'
 import { LIMITS } from '../limits'
 import { needsDropoff, VEHICLE_KINDS } from '../providers/vehicleKind'
+import { detailsFormSchema } from './details'
 import { PRICE_RANGE } from './price'
+import { stopFormSchema } from './stop'
 
 export const PRICING_MODES = ['trip', 'shift'] as const
 export type PricingMode = (typeof PRICING_MODES)[number]
@@ -15,6 +17,11 @@ const orderFields = z.object({
   vehicleKind: choice(VEHICLE_KINDS),
   pickup: placeSchema,
   dropoff: placeSchema.nullish(),
+  stops: z
+    .array(stopFormSchema)
+    .max(LIMITS.stops, { error: issue('tooMany', { max: LIMITS.stops }) })
+    .optional(),
+  details: detailsFormSchema.optional().describe('Answers that do not belong to the kind are dropped.'),
   scheduledAt: isoTime.nullish().describe('Absent or null means now.'),
   description: text(LIMITS.description),
   weightKg: optionalWholeNumber({ min: 1, max: LIMITS.weightKg, unit: 'kg' }),
@@ -29,10 +36,18 @@ const orderFields = z.object({
 
 /** The start time also has to pass `scheduleIssue`, which needs a clock. */
 export const orderFormSchema = orderFields
-  .extend({ repeatOf: z.uuid().optional().describe('"Post again": leaves out a provider who cancelled that order.') })
+  .extend({
+    wantsCode: z.boolean().optional().describe('The provider needs a code from the client to complete the job.'),
+    repeatOf: z.uuid().optional().describe('"Post again": leaves out a provider who cancelled that order.'),
+  })
   .refine((order) => Boolean(order.dropoff) || !needsDropoff(order.vehicleKind), {
     path: ['dropoff'],
     error: issue('dropoffRequired'),
+    when: alongsideOtherIssues,
+  })
+  .refine((order) => Boolean(order.dropoff) || needsDropoff(order.vehicleKind) || !order.stops?.length, {
+    path: ['dropoff'],
+    error: issue('dropoffAfterStops'),
     when: alongsideOtherIssues,
   })
   .refine((order) => order.pricingMode !== 'shift' || Boolean(order.shiftCount), {

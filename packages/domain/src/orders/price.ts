@@ -1,11 +1,38 @@
+import { z } from 'zod'
 import { LIMITS } from '../limits'
 import { type Language, translate } from '../text/translate'
 
 export const PRICE_RANGE = { min: 1, max: LIMITS.price, unit: 'money' } as const
 
-/** Every total that anyone sees comes from here. `shiftCount` is null for a trip. */
-export const totalPrice = (price: number, { shiftCount }: { shiftCount: number | null }): number =>
-  price * (shiftCount ?? 1)
+export const billSchema = z.object({
+  base: z.int().describe('The price times the shifts.'),
+  overtimeMinutes: z.int(),
+  overtime: z.int(),
+  fee: z.literal(0),
+  total: z.int(),
+})
+export type Bill = z.infer<typeof billSchema>
+
+export interface Terms {
+  price: number
+  /** Null for a trip. */
+  shiftCount: number | null
+  /** With none agreed, overtime is free. */
+  hourlyRate?: number | null
+  /** On days that the client has confirmed. */
+  overtimeMinutes?: number
+}
+
+/** Every total that anyone sees comes from here: offers, both sides of a job, the receipt and the earnings. */
+export function billOf({ price, shiftCount, hourlyRate, overtimeMinutes = 0 }: Terms): Bill {
+  const base = price * (shiftCount ?? 1)
+  const overtime = Math.round(((hourlyRate ?? 0) * overtimeMinutes) / 60)
+  return { base, overtimeMinutes, overtime, fee: 0, total: base + overtime }
+}
+
+/** What a price comes to before any overtime. */
+export const totalPrice = (price: number, { shiftCount }: Pick<Terms, 'shiftCount'>): number =>
+  billOf({ price, shiftCount }).total
 
 const moneyFormats = new Map<string, Intl.NumberFormat>()
 

@@ -11,15 +11,27 @@ export const reviewSchema = z.object({
   providerId: z.string(),
   stars: z.int(),
   text: z.string(),
+  paidAsAgreed: z.boolean().nullable(),
   hidden: z.boolean().describe('A moderator took it down: its text is empty, and it does not count.'),
   createdAt: isoTime,
   editedAt: isoTime.nullable(),
 })
 export type Review = z.infer<typeof reviewSchema>
 
+/** A review as other clients see it: with nothing that points to its author or order. */
+export const publicReviewSchema = reviewSchema.pick({
+  id: true,
+  stars: true,
+  text: true,
+  paidAsAgreed: true,
+  createdAt: true,
+})
+export type PublicReview = z.infer<typeof publicReviewSchema>
+
 export const reviewFormSchema = z.object({
   stars: wholeNumber({ min: 1, max: 5 }),
   text: text(LIMITS.review).nullish(),
+  paidAsAgreed: z.boolean().nullish(),
 })
 export type ReviewForm = z.output<typeof reviewFormSchema>
 

@@ -20,7 +20,8 @@ export function scheduleIssue(startsAt: number, now: number): string | null {
 export const expiryOf = ({ isBooking, startsAt }: Pick<Timing, 'isBooking' | 'startsAt'>): number =>
   startsAt + (isBooking ? TIMES.bookingLifetimeAfterStart : TIMES.immediateOrderLifetime)
 
-function spansOf({ startsAt, shiftCount }: Timing): [start: number, end: number][] {
+/** The hours that a job takes from its provider's calendar. */
+export function spansOf({ startsAt, shiftCount }: Timing): [start: number, end: number][] {
   if (shiftCount === null) return [[startsAt, startsAt + TIMES.trip]]
   return Array.from({ length: shiftCount }, (_, day) => [startsAt + day * DAY, startsAt + day * DAY + TIMES.shift])
 }

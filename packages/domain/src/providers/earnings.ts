@@ -12,6 +12,7 @@ export const earningSchema = z.object({
   weekStart: z.iso.date(),
   price: z.int(),
   shiftCount: z.int().nullable(),
+  overtime: z.int(),
   total: z.int(),
   currency: z.string(),
 })

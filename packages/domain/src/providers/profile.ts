@@ -3,6 +3,8 @@ import { pointSchema } from '../geo/point'
 import { choice, fileUrl, isoTime } from '../input/common'
 import { optionalWholeNumber, wholeNumber } from '../input/wholeNumber'
 import { LIMITS } from '../limits'
+import { limitsFormSchema, vehicleLimitsSchema } from '../orders/details'
+import { priceKeptSchema } from '../orders/offer'
 import { PRICE_RANGE } from '../orders/price'
 import { plateSchema } from './plate'
 import { VEHICLE_KINDS } from './vehicleKind'
@@ -33,6 +35,7 @@ export const profileFormSchema = z.object({
   vehicleKind: choice(VEHICLE_KINDS),
   plate: plateSchema,
   capacityKg: wholeNumber({ min: 1, max: LIMITS.weightKg, unit: 'kg' }),
+  limits: limitsFormSchema.optional().describe('Absent keeps those already stated.'),
   shiftRate: wholeNumber(PRICE_RANGE),
   tripRateFrom: optionalWholeNumber(PRICE_RANGE),
   regionCenter: pointSchema,
@@ -47,6 +50,7 @@ export const providerProfileSchema = z.object({
   vehicleKind: z.enum(VEHICLE_KINDS),
   plate: z.string(),
   capacityKg: z.int(),
+  limits: vehicleLimitsSchema,
   shiftRate: z.int(),
   tripRateFrom: z.int().nullable(),
   currency: z.string(),
@@ -62,6 +66,7 @@ export const providerProfileSchema = z.object({
   lastLocationAt: isoTime.nullable(),
   ratingAvg: z.number(),
   ratingCount: z.int(),
+  priceKept: priceKeptSchema,
   documents: z.array(documentSchema),
 })
 export type ProviderProfile = z.infer<typeof providerProfileSchema>

@@ -11,12 +11,13 @@ import type {
   VehicleKind,
 } from '@cargo/domain'
 import type { Generated, Kysely, Selectable } from 'kysely'
+import type { AgreementTables } from './agreementTables'
 
 // Times are milliseconds since 1970, and booleans are 0 or 1, on both databases.
 export type Flag = 0 | 1
 export const flag = (value: boolean): Flag => (value ? 1 : 0)
 
-export interface UserRow {
+interface UsersTable {
   id: string
   phone: string | null
   phoneHash: string | null
@@ -32,7 +33,11 @@ export interface UserRow {
   createdAt: number
   deletionRequestedAt: number | null
   eraseAt: number | null
+  /** From providers, of this user as a client. */
+  clientStarSum: Generated<number>
+  clientRatingCount: Generated<number>
 }
+export type UserRow = Selectable<UsersTable>
 
 export interface SessionRow {
   id: string
@@ -54,6 +59,8 @@ export interface ProfileRow {
   vehicleKind: VehicleKind
   plate: string
   capacityKg: number
+  /** JSON. */
+  limits: string
   shiftRate: number
   tripRateFrom: number | null
   regionLat: number
@@ -66,6 +73,8 @@ export interface ProfileRow {
   online: Flag
   ratingAvg: number
   ratingCount: number
+  priceAnswers: number
+  priceKept: number
 }
 
 interface OrdersTable {
@@ -117,6 +126,21 @@ interface OrdersTable {
   endedAt: number | null
   /** Set on completion alone: the week that the job's earnings count in. */
   weekStart: string | null
+  /** Set on completion alone: which jobs this one is like, for the price guide. */
+  priceArea: string | null
+  /** JSON, like `stops` and `includes`. */
+  details: string
+  stops: string
+  includes: Generated<string>
+  hourlyRate: number | null
+  /** On confirmed days. */
+  overtimeMinutes: Generated<number>
+  arrivedAt: number | null
+  handoverCode: string | null
+  codeTries: Generated<number>
+  shareToken: string | null
+  clientStars: number | null
+  clientRatedAt: number | null
 }
 export type OrderRow = Selectable<OrdersTable>
 
@@ -128,6 +152,13 @@ export interface OfferRow {
   total: number
   currency: string
   isClientPrice: Flag
+  isCounterPrice: Flag
+  counterPrice: number | null
+  counterDeclined: Flag
+  counterCount: number
+  /** JSON. */
+  includes: string
+  hourlyRate: number | null
   etaMin: number
   distanceKm: number
   etaSource: Route['source']
@@ -151,6 +182,7 @@ export interface ReviewRow {
   clientId: string
   providerId: string
   stars: number
+  paidAsAgreed: Flag | null
   hidden: Flag
   text: string
   createdAt: number
@@ -201,9 +233,9 @@ export interface ReportRow {
   verdict: string | null
 }
 
-export interface Tables {
+export interface Tables extends AgreementTables {
   secrets: { name: string; value: string }
-  users: UserRow
+  users: UsersTable
   sessions: SessionRow
   signInCodes: { phoneHash: string; codeHash: string; sentAt: number }
   signInEvents: { id: string; kind: 'code' | 'wrongTry'; phoneHash: string | null; networkHash: string; at: number }

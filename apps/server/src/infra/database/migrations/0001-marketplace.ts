@@ -1,6 +1,4 @@
-import { type Kysely, sql } from 'kysely'
-
-const STATEMENTS = `
+export const marketplace = `
 create table "secrets" ("name" text primary key, "value" text not null);
 
 create table "users" (
@@ -276,7 +274,3 @@ create table "suspensions" (
   "suspendedAt" bigint not null
 )
 `
-
-export async function up(db: Kysely<unknown>): Promise<void> {
-  for (const statement of STATEMENTS.split(';')) await sql.raw(statement).execute(db)
-}

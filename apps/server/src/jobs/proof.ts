@@ -1,0 +1,66 @@
+import { canProve, distanceKm, LIMITS, type Page, type Proof, type ProofForm, TIMES, toIso } from '@cargo/domain'
+import { v7 as uuid } from 'uuid'
+import type { Caller, Context } from '../context'
+import { claimFiles } from '../files/attachments'
+import { fileIdOf, fileUrlOrNull } from '../files/fileUrl'
+import type { ProofRow } from '../infra/database/agreementTables'
+import type { Database, OrderRow } from '../infra/database/tables'
+import { found, Refusal } from '../infra/refusal'
+import { type Transaction, transact } from '../infra/transaction'
+import { notify } from '../notifications/notify'
+import { lockOwnOrder, otherSide } from '../orders/access'
+import { dropoffOf, hasDeletedSide, loadOrder, type OrderRecord, pickupOf, saveOrder } from '../orders/orderRecord'
+import { loadJob } from './jobAccess'
+
+export const proofsOf = (db: Database, orderId: string): Promise<ProofRow[]> =>
+  db.selectFrom('proofs').selectAll().where('orderId', '=', orderId).orderBy('id').execute()
+
+/** The photos are the provider's, and show the client's things, so they go with either account. */
+export const proofView = (proof: ProofRow, order: OrderRecord): Proof => ({
+  id: proof.id,
+  orderId: proof.orderId,
+  type: proof.type,
+  photoUrl: hasDeletedSide(order) ? null : fileUrlOrNull(proof.fileId),
+  distanceKm: proof.distanceKm,
+  at: toIso(proof.at),
+})
+
+export async function listProof({ db }: Context, caller: Caller, orderId: string): Promise<Page<Proof>> {
+  const order = await loadJob(db, caller, orderId)
+  return { items: (await proofsOf(db, orderId)).map((proof) => proofView(proof, order)) }
+}
+
+function kmFromPickup({ context, now }: Transaction, order: OrderRow): number | null {
+  const fix = context.presence.fixOf(found(order.providerId))
+  return fix && now - fix.at <= TIMES.markerLifetime ? Math.round(distanceKm(fix, pickupOf(order)) * 100) / 100 : null
+}
+
+export function addProof(
+  context: Context,
+  caller: Caller,
+  orderId: string,
+  { type, photoUrl }: ProofForm,
+): Promise<Proof> {
+  return transact(context, async (tx) => {
+    const { order } = await lockOwnOrder(tx, caller, { id: orderId, only: 'provider' })
+    const fileId = photoUrl ? fileIdOf(photoUrl) : null
+    const sameType = (await proofsOf(tx.db, orderId)).filter((proof) => proof.type === type)
+    const earlier = sameType.find((proof) => proof.fileId === fileId)
+    if (earlier) return proofView(earlier, found(await loadOrder(tx.db, orderId)))
+    if (!canProve(type, { status: order.status, dropoff: dropoffOf(order) })) throw new Refusal('wrong_status')
+    if (sameType.length >= LIMITS.proofPhotos) throw new Refusal('limit_reached')
+    await claimFiles(tx, caller, { field: 'photoUrl', urls: photoUrl ? [photoUrl] : [] })
+    const isArrival = type === 'arrived'
+    const proof = {
+      id: uuid(),
+      orderId,
+      type,
+      fileId,
+      distanceKm: isArrival ? kmFromPickup(tx, order) : null,
+      at: tx.now,
+    }
+    await tx.db.insertInto('proofs').values(proof).execute()
+    if (isArrival) await notify(tx, otherSide(order, 'provider'), { type, orderId, vehicleKind: order.vehicleKind })
+    return proofView(proof, await saveOrder(tx, order, isArrival ? { arrivedAt: tx.now } : {}))
+  })
+}

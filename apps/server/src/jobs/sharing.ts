@@ -1,0 +1,18 @@
+import { randomBytes } from 'node:crypto'
+import { isHeld, type Order } from '@cargo/domain'
+import type { Caller, Context } from '../context'
+import { Refusal } from '../infra/refusal'
+import { transact } from '../infra/transaction'
+import { lockOwnOrder } from '../orders/access'
+import { saveOrder } from '../orders/orderRecord'
+import { orderView } from '../orders/orderView'
+
+/** Sharing again gives the same link. After revoking, it gives another. */
+export function setSharing(context: Context, caller: Caller, id: string, isShared: boolean): Promise<Order> {
+  return transact(context, async (tx) => {
+    const { order } = await lockOwnOrder(tx, caller, { id, only: 'client' })
+    if (isShared && !isHeld(order.status)) throw new Refusal('wrong_status')
+    const shareToken = isShared ? (order.shareToken ?? randomBytes(16).toString('base64url')) : null
+    return orderView(await saveOrder(tx, order, { shareToken }), 'client', tx.now)
+  })
+}

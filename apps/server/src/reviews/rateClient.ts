@@ -1,0 +1,27 @@
+import { canEditReview, type Order } from '@cargo/domain'
+import type { Caller, Context } from '../context'
+import { Refusal } from '../infra/refusal'
+import { transact } from '../infra/transaction'
+import { lockOwnOrder } from '../orders/access'
+import { saveOrder } from '../orders/orderRecord'
+import { orderView } from '../orders/orderView'
+
+export function rateClient(context: Context, caller: Caller, id: string, stars: number): Promise<Order> {
+  return transact(context, async (tx) => {
+    const { order } = await lockOwnOrder(tx, caller, { id, only: 'provider' })
+    if (order.status !== 'completed') throw new Refusal('wrong_status')
+    const clientRatedAt = order.clientRatedAt ?? tx.now
+    if (order.clientStars !== stars && !canEditReview(clientRatedAt, tx.now)) throw new Refusal('review_closed')
+    // A sum and a count move by this rating alone, so two providers rating at once cannot undo each other.
+    await tx.db
+      .updateTable('users')
+      .set((user) => ({
+        clientStarSum: user('clientStarSum', '+', stars - (order.clientStars ?? 0)),
+        clientRatingCount: user('clientRatingCount', '+', order.clientStars === null ? 1 : 0),
+      }))
+      .where('id', '=', order.clientId)
+      .where('deletionRequestedAt', 'is', null)
+      .execute()
+    return orderView(await saveOrder(tx, order, { clientStars: stars, clientRatedAt }), 'provider', tx.now)
+  })
+}

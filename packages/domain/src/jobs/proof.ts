@@ -1,0 +1,45 @@
+import { z } from 'zod'
+import { choice, fileUrl, isoTime } from '../input/common'
+import { plainDigits } from '../input/digits'
+import { issue } from '../input/issue'
+import type { OrderStatus } from '../orders/status'
+
+export const PROOF_TYPES = ['arrived', 'loading', 'handover', 'code'] as const
+export type ProofType = (typeof PROOF_TYPES)[number]
+
+export const proofSchema = z.object({
+  id: z.string(),
+  orderId: z.string(),
+  type: z.enum(PROOF_TYPES).describe('`loading` and `handover` are photos; `code` is the right hand-over code.'),
+  photoUrl: z.string().nullable(),
+  distanceKm: z
+    .number()
+    .nullable()
+    .describe('For `arrived`: how far from the pickup the vehicle was, if that is known.'),
+  at: isoTime,
+})
+export type Proof = z.infer<typeof proofSchema>
+
+export const proofFormSchema = z
+  .object({ type: choice(['arrived', 'loading', 'handover']), photoUrl: fileUrl.optional() })
+  .refine(({ type, photoUrl }) => (type === 'arrived') === !photoUrl, {
+    path: ['photoUrl'],
+    error: issue('photoRequired'),
+  })
+export type ProofForm = z.output<typeof proofFormSchema>
+
+/** Each proof belongs to its own stage, so that its time means something. */
+export function canProve(
+  type: ProofForm['type'],
+  { status, dropoff }: { status: OrderStatus; dropoff: object | null },
+): boolean {
+  if (type === 'arrived') return status === 'enRoute'
+  return status === (type === 'handover' && dropoff ? 'inTransit' : 'loading')
+}
+
+export const HANDOVER_CODE_DIGITS = 4
+
+export const handoverCodeSchema = z
+  .string()
+  .overwrite((typed) => plainDigits(typed).replace(/[\s-]/g, ''))
+  .refine((code) => code.length === HANDOVER_CODE_DIGITS && /^\d+$/.test(code), { error: issue('handoverCodeFormat') })

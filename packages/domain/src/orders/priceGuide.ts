@@ -1,0 +1,46 @@
+import { z } from 'zod'
+import { distanceKm, type Point } from '../geo/point'
+
+export const priceGuideSchema = z.object({
+  low: z.int(),
+  high: z.int(),
+  currency: z.string(),
+  source: z.enum(['orders', 'rates']).describe("Completed orders, or else providers' posted rates."),
+})
+export type PriceGuide = z.infer<typeof priceGuideSchema>
+
+type Range = Pick<PriceGuide, 'low' | 'high'>
+
+const FEWEST_DEALS = 5
+const FEWEST_PEOPLE = 3
+const TRIP_BANDS_KM = [5, 15, 50, 150, 500]
+
+const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length
+const twoDigits = (value: number): number => Math.max(1, Math.round(Number(value.toPrecision(2))))
+
+/** Each end is the rounded mean of two or more prices, so it is nobody's own. Extremes are left out. */
+function usualRange(prices: number[]): Range {
+  const outliers = prices.length < FEWEST_DEALS ? 0 : Math.ceil(prices.length / 10)
+  const usual = [...prices].sort((a, b) => a - b).slice(outliers, prices.length - outliers)
+  const half = Math.ceil(usual.length / 2)
+  return { low: twoDigits(mean(usual.slice(0, half))), high: twoDigits(mean(usual.slice(-half))) }
+}
+
+/** Counts each pair of people once, at their latest price, so that nobody can move the range by repeating a deal. */
+export function rangeOfDeals(latestFirst: { price: number; clientId: string; providerId: string }[]): Range | null {
+  const deals = [...new Map([...latestFirst].reverse().map((deal) => [deal.clientId + deal.providerId, deal])).values()]
+  const distinct = (side: 'clientId' | 'providerId'): number => new Set(deals.map((deal) => deal[side])).size
+  const isEnough =
+    deals.length >= FEWEST_DEALS && Math.min(distinct('clientId'), distinct('providerId')) >= FEWEST_PEOPLE
+  return isEnough ? usualRange(deals.map(({ price }) => price)) : null
+}
+
+export const rangeOfRates = (rates: number[]): Range | null =>
+  rates.length >= FEWEST_PEOPLE ? usualRange(rates) : null
+
+/** The straight-line length of a trip through these places. */
+export const tripKmOf = (places: Point[]): number =>
+  places.reduce((km, place, index) => km + distanceKm(places[index - 1] ?? place, place), 0)
+
+/** Trips in one band count as alike. */
+export const tripBand = (km: number): number => TRIP_BANDS_KM.filter((limit) => km > limit).length

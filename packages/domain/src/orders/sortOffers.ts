@@ -1,0 +1,14 @@
+import type { Offer } from './offer'
+
+export const OFFER_ORDERS = ['price', 'rating', 'arrival'] as const
+export type OfferOrder = (typeof OFFER_ORDERS)[number]
+
+const RANKS: Record<OfferOrder, (a: Offer, b: Offer) => number> = {
+  price: (a, b) => a.total - b.total,
+  rating: (a, b) => b.provider.ratingAvg - a.provider.ratingAvg || b.provider.ratingCount - a.provider.ratingCount,
+  arrival: (a, b) => a.etaMin - b.etaMin,
+}
+
+/** Best first. Ties go to the cheaper offer, then the earlier one. */
+export const sortOffers = (offers: Offer[], by: OfferOrder): Offer[] =>
+  [...offers].sort((a, b) => RANKS[by](a, b) || RANKS.price(a, b) || (a.id < b.id ? -1 : 1))
