@@ -27,7 +27,8 @@ export function layoutFaults(usersText: string[]): string[] {
     const overflows =
       element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + spare
     if (overflow !== 'visible' && overflows) return faults.add(`clipped: ${words}`)
-    for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d]+/gu)) {
+    // What follows a soft hyphen is measured with the hyphen, on the line before.
+    for (const { 0: word, index } of node.data.matchAll(/(?<![\u00ad\p{L}\d])[\p{L}\d]+/gu)) {
       const lines = new Set(boxesOf(node, index, index + word.length).map(({ top }) => Math.round(top)))
       if (lines.size > 1) faults.add(`broken word: ${word}`)
     }

@@ -15,6 +15,7 @@ export interface Format {
   number(value: number): string
   rating(average: number): string
   money(amount: number, currency: string): string
+  currencySign(currency: string): string
   /** With its total, when the order is priced by the shift. */
   price(price: number, order: { shiftCount: number | null; currency: string }): string
   distance(km: number): string
@@ -56,6 +57,7 @@ function createFormat(language: Language): Format {
     date,
     rating: (average) => tenths.format(average),
     money: (amount, currency) => formatMoney(amount, currency, locale),
+    currencySign: (currency) => formatMoney(0, currency, locale).replace(/[\d\s]/g, ''),
     price: (price, order) => describePrice(price, order, language, locale),
     distance: (km) =>
       km < 0.975

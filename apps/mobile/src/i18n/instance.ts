@@ -25,9 +25,9 @@ export const i18n = createInstance({
   lng: wanted,
   fallbackLng: DEFAULT_LANGUAGE,
   resources: Object.fromEntries(
-    LANGUAGES.map((language) => {
+    LANGUAGES.flatMap((language) => {
       const catalogue = languages.catalogues[language]
-      return [language, 'text' in catalogue ? { translation: catalogue.text } : {}]
+      return 'text' in catalogue ? [[language, { translation: catalogue.text }]] : []
     }),
   ),
   initAsync: false,

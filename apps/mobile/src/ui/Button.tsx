@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-n
 import { Icon, type IconShape } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { useLargeText } from './textScale'
 import { type ColorName, makeStyles, radius, space, TARGET, useTheme } from './theme'
 
 const INK = { primary: 'onSignal', secondary: 'ink', danger: 'stop', quiet: 'ink' } satisfies Record<string, ColorName>
@@ -28,9 +29,11 @@ export interface ButtonProps extends Action {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'primary', icon, busy, disabled, compact, grow, badge } = props
+  const { label, onPress, variant = 'primary', busy, disabled, compact, grow, badge } = props
   const styles = useStyles()
   const { colors } = useTheme()
+  // Half a row has no room for both an icon and large text.
+  const icon = useLargeText() && grow ? undefined : props.icon
   const dimmed = disabled && !busy
   const ink = dimmed ? 'inkMuted' : INK[variant]
   const small = compact || variant === 'quiet'
@@ -130,7 +133,8 @@ const useStyles = makeStyles((colors) => ({
   quiet: { borderColor: 'transparent' },
   dimmed: { backgroundColor: colors.sunken, borderColor: colors.rule },
   compact: { minHeight: TARGET },
-  grow: { flex: 1, alignSelf: 'stretch' },
+  // A longer label takes more of the row.
+  grow: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   compactLabel: { fontSize: 16, lineHeight: 20 },
   square: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius },

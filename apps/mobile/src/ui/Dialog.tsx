@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { createStore, useStore } from '../data/store'
 import { Button, IconButton } from './Button'
-import { AboveKeyboard, useWindowInsets } from './Insets'
+import { useWindowInsets } from './Insets'
+import { Overlay } from './Overlay'
 import { Footer } from './Screen'
 import { Column, Stack } from './Stack'
 import { Text } from './Text'
@@ -24,25 +25,23 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
   const { top, bottom } = useWindowInsets()
   const wide = useIsWide()
   return (
-    <Modal transparent aria-label={title} statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <AboveKeyboard>
-        <View style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}>
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <Column style={[styles.panel, !footer && { paddingBottom: bottom }]}>
-            <Stack row style={styles.head}>
-              <Text variant="title" heading style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-            </Stack>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-            {footer ? <Footer>{footer}</Footer> : null}
-          </Column>
-        </View>
-      </AboveKeyboard>
-    </Modal>
+    <Overlay transparent title={title} onBack={onClose}>
+      <View style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Column style={[styles.panel, !footer && { paddingBottom: bottom }]}>
+          <Stack row style={styles.head}>
+            <Text variant="title" heading style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Stack>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {footer ? <Footer>{footer}</Footer> : null}
+        </Column>
+      </View>
+    </Overlay>
   )
 }
 

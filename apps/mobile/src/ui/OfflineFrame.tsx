@@ -6,6 +6,7 @@ import { Icon } from './Icon'
 import { CoveredEdges } from './Insets'
 import { Stack } from './Stack'
 import { Text } from './Text'
+import { PinnedText } from './textScale'
 import { makeStyles, space } from './theme'
 
 /** Puts a dark ground under the status bar, and the offline banner above every screen. */
@@ -18,9 +19,11 @@ export function OfflineFrame({ online, children }: { online: boolean; children: 
       {!online && (
         <Stack row gap="sm" pad="sm" role="alert" aria-live="polite" style={styles.banner}>
           <Icon as={WifiOff} size={18} color="surface" />
-          <Text variant="caption" color="surface" style={styles.text}>
-            {t('common.offline')}
-          </Text>
+          <PinnedText>
+            <Text variant="caption" color="surface" style={styles.text}>
+              {t('common.offline')}
+            </Text>
+          </PinnedText>
         </Stack>
       )}
       <CoveredEdges top>{children}</CoveredEdges>

@@ -5,6 +5,7 @@ import { Icon } from './Icon'
 import { Stack } from './Stack'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { useLargeText } from './textScale'
 import { type ColorName, makeStyles, radius, space } from './theme'
 
 interface RowProps {
@@ -25,10 +26,12 @@ interface RowProps {
 export function Row(props: RowProps): ReactElement {
   const { title, subtitle, color, leading, trailing, onPress, label, disabled, children } = props
   const styles = useStyles()
+  const isLarge = useLargeText()
+  const row = [styles.row, isLarge && styles.wrapping]
   const content = (
     <>
       {leading}
-      <Stack grow style={styles.lines}>
+      <Stack grow style={[styles.lines, isLarge && styles.wideLines]}>
         {title ? (
           <Text variant="strong" color={disabled ? 'inkMuted' : color}>
             {title}
@@ -41,12 +44,12 @@ export function Row(props: RowProps): ReactElement {
         ) : null}
         {children}
       </Stack>
-      {trailing === undefined && onPress ? <Icon as={ChevronRight} color="inkMuted" /> : trailing}
+      {trailing === undefined && onPress && !isLarge ? <Icon as={ChevronRight} color="inkMuted" /> : trailing}
     </>
   )
-  if (!onPress) return <View style={styles.row}>{content}</View>
+  if (!onPress) return <View style={row}>{content}</View>
   return (
-    <Tappable label={label} disabled={disabled} onPress={() => onPress()} style={styles.row}>
+    <Tappable label={label} disabled={disabled} onPress={() => onPress()} style={row}>
       {content}
     </Tappable>
   )
@@ -90,6 +93,9 @@ const useStyles = makeStyles((colors) => ({
     borderBottomColor: colors.rule,
   },
   lines: { gap: 2 },
+  // Large text keeps most of the width, and what would squeeze it moves to a line of its own.
+  wrapping: { flexWrap: 'wrap' },
+  wideLines: { minWidth: '72%' },
   rowsTitle: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

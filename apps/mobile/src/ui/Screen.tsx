@@ -2,13 +2,14 @@ import { NavigationContext } from '@react-navigation/native'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import { type ReactElement, type ReactNode, type Ref, use } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './Button'
-import { AboveKeyboard } from './Insets'
+import { Overlay } from './Overlay'
 import { Column, columnStyle, Stack } from './Stack'
 import { scrolling } from './scrolling'
 import { Text } from './Text'
+import { PinnedText } from './textScale'
 import { makeStyles, space } from './theme'
 
 interface HeaderProps {
@@ -32,14 +33,16 @@ export function Header({ title, subtitle, back, onBack, actions, wide }: HeaderP
       <Stack row style={[styles.headerRow, !wide && columnStyle]}>
         {goBack && <IconButton icon={ArrowLeft} variant="bar" label={t('common.back')} onPress={goBack} />}
         <Stack grow style={goBack ? styles.titleAfterBack : styles.title}>
-          <Text variant="title" color="onBar" heading numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="onBarMuted" numberOfLines={1}>
-              {subtitle}
+          <PinnedText>
+            <Text variant="title" color="onBar" heading numberOfLines={2}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" color="onBarMuted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </PinnedText>
         </Stack>
         {actions}
       </Stack>
@@ -53,7 +56,7 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <Column gap="sm" style={styles.footerColumn}>
-        {children}
+        <PinnedText>{children}</PinnedText>
       </Column>
     </View>
   )
@@ -96,11 +99,9 @@ export function Screen(props: ScreenProps): ReactElement {
 /** A screen over the current one, for a picker or a viewer. Render it only while it is open. */
 export function ModalScreen({ onClose, ...screen }: ScreenProps & { onClose(): void }): ReactElement {
   return (
-    <Modal aria-label={screen.title} statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <AboveKeyboard>
-        <Screen onBack={onClose} {...screen} />
-      </AboveKeyboard>
-    </Modal>
+    <Overlay title={screen.title} onBack={onClose}>
+      <Screen onBack={onClose} {...screen} />
+    </Overlay>
   )
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native'
-import { scaled } from './textScale'
+import { scaled, useLargestScale } from './textScale'
 import { type ColorName, SIGN_FONT, useTheme } from './theme'
 
 const variants = StyleSheet.create({
@@ -34,7 +34,9 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'ink', center, heading, style, ...rest }: TextProps): ReactElement {
   const { colors } = useTheme()
-  const largest = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? LARGEST_SCALE[variant])
+  const largest = useLargestScale(
+    rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? LARGEST_SCALE[variant]),
+  )
   return (
     <NativeText
       role={heading ? 'heading' : undefined}

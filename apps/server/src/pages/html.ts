@@ -18,14 +18,15 @@ export const html = (markup: TemplateStringsArray, ...parts: Part[]): Html =>
   new Html(String.raw({ raw: markup }, ...parts.map(render)))
 
 const STYLE = new Html(`
-:root { color-scheme: light dark; font: 16px/1.45 system-ui, sans-serif }
+:root { color-scheme: light dark; font: 1rem/1.45 system-ui, sans-serif }
 body { display: flex; flex-direction: column; min-height: 100dvh; margin: 0; background: #edeeea; color: #141511 }
 header { background: #141511; color: #fff }
 header::after { content: ''; display: block; height: 6px; background: repeating-linear-gradient(135deg, #fc0 0 8px, #141511 8px 16px) }
 header div, main, nav { box-sizing: border-box; width: 100%; max-width: 560px; margin: 0 auto; padding: 16px; overflow-wrap: anywhere }
 header a, h1, button { font-weight: 700; text-transform: uppercase }
 header a { margin-top: -12px; color: #fc0; text-decoration: none }
-h1 { margin: -8px 0 0; font-size: 1.4rem; line-height: 1.2 }
+body { overflow-wrap: break-word }
+h1 { margin: -8px 0 0; font-size: min(1.4rem, 8vw); line-height: 1.2 }
 main { flex: 1 }
 nav { display: flex; flex-wrap: wrap; gap: 0 24px; padding-block: 4px; border-top: 1px solid #74766d; font-size: 0.9rem }
 [aria-current] { font-weight: 700; text-decoration: none }

@@ -91,7 +91,7 @@ export function JobScreen({ order }: { order: Order }): ReactElement {
               {/* Written out, since a desk computer cannot dial. */}
               <Stack row wrap gap="md">
                 <Text selectable>{formatPhone(order[side].phone)}</Text>
-                <Stack grow style={{ minWidth: 120 }}>
+                <Stack grow style={{ minWidth: 140 }}>
                   <ContactButtons order={order} side={side} />
                 </Stack>
               </Stack>

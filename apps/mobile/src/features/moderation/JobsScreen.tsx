@@ -15,7 +15,7 @@ function JobRow({ job, now }: { job: Order; now: number }): ReactElement {
   const format = useFormat()
   return (
     <OrderRow order={job}>
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" numberOfLines={3}>
         {t('moderation.jobs.parties', {
           provider: job.provider ? nameOf(job.provider) : '',
           client: job.client ? nameOf(job.client) : '',

@@ -2,12 +2,14 @@ import { HOUR, LIMITS, PRICING_MODES, type PricingMode, TIMES } from '@cargo/dom
 import type { ReactElement } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../i18n'
 import { FormField, Segmented, Stack, Stepper, Text } from '../../ui'
 import type { OrderFormState } from './orderValues'
 import { ShiftTotal } from './ShiftTotal'
 
 export function PriceFields({ form, currency }: { form: OrderFormState; currency: string | undefined }): ReactElement {
   const { t } = useTranslation()
+  const format = useFormat()
   const { control } = form
   const { field: mode } = useController({ control, name: 'pricingMode' })
   const { field: shifts } = useController({ control, name: 'shiftCount' })
@@ -46,7 +48,7 @@ export function PriceFields({ form, currency }: { form: OrderFormState; currency
         keypad="number"
         label={t(`newOrder.price.${mode.value}`)}
         hint={price ? undefined : t('newOrder.priceHint')}
-        suffix={currency}
+        suffix={currency && format.currencySign(currency)}
       />
       {currency && <ShiftTotal typed={price} currency={currency} shiftCount={shiftCount} />}
     </Stack>

@@ -48,7 +48,7 @@ function PriceDialog({ order, title, onClose }: { order: Order; title: string; o
         name="clientPrice"
         keypad="number"
         label={t(`offers.newPrice.${order.pricingMode}`)}
-        suffix={order.currency}
+        suffix={format.currencySign(order.currency)}
         onSubmitEditing={submit}
       />
       <Stack row wrap gap="sm">

@@ -39,7 +39,9 @@ export function OfferRow({
       <Stack row gap="md" style={styles.top}>
         <PersonAvatar person={provider} />
         <Stack grow>
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong" numberOfLines={3}>
+            {name}
+          </Text>
           <Rating average={provider.ratingAvg} count={provider.ratingCount} />
           <Text variant="caption">{routeText({ ...offer, source: offer.etaSource })}</Text>
           <Text variant="caption" color="inkMuted">

@@ -58,7 +58,7 @@ export function OfferDialog({
             ? undefined
             : t('orderDetail.form.clientPrice', { price: money(order.clientPrice) })
         }
-        suffix={order.currency}
+        suffix={format.currencySign(order.currency)}
         returnKeyType="send"
         onSubmitEditing={() => send()}
       />

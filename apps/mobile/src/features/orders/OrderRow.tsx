@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
-import { Badge, Row, Stack, Text, VehiclePlate } from '../../ui'
+import { Badge, Row, Stack, space, Text, VehiclePlate } from '../../ui'
 import { StatusBadge } from './StatusBadge'
 
 interface OrderRowProps {
@@ -28,7 +28,7 @@ export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElem
       trailing={null}
       onPress={onPress ?? (() => navigation.navigate('Order', { orderId: order.id }))}
     >
-      <Stack row wrap spread>
+      <Stack row wrap spread style={{ columnGap: space.sm }}>
         <Text variant="button">{t(`vehicle.${order.vehicleKind}`)}</Text>
         {price !== null && <Text variant="figure">{format.money(totalPrice(price, order), order.currency)}</Text>}
       </Stack>

@@ -8,7 +8,7 @@ import { i18n } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { dial } from '../../platform/links/links'
 import { showToast } from '../../platform/toast/toast'
-import { Avatar, Button, NumberPlate, Rating, Stack, Text } from '../../ui'
+import { Avatar, Button, NumberPlate, Rating, Stack, Text, useFontScale } from '../../ui'
 import { useFileSource } from '../uploads/useFileSource'
 import { nameOf } from './nameOf'
 
@@ -40,6 +40,7 @@ interface PartyCardProps {
 
 export function PartyCard({ order, side = otherSide(order), contact }: PartyCardProps): ReactElement | null {
   const { t } = useTranslation()
+  const fontScale = useFontScale()
   const party = order[side]
   if (!party) return null
   const provider = side === 'provider' && !party.deleted ? order.provider : null
@@ -47,7 +48,7 @@ export function PartyCard({ order, side = otherSide(order), contact }: PartyCard
     <Stack gap="md">
       <Stack row wrap gap="md">
         <PersonAvatar person={party.deleted ? { name: '', photoUrl: null } : party} />
-        <Stack grow style={{ minWidth: 96 }}>
+        <Stack grow style={{ minWidth: 96 * fontScale }}>
           <Text variant="strong" numberOfLines={2}>
             {nameOf(party)}
           </Text>

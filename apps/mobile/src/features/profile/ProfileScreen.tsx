@@ -37,7 +37,9 @@ export function ProfileScreen(): ReactElement {
         <Text variant="title" numberOfLines={2}>
           {user.name}
         </Text>
-        <Text color="inkMuted">{formatPhone(user.phone)}</Text>
+        <Text color="inkMuted" maxFontSizeMultiplier={1.5}>
+          {formatPhone(user.phone)}
+        </Text>
       </Row>
       <Stack gap="lg" style={{ paddingHorizontal: space.lg }}>
         <Section title={t('profile.role')}>

@@ -99,7 +99,12 @@ export function TermsStep({ form }: StepProps): ReactElement {
   const { data: locality } = useCached(center ? ['locality', center.lat, center.lng] : null, () =>
     api.getLocality({ query: center }),
   )
-  const rate = { control: form.control, keypad: 'number', suffix: locality?.currency } as const
+  const format = useFormat()
+  const rate = {
+    control: form.control,
+    keypad: 'number',
+    suffix: locality && format.currencySign(locality.currency),
+  } as const
   return (
     <>
       <CityField form={form} />

@@ -19,7 +19,7 @@ export const kk = {
     stars_other: '{{count}} жұлдыз',
     reviews_one: '{{count, number}} пікір',
     reviews_other: '{{count, number}} пікір',
-    noReviews: 'Әзірге пікір жоқ',
+    noReviews: 'Пікір жоқ',
     deletedUser: 'Жойылған аккаунт',
     unnamedUser: 'Аты жоқ',
     cannotOpen: 'Сілтемені ашатын қосымша жоқ',

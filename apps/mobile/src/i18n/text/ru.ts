@@ -23,7 +23,7 @@ export const ru = {
     reviews_few: '{{count, number}} отзыва',
     reviews_many: '{{count, number}} отзывов',
     reviews_other: '{{count, number}} отзыва',
-    noReviews: 'Пока без отзывов',
+    noReviews: 'Нет отзывов',
     deletedUser: 'Удалённый аккаунт',
     unnamedUser: 'Без имени',
     cannotOpen: 'Нет приложения, чтобы открыть ссылку',

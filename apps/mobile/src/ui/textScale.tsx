@@ -1,3 +1,4 @@
+import { createContext, type ReactElement, type ReactNode, use } from 'react'
 import { type StyleProp, StyleSheet, type TextStyle } from 'react-native'
 import { BROWSER_SCALE, useFontScale } from '../platform/fontScale/fontScale'
 
@@ -5,6 +6,20 @@ export { useFontScale }
 
 /** True when text is so large that what shares a row should stack. */
 export const useLargeText = (): boolean => useFontScale() >= 1.4
+
+const Ceiling = createContext(Number.POSITIVE_INFINITY)
+const PINNED_SCALE = 1.4
+
+/** Text that never scrolls away grows less, or bars would fill the screen. A modal opened from a bar turns this `off`. */
+export function PinnedText({ off, children }: { off?: boolean; children: ReactNode }): ReactElement {
+  return <Ceiling value={off ? Number.POSITIVE_INFINITY : PINNED_SCALE}>{children}</Ceiling>
+}
+
+/** The most that text may grow here, given its own limit. */
+export function useLargestScale(own = Number.POSITIVE_INFINITY): number | undefined {
+  const largest = Math.min(own, use(Ceiling))
+  return Number.isFinite(largest) ? largest : undefined
+}
 
 /** Enlarges a text style on the web as a phone would, up to `largest` times. */
 export function scaled(style: StyleProp<TextStyle>, largest = Number.POSITIVE_INFINITY): StyleProp<TextStyle> {

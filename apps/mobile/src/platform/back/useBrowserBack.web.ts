@@ -1,0 +1,22 @@
+import { NavigationContext } from '@react-navigation/native'
+import { use, useEffect, useEffectEvent } from 'react'
+
+/** Gives the browser's Back to a modal, as a phone does, where it would close the screen underneath. */
+export function useBrowserBack(onBack: () => void): void {
+  const navigation = use(NavigationContext)
+  const goBack = useEffectEvent(onBack)
+  useEffect(() => {
+    if (navigation) {
+      return navigation.addListener('beforeRemove', (event) => {
+        // The browser's history arrives as a reset; the app's own moves are let through.
+        if (event.data.action.type !== 'RESET') return
+        event.preventDefault()
+        goBack()
+      })
+    }
+    // A dialog that belongs to no screen cannot hold one, but must not outlive it.
+    const close = (): void => goBack()
+    window.addEventListener('popstate', close)
+    return () => window.removeEventListener('popstate', close)
+  }, [navigation])
+}
