@@ -203,3 +203,28 @@ test('a crane order and an excavator order run side by side for one client', asy
   await phone.button('Skip').click()
   await expect(phone.button(/^Crane.*On the way$/)).toBeVisible()
 })
+
+test("the browser's Back steps out of the place picker, and only then leaves the form", async ({ market, phoneOf }) => {
+  const phone = await phoneOf(await market.client())
+  async function goBackAndStay() {
+    await phone.page.evaluate(
+      () =>
+        new Promise((resolve) => {
+          addEventListener('popstate', () => location.pathname.endsWith('new-order') && resolve(null))
+          history.back()
+        }),
+    )
+  }
+  await phone.button('New order').click()
+  await searchPlace(phone, 'Drop-off', 'Behind the depot')
+  await phone.button('On the map').click()
+  await expect(phone.button('Use this place')).toBeVisible()
+
+  await goBackAndStay()
+  await expect(phone.field('Address or place')).toHaveValue('Behind the depot')
+  await goBackAndStay()
+  await expect(phone.page.getByRole('dialog')).toBeHidden()
+  await expect(phone.button('Post order')).toBeVisible()
+  await phone.page.goBack()
+  await expect(phone.button('New order')).toBeVisible()
+})

@@ -1,7 +1,7 @@
 import type { FoundPlace } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { PickerModal } from './PickerModal'
+import { Overlay } from '../../ui'
 import { SearchPage } from './SearchPage'
 import { SuggestionRow } from './SuggestionRow'
 import { suggestCities } from './suggestCities'
@@ -48,8 +48,8 @@ export function CityPicker({ visible, ...props }: CityPickerProps): ReactElement
   const { t } = useTranslation()
   if (!visible) return null
   return (
-    <PickerModal title={t('places.city.title')} onBack={props.onClose}>
+    <Overlay title={t('places.city.title')} onBack={props.onClose}>
       <CitySearch {...props} />
-    </PickerModal>
+    </Overlay>
   )
 }

@@ -1,7 +1,7 @@
 import type { Place, Point } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { type PinKind, useMapAvailability } from '../../platform/map'
-import { PickerModal } from './PickerModal'
+import { Overlay } from '../../ui'
 import { PlaceSearch } from './PlaceSearch'
 import { rememberPlace } from './recentPlaces'
 import { SpotPage } from './SpotPage'
@@ -33,7 +33,7 @@ function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }
 
   const backToSearch = (): void => setSpot(null)
   return (
-    <PickerModal title={title} onBack={spot ? backToSearch : onClose}>
+    <Overlay title={title} onBack={spot ? backToSearch : onClose}>
       {spot ? (
         <SpotPage title={title} start={spot} pin={pin} pickup={pickup} map={map} onPick={pick} onBack={backToSearch} />
       ) : (
@@ -49,7 +49,7 @@ function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }
           onClose={onClose}
         />
       )}
-    </PickerModal>
+    </Overlay>
   )
 }
 

@@ -8,8 +8,9 @@ export function useBrowserBack(onBack: () => void): void {
   useEffect(() => {
     if (navigation) {
       return navigation.addListener('beforeRemove', (event) => {
-        // The browser's history arrives as a reset; the app's own moves are let through.
-        if (event.data.action.type !== 'RESET') return
+        // A screen's own moves name it as their source, and are let through.
+        const { type, source } = event.data.action
+        if (source || (type !== 'GO_BACK' && type !== 'RESET')) return
         event.preventDefault()
         goBack()
       })
