@@ -4,6 +4,7 @@ import { isoTime } from '../input/common'
 import { plainDigits } from '../input/digits'
 import { issue } from '../input/issue'
 import { text } from '../input/text'
+import type { OrderStatus } from './status'
 
 /** Only ever dialled by a driver, so a local or landline number will do. */
 const contactPhone = z
@@ -30,3 +31,22 @@ export type Stop = z.infer<typeof stopSchema>
 
 /** The index of the stop to drive to, or -1 once all are ticked off. */
 export const nextStopIndex = (stops: Pick<Stop, 'doneAt'>[]): number => stops.findIndex(({ doneAt }) => doneAt === null)
+
+export type Heading<Place> =
+  { kind: 'pickup' | 'dropoff'; place: Place } | { kind: 'stop'; place: Stop /** From 1. */; number: number }
+
+interface Journey<Place> {
+  status: OrderStatus
+  pickup: Place
+  stops: Stop[]
+  dropoff: Place | null
+}
+
+/** Where a job's vehicle is driving now: the pickup, then each stop in turn, then the drop-off. Null while it stands. */
+export function headingOf<Place>({ status, pickup, stops, dropoff }: Journey<Place>): Heading<Place> | null {
+  if (status === 'assigned' || status === 'enRoute') return { kind: 'pickup', place: pickup }
+  if (status !== 'inTransit' || !dropoff) return null
+  const index = nextStopIndex(stops)
+  const stop = stops[index]
+  return stop ? { kind: 'stop', place: stop, number: index + 1 } : { kind: 'dropoff', place: dropoff }
+}
