@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@cargo/domain'
+import { IANAZone } from 'luxon'
 import { formatFor } from '../src/i18n'
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-DE' }, { languageTag: 'en-GB' }] }))
@@ -34,4 +35,9 @@ test('distances and durations are as exact as a driver needs', () => {
 
 test("a zone that the phone has never heard of gives way to the phone's own", () => {
   expect(format.dateTime(NOW, 'Asia/Founded_Last_Year')).toBe(format.dateTime(NOW))
+})
+
+test("a phone with Kazakhstan's old zone rules still shows the right hour", () => {
+  jest.spyOn(IANAZone.prototype, 'offset').mockReturnValue(6 * 60)
+  expect(format.time('2030-03-10T04:00:00Z', 'Asia/Almaty')).toMatch(/^0?9:00$/)
 })

@@ -7,9 +7,17 @@ import { i18n, localeOf, useLanguage } from './instance'
 /** An ISO time, or milliseconds. */
 type Moment = string | number
 
-/** An old phone lacks the newer zones, such as Asia/Qostanay, and then its own stands in. */
-export const knownZone = (zone: string | undefined): string =>
-  zone && Info.normalizeZone(zone).isValid ? zone : 'system'
+/** These moved from UTC+6 to UTC+5 on 1 March 2024. A phone that was never updated has not heard. */
+const MOVED_ZONES = ['Asia/Almaty', 'Asia/Qostanay']
+const SINCE_THE_MOVE = Date.UTC(2024, 2, 2)
+
+/** An old phone may also lack a zone altogether, and then its own stands in. */
+export function knownZone(name: string | undefined): string {
+  if (!name) return 'system'
+  const zone = Info.normalizeZone(name)
+  if (MOVED_ZONES.includes(name) && zone.offset(SINCE_THE_MOVE) !== 5 * 60) return 'UTC+5'
+  return zone.isValid ? name : 'system'
+}
 
 export interface Format {
   number(value: number): string

@@ -1,3 +1,4 @@
+import { regionNameOf, servedFolders } from '../geo/regions/regionStore'
 import type { Settings } from '../infra/settings'
 import { startServer } from '../server'
 import { stopOnSignal } from './lifetime'
@@ -11,6 +12,8 @@ function welcome(url: string, settings: Settings): string {
     MODERATOR_PHONES.length > 0
       ? `${MODERATOR_PHONES.length}, named by MODERATOR_PHONES`
       : 'none yet; put MODERATOR_PHONES=+77011234567 (your number) in .env and restart'
+  const regions = servedFolders(DATA_DIR).map(regionNameOf).join(', ')
+  const streets = regions || 'none yet; for addresses, routes and a street map, run "geo import FILE.osm.pbf"'
   return `
 Cargo Transport Booking is ready.
 
@@ -18,6 +21,7 @@ Cargo Transport Booking is ready.
   API            ${url}/docs
   Sign-in codes  ${codes}
   Moderators     ${moderators}
+  Streets        ${streets}
   Data           ${DATABASE_URL ? `PostgreSQL, with files in ${DATA_DIR}` : DATA_DIR}
 `
 }
