@@ -1,11 +1,11 @@
-import { DROPOFF } from '@cargo/server/testing'
+import { DROPOFF, north } from '@cargo/server/testing'
 import { test } from './support'
 import { LONG_NAME, tourOf } from './support/tour'
 
+/** Roles, labels and colours are the same in each language, so axe runs once for each theme. */
 const READERS = {
-  'English, light': { language: 'en', colorScheme: 'light', width: 320 },
-  'English, dark': { language: 'en', colorScheme: 'dark', width: 320 },
-  Russian: { language: 'ru', colorScheme: 'dark', width: 320 },
+  English: { language: 'en', colorScheme: 'light', width: 320, axe: true },
+  Russian: { language: 'ru', colorScheme: 'dark', width: 320, axe: true },
   Kazakh: { language: 'kk', colorScheme: 'light', width: 320 },
   'Russian at 200%': { language: 'ru', colorScheme: 'light', width: 360, textScale: 2 },
 }
@@ -157,7 +157,88 @@ async function safety(market, { t, like, inspect, visit, phoneFor }) {
   }
 }
 
-const TOURS = { 'the way in': wayIn, moderation, ordering, working, safety }
+async function firstDay(market, { t, like, inspect, visit, phoneFor }) {
+  const provider = await market.provider()
+  const client = await market.client()
+  const unplaced = await phoneFor(client, { at: null })
+  await inspect(unplaced, 'home-unplaced', unplaced.text(t('home.nearby.unplaced')))
+  await unplaced.button(new RegExp(`^${t('home.chooseCity')}`)).click()
+  await unplaced.field(t('places.city.label')).fill('Almaty')
+  await inspect(unplaced, 'city-picker', unplaced.button(/Almaty/))
+
+  const phone = await phoneFor(client)
+  await phone.button(like('home.marker.unrated')).click()
+  await inspect(phone, 'vehicle-card', phone.button(t('home.card.order')))
+  await phone.button(t('common.close')).click()
+  await phone.button(t('home.showList')).click()
+  await inspect(phone, 'home-list', phone.text(t('home.perShift')))
+  const order = await client.order({ vehicleKind: 'tractor' })
+  await visit(phone, { 'no-offers': [`orders/${order.id}`, phone.text(t('offers.nobodyAlertedHint'))] })
+
+  const driver = await phoneFor(provider)
+  await inspect(driver, 'feed-empty', driver.text(t('feed.empty.title')))
+  await visit(driver, {
+    'earnings-empty': ['earnings', driver.text(t('earnings.empty.title'))],
+    'order-gone': [`orders/${order.id}`, driver.text(t('orders.closed.title'))],
+  })
+  const asked = await phoneFor(await market.provider({ offline: true }), { at: null })
+  await asked.page.getByRole('switch').click()
+  await inspect(asked, 'location', asked.button(t('tracking.notNow')))
+
+  const applicant = await market.pendingProvider()
+  const moderator = await phoneFor(await market.moderator(), { path: `applications/${applicant.id}` })
+  await moderator.button(like('uploads.view')).first().click()
+  await inspect(moderator, 'viewer', moderator.button(t('uploads.viewer.next')))
+
+  const outdated = { status: 426, contentType: 'application/problem+json', json: { status: 426, code: 'app_outdated' } }
+  await phone.page.route('/me', (route) => route.fulfill(outdated))
+  await visit(phone, { update: ['', phone.text(t('update.title'))] })
+}
+
+async function fullOrder(market, { t, like, inspect, visit, phoneFor }) {
+  const rates = [20_000, 26_000, 40_000].map((tripRateFrom) => market.provider({ vehicleKind: 'van', tripRateFrom }))
+  const [provider] = await Promise.all(rates)
+  const client = await market.client()
+  await client.api.savePlace({ body: { ...DROPOFF, label: 'Yard' } })
+  const stop = { ...DROPOFF, contactName: 'Caretaker', contactPhone: '+77012345678', note: 'Tyres' }
+  const order = await client.order({
+    vehicleKind: 'van',
+    dropoff: DROPOFF,
+    stops: [
+      { ...stop, ...north(0.7) },
+      { ...DROPOFF, ...north(1.4) },
+    ],
+    details: { volumeM3: 18, loaders: 2, pickupFloor: 5, pickupLift: false, dropoffLift: true },
+    wantsCode: true,
+  })
+  const phone = await phoneFor(client, { path: `new-order?repeatId=${order.id}` })
+  await phone.button(t('newOrder.stop.contactOf', { number: 2 })).click()
+  await inspect(phone, 'order-with-stops', phone.text(t('priceGuide.fromRates.trip')))
+  await phone.radio(t('vehicle.towTruck')).click()
+  await phone.button(t('newOrder.topic.towTruck')).click()
+  await inspect(phone, 'tow-questions', phone.field(t('newOrder.ask.model')))
+  await phone.button(new RegExp(`^${t('newOrder.pickup')}`)).click()
+  await inspect(phone, 'known-places', phone.text('Yard'))
+  await phone.button(like('savedPlaces.saveNamed')).click()
+  await inspect(phone, 'save-place', phone.field(t('savedPlaces.name')))
+  await visit(phone, { 'saved-places': ['places', phone.text('Yard')] })
+
+  const driver = await phoneFor(provider)
+  await visit(driver, {
+    'detail-with-stops': [`orders/${order.id}`, driver.text(t('details.byCode'))],
+    limits: ['verification', driver.field(t('verification.limit.volumeM3'))],
+  })
+}
+
+const TOURS = {
+  'a full order': fullOrder,
+  'the way in': wayIn,
+  'a first day': firstDay,
+  moderation,
+  ordering,
+  working,
+  safety,
+}
 
 // Each test loads many screens.
 test.slow()

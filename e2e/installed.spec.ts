@@ -57,6 +57,18 @@ test('with no server in reach the app starts cold on any screen, and the worker 
   await expect(phone.text('No connection. Showing what was saved.')).toBeHidden()
 })
 
+test('a language that was never shown can be chosen with no server in reach', async ({ market, phoneOf }) => {
+  const phone = await phoneOf(null)
+  await untilSaved(phone.page)
+  phone.expectPoorSignal()
+  const devTools = await phone.context.newCDPSession(phone.page)
+  await devTools.send('Network.clearBrowserCache')
+  await market.restart(async () => {
+    await phone.radio('Қазақша').click()
+    await expect(phone.button('Код алу')).toBeVisible()
+  })
+})
+
 test('a new release shows at the next start, and replaces the saved one', async ({ browser }) => {
   const folder = await mkdtemp(join(tmpdir(), 'cargo-web-'))
   await cp(webDir, folder, { recursive: true, filter: (path) => !/\.(gz|br)$/.test(path) })

@@ -31,14 +31,13 @@ function scrollOn() {
 }
 
 /** The means to walk the app in one language, theme and text size, checking and picturing each screen. */
-export function tourOf(phoneOf, { language, colorScheme, width, textScale = 1 }) {
+export function tourOf(phoneOf, { language, colorScheme, width, textScale = 1, axe }) {
   const t = i18n.getFixedT(language)
   const viewport = { width, height: width * 2 }
 
   async function inspect(phone, screen, ready) {
     await expect(ready.first()).toBeVisible()
-    // Roles, labels and colours are the same in each language.
-    if (language === 'en') {
+    if (axe) {
       const { violations } = await new AxeBuilder({ page: phone.page }).analyze()
       const serious = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')

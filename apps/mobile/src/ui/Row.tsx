@@ -44,7 +44,8 @@ export function Row(props: RowProps): ReactElement {
         ) : null}
         {children}
       </Stack>
-      {trailing === undefined && onPress && !isLarge ? <Icon as={ChevronRight} color="inkMuted" /> : trailing}
+      {trailing === undefined && onPress && !isLarge && <Icon as={ChevronRight} color="inkMuted" />}
+      {isLarge && trailing ? <View style={styles.atEnd}>{trailing}</View> : trailing}
     </>
   )
   if (!onPress) return <View style={row}>{content}</View>
@@ -95,6 +96,7 @@ const useStyles = makeStyles((colors) => ({
   lines: { gap: 2 },
   // Large text keeps most of the width, and what would squeeze it moves to a line of its own.
   wrapping: { flexWrap: 'wrap' },
+  atEnd: { marginLeft: 'auto' },
   wideLines: { minWidth: '72%' },
   rowsTitle: {
     paddingHorizontal: space.lg,

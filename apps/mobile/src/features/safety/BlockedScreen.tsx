@@ -24,7 +24,6 @@ function BlockRow({ block }: { block: Block }): ReactElement {
           accessibilityLabel={t('safety.unblock.named', { name })}
           busy={unblock.busy}
           disabled={unblock.disabled}
-          style={{ maxWidth: '55%' }}
           onPress={() => unblock.run(block.userId)}
         />
       }

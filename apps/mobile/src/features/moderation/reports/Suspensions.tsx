@@ -37,7 +37,6 @@ function SuspensionRow({ account }: { account: Suspension }): ReactElement {
           accessibilityLabel={t('moderation.suspensions.restoreNamed', { name })}
           busy={restore.busy}
           disabled={restore.disabled}
-          style={{ maxWidth: '55%' }}
           onPress={askToRestore}
         />
       }

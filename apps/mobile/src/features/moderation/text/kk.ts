@@ -11,7 +11,7 @@ export const kk = {
   },
   application: {
     title: 'Өтінім',
-    sent: '{{ago}} жіберілді',
+    sent: 'Жіберілді: {{ago}}',
     phone: 'Телефон',
     capacity: 'Жүк көтеруі',
     region: 'Аймақ',
@@ -57,7 +57,7 @@ export const kk = {
     },
   },
   job: {
-    helpAsked: '{{ago}} көмек сұралды',
+    helpAsked: 'Көмек сұралды: {{ago}}',
     noReason: 'Себебі жазылмаған. Екі тарапқа да қоңырау шалыңыз.',
     complete: {
       open: 'Аяқтау',

@@ -1,5 +1,5 @@
 export const kk = {
-  posted: '{{ago}} жарияланды',
+  posted: 'Жарияланды: {{ago}}',
   map: 'Тапсырыс картасы',
   toPickup: 'Сізден',
   trip: 'Рейс',
