@@ -10,6 +10,7 @@ const USUAL_REASONS: Record<ReportSubject, (keyof typeof en.reasons)[]> = {
   order: ['illegal', 'fake', 'offensive', 'spam'],
   message: ['abuse', 'fraud', 'offensive', 'spam'],
   review: ['untrue', 'abuse', 'personal'],
+  question: ['abuse', 'fraud', 'personal', 'spam'],
 }
 
 /** A usual reason opens the text, and anything typed follows it. */

@@ -1,4 +1,5 @@
 import type { ReportCase, ReportSubject } from '@cargo/domain'
+import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import Package from 'lucide-react-native/icons/package'
 import Star from 'lucide-react-native/icons/star'
@@ -15,6 +16,7 @@ const ICONS: Record<ReportSubject, IconShape> = {
   order: Package,
   message: MessageSquare,
   review: Star,
+  question: MessageCircleQuestion,
 }
 
 interface ReportRowProps {

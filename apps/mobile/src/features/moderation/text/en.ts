@@ -79,7 +79,7 @@ export const en = {
   },
   report: {
     title: 'Report',
-    subject: { user: 'Person', order: 'Order', message: 'Message', review: 'Review' },
+    subject: { user: 'Person', order: 'Order', message: 'Message', review: 'Review', question: 'Question or answer' },
     reason: 'Complaint',
     content: 'As it stood when reported',
     noContent: 'There are no words or photos to show. The complaint is about what the person did.',
@@ -114,6 +114,7 @@ export const en = {
       order: 'The description and photos are removed, and an open order is cancelled. This cannot be undone.',
       message: 'Neither side can read the message any more. This cannot be undone.',
       review: 'The review loses its text and stops counting in the rating. This cannot be undone.',
+      question: 'The question and its answer are removed for everyone. This cannot be undone.',
     },
   },
   suspensions: {

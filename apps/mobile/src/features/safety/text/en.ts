@@ -8,6 +8,7 @@ export const en = {
       order: 'Report this order',
       message: 'Report this message',
       review: 'Report this review',
+      question: 'Report this question or answer',
     },
     findMessage: 'Report a message',
     findMessageHint: 'Opens the chat, where you choose it',

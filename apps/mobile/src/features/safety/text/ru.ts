@@ -8,6 +8,7 @@ export const ru = {
       order: 'Жалоба на заказ',
       message: 'Жалоба на сообщение',
       review: 'Жалоба на отзыв',
+      question: 'Жалоба на вопрос или ответ',
     },
     findMessage: 'Жалоба на сообщение',
     findMessageHint: 'Откроется чат, выберите его там',
