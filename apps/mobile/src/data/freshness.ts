@@ -10,7 +10,17 @@ interface Watched {
 }
 
 /** Keys with these names go on with an order's id, and only news of that order concerns them. */
-const ABOUT_ONE_ORDER = ['order', 'offers', 'messages']
+const ABOUT_ONE_ORDER = [
+  'order',
+  'offers',
+  'messages',
+  'questions',
+  'offerVehicle',
+  'offerReviews',
+  'amendments',
+  'shifts',
+  'proof',
+]
 
 const watched = new Map<string, Watched>()
 

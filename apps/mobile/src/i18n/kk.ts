@@ -1,8 +1,12 @@
 import { sharedText } from '@cargo/domain'
 import { kk as activeJob } from '../features/activeJob/text/kk'
 import { kk as activeOrder } from '../features/activeOrder/text/kk'
+import { kk as amendments } from '../features/amendments/text/kk'
+import { kk as bill } from '../features/bill/text/kk'
 import { kk as chat } from '../features/chat/text/kk'
+import { kk as details } from '../features/details/text/kk'
 import { kk as earnings } from '../features/earnings/text/kk'
+import { kk as favourites } from '../features/favourites/text/kk'
 import { kk as feed } from '../features/feed/text/kk'
 import { kk as history } from '../features/history/text/kk'
 import { kk as home } from '../features/home/text/kk'
@@ -13,9 +17,15 @@ import { kk as offers } from '../features/offers/text/kk'
 import { kk as orderDetail } from '../features/orderDetail/text/kk'
 import { kk as orders } from '../features/orders/text/kk'
 import { kk as places } from '../features/places/text/kk'
+import { kk as priceGuide } from '../features/priceGuide/text/kk'
 import { kk as profile } from '../features/profile/text/kk'
+import { kk as proof } from '../features/proof/text/kk'
+import { kk as questions } from '../features/questions/text/kk'
 import { kk as review } from '../features/review/text/kk'
 import { kk as safety } from '../features/safety/text/kk'
+import { kk as savedPlaces } from '../features/savedPlaces/text/kk'
+import { kk as sharing } from '../features/sharing/text/kk'
+import { kk as shifts } from '../features/shifts/text/kk'
 import { kk as signIn } from '../features/signIn/text/kk'
 import { kk as tracking } from '../features/tracking/text/kk'
 import { kk as update } from '../features/update/text/kk'
@@ -40,12 +50,22 @@ export const kk = {
   home,
   newOrder,
   offers,
+  questions,
+  favourites,
   places,
+  savedPlaces,
+  details,
+  priceGuide,
   review,
   verification,
   feed,
   orderDetail,
   activeJob,
+  bill,
+  amendments,
+  shifts,
+  proof,
+  sharing,
   earnings,
   moderation,
   safety,

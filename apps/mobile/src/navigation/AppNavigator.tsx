@@ -68,6 +68,7 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
         <Stack.Screen name="Verification" component={stackScreens.Verification} />
         <Stack.Screen name="Application" component={stackScreens.Application} />
         <Stack.Screen name="Report" component={stackScreens.Report} />
+        <Stack.Screen name="SavedPlaces" component={stackScreens.SavedPlaces} />
         <Stack.Screen name="Blocked" component={stackScreens.Blocked} />
       </Stack.Navigator>
     </NavigationContainer>

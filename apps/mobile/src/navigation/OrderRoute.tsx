@@ -14,7 +14,7 @@ function screenFor({ viewer, status, chatOpen }: Order): ComponentType<{ order: 
   return status === 'open' ? orderScreens.offers : orderScreens.activeOrder
 }
 
-/** Opens Review, once, for a client who watched the job end. It waits while the chat is in front. */
+/** Opens Review, once, for a client who watched the job end. It waits for the chat to close and the hours to be checked. */
 function useReviewPrompt(order: Order): void {
   const navigation = useAppNavigation()
   const focused = useIsFocused()
@@ -23,6 +23,7 @@ function useReviewPrompt(order: Order): void {
     if (order.viewer !== 'client') return
     if (isHeld(order.status)) watched.current = true
     if (!watched.current || !focused || order.status !== 'completed' || order.review) return
+    if (order.shiftsToConfirm > 0) return
     watched.current = false
     navigation.navigate('Review', { orderId: order.id })
   }, [order, focused, navigation])

@@ -17,6 +17,7 @@ export type Routes = {
   /** Whichever screen suits the order's viewer and status. */
   Order: { orderId: string }
   Chat: { orderId: string }
+  Shifts: { orderId: string }
   History: undefined
   Review: { orderId: string }
   /** The ids name an order to change, to post again, or to add another vehicle to. */
@@ -25,6 +26,10 @@ export type Routes = {
   Application: { userId: string }
   Report: { reportId: string }
   Blocked: undefined
+  /** A provider who has made an offer on the order. */
+  Bidder: { orderId: string; providerId: string }
+  Favourites: undefined
+  SavedPlaces: undefined
 }
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

@@ -3,6 +3,7 @@ import { JobDoneScreen } from '../features/activeJob/JobDoneScreen'
 import { ActiveOrderScreen } from '../features/activeOrder/ActiveOrderScreen'
 import { ChatScreen } from '../features/chat/ChatScreen'
 import { EarningsScreen } from '../features/earnings/EarningsScreen'
+import { FavouritesScreen } from '../features/favourites/FavouritesScreen'
 import { FeedScreen } from '../features/feed/FeedScreen'
 import { HistoryScreen, PastOrderScreen } from '../features/history'
 import { HomeScreen } from '../features/home/HomeScreen'
@@ -13,11 +14,14 @@ import { QueueScreen } from '../features/moderation/QueueScreen'
 import { ReportScreen } from '../features/moderation/reports/ReportScreen'
 import { ReportsScreen } from '../features/moderation/reports/ReportsScreen'
 import { NewOrderScreen } from '../features/newOrder/NewOrderScreen'
+import { BidderScreen } from '../features/offers/BidderScreen'
 import { OffersScreen } from '../features/offers/OffersScreen'
 import { OrderDetailScreen } from '../features/orderDetail/OrderDetailScreen'
 import { ProfileScreen } from '../features/profile/ProfileScreen'
 import { ReviewScreen } from '../features/review/ReviewScreen'
 import { BlockedScreen } from '../features/safety/BlockedScreen'
+import { SavedPlacesScreen } from '../features/savedPlaces/SavedPlacesScreen'
+import { ShiftSheetScreen } from '../features/shifts/ShiftSheetScreen'
 import { VerificationScreen } from '../features/verification/VerificationScreen'
 
 export const tabScreens = {
@@ -33,6 +37,7 @@ export const tabScreens = {
 
 export const stackScreens = {
   Chat: ChatScreen,
+  Shifts: ShiftSheetScreen,
   History: HistoryScreen,
   Review: ReviewScreen,
   NewOrder: NewOrderScreen,
@@ -40,6 +45,9 @@ export const stackScreens = {
   Application: ApplicationScreen,
   Report: ReportScreen,
   Blocked: BlockedScreen,
+  Bidder: BidderScreen,
+  Favourites: FavouritesScreen,
+  SavedPlaces: SavedPlacesScreen,
 }
 
 /** What the Order route can show. */

@@ -61,6 +61,8 @@ export type Space = keyof typeof space
 export const radius = 4
 /** The smallest thing that a gloved thumb can hit. */
 export const TARGET = 48
+/** A main button that is pressed in a cab. */
+export const GLOVE_TARGET = 68
 export const COLUMN_WIDTH = 560
 export const SIGN_FONT = 'FiraSansCondensed-Bold'
 

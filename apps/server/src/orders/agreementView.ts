@@ -1,6 +1,7 @@
 import {
   billOf,
   type Inclusion,
+  isSheetOpen,
   LIMITS,
   type Order,
   type OrderViewer,
@@ -18,7 +19,7 @@ function stopsFor(order: OrderRecord, showsContacts: boolean): Stop[] {
 }
 
 /** The part of an order's view that says exactly what the job is, what was agreed and what has been proved. */
-export function agreementView(order: OrderRecord, viewer: OrderViewer, showsPhones: boolean) {
+export function agreementView(order: OrderRecord, viewer: OrderViewer, showsPhones: boolean, now: number) {
   const isClient = viewer === 'client'
   const isErased = order.clientPhone === null
   const { clientStars: stars, clientRatedAt } = order
@@ -30,7 +31,8 @@ export function agreementView(order: OrderRecord, viewer: OrderViewer, showsPhon
     includes: JSON.parse(order.includes) as Inclusion[],
     hourlyRate: order.hourlyRate,
     amendmentFrom: order.amendmentFrom,
-    shiftsToConfirm: order.shiftsToConfirm,
+    shiftsToConfirm: isSheetOpen(order, now) ? order.shiftsToConfirm : 0,
+    shiftsToCorrect: isSheetOpen(order, now) ? order.shiftsToCorrect : 0,
     unansweredCount: order.status === 'open' ? order.unansweredCount : 0,
     arrivedAt: toIsoOrNull(order.arrivedAt),
     wantsCode: order.handoverCode !== null,

@@ -46,7 +46,11 @@ const ordersWithPeople = (db: Database) =>
       sql<number>`(select count(*) from "shifts" where "orderId" = "orders"."id" and "status" = 'submitted')`.as(
         'shiftsToConfirm',
       ),
-      sql<number>`(select count(*) from "questions" where "orderId" = "orders"."id" and "answer" is null)`.as(
+      sql<number>`(select count(*) from "shifts" where "orderId" = "orders"."id" and "status" = 'disputed')`.as(
+        'shiftsToCorrect',
+      ),
+      sql<number>`(select count(*) from "questions" join "users" as "asker" on "asker"."id" = "questions"."providerId"
+        where "orderId" = "orders"."id" and "answer" is null and "asker"."deletionRequestedAt" is null)`.as(
         'unansweredCount',
       ),
       'reviews.hidden as reviewHidden',

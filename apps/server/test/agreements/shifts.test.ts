@@ -57,6 +57,7 @@ test('the last day can be confirmed for a week after completion, and the earning
   })
   await market.pass(8 * DAY)
   expect(await outcome(confirm(days[1]))).toBe('shift_closed')
+  expect(await provider.read(order)).toMatchObject({ shiftsToConfirm: 0, shiftsToCorrect: 1 })
 })
 
 test('with no hourly rate agreed, overtime is free', async ({ market }) => {

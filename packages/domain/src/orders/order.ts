@@ -56,6 +56,7 @@ export const orderSchema = z.object({
   hourlyRate: z.int().nullable(),
   amendmentFrom: z.enum(['client', 'provider']).nullable().describe('Whose proposed change waits for an answer.'),
   shiftsToConfirm: z.int(),
+  shiftsToCorrect: z.int().describe('Days that the client disputes.'),
   unansweredCount: z.int().describe('Questions.'),
   arrivedAt: isoTime.nullable(),
   wantsCode: z.boolean(),
@@ -102,3 +103,6 @@ export const timingOf = (order: Order): Timing & { status: OrderStatus } => ({
   shiftCount: order.shiftCount,
   startsAt: Date.parse(order.isBooking ? order.scheduledAt : (order.acceptedAt ?? order.scheduledAt)),
 })
+
+/** Short enough to read out. An id starts with its time, so its end tells orders apart. */
+export const receiptNumber = (orderId: string): string => orderId.slice(-8).toUpperCase()

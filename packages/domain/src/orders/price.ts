@@ -34,6 +34,19 @@ export function billOf({ price, shiftCount, hourlyRate, overtimeMinutes = 0 }: T
 export const totalPrice = (price: number, { shiftCount }: Pick<Terms, 'shiftCount'>): number =>
   billOf({ price, shiftCount }).total
 
+interface Deal extends Pick<Terms, 'shiftCount' | 'hourlyRate'> {
+  agreedPrice: number | null
+  bill: Bill | null
+}
+
+/** What a job's total would be at a new price, or with more minutes of overtime confirmed. */
+export const totalAfter = (deal: Deal, change: { price?: number | null; overtime?: number }): number =>
+  billOf({
+    ...deal,
+    price: change.price ?? deal.agreedPrice ?? 0,
+    overtimeMinutes: (deal.bill?.overtimeMinutes ?? 0) + (change.overtime ?? 0),
+  }).total
+
 const moneyFormats = new Map<string, Intl.NumberFormat>()
 
 export function formatMoney(amount: number, currency: string, locale: string): string {

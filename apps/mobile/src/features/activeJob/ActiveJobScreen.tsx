@@ -1,13 +1,20 @@
 import { type Order, TIMES, toIso } from '@cargo/domain'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { Stack, space, useNow } from '../../ui'
 import { JobFrame } from '../activeOrder/JobFrame'
 import { LiveJobAt } from '../activeOrder/LiveJob'
+import { ChangeHistory } from '../amendments/ChangeHistory'
+import { PendingChange } from '../amendments/PendingChange'
+import { ProposeChange } from '../amendments/ProposeChange'
 import { ContactButtons, OrderExit, OrderSummary, PartyCard, StatusStepper } from '../orders'
+import { ArrivalButton } from '../proof/ArrivalButton'
+import { type PhotoStage, ProofRecord } from '../proof/ProofRecord'
+import { ShiftSheetLink } from '../shifts/ShiftSheetLink'
 import { LocationNotice } from '../tracking/LocationNotice'
 import { useLocation } from '../tracking/useLocation'
 import { Destination } from './Destination'
-import { NextStatusButton } from './NextStatusButton'
+import { JobActions } from './JobActions'
+import { NextStop } from './NextStop'
 
 /** The phone reports only when it moves, so its last position holds for now. */
 function FromOwnPosition({ order, children }: { order: Order; children: ReactNode }): ReactElement {
@@ -21,16 +28,30 @@ function FromOwnPosition({ order, children }: { order: Order; children: ReactNod
 }
 
 export function ActiveJobScreen({ order }: { order: Order }): ReactElement {
+  const [uploading, setUploading] = useState<Partial<Record<PhotoStage, boolean>>>({})
+  const footer = <JobActions order={order} isUploading={Object.values(uploading).includes(true)} />
   return (
     <FromOwnPosition order={order}>
-      <JobFrame order={order} headline={<Destination order={order} />} footer={<NextStatusButton order={order} />}>
+      <JobFrame order={order} headline={<Destination order={order} />} footer={footer}>
         <Stack gap="lg" style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>
           <LocationNotice purpose="provider" />
+          <PendingChange order={order} />
+          <NextStop order={order} />
+          <ShiftSheetLink order={order} />
+          <ArrivalButton order={order} />
           <ContactButtons order={order} />
+          <ProofRecord
+            order={order}
+            onUploading={(stage, isBusy) => setUploading((held) => ({ ...held, [stage]: isBusy }))}
+          />
           <StatusStepper order={order} />
           <PartyCard order={order} />
           <OrderSummary order={order} />
-          <OrderExit order={order} />
+          <ChangeHistory order={order} />
+          <Stack gap="sm">
+            <ProposeChange order={order} />
+            <OrderExit order={order} />
+          </Stack>
         </Stack>
       </JobFrame>
     </FromOwnPosition>

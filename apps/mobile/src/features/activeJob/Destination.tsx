@@ -1,4 +1,4 @@
-import { isTrackable, type Order } from '@cargo/domain'
+import { headingOf, isTrackable, type Order } from '@cargo/domain'
 import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -16,10 +16,13 @@ export function Destination({ order }: { order: Order }): ReactElement {
   const format = useFormat()
   const routeText = useRouteText()
   const { route } = useLiveJob()
-  const isPastPickup = order.status === 'loading' || order.status === 'inTransit'
-  const dropoff = isPastPickup ? order.dropoff : null
-  const place = dropoff ?? order.pickup
-  const placeName = t(dropoff ? 'orders.dropoff' : order.dropoff ? 'orders.pickup' : 'orders.site')
+  // While the load goes on, the driver already wants to know where it goes.
+  const heading = headingOf(order.status === 'loading' ? { ...order, status: 'inTransit' } : order)
+  const place = heading?.place ?? order.pickup
+  const placeName =
+    heading?.kind === 'stop'
+      ? t('activeJob.stop.name', { number: heading.number, stops: order.stops.length })
+      : t(heading && order.dropoff ? `orders.${heading.kind}` : 'orders.site')
 
   async function navigate(): Promise<void> {
     if (!(await openNavigation(place))) showToast({ kind: 'error', title: t('activeJob.noNavigator') })
@@ -41,7 +44,7 @@ export function Destination({ order }: { order: Order }): ReactElement {
         )}
         {route && <Text>{routeText(route)}</Text>}
       </Stack>
-      {(dropoff || !isPastPickup) && (
+      {heading && (
         <Tappable label={t('activeJob.navigate')} style={styles.navigate} onPress={navigate}>
           <Icon as={Navigation} size={26} />
           <Text variant="label" maxFontSizeMultiplier={1.3}>

@@ -1,19 +1,18 @@
 import type { Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { Button, makeStyles, Plate, Screen, Text } from '../../ui'
+import { useBillText } from '../bill/useBillText'
 import { PastOrderDetails } from '../history'
 import { MoreButton, targetOn } from '../safety'
 
 /** A completed job while its client can still be reached: what is owed, and by whom. */
 export function JobDoneScreen({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
-  const format = useFormat()
   const styles = useStyles()
   const navigation = useAppNavigation()
-  const { agreedPrice, agreedTotal, shiftCount } = order
+  const bill = useBillText(order)
   return (
     <Screen
       back
@@ -25,16 +24,17 @@ export function JobDoneScreen({ order }: { order: Order }): ReactElement {
         <Text variant="label" color="onBar" heading>
           {t('activeJob.done.collect')}
         </Text>
-        {agreedTotal !== null && (
+        {bill && (
           <Text variant="display" color="signal">
-            {format.money(agreedTotal, order.currency)}
+            {bill.total}
           </Text>
         )}
-        {agreedPrice !== null && shiftCount !== null && (
+        {bill && bill.line !== bill.total && (
           <Text variant="strong" color="onBar">
-            {format.price(agreedPrice, order)}
+            {bill.line}
           </Text>
         )}
+        {order.hourlyRate !== null && order.shiftsToConfirm > 0 && <Text color="onBar">{t('bill.unconfirmed')}</Text>}
         <Text variant="caption" color="onBarMuted">
           {t('activeJob.done.note')}
         </Text>

@@ -1,25 +1,34 @@
-import { isUnderWay, nextStatus, type Order, type OrderStatus, statusWord, TIMES } from '@cargo/domain'
-import type { ReactElement } from 'react'
+import { headingOf, isUnderWay, nextStatus, type Order, type OrderStatus, statusWord, TIMES } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../data'
 import { serverNow } from '../../data/clock'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { api } from '../../session'
-import { Banner, Button, confirm } from '../../ui'
+import { Banner, Button, confirm, GLOVE_TARGET } from '../../ui'
 import { useSettled } from '../../ui/useSettled'
 import { useHeldJobs } from '../feed/useHeldJobs'
 import { putOrder } from '../orders'
+import { CodeDialog } from '../proof/CodeDialog'
 import type { en } from './text/en'
 
-const GLOVE_HEIGHT = 68
+interface NextStatusButtonProps {
+  order: Order
+  isMain: boolean
+  /** A photo counts only during its own stage, so the job waits for it. */
+  isUploading: boolean
+}
 
-/** No status can be taken back, so the button rests after each, and the two costly ones ask first. */
-export function NextStatusButton({ order }: { order: Order }): ReactElement | null {
+/** No status or stop can be taken back, so the button rests after each, and the two costly ones ask first. */
+export function NextStatusButton({ order, isMain, isUploading }: NextStatusButtonProps): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
-  const isSettled = useSettled(order.status)
+  const heading = headingOf(order)
+  const stop = heading?.kind === 'stop' ? heading.number : null
+  const isSettled = useSettled(`${order.status} ${stop} ${isMain}`)
+  const [isAskingCode, setAskingCode] = useState(false)
   const otherJob = useHeldJobs().find(({ id, status }) => id !== order.id && isUnderWay(status))
 
   async function isMeant(status: OrderStatus): Promise<boolean> {
@@ -40,7 +49,9 @@ export function NextStatusButton({ order }: { order: Order }): ReactElement | nu
     })
   }
   const advance = useAction(async (status: OrderStatus) => {
-    if (await isMeant(status)) putOrder(await api.setStatus({ params: { id: order.id }, body: { status } }))
+    if (stop !== null) putOrder(await api.finishStop({ params: { id: order.id, number: stop } }))
+    else if (status === 'completed' && order.wantsCode) setAskingCode(true)
+    else if (await isMeant(status)) putOrder(await api.setStatus({ params: { id: order.id }, body: { status } }))
   })
 
   const status = nextStatus(order)
@@ -50,13 +61,19 @@ export function NextStatusButton({ order }: { order: Order }): ReactElement | nu
     return <Banner title={t('activeJob.blocked.title')} action={{ label: t('activeJob.blocked.action'), onPress }} />
   }
   const word = statusWord({ status, dropoff: order.dropoff }) as keyof typeof en.next
+  const label = stop === null ? t(`activeJob.next.${word}`) : t('activeJob.stop.done', { number: stop })
   return (
-    <Button
-      label={t(`activeJob.next.${word}`)}
-      busy={advance.busy}
-      disabled={advance.disabled || !isSettled}
-      style={{ minHeight: GLOVE_HEIGHT }}
-      onPress={() => advance.run(status)}
-    />
+    <>
+      <Button
+        variant={isMain ? 'primary' : 'secondary'}
+        compact={!isMain}
+        label={isUploading ? t('activeJob.uploading') : label}
+        busy={advance.busy || isUploading}
+        disabled={advance.disabled || !isSettled}
+        style={isMain && { minHeight: GLOVE_TARGET }}
+        onPress={() => advance.run(status)}
+      />
+      {isAskingCode && order.wantsCode && <CodeDialog order={order} onClose={() => setAskingCode(false)} />}
+    </>
   )
 }

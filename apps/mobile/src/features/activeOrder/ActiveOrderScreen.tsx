@@ -2,21 +2,38 @@ import type { Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Stack, space } from '../../ui'
+import { ChangeHistory } from '../amendments/ChangeHistory'
+import { PendingChange } from '../amendments/PendingChange'
+import { ProposeChange } from '../amendments/ProposeChange'
 import { AnotherVehicleButton } from '../newOrder/AnotherVehicleButton'
 import { ContactButtons, OrderExit, OrderSummary, PartyCard, StatusStepper } from '../orders'
+import { HandoverCode } from '../proof/HandoverCode'
+import { ProofRecord } from '../proof/ProofRecord'
+import { TrackingLink } from '../sharing/TrackingLink'
+import { ShiftSheetLink } from '../shifts/ShiftSheetLink'
 import { Headline } from './Headline'
 import { JobFrame } from './JobFrame'
 import { LiveJob } from './LiveJob'
+import { StopProgress } from './StopProgress'
 
 function Details({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   return (
     <Stack gap="lg" style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>
       {order.delayed && <Banner title={t('activeOrder.delayed')} message={t('activeOrder.delayedHint')} />}
+      <PendingChange order={order} />
+      <ShiftSheetLink order={order} />
+      <StopProgress order={order} />
       <StatusStepper order={order} />
       <PartyCard order={order} />
+      {order.handoverCode && <HandoverCode order={order} />}
+      <TrackingLink order={order} />
+      <ProofRecord order={order} />
       <OrderSummary order={order} />
+      <ChangeHistory order={order} />
       <Stack gap="sm">
+        <ProposeChange order={order} />
+        {!order.handoverCode && <HandoverCode order={order} />}
         <AnotherVehicleButton order={order} variant="secondary" />
         <OrderExit order={order} />
       </Stack>

@@ -1,9 +1,9 @@
-import { distanceKm, isTrackable, type Order } from '@cargo/domain'
+import { distanceKm, headingOf, isTrackable, type Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { Stack, space, Text } from '../../ui'
-import { routeTarget, useRouteText } from '../places'
+import { useRouteText } from '../places'
 import { useLiveJob } from './LiveJob'
 
 const ARRIVED_KM = 0.1
@@ -14,20 +14,27 @@ export function Headline({ order }: { order: Order }): ReactElement {
   const format = useFormat()
   const routeText = useRouteText()
   const { position, isStale, route, now } = useLiveJob()
-  const target = routeTarget(order)
+  const heading = headingOf(order)
 
   function words(): [title: string, detail: string] {
     if (!isTrackable(order)) {
       return [format.dateTime(order.scheduledAt, order.timeZone), t('activeOrder.booked')]
     }
+    if (order.status === 'enRoute' && order.arrivedAt) {
+      const time = format.time(order.arrivedAt, order.timeZone)
+      return [t('activeOrder.arrived'), t('activeOrder.waitingSince', { time })]
+    }
     if (position && isStale) {
       return [t('activeOrder.lastSeen', { ago: format.ago(position.at, now) }), t('activeOrder.noSignal')]
     }
-    if (!target) return [t(order.dropoff ? 'activeOrder.loading' : 'activeOrder.working'), order.pickup.address]
-    if (!position || !route) return [t('activeOrder.locating'), t('activeOrder.locatingHint')]
-    const leg = order.status === 'inTransit' ? 'dropoff' : 'pickup'
-    if (distanceKm(position, target) <= ARRIVED_KM) return [t('activeOrder.arriving'), t(`activeOrder.near.${leg}`)]
-    return [routeText(route), t(order.status === 'assigned' ? 'activeOrder.notStarted' : `activeOrder.heading.${leg}`)]
+    if (!heading) return [t(order.dropoff ? 'activeOrder.loading' : 'activeOrder.working'), order.pickup.address]
+    const leg = heading.kind
+    const stop = { number: leg === 'stop' ? heading.number : 0, stops: order.stops.length }
+    const way = order.status === 'assigned' ? t('activeOrder.notStarted') : t(`activeOrder.heading.${leg}`, stop)
+    if (!position || !route) return [t('activeOrder.locating'), leg === 'stop' ? way : t('activeOrder.locatingHint')]
+    if (distanceKm(position, heading.place) <= ARRIVED_KM)
+      return [t('activeOrder.arriving'), t(`activeOrder.near.${leg}`, stop)]
+    return [routeText(route), way]
   }
   const [title, detail] = words()
   return (

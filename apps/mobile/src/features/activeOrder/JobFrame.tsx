@@ -2,9 +2,9 @@ import { isUnderWay, type Order } from '@cargo/domain'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useFormat } from '../../i18n'
 import { MapView, RecentreButton, useMapAvailability } from '../../platform/map'
 import { Column, HazardStripe, Screen, Sheet, type SheetCover, space } from '../../ui'
+import { useBillText } from '../bill/useBillText'
 import { MoreButton, targetOn } from '../safety'
 import { JobLayer } from './JobLayer'
 
@@ -18,14 +18,14 @@ interface JobFrameProps {
 /** A running job as both sides see it: a sheet over the map, or a plain page where there is no map. */
 export function JobFrame({ order, headline, footer, children }: JobFrameProps): ReactElement {
   const { t } = useTranslation()
-  const format = useFormat()
+  const bill = useBillText(order)
   const map = useMapAvailability()
   const [cover, setCover] = useState<SheetCover>({ bottom: 0, left: 0 })
   const [recentrings, setRecentrings] = useState(0)
   const header = {
     back: true,
     title: t(`vehicle.${order.vehicleKind}`),
-    subtitle: order.agreedPrice === null ? undefined : format.price(order.agreedPrice, order),
+    subtitle: bill?.line,
     actions: <MoreButton inHeader target={targetOn(order)} />,
   }
   const stripe = isUnderWay(order.status) && <HazardStripe />

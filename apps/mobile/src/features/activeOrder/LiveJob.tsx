@@ -1,7 +1,7 @@
-import { type Order, type Ping, type Route, TIMES } from '@cargo/domain'
+import { headingOf, type Order, type Ping, type Route, TIMES } from '@cargo/domain'
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react'
 import { useNow } from '../../ui'
-import { routeTarget, useLiveRoute } from '../places'
+import { useLiveRoute } from '../places'
 import { useProviderPosition } from './useProviderPosition'
 
 interface Live {
@@ -27,7 +27,7 @@ export function LiveJobAt({ order, position, children }: LiveJobProps & { positi
   const isStale = position !== null && now - Date.parse(position.at) > TIMES.markerLifetime
   const route = useLiveRoute({
     from: isStale ? null : position,
-    to: routeTarget(order),
+    to: headingOf(order)?.place ?? null,
     vehicleKind: order.vehicleKind,
   })
   return <LiveContext value={{ position, isStale, route, now }}>{children}</LiveContext>

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { Banner, Button, Plate, Section, Stack, space, Text, useNow } from '../../ui'
+import { ChangeHistory } from '../amendments/ChangeHistory'
 import { OrderSummary, otherSide, PartyCard } from '../orders'
+import { ProofRecord } from '../proof/ProofRecord'
 import { ReviewContent } from '../review/ReviewContent'
 import { MoreButton, personOn } from '../safety'
+import { ShiftSheetLink } from '../shifts/ShiftSheetLink'
 
 function Outcome({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
@@ -61,6 +64,7 @@ export function PastOrderDetails({ order }: { order: Order }): ReactElement {
   return (
     <>
       <Outcome order={order} />
+      {order.bill && <ShiftSheetLink order={order} />}
       {order.providerId && order[otherSide(order)] ? (
         <Plate>
           <PartyCard order={order} contact />
@@ -69,6 +73,8 @@ export function PastOrderDetails({ order }: { order: Order }): ReactElement {
       <Plate>
         <OrderSummary order={order} />
       </Plate>
+      {order.bill && <ChangeHistory order={order} />}
+      {order.bill && <ProofRecord order={order} />}
       {order.review && <ReviewPlate order={order} review={order.review} />}
       {order.status === 'completed' && (
         <Text variant="caption" color="inkMuted">

@@ -9,7 +9,7 @@ import { OrderRow } from '../orders'
 
 const LOOKED_THROUGH = 3
 
-/** A job that ended while the client was elsewhere stays in view for a day, until it is reviewed. */
+/** A job that ended while the client was elsewhere stays in view for a day, until it is reviewed, and while hours wait. */
 export function JustFinished(): ReactElement | null {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
@@ -17,14 +17,19 @@ export function JustFinished(): ReactElement | null {
   const { data } = useCached(['latestOrders'], () =>
     api.listOrders({ query: { role: 'client', state: 'past', limit: LOOKED_THROUGH } }),
   )
-  const unrated = data?.items.filter(
-    ({ completedAt, review }) => completedAt && !review && now - Date.parse(completedAt) < DAY,
+  const unsettled = data?.items.filter(
+    ({ completedAt, review, shiftsToConfirm }) =>
+      shiftsToConfirm > 0 || (completedAt && !review && now - Date.parse(completedAt) < DAY),
   )
-  if (!unrated?.length) return null
+  if (!unsettled?.length) return null
   return (
     <Section rows title={t('home.justFinished')}>
-      {unrated.map((order) => (
-        <OrderRow key={order.id} order={order} onPress={() => navigation.navigate('Review', { orderId: order.id })} />
+      {unsettled.map((order) => (
+        <OrderRow
+          key={order.id}
+          order={order}
+          onPress={() => navigation.navigate(order.shiftsToConfirm > 0 ? 'Shifts' : 'Review', { orderId: order.id })}
+        />
       ))}
     </Section>
   )

@@ -8,7 +8,11 @@ import { useAppNavigation } from '../../navigation/routes'
 import { showToast } from '../../platform/toast/toast'
 import { api } from '../../session'
 import { Banner, Button, confirm, Plate, Screen, Stack, Text, useNow } from '../../ui'
+import { ChangeHistory } from '../amendments/ChangeHistory'
+import { PendingChange } from '../amendments/PendingChange'
 import { ContactButtons, OrderSummary, PartyCard, putOrder, StatusBadge, StatusStepper } from '../orders'
+import { ProofRecord } from '../proof/ProofRecord'
+import { ShiftSheetLink } from '../shifts/ShiftSheetLink'
 import { ReasonDialog } from './ReasonDialog'
 
 function Settlement({ order }: { order: Order }): ReactElement {
@@ -99,6 +103,14 @@ export function JobScreen({ order }: { order: Order }): ReactElement {
           ),
       )}
       <OrderSummary order={order} />
+      {order.bill && (
+        <>
+          <PendingChange order={order} />
+          <ChangeHistory order={order} />
+          <ShiftSheetLink order={order} />
+          <ProofRecord order={order} />
+        </>
+      )}
     </Screen>
   )
 }

@@ -15,7 +15,7 @@ interface DayAndTimeProps {
   onChange(start: string): void
 }
 
-function DayAndTime({ start, zone, onChange }: DayAndTimeProps): ReactElement {
+export function DayAndTime({ start, zone, onChange }: DayAndTimeProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const now = useNow()

@@ -11,22 +11,41 @@ import { getUser, realtime, updateUser, useConfig, whileSignedIn } from '../../s
 import { Inbox } from './Inbox'
 import { registerForPush } from './registerForPush'
 
+const SHOWN_BY_SHEET: NotificationType[] = ['shift', 'shiftConfirmed', 'shiftDisputed']
+
+const screenOf = (type: NotificationType): 'Chat' | 'Shifts' | 'Order' =>
+  type === 'message' ? 'Chat' : SHOWN_BY_SHEET.includes(type) ? 'Shifts' : 'Order'
+
 function openScreen({ type, role, orderId }: Notification['data']): void {
   // At a cold start the saved role may look right, though another device has changed it since.
   if (getUser()?.activeRole === role) void updateUser({ activeRole: role }).catch(() => {})
-  if (orderId) void openRoute(role, type === 'message' ? 'Chat' : 'Order', { orderId })
+  if (orderId) void openRoute(role, screenOf(type), { orderId })
   else if (type === 'report') void openRoute(role, 'Tabs', { screen: 'Reports' })
   else
     void openRoute(role, 'Tabs', { screen: ({ client: 'Home', provider: 'Work', moderator: 'Queue' } as const)[role] })
 }
 
-const SHOWN_BY_ORDER: NotificationType[] = ['newOffer', 'offerAccepted', 'status', 'cancelled', 'expired', 'delayed']
+const SHOWN_BY_ORDER: NotificationType[] = [
+  'newOffer',
+  'question',
+  'counter',
+  'offerAccepted',
+  'status',
+  'cancelled',
+  'expired',
+  'delayed',
+  'amendment',
+  'arrived',
+  'stop',
+  'shift',
+  'shiftDisputed',
+]
 
 /** A chat and an order show their own news, and a driver on a job needs the screen. */
 function isNeedless({ type, orderId }: Notification['data']): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
   const shownId = (route?.params as { orderId?: string } | undefined)?.orderId
-  if (route?.name === 'Chat') return type === 'message' && shownId === orderId
+  if (route?.name === 'Chat' || route?.name === 'Shifts') return screenOf(type) === route.name && shownId === orderId
   // Review opens on the same news, and may get there before the notification.
   if (route?.name !== 'Order' && route?.name !== 'Review') return false
   if (SHOWN_BY_ORDER.includes(type)) return shownId === orderId

@@ -1,11 +1,14 @@
 import { isActive, type Order, totalPrice } from '@cargo/domain'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import MessageSquare from 'lucide-react-native/icons/message-square'
+import Pencil from 'lucide-react-native/icons/pencil'
 import Star from 'lucide-react-native/icons/star'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { Badge, Row, Stack, space, Text, VehiclePlate } from '../../ui'
+import { otherSide } from './PartyCard'
 import { StatusBadge } from './StatusBadge'
 
 interface OrderRowProps {
@@ -20,7 +23,7 @@ export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElem
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
-  const price = order.agreedPrice ?? order.clientPrice
+  const total = order.bill?.total ?? (order.clientPrice === null ? null : totalPrice(order.clientPrice, order))
   const awaitsReview = order.viewer === 'client' && order.status === 'completed' && !order.review
   return (
     <Row
@@ -30,7 +33,7 @@ export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElem
     >
       <Stack row wrap spread style={{ columnGap: space.sm }}>
         <Text variant="button">{t(`vehicle.${order.vehicleKind}`)}</Text>
-        {price !== null && <Text variant="figure">{format.money(totalPrice(price, order), order.currency)}</Text>}
+        {total !== null && <Text variant="figure">{format.money(total, order.currency)}</Text>}
       </Stack>
       <Text variant="caption" numberOfLines={1}>
         {order.client?.deleted ? t('common.deletedUser') : order.pickup.address}
@@ -43,8 +46,20 @@ export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElem
         {order.status === 'open' && order.offerCount > 0 && (
           <Badge tone="signal" label={t('orders.offers', { count: order.offerCount })} />
         )}
+        {order.viewer === 'client' && order.unansweredCount > 0 && (
+          <Badge tone="notice" label={t('questions.unanswered', { count: order.unansweredCount })} />
+        )}
         {order.unreadCount > 0 && (
           <Badge tone="stop" icon={MessageSquare} label={t('orders.unread', { count: order.unreadCount })} />
+        )}
+        {order.amendmentFrom === otherSide(order) && order.viewer !== 'moderator' && (
+          <Badge tone="stop" icon={Pencil} label={t('amendments.needsAnswer')} />
+        )}
+        {order.viewer === 'client' && order.shiftsToConfirm > 0 && (
+          <Badge tone="stop" icon={ClipboardList} label={t('shifts.toConfirm')} />
+        )}
+        {order.viewer === 'provider' && order.shiftsToCorrect > 0 && (
+          <Badge tone="stop" icon={ClipboardList} label={t('shifts.toCorrect')} />
         )}
         {awaitsReview && <Badge icon={Star} label={t('orders.notRated')} />}
       </Stack>

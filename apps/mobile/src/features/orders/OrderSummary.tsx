@@ -1,12 +1,18 @@
 import { isActive, type Order } from '@cargo/domain'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Clock from 'lucide-react-native/icons/clock'
 import Flag from 'lucide-react-native/icons/flag'
+import KeyRound from 'lucide-react-native/icons/key-round'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Package from 'lucide-react-native/icons/package'
+import Signpost from 'lucide-react-native/icons/signpost'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { Icon, type IconShape, Stack, Text } from '../../ui'
+import { BillLines } from '../bill/BillLines'
+import { describeDetails } from '../details/wording'
 import { FileStrip } from '../uploads/FileStrip'
 
 function Fact({ icon, label, value }: { icon: IconShape; label: string; value: string }): ReactElement {
@@ -23,25 +29,45 @@ function Fact({ icon, label, value }: { icon: IconShape; label: string; value: s
   )
 }
 
-/** The agreed price, or else the client's, with the sum for shifts written out. */
+/** The bill, or before a deal the client's price, with the sum for shifts written out. */
 export function OrderPrice({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const price = order.agreedPrice ?? order.clientPrice
+  const { bill, clientPrice } = order
   const asked = order.viewer === 'client' ? 'orders.yourPrice' : 'orders.clientPrice'
   return (
     <Stack>
       <Stack row wrap spread>
         <Text variant="label" color="inkMuted">
-          {t(order.agreedPrice === null ? asked : 'orders.agreedPrice')}
+          {t(bill ? 'orders.agreedPrice' : asked)}
         </Text>
         <Text variant="label" color="inkMuted">
           {order.shiftCount === null ? t('orders.perTrip') : t('orders.shifts', { count: order.shiftCount })}
         </Text>
       </Stack>
-      {price === null ? <Text>{t('orders.noPrice')}</Text> : <Text variant="figure">{format.price(price, order)}</Text>}
+      {bill ? (
+        <BillLines order={order} />
+      ) : clientPrice === null ? (
+        <Text>{t('orders.noPrice')}</Text>
+      ) : (
+        <Text variant="figure">{format.price(clientPrice, order)}</Text>
+      )}
     </Stack>
   )
+}
+
+function StopFacts({ order }: { order: Order }): ReactElement[] {
+  const { t } = useTranslation()
+  const format = useFormat()
+  return order.stops.map(({ address, contactName, contactPhone, note, doneAt }, index) => {
+    const number = index + 1
+    const label = doneAt
+      ? t('activeOrder.stopDoneAt', { number, time: format.time(doneAt, order.timeZone) })
+      : t('details.stop', { number })
+    const contact = [contactName, contactPhone].filter(Boolean).join(', ')
+    const value = [address, contact, note].filter(Boolean).join('\n')
+    return <Fact key={number} icon={doneAt ? CircleCheck : Signpost} label={label} value={value} />
+  })
 }
 
 /** Everything that the client said about a job. The screen's title names the vehicle. */
@@ -49,6 +75,7 @@ export function OrderSummary({ order, hidePrice }: { order: Order; hidePrice?: b
   const { t } = useTranslation()
   const format = useFormat()
   const { pickup, dropoff, weightKg, photoUrls } = order
+  const details = describeDetails(t, order.details).join('\n')
   const isNow = !order.isBooking && isActive(order.status)
   const when = isNow ? t('orders.now') : format.dateTime(order.scheduledAt, order.timeZone)
   const load = weightKg === null ? t('orders.load') : t('orders.loadOf', { weight: format.weight(weightKg) })
@@ -61,8 +88,13 @@ export function OrderSummary({ order, hidePrice }: { order: Order; hidePrice?: b
       ) : (
         <>
           <Fact icon={MapPin} label={t(dropoff ? 'orders.pickup' : 'orders.site')} value={pickup.address} />
+          <StopFacts order={order} />
           {dropoff && <Fact icon={Flag} label={t('orders.dropoff')} value={dropoff.address} />}
           <Fact icon={Package} label={load} value={order.description || t('safety.hidden.description')} />
+          {details !== '' && <Fact icon={ListChecks} label={t('details.title')} value={details} />}
+          {order.wantsCode && order.status === 'open' && (
+            <Fact icon={KeyRound} label={t('details.handover')} value={t('details.byCode')} />
+          )}
           {photoUrls.length > 0 && <FileStrip files={photoUrls.map((url) => ({ url }))} />}
         </>
       )}

@@ -1,13 +1,4 @@
-import {
-  estimateRoute,
-  MINUTE,
-  type Order,
-  type Point,
-  type Route,
-  remainingRoute,
-  SECOND,
-  type VehicleKind,
-} from '@cargo/domain'
+import { estimateRoute, MINUTE, type Point, type Route, remainingRoute, SECOND, type VehicleKind } from '@cargo/domain'
 import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
@@ -28,12 +19,6 @@ interface Answer {
   destination: string
   route: Route
   at: number
-}
-
-/** Where a job's vehicle is heading, if anywhere. */
-export function routeTarget({ status, pickup, dropoff }: Order): Point | null {
-  if (status === 'assigned' || status === 'enRoute') return pickup
-  return status === 'inTransit' ? dropoff : null
 }
 
 /** What is left of the way. One route is fetched and counted down; another only when the vehicle leaves it. */

@@ -9,6 +9,13 @@ export const en = {
     inTransit: 'Start delivery',
     completed: 'Complete job',
   },
+  stop: {
+    name: 'Stop {{number}} of {{stops}}',
+    here: 'At this stop',
+    call: 'Call {{contact}}',
+    done: 'Stop {{number}} done',
+  },
+  uploading: 'Sending photos…',
   early: {
     title: 'Set off already?',
     message:

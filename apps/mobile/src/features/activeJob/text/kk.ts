@@ -9,6 +9,13 @@ export const kk = {
     inTransit: 'Жеткізуді бастау',
     completed: 'Жұмысты аяқтау',
   },
+  stop: {
+    name: 'Аялдама {{number}}/{{stops}}',
+    here: 'Осы аялдамада',
+    call: 'Қоңырау шалу: {{contact}}',
+    done: '{{number}}-аялдама бітті',
+  },
+  uploading: 'Фото жіберілуде…',
   early: {
     title: 'Қазір шығасыз ба?',
     message:

@@ -9,6 +9,13 @@ export const ru = {
     inTransit: 'Везу груз',
     completed: 'Завершить заказ',
   },
+  stop: {
+    name: 'Остановка {{number}} из {{stops}}',
+    here: 'На этой остановке',
+    call: 'Позвонить: {{contact}}',
+    done: 'Остановка {{number}}: готово',
+  },
+  uploading: 'Отправляем фото…',
   early: {
     title: 'Уже выезжаете?',
     message:

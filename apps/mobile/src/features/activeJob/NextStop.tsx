@@ -1,0 +1,34 @@
+import { headingOf, type Order } from '@cargo/domain'
+import Phone from 'lucide-react-native/icons/phone'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, Plate, Text } from '../../ui'
+import { call } from '../orders'
+
+/** Whom to find at the next stop, and what to do there. */
+export function NextStop({ order }: { order: Order }): ReactElement | null {
+  const { t } = useTranslation()
+  const heading = headingOf(order)
+  if (heading?.kind !== 'stop') return null
+  const { contactName, contactPhone, note } = heading.place
+  if (!contactName && !contactPhone && !note) return null
+  return (
+    <Plate gap="sm" role="group" aria-label={t('activeJob.stop.here')}>
+      <Text variant="label" color="inkMuted" heading>
+        {t('activeJob.stop.here')}
+      </Text>
+      {note ? <Text selectable>{note}</Text> : null}
+      {contactName ? <Text variant="strong">{contactName}</Text> : null}
+      {contactPhone ? (
+        <Button
+          compact
+          variant="secondary"
+          icon={Phone}
+          label={contactPhone}
+          accessibilityLabel={t('activeJob.stop.call', { contact: `${contactName} ${contactPhone}`.trim() })}
+          onPress={() => call(contactPhone)}
+        />
+      ) : null}
+    </Plate>
+  )
+}

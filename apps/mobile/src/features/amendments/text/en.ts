@@ -1,0 +1,50 @@
+export const en = {
+  fromTo: '{{label}}: from {{from}} to {{to}}',
+  total: 'Total',
+  price: {
+    trip: 'Price',
+    shift: 'Price per shift',
+  },
+  start: 'Start',
+  quoted: '“{{reason}}”',
+  pending: {
+    you: 'Your change waits for an answer',
+    client: 'The client asks for a change',
+    provider: 'The provider asks for a change',
+  },
+  needsAnswer: 'Change to answer',
+  accept: 'Agree',
+  refuse: 'Refuse',
+  withdraw: 'Withdraw change',
+  agreeing: {
+    title: 'Agree to this change?',
+    price: 'The total becomes {{total}}.',
+    time: 'New start: {{time}}. The total will be {{total}}.',
+    confirm: 'Yes, I agree',
+  },
+  history: 'Changes',
+  status: {
+    accepted: 'Agreed',
+    refused: 'Refused',
+    withdrawn: 'Withdrawn',
+    lapsed: 'Not answered',
+  },
+  by: {
+    you: 'Proposed by you',
+    client: 'Proposed by the client',
+    provider: 'Proposed by the provider',
+  },
+  form: {
+    open: 'Propose a change',
+    intro: 'Nothing changes until the other side agrees.',
+    price: {
+      trip: 'New price',
+      shift: 'New price per shift',
+    },
+    priceNow: 'Now {{price}}',
+    sameTime: 'Same time',
+    newTime: 'New time',
+    reason: 'Reason',
+    send: 'Send proposal',
+  },
+} as const

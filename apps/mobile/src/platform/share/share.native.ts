@@ -1,0 +1,8 @@
+import { Share } from 'react-native'
+import type { ShareText } from './types'
+
+export const shareText: ShareText = (message) =>
+  Share.share({ message }).then(
+    () => 'shared',
+    () => 'failed',
+  )
