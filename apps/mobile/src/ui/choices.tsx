@@ -19,14 +19,16 @@ interface ChipProps {
   leading?: ReactNode
   disabled?: boolean
   grow?: boolean
+  /** Several of its group may be on at once. */
+  multiple?: boolean
 }
 
 /** One of several choices; without `selected`, a small button. */
-export function Chip({ label, selected, onPress, leading, disabled, grow }: ChipProps): ReactElement {
+export function Chip({ label, selected, onPress, leading, disabled, grow, multiple }: ChipProps): ReactElement {
   const styles = useStyles()
   return (
     <Tappable
-      role={selected === undefined ? 'button' : 'radio'}
+      role={selected === undefined ? 'button' : multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       label={label}
       disabled={disabled}

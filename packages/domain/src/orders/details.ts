@@ -97,7 +97,8 @@ export const LIMITS_OF_KIND: Record<VehicleKind, readonly (keyof VehicleLimits)[
 
 type Answers<Shape> = { [Name in keyof Shape]?: Shape[Name] | null }
 
-function answered<Shape>(names: readonly (keyof Shape)[], answers: Answers<Shape> | null | undefined): Shape {
+/** The answers to these questions, without blanks. */
+export function answered<Shape>(names: readonly (keyof Shape)[], answers: Answers<Shape> | null | undefined): Shape {
   const isGiven = (value: unknown): boolean => value !== null && value !== undefined && String(value) !== ''
   return Object.fromEntries(names.map((name) => [name, answers?.[name]]).filter(([, value]) => isGiven(value))) as Shape
 }

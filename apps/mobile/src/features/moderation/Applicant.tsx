@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { NumberPlate, Stack, space, Text, VehiclePlate } from '../../ui'
+import { VehicleLimitsText } from '../details/VehicleLimitsText'
 
 /** What the provider claims, to hold against their documents. */
 export function Applicant({ application }: { application: ProviderProfile }): ReactElement {
@@ -45,6 +46,7 @@ export function Applicant({ application }: { application: ProviderProfile }): Re
             ),
         )}
       </Stack>
+      <VehicleLimitsText limits={application.limits} />
     </Stack>
   )
 }

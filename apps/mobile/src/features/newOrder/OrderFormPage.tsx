@@ -9,7 +9,8 @@ import { Banner, Button, FormField, Screen, space } from '../../ui'
 import { useLocality } from '../places'
 import { ExtraFields } from './ExtraFields'
 import { KindField } from './KindField'
-import type { Purpose } from './orderValues'
+import { hasQuestions, KindQuestions } from './KindQuestions'
+import { detailsInView, type Purpose } from './orderValues'
 import { PlaceFields } from './PlaceFields'
 import { PriceFields } from './PriceFields'
 import { StartField } from './StartField'
@@ -41,9 +42,13 @@ export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehi
   const { control } = form
   const locality = useLocality(useWatch({ control, name: 'pickup' })) ?? source
   const kind = useWatch({ control, name: 'vehicleKind' })
+  // Answers from a draft or an earlier order unfold their questions, so that nothing is posted unseen.
+  const [unfolded, setUnfolded] = useState<VehicleKind>()
+  if (unfolded !== kind && Object.keys(detailsInView(form.getValues())).length > 0) setUnfolded(kind)
+  const isCraneAsked = kind === 'crane' && unfolded === kind
 
   const showFirstError = useEffectEvent(() => {
-    const [, wrong] = [...parts.current].find(([name]) => form.getFieldState(name).invalid) ?? []
+    const [, wrong] = [...parts.current].find(([name, view]) => view && form.getFieldState(name).invalid) ?? []
     if (top.current) wrong?.measureLayout(top.current, (_, y) => scroller.current?.scrollTo({ y }))
   })
   useEffect(() => {
@@ -85,7 +90,7 @@ export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehi
           <Banner message={t('newOrder.offersAtRisk', { count: source.offerCount })} />
         )}
         {part(['vehicleKind'], <KindField form={form} />)}
-        {part(['pickup', 'dropoff'], <PlaceFields form={form} isFindingPickup={isFindingPickup} />)}
+        {part(['pickup', 'stops', 'dropoff'], <PlaceFields form={form} isFindingPickup={isFindingPickup} />)}
         {part(
           ['description'],
           <FormField
@@ -97,9 +102,17 @@ export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehi
             style={{ minHeight: 72 }}
           />,
         )}
+        {hasQuestions(kind) &&
+          part(
+            isCraneAsked ? ['details', 'weightKg'] : ['details'],
+            <KindQuestions form={form} kind={kind} isOpen={unfolded === kind} onOpen={() => setUnfolded(kind)} />,
+          )}
         {part(['scheduledAt'], <StartField form={form} zone={locality?.timeZone} />)}
         {part(['pricingMode', 'shiftCount', 'clientPrice'], <PriceFields form={form} currency={locality?.currency} />)}
-        {part(['weightKg', 'photoUrls'], <ExtraFields form={form} onUploading={setUploading} />)}
+        {part(
+          isCraneAsked ? ['photoUrls'] : ['weightKg', 'photoUrls'],
+          <ExtraFields form={form} asksWeight={!isCraneAsked} onUploading={setUploading} />,
+        )}
       </View>
     </Screen>
   )

@@ -1,17 +1,16 @@
 import { needsDropoff, type Point } from '@cargo/domain'
-import Search from 'lucide-react-native/icons/search'
-import X from 'lucide-react-native/icons/x'
 import { type ReactElement, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Pin, type PinKind } from '../../platform/map'
-import { FieldError, fieldMessage, Icon, IconButton, makeStyles, radius, Stack, space, Tappable, Text } from '../../ui'
+import { Pin } from '../../platform/map'
+import { FieldError, fieldMessage, Stack, Text } from '../../ui'
 import { PlacePicker, useTownOnly, useWhereabouts } from '../places'
-import type { OrderFormState } from './orderValues'
+import type { OrderFormProps } from './orderValues'
+import { PlaceBox } from './PlaceBox'
+import { StopFields } from './StopFields'
 
-interface PlaceFieldProps {
-  form: OrderFormState
-  name: PinKind
+interface PlaceFieldProps extends OrderFormProps {
+  name: 'pickup' | 'dropoff'
   near: Point | null
   prompt: string
   optional?: boolean
@@ -19,33 +18,21 @@ interface PlaceFieldProps {
 
 function PlaceField({ form, name, near, prompt, optional }: PlaceFieldProps): ReactElement {
   const { t } = useTranslation()
-  const styles = useStyles()
   const { field, fieldState } = useController({ control: form.control, name })
   const [isPicking, setPicking] = useState(false)
   const place = field.value
   const label = t(`newOrder.${name}`)
-  const canClear = optional && place
   return (
     <Stack gap="xs">
-      <Stack row style={[styles.box, fieldState.invalid && styles.wrong]}>
-        <Tappable
-          label={t('newOrder.placeLabel', { label, place: place?.address ?? prompt })}
-          style={styles.place}
-          onPress={() => setPicking(true)}
-        >
-          <Pin kind={name} width={22} />
-          <Stack grow>
-            <Text variant="label" color="inkMuted">
-              {label}
-            </Text>
-            <Text variant={place ? 'strong' : 'body'} color={place ? 'ink' : 'inkMuted'}>
-              {place?.address ?? prompt}
-            </Text>
-          </Stack>
-          {!canClear && <Icon as={Search} size={20} color="inkMuted" />}
-        </Tappable>
-        {canClear && <IconButton icon={X} label={t('newOrder.clearDropoff')} onPress={() => field.onChange(null)} />}
-      </Stack>
+      <PlaceBox
+        pin={<Pin kind={name} width={22} />}
+        label={label}
+        address={place?.address}
+        prompt={prompt}
+        isWrong={fieldState.invalid}
+        clear={optional && place ? { label: t('newOrder.clearDropoff'), onPress: () => field.onChange(null) } : null}
+        onPress={() => setPicking(true)}
+      />
       <FieldError message={fieldState.error && (fieldMessage(fieldState.error) ?? t('field.placeRequired'))} />
       <PlacePicker
         visible={isPicking}
@@ -61,13 +48,7 @@ function PlaceField({ form, name, near, prompt, optional }: PlaceFieldProps): Re
   )
 }
 
-export function PlaceFields({
-  form,
-  isFindingPickup,
-}: {
-  form: OrderFormState
-  isFindingPickup: boolean
-}): ReactElement {
+export function PlaceFields({ form, isFindingPickup }: OrderFormProps & { isFindingPickup: boolean }): ReactElement {
   const { t } = useTranslation()
   const { center } = useWhereabouts()
   const [pickup, kind] = useWatch({ control: form.control, name: ['pickup', 'vehicleKind'] })
@@ -87,26 +68,18 @@ export function PlaceFields({
           {t('places.townOnly')}
         </Text>
       )}
-      <PlaceField
+      <StopFields
         form={form}
-        name="dropoff"
-        near={pickup ?? center}
-        optional={isOptional}
-        prompt={t(isOptional ? 'newOrder.dropoffOptional' : 'newOrder.dropoffPrompt')}
+        dropoffField={
+          <PlaceField
+            form={form}
+            name="dropoff"
+            near={pickup ?? center}
+            optional={isOptional}
+            prompt={t(isOptional ? 'newOrder.dropoffOptional' : 'newOrder.dropoffPrompt')}
+          />
+        }
       />
     </Stack>
   )
 }
-
-const useStyles = makeStyles((colors) => ({
-  box: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline, borderRadius: radius },
-  wrong: { borderWidth: 2, borderColor: colors.stop },
-  place: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
-}))

@@ -4,7 +4,8 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { FormField, Segmented, Stack, Stepper, Text } from '../../ui'
-import type { OrderFormState } from './orderValues'
+import { PriceGuideNote } from '../priceGuide/PriceGuideNote'
+import { detailsInView, type OrderFormState } from './orderValues'
 import { ShiftTotal } from './ShiftTotal'
 
 export function PriceFields({ form, currency }: { form: OrderFormState; currency: string | undefined }): ReactElement {
@@ -14,6 +15,11 @@ export function PriceFields({ form, currency }: { form: OrderFormState; currency
   const { field: mode } = useController({ control, name: 'pricingMode' })
   const { field: shifts } = useController({ control, name: 'shiftCount' })
   const price = useWatch({ control, name: 'clientPrice' })
+  const [vehicleKind, pickup, stops, dropoff, loaders] = useWatch({
+    control,
+    name: ['vehicleKind', 'pickup', 'stops', 'dropoff', 'details.loaders'],
+  })
+  const details = detailsInView({ vehicleKind, details: { loaders } })
   const shiftCount = mode.value === 'shift' ? Number(shifts.value ?? 1) : null
 
   function chooseMode(chosen: PricingMode): void {
@@ -50,6 +56,7 @@ export function PriceFields({ form, currency }: { form: OrderFormState; currency
         hint={price ? undefined : t('newOrder.priceHint')}
         suffix={currency && format.currencySign(currency)}
       />
+      <PriceGuideNote job={{ vehicleKind, pickup, stops, dropoff, details, pricingMode: mode.value }} />
       {currency && <ShiftTotal typed={price} currency={currency} shiftCount={shiftCount} />}
     </Stack>
   )

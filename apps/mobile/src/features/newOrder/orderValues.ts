@@ -1,9 +1,33 @@
-import { type Order, type OrderChanges, type OrderForm, type OrderFormInput, orderFormSchema } from '@cargo/domain'
+import {
+  answered,
+  DETAILS_OF_KIND,
+  type Order,
+  type OrderChanges,
+  type OrderForm,
+  type OrderFormInput,
+  orderFormSchema,
+} from '@cargo/domain'
 import type { UseFormReturn } from 'react-hook-form'
+import { z } from 'zod'
 import { inZone } from './startTime'
 
 export type OrderValues = Partial<OrderFormInput>
 export type OrderFormState = UseFormReturn<OrderFormInput, unknown, OrderForm>
+
+export type StopValues = NonNullable<OrderFormInput['stops']>[number]
+
+export interface OrderFormProps {
+  form: OrderFormState
+}
+
+/** Answers for another kind stay in the form, in case the client goes back to it, but are neither checked nor sent. */
+export const detailsInView = ({ vehicleKind, details }: OrderValues): NonNullable<OrderFormInput['details']> =>
+  vehicleKind ? answered(DETAILS_OF_KIND[vehicleKind], details) : {}
+
+export const shownOrderSchema = z
+  .custom<OrderFormInput>()
+  .transform((values): OrderFormInput => ({ ...values, details: detailsInView(values) }))
+  .pipe(orderFormSchema)
 
 /** Why the form is open: the order that it starts from, if any. */
 export type Purpose = { type: 'new' } | { type: 'edit' | 'repeat' | 'alongside'; source: Order }
@@ -13,6 +37,9 @@ const EMPTY_ORDER: OrderValues = {
   vehicleKind: undefined,
   pickup: undefined,
   dropoff: null,
+  stops: [],
+  details: {},
+  wantsCode: false,
   scheduledAt: null,
   description: '',
   weightKg: '',
@@ -23,9 +50,10 @@ const EMPTY_ORDER: OrderValues = {
 }
 
 function valuesOf(order: Order): OrderValues {
-  const { vehicleKind, pickup, dropoff, description, photoUrls, pricingMode, shiftCount } = order
+  const { vehicleKind, pickup, dropoff, description, photoUrls, pricingMode, shiftCount, details, wantsCode } = order
   return {
-    ...{ vehicleKind, pickup, dropoff, description, photoUrls, pricingMode, shiftCount },
+    ...{ vehicleKind, pickup, dropoff, description, photoUrls, pricingMode, shiftCount, details, wantsCode },
+    stops: order.stops.map(({ doneAt, ...stop }) => stop),
     scheduledAt: order.isBooking ? inZone(order.scheduledAt, order.timeZone) : null,
     weightKg: String(order.weightKg ?? ''),
     clientPrice: String(order.clientPrice ?? ''),
@@ -42,7 +70,7 @@ export function startingValues(purpose: Purpose, now: number): OrderValues {
 }
 
 /** Only what differs is sent, since any change but the price costs the order its offers. */
-export function changesTo(order: Order, edited: OrderForm): OrderChanges {
+export function changesTo(order: Order, { wantsCode, ...edited }: OrderForm): OrderChanges {
   const comparable = ({ scheduledAt, ...rest }: OrderForm): Record<string, unknown> => ({
     ...rest,
     scheduledAt: scheduledAt && Date.parse(scheduledAt),

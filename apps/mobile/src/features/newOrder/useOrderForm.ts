@@ -1,9 +1,9 @@
 import { hasCode, newIdempotencyKey } from '@cargo/client'
 import {
   type Order,
+  type OrderChanges,
   type OrderForm,
   type OrderFormInput,
-  orderFormSchema,
   scheduleIssue,
   type VehicleKind,
 } from '@cargo/domain'
@@ -14,7 +14,14 @@ import { errorMessage } from '../../i18n'
 import { api } from '../../session'
 import { showFormErrors, useSchemaForm } from '../../ui'
 import { putOrder } from '../orders'
-import { changesTo, type OrderFormState, type OrderValues, type Purpose, startingValues } from './orderValues'
+import {
+  changesTo,
+  type OrderFormState,
+  type OrderValues,
+  type Purpose,
+  shownOrderSchema,
+  startingValues,
+} from './orderValues'
 import { usePickupPrefill } from './usePickupPrefill'
 
 interface Draft {
@@ -45,6 +52,13 @@ export interface OrderFormControls {
 const draftName = (purpose: Purpose): string =>
   purpose.type === 'new' ? 'order' : `order.${purpose.type}.${purpose.source.id}.${purpose.source.revision}`
 
+/** The code has a call of its own, since it can change during the job too. It goes first, so that the new revision has it. */
+async function saveEdit(order: Order, changes: OrderChanges, wantsCode: boolean): Promise<Order> {
+  const params = { id: order.id }
+  if (order.wantsCode !== wantsCode) await api.setHandoverCode({ params, body: { wantsCode } })
+  return api.editOrder({ params, body: changes })
+}
+
 export function useOrderForm({ purpose, vehicleKind, onSaved, onInvalid }: OrderFormOptions): OrderFormControls {
   const { t } = useTranslation()
   const [name] = useState(() => draftName(purpose))
@@ -53,7 +67,7 @@ export function useOrderForm({ purpose, vehicleKind, onSaved, onInvalid }: Order
   const idempotencyKey = useRef(restored?.idempotencyKey ?? newIdempotencyKey())
   const isSaved = useRef(false)
   const withKind = (values: OrderValues): OrderValues => (vehicleKind ? { ...values, vehicleKind } : values)
-  const form = useSchemaForm<OrderFormInput, OrderForm>(orderFormSchema, {
+  const form = useSchemaForm<OrderFormInput, OrderForm>(shownOrderSchema, {
     defaultValues: withKind(restored?.values ?? startingValues(purpose, serverNow())),
     // The screen scrolls to the first error itself, since most fields here cannot take focus.
     shouldFocusError: false,
@@ -77,7 +91,7 @@ export function useOrderForm({ purpose, vehicleKind, onSaved, onInvalid }: Order
     keepDraft()
     const order =
       purpose.type === 'edit'
-        ? await api.editOrder({ params: { id: purpose.source.id }, body: changes })
+        ? await saveEdit(purpose.source, changes, Boolean(values.wantsCode))
         : await api.createOrder({ body: values, idempotencyKey: idempotencyKey.current })
     isSaved.current = true
     drafts.remove(name)

@@ -7,7 +7,9 @@ import { MapFrame, MapLine, MapView, OwnPosition, useMapAvailability } from '../
 import { Rule, Screen, Stack, space, Text, useNow } from '../../ui'
 import { OrderPins } from '../activeOrder/JobLayer'
 import { OrderPrice, OrderSummary } from '../orders'
-import { useLiveRoute, useRouteText } from '../places'
+import { useLiveRoute, useRouteText, useTripRoute } from '../places'
+import { Questions } from '../questions/Questions'
+import { ClientRating } from '../review/ClientRating'
 import { MoreButton, targetOn } from '../safety'
 import { useLocation } from '../tracking/useLocation'
 import { useProviderProfile } from '../verification/useProviderProfile'
@@ -34,8 +36,8 @@ function Journey({ order, lastKnown }: { order: Order; lastKnown: Point | null }
   const from = useLocation().position ?? lastKnown
   const { pickup, dropoff, vehicleKind } = order
   const approach = useLiveRoute({ from, to: pickup, vehicleKind })
-  const trip = useLiveRoute({ from: pickup, to: dropoff, vehicleKind })
-  const points = [from, pickup, dropoff].filter((point) => point !== null)
+  const trip = useTripRoute(order)
+  const points = [from, pickup, ...order.stops, dropoff].filter((point) => point !== null)
   return (
     <>
       {map.available && (
@@ -52,6 +54,7 @@ function Journey({ order, lastKnown }: { order: Order; lastKnown: Point | null }
       )}
       <Stack gap="md" style={{ paddingHorizontal: space.lg, paddingTop: map.available ? 0 : space.lg }}>
         <OrderPrice order={order} />
+        <ClientRating order={order} />
         <Stack row wrap gap="sm" style={{ alignItems: 'flex-start' }}>
           <Leg label={t('orderDetail.toPickup')} route={approach} />
           {dropoff && <Leg label={t('orderDetail.trip')} route={trip} />}
@@ -77,8 +80,9 @@ export function OrderDetailScreen({ order }: { order: Order }): ReactElement {
       footer={profile && <OfferPanel order={order} profile={profile} />}
     >
       <Journey order={order} lastKnown={profile?.lastLocation ?? profile?.regionCenter ?? null} />
-      <Stack pad style={{ paddingTop: 0 }}>
+      <Stack pad gap="lg" style={{ paddingTop: 0 }}>
         <OrderSummary order={order} hidePrice />
+        <Questions order={order} />
       </Stack>
     </Screen>
   )

@@ -1,15 +1,13 @@
 import type { FoundPlace, Place, Point } from '@cargo/domain'
-import Clock from 'lucide-react-native/icons/clock'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import MapPinned from 'lucide-react-native/icons/map-pinned'
-import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, Icon, Row, Stack } from '../../ui'
 import { checkAccess } from '../tracking/locationAccess'
 import { useLocationGate } from '../tracking/useLocationGate'
 import { geocoder, nameOf } from './geocoder'
-import { recentPlaces } from './recentPlaces'
+import { KnownPlaces } from './KnownPlaces'
 import { SearchPage } from './SearchPage'
 import { SuggestionRow } from './SuggestionRow'
 import { type Spot, spotOf } from './spot'
@@ -80,6 +78,12 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
       note={isUnmatched ? unmatchedNote : searchingNote}
       onSubmit={markTyped || (() => state === 'found' && places[0] && choose(places[0]))}
     >
+      <KnownPlaces
+        typed={typed}
+        current={current}
+        onPick={onPick}
+        onAdjust={(place) => onRefine({ ...place, precision: 'exact', isOwnWording: false })}
+      />
       {markTyped && (
         <Row
           title={t('places.useTyped', { address: ownWording })}
@@ -96,26 +100,6 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
           onPress={() => choose(place)}
         />
       ))}
-      {state === 'idle' && current && (
-        <Row
-          title={t('places.adjust')}
-          subtitle={current.address}
-          leading={<Icon as={Pencil} />}
-          onPress={() => onRefine({ ...current, precision: 'exact', isOwnWording: false })}
-        />
-      )}
-      {state === 'idle' &&
-        recentPlaces()
-          .filter(({ address }) => address !== current?.address)
-          .map((place) => (
-            <Row
-              key={place.address}
-              title={place.address}
-              subtitle={t('places.recent')}
-              leading={<Icon as={Clock} />}
-              onPress={() => onPick(place)}
-            />
-          ))}
       {gate.prompt}
     </SearchPage>
   )

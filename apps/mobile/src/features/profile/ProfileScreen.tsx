@@ -1,5 +1,7 @@
 import { formatPhone, type Role } from '@cargo/domain'
+import Bookmark from 'lucide-react-native/icons/bookmark'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import Heart from 'lucide-react-native/icons/heart'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Truck from 'lucide-react-native/icons/truck'
 import { type ReactElement, useState } from 'react'
@@ -55,6 +57,22 @@ export function ProfileScreen(): ReactElement {
           <LanguageSwitch />
         </Section>
       </Stack>
+      {user.activeRole === 'client' && (
+        <Section rows title={t('savedPlaces.section')}>
+          <Row
+            title={t('savedPlaces.title')}
+            leading={<Icon as={Bookmark} />}
+            onPress={() => navigation.navigate('SavedPlaces')}
+          />
+        </Section>
+      )}
+      {user.activeRole === 'client' && (
+        <Row
+          title={t('favourites.title')}
+          leading={<Icon as={Heart} />}
+          onPress={() => navigation.navigate('Favourites')}
+        />
+      )}
       {user.activeRole === 'provider' && (
         <Section rows title={t('profile.work')}>
           <Row

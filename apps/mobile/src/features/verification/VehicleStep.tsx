@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { FormField, fieldMessage } from '../../ui'
 import { KindPicker } from '../newOrder/KindPicker'
 import type { ApplicationForm } from './application'
+import { LimitFields } from './LimitFields'
 
 interface VehicleStepProps {
   form: ApplicationForm
@@ -11,8 +12,9 @@ interface VehicleStepProps {
   warning: ReactNode
 }
 
-export function VehicleStep({ form: { control }, warning }: VehicleStepProps): ReactElement {
+export function VehicleStep({ form, warning }: VehicleStepProps): ReactElement {
   const { t } = useTranslation()
+  const { control } = form
   const { field, fieldState } = useController({ control, name: 'vehicleKind' })
   return (
     <>
@@ -39,6 +41,7 @@ export function VehicleStep({ form: { control }, warning }: VehicleStepProps): R
         hint={t('verification.capacityHint')}
         suffix={t('verification.kg')}
       />
+      {field.value && <LimitFields form={form} kind={field.value} />}
     </>
   )
 }

@@ -12,6 +12,7 @@ import { StatusNotice } from './StatusNotice'
 import { StepTabs } from './StepTabs'
 import { TermsStep } from './TermsStep'
 import { useApplicationForm } from './useApplicationForm'
+import { useBackStep } from './useBackStep'
 import { useProviderProfile } from './useProviderProfile'
 import { VehicleStep } from './VehicleStep'
 
@@ -25,6 +26,7 @@ interface VerificationProps {
 export function Verification({ profile, back, firstStep, onSent }: VerificationProps): ReactElement {
   const { t } = useTranslation()
   const { form, step, hasDraft, sending, goTo, next, send, discard } = useApplicationForm(profile, onSent, firstStep)
+  useBackStep(step, goTo)
   const [uploads, setUploads] = useState(0)
   const [vehicleKind, plate] = useWatch({ control: form.control, name: ['vehicleKind', 'plate'] })
   const scrollRef = useRef<ScrollView>(null)

@@ -1,8 +1,10 @@
 import {
+  answered,
   DOCUMENT_TYPES,
   type DocumentType,
   issue,
   LIMITS,
+  LIMITS_OF_KIND,
   type ProviderProfile,
   plateKey,
   profileFormSchema,
@@ -17,22 +19,33 @@ const USUAL_RADIUS_KM = 30
 const files = z.array(z.custom<Upload>()).min(1, { error: issue('documentMissing') })
 
 /** The profile and its documents as one form, though the server takes them one after another. */
-export const applicationSchema = profileFormSchema.extend({
+const applicationFields = profileFormSchema.extend({
   regionCity: z.string(),
   id: files,
   licence: files,
   registration: files,
   vehiclePhoto: files,
 })
-export type Application = z.output<typeof applicationSchema>
-export type ApplicationInput = z.input<typeof applicationSchema>
+export type Application = z.output<typeof applicationFields>
+export type ApplicationInput = z.input<typeof applicationFields>
 export type ApplicationForm = UseFormReturn<ApplicationInput, unknown, Application>
+
+/** Limits typed for another kind are out of sight, so they are neither checked nor sent. */
+export const applicationSchema = z
+  .custom<ApplicationInput>()
+  .transform(
+    (values): ApplicationInput => ({
+      ...values,
+      limits: answered(LIMITS_OF_KIND[values.vehicleKind] ?? [], values.limits),
+    }),
+  )
+  .pipe(applicationFields)
 
 export const STEPS = ['vehicle', 'terms', 'documents'] as const
 export type Step = (typeof STEPS)[number]
 
 export const FIELDS_OF: Record<Step, readonly (keyof ApplicationInput)[]> = {
-  vehicle: ['vehicleKind', 'plate', 'capacityKg'],
+  vehicle: ['vehicleKind', 'plate', 'capacityKg', 'limits'],
   terms: ['regionCenter', 'regionRadiusKm', 'shiftRate', 'tripRateFrom'],
   documents: DOCUMENT_TYPES,
 }
@@ -50,6 +63,7 @@ export function valuesOf(profile: ProviderProfile | null): Partial<ApplicationIn
     vehicleKind: profile?.vehicleKind,
     plate: profile?.plate ?? '',
     capacityKg: String(profile?.capacityKg ?? ''),
+    limits: profile?.limits ?? {},
     shiftRate: String(profile?.shiftRate ?? ''),
     tripRateFrom: String(profile?.tripRateFrom ?? ''),
     regionCenter: profile?.regionCenter,

@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Circle, Path } from 'react-native-svg'
-import { useTheme } from '../../ui'
+import Svg, { Circle, Path, Text } from 'react-native-svg'
+import { SIGN_FONT, useTheme } from '../../ui'
 
-export type PinKind = 'pickup' | 'dropoff'
+export type PinKind = 'pickup' | 'stop' | 'dropoff'
 
 const WIDTH = 32
 const HEIGHT = 46
 
-/** A sign on a post: a dot for where the job starts, a chequered flag for where it ends. */
-export function Pin({ kind, width = WIDTH }: { kind: PinKind; width?: number }): ReactElement {
+interface PinProps {
+  kind: PinKind
+  number?: number
+  width?: number
+}
+
+/** A sign on a post: a dot for where the job starts, a number for a stop, a chequered flag for where it ends. */
+export function Pin({ kind, number, width = WIDTH }: PinProps): ReactElement {
   const { colors } = useTheme()
   return (
     <Svg width={width} height={(width * HEIGHT) / WIDTH} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
@@ -20,7 +26,11 @@ export function Pin({ kind, width = WIDTH }: { kind: PinKind; width?: number }):
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      {kind === 'pickup' ? (
+      {number ? (
+        <Text x={16} y={24} fontFamily={SIGN_FONT} fontSize={23} textAnchor="middle" fill={colors.surface}>
+          {number}
+        </Text>
+      ) : kind !== 'dropoff' ? (
         <Circle cx={16} cy={16} r={6} fill="none" stroke={colors.surface} strokeWidth={4} />
       ) : (
         <Path d="M7 7h6v6H7zM19 7h6v6h-6zM13 13h6v6h-6zM7 19h6v6H7zM19 19h6v6h-6z" fill={colors.surface} />

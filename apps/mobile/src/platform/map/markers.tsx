@@ -54,10 +54,18 @@ export function PriceMarker({ text, selected, ...marker }: PlateMarkerProps & { 
   )
 }
 
-export function PlacePin({ point, kind, label }: { point: Point; kind: PinKind; label: string }): ReactElement {
+interface PlacePinProps {
+  point: Point
+  kind: PinKind
+  label: string
+  /** A stop's. */
+  number?: number
+}
+
+export function PlacePin({ point, kind, label, number }: PlacePinProps): ReactElement {
   return (
-    <MapMarker point={point} label={label} anchor="bottom" look={kind} level={LEVELS.pin}>
-      <Pin kind={kind} />
+    <MapMarker point={point} label={label} anchor="bottom" look={`${kind} ${number}`} level={LEVELS.pin}>
+      <Pin kind={kind} number={number} />
     </MapMarker>
   )
 }

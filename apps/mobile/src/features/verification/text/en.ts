@@ -22,6 +22,19 @@ export const en = {
   capacity: 'Capacity',
   capacityHint: 'The most that you can carry or lift. You get no heavier orders.',
   kg: 'kg',
+  limitsNote:
+    'Optional: state your limits, and orders beyond them will not reach you. Clients see them with your offers.',
+  limit: {
+    volumeM3: 'Body volume',
+    loaders: 'Loaders you can bring',
+    heightM: 'Greatest lifting height',
+    reachM: 'Greatest reach',
+    depthM: 'Greatest digging depth',
+    attachments: 'Your attachments',
+    towedVehicles: 'Vehicles you can take',
+    hasWinch: 'Winch for locked wheels',
+  },
+  loadersHint: 'Enter 0 if you only drive.',
   newVehicle: {
     title: 'This needs moderation again',
     message:
@@ -37,7 +50,7 @@ export const en = {
   shiftRate: 'Shift rate',
   shiftRateHint: 'For 8 hours. Clients see it on the map; you still name a price for each order.',
   tripRate: 'Trip rate from (optional)',
-  documentsNote: 'Only you and the moderators see these. Use photos or PDFs of up to 10 MB.',
+  documentsNote: 'Only you and the moderators see your papers. Use photos or PDFs of up to 10 MB.',
   missing: 'Still needed: {{documents}}',
   documentsLocked: 'Approved documents change only with a new vehicle kind or plate.',
   document: {
@@ -50,6 +63,6 @@ export const en = {
     id: 'The side with your photo and name.',
     licence: 'With the categories in view.',
     registration: 'The plate must match the one that you entered.',
-    vehiclePhoto: 'The whole vehicle, with a readable plate.',
+    vehiclePhoto: 'The whole vehicle, with a readable plate. Clients see these photos with your offers.',
   },
 } as const

@@ -1,0 +1,32 @@
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+import { Icon, makeStyles, radius, Stack, space, Tappable, Text } from '../../ui'
+
+/** Stands in for optional fields until they are asked for. */
+export function Fold({ label, hint, onOpen }: { label: string; hint: string; onOpen(): void }): ReactElement {
+  return (
+    <Tappable label={label} accessibilityHint={hint} style={useStyles().fold} onPress={() => onOpen()}>
+      <Icon as={Plus} size={22} />
+      <Stack grow>
+        <Text variant="label">{label}</Text>
+        <Text variant="caption" color="inkMuted">
+          {hint}
+        </Text>
+      </Stack>
+    </Tappable>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  fold: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    borderRadius: radius,
+  },
+}))

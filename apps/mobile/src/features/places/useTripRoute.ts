@@ -1,0 +1,26 @@
+import { estimateRoute, type Order, type Point, type Route, type VehicleKind } from '@cargo/domain'
+import useSWR from 'swr'
+import { geocoder } from './geocoder'
+
+async function routeThrough(points: Point[], vehicleKind: VehicleKind): Promise<Route> {
+  const legs = await Promise.all(
+    points.slice(1).map((to, index) => {
+      const from = points[index] ?? to
+      return geocoder.eta(from, to, vehicleKind).catch(() => estimateRoute(from, to))
+    }),
+  )
+  const sum = (figure: 'etaMin' | 'distanceKm'): number => legs.reduce((total, leg) => total + leg[figure], 0)
+  return {
+    etaMin: sum('etaMin'),
+    distanceKm: sum('distanceKm'),
+    source: legs.every(({ source }) => source === 'road') ? 'road' : 'estimate',
+    line: legs.flatMap(({ line }) => line),
+  }
+}
+
+/** The way from the pickup through each stop to the drop-off; null for work on one site. */
+export function useTripRoute({ pickup, stops, dropoff, vehicleKind }: Order): Route | null {
+  const points = dropoff && [pickup, ...stops, dropoff].map(({ lat, lng }) => ({ lat, lng }))
+  const { data } = useSWR(points && ['trip', points, vehicleKind], ([, through]) => routeThrough(through, vehicleKind))
+  return data ?? null
+}

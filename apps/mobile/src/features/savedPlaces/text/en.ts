@@ -1,0 +1,15 @@
+export const en = {
+  title: 'Saved places',
+  section: 'Shortcuts',
+  add: 'Add a place',
+  full: 'Remove one to add another',
+  save: 'Save this place',
+  saveNamed: 'Save {{address}}',
+  rename: 'Rename this place',
+  name: 'Name',
+  usual: { home: 'Home', warehouse: 'Warehouse', site: 'Site' },
+  replaces: 'This replaces the place of that name: {{address}}.',
+  remove: 'Remove',
+  removeNamed: 'Remove “{{label}}”',
+  empty: { title: 'No saved places', message: 'Add the addresses that you use often. They come first when you order.' },
+} as const
