@@ -32,6 +32,7 @@ test('overtime joins the total only when the client confirms the very times that
   expect(await client.read(order)).toMatchObject({ agreedTotal: 40_000, shiftsToConfirm: 1 })
 
   await dispute(first)
+  expect(await provider.read(order)).toMatchObject({ shiftsToConfirm: 0, shiftsToCorrect: 1 })
   const corrected = await save(1, 0, 11, [[4, 5.5]])
   expect(await outcome(confirm(first))).toBe('shift_changed')
   await Promise.all([confirm(corrected), confirm(corrected)])
@@ -57,7 +58,7 @@ test('the last day can be confirmed for a week after completion, and the earning
   })
   await market.pass(8 * DAY)
   expect(await outcome(confirm(days[1]))).toBe('shift_closed')
-  expect(await provider.read(order)).toMatchObject({ shiftsToConfirm: 0, shiftsToCorrect: 1 })
+  expect(await provider.read(order)).toMatchObject({ shiftsToConfirm: 0 })
 })
 
 test('with no hourly rate agreed, overtime is free', async ({ market }) => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { Stack, space, Text } from '../../ui'
+import { OfferTerms } from '../offers/OfferTerms'
 import { useBillText } from './useBillText'
 
 export function Line({ label, value }: { label: string; value: string }): ReactElement {
@@ -19,14 +20,8 @@ export function BillLines({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
   const text = useBillText(order)
-  const { bill, includes, hourlyRate, shiftsToConfirm, currency } = order
+  const { bill, hourlyRate, shiftsToConfirm, currency } = order
   if (!bill || !text) return null
-  const notes = [
-    includes.length > 0 &&
-      t('bill.includes', { items: includes.map((name) => t(`offers.inclusion.${name}`)).join(', ') }),
-    hourlyRate === null ? t('bill.noRate') : t('bill.rate', { rate: format.money(hourlyRate, currency) }),
-    hourlyRate !== null && shiftsToConfirm > 0 && t('bill.unconfirmed'),
-  ]
   return (
     <Stack gap="xs">
       <Text variant="figure">{text.line}</Text>
@@ -39,13 +34,11 @@ export function BillLines({ order }: { order: Order }): ReactElement | null {
           />
         </>
       )}
-      {notes.map(
-        (note) =>
-          note && (
-            <Text key={note} variant="caption" color="inkMuted">
-              {note}
-            </Text>
-          ),
+      <OfferTerms terms={order} />
+      {hourlyRate !== null && shiftsToConfirm > 0 && (
+        <Text variant="caption" color="inkMuted">
+          {t('bill.unconfirmed')}
+        </Text>
       )}
     </Stack>
   )

@@ -58,7 +58,6 @@ export function ShiftPlate({ order, shift, children }: ShiftPlateProps): ReactEl
       <Stack gap="xs">
         <Line label={format.date(startedAt, order.timeZone)} value={span(startedAt, endedAt)} />
         {breaks.map(({ from, to }, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: two breaks can start in the same minute
           <Line key={index} label={t('shifts.break')} value={span(from, to)} />
         ))}
         <Line label={t('shifts.worked')} value={worked.text} />
