@@ -15,6 +15,7 @@ import { moderationRoutes } from '../moderation/routes'
 import { offerRoutes } from '../offers/routes'
 import { orderRoutes } from '../orders/routes'
 import { pageRoutes } from '../pages/routes'
+import { paperRoutes } from '../papers/routes'
 import { presenceRoutes } from '../presence/routes'
 import { priceGuideRoutes } from '../priceGuide/routes'
 import { providerRoutes } from '../providers/routes'
@@ -104,6 +105,7 @@ export async function buildApp(
     moderationRoutes,
   ]
   for (const addRoutes of subjects) addRoutes(route, context)
+  paperRoutes(app, context)
   await app.register((scope) => fileRoutes(scope, context))
   await app.register(async (scope) => geoRoutes(scope, context))
   await app.register((scope) => pageRoutes(scope, context))

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { type Language, translate } from '@cargo/domain'
 import escapeHtml from 'escape-html'
 import type { FastifyReply } from 'fastify'
@@ -40,9 +41,9 @@ a { display: inline-block; padding: 12px 0; color: inherit }
 @media (prefers-color-scheme: dark) { body { background: #111210; color: #f3f3ee } input { background: #1d1e1b } [role=alert] { color: #ff8a7e } }`)
 
 const POLICY =
-  "default-src 'none'; img-src data:; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
+  "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
 
-const APP_NAME = 'Cargo Booking'
+export const APP_NAME = 'Cargo Booking'
 const PAGES = [
   ['terms', 'page.terms'],
   ['privacy', 'page.privacy'],
@@ -57,21 +58,38 @@ function pageLinks(language: Language, title: string): Html[] {
   })
 }
 
-/** A page that needs no script and no account. */
-export function sendPage(reply: FastifyReply, language: Language, title: string, content: Html): FastifyReply {
+interface Extras {
+  head?: Html
+  /** The only script that may run. It can call this server alone. */
+  script?: string
+}
+
+const policyFor = (script?: string): string =>
+  script
+    ? `${POLICY}; connect-src 'self'; script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`
+    : POLICY
+
+/** A page that needs no account, and works without scripts. */
+export function sendPage(
+  reply: FastifyReply,
+  language: Language,
+  title: string,
+  content: Html,
+  { head, script }: Extras = {},
+): FastifyReply {
   const page = html`<!doctype html>
 <html lang="${language}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <link rel="icon" href="data:,">
 <title>${title} · ${APP_NAME}</title>
-<style>${STYLE}</style>
+<style>${STYLE}</style>${head}
 <header><div><a href="/app/">${APP_NAME}</a><h1>${title}</h1></div></header>
 <main>${content}</main>
-<nav>${pageLinks(language, title)}</nav>
+<nav>${pageLinks(language, title)}</nav>${script && html`<script>${new Html(script)}</script>`}
 </html>`
   return reply
     .type('text/html; charset=utf-8')
-    .headers({ 'content-security-policy': POLICY, 'cache-control': 'no-store' })
+    .headers({ 'content-security-policy': policyFor(script), 'cache-control': 'no-store' })
     .send(page.markup)
 }

@@ -1,4 +1,15 @@
-import { billOf, type Earning, type Page, type PageQuery, toIso, type WeekTotal } from '@cargo/domain'
+import {
+  billOf,
+  CHART_WEEKS,
+  DAY,
+  type Earning,
+  type Page,
+  type PageQuery,
+  toIso,
+  type WeekTotal,
+  weekStartOf,
+  weeksUpTo,
+} from '@cargo/domain'
 import type { Caller, Context } from '../context'
 import type { Database } from '../infra/database/tables'
 import { readTimeCursor, timeCursor, toPage } from '../infra/paging'
@@ -25,13 +36,24 @@ function weekTotals(db: Database, providerId: string, weeks: string[]): Promise<
     .execute()
 }
 
+async function requireProvider(db: Database, caller: Caller): Promise<void> {
+  const user = await db.selectFrom('users').select('isProvider').where('id', '=', caller.id).executeTakeFirst()
+  if (!user?.isProvider) throw new Refusal('role_required')
+}
+
+export async function getRecentWeeks({ db, clock }: Context, caller: Caller): Promise<Page<WeekTotal>> {
+  await requireProvider(db, caller)
+  // One more, since the week turns at another moment in each zone.
+  const weeks = weeksUpTo(weekStartOf(clock.now() + DAY, 'utc'), CHART_WEEKS + 1)
+  return { items: await weekTotals(db, caller.id, weeks) }
+}
+
 export async function getEarnings(
   { db }: Context,
   caller: Caller,
   query: PageQuery,
 ): Promise<Page<Earning> & { weeks: WeekTotal[] }> {
-  const user = await db.selectFrom('users').select('isProvider').where('id', '=', caller.id).executeTakeFirst()
-  if (!user?.isProvider) throw new Refusal('role_required')
+  await requireProvider(db, caller)
   let jobs = db
     .selectFrom('orders')
     .innerJoin('users as client', 'client.id', 'orders.clientId')

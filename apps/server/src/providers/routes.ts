@@ -2,7 +2,7 @@ import { contract } from '@cargo/domain'
 import type { Context } from '../context'
 import type { Router } from '../http/router'
 import { addDocument, removeDocument } from './documents'
-import { getEarnings } from './earnings'
+import { getEarnings, getRecentWeeks } from './earnings'
 import { getFeed } from './feed'
 import { setOnline } from './online'
 import { getProfile, saveProfile, submitProfile } from './verification'
@@ -15,5 +15,6 @@ export function providerRoutes(route: Router, context: Context): void {
   route(contract.submitProfile, ({ caller }) => submitProfile(context, caller))
   route(contract.setOnline, ({ caller, body }) => setOnline(context, caller, body.online))
   route(contract.getFeed, ({ caller, query }) => getFeed(context, caller, query))
+  route(contract.getRecentWeeks, ({ caller }) => getRecentWeeks(context, caller))
   route(contract.getEarnings, ({ caller, query }) => getEarnings(context, caller, query))
 }

@@ -48,6 +48,10 @@ async function proofPhoto({ provider, order }) {
   return fileId(photoUrl)
 }
 
+async function sharedLink({ client, order }) {
+  return { token: (await client.api.shareOrder({ params: order })).sharePath.split('/').at(-1) }
+}
+
 async function codeEntry({ market }) {
   const phone = market.newPhone()
   await market.anonymous.requestCode({ body: { phone } })
@@ -81,6 +85,8 @@ export const ROUTES = [
   ['GET /contact', everyone()],
   ['GET /delete-account', everyone()],
   ['POST /delete-account', everyone()],
+  ['GET /share/:token', everyone(), { params: sharedLink }],
+  ['GET /share/:token', everyone(404), { about: "with the order's id", params: ({ order }) => ({ token: order.id }) }],
 
   ['POST /auth/code', everyone(), { body: ({ market }) => ({ phone: market.newPhone() }) }],
   ['POST /auth/verify', everyone(), { body: codeEntry }],
@@ -130,6 +136,8 @@ export const ROUTES = [
   ['POST /provider/location', PROVIDERS, { body: (scene) => ({ pings: [], sentAt: now(scene) }) }],
   ['GET /provider/feed', PROVIDERS],
   ['GET /provider/earnings', PROVIDERS],
+  ['GET /provider/earnings/weeks', PROVIDERS],
+  ['GET /provider/earnings.csv', PROVIDERS],
   ['GET /providers/nearby', SIGNED_IN, { query: HERE }],
 
   ['POST /orders', [401, 200, 403, 200, 403, 403], { body: orderForm({ vehicleKind: 'tractor' }) }],
@@ -202,6 +210,8 @@ export const ROUTES = [
   ['PUT /orders/:id/proof/code', CLIENT_ONLY, { body: { wantsCode: true } }],
   ['POST /orders/:id/share', CLIENT_ONLY],
   ['DELETE /orders/:id/share', CLIENT_ONLY],
+  ['GET /orders/:id/receipt', BOTH_SIDES, { stage: 'completed' }],
+  ['GET /orders/:id/receipt', [401, 404, 404, 409, 409, 404]],
   ['PUT /orders/:id/client-rating', PROVIDER_ONLY, { stage: 'completed', body: { stars: 5 } }],
 
   ['GET /blocks', SIGNED_IN],
@@ -231,6 +241,7 @@ export const ROUTES = [
   ['GET /geo/eta', SIGNED_IN, { query: 'fromLat=51.1&fromLng=71.4&toLat=51.2&toLng=71.5' }],
   ['GET /geo/style/:theme.json', everyone(), { params: { theme: 'light' } }],
   ['GET /geo/world/:z/:x/:y.pbf', everyone(), { params: { z: 0, x: 0, y: 0 } }],
+  ['GET /geo/sketch/:z/:x/:y.svg', everyone(204), { params: { z: 14, x: 0, y: 0 } }],
   ['GET /geo/tiles/:z/:x/:y.pbf', everyone(204), { params: { z: 14, x: 0, y: 0 } }],
 ]
 

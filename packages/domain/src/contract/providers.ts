@@ -76,6 +76,12 @@ export const providerEndpoints = {
     query: pageQuery,
     reply: pageOf(earningSchema).extend({ weeks: z.array(weekTotalSchema) }),
   },
+  getRecentWeeks: {
+    method: 'GET',
+    path: '/provider/earnings/weeks',
+    summary: 'List the totals of about the last 8 weeks, for each currency; a week with no jobs is left out',
+    reply: pageOf(weekTotalSchema),
+  },
   getNearby: {
     method: 'GET',
     path: '/providers/nearby',

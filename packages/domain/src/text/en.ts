@@ -164,7 +164,16 @@ export const en = {
     goneTitle: 'This link has ended',
     gone: 'The job is over, or the sender turned the link off. If you are still waiting, ask them for a new one.',
   },
+  inclusion: {
+    fuel: 'fuel',
+    travel: 'travel to the site',
+    loaders: 'loaders',
+    packing: 'packing',
+    rigger: 'rigger',
+    waiting: 'waiting',
+  },
   paper: {
+    save: 'Save receipt (PDF)',
     receipt: 'Receipt',
     order: 'Order',
     client: 'Client',

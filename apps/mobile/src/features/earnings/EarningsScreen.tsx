@@ -9,7 +9,9 @@ import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { api } from '../../session'
 import { Banner, EmptyState, makeStyles, PagedList, Row, Screen, Stack, space, Text, useNow } from '../../ui'
+import { ExportButton } from './ExportButton'
 import { isEarning, ledgerOf, type Week } from './ledger'
+import { WeeklyCharts } from './WeeklyChart'
 
 const NEAR_WEEKS: Record<number, 'earnings.thisWeek' | 'earnings.lastWeek'> = {
   0: 'earnings.thisWeek',
@@ -53,6 +55,11 @@ function EarningRow({ earning }: { earning: Earning }): ReactElement {
           {format.price(earning.price, earning)}
         </Text>
       )}
+      {earning.overtime > 0 && (
+        <Text variant="caption" color="inkMuted">
+          {t('earnings.overtime', { amount: format.money(earning.overtime, earning.currency) })}
+        </Text>
+      )}
     </Row>
   )
 }
@@ -71,7 +78,9 @@ export function EarningsScreen(): ReactElement {
         keyOf={(line) => (isEarning(line) ? line.orderId : line.weekStart)}
         renderItem={(line) => (isEarning(line) ? <EarningRow earning={line} /> : <WeekHeading week={line} />)}
         header={
-          <Stack style={styles.note}>
+          <Stack gap="md" style={styles.note}>
+            <WeeklyCharts />
+            {lines.length > 0 && <ExportButton />}
             <Banner tone="neutral" icon={HandCoins} message={t('earnings.note')} />
           </Stack>
         }

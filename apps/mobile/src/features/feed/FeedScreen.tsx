@@ -1,4 +1,5 @@
 import type { Order, ProviderProfile } from '@cargo/domain'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import List from 'lucide-react-native/icons/list'
 import MapIcon from 'lucide-react-native/icons/map'
 import { type ReactElement, useState } from 'react'
@@ -42,6 +43,7 @@ function JobStrip({ job }: { job: Order }): ReactElement {
 function Feed({ profile }: { profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const navigation = useAppNavigation()
   const feed = useFeed(profile.online)
   const jobs = useHeldJobs()
   const map = useMapAvailability()
@@ -61,14 +63,22 @@ function Feed({ profile }: { profile: ProviderProfile }): ReactElement {
       title={t('feed.title')}
       subtitle={t('feed.region', { city: profile.regionCity, radius: format.distance(profile.regionRadiusKm) })}
       actions={
-        hasMap && (
+        <>
           <IconButton
             variant="bar"
-            icon={showsMap ? List : MapIcon}
-            label={t(showsMap ? 'feed.showList' : 'feed.showMap')}
-            onPress={() => setWantsMap(!showsMap)}
+            icon={CalendarDays}
+            label={t('calendar.title')}
+            onPress={() => navigation.navigate('Calendar')}
           />
-        )
+          {hasMap && (
+            <IconButton
+              variant="bar"
+              icon={showsMap ? List : MapIcon}
+              label={t(showsMap ? 'feed.showList' : 'feed.showMap')}
+              onPress={() => setWantsMap(!showsMap)}
+            />
+          )}
+        </>
       }
       footer={
         <>
@@ -80,7 +90,7 @@ function Feed({ profile }: { profile: ProviderProfile }): ReactElement {
       {showsMap ? (
         <>
           {nextJob && <JobStrip job={nextJob} />}
-          <FeedMap profile={profile} feed={feed} jobs={jobs} onUnavailable={fallBackToList} />
+          <FeedMap profile={profile} feed={feed} onUnavailable={fallBackToList} />
         </>
       ) : (
         <FeedList profile={profile} feed={feed} jobs={jobs} />

@@ -11,7 +11,11 @@ import { Icon, Row, Section } from '../../ui'
 
 async function exportData(): Promise<void> {
   const [day] = toIso(serverNow()).split('T')
-  await files.exportJson(`cargo-booking-${day}.json`, JSON.stringify(await api.exportData(), null, 2))
+  await files.exportFile(
+    `cargo-booking-${day}.json`,
+    JSON.stringify(await api.exportData(), null, 2),
+    'application/json',
+  )
 }
 
 export function SafetyRows(): ReactElement {

@@ -5,7 +5,13 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
 import { shareAsync } from 'expo-sharing'
 import { fitWithin } from './fitWithin'
-import type { Files, LocalFile } from './types'
+import type { ExportType, Files, LocalFile } from './types'
+
+const APPLE_TYPES: Record<ExportType, string> = {
+  'application/json': 'public.json',
+  'application/pdf': 'com.adobe.pdf',
+  'text/csv': 'public.comma-separated-values-text',
+}
 
 const DOWNLOADS = 'downloads'
 /** Where the picker and the manipulator leave their copies. */
@@ -98,9 +104,9 @@ export const files: Files = {
     await viewDocument({ uri, mimeType: 'application/pdf' })
   },
 
-  async exportJson(name, json) {
+  async exportFile(name, content, type) {
     const file = downloadNamed(name)
-    file.write(json)
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' })
+    file.write(content)
+    await shareAsync(file.uri, { mimeType: type, UTI: APPLE_TYPES[type] })
   },
 }

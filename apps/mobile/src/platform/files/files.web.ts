@@ -55,8 +55,8 @@ export const files: Files = {
     window.open(uri, '_blank')
   },
 
-  async exportJson(name, json) {
-    const { uri } = toLocalFile(new Blob([json], { type: 'application/json' }))
+  async exportFile(name, content, type) {
+    const { uri } = toLocalFile(new Blob([content], { type }))
     Object.assign(document.createElement('a'), { href: uri, download: name }).click()
   },
 }

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react'
 
 export type FileOrigin = 'camera' | 'gallery' | 'documents'
 
+export type ExportType = 'application/json' | 'application/pdf' | 'text/csv'
+
 export interface LocalFile {
   uri: string
   size: number
@@ -38,7 +40,7 @@ export interface Files {
   /** Opens a kept PDF in the system's reader. */
   openPdf(uri: string): Promise<void>
   /** Hands the user a file to keep: a download in a browser, the share sheet on a phone. */
-  exportJson(name: string, json: string): Promise<void>
+  exportFile(name: string, content: string | Uint8Array<ArrayBuffer>, type: ExportType): Promise<void>
 }
 
 export interface InlinePdfProps {

@@ -15,6 +15,8 @@ export interface BaseMap {
   version(): string
   regionTile(tile: Tile): Promise<Buffer | undefined>
   worldTile(tile: Tile): Promise<Buffer | undefined>
+  /** A region's tile as an SVG picture, for a page with no map library. */
+  sketchTile(tile: Tile): Promise<Buffer | undefined>
 }
 
 export function createBaseMap(regions: () => OpenRegion[]): BaseMap {
@@ -33,13 +35,19 @@ export function createBaseMap(regions: () => OpenRegion[]): BaseMap {
     madeOnRequest.set(key, data)
     return data
   }
+  async function regionTile(tile: Tile): Promise<Buffer | undefined> {
+    const found = regions().flatMap(({ tiles }) => tiles.get(tile) ?? [])
+    if (found.length <= 1) return found[0]
+    return cached('regions', tile, async () => (await import('./tileCodec')).mergeTiles(found))
+  }
   return {
     version,
-    async regionTile(tile) {
-      const found = regions().flatMap(({ tiles }) => tiles.get(tile) ?? [])
-      if (found.length <= 1) return found[0]
-      return cached('regions', tile, async () => (await import('./tileCodec')).mergeTiles(found))
-    },
+    regionTile,
+    sketchTile: (tile) =>
+      cached('sketch', tile, async () => {
+        const vector = await regionTile(tile)
+        return vector && (await import('./sketch')).sketchOf(vector)
+      }),
     worldTile(tile) {
       const current = regions()
       const isImported = (point: Point): boolean => current.some(({ tiles }) => tiles.get(tileAt(point, STREET_ZOOM)))

@@ -8,6 +8,9 @@ import { REGION_ZOOMS, type Tile, WORLD_MAX_ZOOM } from './tileGrid'
 
 type TileCall = { Params: Record<keyof Tile, string>; Querystring: { v?: string } }
 
+const VECTOR = { ending: 'pbf', type: 'application/vnd.mapbox-vector-tile' }
+const PICTURE = { ending: 'svg', type: 'image/svg+xml' }
+
 const FOR_GOOD = 'public, max-age=31536000, immutable'
 /** Short, because the style names the tiles' version, and a stale one would hide a new import. */
 const STYLE_CACHING = 'public, max-age=60'
@@ -26,17 +29,18 @@ export function mapRoutes(app: FastifyInstance, map: BaseMap, styleUrl: string |
     return reply.header('cache-control', STYLE_CACHING).send(mapStyle(theme as Theme, originOf(request), map.version()))
   })
 
-  function serveTiles(source: string, maxZoom: number, find: BaseMap['regionTile']): void {
-    app.get<TileCall>(`/geo/${source}/:z/:x/:y.pbf`, options, async (request, reply) => {
+  function serveTiles(source: string, maxZoom: number, find: BaseMap['regionTile'], { ending, type } = VECTOR): void {
+    app.get<TileCall>(`/geo/${source}/:z/:x/:y.${ending}`, options, async (request, reply) => {
       const tile = tileOf(request.params, maxZoom)
       if (!tile) throw new Refusal('not_found')
       const isCurrent = request.query.v === map.version()
       const gzipped = await find(tile)
       reply.header('cache-control', isCurrent ? FOR_GOOD : 'no-cache')
-      return gzipped ? sendGzipped(reply, 'application/vnd.mapbox-vector-tile', gzipped) : reply.code(204).send()
+      return gzipped ? sendGzipped(reply, type, gzipped) : reply.code(204).send()
     })
   }
   serveTiles('tiles', REGION_ZOOMS.max, map.regionTile)
+  serveTiles('sketch', REGION_ZOOMS.max, map.sketchTile, PICTURE)
   serveTiles('world', WORLD_MAX_ZOOM, map.worldTile)
 }
 

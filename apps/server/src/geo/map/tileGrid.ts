@@ -9,6 +9,8 @@ export interface Tile {
 
 export const REGION_ZOOMS = { min: 6, max: 14 }
 export const WORLD_MAX_ZOOM = 7
+/** The side of a tile that is drawn as a picture. */
+export const SKETCH_PIXELS = 512
 
 const MAX_LAT = 85.0511
 

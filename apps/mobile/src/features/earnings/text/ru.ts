@@ -8,5 +8,15 @@ export const ru = {
   jobs_few: '{{count}} заказа',
   jobs_many: '{{count}} заказов',
   jobs_other: '{{count}} заказа',
+  export: 'Скачать таблицу (CSV)',
+  chart: {
+    title_one: 'За {{count}} неделю',
+    title_few: 'За {{count}} недели',
+    title_many: 'За {{count}} недель',
+    title_other: 'За {{count}} недели',
+    best: 'Лучшая неделя: {{amount}}',
+    bar: 'Неделя с {{date}}: {{amount}}',
+  },
+  overtime: 'Переработка: {{amount}}',
   empty: { title: 'Дохода пока нет', message: 'Здесь появится каждый выполненный заказ.', action: 'Найти заказ' },
 } as const

@@ -1,0 +1,9 @@
+export const en = {
+  title: 'Calendar',
+  hours: '{{from}} – {{to}}',
+  trip: 'Trip',
+  shift: 'Shift {{shift}} of {{shifts}}',
+  busyDay_one: '{{date}}: {{count}} job',
+  busyDay_other: '{{date}}: {{count}} jobs',
+  empty: { title: 'Nothing booked', message: 'When a client accepts your offer, the job takes its place here.' },
+} as const

@@ -1,0 +1,9 @@
+export const kk = {
+  title: 'Күнтізбе',
+  hours: '{{from}} – {{to}}',
+  trip: 'Рейс',
+  shift: 'Ауысым: {{shift}} / {{shifts}}',
+  busyDay_one: '{{date}}: {{count}} жұмыс',
+  busyDay_other: '{{date}}: {{count}} жұмыс',
+  empty: { title: 'Барлық күн бос', message: 'Клиент ұсынысыңызды қабылдағанда, жұмыс осында көрінеді.' },
+} as const

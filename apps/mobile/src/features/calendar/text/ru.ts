@@ -1,0 +1,11 @@
+export const ru = {
+  title: 'Календарь',
+  hours: '{{from}} – {{to}}',
+  trip: 'Рейс',
+  shift: 'Смена {{shift}} из {{shifts}}',
+  busyDay_one: '{{date}}: {{count}} заказ',
+  busyDay_few: '{{date}}: {{count}} заказа',
+  busyDay_many: '{{date}}: {{count}} заказов',
+  busyDay_other: '{{date}}: {{count}} заказа',
+  empty: { title: 'Все дни свободны', message: 'Когда заказчик примет ваше предложение, заказ появится здесь.' },
+} as const

@@ -1,0 +1,32 @@
+import Download from 'lucide-react-native/icons/download'
+import { DateTime } from 'luxon'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { serverNow, useAction } from '../../data'
+import { localeOf, useLanguage } from '../../i18n'
+import { Button } from '../../ui'
+import { saveFromServer } from '../uploads/saveFromServer'
+
+const saveEarnings = (locale: string): Promise<void> =>
+  saveFromServer(
+    `/provider/earnings.csv?locale=${locale}`,
+    `earnings-${DateTime.fromMillis(serverNow()).toISODate()}.csv`,
+    'text/csv',
+  )
+
+export function ExportButton(): ReactElement {
+  const { t } = useTranslation()
+  const locale = localeOf(useLanguage())
+  const save = useAction(saveEarnings)
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon={Download}
+      label={t('earnings.export')}
+      busy={save.busy}
+      disabled={save.disabled}
+      onPress={() => save.run(locale)}
+    />
+  )
+}

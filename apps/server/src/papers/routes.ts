@@ -1,0 +1,38 @@
+import { idParams, pickLanguage } from '@cargo/domain'
+import type { FastifyInstance, FastifyReply } from 'fastify'
+import { z } from 'zod'
+import type { Context } from '../context'
+import { earningsCsv } from './earningsCsv'
+import { loadReceipt } from './receipt'
+
+const csvQuery = z.object({
+  locale: z
+    .string()
+    .regex(/^[a-z]{2,3}(-[A-Z]{2})?$/)
+    .optional()
+    .describe("The spreadsheet's, such as `en-DK`."),
+})
+
+const attach = (reply: FastifyReply, name: string, type: string, content: string | Buffer): FastifyReply =>
+  reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(content)
+
+/** These give files, so they are not in the contract. */
+export function paperRoutes(app: FastifyInstance, context: Context): void {
+  app.get<{ Params: z.output<typeof idParams> }>(
+    '/orders/:id/receipt',
+    { schema: { summary: 'Download the receipt of a completed job, as a PDF', tags: ['orders'], params: idParams } },
+    async ({ caller, params, headers }, reply) => {
+      const receipt = await loadReceipt(context, caller, params.id, pickLanguage(headers['accept-language']))
+      const { drawReceipt } = await import('./receiptPdf')
+      return attach(reply, `receipt-${receipt.number}.pdf`, 'application/pdf', await drawReceipt(receipt))
+    },
+  )
+  app.get<{ Querystring: z.output<typeof csvQuery> }>(
+    '/provider/earnings.csv',
+    { schema: { summary: 'Download every completed job, as CSV', tags: ['provider'], querystring: csvQuery } },
+    async ({ caller, query, headers }, reply) => {
+      const csv = await earningsCsv(context, caller, pickLanguage(headers['accept-language']), query.locale)
+      return attach(reply, 'earnings.csv', 'text/csv; charset=utf-8', csv)
+    },
+  )
+}
