@@ -2,6 +2,7 @@ import {
   blur,
   describePrice,
   INCLUSIONS,
+  type Inclusion,
   LIMITS,
   matches,
   type Offer,
@@ -12,7 +13,7 @@ import {
 import { v7 as uuid } from 'uuid'
 import { lockCaller } from '../accounts/users'
 import type { Caller, Context } from '../context'
-import { type Database, flag, type OrderRow, type ProfileRow } from '../infra/database/tables'
+import { type Database, flag, type OfferRow, type OrderRow, type ProfileRow } from '../infra/database/tables'
 import { createOnce } from '../infra/idempotency'
 import { fieldRefusal, found, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
@@ -41,6 +42,12 @@ async function approachTo({ db, presence, geography }: Context, caller: Caller, 
     throw new Refusal('not_found')
   return geography.eta(blur(presence.fixOf(caller.id) ?? supply.regionCenter), pickupOf(order), supply.vehicleKind)
 }
+
+/** The client's price on poorer terms is a new offer, and must not look like their own proposal. */
+const takesCounter = (countered: OfferRow, price: number, { includes = [], hourlyRate }: OfferForm): boolean =>
+  countered.counterPrice === price &&
+  (hourlyRate ?? 0) <= (countered.hourlyRate ?? 0) &&
+  (JSON.parse(countered.includes) as Inclusion[]).every((inclusion) => includes.includes(inclusion))
 
 async function placeOffer(
   tx: Transaction,
@@ -80,7 +87,7 @@ async function placeOffer(
       providerId: profile.userId,
       total: totalPrice(price, order),
       currency: order.currency,
-      isCounterPrice: flag(pending?.counterPrice === price),
+      isCounterPrice: flag(pending !== undefined && takesCounter(pending, price, form)),
       counterDeclined: 0,
       counterCount: 0,
       etaMin,

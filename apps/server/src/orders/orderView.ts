@@ -75,7 +75,7 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
   const showsPhones = isContactOpen(order, now) && (order.blockCount === 0 || order.endedAt === null)
   const dropoff = dropoffOf(order)
   return {
-    ...agreementView(order, viewer, showsPhones),
+    ...agreementView(order, viewer, showsPhones, now),
     id: order.id,
     viewer,
     version: order.version,

@@ -22,14 +22,14 @@ async function recentDeals({ db, clock }: Context, areas: string[]) {
   const inArea = (area: string) =>
     db
       .selectFrom('orders')
-      .select(['agreedPrice as price', 'clientId', 'providerId'])
+      .select(['agreedPrice as price', 'clientId', 'providerId', 'endedAt'])
       .where('priceArea', '=', area)
       .where('endedAt', '>', clock.now() - RECENT)
       .orderBy('endedAt', 'desc')
       .limit(DEALS_PER_AREA)
-      .$narrowType<{ price: number; providerId: string }>()
+      .$narrowType<{ price: number; providerId: string; endedAt: number }>()
       .execute()
-  return (await Promise.all(areas.map(inArea))).flat()
+  return (await Promise.all(areas.map(inArea))).flat().sort((a, b) => b.endedAt - a.endedAt)
 }
 
 async function postedRates({ db, geography }: Context, job: PriceGuideQuery, currency: string): Promise<number[]> {

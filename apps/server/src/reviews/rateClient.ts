@@ -1,4 +1,5 @@
 import { canEditReview, type Order } from '@cargo/domain'
+import { lockCaller } from '../accounts/users'
 import type { Caller, Context } from '../context'
 import { Refusal } from '../infra/refusal'
 import { transact } from '../infra/transaction'
@@ -8,6 +9,14 @@ import { orderView } from '../orders/orderView'
 
 export function rateClient(context: Context, caller: Caller, id: string, stars: number): Promise<Order> {
   return transact(context, async (tx) => {
+    // The client's row comes before the order, as in their own writes, or this would deadlock with their review.
+    const clientId = tx.db
+      .selectFrom('orders')
+      .select('clientId')
+      .where('id', '=', id)
+      .where('providerId', '=', caller.id)
+    await lockCaller(tx, caller)
+    await context.engine.lockRows(tx.db.selectFrom('users').select('id').where('id', 'in', clientId)).execute()
     const { order } = await lockOwnOrder(tx, caller, { id, only: 'provider' })
     if (order.status !== 'completed') throw new Refusal('wrong_status')
     const clientRatedAt = order.clientRatedAt ?? tx.now

@@ -18,12 +18,24 @@ const TRIP_BANDS_KM = [5, 15, 50, 150, 500]
 const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length
 const twoDigits = (value: number): number => Math.max(1, Math.round(Number(value.toPrecision(2))))
 
-/** Each end is the rounded mean of two or more prices, so it is nobody's own. Extremes are left out. */
+const STEPS = [10, 12, 14, 16, 18, 20, 25, 30, 35, 40, 45, 50, 60, 70, 80, 90, 100]
+
+/** The round prices at or below a value, and above it. They lie 11 to 25% apart. */
+function stepsAround(value: number): Range {
+  const unit = 10 ** (String(Math.floor(value)).length - 2)
+  const steps = STEPS.map((step) => Math.round(step * unit))
+  return {
+    low: Math.max(...steps.filter((step) => step <= value)),
+    high: Math.min(...steps.filter((step) => step > value)),
+  }
+}
+
+/** Each end is the mean of two or more prices. Extremes are left out. */
 function usualRange(prices: number[]): Range {
   const outliers = prices.length < FEWEST_DEALS ? 0 : Math.ceil(prices.length / 10)
   const usual = [...prices].sort((a, b) => a - b).slice(outliers, prices.length - outliers)
   const half = Math.ceil(usual.length / 2)
-  return { low: twoDigits(mean(usual.slice(0, half))), high: twoDigits(mean(usual.slice(-half))) }
+  return { low: mean(usual.slice(0, half)), high: mean(usual.slice(-half)) }
 }
 
 /** Counts each pair of people once, at their latest price, so that nobody can move the range by repeating a deal. */
@@ -32,11 +44,17 @@ export function rangeOfDeals(latestFirst: { price: number; clientId: string; pro
   const distinct = (side: 'clientId' | 'providerId'): number => new Set(deals.map((deal) => deal[side])).size
   const isEnough =
     deals.length >= FEWEST_DEALS && Math.min(distinct('clientId'), distinct('providerId')) >= FEWEST_PEOPLE
-  return isEnough ? usualRange(deals.map(({ price }) => price)) : null
+  if (!isEnough) return null
+  // Coarse ends: from an exact mean, a side of one deal could work out the price next to their own.
+  const { low, high } = usualRange(deals.map(({ price }) => price))
+  return { low: stepsAround(low).low, high: stepsAround(high).high }
 }
 
-export const rangeOfRates = (rates: number[]): Range | null =>
-  rates.length >= FEWEST_PEOPLE ? usualRange(rates) : null
+export function rangeOfRates(rates: number[]): Range | null {
+  if (rates.length < FEWEST_PEOPLE) return null
+  const { low, high } = usualRange(rates)
+  return { low: twoDigits(low), high: twoDigits(high) }
+}
 
 /** The straight-line length of a trip through these places. */
 export const tripKmOf = (places: Point[]): number =>
