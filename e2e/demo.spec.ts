@@ -49,6 +49,7 @@ test('a newcomer tries each role of the demo, in a browser that gives no locatio
   await provider.page.getByRole('switch', { name: 'Online' }).click()
   await provider
     .button(/, Springfield/)
+    .filter({ hasNotText: 'Assigned' })
     .first()
     .click()
   await provider.button('Offer your price').click()

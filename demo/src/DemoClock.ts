@@ -19,6 +19,11 @@ export class DemoClock implements Clock {
     this.behindMs = Math.min(this.behindMs, behindMs)
   }
 
+  /** How far this clock moves while a visitor, who does not live at its pace, is given this long. */
+  forVisitor(ms: number): number {
+    return ms * this.pace
+  }
+
   /** Ends early, without an error, on the signal. */
   sleep(ms: number, signal: AbortSignal): Promise<void> {
     return setTimeout(ms / this.pace, undefined, { signal }).catch(() => {})

@@ -54,7 +54,7 @@ async function openWorld(
   }
   const backOffice = await enrol('Demo Back Office', 'moderator')
   const town = await Town.explore(backOffice.api, centre)
-  return { clock, town, backOffice, enrol, isVisitor: (userId) => !simulated.has(userId) }
+  return { clock, town, backOffice, enrol, winners: new Set(), isVisitor: (userId) => !simulated.has(userId) }
 }
 
 /** The real server on a throw-away folder, with simulated people who use it through the public API. */

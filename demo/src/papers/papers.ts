@@ -1,4 +1,4 @@
-import { type DocumentType, type ProfileForm, translate } from '@cargo/domain'
+import { type DocumentType, type ProfileForm, translate, type VehicleKind } from '@cargo/domain'
 import sharp from 'sharp'
 import { drawPdf, type Field } from './pdf'
 import { drawCard, drawVehicle } from './pictures'
@@ -37,8 +37,11 @@ export async function drawPapers({ name, vehicleKind, plate, capacityKg, hasExpi
   return { id, licence, vehiclePhoto, registration: new Blob([registration]) }
 }
 
-/** One tiny picture for all four, for providers who are approved before anyone can look. */
-export async function drawTokenPapers(): Promise<Papers> {
-  const picture = await photograph(drawCard('DOCUMENT', '#24598f', []), 96)
-  return { id: picture, licence: picture, registration: picture, vehiclePhoto: picture }
+/** For providers who are approved before anyone can look. Clients see only the vehicle, so it stands for all four. */
+export async function drawTokenPapers(kind: VehicleKind): Promise<Papers> {
+  const vehiclePhoto = await photograph(drawVehicle(kind, 'DEMO'), 480)
+  return { id: vehiclePhoto, licence: vehiclePhoto, registration: vehiclePhoto, vehiclePhoto }
 }
+
+export const drawProof = (kind: VehicleKind, type: 'loading' | 'handover'): Promise<Blob> =>
+  photograph(drawVehicle(kind, type === 'loading' ? 'LOADING' : 'HAND-OVER'), 480)

@@ -33,7 +33,7 @@ export abstract class Talker extends Actor {
   /** Simulated people do not chat among themselves, or they would answer each other for ever. */
   protected async tellVisitor(order: Order, text: string | undefined): Promise<void> {
     const listener = order.viewer === 'client' ? order.providerId : order.clientId
-    if (!text || !listener || !this.world.isVisitor(listener)) return
+    if (!text || !order.chatOpen || !listener || !this.world.isVisitor(listener)) return
     await this.person.api.sendMessage({ params: { id: order.id }, body: { text } })
   }
 }

@@ -12,4 +12,6 @@ export interface World {
   /** Signs a new simulated person in. */
   enrol(name: string, role: Role): Promise<Person>
   isVisitor(userId: string): boolean
+  /** The visitors who have won an order since the start. */
+  winners: Set<string>
 }

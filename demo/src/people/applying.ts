@@ -15,6 +15,7 @@ export function inventProfile(town: Town, vehicleKind: VehicleKind, number: numb
     vehicleKind,
     plate: `DEMO ${Math.floor(between(1000, 10_000))}`,
     capacityKg: cycle(TRADES[vehicleKind].capacitiesKg, number),
+    limits: cycle(TRADES[vehicleKind].limits ?? [{}], number),
     shiftRate: rate('shift'),
     tripRateFrom: rate('trip'),
     regionCenter: town.centre,

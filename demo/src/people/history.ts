@@ -1,63 +1,134 @@
-import { DAY, HOUR, jobSteps, type VehicleKind } from '@cargo/domain'
+import {
+  DAY,
+  HOUR,
+  jobSteps,
+  MINUTE,
+  type Order,
+  type OrderFormInput,
+  type ReviewForm,
+  toIso,
+  type VehicleKind,
+} from '@cargo/domain'
 import { cycle } from '../chance'
-import { inventOrder } from '../town/orderForms'
-import type { Provider } from './Driver'
-import { inventReview } from './phrases'
+import { inventOrder, inventPlainOrder } from '../town/orderForms'
+import { roundPrice, termsFor } from '../town/prices'
+import type { Provider } from './Provider'
+import { inventReview, OVERCHARGED } from './phrases'
 import { type ReadyMade, VISITORS_KIND } from './ReadyMade'
 import type { Person } from './Switchboard'
 import type { World } from './World'
 
-export const HISTORY_STARTS = 14 * DAY
+export const HISTORY_STARTS = 35 * DAY
 
 /** The ready-made provider has a job on each of these days, and the ready-made client an order where a kind is named. */
 const PAST_DAYS: [ago: number, ordered?: VehicleKind][] = [
-  [12 * DAY + 2 * HOUR, 'towTruck'],
-  [9 * DAY],
-  [5 * DAY + HOUR, 'crane'],
-  [2 * DAY + 3 * HOUR, 'van'],
-  [2 * HOUR],
+  [33 * DAY],
+  [26 * DAY + 2 * HOUR, 'towTruck'],
+  [19 * DAY],
+  [18 * DAY + HOUR],
+  [12 * DAY + 3 * HOUR, 'van'],
+  [5 * DAY],
 ]
+/** The hours worked on each day of the ready-made client's excavator hire. */
+const HIRE_HOURS = [8, 9.5, 10]
+const HIRE_TASK = 1
 
-interface PastJob {
+interface Deal {
   client: Person
   provider: Person
-  kind: VehicleKind
-  task: number
+  form: OrderFormInput
 }
 
-/** A whole job, from posting to review, with no waiting. The provider has to be online. */
-async function playJob({ town }: World, { client, provider, kind, task }: PastJob): Promise<void> {
-  const order = await client.api.createOrder({ body: inventOrder(town, kind, task) })
-  const params = { id: order.id }
-  const offer = await provider.api.makeOffer({ params, body: { isClientPrice: true } })
+/** The provider has to be online. */
+async function strike({ client, provider, form }: Deal): Promise<Order> {
+  const order = await client.api.createOrder({ body: form })
+  const body = { isClientPrice: true, ...termsFor(order, 1) }
+  const offer = await provider.api.makeOffer({ params: { id: order.id }, body })
   await client.api.acceptOffer({ params: { id: offer.id } })
-  for (const status of jobSteps(order).slice(1)) await provider.api.setStatus({ params, body: { status } })
-  await client.api.saveReview({ params, body: inventReview() })
+  return order
 }
 
-/** Few jobs each, since the demo is not ready until they are done. Some providers stay new, with no rating. */
-export async function earnRating(world: World, provider: Provider, client: Person, number: number): Promise<void> {
-  for (let task = 0; task < cycle([2, 1, 3, 1, 2, 1, 0], number); task++) {
-    await playJob(world, { client, provider, kind: provider.kind, task })
+/** A whole job, from posting to review, with no waiting. */
+async function playJob(deal: Deal, review: ReviewForm = inventReview()): Promise<Order> {
+  const order = await strike(deal)
+  const params = { id: order.id }
+  for (const status of jobSteps(order).slice(1)) await deal.provider.api.setStatus({ params, body: { status } })
+  await deal.client.api.saveReview({ params, body: review })
+  return order
+}
+
+async function playRatedJob(deal: Deal): Promise<void> {
+  const { id } = await playJob(deal)
+  await deal.provider.api.rateClient({ params: { id }, body: { stars: 5 } })
+}
+
+/** One job each, since the demo is not ready until they are done. Those who haggle have a complaint too. */
+export async function earnRating({ town }: World, provider: Provider, client: Person, number: number): Promise<void> {
+  const deal = (): Deal => ({ client, provider, form: inventPlainOrder(town, provider.kind, number) })
+  await playJob(deal())
+  if (provider.habit === 'haggles') await playJob(deal(), OVERCHARGED)
+}
+
+/** Three days with overtime and a refused price change. The last day is left for a visitor to confirm. */
+async function playHire({ clock, town }: World, client: Person, provider: Person): Promise<Order> {
+  clock.catchUp(HIRE_HOURS.length * DAY)
+  const order = await strike({ client, provider, form: inventOrder(town, 'excavator', HIRE_TASK) })
+  const params = { id: order.id }
+  for (const status of ['enRoute', 'loading'] as const) await provider.api.setStatus({ params, body: { status } })
+  const body = { price: roundPrice((order.clientPrice ?? 0) * 1.3), reason: 'The clay is harder than I expected.' }
+  await client.api.refuseAmendment({ params: await provider.api.proposeAmendment({ params, body }) })
+  const began = Math.ceil(clock.now() / MINUTE) * MINUTE
+  clock.catchUp(12 * HOUR)
+  for (const [index, hours] of HIRE_HOURS.entries()) {
+    const at = (hour: number): string => toIso(began + index * DAY + hour * HOUR)
+    const day = { ...params, day: index + 1 }
+    const times = { startedAt: at(0), breaks: [{ from: at(4), to: at(5) }], endedAt: at(hours + 1) }
+    const { revision } = await provider.api.saveShift({ params: day, body: times })
+    if (day.day < HIRE_HOURS.length) await client.api.confirmShift({ params: day, body: { revision } })
   }
+  await provider.api.setStatus({ params, body: { status: 'completed' } })
+  return order
 }
 
-/** Brings the clock forward day by day. */
+/** Brings the clock forward day by day, and ends with a booking each. Gives the hire whose sheet is still open. */
 export async function giveHistory(
   world: World,
   readyMade: ReadyMade,
   fleet: Provider[],
   clients: Person[],
-): Promise<void> {
+): Promise<{ orderId: string; provider: Provider }> {
+  const { town, clock } = world
   const client = await readyMade.signIn('client')
   const provider = await readyMade.signIn('provider')
+  const firstOf = (wanted: VehicleKind): Provider =>
+    cycle(
+      fleet.filter(({ kind }) => kind === wanted),
+      0,
+    )
+  const hiring = (kind: VehicleKind): Deal => ({
+    client,
+    provider: firstOf(kind),
+    form: inventPlainOrder(town, kind, 0),
+  })
+  const working = (task: number): Deal => ({
+    client: cycle(clients, task),
+    provider,
+    form: inventPlainOrder(town, VISITORS_KIND, task),
+  })
   await provider.api.setOnline({ body: { online: true } })
   for (const [task, [ago, ordered]] of PAST_DAYS.entries()) {
-    world.clock.catchUp(ago)
-    await playJob(world, { client: cycle(clients, task), provider, kind: VISITORS_KIND, task })
-    const hired = fleet.find(({ kind }) => kind === ordered)
-    if (hired) await playJob(world, { client, provider: hired, kind: hired.kind, task })
+    clock.catchUp(ago)
+    await playRatedJob(working(task))
+    if (ordered) await playRatedJob(hiring(ordered))
   }
+  const hire = await playHire(world, client, firstOf('excavator'))
+  clock.catchUp(2 * HOUR)
+  await playRatedJob(working(PAST_DAYS.length))
+  const scheduledAt = toIso(Math.ceil(clock.now() / HOUR) * HOUR + 5 * DAY)
+  for (const deal of [hiring('crane'), working(0)]) await strike({ ...deal, form: { ...deal.form, scheduledAt } })
+  await client.api.savePlace({ body: { label: 'Warehouse', ...town.anyAddress() } })
+  await client.api.addFavourite({ body: { providerId: firstOf('van').user.id } })
   // Leaving the last session takes the provider offline.
   await Promise.all([client.api.signOut(), provider.api.signOut()])
+  return { orderId: hire.id, provider: firstOf('excavator') }
 }

@@ -5,15 +5,23 @@ import { TRADES } from '../town/trades'
 import type { Actor } from './Actor'
 import { apply, approve, inventProfile } from './applying'
 import { Customer } from './Customer'
-import { Driver, type Provider } from './Driver'
+import { Driver } from './Driver'
 import { earnRating, giveHistory } from './history'
+import type { Provider } from './Provider'
 import { type ReadyMade, VISITORS_KIND } from './ReadyMade'
 import { Recruiter } from './Recruiter'
+import type { Person } from './Switchboard'
 import type { World } from './World'
 
 const MARKUPS = [1, 1.14, 0.9, 1.25, 0.95, 1.07]
+const HABITS: Provider['habit'][] = [undefined, 'asks', 'haggles']
+/** From this one on, the providers of a kind are new, with no rating. The price guide needs five deals. */
+const FIRST_NEWCOMER: Partial<Record<VehicleKind, number>> = { lightVan: 5, van: 6, towTruck: 5 }
+const OTHER_FIRST_NEWCOMER = 3
 /** A client for each kind, and more for the ready-made provider's feed. */
 const WANTED_KINDS: VehicleKind[] = [...VEHICLE_KINDS, VISITORS_KIND, VISITORS_KIND, VISITORS_KIND]
+/** Each client's first task. Those for vans show the ready-made provider a code, a shift and a move with a stop. */
+const FIRST_TASKS = [0, 1, 0, 1, 0, 0, 0, 5, 2, 0]
 
 async function hire(world: World, kind: VehicleKind, index: number, papers: Papers): Promise<Provider> {
   const person = await world.enrol(`Demo ${translate('en', `vehicle.${kind}`)} ${index + 1}`, 'provider')
@@ -21,25 +29,32 @@ async function hire(world: World, kind: VehicleKind, index: number, papers: Pape
   await apply(person, inventProfile(world.town, kind, index, markup), papers)
   await approve(world.backOffice, person)
   await person.api.setOnline({ body: { online: true } })
-  return { ...person, kind, markup }
+  return { ...person, kind, markup, habit: HABITS[index] }
+}
+
+async function hireFleet(world: World, kind: VehicleKind, clients: Person[]): Promise<Provider[]> {
+  const papers = await drawTokenPapers(kind)
+  return Promise.all(
+    Array.from({ length: TRADES[kind].fleetSize }, async (_, index) => {
+      const provider = await hire(world, kind, index, papers)
+      if (index < (FIRST_NEWCOMER[kind] ?? OTHER_FIRST_NEWCOMER))
+        await earnRating(world, provider, cycle(clients, index), index)
+      return provider
+    }),
+  )
 }
 
 /** Signs everyone up and plays their past. It ends in the present, with vehicles on the map and orders open. */
 export async function populate(world: World, readyMade: ReadyMade): Promise<Actor[]> {
-  const papers = await drawTokenPapers()
   const clients = await Promise.all(WANTED_KINDS.map((_, index) => world.enrol(`Demo Client ${index + 1}`, 'client')))
-  const fleet = await Promise.all(
-    VEHICLE_KINDS.flatMap((kind) =>
-      Array.from({ length: TRADES[kind].fleetSize }, (_, index) => hire(world, kind, index, papers)),
-    ),
-  )
-  await Promise.all(fleet.map((provider, index) => earnRating(world, provider, cycle(clients, index), index)))
-  await giveHistory(world, readyMade, fleet, clients)
+  const fleet = (await Promise.all(VEHICLE_KINDS.map((kind) => hireFleet(world, kind, clients)))).flat()
+  const openSheet = await giveHistory(world, readyMade, fleet, clients)
   world.clock.catchUp()
 
   const drivers = fleet.map((provider, index) => new Driver(provider, world, index % 3 !== 2))
+  drivers[fleet.indexOf(openSheet.provider)]?.follow(openSheet.orderId)
   const customers = clients.map(
-    (client, index) => new Customer(client, world, cycle(WANTED_KINDS, index), 2 * index + 1),
+    (client, index) => new Customer(client, world, cycle(WANTED_KINDS, index), cycle(FIRST_TASKS, index)),
   )
   // Some first orders go to the first bidder, so that moderators soon have jobs to look at.
   await Promise.all([

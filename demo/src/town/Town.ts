@@ -38,8 +38,18 @@ export class Town {
   }
 
   /** Named from the downloaded streets, as the app does offline. */
-  anyAddress(): Place {
-    const { formatted, lat, lng } = reversePlace([this.gazetteer], this.anySpot())
+  addressAt(spot: Point): Place {
+    const { formatted, lat, lng } = reversePlace([this.gazetteer], spot)
     return { address: formatted, lat, lng }
+  }
+
+  anyAddress(): Place {
+    return this.addressAt(this.anySpot())
+  }
+
+  /** An address within a short trip of a place that `anyAddress` gave. */
+  addressNear(place: Point): Place {
+    const kmTo = rulerFrom(place)
+    return this.addressAt(oneOf([place, ...this.spots.filter((spot) => kmTo(spot) <= RADIUS_KM)]))
   }
 }

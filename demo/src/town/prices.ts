@@ -1,4 +1,13 @@
-import { distanceKm, LIMITS, type Order, type Point, type PricingMode, type VehicleKind } from '@cargo/domain'
+import {
+  distanceKm,
+  INCLUSIONS_OF_KIND,
+  LIMITS,
+  type OfferForm,
+  type Order,
+  type Point,
+  type PricingMode,
+  type VehicleKind,
+} from '@cargo/domain'
 import { between, chance } from '../chance'
 import { TRADES } from './trades'
 
@@ -41,6 +50,17 @@ export function goingRate({ vehicleKind, pricingMode, currency, pickup, dropoff 
   const km = pickup && dropoff ? distanceKm(pickup, dropoff) : 0
   const hours = pricingMode === 'shift' ? SHIFT_HOURS : 1.5 + km * HOURS_PER_KM
   return vanHour * TRADES[vehicleKind].dearness * hours
+}
+
+/** The dearer the provider, the more the price includes, and the dearest charge nothing for overtime. */
+export function termsFor(order: Order, markup: number): Pick<OfferForm, 'includes' | 'hourlyRate'> {
+  const extras = INCLUSIONS_OF_KIND[order.vehicleKind].filter((name) => name !== 'loaders')
+  const included = extras.slice(0, markup > 1.1 ? extras.length : markup < 1 ? 1 : 2)
+  const hourlyRate = roundPrice((markup * goingRate({ ...order, pricingMode: 'shift' })) / SHIFT_HOURS)
+  return {
+    includes: order.details.loaders ? [...included, 'loaders'] : included,
+    hourlyRate: markup > 1.2 ? null : hourlyRate,
+  }
 }
 
 /** Offers gather round the client's price, and pull a low one towards the going rate. */

@@ -1,0 +1,10 @@
+import type { VehicleKind } from '@cargo/domain'
+import type { Person } from './Switchboard'
+
+export interface Provider extends Person {
+  kind: VehicleKind
+  /** Their prices, where the going rate is 1. */
+  markup: number
+  /** One of each kind asks a question with each offer, and the cheapest asks for more once the job has begun. */
+  habit?: 'asks' | 'haggles'
+}
