@@ -3,6 +3,7 @@ import { en as activeJob } from '../features/activeJob/text/en'
 import { en as activeOrder } from '../features/activeOrder/text/en'
 import { en as amendments } from '../features/amendments/text/en'
 import { en as bill } from '../features/bill/text/en'
+import { en as calendar } from '../features/calendar/text/en'
 import { en as chat } from '../features/chat/text/en'
 import { en as details } from '../features/details/text/en'
 import { en as earnings } from '../features/earnings/text/en'
@@ -68,6 +69,7 @@ export const en = {
   proof,
   sharing,
   earnings,
+  calendar,
   moderation,
   safety,
   update,

@@ -3,6 +3,7 @@ import { kk as activeJob } from '../features/activeJob/text/kk'
 import { kk as activeOrder } from '../features/activeOrder/text/kk'
 import { kk as amendments } from '../features/amendments/text/kk'
 import { kk as bill } from '../features/bill/text/kk'
+import { kk as calendar } from '../features/calendar/text/kk'
 import { kk as chat } from '../features/chat/text/kk'
 import { kk as details } from '../features/details/text/kk'
 import { kk as earnings } from '../features/earnings/text/kk'
@@ -67,6 +68,7 @@ export const kk = {
   proof,
   sharing,
   earnings,
+  calendar,
   moderation,
   safety,
   update,

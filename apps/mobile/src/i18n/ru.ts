@@ -3,6 +3,7 @@ import { ru as activeJob } from '../features/activeJob/text/ru'
 import { ru as activeOrder } from '../features/activeOrder/text/ru'
 import { ru as amendments } from '../features/amendments/text/ru'
 import { ru as bill } from '../features/bill/text/ru'
+import { ru as calendar } from '../features/calendar/text/ru'
 import { ru as chat } from '../features/chat/text/ru'
 import { ru as details } from '../features/details/text/ru'
 import { ru as earnings } from '../features/earnings/text/ru'
@@ -67,6 +68,7 @@ export const ru = {
   proof,
   sharing,
   earnings,
+  calendar,
   moderation,
   safety,
   update,

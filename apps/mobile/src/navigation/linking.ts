@@ -34,6 +34,7 @@ export const linking: LinkingOptions<Routes> = {
       Application: 'applications/:userId',
       Report: 'reports/:reportId',
       Blocked: 'blocked',
+      Calendar: 'calendar',
       Bidder: 'orders/:orderId/providers/:providerId',
       Favourites: 'favourites',
       SavedPlaces: 'places',

@@ -26,6 +26,7 @@ export type Routes = {
   Application: { userId: string }
   Report: { reportId: string }
   Blocked: undefined
+  Calendar: undefined
   /** A provider who has made an offer on the order. */
   Bidder: { orderId: string; providerId: string }
   Favourites: undefined

@@ -1,6 +1,7 @@
 import { ActiveJobScreen } from '../features/activeJob/ActiveJobScreen'
 import { JobDoneScreen } from '../features/activeJob/JobDoneScreen'
 import { ActiveOrderScreen } from '../features/activeOrder/ActiveOrderScreen'
+import { CalendarScreen } from '../features/calendar/CalendarScreen'
 import { ChatScreen } from '../features/chat/ChatScreen'
 import { EarningsScreen } from '../features/earnings/EarningsScreen'
 import { FavouritesScreen } from '../features/favourites/FavouritesScreen'
@@ -45,6 +46,7 @@ export const stackScreens = {
   Application: ApplicationScreen,
   Report: ReportScreen,
   Blocked: BlockedScreen,
+  Calendar: CalendarScreen,
   Bidder: BidderScreen,
   Favourites: FavouritesScreen,
   SavedPlaces: SavedPlacesScreen,

@@ -9,6 +9,7 @@ import { ProposeChange } from '../amendments/ProposeChange'
 import { ContactButtons, OrderExit, OrderSummary, PartyCard, StatusStepper } from '../orders'
 import { ArrivalButton } from '../proof/ArrivalButton'
 import { type PhotoStage, ProofRecord } from '../proof/ProofRecord'
+import { Questions } from '../questions/Questions'
 import { ShiftSheetLink } from '../shifts/ShiftSheetLink'
 import { LocationNotice } from '../tracking/LocationNotice'
 import { useLocation } from '../tracking/useLocation'
@@ -47,6 +48,7 @@ export function ActiveJobScreen({ order }: { order: Order }): ReactElement {
           <StatusStepper order={order} />
           <PartyCard order={order} />
           <OrderSummary order={order} />
+          <Questions order={order} />
           <ChangeHistory order={order} />
           <Stack gap="sm">
             <ProposeChange order={order} />

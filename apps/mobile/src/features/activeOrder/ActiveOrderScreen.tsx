@@ -9,6 +9,7 @@ import { AnotherVehicleButton } from '../newOrder/AnotherVehicleButton'
 import { ContactButtons, OrderExit, OrderSummary, PartyCard, StatusStepper } from '../orders'
 import { HandoverCode } from '../proof/HandoverCode'
 import { ProofRecord } from '../proof/ProofRecord'
+import { Questions } from '../questions/Questions'
 import { TrackingLink } from '../sharing/TrackingLink'
 import { ShiftSheetLink } from '../shifts/ShiftSheetLink'
 import { Headline } from './Headline'
@@ -30,6 +31,7 @@ function Details({ order }: { order: Order }): ReactElement {
       <TrackingLink order={order} />
       <ProofRecord order={order} />
       <OrderSummary order={order} />
+      <Questions order={order} />
       <ChangeHistory order={order} />
       <Stack gap="sm">
         <ProposeChange order={order} />

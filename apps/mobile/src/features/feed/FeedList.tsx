@@ -113,7 +113,7 @@ export function FeedList({ profile, feed, jobs }: FeedListProps): ReactElement {
       list={list}
       header={header}
       empty={<NoOrders profile={profile} />}
-      renderItem={(order) => <FeedRow order={order} jobs={jobs} now={now} />}
+      renderItem={(order) => <FeedRow order={order} now={now} />}
     />
   )
 }

@@ -1,4 +1,4 @@
-import type { FeedOrder, Order, ProviderProfile } from '@cargo/domain'
+import type { FeedOrder, ProviderProfile } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAllPages } from '../../data/useAllPages'
@@ -10,12 +10,11 @@ import { FeedRow, useAskingPrice } from './FeedRow'
 interface FeedMapProps {
   profile: ProviderProfile
   feed: PagedItems<FeedOrder>
-  jobs: Order[]
   onUnavailable(): void
 }
 
 /** Open orders as price tags. The chosen one, at first the newest, is spelled out under the map. */
-export function FeedMap({ profile, feed, jobs, onUnavailable }: FeedMapProps): ReactElement {
+export function FeedMap({ profile, feed, onUnavailable }: FeedMapProps): ReactElement {
   const { t } = useTranslation()
   const now = useNow()
   const askingPrice = useAskingPrice()
@@ -49,7 +48,7 @@ export function FeedMap({ profile, feed, jobs, onUnavailable }: FeedMapProps): R
       </Stack>
       {chosen && (
         <Column>
-          <FeedRow order={chosen} jobs={jobs} now={now} />
+          <FeedRow order={chosen} now={now} />
         </Column>
       )}
     </Stack>

@@ -1,13 +1,15 @@
 import { type FeedOrder, type Order, totalPrice } from '@cargo/domain'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
+import HandCoins from 'lucide-react-native/icons/hand-coins'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { Badge, Row, Stack, Text } from '../../ui'
-import { clashingJob } from './useHeldJobs'
+import { DetailsLine } from '../details/DetailsLine'
+import { ClientRating } from '../review/ClientRating'
 
 /** The client's total, or an invitation to name one. */
 export function useAskingPrice(): (order: Order) => string {
@@ -21,11 +23,10 @@ export function useAskingPrice(): (order: Order) => string {
 
 interface FeedRowProps {
   order: FeedOrder
-  jobs: Order[]
   now: number
 }
 
-export function FeedRow({ order, jobs, now }: FeedRowProps): ReactElement {
+export function FeedRow({ order, now }: FeedRowProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const askingPrice = useAskingPrice()
@@ -47,6 +48,8 @@ export function FeedRow({ order, jobs, now }: FeedRowProps): ReactElement {
       <Text variant="caption" color="inkMuted" numberOfLines={2}>
         {order.description}
       </Text>
+      <DetailsLine order={order} />
+      <ClientRating order={order} />
       <Stack row wrap gap="xs" style={{ marginTop: 6 }}>
         {order.isBooking ? (
           <Badge tone="notice" icon={CalendarClock} label={format.dateTime(order.scheduledAt, order.timeZone)} />
@@ -62,7 +65,14 @@ export function FeedRow({ order, jobs, now }: FeedRowProps): ReactElement {
             label={t('feed.ownOffer', { price: format.money(myOffer.total, myOffer.currency) })}
           />
         )}
-        {clashingJob(order, jobs, now) && <Badge tone="stop" icon={CalendarX} label={t('feed.clash')} />}
+        {myOffer?.counter?.declined === false && (
+          <Badge
+            tone="signal"
+            icon={HandCoins}
+            label={t('feed.counter', { price: format.money(totalPrice(myOffer.counter.price, order), order.currency) })}
+          />
+        )}
+        {order.clashes && <Badge tone="stop" icon={CalendarX} label={t('feed.clash')} />}
         <Text variant="caption" color="inkMuted" style={{ marginLeft: 'auto' }}>
           {format.ago(order.createdAt, now)}
         </Text>

@@ -5,8 +5,12 @@ import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { Banner, Button, Plate, Section, Stack, space, Text, useNow } from '../../ui'
 import { ChangeHistory } from '../amendments/ChangeHistory'
+import { FavouriteOnJob } from '../favourites/FavouriteButton'
 import { OrderSummary, otherSide, PartyCard } from '../orders'
 import { ProofRecord } from '../proof/ProofRecord'
+import { Questions } from '../questions/Questions'
+import { ReceiptButton } from '../receipt/ReceiptButton'
+import { RateClient } from '../review/RateClient'
 import { ReviewContent } from '../review/ReviewContent'
 import { MoreButton, personOn } from '../safety'
 import { ShiftSheetLink } from '../shifts/ShiftSheetLink'
@@ -68,13 +72,17 @@ export function PastOrderDetails({ order }: { order: Order }): ReactElement {
       {order.providerId && order[otherSide(order)] ? (
         <Plate>
           <PartyCard order={order} contact />
+          <FavouriteOnJob order={order} />
         </Plate>
       ) : null}
+      <RateClient order={order} />
       <Plate>
         <OrderSummary order={order} />
       </Plate>
+      {order.bill && <Questions order={order} />}
       {order.bill && <ChangeHistory order={order} />}
       {order.bill && <ProofRecord order={order} />}
+      <ReceiptButton order={order} />
       {order.review && <ReviewPlate order={order} review={order.review} />}
       {order.status === 'completed' && (
         <Text variant="caption" color="inkMuted">

@@ -1,80 +1,80 @@
 import type { Offer, Order } from '@cargo/domain'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Heart from 'lucide-react-native/icons/heart'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
-import { Badge, Button, makeStyles, Rating, Stack, space, Text } from '../../ui'
+import { useAppNavigation } from '../../navigation/routes'
+import { Badge, Icon, makeStyles, Rating, Stack, space, Tappable, Text } from '../../ui'
 import { nameOf, PersonAvatar } from '../orders'
 import { useRouteText } from '../places'
 import { MoreButton } from '../safety'
+import { OfferButtons, OfferPrice } from './OfferDeal'
+import type { Accepting } from './useAccepting'
 
 interface OfferRowProps {
   offer: Offer
   order: Order
   now: number
+  position: number
+  isFavourite: boolean
   isCheapest: boolean
   isNearest: boolean
-  disabled: boolean
-  onAccept(): void
+  accepting: Accepting
 }
 
-export function OfferRow({
-  offer,
-  order,
-  now,
-  isCheapest,
-  isNearest,
-  disabled,
-  onAccept,
-}: OfferRowProps): ReactElement {
+export function OfferRow(props: OfferRowProps): ReactElement {
+  const { offer, order, now, position, isFavourite, isCheapest, isNearest, accepting } = props
   const { t } = useTranslation()
   const styles = useStyles()
   const format = useFormat()
   const routeText = useRouteText()
-  const { provider } = offer
+  const navigation = useAppNavigation()
+  const { provider, providerId } = offer
   const name = nameOf(provider)
-  const total = format.money(offer.total, offer.currency)
-  const isAsAsked = offer.price === order.clientPrice
+  const isAsAsked = offer.isCounterPrice || offer.price === order.clientPrice
   return (
-    <Stack role="group" aria-label={t('offers.from', { name })} pad gap="md" style={styles.row}>
+    <Stack role="group" aria-label={t('offers.from', { name })} pad gap="sm" style={styles.row}>
       <Stack row gap="md" style={styles.top}>
-        <PersonAvatar person={provider} />
-        <Stack grow>
-          <Text variant="strong" numberOfLines={3}>
-            {name}
-          </Text>
-          <Rating average={provider.ratingAvg} count={provider.ratingCount} />
-          <Text variant="caption">{routeText({ ...offer, source: offer.etaSource })}</Text>
-          <Text variant="caption" color="inkMuted">
-            {t('offers.details', {
-              capacity: format.weight(provider.capacityKg),
-              age: format.ago(offer.createdAt, now),
-            })}
-          </Text>
-        </Stack>
+        <Tappable
+          style={styles.person}
+          onPress={() => navigation.navigate('Bidder', { orderId: order.id, providerId })}
+        >
+          <PersonAvatar person={provider} />
+          <Stack grow>
+            <Text variant="strong" numberOfLines={3}>
+              {name}
+            </Text>
+            <Rating average={provider.ratingAvg} count={provider.ratingCount} />
+            <Text variant="caption">{routeText({ ...offer, source: offer.etaSource })}</Text>
+            <Text variant="caption" color="inkMuted">
+              {t('offers.details', {
+                capacity: format.weight(provider.capacityKg),
+                age: format.ago(offer.createdAt, now),
+              })}
+            </Text>
+            <Stack row>
+              <Text variant="caption" style={styles.link}>
+                {t('offers.bidder.open')}
+              </Text>
+              <Icon as={ChevronRight} size={16} />
+            </Stack>
+          </Stack>
+        </Tappable>
         <Stack style={styles.more}>
-          <MoreButton target={{ userId: offer.providerId, name }} label={t('safety.moreAbout', { name })} />
+          <MoreButton target={{ userId: providerId, name }} label={t('safety.moreAbout', { name })} />
         </Stack>
       </Stack>
-      {(isAsAsked || isCheapest || isNearest) && (
+      {(isFavourite || isAsAsked || isCheapest || isNearest) && (
         <Stack row wrap gap="xs">
+          {isFavourite && <Badge tone="notice" icon={Heart} label={t('favourites.mark')} />}
           {isAsAsked && <Badge tone="go" label={t('offers.yourPrice')} />}
           {isCheapest && <Badge label={t('offers.cheapest')} />}
           {isNearest && <Badge label={t('offers.nearest')} />}
         </Stack>
       )}
-      <Stack row wrap spread gap="sm">
-        <Stack style={styles.price}>
-          <Text variant="display">{total}</Text>
-          {order.shiftCount !== null && <Text variant="caption">{format.price(offer.price, order)}</Text>}
-        </Stack>
-        <Button
-          label={t('offers.accept')}
-          accessibilityLabel={t('offers.acceptFrom', { total, name })}
-          disabled={disabled}
-          style={styles.accept}
-          onPress={onAccept}
-        />
-      </Stack>
+      <OfferPrice offer={offer} order={order} />
+      <OfferButtons offer={offer} order={order} accepting={accepting} position={position} />
     </Stack>
   )
 }
@@ -82,7 +82,7 @@ export function OfferRow({
 const useStyles = makeStyles((colors) => ({
   row: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.rule },
   top: { alignItems: 'flex-start' },
+  person: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  link: { flexShrink: 1, fontWeight: '600', textDecorationLine: 'underline' },
   more: { margin: -space.md },
-  price: { flexGrow: 100, flexShrink: 1 },
-  accept: { flexGrow: 1, minWidth: 120 },
 }))

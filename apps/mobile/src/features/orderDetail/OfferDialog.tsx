@@ -1,17 +1,19 @@
-import { type Offer, type Order, PRICE_RANGE, type ProviderProfile, wholeNumber } from '@cargo/domain'
-import type { ReactElement } from 'react'
+import type { Offer, Order, ProviderProfile } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
 import { useFormat } from '../../i18n'
-import { Button, Chip, Dialog, FormField, Stack, Text, useSchemaForm } from '../../ui'
+import { Button, Chip, Dialog, FormField, Stack, Text } from '../../ui'
+import { PriceGuideNote } from '../priceGuide/PriceGuideNote'
 import { suggestedPrices } from './suggestedPrices'
+import { TermsFields, TermsSummary } from './TermsFields'
+import { type OwnOfferForm, ownOfferSchema } from './useOfferForm'
 import type { Offering } from './useOffering'
 
-const priceSchema = z.object({ price: wholeNumber(PRICE_RANGE) })
-
 interface OfferDialogProps {
-  visible: boolean
+  form: OwnOfferForm
+  /** What the provider came to change. */
+  about: 'price' | 'terms'
   order: Order
   profile: ProviderProfile
   pending: Offer | undefined
@@ -19,20 +21,13 @@ interface OfferDialogProps {
   onClose(): void
 }
 
-/** Stays mounted while it is closed, so that a typed price survives another look at the order. */
-export function OfferDialog({
-  visible,
-  order,
-  profile,
-  pending,
-  offer,
-  onClose,
-}: OfferDialogProps): ReactElement | null {
+export function OfferDialog({ form, about, order, profile, pending, offer, onClose }: OfferDialogProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const form = useSchemaForm(priceSchema, { defaultValues: { price: '' } })
-  const price = priceSchema.safeParse(useWatch({ control: form.control })).data?.price
-  if (!visible) return null
+  const typed = useWatch({ control: form.control })
+  const price = ownOfferSchema.shape.price.safeParse(typed.price).data
+  const rate = ownOfferSchema.shape.hourlyRate.safeParse(typed.hourlyRate)
+  const [showsTerms, setShowsTerms] = useState(about === 'terms' || !rate.success)
 
   const send = form.handleSubmit((terms) => offer.run(terms))
   const money = (amount: number): string => format.money(amount, order.currency)
@@ -48,7 +43,8 @@ export function OfferDialog({
   return (
     <Dialog title={t('orderDetail.form.title')} footer={footer} onClose={onClose}>
       <FormField
-        autoFocus
+        autoFocus={about === 'price'}
+        selectTextOnFocus
         control={form.control}
         name="price"
         keypad="number"
@@ -62,16 +58,28 @@ export function OfferDialog({
         returnKeyType="send"
         onSubmitEditing={() => send()}
       />
-      <Stack row wrap gap="sm">
-        {suggestedPrices(order, profile).map((amount) => (
-          <Chip
-            key={amount}
-            grow
-            label={money(amount)}
-            onPress={() => form.setValue('price', format.number(amount), { shouldValidate: true })}
-          />
-        ))}
-      </Stack>
+      {about === 'price' && (
+        <Stack row wrap gap="sm">
+          {suggestedPrices(order, profile).map((amount) => (
+            <Chip
+              key={amount}
+              grow
+              label={money(amount)}
+              onPress={() => form.setValue('price', format.number(amount), { shouldValidate: true })}
+            />
+          ))}
+        </Stack>
+      )}
+      <PriceGuideNote job={order} />
+      {showsTerms ? (
+        <TermsFields form={form} order={order} />
+      ) : (
+        <TermsSummary
+          terms={{ includes: typed.includes ?? [], hourlyRate: rate.data ?? null }}
+          order={order}
+          onEdit={() => setShowsTerms(true)}
+        />
+      )}
       <Text variant="caption" color="inkMuted">
         {pending ? t('orderDetail.form.replaces', { price: money(pending.price) }) : t('orderDetail.form.noFee')}
       </Text>

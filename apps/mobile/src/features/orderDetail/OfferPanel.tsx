@@ -1,5 +1,6 @@
 import type { Offer, Order, ProviderProfile } from '@cargo/domain'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
+import HandCoins from 'lucide-react-native/icons/hand-coins'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,12 +11,26 @@ import { useSettled } from '../../ui/useSettled'
 import { OnlineSwitch } from '../feed/OnlineSwitch'
 import { clashingJob, useHeldJobs } from '../feed/useHeldJobs'
 import { OfferDialog } from './OfferDialog'
+import { TermsSummary } from './TermsFields'
+import { useOfferForm } from './useOfferForm'
 import { useOffering } from './useOffering'
 
-function OfferNotice({ offer, order }: { offer: Offer; order: Order }): ReactElement | null {
+interface OfferNoticeProps {
+  offer: Offer
+  order: Order
+  /** What the client offers instead, while it waits for an answer. */
+  counterPrice: number | undefined
+}
+
+function OfferNotice({ offer, order, counterPrice }: OfferNoticeProps): ReactElement | null {
   const { t } = useTranslation()
-  const price = useFormat().price(offer.price, order)
+  const format = useFormat()
+  const price = format.price(offer.price, order)
   if (offer.status === 'accepted') return null
+  if (counterPrice !== undefined) {
+    const title = t('orderDetail.counter.title', { price: format.price(counterPrice, order) })
+    return <Banner icon={HandCoins} title={title} message={t('orderDetail.counter.message', { price })} />
+  }
   const look = offer.status === 'pending' ? ({ tone: 'go', icon: Hourglass } as const) : ({ tone: 'neutral' } as const)
   return (
     <Banner
@@ -45,11 +60,12 @@ function ClashNotice({ job }: { job: Order }): ReactElement {
 export function OfferPanel({ order, profile }: { order: Order; profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const [isPricing, setIsPricing] = useState(false)
-  const { latest, seen, offer, withdraw } = useOffering(order, () => setIsPricing(false))
+  const [editing, setEditing] = useState<'price' | 'terms' | null>(null)
+  const { latest, terms, seen, offer, withdraw, declineCounter } = useOffering(order, () => setEditing(null))
+  const form = useOfferForm(latest, terms)
   const clash = clashingJob(order, useHeldJobs(), useNow())
   const pending = latest?.status === 'pending' ? latest : undefined
-  const isBusy = offer.disabled || offer.busy || withdraw.busy
+  const isBusy = offer.disabled || offer.busy || withdraw.busy || declineCounter.busy
   const { clientPrice } = order
 
   const obstacle = clash ? (
@@ -64,19 +80,39 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
     !profile.online && <OnlineSwitch profile={profile} />
   )
 
-  // "Withdraw" appears where "Accept" was, and the other way round.
-  const isSettled = useSettled(pending?.id)
   const canAccept = clientPrice !== null && (!pending || clientPrice > pending.price)
+  const counter = !obstacle && !canAccept && pending?.counter?.declined === false ? pending.counter : undefined
+  // "Withdraw" appears where "Accept" was, and a counter-offer can come or change under the thumb.
+  const isSettled = useSettled(`${pending?.id} ${counter?.price}`)
+  const oneTap = { busy: offer.busy && !editing, disabled: isBusy || !isSettled }
+  const refusal = counter ? declineCounter : withdraw
+
+  function editTerms(): void {
+    form.setValue('price', String(clientPrice))
+    setEditing('terms')
+  }
+
   return (
     <>
-      {latest && !clash && !(seen.isStale && !pending) && <OfferNotice offer={latest} order={order} />}
+      {latest && !clash && !(seen.isStale && !pending) && (
+        <OfferNotice offer={latest} order={order} counterPrice={counter?.price} />
+      )}
       {obstacle}
       {!obstacle && canAccept && (
+        <>
+          <TermsSummary terms={terms} order={order} onEdit={editTerms} />
+          <Button
+            {...oneTap}
+            label={t('orderDetail.accept', { price: format.price(clientPrice, order) })}
+            onPress={() => offer.run({ ...terms, isClientPrice: true })}
+          />
+        </>
+      )}
+      {counter && (
         <Button
-          label={t('orderDetail.accept', { price: format.price(clientPrice, order) })}
-          busy={offer.busy && !isPricing}
-          disabled={isBusy || !isSettled}
-          onPress={() => offer.run({ isClientPrice: true })}
+          {...oneTap}
+          label={t('orderDetail.counter.take', { price: format.price(counter.price, order) })}
+          onPress={() => offer.run({ ...terms, price: counter.price })}
         />
       )}
       {(pending || !obstacle) && (
@@ -88,30 +124,33 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
               compact={Boolean(pending)}
               label={t(pending ? 'orderDetail.change' : 'orderDetail.offer')}
               disabled={isBusy}
-              onPress={() => setIsPricing(true)}
+              onPress={() => setEditing('price')}
             />
           )}
           {pending && (
             <Button
               grow
               compact
-              variant="danger"
-              label={t('orderDetail.withdraw')}
-              busy={withdraw.busy}
+              variant={counter ? 'secondary' : 'danger'}
+              label={t(counter ? 'orderDetail.counter.decline' : 'orderDetail.withdraw')}
+              busy={refusal.busy}
               disabled={isBusy || !isSettled}
-              onPress={() => withdraw.run(pending)}
+              onPress={() => refusal.run(pending)}
             />
           )}
         </Stack>
       )}
-      <OfferDialog
-        visible={isPricing && !obstacle}
-        order={order}
-        profile={profile}
-        pending={pending}
-        offer={offer}
-        onClose={() => setIsPricing(false)}
-      />
+      {editing && !obstacle && (
+        <OfferDialog
+          form={form}
+          about={editing}
+          order={order}
+          profile={profile}
+          pending={pending}
+          offer={offer}
+          onClose={() => setEditing(null)}
+        />
+      )}
     </>
   )
 }

@@ -64,14 +64,12 @@ export function ProfileScreen(): ReactElement {
             leading={<Icon as={Bookmark} />}
             onPress={() => navigation.navigate('SavedPlaces')}
           />
+          <Row
+            title={t('favourites.title')}
+            leading={<Icon as={Heart} />}
+            onPress={() => navigation.navigate('Favourites')}
+          />
         </Section>
-      )}
-      {user.activeRole === 'client' && (
-        <Row
-          title={t('favourites.title')}
-          leading={<Icon as={Heart} />}
-          onPress={() => navigation.navigate('Favourites')}
-        />
       )}
       {user.activeRole === 'provider' && (
         <Section rows title={t('profile.work')}>

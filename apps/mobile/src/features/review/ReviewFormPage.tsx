@@ -14,26 +14,29 @@ import {
   FormField,
   Plate,
   Screen,
+  Section,
+  Segmented,
   Stack,
   Stars,
   showFormErrors,
   Text,
   useSchemaForm,
 } from '../../ui'
+import { BillLines } from '../bill/BillLines'
+import { FavouriteOnJob } from '../favourites/FavouriteButton'
 import { PartyCard, putOrder } from '../orders'
 
 const VERDICTS = ['none', 'bad', 'poor', 'fair', 'good', 'excellent'] as const
 
 function AmountDue({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation()
-  const format = useFormat()
   if (order.agreedPrice === null) return null
   return (
     <Plate gap="xs">
       <Text variant="label" color="inkMuted">
         {t('review.agreed')}
       </Text>
-      <Text variant={order.shiftCount === null ? 'display' : 'figure'}>{format.price(order.agreedPrice, order)}</Text>
+      <BillLines order={order} />
       <Text variant="caption" color="inkMuted">
         {t('review.payDirectly')}
       </Text>
@@ -51,9 +54,11 @@ export function ReviewFormPage({ order }: { order: Order }): ReactElement {
     defaultValues: drafts.read<z.input<typeof reviewFormSchema>>(draftName) ?? {
       stars: review?.stars ?? 0,
       text: review?.text ?? '',
+      paidAsAgreed: review?.paidAsAgreed ?? null,
     },
   })
   const { field: stars, fieldState } = useController({ control: form.control, name: 'stars' })
+  const { field: paid } = useController({ control: form.control, name: 'paidAsAgreed' })
   // Skipping, or a killed app, loses nothing that was typed.
   useEffect(
     () => form.watch((values, { type }) => type === 'change' && drafts.write(draftName, values)).unsubscribe,
@@ -96,7 +101,22 @@ export function ReviewFormPage({ order }: { order: Order }): ReactElement {
         <Stars value={Number(stars.value)} onChange={stars.onChange} />
         <FieldError message={fieldState.error && t('review.chooseStars')} />
       </Stack>
+      <Section title={t('review.paid.question')}>
+        <Segmented
+          label={t('review.paid.question')}
+          value={paid.value}
+          options={[
+            { value: true, label: t('review.paid.yes') },
+            { value: false, label: t('review.paid.no') },
+          ]}
+          onChange={paid.onChange}
+        />
+        <Text variant="caption" color="inkMuted">
+          {t('review.paid.hint')}
+        </Text>
+      </Section>
       <FormField control={form.control} name="text" multiline label={t('review.text')} hint={hint} />
+      <FavouriteOnJob order={order} />
     </Screen>
   )
 }

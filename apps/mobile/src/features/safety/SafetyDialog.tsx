@@ -21,8 +21,9 @@ function Steps({ target }: { target: SafetyTarget }): ReactElement {
   const [step, setStep] = useState<Step>('menu')
   const isBlocked = useHasBlocked(target.userId)
   const report = useReportForm(() => setStep('sent'))
-  const block = useAction(async () => {
-    await api.blockUser({ body: { userId: target.userId } })
+  const canBlock = target.userId !== null && !isBlocked
+  const block = useAction(async (userId: string) => {
+    await api.blockUser({ body: { userId } })
     close()
     showToast({ kind: 'done', title: t('safety.block.done') })
   })
@@ -52,12 +53,12 @@ function Steps({ target }: { target: SafetyTarget }): ReactElement {
       children: (
         <>
           <Banner tone="go" message={t('safety.report.sentMessage')} />
-          {!isBlocked && <Text>{t('safety.report.blockToo')}</Text>}
+          {canBlock && <Text>{t('safety.report.blockToo')}</Text>}
         </>
       ),
       footer: (
         <>
-          {!isBlocked && <Button compact variant="danger" label={t('safety.block.action')} onPress={askToBlock} />}
+          {canBlock && <Button compact variant="danger" label={t('safety.block.action')} onPress={askToBlock} />}
           <Button label={t('common.done')} onPress={close} />
         </>
       ),
@@ -79,7 +80,7 @@ function Steps({ target }: { target: SafetyTarget }): ReactElement {
             label={t('safety.block.confirm')}
             busy={block.busy}
             disabled={block.disabled}
-            onPress={block.run}
+            onPress={() => target.userId && block.run(target.userId)}
           />
           <Button variant="quiet" label={t('common.cancel')} onPress={close} />
         </>

@@ -37,29 +37,38 @@ export function SafetyMenu({ target, isBlocked, onReport, onBlock, onClose }: Sa
           onPress={() => onReport(content)}
         />
       )}
-      <Row
-        title={t('safety.report.action.user')}
-        leading={<Icon as={content ? UserRound : Flag} />}
-        onPress={() => onReport({ subject: 'user', subjectId: userId })}
-      />
-      {chatOrderId && (
-        <Row
-          title={t('safety.report.findMessage')}
-          subtitle={t('safety.report.findMessageHint')}
-          leading={<Icon as={MessageSquareWarning} />}
-          onPress={() => openChat(chatOrderId)}
-        />
-      )}
-      {isBlocked ? (
-        <Row
-          title={t('safety.unblock.action')}
-          leading={<Icon as={Ban} />}
-          trailing={null}
-          disabled={unblock.disabled || unblock.busy}
-          onPress={async () => (await unblock.run(userId)) && onClose()}
-        />
-      ) : (
-        <Row title={t('safety.block.action')} color="stop" leading={<Icon as={Ban} color="stop" />} onPress={onBlock} />
+      {userId !== null && (
+        <>
+          <Row
+            title={t('safety.report.action.user')}
+            leading={<Icon as={content ? UserRound : Flag} />}
+            onPress={() => onReport({ subject: 'user', subjectId: userId })}
+          />
+          {chatOrderId && (
+            <Row
+              title={t('safety.report.findMessage')}
+              subtitle={t('safety.report.findMessageHint')}
+              leading={<Icon as={MessageSquareWarning} />}
+              onPress={() => openChat(chatOrderId)}
+            />
+          )}
+          {isBlocked ? (
+            <Row
+              title={t('safety.unblock.action')}
+              leading={<Icon as={Ban} />}
+              trailing={null}
+              disabled={unblock.disabled || unblock.busy}
+              onPress={async () => (await unblock.run(userId)) && onClose()}
+            />
+          ) : (
+            <Row
+              title={t('safety.block.action')}
+              color="stop"
+              leading={<Icon as={Ban} color="stop" />}
+              onPress={onBlock}
+            />
+          )}
+        </>
       )}
     </Stack>
   )

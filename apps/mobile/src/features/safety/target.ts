@@ -8,7 +8,8 @@ export type Reportable = Pick<ReportForm, 'subject' | 'subjectId'>
 
 /** Someone who can be reported or blocked, where they were met. */
 export interface SafetyTarget {
-  userId: string
+  /** Null for an author who is not named, whose words alone can be reported. */
+  userId: string | null
   name: string
   /** What of theirs can be reported here, besides the person. */
   content?: Reportable
@@ -21,7 +22,7 @@ export const openTarget = createStore<SafetyTarget | null>(null)
 whileSignedIn(() => () => openTarget.set(null))
 
 /** The other side of an order. Null while there is none, and once their account is deleted. */
-export function personOn(order: Order): SafetyTarget | null {
+export function personOn(order: Order): (SafetyTarget & { userId: string }) | null {
   const side = otherSide(order)
   const userId = order[`${side}Id`]
   const party = order[side]

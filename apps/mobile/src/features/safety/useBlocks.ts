@@ -9,7 +9,7 @@ export const useBlocks = (): Paged<Page<Block>> =>
   usePaged(['blocks'], (cursor) => api.listBlocks({ query: { cursor } }))
 
 /** Whether this user blocked that one. A block from the other side is never revealed. */
-export const useHasBlocked = (userId: string | undefined): boolean =>
+export const useHasBlocked = (userId: string | null | undefined): boolean =>
   useAllPages(useBlocks()).some((block) => block.userId === userId)
 
 export function useUnblock(): WriteAction<[userId: string]> {

@@ -49,4 +49,5 @@ export const en = {
   to: 'To {{address}}',
   ownOffer: 'Your offer: {{price}}',
   clash: 'Clashes with your job',
+  counter: 'Counter-offer: {{price}}',
 } as const

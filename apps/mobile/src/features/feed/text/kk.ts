@@ -43,4 +43,5 @@ export const kk = {
   to: 'Қайда: {{address}}',
   ownOffer: 'Ұсынысыңыз: {{price}}',
   clash: 'Бұл уақыт бос емес',
+  counter: 'Қарсы баға: {{price}}',
 } as const

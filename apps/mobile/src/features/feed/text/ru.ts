@@ -47,4 +47,5 @@ export const ru = {
   to: 'Куда: {{address}}',
   ownOffer: 'Ваша цена: {{price}}',
   clash: 'Это время занято',
+  counter: 'Встречная цена: {{price}}',
 } as const

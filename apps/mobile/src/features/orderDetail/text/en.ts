@@ -12,6 +12,9 @@ export const en = {
     trip: 'Your price for the trip',
     shift: 'Your price per shift',
     clientPrice: 'The client offers {{price}}',
+    includes: 'What the price includes',
+    hourlyRate: 'Hourly rate (optional)',
+    hourlyRateHint: 'For overtime and waiting. Left empty, they cost nothing extra.',
     total: 'You collect',
     noFee: 'The client pays you directly. There is no fee.',
     replaces: 'This replaces your offer of {{price}}.',
@@ -33,5 +36,11 @@ export const en = {
     now: 'Finish your job at {{address}} before you take another for that time.',
     booked: 'You are booked at {{address}}: {{time}}.',
     action: 'Open that job',
+  },
+  counter: {
+    title: 'Counter-offer: {{price}}',
+    message: 'You asked {{price}}. Taking it keeps your inclusions and hourly rate.',
+    take: 'Take {{price}}',
+    decline: 'Keep my price',
   },
 } as const

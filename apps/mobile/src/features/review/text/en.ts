@@ -15,4 +15,18 @@ export const en = {
   sent: 'Thank you. Your review is saved.',
   notYet: 'Nothing to review',
   notYetHint: 'A client can review an order once it is completed.',
+  paid: {
+    question: 'Did you pay what was agreed?',
+    hint: 'Changes and overtime that you confirmed count as agreed.',
+    yes: 'Yes',
+    no: 'No',
+    kept: 'Paid what was agreed',
+    broken: 'The agreed price was not kept',
+  },
+  client: {
+    ask: 'How was the client?',
+    given: 'Your rating of the client',
+    hint: 'Other providers see the average. The client does not see your rating.',
+    saved: 'Saved. Tap a star to change it.',
+  },
 } as const

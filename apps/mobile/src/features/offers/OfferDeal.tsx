@@ -1,0 +1,77 @@
+import type { Offer, Order } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../i18n'
+import { Banner, Button, Stack, Text } from '../../ui'
+import { useSettled } from '../../ui/useSettled'
+import { nameOf } from '../orders'
+import { CounterDialog } from './CounterDialog'
+import { OfferTerms } from './OfferTerms'
+import { PriceKept } from './PriceKept'
+import type { Accepting } from './useAccepting'
+
+interface DealProps {
+  offer: Offer
+  order: Order
+}
+
+/** The total, and all that says whether it will hold. */
+export function OfferPrice({ offer, order }: DealProps): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { counter } = offer
+  return (
+    <Stack gap="xs">
+      <Text variant="display">{format.money(offer.total, offer.currency)}</Text>
+      {order.shiftCount !== null && <Text variant="caption">{format.price(offer.price, order)}</Text>}
+      <OfferTerms terms={offer} />
+      <PriceKept score={offer.provider.priceKept} />
+      {counter && (
+        <Banner
+          tone={counter.declined ? 'neutral' : 'notice'}
+          message={t(counter.declined ? 'offers.counter.declined' : 'offers.counter.waiting', {
+            price: format.price(counter.price, order),
+          })}
+        />
+      )}
+    </Stack>
+  )
+}
+
+interface OfferButtonsProps extends DealProps {
+  accepting: Accepting
+  /** Its place in a list. */
+  position?: number
+}
+
+export function OfferButtons({ offer, order, accepting, position }: OfferButtonsProps): ReactElement {
+  const { t } = useTranslation()
+  const total = useFormat().money(offer.total, offer.currency)
+  const [isCountering, setCountering] = useState(false)
+  // A row that slid into another's place, or changed its price, is not what the thumb was aiming at.
+  const isSettled = useSettled(`${offer.id} ${position}`)
+  const name = nameOf(offer.provider)
+  return (
+    <Stack row wrap gap="sm" style={{ alignItems: 'stretch' }}>
+      {offer.countersLeft > 0 && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('offers.counter.open')}
+          accessibilityLabel={t('offers.counter.openFor', { name })}
+          disabled={accepting.disabled}
+          style={{ flexGrow: 1 }}
+          onPress={() => setCountering(true)}
+        />
+      )}
+      <Button
+        label={t('offers.accept')}
+        accessibilityLabel={t('offers.acceptFrom', { total, name })}
+        disabled={accepting.disabled || !isSettled}
+        style={{ flexGrow: 3 }}
+        onPress={() => accepting.ask(offer)}
+      />
+      {isCountering && <CounterDialog offer={offer} order={order} onClose={() => setCountering(false)} />}
+    </Stack>
+  )
+}
