@@ -62,6 +62,7 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
         <Stack.Screen name="Tabs">{() => <RoleTabs role={activeRole} />}</Stack.Screen>
         <Stack.Screen name="Order" component={OrderRoute} />
         <Stack.Screen name="Chat" component={stackScreens.Chat} />
+        <Stack.Screen name="Shifts" component={stackScreens.Shifts} />
         <Stack.Screen name="History" component={stackScreens.History} />
         <Stack.Screen name="Review" component={stackScreens.Review} />
         <Stack.Screen name="NewOrder" component={stackScreens.NewOrder} />

@@ -26,6 +26,7 @@ interface SheetProps {
   /** The place to drag by. Always in view, unless text is large. */
   header?: ReactNode
   footer?: ReactNode
+  /** Where it starts, and where it moves when this changes. */
   initial?: Stop
   /** Turn it off when the child is a list. A scrolling sheet grows no taller than what it holds. */
   scroll?: boolean
@@ -62,6 +63,7 @@ export function Sheet({
   const headerScrolls = useLargeText() && scroll
   const insets = useSafeAreaInsets()
   const [stop, setStop] = useState(initial)
+  useEffect(() => setStop(initial), [initial])
   const [room, setRoom] = useState(0)
   const [head, setHead] = useState(0)
   const [foot, setFoot] = useState(0)

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { MapView, RecentreButton, useMapAvailability } from '../../platform/map'
 import { Column, HazardStripe, Screen, Sheet, type SheetCover, space } from '../../ui'
 import { useBillText } from '../bill/useBillText'
+import { otherSide } from '../orders'
 import { MoreButton, targetOn } from '../safety'
 import { JobLayer } from './JobLayer'
 
@@ -28,6 +29,9 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
     subtitle: bill?.line,
     actions: <MoreButton inHeader target={targetOn(order)} />,
   }
+  // The map gives way to a question, and has little to show while a hired machine works.
+  const needsRoom =
+    order.amendmentFrom === otherSide(order) || (order.shiftCount !== null && order.status === 'loading')
   const stripe = isUnderWay(order.status) && <HazardStripe />
 
   if (!map.available) {
@@ -49,7 +53,7 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
           <JobLayer order={order} recentrings={recentrings} />
         </MapView>
         <RecentreButton above={cover.bottom} onPress={() => setRecentrings(recentrings + 1)} />
-        <Sheet header={headline} footer={footer} onCover={setCover}>
+        <Sheet initial={needsRoom ? 'full' : 'half'} header={headline} footer={footer} onCover={setCover}>
           {children}
         </Sheet>
       </View>

@@ -1,7 +1,5 @@
 import { isOnBreak, type Order, type Punch, punch, type Shift } from '@cargo/domain'
-import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
-import Square from 'lucide-react-native/icons/square'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { serverNow, useAction } from '../../data'
@@ -9,8 +7,6 @@ import { api } from '../../session'
 import { Button, GLOVE_TARGET, Stack } from '../../ui'
 import { useSettled } from '../../ui/useSettled'
 import { putShift } from './useShifts'
-
-const ICONS = { start: Play, break: Pause, resume: Play, end: Square }
 
 interface ShiftClockProps {
   order: Order
@@ -38,7 +34,7 @@ export function ShiftClock({ order, day, shift }: ShiftClockProps): ReactElement
           key={action}
           grow
           variant={action === main ? 'primary' : 'secondary'}
-          icon={ICONS[action]}
+          icon={action === 'start' ? Play : undefined}
           label={t(`shifts.clock.${action}`, { day })}
           disabled={press.disabled || press.busy || !isSettled}
           style={{ minHeight: GLOVE_TARGET }}

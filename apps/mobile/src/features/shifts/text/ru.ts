@@ -7,7 +7,7 @@ export const ru = {
   clock: {
     start: 'Начать смену {{day}}',
     break: 'Перерыв',
-    resume: 'Дальше',
+    resume: 'Работаю',
     end: 'Конец смены',
   },
   status: {
