@@ -63,7 +63,7 @@ function billLines(order: Order, bill: Bill, amendments: Amendment[], { t, money
   const terms = [
     firstPrice !== price && t('paper.firstPrice', { price: money(firstPrice) }),
     order.includes.length > 0 &&
-      t('paper.includes', { list: order.includes.map((name) => t(`inclusion.${name}`)).join(', ') }),
+      t('paper.includes', { list: order.includes.map((name) => t(`inclusion.${name}`).toLowerCase()).join(', ') }),
   ]
   return [
     {

@@ -18,9 +18,8 @@ const MASTHEAD = 96
 const STRIPE = 7
 const LABEL_WIDTH = 128
 const VALUE_WIDTH = 104
-const PADDING = 5
-/** A heading never ends a page. */
-const ROOM_UNDER_HEADING = 150
+const PADDING = 4
+const HEADING_HEIGHT = 18
 
 const STYLES = {
   title: [BOLD, 28, '#FFFFFF'],
@@ -82,31 +81,31 @@ function drawMasthead(pdf: Pdf, { title, number, date }: Receipt): void {
   pdf.y = MASTHEAD + STRIPE
 }
 
-function drawLine(pdf: Pdf, { label, text, note = '', value = '' }: Line): void {
+/** A line's cells, each with its distance from the line's top. */
+function layOut(pdf: Pdf, { label, text, note = '', value = '' }: Line): { cells: [Cell, number][]; height: number } {
   const middle = { left: LABEL_WIDTH, width: WIDTH - LABEL_WIDTH - (value ? VALUE_WIDTH : 0) }
-  const name: Cell = { style: 'label', text: label, width: LABEL_WIDTH - PADDING }
   const body: Cell = { ...middle, style: 'text', text }
-  const small: Cell = { ...middle, style: 'note', text: note }
-  const bodyHeight = heightOf(pdf, body)
-  const height = Math.max(heightOf(pdf, name), bodyHeight + heightOf(pdf, small)) + 2 * PADDING
-  const top = makeRoom(pdf, height)
-  write(pdf, name, top + PADDING)
-  write(pdf, body, top + PADDING)
-  write(pdf, small, top + PADDING + bodyHeight)
-  write(
-    pdf,
-    { style: 'value', text: value, left: WIDTH - VALUE_WIDTH, width: VALUE_WIDTH, align: 'right' },
-    top + PADDING,
-  )
-  ruleAt(pdf, top + height, RULE, 0.5)
+  const cells: [Cell, number][] = [
+    [{ style: 'label', text: label, width: LABEL_WIDTH - PADDING }, PADDING],
+    [body, PADDING],
+    [{ ...middle, style: 'note', text: note }, PADDING + heightOf(pdf, body)],
+    [{ style: 'value', text: value, left: WIDTH - VALUE_WIDTH, width: VALUE_WIDTH, align: 'right' }, PADDING],
+  ]
+  return { cells, height: Math.max(...cells.map(([cell, drop]) => drop + heightOf(pdf, cell))) + PADDING }
 }
 
 function drawSection(pdf: Pdf, { title, lines }: Receipt['sections'][number]): void {
-  pdf.y += 22
-  const top = makeRoom(pdf, ROOM_UNDER_HEADING)
-  write(pdf, { style: 'heading', text: title.toUpperCase() }, top)
-  ruleAt(pdf, top + 18, INK, 1.5)
-  for (const line of lines) drawLine(pdf, line)
+  const rows = lines.map((line) => layOut(pdf, line))
+  pdf.y += 18
+  // A heading never ends a page.
+  const start = makeRoom(pdf, HEADING_HEIGHT + (rows[0]?.height ?? 0))
+  write(pdf, { style: 'heading', text: title.toUpperCase() }, start)
+  ruleAt(pdf, start + HEADING_HEIGHT, INK, 1.5)
+  for (const { cells, height } of rows) {
+    const top = makeRoom(pdf, height)
+    for (const [cell, drop] of cells) write(pdf, cell, top + drop)
+    ruleAt(pdf, top + height, RULE, 0.5)
+  }
 }
 
 function drawTotal(pdf: Pdf, { label, value }: Receipt['bill']['total']): void {

@@ -165,12 +165,12 @@ export const en = {
     gone: 'The job is over, or the sender turned the link off. If you are still waiting, ask them for a new one.',
   },
   inclusion: {
-    fuel: 'fuel',
-    travel: 'travel to the site',
-    loaders: 'loaders',
-    packing: 'packing',
-    rigger: 'rigger',
-    waiting: 'waiting',
+    fuel: 'Fuel',
+    travel: 'Travel to the site',
+    loaders: 'Loaders',
+    packing: 'Packing',
+    rigger: 'Rigger',
+    waiting: '30 minutes of waiting',
   },
   paper: {
     save: 'Save receipt (PDF)',

@@ -58,7 +58,7 @@ function Chart({ series: { currency, weeks }, thisWeek }: { series: WeeklySeries
         <Stack row wrap spread aria-hidden>
           {[...weeks.slice(0, 1), ...weeks.slice(-1)].map(({ weekStart }) => (
             <Text key={weekStart} variant="caption" color="inkMuted">
-              {weekStart === thisWeek ? t('earnings.thisWeek') : dayOf(weekStart)}
+              {dayOf(weekStart)}
             </Text>
           ))}
         </Stack>

@@ -14,7 +14,7 @@ export function useTermsText(): (terms: Priced) => { included: string | null; ex
   const { t } = useTranslation()
   const format = useFormat()
   return ({ includes, hourlyRate, currency }) => {
-    const list = includes.map((name) => t(`offers.inclusion.${name}`).toLowerCase()).join(', ')
+    const list = includes.map((name) => t(`inclusion.${name}`).toLowerCase()).join(', ')
     return {
       included: list ? t('offers.includes', { list }) : null,
       extraTime:

@@ -46,7 +46,7 @@ export function TermsFields({ form, order }: { form: OwnOfferForm; order: Order 
               key={name}
               multiple
               grow
-              label={t(`offers.inclusion.${name}`)}
+              label={t(`inclusion.${name}`)}
               selected={chosen.includes(name)}
               onPress={() =>
                 field.onChange(chosen.includes(name) ? chosen.filter((other) => other !== name) : [...chosen, name])

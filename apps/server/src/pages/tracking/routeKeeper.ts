@@ -12,11 +12,15 @@ interface Leg {
 }
 
 interface Kept {
-  route: Promise<Route>
+  asked: Promise<Route>
   at: number
+  route?: Route
   /** Off the line, the last figures are closer to the truth than the whole route's. */
   left?: Route
 }
+
+const isOnRoad = ({ route }: Kept, position: Point): boolean =>
+  route !== undefined && remainingRoute(route, position)?.source === 'road'
 
 export type RouteKeeper = (leg: Leg) => Promise<Route>
 
@@ -26,19 +30,12 @@ export function createRouteKeeper({ geography, clock }: Pick<Context, 'geography
   return async ({ id, vehicleKind, from, to }) => {
     const key = [id, to.lat, to.lng].join()
     let kept = routes.get(key)
-    if (!kept || (kept.at + MINUTE <= clock.now() && !(await isFollowed(kept, from)) && routes.get(key) === kept)) {
-      routes.set(key, { route: geography.eta(from, to, vehicleKind), at: clock.now() })
+    if (!kept || (kept.at + MINUTE <= clock.now() && !isOnRoad(kept, from))) {
+      kept = { asked: geography.eta(from, to, vehicleKind), at: clock.now() }
+      routes.set(key, kept)
     }
-    kept = routes.get(key) as Kept
-    const route = await kept.route
-    kept.left = remainingRoute(route, from) ?? kept.left ?? route
+    kept.route = await kept.asked
+    kept.left = remainingRoute(kept.route, from) ?? kept.left ?? kept.route
     return kept.left
   }
-}
-
-async function isFollowed({ route }: Kept, position: Point): Promise<boolean> {
-  return route.then(
-    (found) => remainingRoute(found, position)?.source === 'road',
-    () => false,
-  )
 }

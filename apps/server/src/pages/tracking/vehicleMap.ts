@@ -26,5 +26,5 @@ export async function vehicleMap(geography: Geography, at: Point, language: Lang
     return html`<div class="below"><b>${translate(language, 'trackingPage.city', { city: geography.localityAt(at).city })}</b>${link}</div>`
   }
   return html`<div class="map" role="img" aria-label="${translate(language, 'trackingPage.map')}">${pictures}<i${isStale && html` class="stale"`}></i></div>
-<div class="below">${link}<a class="credit" lang="en" rel="noreferrer" href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a></div>`
+<a class="credit" lang="en" rel="noreferrer" href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a><div class="below">${link}</div>`
 }
