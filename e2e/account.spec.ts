@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@cargo/domain'
-import { photo } from '@cargo/server/testing'
+import { photo, send } from '@cargo/server/testing'
 import { expect, test } from './support'
 
 async function askForCode(phone, typedNumber) {
@@ -110,14 +110,16 @@ test('a sign-out made without signal ends the session once the signal returns', 
   const client = await market.client()
   const phone = await phoneOf(client, { path: 'profile' })
   await expect(phone.button('Sign out')).toBeVisible()
+  const token = await phone.page.evaluate(() => JSON.parse(localStorage.tokens).sessionToken)
+  const answer = async () => (await send(`${market.url}/me`, { token })).status
   await phone.goOffline()
   await phone.button('Sign out').click()
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
   await expect(phone.field('Phone number')).toBeVisible()
-  expect((await client.send('GET', '/me')).status).toBe(200)
+  expect(await answer()).toBe(200)
 
   await phone.goOnline()
-  await expect.poll(async () => (await client.send('GET', '/me')).status).toBe(401)
+  await expect.poll(answer).toBe(401)
 })
 
 test('the profile saves a name, a photo and settings, and switches role', async ({ market, phoneOf }) => {
