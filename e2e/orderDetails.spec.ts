@@ -27,6 +27,7 @@ test('an edit, its draft and a repeat keep the stops, the answers and the code',
   await expect(phone.field(/^Your price/)).toHaveValue('25000')
   await phone.button('Move stop 2 up').click()
   await phone.button('Loaders: more').click()
+  await phone.button('Add weight or photos').click()
   await phone.page.getByRole('switch', { name: 'Hand-over code' }).click()
   await phone.page.reload()
   await expect(phone.button('Stop 1: The depot')).toBeVisible()
@@ -64,7 +65,7 @@ test('a provider’s limits keep away a lift that is too high, and rates give a 
   await expect(phone.text(/^Usually/)).toHaveCount(0)
   await choice(phone, 'Crane').click()
   await expect(phone.text('Usually ₸90,000 – ₸110,000 a shift')).toBeVisible()
-  await expect(phone.text('From the rates that providers here post')).toBeVisible()
+  await expect(phone.text('From local providers’ posted rates')).toBeVisible()
 
   await phone.field('Cargo or job').fill('Lift six roof slabs')
   await phone.button('Load, height, reach').click()

@@ -54,18 +54,22 @@ export function StopBox(props: StopBoxProps): ReactElement {
       clear={{ label: t('newOrder.stop.remove', { number }), onPress: onRemove }}
       onPress={onRelocate}
     >
+      {!isOpen && summary !== '' && (
+        <Text variant="caption" style={{ paddingHorizontal: space.md, paddingBottom: space.sm }}>
+          {summary}
+        </Text>
+      )}
       <Rule />
       <Stack row>
         <Tappable
           label={t('newOrder.stop.contactOf', { number })}
-          accessibilityHint={summary}
           aria-expanded={isOpen}
           style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingLeft: space.md }}
           onPress={() => onToggle()}
         >
           <Icon as={isOpen ? ChevronUp : UserRoundPen} size={22} color="inkMuted" />
-          <Text variant="caption" color={summary && !isOpen ? 'ink' : 'inkMuted'} style={{ flex: 1 }}>
-            {(!isOpen && summary) || t('newOrder.stop.contact')}
+          <Text variant="caption" color="inkMuted" style={{ flex: 1 }}>
+            {t('newOrder.stop.contact')}
           </Text>
         </Tappable>
         {count > 1 && (
@@ -92,6 +96,7 @@ export function StopBox(props: StopBoxProps): ReactElement {
           <TextField
             {...field('note')}
             placeholder={t('newOrder.stop.noteExample')}
+            hint={t('newOrder.stop.noteHint')}
             multiline
             style={{ minHeight: 56 }}
           />

@@ -16,6 +16,8 @@ import { useProviderProfile } from '../verification/useProviderProfile'
 import { OfferPanel } from './OfferPanel'
 
 const MAP_HEIGHT = 168
+/** More pins need more room between them. */
+const MAP_HEIGHT_WITH_STOPS = 248
 
 function Leg({ label, route }: { label: string; route: Route | null }): ReactElement {
   const routeText = useRouteText()
@@ -42,7 +44,7 @@ function Journey({ order, lastKnown }: { order: Order; lastKnown: Point | null }
     <>
       {map.available && (
         // A picture, so that a drag across it scrolls the page.
-        <View style={{ height: MAP_HEIGHT, pointerEvents: 'none' }}>
+        <View style={{ height: order.stops.length > 0 ? MAP_HEIGHT_WITH_STOPS : MAP_HEIGHT, pointerEvents: 'none' }}>
           <MapView label={t('orderDetail.map')} center={pickup} onUnavailable={map.onUnavailable}>
             <MapFrame id={`${order.revision} ${points.length}`} points={points} />
             {approach && <MapLine points={approach.line} dashed={trip !== null || approach.source === 'estimate'} />}

@@ -3,11 +3,10 @@ import Bookmark from 'lucide-react-native/icons/bookmark'
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus'
 import Clock from 'lucide-react-native/icons/clock'
 import Pencil from 'lucide-react-native/icons/pencil'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '../../ui'
 import { PlaceRow } from '../savedPlaces/PlaceRow'
-import { SavePlaceDialog } from '../savedPlaces/SavePlaceDialog'
 import { useSavedPlaces } from '../savedPlaces/useSavedPlaces'
 import { recentPlaces } from './recentPlaces'
 
@@ -16,20 +15,20 @@ interface KnownPlacesProps {
   current: Place | null
   onPick(place: Place): void
   onAdjust(place: Place): void
+  onSave(place: Place): void
 }
 
 /** Saved places first, then the chosen and recent ones, which can be saved. Typing leaves the saved ones of that name. */
-export function KnownPlaces({ typed, current, onPick, onAdjust }: KnownPlacesProps): ReactElement {
+export function KnownPlaces({ typed, current, onPick, onAdjust, onSave }: KnownPlacesProps): ReactElement {
   const { t } = useTranslation()
   const saved = useSavedPlaces().items
-  const [saving, setSaving] = useState<Place | null>(null)
   const isNew = (place: Place): boolean => !saved.some(({ address }) => address === place.address)
   const recent = typed ? [] : recentPlaces().filter((place) => place.address !== current?.address && isNew(place))
   const saveButton = (place: Place): ReactElement => (
     <IconButton
       icon={BookmarkPlus}
       label={t('savedPlaces.saveNamed', { address: place.address })}
-      onPress={() => setSaving(place)}
+      onPress={() => onSave(place)}
     />
   )
   return (
@@ -64,7 +63,6 @@ export function KnownPlaces({ typed, current, onPick, onAdjust }: KnownPlacesPro
           onPress={() => onPick(place)}
         />
       ))}
-      {saving && <SavePlaceDialog place={saving} onClose={() => setSaving(null)} />}
     </>
   )
 }

@@ -2,6 +2,7 @@ import type { Place, Point } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { type PinKind, useMapAvailability } from '../../platform/map'
 import { Overlay } from '../../ui'
+import { SavePlacePage } from '../savedPlaces/SavePlacePage'
 import { PlaceSearch } from './PlaceSearch'
 import { rememberPlace } from './recentPlaces'
 import { SpotPage } from './SpotPage'
@@ -24,6 +25,7 @@ function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }
   const map = useMapAvailability()
   const [text, setText] = useState('')
   const [spot, setSpot] = useState<Spot | null>(null)
+  const [saving, setSaving] = useState<Place | null>(null)
 
   function pick({ address, lat, lng }: Place): void {
     rememberPlace({ address, lat, lng })
@@ -31,10 +33,15 @@ function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }
     onClose()
   }
 
-  const backToSearch = (): void => setSpot(null)
+  function backToSearch(): void {
+    setSpot(null)
+    setSaving(null)
+  }
   return (
-    <Overlay title={title} onBack={spot ? backToSearch : onClose}>
-      {spot ? (
+    <Overlay title={title} onBack={spot || saving ? backToSearch : onClose}>
+      {saving ? (
+        <SavePlacePage place={saving} onClose={backToSearch} />
+      ) : spot ? (
         <SpotPage title={title} start={spot} pin={pin} pickup={pickup} map={map} onPick={pick} onBack={backToSearch} />
       ) : (
         <PlaceSearch
@@ -45,6 +52,7 @@ function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }
           hasMap={map.available}
           onChangeText={setText}
           onPick={pick}
+          onSave={setSaving}
           onRefine={setSpot}
           onClose={onClose}
         />

@@ -23,12 +23,21 @@ interface PlaceSearchProps {
   onPick(place: Place): void
   /** The place needs its pin or its wording checked first. */
   onRefine(spot: Spot): void
+  onSave(place: Place): void
   onClose(): void
 }
 
 const SHORTCUT = { compact: true, variant: 'secondary', style: { flexGrow: 1, flexBasis: 140 } } as const
 
-export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }: PlaceSearchProps): ReactElement {
+export function PlaceSearch({
+  near,
+  current,
+  hasMap,
+  onPick,
+  onRefine,
+  onSave,
+  ...page
+}: PlaceSearchProps): ReactElement {
   const { t } = useTranslation()
   const gate = useLocationGate('client')
   const [isLocating, setLocating] = useState(false)
@@ -82,6 +91,7 @@ export function PlaceSearch({ near, current, hasMap, onPick, onRefine, ...page }
         typed={typed}
         current={current}
         onPick={onPick}
+        onSave={onSave}
         onAdjust={(place) => onRefine({ ...place, precision: 'exact', isOwnWording: false })}
       />
       {markTyped && (

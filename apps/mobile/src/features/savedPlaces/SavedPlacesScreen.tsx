@@ -5,10 +5,10 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../data'
 import { api } from '../../session'
-import { Button, confirm, EmptyState, IconButton, PagedList, Screen } from '../../ui'
+import { Button, confirm, EmptyState, IconButton, Overlay, PagedList, Screen } from '../../ui'
 import { PlacePicker, useWhereabouts } from '../places'
 import { PlaceRow } from './PlaceRow'
-import { SavePlaceDialog } from './SavePlaceDialog'
+import { SavePlacePage } from './SavePlacePage'
 import { useSavedPlaces } from './useSavedPlaces'
 
 function RemoveButton({ place: { id, label, address } }: { place: SavedPlace }): ReactElement {
@@ -27,6 +27,7 @@ export function SavedPlacesScreen(): ReactElement {
   const { center } = useWhereabouts()
   const [isPicking, setPicking] = useState(false)
   const [naming, setNaming] = useState<Place | null>(null)
+  const stopNaming = (): void => setNaming(null)
   const isFull = list.items.length >= LIMITS.savedPlaces
   const add = (
     <Button
@@ -59,7 +60,11 @@ export function SavedPlacesScreen(): ReactElement {
         onPick={setNaming}
         onClose={() => setPicking(false)}
       />
-      {naming && <SavePlaceDialog place={naming} onClose={() => setNaming(null)} />}
+      {naming && (
+        <Overlay title={naming.address} onBack={stopNaming}>
+          <SavePlacePage place={naming} onClose={stopNaming} />
+        </Overlay>
+      )}
     </Screen>
   )
 }

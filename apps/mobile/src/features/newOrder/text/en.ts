@@ -86,6 +86,7 @@ export const en = {
     contactPhone: 'Their phone',
     phoneHint: 'Only the provider that you choose sees the contact.',
     note: 'Note',
+    noteHint: 'Providers read it before they offer.',
     noteExample: 'What to load or leave here',
   },
   weight: 'Weight, kg (optional)',

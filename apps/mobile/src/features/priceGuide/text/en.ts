@@ -2,7 +2,7 @@ export const en = {
   usually: { trip: 'Usually {{range}}', shift: 'Usually {{range}} a shift' },
   fromOrders: 'From completed orders like this nearby',
   fromRates: {
-    trip: 'From the starting rates that providers here post',
-    shift: 'From the rates that providers here post',
+    trip: 'From local providers’ starting rates',
+    shift: 'From local providers’ posted rates',
   },
 } as const

@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next'
 import { revalidate, useAction } from '../../data'
 import { errorMessage } from '../../i18n'
 import { api } from '../../session'
-import { Banner, Button, Chip, Dialog, FormField, Stack, Text, useSchemaForm } from '../../ui'
+import { Banner, Button, Chip, FormField, Screen, Stack, Text, useSchemaForm } from '../../ui'
 import { useSavedPlaces } from './useSavedPlaces'
 
 const USUAL_LABELS = ['home', 'warehouse', 'site'] as const
 
-interface SavePlaceDialogProps {
+interface SavePlacePageProps {
   /** One that is saved already gets a new name. */
   place: Place & Partial<SavedPlace>
   onClose(): void
 }
 
-export function SavePlaceDialog({ place, onClose }: SavePlaceDialogProps): ReactElement {
+export function SavePlacePage({ place, onClose }: SavePlacePageProps): ReactElement {
   const { t } = useTranslation()
   const [failure, setFailure] = useState<string | null>(null)
   const form = useSchemaForm(savedPlaceFormSchema, { defaultValues: { label: '', ...place } })
@@ -36,12 +36,13 @@ export function SavePlaceDialog({ place, onClose }: SavePlaceDialogProps): React
   const { run, busy, disabled } = useAction(save, { onError })
   const submit = form.handleSubmit((values) => run(values))
   return (
-    <Dialog
+    <Screen
+      back
       title={t(place.id ? 'savedPlaces.rename' : 'savedPlaces.save')}
-      onClose={onClose}
+      onBack={onClose}
       footer={<Button label={t('common.save')} busy={busy} disabled={disabled} onPress={submit} />}
     >
-      <Text>{place.address}</Text>
+      <Text variant="strong">{place.address}</Text>
       <FormField
         control={form.control}
         name="label"
@@ -60,6 +61,6 @@ export function SavePlaceDialog({ place, onClose }: SavePlaceDialogProps): React
         ))}
       </Stack>
       {failure && <Banner tone="stop" message={failure} />}
-    </Dialog>
+    </Screen>
   )
 }
