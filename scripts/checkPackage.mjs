@@ -71,6 +71,9 @@ for (const node of [process.execPath, ...process.argv.slice(2)]) {
   await whileRunning(node, 'demo', async (url) => {
     const { sessionToken: token } = JSON.parse(await call(`${url}/demo/sign-in`, { body: { role: 'client' } }))
     assert.match(await call(`${url}/geo/eta?fromLat=51.12&fromLng=71.43&toLat=51.13&toLng=71.44`, { token }), /etaMin/)
+    const { items } = JSON.parse(await call(`${url}/orders?state=past`, { token }))
+    const done = items.find((/** @type {{ status: string }} */ order) => order.status === 'completed')
+    assert.match(await call(`${url}/orders/${done.id}/receipt`, { token }), /^%PDF/)
   })
   console.log(`The packed file serves and runs the demo on Node ${execFileSync(node, ['--version']).toString().trim()}`)
 }

@@ -70,6 +70,7 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
         <Stack.Screen name="Application" component={stackScreens.Application} />
         <Stack.Screen name="Report" component={stackScreens.Report} />
         <Stack.Screen name="SavedPlaces" component={stackScreens.SavedPlaces} />
+        <Stack.Screen name="Calendar" component={stackScreens.Calendar} />
         <Stack.Screen name="Blocked" component={stackScreens.Blocked} />
       </Stack.Navigator>
     </NavigationContainer>

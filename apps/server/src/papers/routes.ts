@@ -1,9 +1,14 @@
 import { idParams, pickLanguage } from '@cargo/domain'
 import type { FastifyInstance, FastifyReply } from 'fastify'
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible'
 import { z } from 'zod'
 import type { Context } from '../context'
+import { Refusal } from '../infra/refusal'
 import { earningsCsv } from './earningsCsv'
 import { loadReceipt } from './receipt'
+
+/** Drawing a receipt holds the process far longer than any other call. */
+const RECEIPTS_PER_MINUTE = 30
 
 const csvQuery = z.object({
   locale: z
@@ -18,11 +23,15 @@ const attach = (reply: FastifyReply, name: string, type: string, content: string
 
 /** These give files, so they are not in the contract. */
 export function paperRoutes(app: FastifyInstance, context: Context): void {
+  const receipts = new RateLimiterMemory({ points: RECEIPTS_PER_MINUTE, duration: 60 })
   app.get<{ Params: z.output<typeof idParams> }>(
     '/orders/:id/receipt',
     { schema: { summary: 'Download the receipt of a completed job, as a PDF', tags: ['orders'], params: idParams } },
     async ({ caller, params, headers }, reply) => {
       const receipt = await loadReceipt(context, caller, params.id, pickLanguage(headers['accept-language']))
+      await receipts.consume(caller.id).catch(({ msBeforeNext }: RateLimiterRes) => {
+        throw new Refusal('rate_limited', { retryAfterMs: msBeforeNext })
+      })
       const { drawReceipt } = await import('./receiptPdf')
       return attach(reply, `receipt-${receipt.number}.pdf`, 'application/pdf', await drawReceipt(receipt))
     },
