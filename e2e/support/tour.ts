@@ -7,7 +7,8 @@ import { expect, test } from '.'
 import { layoutFaults } from './layoutFaults'
 
 export const LONG_NAME = 'Northern Heavy Lifting and Long-Distance Haulage Partnership No. 12'
-const USERS_TEXT = [LONG_NAME, TOWN.address, DROPOFF.address, orderForm().description]
+/** A tracking link is no word, and may break anywhere. */
+const USERS_TEXT = [LONG_NAME, TOWN.address, DROPOFF.address, orderForm().description, '/share/']
 
 // The app is a CommonJS package that imports ES modules, which Playwright's loader cannot follow.
 const textOf = (language) => requireTs(`../../apps/mobile/src/i18n/${language}.ts`, import.meta.url)[language]

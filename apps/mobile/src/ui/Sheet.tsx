@@ -26,8 +26,9 @@ interface SheetProps {
   /** The place to drag by. Always in view, unless text is large. */
   header?: ReactNode
   footer?: ReactNode
-  /** Where it starts, and where it moves when this changes. */
   initial?: Stop
+  /** When this changes, the sheet goes back to its initial height and to the top of its content. */
+  news?: string
   /** Turn it off when the child is a list. A scrolling sheet grows no taller than what it holds. */
   scroll?: boolean
   /** How much of the map is hidden, once the sheet has come to rest. */
@@ -37,6 +38,7 @@ interface SheetProps {
 
 const PANEL_WIDTH = 400
 const HALF = 0.56
+const LEAST_BODY = 0.25
 /** How far a flick carries, in milliseconds at its last speed. */
 const FLICK_MS = 180
 
@@ -52,6 +54,7 @@ export function Sheet({
   header,
   footer,
   initial = 'half',
+  news,
   scroll = true,
   onCover,
   children,
@@ -63,15 +66,19 @@ export function Sheet({
   const headerScrolls = useLargeText() && scroll
   const insets = useSafeAreaInsets()
   const [stop, setStop] = useState(initial)
-  useEffect(() => setStop(initial), [initial])
   const [room, setRoom] = useState(0)
   const [head, setHead] = useState(0)
   const [foot, setFoot] = useState(0)
   const [content, setContent] = useState(0)
+  const list = useRef<ScrollView>(null)
+  useEffect(() => {
+    setStop(initial)
+    if (news) list.current?.scrollTo({ y: 0, animated: false })
+  }, [initial, news])
 
   const heights = useMemo(() => {
     const most = Math.min(scroll ? content : Infinity, Math.max(0, room - insets.top - space.sm - head - foot))
-    return { peek: 0, half: Math.min(most, Math.max(0, room * HALF - head - foot)), full: most }
+    return { peek: 0, half: Math.min(most, Math.max(room * LEAST_BODY, room * HALF - head - foot)), full: most }
   }, [scroll, content, room, insets.top, head, foot])
   const { height, dragHandlers } = useDrag(heights, stop, setStop)
 
@@ -100,7 +107,7 @@ export function Sheet({
         </View>
         <Animated.View style={wide ? styles.fill : { height, overflow: 'hidden' }}>
           {scroll ? (
-            <ScrollView {...scrolling}>
+            <ScrollView ref={list} {...scrolling}>
               <View onLayout={measure(setContent)}>
                 {headerScrolls && header}
                 {children}

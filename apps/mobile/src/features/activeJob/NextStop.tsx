@@ -14,9 +14,6 @@ export function NextStop({ order }: { order: Order }): ReactElement | null {
   if (!contactName && !contactPhone && !note) return null
   return (
     <Plate gap="sm" role="group" aria-label={t('activeJob.stop.here')}>
-      <Text variant="label" color="inkMuted" heading>
-        {t('activeJob.stop.here')}
-      </Text>
       {note ? <Text selectable>{note}</Text> : null}
       {contactName ? <Text variant="strong">{contactName}</Text> : null}
       {contactPhone ? (

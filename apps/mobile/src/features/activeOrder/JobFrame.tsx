@@ -1,4 +1,4 @@
-import { isUnderWay, type Order } from '@cargo/domain'
+import { isUnderWay, nextStopIndex, type Order } from '@cargo/domain'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -32,6 +32,13 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
   // The map gives way to a question, and has little to show while a hired machine works.
   const needsRoom =
     order.amendmentFrom === otherSide(order) || (order.shiftCount !== null && order.status === 'loading')
+  const news = [
+    order.status,
+    nextStopIndex(order.stops),
+    order.amendmentFrom,
+    order.shiftsToConfirm,
+    order.shiftsToCorrect,
+  ]
   const stripe = isUnderWay(order.status) && <HazardStripe />
 
   if (!map.available) {
@@ -53,7 +60,13 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
           <JobLayer order={order} recentrings={recentrings} />
         </MapView>
         <RecentreButton above={cover.bottom} onPress={() => setRecentrings(recentrings + 1)} />
-        <Sheet initial={needsRoom ? 'full' : 'half'} header={headline} footer={footer} onCover={setCover}>
+        <Sheet
+          news={news.join()}
+          initial={needsRoom ? 'full' : 'half'}
+          header={headline}
+          footer={footer}
+          onCover={setCover}
+        >
           {children}
         </Sheet>
       </View>

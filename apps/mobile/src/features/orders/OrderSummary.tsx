@@ -92,7 +92,7 @@ export function OrderSummary({ order, hidePrice }: { order: Order; hidePrice?: b
           {dropoff && <Fact icon={Flag} label={t('orders.dropoff')} value={dropoff.address} />}
           <Fact icon={Package} label={load} value={order.description || t('safety.hidden.description')} />
           {details !== '' && <Fact icon={ListChecks} label={t('details.title')} value={details} />}
-          {order.wantsCode && order.status === 'open' && (
+          {order.wantsCode && (order.status === 'open' || (isActive(order.status) && !order.handoverCode)) && (
             <Fact icon={KeyRound} label={t('details.handover')} value={t('details.byCode')} />
           )}
           {photoUrls.length > 0 && <FileStrip files={photoUrls.map((url) => ({ url }))} />}

@@ -54,7 +54,7 @@ export function TrackingLink({ order }: { order: Order }): ReactElement {
       <Text variant="label" color="inkMuted" heading>
         {t('sharing.title')}
       </Text>
-      <Text variant="strong" selectable numberOfLines={1}>
+      <Text variant="caption" selectable>
         {serverUrl + sharePath}
       </Text>
       <Text variant="caption" color="inkMuted">
