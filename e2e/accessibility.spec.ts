@@ -314,9 +314,13 @@ async function bargaining(market, { t, like, inspect, visit, phoneFor }) {
   await inspect(phone, 'counter', phone.button(t('offers.counter.send')))
   await phone.button(t('offers.counter.send')).click()
   await inspect(phone, 'compared-offers', phone.text(like('offers.counter.waiting')))
-  await visit(driver, { countered: [path, driver.button(t('orderDetail.counter.decline'))] })
+  await visit(driver, {
+    countered: [path, driver.button(t('orderDetail.counter.decline'))],
+    'rated-client': [`orders/${done.id}`, driver.text(t('review.client.given'))],
+  })
   await visit(phone, {
     bidder: [`${path}/providers/${provider.id}`, phone.text('Careful work')],
+    reviewed: [`orders/${done.id}/review`, phone.radio(t('review.paid.yes'))],
     favourites: ['favourites', phone.button(like('favourites.removeNamed'))],
   })
 }

@@ -49,6 +49,11 @@ test('after 30 minutes with no offer, the client is asked to raise the price or 
   await phone.page.reload()
   await phone.button('Raise the price').click()
   await phone.page.getByRole('radio', { name: '₸25,000' }).click()
+  // An offer that comes meanwhile leaves the dialog, and the chosen price, alone.
+  const provider = await market.provider()
+  const offer = await provider.offer(order, 40_000)
+  await expect(phone.text('An offer has just come')).toBeVisible()
+  await provider.api.withdrawOffer({ params: offer })
   await phone.button('Set this price').click()
   await expect.poll(async () => (await client.read(order)).clientPrice).toBe(25_000)
   await expect(phone.button('Raise the price')).toBeHidden()

@@ -72,6 +72,8 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
         <Stack.Screen name="SavedPlaces" component={stackScreens.SavedPlaces} />
         <Stack.Screen name="Calendar" component={stackScreens.Calendar} />
         <Stack.Screen name="Blocked" component={stackScreens.Blocked} />
+        <Stack.Screen name="Bidder" component={stackScreens.Bidder} />
+        <Stack.Screen name="Favourites" component={stackScreens.Favourites} />
       </Stack.Navigator>
     </NavigationContainer>
   )
