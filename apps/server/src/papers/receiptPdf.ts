@@ -96,7 +96,7 @@ function layOut(pdf: Pdf, { label, text, note = '', value = '' }: Line): { cells
 
 function drawSection(pdf: Pdf, { title, lines }: Receipt['sections'][number]): void {
   const rows = lines.map((line) => layOut(pdf, line))
-  pdf.y += 18
+  pdf.y += 14
   // A heading never ends a page.
   const start = makeRoom(pdf, HEADING_HEIGHT + (rows[0]?.height ?? 0))
   write(pdf, { style: 'heading', text: title.toUpperCase() }, start)
@@ -142,10 +142,8 @@ export function drawReceipt(receipt: Receipt): Promise<Buffer> {
   drawMasthead(pdf, receipt)
   drawSection(pdf, receipt.bill)
   drawTotal(pdf, receipt.bill.total)
+  write(pdf, { style: 'note', text: receipt.note }, pdf.y + 8)
   for (const section of receipt.sections) drawSection(pdf, section)
-  const note: Cell = { style: 'note', text: receipt.note }
-  pdf.y += 14
-  write(pdf, note, makeRoom(pdf, heightOf(pdf, note)))
   drawFooters(pdf, receipt.reference)
   pdf.end()
   return buffer(pdf)
