@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Chip, FormField, Stack, Text } from '../../ui'
+import { Chip, FormField, Stack, Text, useFontScale } from '../../ui'
 
 // The controls that a client's questions and a provider's limits share. Each may be left unanswered.
 
@@ -29,7 +29,7 @@ export function Labelled({ label, children }: { label: string; children: ReactNo
 
 /** Two short fields on a line, or one above the other where they do not fit. */
 export function SideBySide({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
-  const half = { flexGrow: 1, flexBasis: 130 }
+  const half = { flexGrow: 1, flexBasis: 130 * useFontScale() }
   return (
     <Stack row wrap gap="sm" style={{ alignItems: 'flex-start' }}>
       <Stack style={half}>{first}</Stack>
