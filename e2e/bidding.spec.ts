@@ -93,9 +93,11 @@ test('no offer goes out on terms that the provider has not read', async ({ marke
 
 test('an order that clashes with a held job takes no offer, and a later booking does', async ({ market, phoneOf }) => {
   const { client, provider } = await market.job()
-  const now = await client.order()
+  await client.order()
   const later = await client.order({ scheduledAt: market.in(2 * DAY) })
-  const driver = await phoneOf(provider, { path: `orders/${now.id}` })
+  const driver = await phoneOf(provider)
+  await expect(driver.button(/away/)).toHaveCount(2)
+  await driver.button(/Clashes with your job/).click()
   await expect(driver.text('This clashes with your job')).toBeVisible()
   await expect(driver.button(/^Accept|^Offer/)).toHaveCount(0)
   await driver.button('Open that job').click()

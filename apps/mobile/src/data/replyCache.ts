@@ -3,7 +3,7 @@ import { REPLIES, saved } from '../platform/cache/saved'
 import { getUser } from '../session'
 
 /** Change it with the shape of a reply, so that a new app never reads an old copy. */
-const SHAPE = 1
+const SHAPE = 2
 const KEPT_REPLIES = 150
 
 /** SWR's memory for one person. It falls back on saved replies, and saves those whose key is in `worthSaving`. */
