@@ -128,12 +128,15 @@ test('a three-day excavator hire with overtime and one refused price change', as
   })
 
   await phone.open(job)
-  for (const side of [phone, driver]) {
+  const moderator = await phoneOf(await market.moderator(), { path: job })
+  for (const side of [phone, driver, moderator]) {
     await expect(side.text('Overtime, 3 h 30 min').locator('../..')).toContainText(
       /₸211,500.*₸60,000 × 3 = ₸180,000.*₸31,500.*fuel.*₸9,000/,
     )
     await expect(side.text('rockier than I thought').locator('..')).toContainText('Refused')
   }
+  await moderator.button(/^Shift sheet/).click()
+  await expect(group(moderator, 'Shift 2')).toContainText(/Confirmed.*8 h 30 min/)
   await phone.open(`${job}/review`)
   await expect(phone.text('₸211,500').first()).toBeVisible()
 })
