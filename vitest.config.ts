@@ -1,11 +1,24 @@
 import { defineConfig } from 'vitest/config'
 
+/** These replace a module, which works only on a fresh import. */
+const MOCKING = ['apps/server/test/geo/withoutValhalla.test.ts']
+
 export default defineConfig({
   test: {
-    include: ['{packages/*,apps/server,demo}/test/**/*.test.ts', 'apps/mobile/test/*.spec.ts'],
-    // Each test starts its own server, so files can share one import of it.
-    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'shared',
+          include: ['{packages/*,apps/server,demo}/test/**/*.test.ts', 'apps/mobile/test/*.spec.ts'],
+          exclude: MOCKING,
+          // Each test starts its own server, so files can share one import of it.
+          isolate: false,
+        },
+      },
+      { extends: true, test: { name: 'isolated', include: MOCKING } },
+    ],
   },
 })

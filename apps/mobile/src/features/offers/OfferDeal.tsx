@@ -1,5 +1,5 @@
 import type { Offer, Order } from '@cargo/domain'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { Banner, Button, Stack, Text } from '../../ui'
@@ -16,13 +16,16 @@ interface DealProps {
 }
 
 /** The total, and all that says whether it will hold. */
-export function OfferPrice({ offer, order }: DealProps): ReactElement {
+export function OfferPrice({ offer, order, badges }: DealProps & { badges?: ReactNode }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const { counter } = offer
   return (
     <Stack gap="xs">
-      <Text variant="display">{format.money(offer.total, offer.currency)}</Text>
+      <Stack row wrap gap="sm">
+        <Text variant="display">{format.money(offer.total, offer.currency)}</Text>
+        {badges}
+      </Stack>
       {order.shiftCount !== null && <Text variant="caption">{format.price(offer.price, order)}</Text>}
       <OfferTerms terms={offer} />
       <PriceKept score={offer.provider.priceKept} />

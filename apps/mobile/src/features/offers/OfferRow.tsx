@@ -33,6 +33,14 @@ export function OfferRow(props: OfferRowProps): ReactElement {
   const { provider, providerId } = offer
   const name = nameOf(provider)
   const isAsAsked = offer.isCounterPrice || offer.price === order.clientPrice
+  const badges = (
+    <>
+      {isFavourite && <Badge tone="notice" icon={Heart} label={t('favourites.mark')} />}
+      {isAsAsked && <Badge tone="go" label={t('offers.yourPrice')} />}
+      {isCheapest && <Badge label={t('offers.cheapest')} />}
+      {isNearest && <Badge label={t('offers.nearest')} />}
+    </>
+  )
   return (
     <Stack role="group" aria-label={t('offers.from', { name })} pad gap="sm" style={styles.row}>
       <Stack row gap="md" style={styles.top}>
@@ -65,15 +73,7 @@ export function OfferRow(props: OfferRowProps): ReactElement {
           <MoreButton target={{ userId: providerId, name }} label={t('safety.moreAbout', { name })} />
         </Stack>
       </Stack>
-      {(isFavourite || isAsAsked || isCheapest || isNearest) && (
-        <Stack row wrap gap="xs">
-          {isFavourite && <Badge tone="notice" icon={Heart} label={t('favourites.mark')} />}
-          {isAsAsked && <Badge tone="go" label={t('offers.yourPrice')} />}
-          {isCheapest && <Badge label={t('offers.cheapest')} />}
-          {isNearest && <Badge label={t('offers.nearest')} />}
-        </Stack>
-      )}
-      <OfferPrice offer={offer} order={order} />
+      <OfferPrice offer={offer} order={order} badges={badges} />
       <OfferButtons offer={offer} order={order} accepting={accepting} position={position} />
     </Stack>
   )
