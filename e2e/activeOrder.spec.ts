@@ -5,7 +5,7 @@ import { choice } from './support/ordering'
 
 const headline = (phone) => phone.page.getByRole('heading', { name: /min · / })
 const kmLeft = async (phone) => {
-  const [, amount, unit] = /· ([\d.]+) (k?m)/.exec(await headline(phone).textContent())!
+  const [, amount, unit] = /· ([\d.]+)\s(k?m)/.exec(await headline(phone).textContent())!
   return Number(amount) / (unit === 'km' ? 1 : 1000)
 }
 

@@ -67,7 +67,7 @@ test('a three-day excavator hire with overtime and one refused price change', as
     await at(1, 19, sheet)
     await driver.button('End shift').click()
     await phone.button(/^Shift sheet.*To be confirmed/).click()
-    await expect(group(phone, 'Shift 1')).toContainText(/Worked10 hOvertime2 hOnce confirmed\+₸18,000/)
+    await expect(group(phone, 'Shift 1')).toContainText(/Worked10\shOvertime2\shOnce confirmed\+₸18,000/)
     await confirmShift(1, '₸198,000')
     await expect(driver.text('₸198,000')).toBeVisible()
   })
@@ -136,7 +136,7 @@ test('a three-day excavator hire with overtime and one refused price change', as
     await expect(side.text('rockier than I thought').locator('..')).toContainText('Refused')
   }
   await moderator.button(/^Shift sheet/).click()
-  await expect(group(moderator, 'Shift 2')).toContainText(/Confirmed.*8 h 30 min/)
+  await expect(group(moderator, 'Shift 2')).toContainText(/Confirmed.*8\sh 30\smin/)
   await phone.open(`${job}/review`)
   await expect(phone.text('₸211,500').first()).toBeVisible()
 })

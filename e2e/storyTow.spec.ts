@@ -54,7 +54,7 @@ test('a tow is followed by a link and closed with a code', async ({ market, phon
       .innerText()
     await garage.page.clock.install()
     await garage.page.goto(link)
-    await onGaragePage((soon) => expect(headline).toHaveText(/\d+ min\s*To the pickup/, soon))
+    await onGaragePage((soon) => expect(headline).toHaveText(/\d+\smin\s*To the pickup/, soon))
     const tile = garage.page.getByRole('img', { name: 'The vehicle on a map' }).locator('img').first()
     await expect(tile).not.toHaveJSProperty('naturalWidth', 0)
     await expect(garage.page.locator('body')).not.toContainText(/Test |Niva|flood|15,000|ABC|Industrial/)

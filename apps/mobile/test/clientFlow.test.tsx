@@ -78,3 +78,14 @@ test('with the keyboard open, the first tap reaches the button of a dialog that 
     .filter((view) => view.findAllByProps({ label: 'Yes, cancel order' }).length > 0)
   expect(holders.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual(['handled'])
 })
+
+test('a vehicle parked by the pickup is "arriving" only once it has set off', async () => {
+  const { client, provider, order } = await market.job({ provider: await market.provider({ at: TOWN }) })
+  await openApp(client)
+  await press(/Industrial Street/)
+  await see(/min · /)
+  await see('The provider has not set off yet')
+  expect(screen.queryByText('Arriving now')).toBeNull()
+  await provider.advance(order, 'enRoute')
+  await see('Arriving now')
+})

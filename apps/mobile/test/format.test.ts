@@ -5,6 +5,8 @@ import { formatFor } from '../src/i18n'
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-DE' }, { languageTag: 'en-GB' }] }))
 
 const format = formatFor('en')
+/** Shows where a line may not break. */
+const tied = (text) => text.replaceAll('\u00a0', '_')
 const NOW = Date.parse('2030-03-10T18:30:00Z')
 
 beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(NOW))
@@ -24,12 +26,13 @@ test('ages count down to "just now", also when the time lies ahead of a slow clo
 })
 
 test('a weight is never rounded', () => {
-  expect([800, 1500, 1550, 25_000].map(format.weight)).toEqual(['800 kg', '1.5 t', '1,550 kg', '25 t'])
+  expect([800, 1500, 1550, 25_000].map(format.weight).map(tied)).toEqual(['800_kg', '1.5_t', '1,550_kg', '25_t'])
 })
 
 test('distances and durations are as exact as a driver needs', () => {
-  expect([0, 0.43, 0.99, 4.14, 23.6].map(format.distance)).toEqual(['50 m', '450 m', '1 km', '4.1 km', '24 km'])
-  expect([0, 59.7, 95].map(format.minutes)).toEqual(['1 min', '1 h', '1 h 35 min'])
+  const distances = [0, 0.43, 0.99, 4.14, 23.6].map(format.distance)
+  expect(distances.map(tied)).toEqual(['50_m', '450_m', '1_km', '4.1_km', '24_km'])
+  expect([0, 59.7, 95].map(format.minutes).map(tied)).toEqual(['1_min', '1_h', '1_h 35_min'])
   expect([-5, 65 * SECOND, HOUR + SECOND].map(format.stopwatch)).toEqual(['0:00', '1:05', '1:00:01'])
 })
 

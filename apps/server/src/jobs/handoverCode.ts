@@ -5,7 +5,8 @@ import type { Caller, Context } from '../context'
 import type { OrderRow } from '../infra/database/tables'
 import { fieldRefusal, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
-import { lockOwnOrder } from '../orders/access'
+import { notify } from '../notifications/notify'
+import { lockOwnOrder, otherSide } from '../orders/access'
 import { saveOrder } from '../orders/orderRecord'
 import { orderView } from '../orders/orderView'
 
@@ -49,7 +50,11 @@ export async function checkHandoverCode(
   if (order.codeTries >= LIMITS.handoverTries) return new Refusal('handover_locked')
   if (code === undefined) return fieldRefusal('code', 'required')
   if (code !== order.handoverCode) {
-    await saveOrder(tx, order, { codeTries: order.codeTries + 1 })
+    const codeTries = order.codeTries + 1
+    await saveOrder(tx, order, { codeTries })
+    // Only the client can now let the job end.
+    if (codeTries === LIMITS.handoverTries)
+      await notify(tx, otherSide(order, 'provider'), { type: 'codeSpent', orderId: order.id })
     return fieldRefusal('code', 'codeIncorrect', 'code_incorrect')
   }
   await tx.db.insertInto('proofs').values({ id: uuid(), orderId: order.id, type: 'code', at: tx.now }).execute()

@@ -31,6 +31,7 @@ test('arrival and photos are recorded, each at its own stage', async ({ market }
 test('a hand-over code is known to the client alone, and allows five tries', async ({ market }) => {
   const { client, provider, order } = await market.job({ wantsCode: true })
   const socket = await provider.connect(channels.order(order.id))
+  const inbox = await client.connect()
   await provider.advance(order, 'enRoute', 'loading')
   const complete = (code) => outcome(provider.api.setStatus({ params: order, body: { status: 'completed', code } }))
   const wrong = order.handoverCode === '0000' ? '0001' : '0000'
@@ -45,6 +46,7 @@ test('a hand-over code is known to the client alone, and allows five tries', asy
   const guesses = await Promise.all(Array.from({ length: 8 }, () => complete(wrong)))
   expect(guesses.filter((answer) => answer === 'code_incorrect')).toHaveLength(5)
   expect(await complete(order.handoverCode)).toBe('handover_locked')
+  expect((await inbox.events('notification')).filter(({ data }) => data.type === 'codeSpent')).toHaveLength(1)
 
   const { handoverCode } = await client.api.setHandoverCode({ params: order, body: { wantsCode: true } })
   expect(handoverCode).not.toBe(order.handoverCode)

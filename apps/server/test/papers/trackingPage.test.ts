@@ -14,7 +14,10 @@ async function sharedJob(market, fields) {
     return { ...reply, body: String(reply.body) }
   }
   const headline = async (query) =>
-    (await visit(query)).body.match(/id="headline".*?>(.*)/)[1].replace(/(<.*?>)+/g, '|')
+    (await visit(query)).body
+      .match(/id="headline".*?>(.*)/)[1]
+      .replace(/(<.*?>)+/g, '|')
+      .replace(/\s/g, ' ')
   return { ...job, visit, headline }
 }
 

@@ -18,7 +18,6 @@ export const stopFormSchema = placeSchema.extend({
   contactPhone: contactPhone.default(''),
   note: text({ max: 200 }).default(''),
 })
-export type StopForm = z.output<typeof stopFormSchema>
 
 export const stopSchema = pointSchema.extend({
   address: z.string(),

@@ -132,9 +132,9 @@ export const en = {
     deleted: 'Done. This number no longer has an account here.',
   },
   duration: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0h',
+    hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
   },
   trackingPage: {
     title: 'Live tracking',
@@ -254,5 +254,9 @@ export const en = {
     shiftDisputed: { title: 'Shift {{day}} needs correcting', body: '{{reason}}' },
     arrived: { title: '{{vehicle}} has arrived', body: 'Your provider is at the pickup.' },
     stop: { title: 'Stop {{number}} done', body: '{{address}}' },
+    codeSpent: {
+      title: 'The hand-over code is locked',
+      body: 'Too many wrong tries. Make a new code, or do without one.',
+    },
   },
 } as const

@@ -131,9 +131,9 @@ export const kk = {
     deleted: 'Дайын. Бұл нөмірде енді аккаунт жоқ.',
   },
   duration: {
-    minutes: '{{minutes}} мин',
-    hours: '{{hours}} сағ',
-    hoursAndMinutes: '{{hours}} сағ {{minutes}} мин',
+    minutes: '{{minutes}}\u00a0мин',
+    hours: '{{hours}}\u00a0сағ',
+    hoursAndMinutes: '{{hours}}\u00a0сағ {{minutes}}\u00a0мин',
   },
   trackingPage: {
     title: 'Бақылау',
@@ -256,5 +256,9 @@ export const kk = {
     shiftDisputed: { title: '{{day}}-ауысымды түзету керек', body: '{{reason}}' },
     arrived: { title: '{{vehicle}} келді', body: 'Орындаушы мекенжайда күтіп тұр.' },
     stop: { title: '{{number}}-аялдама өтілді', body: '{{address}}' },
+    codeSpent: {
+      title: 'Тапсыру коды бұғатталды',
+      body: 'Қате код тым көп енгізілді. Жаңа код жасаңыз немесе кодсыз жалғастырыңыз.',
+    },
   },
 } as const

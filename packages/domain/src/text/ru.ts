@@ -132,9 +132,9 @@ export const ru = {
     deleted: 'Готово. Аккаунта с этим номером больше нет.',
   },
   duration: {
-    minutes: '{{minutes}} мин',
-    hours: '{{hours}} ч',
-    hoursAndMinutes: '{{hours}} ч {{minutes}} мин',
+    minutes: '{{minutes}}\u00a0мин',
+    hours: '{{hours}}\u00a0ч',
+    hoursAndMinutes: '{{hours}}\u00a0ч {{minutes}}\u00a0мин',
   },
   trackingPage: {
     title: 'Отслеживание',
@@ -257,5 +257,9 @@ export const ru = {
     shiftDisputed: { title: 'Смену {{day}} нужно исправить', body: '{{reason}}' },
     arrived: { title: '{{vehicle}} на месте', body: 'Исполнитель ждёт вас по адресу.' },
     stop: { title: 'Остановка {{number}} пройдена', body: '{{address}}' },
+    codeSpent: {
+      title: 'Код передачи заблокирован',
+      body: 'Слишком много неверных попыток. Создайте новый код или обойдитесь без него.',
+    },
   },
 } as const

@@ -1,4 +1,4 @@
-import { headingOf, type Order } from '@cargo/domain'
+import { formatPhone, headingOf, type Order } from '@cargo/domain'
 import Phone from 'lucide-react-native/icons/phone'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,6 +12,7 @@ export function NextStop({ order }: { order: Order }): ReactElement | null {
   if (heading?.kind !== 'stop') return null
   const { contactName, contactPhone, note } = heading.place
   if (!contactName && !contactPhone && !note) return null
+  const phone = formatPhone(contactPhone)
   return (
     <Plate gap="sm" role="group" aria-label={t('activeJob.stop.here')}>
       {note ? <Text selectable>{note}</Text> : null}
@@ -21,8 +22,8 @@ export function NextStop({ order }: { order: Order }): ReactElement | null {
           compact
           variant="secondary"
           icon={Phone}
-          label={contactPhone}
-          accessibilityLabel={t('activeJob.stop.call', { contact: `${contactName} ${contactPhone}`.trim() })}
+          label={phone}
+          accessibilityLabel={t('activeJob.stop.call', { contact: `${contactName} ${phone}`.trim() })}
           onPress={() => call(contactPhone)}
         />
       ) : null}

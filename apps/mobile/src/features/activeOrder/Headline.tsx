@@ -31,10 +31,10 @@ export function Headline({ order }: { order: Order }): ReactElement {
     const leg = heading.kind
     const stop = { number: leg === 'stop' ? heading.number : 0, stops: order.stops.length }
     const way = order.status === 'assigned' ? t('activeOrder.notStarted') : t(`activeOrder.heading.${leg}`, stop)
-    if (!position || !route) return [t('activeOrder.locating'), leg === 'stop' ? way : t('activeOrder.locatingHint')]
-    if (distanceKm(position, heading.place) <= ARRIVED_KM)
+    if (!position) return [t('activeOrder.locating'), leg === 'stop' ? way : t('activeOrder.locatingHint')]
+    if (order.status !== 'assigned' && distanceKm(position, heading.place) <= ARRIVED_KM)
       return [t('activeOrder.arriving'), t(`activeOrder.near.${leg}`, stop)]
-    return [routeText(route), way]
+    return [route ? routeText(route) : t('activeOrder.routing'), way]
   }
   const [title, detail] = words()
   return (

@@ -1,4 +1,4 @@
-import { isActive, type Order } from '@cargo/domain'
+import { formatPhone, isActive, type Order } from '@cargo/domain'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Clock from 'lucide-react-native/icons/clock'
 import Flag from 'lucide-react-native/icons/flag'
@@ -64,7 +64,7 @@ function StopFacts({ order }: { order: Order }): ReactElement[] {
     const label = doneAt
       ? t('activeOrder.stopDoneAt', { number, time: format.time(doneAt, order.timeZone) })
       : t('details.stop', { number })
-    const contact = [contactName, contactPhone].filter(Boolean).join(', ')
+    const contact = [contactName, formatPhone(contactPhone)].filter(Boolean).join(', ')
     const value = [address, contact, note].filter(Boolean).join('\n')
     return <Fact key={number} icon={doneAt ? CircleCheck : Signpost} label={label} value={value} />
   })

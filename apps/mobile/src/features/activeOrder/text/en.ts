@@ -9,6 +9,7 @@ export const en = {
   noSignal: 'No newer position has come through. Call to check.',
   locating: 'Locating the vehicle…',
   locatingHint: 'It shows once the provider’s phone sends a position.',
+  routing: 'Working out the arrival time…',
   notStarted: 'The provider has not set off yet',
   heading: {
     stop: 'On the way to stop {{number}} of {{stops}}',
