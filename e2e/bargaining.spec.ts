@@ -77,7 +77,7 @@ test('a counter-offer is declined, then taken on the same terms, which the next 
   await expect(offer).toContainText('Your ₸22,000 was declined')
   await counter('26 000')
   await driver.button('Take ₸26,000').click()
-  await expect(offer).toContainText(/Your price.*₸26,000.*Includes: rigger.*₸9,000 an hour/)
+  await expect(offer).toContainText(/₸26,000Your price.*Includes: rigger.*₸9,000 an hour/)
 
   const next = await client.order()
   await driver.open(`orders/${next.id}`)

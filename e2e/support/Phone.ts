@@ -14,6 +14,7 @@ export class Phone {
   private readonly sockets = new Set<WebSocketRoute>()
   private socketsCut = false
   private hasLostSignal = false
+  private isOffline = false
 
   private constructor(
     readonly context: BrowserContext,
@@ -92,7 +93,9 @@ export class Phone {
     this.hasLostSignal = true
     // A page served this way counts as remote, and needs leave to reach the test's server again.
     await this.context.grantPermissions(['local-network-access'])
-    await this.context.route(APP_FILES, serveDespiteOffline)
+    // Left in place afterwards: removing a route fails the requests that it is still answering.
+    await this.context.route(APP_FILES, (route) => (this.isOffline ? serveDespiteOffline(route) : route.fallback()))
+    this.isOffline = true
     await this.context.setOffline(true)
     // Chromium's offline mode leaves sockets open.
     await this.cutSockets()
@@ -101,7 +104,7 @@ export class Phone {
   async goOnline(): Promise<void> {
     this.allowSockets()
     await this.context.setOffline(false)
-    await this.context.unroute(APP_FILES, serveDespiteOffline)
+    this.isOffline = false
   }
 
   /** The server acts on the next such call, and its reply never arrives. */
