@@ -30,6 +30,9 @@ export interface Engine {
   scrub(db: Database): Promise<void>
 }
 
+/** The default of 2 MB does not hold the indexes that one page of a long history touches. */
+const CACHE_KB = 64 * 1024
+
 function checked(parameters: readonly unknown[]): unknown[] {
   for (const value of parameters) {
     // libsql aborts the whole process on a boolean.
@@ -44,7 +47,7 @@ function openSqlite(path: string): { prepare(text: string): SqliteStatement; clo
   const database = new Libsql(path)
   database.exec(`
     pragma busy_timeout = 5000; pragma journal_mode = wal; pragma synchronous = full;
-    pragma secure_delete = on; pragma foreign_keys = on`)
+    pragma secure_delete = on; pragma foreign_keys = on; pragma cache_size = -${CACHE_KB}`)
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod(text) {

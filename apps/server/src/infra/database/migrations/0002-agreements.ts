@@ -28,8 +28,11 @@ alter table "offers" add column "isCounterPrice" integer not null default 0;
 alter table "offers" add column "counterPrice" integer;
 alter table "offers" add column "counterDeclined" integer not null default 0;
 alter table "offers" add column "counterCount" integer not null default 0;
+create index "offersByBidder" on "offers" ("orderId", "providerId", "status");
 
 alter table "reviews" add column "paidAsAgreed" integer;
+drop index "reviewsByProvider";
+create index "reviewsToCount" on "reviews" ("providerId", "hidden", "stars", "paidAsAgreed");
 create index "reviewsToShow" on "reviews" ("providerId", "id");
 
 create table "questions" (
