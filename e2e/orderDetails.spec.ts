@@ -110,4 +110,44 @@ test('a place is saved in the picker, offered there, then renamed and removed in
   await phone.button('Remove “Yard”').click()
   await phone.button('Remove').click()
   await expect(phone.text('No saved places')).toBeVisible()
+
+  await phone.button('Add a place').click()
+  await phone.field('Address or place').fill('45 industrial')
+  await phone.button(/^45 Industrial Street/).click()
+  await phone.button('Site').click()
+  await phone.button('Save').click()
+  await expect(phone.button(/^Site 45 Industrial Street/)).toBeVisible()
+})
+
+test('both sides get a guide from completed orders, and limits reach the client and the moderator', async ({
+  market,
+  phoneOf,
+}) => {
+  const limits = { heightM: 21 }
+  const clients = [await market.client(), await market.client(), await market.client()]
+  const providers = [await market.provider({ limits }), await market.provider(), await market.provider()]
+  for (let deal = 0; deal < 5; deal++) {
+    const provider = providers[Math.floor(deal / 2)]
+    const { order } = await market.job({ client: clients[deal % 3], provider, clientPrice: 21_000 + deal * 2000 })
+    await provider.advance(order, 'enRoute', 'loading', 'completed')
+  }
+  const guide = 'From completed orders like this nearby'
+  const phone = await phoneOf(clients[0], { path: 'new-order' })
+  await choice(phone, 'Crane').click()
+  await expect(phone.text(guide)).toBeVisible()
+
+  const order = await clients[0].order()
+  const driver = await phoneOf(providers[0], { path: `orders/${order.id}` })
+  await driver.button('Offer your price').click()
+  await expect(driver.text(guide)).toBeVisible()
+  await providers[0].offer(order)
+  await phone.open(`orders/${order.id}`)
+  await phone.button(/Photos and reviews/).click()
+  await expect(phone.text(/Lifts to 21\sm/)).toBeVisible()
+  await expect(phone.page.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 64)
+
+  await market.pendingProvider({ name: 'Applicant', limits })
+  const moderator = await phoneOf(await market.moderator())
+  await moderator.button(/Applicant/).click()
+  await expect(moderator.text(/Lifts to 21\sm/)).toBeVisible()
 })
