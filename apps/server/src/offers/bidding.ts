@@ -19,7 +19,7 @@ import { fieldRefusal, found, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
 import { notify } from '../notifications/notify'
 import { otherSide } from '../orders/access'
-import { demandOf, isOpen, lockOrder, pickupOf } from '../orders/orderRecord'
+import { demandOf, isOpen, loadOrderRow, lockOrder, pickupOf } from '../orders/orderRecord'
 import { approved, loadProfile, lockProfile, supplyOf, working } from '../providers/profileRecord'
 import { blockedWith } from '../safety/blockedPairs'
 import { withdrawProviderOffers } from './closing'
@@ -37,7 +37,7 @@ const offersBy = (db: Database, providerId: string, orderId: string) =>
 /** Routing is slow, so it comes before the transaction. It starts from the blurred position, like all that a client sees. */
 async function approachTo({ db, presence, geography }: Context, caller: Caller, orderId: string): Promise<Route> {
   const supply = supplyOf(approved(await loadProfile(db, caller.id)))
-  const order = found(await db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirst())
+  const order = found(await loadOrderRow(db, orderId))
   if (!matches(demandOf(order), supply) && (await offersBy(db, caller.id, orderId)).length === 0)
     throw new Refusal('not_found')
   return geography.eta(blur(presence.fixOf(caller.id) ?? supply.regionCenter), pickupOf(order), supply.vehicleKind)

@@ -3,6 +3,7 @@ import type { Caller, Context } from '../context'
 import { idCursor, toPage } from '../infra/paging'
 import { found } from '../infra/refusal'
 import { loadViewer, standingOf } from '../orders/access'
+import { loadOrderRow } from '../orders/orderRecord'
 import { offersWithProviders, offerView } from './offerRecord'
 
 /** The client sees every offer. A provider sees their own, even after losing sight of the order. */
@@ -12,7 +13,7 @@ export async function listOffers(
   orderId: string,
   query: OffersQuery,
 ): Promise<Page<Offer>> {
-  const order = found(await db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirst())
+  const order = found(await loadOrderRow(db, orderId))
   let offers = offersWithProviders(db).where('offers.orderId', '=', orderId)
   if (order.clientId !== caller.id) {
     offers = offers.where('offers.providerId', '=', caller.id)

@@ -79,8 +79,14 @@ export const loadOrders = (db: Database, narrow: (all: OrderQuery) => OrderQuery
 export const loadOrder = (db: Database, id: string): Promise<OrderRecord | undefined> =>
   ordersWithPeople(db).where('orders.id', '=', id).executeTakeFirst()
 
+const orderRow = (db: Database, id: string) => db.selectFrom('orders').selectAll().where('id', '=', id)
+
+/** Without the joins that a view needs. */
+export const loadOrderRow = (db: Database, id: string): Promise<OrderRow | undefined> =>
+  orderRow(db, id).executeTakeFirst()
+
 export const lockOrder = ({ db, context }: Transaction, id: string): Promise<OrderRow | undefined> =>
-  context.engine.lockRows(db.selectFrom('orders').selectAll().where('id', '=', id)).executeTakeFirst()
+  context.engine.lockRows(orderRow(db, id)).executeTakeFirst()
 
 /** Tells everyone who follows the order how it now stands. */
 export async function announceOrder(tx: Transaction, id: string): Promise<OrderRecord> {

@@ -4,7 +4,7 @@ import { idCursor, toPage } from '../infra/paging'
 import { found } from '../infra/refusal'
 import { pingOf } from '../presence/presence'
 import { loadViewer, mayTrack, type Side, sideOf, standingOf } from './access'
-import { loadOrder, loadOrders, type OrderRecord } from './orderRecord'
+import { loadOrder, loadOrderRow, loadOrders, type OrderRecord } from './orderRecord'
 import { orderView } from './orderView'
 
 export async function getOrder({ db, clock }: Context, caller: Caller, id: string): Promise<Order> {
@@ -36,7 +36,7 @@ export async function listOrders({ db, clock }: Context, caller: Caller, query: 
 }
 
 export async function getOrderLocation({ db, presence }: Context, caller: Caller, id: string): Promise<Ping | null> {
-  const order = found(await db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst())
+  const order = found(await loadOrderRow(db, id))
   found(sideOf(order, caller.id))
   const fix = order.providerId && mayTrack(order, caller.id) ? presence.fixOf(order.providerId) : null
   return fix && pingOf(fix)

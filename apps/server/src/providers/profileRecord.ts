@@ -21,8 +21,9 @@ export function approved(profile: ProfileRow | undefined): ProfileRow {
 }
 
 export function working(profile: ProfileRow | undefined): ProfileRow {
-  if (!approved(profile).online) throw new Refusal('provider_offline')
-  return approved(profile)
+  const provider = approved(profile)
+  if (!provider.online) throw new Refusal('provider_offline')
+  return provider
 }
 
 type SupplyColumns = Pick<

@@ -10,7 +10,7 @@ import { transact } from '../infra/transaction'
 import { asProviders, notify } from '../notifications/notify'
 import { loadViewer, lockOwnOrder, otherSide, standingOf } from '../orders/access'
 import { matchingProviders, refreshFeeds } from '../orders/alerts'
-import { isOpen, lockOrder, saveOrder } from '../orders/orderRecord'
+import { isOpen, loadOrderRow, lockOrder, saveOrder } from '../orders/orderRecord'
 import { loadProfile, working } from '../providers/profileRecord'
 
 /** Without those whose asker or answerer has deleted their account. */
@@ -42,7 +42,7 @@ export async function listQuestions(
   orderId: string,
   { cursor = '', limit }: PageQuery,
 ): Promise<Page<Question>> {
-  const order = found(await db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirst())
+  const order = found(await loadOrderRow(db, orderId))
   found(standingOf(order, await loadViewer(db, caller)))
   const questions = await visibleQuestions(db)
     .where('questions.orderId', '=', orderId)

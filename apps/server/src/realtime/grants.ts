@@ -2,7 +2,7 @@ import type { OrderViewer } from '@cargo/domain'
 import type { Caller } from '../context'
 import type { Database } from '../infra/database/tables'
 import { loadViewer, mayTrack, standingOf, type Viewer } from '../orders/access'
-import { heldJobs } from '../orders/orderRecord'
+import { heldJobs, loadOrderRow } from '../orders/orderRecord'
 
 /** Why a socket may hear a private channel, with what it takes to check that again when the order changes. */
 export type Grant =
@@ -20,7 +20,7 @@ export async function grantFor(db: Database, caller: Caller, { type, id }: Priva
     return job ? { type, orderId: job.id } : null
   }
   const viewer = await loadViewer(db, caller)
-  const order = await db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst()
+  const order = await loadOrderRow(db, id)
   const standing = order && standingOf(order, viewer)
   return standing ? { type, viewer, standing } : null
 }
