@@ -35,7 +35,9 @@ export function startChores(context: Context, hub: Hub): Chores {
   const { log, presence, bus } = context
   async function sweep(): Promise<void> {
     for (const step of SWEEPS)
-      await step(context).catch((error: unknown) => log.error({ err: error }, `${step.name} failed`))
+      await context.metrics
+        .timeSweep(step.name, () => step(context))
+        .catch((error: unknown) => log.error({ err: error }, `${step.name} failed`))
   }
   const pushes = recurring('push delivery', 5 * SECOND, () => deliverPushes(context), log)
   const chores = [

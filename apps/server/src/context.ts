@@ -5,22 +5,28 @@ import type { Clock } from './infra/clock'
 import type { Engine } from './infra/database/engines'
 import type { Database } from './infra/database/tables'
 import type { PushService } from './infra/expoPush'
+import type { Allowance, RateLimiter } from './infra/rateLimit'
 import type { KeyedHash } from './infra/secret'
 import type { Settings } from './infra/settings'
 import type { SmsSender } from './infra/sms'
 import type { Storage } from './infra/storage'
 import type { WebPushService } from './infra/webPush'
+import type { Metrics } from './monitoring/metrics'
+import type { Readiness } from './monitoring/readiness'
 import type { Presence } from './presence/presence'
 
 /** What one running server is made of. */
 export interface Context {
   settings: Settings
   log: Logger
+  metrics: Metrics
+  readiness: Readiness
   clock: Clock
   db: Database
   engine: Engine
   hash: KeyedHash
   bus: Bus
+  rateLimiter(allowance: Allowance): RateLimiter
   storage: Storage
   sendSms: SmsSender
   push: PushService

@@ -4,6 +4,14 @@ import type { FastifyInstance } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import manifest from '../../../../package.json' with { type: 'json' }
 import { makeScopePublic } from './gate'
+import { addDocumentHeaders, contentPolicy } from './headers'
+
+const POLICY = contentPolicy({
+  'script-src': "'self'",
+  'connect-src': "'self'",
+  'style-src': "'self' 'unsafe-inline'",
+  'img-src': "'self' data: blob:",
+})
 
 /** Must come before the routes that it describes. */
 export async function serveApiDocs(app: FastifyInstance): Promise<void> {
@@ -18,6 +26,7 @@ export async function serveApiDocs(app: FastifyInstance): Promise<void> {
   })
   await app.register(async (scope) => {
     makeScopePublic(scope)
+    scope.addHook('preHandler', async (_request, reply) => void addDocumentHeaders(reply, POLICY))
     scope.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
     await scope.register(swaggerUi, { routePrefix: '/docs', uiConfig: { layout: 'BaseLayout' } })
   })

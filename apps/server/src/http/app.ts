@@ -1,6 +1,6 @@
+import { randomUUID } from 'node:crypto'
 import { type AppConfig, contract, MINUTE, toIso } from '@cargo/domain'
-import helmet from '@fastify/helmet'
-import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify'
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
 import { validatorCompiler } from 'fastify-type-provider-zod'
 import type { Authenticator } from '../accounts/authenticator'
 import { examplePhone } from '../accounts/phone'
@@ -12,6 +12,8 @@ import { geoRoutes } from '../geo/routes'
 import { Refusal } from '../infra/refusal'
 import { jobRoutes } from '../jobs/routes'
 import { moderationRoutes } from '../moderation/routes'
+import { RequestLog } from '../monitoring/requestLog'
+import { healthRoutes } from '../monitoring/routes'
 import { offerRoutes } from '../offers/routes'
 import { orderRoutes } from '../orders/routes'
 import { pageRoutes } from '../pages/routes'
@@ -25,8 +27,9 @@ import { safetyRoutes } from '../safety/routes'
 import { shortcutRoutes } from '../shortcuts/routes'
 import { serveApiDocs } from './apiDocs'
 import { installGate } from './gate'
+import { installHeaders } from './headers'
 import { sendProblem } from './problems'
-import { DONE, type Router, routerFor } from './router'
+import { type Router, routerFor } from './router'
 import { serveWebApp } from './webApp'
 
 export interface AppOptions {
@@ -58,8 +61,10 @@ export async function buildApp(
   const { settings } = context
   const app = fastify({
     loggerInstance: context.log as FastifyBaseLogger,
-    // Addresses hold positions and search text.
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new RequestLog(context),
+    genReqId: () => randomUUID(),
+    // Few requests log anything, and those that do name their id.
+    childLoggerFactory: (log) => log,
     bodyLimit: BODY_BYTES,
     requestTimeout: 5 * MINUTE,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
@@ -74,9 +79,8 @@ export async function buildApp(
   app.setErrorHandler(sendProblem)
   app.setNotFoundHandler((request, reply) => sendProblem(new Refusal('not_found'), request, reply))
   acceptEmptyJson(app)
-  // Map tile services ask for a referrer, and whether to insist on HTTPS is for the proxy that serves it.
-  await app.register(helmet, { contentSecurityPolicy: false, hsts: false, referrerPolicy: { policy: 'strict-origin' } })
-  installGate(app, authenticate, settings)
+  installHeaders(app)
+  installGate(app, authenticate, context)
   await serveApiDocs(app)
   if (options.webDir) await serveWebApp(app, options.webDir)
 
@@ -87,7 +91,7 @@ export async function buildApp(
     webPushKey: context.webPush.publicKey,
     demo: options.demo?.config ?? null,
   }
-  route(contract.health, DONE)
+  healthRoutes(app, context)
   route(contract.getConfig, () => ({ ...config, now: toIso(context.clock.now()) }))
   const subjects = [
     accountRoutes,

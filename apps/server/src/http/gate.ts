@@ -1,10 +1,9 @@
 import type { Endpoint } from '@cargo/domain'
 import type { FastifyInstance } from 'fastify'
-import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible'
 import type { Authenticator } from '../accounts/authenticator'
-import type { Caller } from '../context'
+import type { Caller, Context } from '../context'
 import { Refusal } from '../infra/refusal'
-import type { Settings } from '../infra/settings'
+import { isProbe } from '../monitoring/routes'
 import { networkOf } from './network'
 
 declare module 'fastify' {
@@ -23,24 +22,30 @@ const NETWORK_ALLOWANCE = 10
 const byVersion = new Intl.Collator('en', { numeric: true }).compare
 
 /** Every route needs a session unless its config says `public`. Runs before the body is read. */
-export function installGate(app: FastifyInstance, authenticate: Authenticator, settings: Settings): void {
-  const perUser = new RateLimiterMemory({ points: settings.REQUESTS_PER_MINUTE, duration: 60 })
-  const perNetwork = new RateLimiterMemory({ points: settings.REQUESTS_PER_MINUTE * NETWORK_ALLOWANCE, duration: 60 })
+export function installGate(
+  app: FastifyInstance,
+  authenticate: Authenticator,
+  { settings, rateLimiter }: Context,
+): void {
+  const perUser = rateLimiter({ name: 'user', uses: settings.REQUESTS_PER_MINUTE, perSeconds: 60 })
+  const perNetwork = rateLimiter({
+    name: 'network',
+    uses: settings.REQUESTS_PER_MINUTE * NETWORK_ALLOWANCE,
+    perSeconds: 60,
+  })
   app.decorateRequest('caller')
   app.addHook('onRequest', async (request, reply) => {
     const version = request.headers['app-version']
     if (version && byVersion(String(version), settings.MIN_APP_VERSION) < 0) throw new Refusal('app_outdated')
-    const { access } = request.routeOptions.config
+    const { access, url } = request.routeOptions.config
+    if (isProbe(url)) return
     const isPublic = access === 'public' || request.is404
     const token = isPublic ? undefined : /^Bearer +(\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1]
     const caller = token ? await authenticate(token) : null
-    await (caller ? perUser.consume(caller.id) : perNetwork.consume(networkOf(request.ip))).catch(
-      ({ msBeforeNext }: RateLimiterRes) => {
-        throw new Refusal('rate_limited', { retryAfterMs: msBeforeNext })
-      },
-    )
+    const retryAfterMs = await (caller ? perUser(caller.id) : perNetwork(networkOf(request.ip)))
+    if (retryAfterMs > 0) throw new Refusal('rate_limited', { retryAfterMs })
     if (isPublic) return
-    reply.header('cache-control', 'no-store')
+    if (request.method !== 'POST') reply.header('cache-control', 'no-store')
     if (!caller) throw new Refusal('not_signed_in')
     if (access === 'moderator' && !caller.isModerator) throw new Refusal('role_required')
     request.caller = caller

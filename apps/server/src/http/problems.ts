@@ -1,6 +1,8 @@
 import { describeIssue, PROBLEM_STATUS, type Problem, pickLanguage, SECOND, translate } from '@cargo/domain'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { Refusal } from '../infra/refusal'
+import { aboutRequest } from '../monitoring/requestLog'
+import { addCommonHeaders } from './headers'
 
 const MOST_ISSUES = 50
 
@@ -23,10 +25,7 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
 /** Turns any error into an RFC 9457 problem. Only our own faults are logged, and their details stay here. */
 export function sendProblem(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const { code, details } = asRefusal(error)
-  if (code === 'internal') {
-    // A database error's other fields quote the row.
-    request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'request failed')
-  }
+  if (code === 'internal') request.log.error({ ...aboutRequest(request), err: error }, 'request failed')
   const language = pickLanguage(request.headers['accept-language'])
   const problem: Problem = {
     type: `urn:cargo-booking:problem:${code}`,
@@ -41,6 +40,8 @@ export function sendProblem(error: FastifyError | Refusal, request: FastifyReque
     problem.retryAfterSeconds = Math.ceil(details.retryAfterMs / SECOND)
     reply.header('retry-after', problem.retryAfterSeconds)
   }
+  if (problem.status >= 500) problem.requestId = request.id
+  addCommonHeaders(request, reply)
   if (problem.status === 401) reply.header('www-authenticate', 'Bearer')
   void reply.status(problem.status).type('application/problem+json').send(JSON.stringify(problem))
 }

@@ -18,6 +18,7 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
       const file = extname(request.params['*']) ? request.params['*'] : 'index.html'
       if (file.includes('..') || !existsSync(join(webDir, file))) throw new Refusal('not_found')
       const caching = HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'
+      reply.removeHeader('content-security-policy')
       return reply.headers({ 'cache-control': caching, vary: 'accept-encoding' }).sendFile(encodeURI(file))
     })
   })

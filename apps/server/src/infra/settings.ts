@@ -4,6 +4,8 @@ import { z } from 'zod'
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
 
+const port = z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535)
+
 const count = (fallback: number) => z.coerce.number({ error: 'must be a number' }).int().positive().default(fallback)
 
 const commaList = z
@@ -37,7 +39,7 @@ const headers = z
 
 const settingsSchema = z
   .object({
-    PORT: z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535).default(3000),
+    PORT: port.default(3000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z
       .string()
@@ -88,7 +90,10 @@ const settingsSchema = z
       .regex(/^[0-9A-Z]{10}$/, { error: 'must be 10 capitals and digits' })
       .optional(),
     MAP_STYLE_URL: httpUrl.optional(),
-    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
+    MAP_ORIGINS: commaList.pipe(z.array(httpUrl)),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
+    METRICS_PORT: port.optional(),
+    METRICS_HOST: z.string().default('127.0.0.1'),
   })
   .transform((settings, context) => {
     const complain = (name: string, message: string): void =>
@@ -112,7 +117,9 @@ const settingsSchema = z
       }
       return phone?.number ?? typed
     })
-    return { ...settings, MODERATOR_PHONES }
+    // Without a relay, someone is reading sign-in codes off the terminal.
+    const LOG_LEVEL = settings.LOG_LEVEL ?? (settings.SMS_RELAY_URL ? 'info' : 'warn')
+    return { ...settings, LOG_LEVEL, MODERATOR_PHONES }
   })
 
 export type Settings = z.output<typeof settingsSchema>

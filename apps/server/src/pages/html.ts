@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto'
 import { type Language, translate } from '@cargo/domain'
 import escapeHtml from 'escape-html'
 import type { FastifyReply } from 'fastify'
+import { addDocumentHeaders, contentPolicy } from '../http/headers'
 
 export class Html {
   constructor(readonly markup: string) {}
@@ -40,8 +41,7 @@ a { display: inline-block; padding: 12px 0; color: inherit }
 [role=alert] { color: #b81d13; font-weight: 600 }
 @media (prefers-color-scheme: dark) { body { background: #111210; color: #f3f3ee } input { background: #1d1e1b } [role=alert] { color: #ff8a7e } }`)
 
-const POLICY =
-  "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
+const POLICY = contentPolicy({ 'img-src': "'self' data:", 'style-src': "'unsafe-inline'", 'form-action': "'self'" })
 
 export const APP_NAME = 'Cargo Booking'
 const PAGES = [
@@ -88,8 +88,11 @@ export function sendPage(
 <main>${content}</main>
 <nav>${pageLinks(language, title)}</nav>${script && html`<script>${new Html(script)}</script>`}
 </html>`
-  return reply
-    .type('text/html; charset=utf-8')
-    .headers({ 'content-security-policy': policyFor(script), 'cache-control': 'no-store' })
-    .send(page.markup)
+  return (
+    addDocumentHeaders(reply, policyFor(script))
+      .type('text/html; charset=utf-8')
+      // A page's address can be a secret, and it loads nothing that needs to know.
+      .headers({ 'cache-control': 'no-store', 'referrer-policy': 'no-referrer' })
+      .send(page.markup)
+  )
 }

@@ -68,6 +68,7 @@ async function codeEntry({ market }) {
  */
 export const ROUTES = [
   ['GET /health', everyone()],
+  ['GET /ready', everyone()],
   ['GET /config', everyone()],
   ['GET /openapi.json', everyone()],
   ['GET /docs', everyone()],

@@ -4,6 +4,7 @@ import { join } from 'node:path'
 import { DOCUMENT_TYPES } from '@cargo/domain'
 import { pino } from 'pino'
 import { readSettings, startServer } from '../../src'
+import { createLog } from '../../src/monitoring/log'
 import { createDatabase } from './database'
 import { OutsideServices } from './outsideServices'
 import { checkedApi, Person } from './person'
@@ -55,7 +56,7 @@ export class Market {
       ...this.#options,
       webPushOrigin: this.outside.url,
       clock: { now: () => this.now() },
-      log: pino({ level: 'warn' }, { write: (line) => this.logs.push(JSON.parse(line)) }),
+      log: createLog(this.settings.LOG_LEVEL ?? 'warn', { write: (line) => this.logs.push(JSON.parse(line)) }),
       onRoute: (route) => this.routes.push(route),
     })
   }

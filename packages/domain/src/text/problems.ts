@@ -64,5 +64,6 @@ export const problemSchema = z.object({
   code: z.enum(Object.keys(PROBLEM_STATUS) as [ProblemCode, ...ProblemCode[]]),
   errors: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
   retryAfterSeconds: z.int().optional(),
+  requestId: z.string().optional().describe("With a fault of the server's: what to look for in its log."),
 })
 export type Problem = z.infer<typeof problemSchema>

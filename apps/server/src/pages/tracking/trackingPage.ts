@@ -13,13 +13,17 @@ import { createRouteKeeper } from './routeKeeper'
 import { vehicleMap } from './vehicleMap'
 
 /** The address is the secret. */
-const UNLISTED = { 'x-robots-tag': 'noindex, nofollow', 'referrer-policy': 'no-referrer' }
+const UNLISTED = { 'x-robots-tag': 'noindex, nofollow' }
 
 async function findSighting({ db, presence, clock }: Context, token: string): Promise<Sighting | null> {
   if (!/^[\w-]+$/.test(token)) return null
   const order = await db.selectFrom('orders').selectAll().where('shareToken', '=', token).executeTakeFirst()
   if (!order?.providerId || !isHeld(order.status)) return null
-  return { order, fix: mayTrack(order, order.clientId) ? presence.fixOf(order.providerId) : null, now: clock.now() }
+  return {
+    order,
+    fix: mayTrack(order, order.clientId) ? await presence.fixOf(order.providerId) : null,
+    now: clock.now(),
+  }
 }
 
 function stepsOf(order: OrderRow, language: Language): Html[] {
