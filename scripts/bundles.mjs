@@ -31,14 +31,15 @@ function fingerprint(paths) {
   return digest(files.map((file) => `${file} ${statSync(file).mtimeMs}`).join('\n'))
 }
 
-async function bundleServer() {
+/** @param {string} [outdir] */
+export async function bundleServer(outdir = DIST) {
   const { build } = await import('esbuild')
   const manifest = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'))
-  await rm(join(DIST, 'server'), { recursive: true, force: true })
+  await rm(join(outdir, 'server'), { recursive: true, force: true })
   await build({
     absWorkingDir: ROOT,
     entryPoints: { cli: 'apps/server/src/cli/main.ts' },
-    outdir: DIST,
+    outdir,
     // Commands and large tables load only when they are used.
     splitting: true,
     chunkNames: 'server/[name]-[hash]',
