@@ -37,7 +37,7 @@ export interface HttpRequest<Reply> {
   body?: string | FormData
   headers?: Record<string, string>
   isPublic?: boolean
-  /** Whether to try again when no answer comes. */
+  /** Whether to try again when no answer comes, or the server is briefly unavailable. */
   isRepeatable: boolean
   timeoutMs?: number
   read: (response: Response) => Promise<Reply>
@@ -45,6 +45,7 @@ export interface HttpRequest<Reply> {
 
 const TIMEOUT_MS = 15 * SECOND
 const ATTEMPTS = 3
+const LONGEST_WAIT_MS = 5 * SECOND
 
 export const readJson = <Reply>(response: Response): Promise<Reply> => response.json() as Promise<Reply>
 
@@ -107,16 +108,18 @@ export class Transport {
         this.options.onReachability?.(true)
         return reply
       } catch (error) {
+        const isLast = !request.isRepeatable || attempt === ATTEMPTS
         if (error instanceof ApiError) {
           this.options.onReachability?.(true)
           if (error.code === 'app_outdated') this.options.onOutdated?.()
-          throw error
-        }
-        if (!request.isRepeatable || attempt === ATTEMPTS) {
+          if (isLast || error.code !== 'unavailable') throw error
+        } else if (isLast) {
           this.options.onReachability?.(false)
           throw new NetworkError(error)
         }
-        await new Promise((resolve) => setTimeout(resolve, backoff(attempt, 200, 2 * SECOND)))
+        const askedMs =
+          error instanceof ApiError ? Math.min(LONGEST_WAIT_MS, (error.retryAfterSeconds ?? 0) * SECOND) : 0
+        await new Promise((resolve) => setTimeout(resolve, askedMs + backoff(attempt, 200, 2 * SECOND)))
       }
     }
   }

@@ -1,10 +1,12 @@
 import { describeIssue, PROBLEM_STATUS, type Problem, pickLanguage, SECOND, translate } from '@cargo/domain'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import { isOutage } from '../infra/outage'
 import { Refusal } from '../infra/refusal'
 import { aboutRequest } from '../monitoring/requestLog'
 import { addCommonHeaders } from './headers'
 
 const MOST_ISSUES = 50
+const OUTAGE_RETRY_MS = 2 * SECOND
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error
@@ -19,13 +21,15 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
   const status = error.statusCode ?? 500
   if (status === 413) return new Refusal('too_large')
   if (status === 415) return new Refusal('unsupported_media')
-  return new Refusal(status < 500 ? 'malformed_request' : 'internal')
+  if (status < 500) return new Refusal('malformed_request')
+  return isOutage(error) ? new Refusal('unavailable', { retryAfterMs: OUTAGE_RETRY_MS }) : new Refusal('internal')
 }
 
 /** Turns any error into an RFC 9457 problem. Only our own faults are logged, and their details stay here. */
 export function sendProblem(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const { code, details } = asRefusal(error)
-  if (code === 'internal') request.log.error({ ...aboutRequest(request), err: error }, 'request failed')
+  if (code === 'internal' || code === 'unavailable')
+    request.log.error({ ...aboutRequest(request), err: error }, 'request failed')
   const language = pickLanguage(request.headers['accept-language'])
   const problem: Problem = {
     type: `urn:cargo-booking:problem:${code}`,

@@ -18,9 +18,24 @@ export interface Attempt {
 const RECEIPT_DELAY = 15 * MINUTE
 const FIRST_RETRY = 5 * SECOND
 const LONGEST_RETRY = 5 * MINUTE
+/** Longer than a push host may take to answer. */
+const CLAIM = 15 * SECOND
 
 export const isDeadToken = (answer: ExpoPushTicket | ExpoPushReceipt): boolean =>
   answer.status === 'error' && answer.details?.error === 'DeviceNotRegistered'
+
+/** Gives those that no other server took first. If this one dies holding them, they fall due again. */
+export async function claimPushes<Row extends PushRow>({ db, clock }: Context, pushes: Row[]): Promise<Row[]> {
+  const now = clock.now()
+  const ids = pushes.map(({ id }) => id)
+  const claim = db
+    .updateTable('pushOutbox')
+    .set({ dueAt: now + CLAIM })
+    .where('id', 'in', ids)
+    .where('dueAt', '<=', now)
+  const claimed = new Set((await claim.returning('id').execute()).map(({ id }) => id))
+  return pushes.filter(({ id }) => claimed.has(id))
+}
 
 async function retryLater({ db, clock }: Context, pushes: PushRow[]): Promise<void> {
   for (const attempts of new Set(pushes.map((push) => push.attempts))) {

@@ -1,95 +1,88 @@
-import { type Notification, SECOND, type WebPushSubscription } from '@cargo/domain'
-import type { ExpoPushMessage, ExpoPushTicket } from 'expo-server-sdk'
+import { SECOND } from '@cargo/domain'
 import type { Context } from '../context'
-import type { PushRow } from '../infra/database/tables'
+import type { OrderRow, PushRow } from '../infra/database/tables'
 import { PUSH_BATCH } from '../infra/expoPush'
-import { type Attempt, isDeadToken, type Outcome, recordAttempts } from './outbox'
+import { type Recurring, recurring } from '../infra/recurring'
+import { claimPushes, recordAttempts } from './outbox'
+import { type Push, sendPushes } from './pushSending'
 
-type Push = PushRow & { pushToken: string; webPushKeys: string | null }
+type DuePush = PushRow & { pushToken: string | null; webPushKeys: string | null; status: OrderRow['status'] | null }
 
-const secondsLeft = (push: Push, { clock }: Context): number =>
-  Math.max(1, Math.ceil((push.expiresAt - clock.now()) / SECOND))
-const attempt = (push: PushRow & { pushToken: string | null }, outcome: Outcome): Attempt => ({
-  push,
-  pushToken: push.pushToken,
-  outcome,
-})
+const EXPO = 'expo'
 
-const messageOf = (push: Push, context: Context): ExpoPushMessage => ({
-  ...(JSON.parse(push.payload) as Notification),
-  to: push.pushToken,
-  sound: 'default',
-  priority: 'high',
-  channelId: push.type === 'newOrder' ? 'orders' : 'default',
-  ttl: secondsLeft(push, context),
-})
+const hostOf = ({ pushToken, webPushKeys }: Push): string => (webPushKeys ? new URL(pushToken).origin : EXPO)
 
-function outcomeOf(ticket: ExpoPushTicket | undefined): Outcome {
-  if (ticket?.status === 'ok') return ticket.id ? { ticketId: ticket.id } : 'done'
-  return ticket && isDeadToken(ticket) ? 'deadToken' : 'retry'
-}
+const stillMatters = (push: DuePush, now: number): push is DuePush & Push =>
+  push.pushToken !== null &&
+  push.expiresAt > now &&
+  (push.status === 'open' || !['newOrder', 'newOffer'].includes(push.type))
 
-async function sendToPhones(context: Context, pushes: Push[]): Promise<Attempt[]> {
-  if (pushes.length === 0) return []
-  try {
-    const tickets = await context.push.send(pushes.map((push) => messageOf(push, context)))
-    return pushes.map((push, index) => attempt(push, outcomeOf(tickets[index])))
-  } catch (error) {
-    const { statusCode } = error as { statusCode?: number }
-    // One token from another project has the whole batch refused. Halving keeps it from holding up the rest.
-    if (statusCode === 400 && pushes.length > 1) {
-      const half = Math.ceil(pushes.length / 2)
-      return [
-        ...(await sendToPhones(context, pushes.slice(0, half))),
-        ...(await sendToPhones(context, pushes.slice(half))),
-      ]
-    }
-    context.log.warn({ statusCode, count: pushes.length }, 'the push service failed; will retry')
-    return pushes.map((push) => attempt(push, 'retry'))
+/** The most urgent first, and within that, in the order of queueing. */
+function findDue({ db, clock }: Context, busyHosts: string[]): Promise<DuePush[]> {
+  let due = db
+    .selectFrom('pushOutbox')
+    .innerJoin('sessions', 'sessions.id', 'pushOutbox.sessionId')
+    .leftJoin('orders', 'orders.id', 'pushOutbox.orderId')
+    .selectAll('pushOutbox')
+    .select(['sessions.pushToken', 'sessions.webPushKeys', 'orders.status'])
+    .where('ticketId', 'is', null)
+    .where('dueAt', '<=', clock.now())
+  for (const host of busyHosts) {
+    due = host === EXPO ? due.where('webPushKeys', 'is not', null) : due.where('pushToken', 'not like', `${host}/%`)
   }
+  return due.orderBy('rank').orderBy('pushOutbox.id').limit(PUSH_BATCH).execute()
 }
 
-async function sendToBrowser(context: Context, push: Push): Promise<Attempt> {
-  const keys = JSON.parse(push.webPushKeys ?? '') as WebPushSubscription['keys']
-  const status = await context.webPush
-    .send({ endpoint: push.pushToken, keys }, push.payload, secondsLeft(push, context))
-    .catch(() => 0)
-  if (status >= 200 && status < 300) return attempt(push, 'done')
-  if (status === 404 || status === 410) return attempt(push, 'deadToken')
-  context.log.warn({ status }, 'a web push failed; will retry')
-  return attempt(push, 'retry')
+export interface PushDelivery extends Recurring {
+  /** Starts on what is due, without waiting for the hosts. */
+  wake(): void
 }
 
-/** Sends what is due from the outbox: the most urgent first, and within that, in the order of queueing. */
-export async function deliverPushes(context: Context): Promise<void> {
-  for (;;) {
-    const now = context.clock.now()
-    const due = await context.db
-      .selectFrom('pushOutbox')
-      .innerJoin('sessions', 'sessions.id', 'pushOutbox.sessionId')
-      .leftJoin('orders', 'orders.id', 'pushOutbox.orderId')
-      .selectAll('pushOutbox')
-      .select(['sessions.pushToken', 'sessions.webPushKeys', 'orders.status'])
-      .where('ticketId', 'is', null)
-      .where('dueAt', '<=', now)
-      .orderBy('rank')
-      .orderBy('pushOutbox.id')
-      .limit(PUSH_BATCH)
-      .execute()
-    if (due.length === 0) return
-    const stillMatters = (push: (typeof due)[number]): push is typeof push & Push =>
-      push.pushToken !== null &&
-      push.expiresAt > now &&
-      (push.status === 'open' || !['newOrder', 'newOffer'].includes(push.type))
-    const pushes = due.filter(stillMatters)
-    const sent = await Promise.all([
-      sendToPhones(
+/** Empties the outbox. Each host has one batch in flight at a time, so one that hangs holds up no other. */
+export function startPushDelivery(context: Context): PushDelivery {
+  const inFlight = new Map<string, Promise<void>>()
+  const dispatcher = recurring('push delivery', 5 * SECOND, dispatch, context.log)
+  const wake = (): void => void dispatcher.run()
+
+  function send(host: string, pushes: Push[]): void {
+    const sent = sendPushes(context, pushes)
+      .then((attempts) => recordAttempts(context, attempts))
+      .catch((error: unknown) => context.log.error({ err: error }, 'could not record pushes; will send them again'))
+      .finally(() => {
+        inFlight.delete(host)
+        wake()
+      })
+    inFlight.set(host, sent)
+  }
+
+  async function dispatch(): Promise<void> {
+    for (;;) {
+      const due = await findDue(context, [...inFlight.keys()])
+      if (due.length === 0) return
+      const claimed = await claimPushes(context, due)
+      const now = context.clock.now()
+      const pushes = claimed.filter((push) => stillMatters(push, now))
+      for (const host of new Set(pushes.map(hostOf))) {
+        const batch = pushes.filter((push) => hostOf(push) === host)
+        send(host, batch)
+      }
+      const dropped = claimed.filter((push) => !stillMatters(push, now))
+      await recordAttempts(
         context,
-        pushes.filter(({ webPushKeys }) => !webPushKeys),
-      ),
-      ...pushes.filter(({ webPushKeys }) => webPushKeys).map((push) => sendToBrowser(context, push)),
-    ])
-    const dropped = due.filter((push) => !stillMatters(push)).map((push) => attempt(push, 'done'))
-    await recordAttempts(context, [...sent.flat(), ...dropped])
+        dropped.map((push) => ({ push, pushToken: null, outcome: 'done' })),
+      )
+      if (due.length < PUSH_BATCH) return
+    }
+  }
+
+  return {
+    wake,
+    async run() {
+      for (await dispatcher.run(); inFlight.size > 0; await dispatcher.run()) await Promise.all(inFlight.values())
+    },
+    async stop() {
+      await dispatcher.stop()
+      await Promise.all(inFlight.values())
+    },
   }
 }

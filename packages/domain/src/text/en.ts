@@ -106,6 +106,7 @@ export const en = {
     too_many_codes: 'Too many codes were requested. Try again later.',
     rate_limited: 'Too many requests. Wait a moment.',
     internal: 'Something went wrong on our side. Try again.',
+    unavailable: 'The service is not available just now. Try again in a minute.',
     sms_failed: 'We could not send the text. Try again.',
     already_answered: 'This question already has its answer.',
     amendment_pending: 'Another change is still waiting for an answer.',

@@ -54,6 +54,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   rate_limited: 429,
   internal: 500,
   sms_failed: 502,
+  unavailable: 503,
 }
 
 /** An RFC 9457 problem. */

@@ -5,6 +5,7 @@ import {
   PostgresDialect,
   type SelectQueryBuilder,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDialect,
   type SqliteStatement,
   sql,
@@ -43,7 +44,7 @@ function checked(parameters: readonly unknown[]): unknown[] {
   return [...parameters]
 }
 
-function openSqlite(path: string): { prepare(text: string): SqliteStatement; close(): void } {
+function openSqlite(path: string): SqliteDatabase {
   const database = new Libsql(path)
   database.exec(`
     pragma busy_timeout = 5000; pragma journal_mode = wal; pragma synchronous = full;
@@ -60,7 +61,14 @@ function openSqlite(path: string): { prepare(text: string): SqliteStatement; clo
       }
     },
   })
-  return { prepare: (text) => statements.memo(text), close: () => void database.close() }
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => void database.close(),
+    // A full disk rolls a transaction back. Not knowing, Kysely would roll back again and report that failure instead.
+    get inTransaction() {
+      return database.inTransaction
+    },
+  }
 }
 
 /** SQLite can roll a schema change back, though Kysely assumes not. Without this, a crash could leave half of one. */
