@@ -6,12 +6,14 @@ import {
   type LocationEvent,
   type MarkerFrame,
   type OrderEvent,
+  type PingBatch,
   type Point,
   type ServerFrame,
   type UserEvent,
 } from '@cargo/domain'
 import type { Api } from './api'
 import { Connection, type SocketClass } from './connection'
+import { type LocationReceipt, PingSender } from './pingSender'
 
 export interface Listener<Event> {
   onEvent(event: Event): void
@@ -31,6 +33,7 @@ interface Subscription {
 /** Live channels over one socket. Subscriptions outlive reconnects. */
 export class Realtime {
   private readonly connection: Connection
+  private readonly pings: PingSender
   private readonly subscriptions = new Map<string, Subscription>()
   private readonly userListeners = new Set<(event: UserEvent) => void>()
   private readonly connectionListeners = new Set<(connected: boolean) => void>()
@@ -45,10 +48,12 @@ export class Realtime {
         for (const listener of this.markerListeners) listener(frame)
       },
       onChange: (connected) => {
+        if (!connected) this.pings.giveUpOnSocket()
         for (const [channel, { center }] of this.subscriptions) this.request(channel, center)
         for (const listener of this.connectionListeners) listener(connected)
       },
     })
+    this.pings = new PingSender(api, this.connection)
   }
 
   get connected(): boolean {
@@ -62,6 +67,11 @@ export class Realtime {
 
   stop(): void {
     this.connection.stop()
+  }
+
+  /** Reports positions over the socket, or over HTTP when that fails. Resolves once the server has them. */
+  sendLocation(batch: PingBatch): Promise<LocationReceipt> {
+    return this.pings.send(batch)
   }
 
   onConnectionChange(listener: (connected: boolean) => void): Unsubscribe {
@@ -107,6 +117,7 @@ export class Realtime {
   }
 
   private route(frame: ServerFrame): void {
+    if ('id' in frame) this.pings.settle(frame.id, frame.type === 'located')
     if (!('channel' in frame)) return
     if (frame.type === 'event' && (frame.name === 'notification' || frame.name === 'changed')) {
       for (const listener of this.userListeners) listener(frame)

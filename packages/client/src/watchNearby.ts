@@ -1,4 +1,12 @@
-import { distanceKm, type KindFilter, LIMITS, type Marker, type MarkerFrame, type Point, TIMES } from '@cargo/domain'
+import {
+  applyMarkerFrame,
+  distanceKm,
+  type KindFilter,
+  type Marker,
+  type MarkerFrame,
+  type Point,
+  TIMES,
+} from '@cargo/domain'
 import type { Api } from './api'
 import type { Realtime, Unsubscribe } from './realtime'
 
@@ -16,23 +24,17 @@ export function watchNearby({ api, realtime, kind, center, onMarkers }: NearbyWa
   const markers = new Map<string, Marker>()
   let heardAt = Date.now()
   let watching = true
+  let hasSnapshot = false
 
-  function apply({ isSnapshot, changes }: MarkerFrame): void {
-    if (isSnapshot) markers.clear()
-    for (const change of changes) {
-      if (change.type === 'shown') markers.set(change.marker.id, change.marker)
-      else if (change.type === 'hidden') markers.delete(change.id)
-      else {
-        const known = markers.get(change.id)
-        if (known) markers.set(change.id, { ...known, lat: change.lat, lng: change.lng })
-      }
-    }
+  function apply(frame: MarkerFrame): void {
+    // Changes that come before the first snapshot belong to the socket's previous region.
+    hasSnapshot ||= frame.isSnapshot
+    if (!hasSnapshot) return
+    applyMarkerFrame(markers, frame)
     onMarkers(
       [...markers.values()]
         .map((marker) => ({ marker, km: distanceKm(center, marker) }))
-        .filter(({ km }) => km <= LIMITS.nearbyKm)
         .sort((a, b) => a.km - b.km)
-        .slice(0, LIMITS.nearbyMarkers)
         .map(({ marker }) => marker),
     )
   }

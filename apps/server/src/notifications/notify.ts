@@ -77,16 +77,18 @@ async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Not
     expiresAt: tx.now + lifetime,
   }
   const pushes: PushRow[] = []
+  const notified: { userId: string; notification: Notification }[] = []
   for (const { userId, role } of recipients) {
     const language = languages.get(userId)
     const text = language && words.get(language)
     if (!text) continue
     const notification: Notification = { ...text, data: { id: uuid(), type, orderId, userId, role } }
-    tx.publish({ type: 'user', userId, event: { name: 'notification', data: notification } })
+    notified.push({ userId, notification })
     for (const sessionId of devices.get(userId) ?? []) {
       pushes.push({ ...delivery, id: uuid(), sessionId, payload: JSON.stringify(notification) })
     }
   }
+  if (notified.length > 0) tx.publish({ type: 'notified', recipients: notified })
   for (const rows of inBatches(pushes)) await tx.db.insertInto('pushOutbox').values(rows).execute()
   if (pushes.length > 0) tx.publish({ type: 'pushQueued' })
 }
@@ -98,6 +100,5 @@ export async function notify(tx: Transaction, recipients: Recipient[], notice: N
 
 /** Silently has open apps refresh an order, or with null, the account. */
 export function announceChange(tx: Transaction, userIds: string[], orderId: string | null): void {
-  for (const userId of new Set(userIds))
-    tx.publish({ type: 'user', userId, event: { name: 'changed', data: { orderId } } })
+  if (userIds.length > 0) tx.publish({ type: 'changed', userIds: [...new Set(userIds)], orderId })
 }

@@ -1,113 +1,54 @@
-import { randomInt } from 'node:crypto'
-import { type KindFilter, LIMITS, type Marker, type MarkerChange, type Point, type VehicleKind } from '@cargo/domain'
-import type { Listing } from './availability'
-import { cellOf, cellsAround, rulerAt } from './grid'
+import { type KindFilter, type Marker, type Point, VEHICLE_KINDS } from '@cargo/domain'
+import { Pin } from './pin'
+import { Strips } from './strips'
 
-export interface CellChange {
-  kind: VehicleKind
-  change: MarkerChange
-}
+const FILTERS = ['all', ...VEHICLE_KINDS] as const
 
-interface PendingChange {
-  kind: VehicleKind
-  /** Every cell that the marker was in since the last drain. Watchers of each need its final state. */
-  cells: Set<number>
-  isOnlyMove: boolean
-}
-
-export const fitsFilter = (kind: VehicleKind, filter: KindFilter): boolean => filter === 'all' || kind === filter
-
-/** The free providers as clients may know them: a spatial index that also gathers its own changes. */
+/** The free providers as clients may know them. Each kind has its own index, so a rare one is found as fast. */
 export class MarkerMap {
-  private readonly markers = new Map<string, Marker>()
-  private readonly cells = new Map<number, Map<string, Marker>>()
-  private pending = new Map<string, PendingChange>()
+  /** Changes whenever any marker does. */
+  version = 0
+  private readonly pins = new Map<string, Pin>()
+  private readonly indexes = Object.fromEntries(FILTERS.map((filter) => [filter, new Strips()])) as Record<
+    KindFilter,
+    Strips
+  >
 
-  /** Gives the marker's id. Each appearance gets a new one, so that nobody can follow a provider from job to job. */
-  show(listing: Listing, position: Point): string {
-    let id: string
-    do id = String(randomInt(2 ** 32))
-    while (this.markers.has(id) || this.pending.has(id))
-    this.put({ id, ...listing, ...position }, false)
-    return id
+  has(id: string): boolean {
+    return this.pins.has(id)
   }
 
-  update(id: string, listing: Listing, position: Point): void {
-    const before = this.markers.get(id)
-    if (!before) return
-    const isSameListing =
-      before.ratingAvg === listing.ratingAvg &&
-      before.ratingCount === listing.ratingCount &&
-      before.shiftRate === listing.shiftRate
-    if (isSameListing && before.lat === position.lat && before.lng === position.lng) return
-    const isOnlyMove = isSameListing && cellOf(before) === cellOf(position)
-    if (!isOnlyMove) this.hide(id)
-    this.put({ id, ...listing, ...position }, isOnlyMove)
+  /** Shows a marker, or changes the one with its id. Its position is already blurred. */
+  put(marker: Marker): void {
+    let pin = this.pins.get(marker.id)
+    if (pin) {
+      if (pin.marker.lat === marker.lat && pin.marker.lng === marker.lng && pin.isListedAs(marker)) return
+      this.unlist(pin)
+      pin.become(marker)
+    } else {
+      pin = new Pin(marker)
+      this.pins.set(marker.id, pin)
+    }
+    this.indexes.all.add(pin)
+    this.indexes[marker.vehicleKind].add(pin)
+    this.version++
   }
 
   hide(id: string): void {
-    const marker = this.markers.get(id)
-    if (!marker) return
-    const cell = cellOf(marker)
-    this.markers.delete(id)
-    this.cells.get(cell)?.delete(id)
-    if (this.cells.get(cell)?.size === 0) this.cells.delete(cell)
-    this.note(marker, cell, false)
+    const pin = this.pins.get(id)
+    if (!pin) return
+    this.unlist(pin)
+    this.pins.delete(id)
+    this.version++
   }
 
-  inCell(cell: number, filter: KindFilter): Marker[] {
-    return [...(this.cells.get(cell)?.values() ?? [])].filter(({ vehicleKind }) => fitsFilter(vehicleKind, filter))
+  /** The nearest 200 within 15 km, nearest first. A good guess at how far they reach makes it quicker. */
+  nearest(center: Point, filter: KindFilter, guessKm?: number): Pin[] {
+    return this.indexes[filter].nearest(center, guessKm)
   }
 
-  nearest(center: Point, filter: KindFilter): Marker[] {
-    const measure = rulerAt(center)
-    const nearest: { marker: Marker; km: number }[] = []
-    let reachKm: number = LIMITS.nearbyKm
-    for (const { cell, km: cellKm } of cellsAround(center, reachKm)) {
-      if (cellKm > reachKm) break
-      for (const marker of this.cells.get(cell)?.values() ?? []) {
-        const km = measure(marker.lat, marker.lng)
-        if (km <= reachKm && fitsFilter(marker.vehicleKind, filter)) nearest.push({ marker, km })
-      }
-      if (nearest.length < LIMITS.nearbyMarkers) continue
-      nearest.sort((a, b) => a.km - b.km).length = LIMITS.nearbyMarkers
-      reachKm = nearest.at(-1)?.km ?? reachKm
-    }
-    return nearest.sort((a, b) => a.km - b.km).map(({ marker }) => marker)
-  }
-
-  /** What changed in each cell since the last call. */
-  drainChanges(): Map<number, CellChange[]> {
-    const byCell = new Map<number, CellChange[]>()
-    for (const [id, { kind, cells, isOnlyMove }] of this.pending) {
-      const change = this.changeOf(id, isOnlyMove)
-      for (const cell of cells) {
-        const changes = byCell.get(cell) ?? []
-        changes.push({ kind, change })
-        byCell.set(cell, changes)
-      }
-    }
-    this.pending = new Map()
-    return byCell
-  }
-
-  private changeOf(id: string, isOnlyMove: boolean): MarkerChange {
-    const marker = this.markers.get(id)
-    if (!marker) return { type: 'hidden', id }
-    return isOnlyMove ? { type: 'moved', id, lat: marker.lat, lng: marker.lng } : { type: 'shown', marker }
-  }
-
-  private put(marker: Marker, isOnlyMove: boolean): void {
-    const cell = cellOf(marker)
-    this.markers.set(marker.id, marker)
-    this.cells.set(cell, (this.cells.get(cell) ?? new Map<string, Marker>()).set(marker.id, marker))
-    this.note(marker, cell, isOnlyMove)
-  }
-
-  private note({ id, vehicleKind: kind }: Marker, cell: number, isOnlyMove: boolean): void {
-    const change = this.pending.get(id) ?? { kind, cells: new Set(), isOnlyMove }
-    change.cells.add(cell)
-    change.isOnlyMove &&= isOnlyMove
-    this.pending.set(id, change)
+  private unlist(pin: Pin): void {
+    this.indexes.all.remove(pin)
+    this.indexes[pin.marker.vehicleKind].remove(pin)
   }
 }

@@ -1,44 +1,48 @@
-import { CLOSE_UNAUTHORIZED, type ClientFrame, channels, parseChannel, type UserEvent } from '@cargo/domain'
+import { CLOSE_UNAUTHORIZED, type ClientFrame, channels, parseChannel } from '@cargo/domain'
 import type { Context } from '../context'
 import type { BusEvent } from '../infra/bus'
-import { MultiMap } from './multiMap'
 import type { Peer } from './peer'
 import { PrivateChannels } from './privateChannels'
 import { RegionWatchers } from './regionWatchers'
+import { UserChannels } from './userChannels'
 
 const MOST_SOCKETS_PER_USER = 50
+const CLOSE_TRY_AGAIN = 1013
 
 /** Carries committed events to the sockets that may hear them. */
 export class Hub {
   readonly regions: RegionWatchers
   private readonly privateChannels: PrivateChannels
-  private readonly peersByUser = new MultiMap<string, Peer>()
+  private readonly users = new UserChannels()
 
-  constructor(context: Context) {
-    this.regions = new RegionWatchers(context.presence.markers)
+  constructor(private readonly context: Context) {
+    this.regions = new RegionWatchers(context)
     this.privateChannels = new PrivateChannels(context)
     context.bus.subscribe((event) => this.dispatch(event))
-    context.presence.onMove((providerId, fix) => this.privateChannels.providerMoved(providerId, fix))
   }
 
   join(peer: Peer): void {
-    const peers = this.peersByUser.get(peer.caller.id)
+    const peers = this.users.peers.get(peer.caller.id)
     const [oldest] = peers
     if (oldest && peers.size >= MOST_SOCKETS_PER_USER) {
       oldest.socket.terminate()
       this.leave(oldest)
     }
-    this.peersByUser.add(peer.caller.id, peer)
+    this.users.peers.add(peer.caller.id, peer)
     peer.send({ type: 'ready' })
   }
 
   leave(peer: Peer): void {
-    this.peersByUser.delete(peer.caller.id, peer)
+    this.users.peers.delete(peer.caller.id, peer)
     this.privateChannels.unsubscribe(peer)
     this.regions.unwatch(peer)
   }
 
   async handle(peer: Peer, frame: ClientFrame): Promise<void> {
+    if (frame.type === 'location') {
+      const isCounted = await this.context.presence.report(peer.caller.id, frame)
+      peer.send({ type: isCounted ? 'located' : 'ignored', id: frame.id })
+    }
     if (frame.type === 'heartbeat') peer.send({ type: 'heartbeat' })
     if (frame.type === 'subscribe') await this.subscribe(peer, frame)
     if (frame.type === 'unsubscribe') {
@@ -52,6 +56,8 @@ export class Hub {
     if (target?.type === 'order' || target?.type === 'location') {
       await this.privateChannels.subscribe(peer, channel, { type: target.type, id: target.id })
     } else if (target?.type === 'region' && lat !== undefined && lng !== undefined) {
+      await this.context.presence.cover({ lat, lng })
+      if (!peer.isOpen) return
       peer.send({ type: 'subscribed', channel })
       this.regions.watch(peer, channel, target.kind, { lat, lng })
     } else {
@@ -59,36 +65,37 @@ export class Hub {
     }
   }
 
-  private tell(userId: string, event: UserEvent): void {
-    for (const peer of this.peersByUser.get(userId))
-      peer.send({ type: 'event', channel: channels.user(userId), ...event })
-  }
-
-  private tellChanged(orderId: string, userIds: (string | null)[]): void {
-    for (const userId of userIds) if (userId) this.tell(userId, { name: 'changed', data: { orderId } })
-  }
-
   private dispatch(event: BusEvent): void {
     switch (event.type) {
-      case 'user':
-        this.tell(event.userId, event.event)
+      case 'notified':
+        void this.users.tell(event.recipients, ({ notification }) => ({ name: 'notification', data: notification }))
+        break
+      case 'changed':
+        this.users.tellChanged(event.userIds, event.orderId)
         break
       case 'order':
         this.privateChannels.orderChanged(event.order)
-        this.tellChanged(event.order.id, [event.order.clientId, event.order.providerId])
+        this.users.tellChanged([event.order.clientId, event.order.providerId], event.order.id)
         break
       case 'offer':
         this.privateChannels.offerChanged(event.offer, event.clientId)
-        this.tellChanged(event.offer.orderId, [event.clientId, event.offer.providerId])
+        this.users.tellChanged([event.clientId, event.offer.providerId], event.offer.orderId)
         break
       case 'message':
         this.privateChannels.messageSent(event.message)
         break
       case 'accessChanged':
-        for (const peer of this.peersByUser.get(event.userId)) this.privateChannels.checkAgain(peer)
+        for (const peer of this.users.peers.get(event.userId)) this.privateChannels.checkAgain(peer)
+        break
+      case 'gap':
+        // An app that reconnects signs in again, subscribes again and reads what it shows.
+        for (const peer of this.users.peers.values()) {
+          peer.socket.close(CLOSE_TRY_AGAIN)
+          this.leave(peer)
+        }
         break
       case 'sessionEnded':
-        for (const peer of this.peersByUser.get(event.userId)) {
+        for (const peer of this.users.peers.get(event.userId)) {
           if (peer.caller.sessionId !== event.sessionId) continue
           peer.socket.close(CLOSE_UNAUTHORIZED)
           this.leave(peer)

@@ -1,59 +1,94 @@
-import { encodeMarkerFrame, type KindFilter, LIMITS, type MarkerChange, type Point } from '@cargo/domain'
-import { cellsAround } from '../presence/grid'
-import { fitsFilter, type MarkerMap } from '../presence/markerMap'
-import { MultiMap } from './multiMap'
+import { type KindFilter, type Point, SECOND } from '@cargo/domain'
+import type { Context } from '../context'
+import { COVER_MS } from '../presence/presence'
+import { MapView } from './mapView'
 import type { Peer } from './peer'
+
+/** Watchers take turns in groups, so that serving them all never holds up other work. */
+export const MAP_TURN_MS = 100
+/** Each watcher's turn comes every 1.5 s, which leaves the network half a second to show a move within two. */
+const GROUPS = 15
+export const MAP_BYTES_PER_SECOND = 5000
+/** The most that the socket protocol adds to a frame of this size. */
+const FRAMING_BYTES = 4
 
 interface Watch {
   peer: Peer
   channel: string
-  filter: KindFilter
-  cells: number[]
+  view: MapView
+  group: Set<Watch>
+  coveredAt: number
 }
 
-const UPDATE_HEADER = encodeMarkerFrame({ isSnapshot: false, changes: [] })
-const recordsOf = (changes: MarkerChange[]): Uint8Array =>
-  encodeMarkerFrame({ isSnapshot: false, changes }).subarray(UPDATE_HEADER.length)
+const currentTurn = (): number => Math.floor(performance.now() / MAP_TURN_MS)
 
-/** The `region` channel. Each cell's changes are encoded once, and each watcher gets one frame for all of its cells. */
+/** The `region` channel. */
 export class RegionWatchers {
   private readonly byPeer = new Map<Peer, Watch>()
-  private readonly byCell = new MultiMap<number, Watch>()
+  private readonly groups = Array.from({ length: GROUPS }, () => new Set<Watch>())
+  /** Those who could not be served in their turn. */
+  private readonly waiting = new Set<Watch>()
+  private lastTurn = currentTurn()
 
-  constructor(private readonly markers: MarkerMap) {}
+  constructor(private readonly context: Pick<Context, 'presence' | 'log'>) {}
 
-  /** Replaces the region that this socket was watching. */
+  /** Replaces the region that this socket was watching. The centre must be covered. */
   watch(peer: Peer, channel: string, filter: KindFilter, center: Point): void {
     this.unwatch(peer)
-    const watch = { peer, channel, filter, cells: cellsAround(center, LIMITS.nearbyKm).map(({ cell }) => cell) }
+    const group = this.groups.reduce((smallest, other) => (other.size < smallest.size ? other : smallest))
+    const view = new MapView(this.context.presence.markers, filter, center)
+    const watch = { peer, channel, group, view, coveredAt: performance.now() }
     this.byPeer.set(peer, watch)
-    for (const cell of watch.cells) this.byCell.add(cell, watch)
-    const markers = watch.cells.flatMap((cell) => this.markers.inCell(cell, filter))
-    peer.write(encodeMarkerFrame({ isSnapshot: true, changes: markers.map((marker) => ({ type: 'shown', marker })) }))
+    group.add(watch)
+    this.serve(watch, performance.now())
   }
 
   unwatch(peer: Peer, channel?: string): void {
     const watch = this.byPeer.get(peer)
     if (!watch || (channel !== undefined && channel !== watch.channel)) return
     this.byPeer.delete(peer)
-    for (const cell of watch.cells) this.byCell.delete(cell, watch)
+    watch.group.delete(watch)
+    this.waiting.delete(watch)
   }
 
-  flush(): void {
-    const frames = new Map<Peer, Uint8Array[]>()
-    for (const [cell, changes] of this.markers.drainChanges()) {
-      const encoded = new Map<KindFilter, Uint8Array>()
-      for (const { peer, filter } of this.byCell.get(cell)) {
-        const records =
-          encoded.get(filter) ??
-          recordsOf(changes.filter(({ kind }) => fitsFilter(kind, filter)).map(({ change }) => change))
-        encoded.set(filter, records)
-        if (records.length === 0) continue
-        const parts = frames.get(peer) ?? [UPDATE_HEADER]
-        parts.push(records)
-        frames.set(peer, parts)
-      }
+  /** Call it every turn. A late call makes up for the turns that it missed. */
+  serveDue(): void {
+    const [now, turn] = [performance.now(), currentTurn()]
+    for (const watch of this.waiting) if (this.serve(watch, now)) this.waiting.delete(watch)
+    for (let due = Math.max(this.lastTurn, turn - GROUPS) + 1; due <= turn; due++) {
+      for (const watch of this.groups[due % GROUPS] ?? []) this.serve(watch, now)
     }
-    for (const [peer, parts] of frames) peer.write(Buffer.concat(parts))
+    this.lastTurn = turn
+  }
+
+  /** Serves everyone, whoever's turn it is. */
+  flush(): void {
+    for (const watch of this.byPeer.values()) this.send(watch, performance.now())
+  }
+
+  private serve(watch: Watch, now: number): boolean {
+    if (now - watch.coveredAt > COVER_MS / 3) void this.coverAgain(watch, now)
+    const mustWait = now < watch.peer.mapQuietUntil || watch.peer.isBehind
+    if (mustWait) this.waiting.add(watch)
+    else this.send(watch, now)
+    return !mustWait
+  }
+
+  private async coverAgain(watch: Watch, now: number): Promise<void> {
+    watch.coveredAt = now
+    try {
+      await this.context.presence.cover(watch.view.center)
+    } catch (error) {
+      // The map would freeze unnoticed. The app reconnects and asks again.
+      this.context.log.error({ err: error }, 'could not keep a region current')
+      watch.peer.socket.terminate()
+    }
+  }
+
+  private send({ peer, view }: Watch, now: number): void {
+    const frame = view.nextFrame()
+    if (!frame) return
+    peer.sendBytes(frame)
+    peer.mapQuietUntil = now + ((frame.length + FRAMING_BYTES) * SECOND) / MAP_BYTES_PER_SECOND
   }
 }

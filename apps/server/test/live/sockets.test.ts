@@ -1,4 +1,4 @@
-import { CLOSE_UNAUTHORIZED, channels, DAY, distanceKm, MINUTE } from '@cargo/domain'
+import { applyMarkerFrame, CLOSE_UNAUTHORIZED, channels, DAY, MINUTE } from '@cargo/domain'
 import { expect } from 'vitest'
 import { test } from '../fixtures'
 import { north, TestSocket, TOWN, until } from '../support'
@@ -13,15 +13,8 @@ async function mapOn(market, socket) {
   await market.pass()
   await socket.settle()
   const markers = new Map()
-  for (const { isSnapshot, changes } of socket.markerFrames) {
-    if (isSnapshot) markers.clear()
-    for (const { type, marker, ...change } of changes) {
-      if (type === 'shown') markers.set(marker.id, marker)
-      else if (type === 'moved') markers.set(change.id, { ...markers.get(change.id), ...change })
-      else markers.delete(change.id)
-    }
-  }
-  return [...markers.values()].filter((marker) => distanceKm(TOWN, marker) <= 15)
+  for (const frame of socket.markerFrames) applyMarkerFrame(markers, frame)
+  return [...markers.values()]
 }
 
 test('a socket signs in with its first frame, and a bad frame closes only that socket', async ({ market }) => {

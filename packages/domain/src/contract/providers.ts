@@ -60,7 +60,7 @@ export const providerEndpoints = {
     path: '/provider/location',
     summary: 'Report positions; they count while you are online or on a job',
     body: pingBatchSchema,
-    reply: done,
+    reply: done.extend({ onDuty: z.boolean().describe('False when positions no longer count: stop sending them.') }),
   },
   getFeed: {
     method: 'GET',

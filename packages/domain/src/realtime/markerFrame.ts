@@ -1,10 +1,10 @@
 import type { Marker } from '../providers/profile'
 import { VEHICLE_KINDS } from '../providers/vehicleKind'
 
-/** One change on the home map. Most are moves, which is why they carry the least. */
+/** One change on the home map. Most are moves, which is why they carry the least: steps from the last position. */
 export type MarkerChange =
   | { type: 'shown'; marker: Marker }
-  | { type: 'moved'; id: string; lat: number; lng: number }
+  | { type: 'moved'; id: string; north: number; east: number }
   | { type: 'hidden'; id: string }
 
 export interface MarkerFrame {
@@ -13,49 +13,86 @@ export interface MarkerFrame {
   changes: MarkerChange[]
 }
 
-// A flag byte, then records of: tag u8, id u32, [lat i32, lng i32, [rating u16, reviews u32, shift rate u32]].
-// A tag below these two is the index of a vehicle kind, and starts a whole marker.
+/** Markers stand on a lattice of this many steps to a degree. */
+export const STEPS_PER_DEGREE = 1000
+export const LONGEST_MOVE_STEPS = 127
+
+// A flag byte, then records that start with tag u8, id u32. A move adds north i8, east i8.
+// A tag below these two is the index of a vehicle kind, and adds lat i32, lng i32, rating u16, reviews u32, rate u32.
 const MOVED = 254
 const HIDDEN = 255
-const RECORD_BYTES = { hidden: 5, moved: 13, shown: 23 }
-const DEGREE = 1000
+const RECORD_BYTES = { hidden: 5, moved: 7, shown: 23 }
 const STAR = 100
 
-export function encodeMarkerFrame({ isSnapshot, changes }: MarkerFrame): Uint8Array {
-  const bytes = new Uint8Array(changes.reduce((size, change) => size + RECORD_BYTES[change.type], 1))
-  const view = new DataView(bytes.buffer)
-  view.setUint8(0, Number(isSnapshot))
-  let at = 1
-  for (const change of changes) {
-    const subject = change.type === 'shown' ? change.marker : change
-    view.setUint32(at + 1, Number(subject.id))
-    if ('lat' in subject) {
-      view.setInt32(at + 5, Math.round(subject.lat * DEGREE))
-      view.setInt32(at + 9, Math.round(subject.lng * DEGREE))
-    }
-    if (change.type === 'shown') {
-      view.setUint8(at, VEHICLE_KINDS.indexOf(change.marker.vehicleKind))
-      view.setUint16(at + 13, Math.round(change.marker.ratingAvg * STAR))
-      view.setUint32(at + 15, change.marker.ratingCount)
-      view.setUint32(at + 19, change.marker.shiftRate)
-    } else {
-      view.setUint8(at, change.type === 'moved' ? MOVED : HIDDEN)
-    }
-    at += RECORD_BYTES[change.type]
+export const toSteps = (degrees: number): number => Math.round(degrees * STEPS_PER_DEGREE) | 0
+
+/** Writes one frame after another into the same memory. */
+export class MarkerFrameWriter {
+  private readonly view: DataView
+  private length = 1
+
+  constructor(mostRecords: number) {
+    this.view = new DataView(new ArrayBuffer(1 + mostRecords * RECORD_BYTES.shown))
   }
-  return bytes
+
+  get isEmpty(): boolean {
+    return this.length === 1
+  }
+
+  /** Valid until the next `begin`. */
+  get bytes(): Uint8Array {
+    return new Uint8Array(this.view.buffer, 0, this.length)
+  }
+
+  begin(isSnapshot: boolean): void {
+    this.view.setUint8(0, Number(isSnapshot))
+    this.length = 1
+  }
+
+  show(marker: Marker): void {
+    const at = this.record(VEHICLE_KINDS.indexOf(marker.vehicleKind), Number(marker.id), RECORD_BYTES.shown)
+    this.view.setInt32(at + 5, toSteps(marker.lat))
+    this.view.setInt32(at + 9, toSteps(marker.lng))
+    this.view.setUint16(at + 13, Math.round(marker.ratingAvg * STAR))
+    this.view.setUint32(at + 15, marker.ratingCount)
+    this.view.setUint32(at + 19, marker.shiftRate)
+  }
+
+  move(id: number, north: number, east: number): void {
+    const at = this.record(MOVED, id, RECORD_BYTES.moved)
+    this.view.setInt8(at + 5, north)
+    this.view.setInt8(at + 6, east)
+  }
+
+  hide(id: number): void {
+    this.record(HIDDEN, id, RECORD_BYTES.hidden)
+  }
+
+  private record(tag: number, id: number, bytes: number): number {
+    const at = this.length
+    this.view.setUint8(at, tag)
+    this.view.setUint32(at + 1, id)
+    this.length += bytes
+    return at
+  }
 }
 
 function readChange(view: DataView, at: number): MarkerChange {
   const tag = view.getUint8(at)
   const id = String(view.getUint32(at + 1))
   if (tag === HIDDEN) return { type: 'hidden', id }
-  const position = { id, lat: view.getInt32(at + 5) / DEGREE, lng: view.getInt32(at + 9) / DEGREE }
   const vehicleKind = VEHICLE_KINDS[tag]
-  if (!vehicleKind) return { type: 'moved', ...position }
-  const ratingAvg = view.getUint16(at + 13) / STAR
-  const marker = { ...position, vehicleKind, ratingAvg, ratingCount: view.getUint32(at + 15) }
-  return { type: 'shown', marker: { ...marker, shiftRate: view.getUint32(at + 19) } }
+  if (!vehicleKind) return { type: 'moved', id, north: view.getInt8(at + 5), east: view.getInt8(at + 6) }
+  const marker = {
+    id,
+    vehicleKind,
+    lat: view.getInt32(at + 5) / STEPS_PER_DEGREE,
+    lng: view.getInt32(at + 9) / STEPS_PER_DEGREE,
+    ratingAvg: view.getUint16(at + 13) / STAR,
+    ratingCount: view.getUint32(at + 15),
+    shiftRate: view.getUint32(at + 19),
+  }
+  return { type: 'shown', marker }
 }
 
 export function decodeMarkerFrame(buffer: ArrayBuffer): MarkerFrame {
@@ -67,4 +104,20 @@ export function decodeMarkerFrame(buffer: ArrayBuffer): MarkerFrame {
     at += RECORD_BYTES[change.type]
   }
   return { isSnapshot: view.getUint8(0) === 1, changes }
+}
+
+const stepped = (degrees: number, steps: number): number => (toSteps(degrees) + steps) / STEPS_PER_DEGREE
+
+/** Brings a watcher's markers, by id, up to date. One that did not change stays the same object. */
+export function applyMarkerFrame(markers: Map<string, Marker>, { isSnapshot, changes }: MarkerFrame): void {
+  if (isSnapshot) markers.clear()
+  for (const change of changes) {
+    if (change.type === 'shown') markers.set(change.marker.id, change.marker)
+    else if (change.type === 'hidden') markers.delete(change.id)
+    else {
+      const known = markers.get(change.id)
+      if (!known) continue
+      markers.set(change.id, { ...known, lat: stepped(known.lat, change.north), lng: stepped(known.lng, change.east) })
+    }
+  }
 }

@@ -4,7 +4,7 @@ import { pointSchema } from '../geo/point'
 import type { Message } from '../orders/message'
 import type { Offer } from '../orders/offer'
 import type { Order } from '../orders/order'
-import type { Ping } from '../providers/position'
+import { type Ping, pingBatchSchema } from '../providers/position'
 import { VEHICLE_KINDS, type VehicleKind } from '../providers/vehicleKind'
 
 const channelName = z.string().max(300)
@@ -14,6 +14,7 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('subscribe'), channel: channelName, ...pointSchema.partial().shape }),
   z.object({ type: z.literal('unsubscribe'), channel: channelName }),
   z.object({ type: z.literal('heartbeat') }),
+  z.object({ type: z.literal('location'), id: z.int(), ...pingBatchSchema.shape }),
 ])
 export type ClientFrame = z.infer<typeof clientFrameSchema>
 
@@ -32,6 +33,8 @@ export type ChannelEvent = UserEvent | OrderEvent | LocationEvent
 /** `refused` also ends a subscription whose access has lapsed. Region updates are binary: see `markerFrame`. */
 export type ServerFrame =
   | { type: 'ready' | 'heartbeat' }
+  /** Answers a `location` frame. `ignored`: the sender is neither online nor on a job. */
+  | { type: 'located' | 'ignored'; id: number }
   | { type: 'subscribed' | 'refused'; channel: string }
   | ({ type: 'event'; channel: string } & ChannelEvent)
 
