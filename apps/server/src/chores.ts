@@ -5,7 +5,8 @@ import { forgetOldSignIns } from './accounts/signInLimits'
 import type { Context } from './context'
 import { removeUnusedFiles } from './files/attachments'
 import { forgetOldKeys } from './infra/idempotency'
-import { recurring } from './infra/recurring'
+import { type Recurring, recurring } from './infra/recurring'
+import { sweepOversight } from './moderation/upkeep'
 import { startPushDelivery } from './notifications/pushDelivery'
 import { checkPushReceipts } from './notifications/pushReceipts'
 import { expireOrders, remindOfBookings, warnOfOverruns } from './orders/sweeps'
@@ -25,6 +26,7 @@ const SWEEPS = [
   remindOfBookings,
   warnOfOverruns,
   savePositions,
+  sweepOversight,
   eraseDeletedUsers,
   removeUnusedFiles,
   forgetOldKeys,
@@ -33,7 +35,21 @@ const SWEEPS = [
 ]
 
 export function startChores(context: Context, hub: Hub): Chores {
-  const { log, presence, bus } = context
+  const { log, presence, bus, claim } = context
+  let isBehind = false
+  /** Tries until the database answers. */
+  async function catchUp(): Promise<void> {
+    if (!isBehind || !bus.isHearing()) return
+    isBehind = false
+    let hasRun = false
+    try {
+      hasRun = await claim.alone('catching up', () => presence.catchUp())
+    } finally {
+      isBehind ||= !hasRun
+    }
+  }
+  const onOneServer = (name: string, everyMs: number, job: () => Promise<void>): Recurring =>
+    recurring(name, everyMs, async () => void (await claim.alone(name, job)), log)
   async function sweep(): Promise<void> {
     for (const step of SWEEPS)
       await context.metrics
@@ -42,14 +58,16 @@ export function startChores(context: Context, hub: Hub): Chores {
   }
   const pushes = startPushDelivery(context)
   const chores = [
-    recurring('sweep', 30 * SECOND, sweep, log),
+    recurring('catching up', SECOND, catchUp, log),
+    onOneServer('sweep', 30 * SECOND, sweep),
     recurring('stale markers', 5 * SECOND, () => presence.hideStaleMarkers(), log),
     recurring('live map', MAP_TURN_MS, () => hub.regions.serveDue(), log),
     pushes,
-    recurring('push receipts', 60 * SECOND, () => checkPushReceipts(context), log),
+    onOneServer('push receipts', 60 * SECOND, () => checkPushReceipts(context)),
   ]
   bus.subscribe((event) => {
     if (event.type === 'pushQueued') pushes.wake()
+    if (event.type === 'gap') isBehind = true
   })
   return {
     async runAll() {
@@ -58,7 +76,9 @@ export function startChores(context: Context, hub: Hub): Chores {
     },
     async stop() {
       await Promise.all(chores.map((chore) => chore.stop()))
-      await savePositions(context).catch((error: unknown) => log.error({ err: error }, 'could not save positions'))
+      await claim
+        .alone('sweep', () => savePositions(context))
+        .catch((error: unknown) => log.error({ err: error }, 'could not save positions'))
     },
   }
 }

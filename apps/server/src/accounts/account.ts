@@ -4,6 +4,7 @@ import { claimFiles, releaseFiles } from '../files/attachments'
 import { flag } from '../infra/database/tables'
 import { Refusal } from '../infra/refusal'
 import { transact } from '../infra/transaction'
+import { indexPeople } from '../moderation/search/indexing'
 import { announceChange } from '../notifications/notify'
 import { lockCaller, notificationSettingsOf, userView } from './users'
 
@@ -34,6 +35,7 @@ export function updateMe(context: Context, caller: Caller, changes: UserChanges)
       .where('id', '=', caller.id)
       .returningAll()
       .executeTakeFirstOrThrow()
+    if (updated.name !== user.name) await indexPeople(tx, [caller.id])
     announceChange(tx, [caller.id], null)
     return userView(updated, context.settings)
   })

@@ -1,6 +1,7 @@
 import type { Caller, Context } from '../context'
 import { Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
+import { indexPeople } from '../moderation/search/indexing'
 import { withdrawProviderOffers } from '../offers/closing'
 import { activeOrderIds } from '../orders/orderRecord'
 import { takeOffline } from '../providers/online'
@@ -42,6 +43,7 @@ async function deleteAccount(tx: Transaction, userId: string): Promise<void> {
     .set({ phone: null, phoneHash: null, deletionRequestedAt: tx.now, eraseAt: tx.now })
     .where('id', '=', userId)
     .execute()
+  await indexPeople(tx, [userId])
 }
 
 export const deleteMe = (context: Context, caller: Caller): Promise<void> =>

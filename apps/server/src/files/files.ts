@@ -1,29 +1,26 @@
 import { randomUUID } from 'node:crypto'
 import type { Readable } from 'node:stream'
-import { LIMITS, type Upload } from '@cargo/domain'
+import type { ModeratorView, Upload } from '@cargo/domain'
 import { lockCaller } from '../accounts/users'
 import type { Caller, Context } from '../context'
 import type { FileRow, UserRow } from '../infra/database/tables'
 import { found, Refusal } from '../infra/refusal'
 import { transact } from '../infra/transaction'
+import { recordView, type Subject } from '../moderation/audit'
 import { loadViewer, standingOf } from '../orders/access'
 import { loadOrders } from '../orders/orderRecord'
 import { UNUSED_FILE_LIFETIME } from './attachments'
 import { fileUrlOf, isPhoto, thumbnailKey } from './fileUrl'
-import { prepareUpload } from './prepareUpload'
+import type { PreparedUpload } from './prepareUpload'
+import { requireRoom } from './storageLimits'
 
-export async function uploadFile(context: Context, caller: Caller, original: Buffer): Promise<Upload> {
-  const { contentType, bytes, thumbnail } = await prepareUpload(original)
+export async function storeFile(context: Context, caller: Caller, prepared: PreparedUpload): Promise<Upload> {
+  const { contentType, bytes, thumbnail } = prepared
   const id = randomUUID()
   // The row comes first, so that no crash leaves bytes that erasure cannot find.
   await transact(context, async (tx) => {
     await lockCaller(tx, caller)
-    const { stored } = await tx.db
-      .selectFrom('files')
-      .select(({ fn }) => fn.sum<number | null>('bytes').as('stored'))
-      .where('ownerId', '=', caller.id)
-      .executeTakeFirstOrThrow()
-    if ((stored ?? 0) + bytes.length > LIMITS.storedBytesPerUser) throw new Refusal('limit_reached')
+    await requireRoom(tx.db, caller.id, bytes.length)
     const file = { id, ownerId: caller.id, contentType, bytes: bytes.length, checkAt: tx.now + UNUSED_FILE_LIFETIME }
     await tx.db.insertInto('files').values(file).execute()
   })
@@ -32,17 +29,22 @@ export async function uploadFile(context: Context, caller: Caller, original: Buf
 }
 
 async function mayRead(
-  { db }: Context,
+  { db, clock }: Context,
   caller: Caller,
   file: FileRow & Pick<UserRow, 'photoId' | 'deletionRequestedAt'>,
 ): Promise<boolean> {
+  const asModerator = async (view: ModeratorView, subject: Subject): Promise<true> => {
+    await recordView({ db, clock }, caller, view, { userId: file.ownerId, fileId: file.id, ...subject })
+    return true
+  }
   const asEvidence = db.selectFrom('reportPhotos').select('fileId').where('fileId', '=', file.id)
-  if (caller.isModerator && (await asEvidence.executeTakeFirst())) return true
+  if (caller.isModerator && (await asEvidence.executeTakeFirst())) return asModerator('viewedEvidence', {})
   if (file.deletionRequestedAt !== null) return false
   // A profile photo's address is given only to people who deal with its owner, and cannot be guessed.
   if (file.ownerId === caller.id || file.photoId === file.id) return true
-  const asDocument = db.selectFrom('documents').select('id').where('fileId', '=', file.id)
-  if (caller.isModerator && (await asDocument.executeTakeFirst())) return true
+  const asDocument = db.selectFrom('documents').select('type as detail').where('fileId', '=', file.id)
+  const document = caller.isModerator && (await asDocument.executeTakeFirst())
+  if (document) return asModerator('viewedDocument', document)
   const showingIt = db
     .selectFrom('orderPhotos')
     .select('orderId')
@@ -50,7 +52,9 @@ async function mayRead(
     .union(db.selectFrom('proofs').select('orderId').where('fileId', '=', file.id))
   const orders = await loadOrders(db, (all) => all.where('orders.id', 'in', showingIt))
   const viewer = await loadViewer(db, caller)
-  return orders.some((order) => order.clientPhone !== null && standingOf(order, viewer) !== null)
+  const shown = orders.find((order) => order.clientPhone !== null && standingOf(order, viewer) !== null)
+  if (shown && standingOf(shown, viewer) === 'moderator') return asModerator('viewedEvidence', { orderId: shown.id })
+  return shown !== undefined
 }
 
 export async function readFile(

@@ -33,8 +33,12 @@ import { lockProfile } from '../providers/profileRecord'
 import { amendmentsOf, amendmentView } from './amendmentRecord'
 import { loadJob } from './jobAccess'
 
-export async function listAmendments({ db }: Context, caller: Caller, orderId: string): Promise<Page<Amendment>> {
-  const order = await loadJob(db, caller, orderId)
+export async function listAmendments(
+  { db, clock }: Context,
+  caller: Caller,
+  orderId: string,
+): Promise<Page<Amendment>> {
+  const order = await loadJob({ db, clock }, caller, orderId)
   return { items: (await amendmentsOf(db, orderId)).map((amendment) => amendmentView(amendment, order)) }
 }
 

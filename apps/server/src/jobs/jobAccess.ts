@@ -1,12 +1,18 @@
-import type { Caller } from '../context'
-import type { Database } from '../infra/database/tables'
+import type { Caller, Context } from '../context'
 import { found, Refusal } from '../infra/refusal'
+import { recordView } from '../moderation/audit'
 import { sideOf } from '../orders/access'
 import { loadOrder, type OrderRecord } from '../orders/orderRecord'
 
 /** What is recorded during a job is for its two sides, and for a moderator who has to settle it. */
-export async function loadJob(db: Database, caller: Caller, id: string): Promise<OrderRecord> {
-  const order = found(await loadOrder(db, id))
-  if (!sideOf(order, caller.id) && !(caller.isModerator && order.providerId)) throw new Refusal('not_found')
+export async function loadJob(
+  context: Pick<Context, 'db' | 'clock'>,
+  caller: Caller,
+  id: string,
+): Promise<OrderRecord> {
+  const order = found(await loadOrder(context.db, id))
+  if (sideOf(order, caller.id)) return order
+  if (!caller.isModerator || !order.providerId) throw new Refusal('not_found')
+  await recordView(context, caller, 'viewedOrder', { orderId: id })
   return order
 }

@@ -1,4 +1,4 @@
-import { canProve, distanceKm, LIMITS, type Page, type Proof, type ProofForm, TIMES, toIso } from '@cargo/domain'
+import { canProve, distanceKm, LIMITS, type Page, type Proof, type ProofForm, toIso } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import type { Caller, Context } from '../context'
 import { claimFiles } from '../files/attachments'
@@ -10,6 +10,7 @@ import { type Transaction, transact } from '../infra/transaction'
 import { notify } from '../notifications/notify'
 import { lockOwnOrder, otherSide } from '../orders/access'
 import { dropoffOf, hasDeletedSide, loadOrder, type OrderRecord, pickupOf, saveOrder } from '../orders/orderRecord'
+import { isFresh } from '../presence/presence'
 import { loadJob } from './jobAccess'
 
 export const proofsOf = (db: Database, orderId: string): Promise<ProofRow[]> =>
@@ -25,14 +26,14 @@ export const proofView = (proof: ProofRow, order: OrderRecord): Proof => ({
   at: toIso(proof.at),
 })
 
-export async function listProof({ db }: Context, caller: Caller, orderId: string): Promise<Page<Proof>> {
-  const order = await loadJob(db, caller, orderId)
+export async function listProof({ db, clock }: Context, caller: Caller, orderId: string): Promise<Page<Proof>> {
+  const order = await loadJob({ db, clock }, caller, orderId)
   return { items: (await proofsOf(db, orderId)).map((proof) => proofView(proof, order)) }
 }
 
-function kmFromPickup({ context, now }: Transaction, order: OrderRow): number | null {
-  const fix = context.presence.fixOf(found(order.providerId))
-  return fix && now - fix.at <= TIMES.markerLifetime ? Math.round(distanceKm(fix, pickupOf(order)) * 100) / 100 : null
+async function kmFromPickup({ context, now }: Transaction, order: OrderRow): Promise<number | null> {
+  const fix = await context.presence.fixOf(found(order.providerId))
+  return isFresh(fix, now) ? Math.round(distanceKm(fix, pickupOf(order)) * 100) / 100 : null
 }
 
 export function addProof(
@@ -56,7 +57,7 @@ export function addProof(
       orderId,
       type,
       fileId,
-      distanceKm: isArrival ? kmFromPickup(tx, order) : null,
+      distanceKm: isArrival ? await kmFromPickup(tx, order) : null,
       at: tx.now,
     }
     await tx.db.insertInto('proofs').values(proof).execute()

@@ -25,8 +25,8 @@ interface Day {
   day: number
 }
 
-export async function listShifts({ db }: Context, caller: Caller, orderId: string): Promise<Page<Shift>> {
-  const order = await loadJob(db, caller, orderId)
+export async function listShifts({ db, clock }: Context, caller: Caller, orderId: string): Promise<Page<Shift>> {
+  const order = await loadJob({ db, clock }, caller, orderId)
   return { items: (await shiftsOf(db, orderId)).map((shift) => shiftView(shift, order)) }
 }
 

@@ -7,6 +7,7 @@ import { announceChange, asProviders, notify } from '../notifications/notify'
 import { lockProfile, updateProfile } from '../providers/profileRecord'
 import { profileView, profileViews } from '../providers/profileView'
 import { refreshModerationQueue } from '../providers/verification'
+import { recordAction } from './audit'
 
 export async function listApplications(
   context: Context,
@@ -55,6 +56,7 @@ export async function decideApplication(
     if (profile.status === status) return profile
     if (profile.status !== 'pending') throw new Refusal('not_pending')
     if (revision !== undefined && revision !== profile.revision) throw new Refusal('application_changed')
+    await recordAction(tx, caller, status, { userId })
     await notify(tx, asProviders([userId]), { type: status, orderId: null, values: () => ({ reason: reason ?? '' }) })
     announceChange(tx, [userId], null)
     await refreshModerationQueue(tx)

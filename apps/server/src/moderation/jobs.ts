@@ -1,25 +1,54 @@
-import { HELD_STATUSES, isHeld, type JobsQuery, type Order, type Page } from '@cargo/domain'
+import { isHeld, type JobsQuery, type Order, overdueAt, type Page } from '@cargo/domain'
+import { sql } from 'kysely'
 import type { Caller, Context } from '../context'
-import { idCursor, toPage } from '../infra/paging'
+import { URGENCY } from '../infra/database/migrations/0003-oversight'
+import type { Database, OrderRow } from '../infra/database/tables'
+import { readTimeCursor, timeCursor, toPage } from '../infra/paging'
 import { found, Refusal } from '../infra/refusal'
 import { transact } from '../infra/transaction'
 import { bothSides, sideOf } from '../orders/access'
 import { cancelAsModerator, endOrder } from '../orders/ending'
-import { loadOrder, loadOrders, lockOrder } from '../orders/orderRecord'
+import { loadOrder, loadOrders, lockOrder, timingOfRow } from '../orders/orderRecord'
 import { orderView } from '../orders/orderView'
 import { notifyStatus } from '../orders/progress'
+import { recordAction } from './audit'
+
+/** Puts every call for help ahead of every other job. */
+const NO_CALL = 10_000_000_000_000
+
+/** Lower is more urgent. `URGENCY` is the same in SQL, where it is indexed. */
+const urgencyOf = (job: OrderRow): number => job.helpRequestedAt ?? NO_CALL + overdueAt(timingOfRow(job))
+
+const urgency = sql.raw<number>(URGENCY)
+
+const jobsByUrgency = (db: Database, caller: Caller) =>
+  db
+    .selectFrom('orders')
+    .select('id')
+    .where(urgency, 'is not', null)
+    .where('clientId', '!=', caller.id)
+    .where('providerId', '!=', caller.id)
+    .orderBy(urgency)
+    .orderBy('id')
+
+/** Calls for help, and overdue jobs. */
+export const urgentJobIds = (db: Database, caller: Caller, now: number) =>
+  jobsByUrgency(db, caller).where(urgency, '<=', NO_CALL + now)
 
 export async function listJobs({ db, clock }: Context, caller: Caller, query: JobsQuery): Promise<Page<Order>> {
-  const jobs = await loadOrders(db, (all) => {
-    let held = all
-      .where('orders.status', 'in', HELD_STATUSES)
-      .where('orders.clientId', '!=', caller.id)
-      .where('orders.providerId', '!=', caller.id)
-    if (query.only === 'help') held = held.where('helpRequestedAt', 'is not', null)
-    if (query.cursor) held = held.where('orders.id', '>', query.cursor)
-    return held.orderBy('orders.id').limit(query.limit + 1)
-  })
-  return toPage(jobs, query.limit, idCursor, (job) => orderView(job, 'moderator', clock.now()))
+  let listed = jobsByUrgency(db, caller).limit(query.limit + 1)
+  if (query.only === 'help') listed = listed.where(urgency, '<', NO_CALL)
+  if (query.cursor) {
+    const [after, id] = readTimeCursor(query.cursor)
+    listed = listed.where(urgency, '>=', after).where((job) => job(urgency, '>', after).or('id', '>', id))
+  }
+  const jobs = await loadOrders(db, (all) => all.where('orders.id', 'in', listed))
+  return toPage(
+    jobs.sort((a, b) => urgencyOf(a) - urgencyOf(b) || (a.id < b.id ? -1 : 1)),
+    query.limit,
+    (job) => timeCursor(urgencyOf(job), job.id),
+    (job) => orderView(job, 'moderator', clock.now()),
+  )
 }
 
 type Settlement = { status: 'completed' } | { status: 'cancelled'; reason: string | null }
@@ -32,6 +61,7 @@ export function settleJob(context: Context, caller: Caller, id: string, ending: 
     if (job.providerId === null) throw new Refusal('not_found')
     if (job.status === ending.status) return orderView(found(await loadOrder(tx.db, id)), 'moderator', tx.now)
     if (!isHeld(job.status)) throw new Refusal('wrong_status')
+    await recordAction(tx, caller, `${ending.status}Job`, { orderId: id, userId: job.providerId })
     if (ending.status === 'cancelled')
       return orderView(await cancelAsModerator(tx, caller, job, ending.reason), 'moderator', tx.now)
     const ended = await endOrder(tx, job, ending)

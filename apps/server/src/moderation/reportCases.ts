@@ -10,6 +10,7 @@ import { transact } from '../infra/transaction'
 import { refreshModerationQueue } from '../providers/verification'
 import { reportView } from '../safety/reports'
 import { SUBJECTS } from '../safety/subjects'
+import { recordAction } from './audit'
 import { suspend } from './suspensions'
 
 const cases = (db: Database) =>
@@ -81,7 +82,13 @@ export function resolveReport(context: Context, caller: Caller, id: string, verd
     const outcome = JSON.stringify(verdict)
     if (report.verdict !== null && report.verdict !== outcome) throw new Refusal('already_resolved')
     if (report.verdict === null) {
-      if (verdict.suspend) await suspend(tx, caller, { userId: report.accusedId, phoneHash: report.accusedPhoneHash })
+      const subject = { userId: report.accusedId, orderId: report.subject === 'order' ? report.subjectId : null }
+      if (verdict.hideContent) await recordAction(tx, caller, 'hidContent', subject)
+      else if (!verdict.suspend) await recordAction(tx, caller, 'dismissedReport', subject)
+      if (verdict.suspend) {
+        await recordAction(tx, caller, 'suspended', { ...subject, detail: 'report' })
+        await suspend(tx, caller, { userId: report.accusedId, phoneHash: report.accusedPhoneHash })
+      }
       // A client's report on their own job holds nothing of the provider's to hide.
       const isAboutConduct = report.subject === 'order' && report.content === ''
       if (verdict.hideContent && !isAboutConduct) await SUBJECTS[report.subject].hide(tx, caller, report.subjectId)

@@ -1,18 +1,31 @@
-import { canCancel, isHeld, type Page, type PageQuery, type Suspension, toIso } from '@cargo/domain'
+import {
+  canCancel,
+  isHeld,
+  type Page,
+  type PageQuery,
+  type Suspension,
+  type SuspensionGround,
+  toIso,
+} from '@cargo/domain'
 import { withdrawFromMarket } from '../accounts/leaving'
 import type { Caller, Context } from '../context'
+import type { Database, Tables } from '../infra/database/tables'
 import { idCursor, toPage } from '../infra/paging'
-import { found } from '../infra/refusal'
-import type { Transaction } from '../infra/transaction'
+import { found, Refusal } from '../infra/refusal'
+import { type Transaction, transact } from '../infra/transaction'
 import { cancelAsModerator } from '../orders/ending'
 import { activeOrderIds, lockOrder, saveOrder } from '../orders/orderRecord'
+import { refreshModerationQueue } from '../providers/verification'
+import { recordAction } from './audit'
 
 /** Cancels what can be cancelled. A job with a load on board goes to the moderators' calls for help instead. */
 async function stopOrders(tx: Transaction, moderator: Caller, userId: string): Promise<void> {
   for (const id of await activeOrderIds(tx.db, userId)) {
     const order = found(await lockOrder(tx, id))
-    if (canCancel(order.status)) await cancelAsModerator(tx, moderator, order, null)
-    else if (isHeld(order.status)) await saveOrder(tx, order, { helpRequestedAt: order.helpRequestedAt ?? tx.now })
+    if (canCancel(order.status)) {
+      await recordAction(tx, moderator, 'cancelledJob', { userId, orderId: id })
+      await cancelAsModerator(tx, moderator, order, null)
+    } else if (isHeld(order.status)) await saveOrder(tx, order, { helpRequestedAt: order.helpRequestedAt ?? tx.now })
   }
 }
 
@@ -48,6 +61,41 @@ export async function listSuspensions({ db }: Context, { cursor = '', limit }: P
   return toPage(suspended, limit, idCursor, (person) => ({ ...person, suspendedAt: toIso(person.suspendedAt) }))
 }
 
-export async function liftSuspension({ db }: Context, userId: string): Promise<void> {
-  await db.deleteFrom('suspensions').where('userId', '=', userId).execute()
+/** The suspension may name an earlier account on the same number. */
+export const suspensionOf = (db: Database, userId: string): Promise<Tables['suspensions'] | undefined> =>
+  db
+    .selectFrom('suspensions')
+    .selectAll()
+    .where((suspension) =>
+      suspension('userId', '=', userId).or(
+        'phoneHash',
+        '=',
+        db.selectFrom('users').select('phoneHash').where('id', '=', userId),
+      ),
+    )
+    .executeTakeFirst()
+
+export function suspendUser(context: Context, caller: Caller, userId: string, ground: SuspensionGround): Promise<void> {
+  return transact(context, async (tx) => {
+    if (userId === caller.id) throw new Refusal('own_account')
+    const user = await tx.db.selectFrom('users').select('phoneHash').where('id', '=', userId).executeTakeFirst()
+    const phoneHash = found(user?.phoneHash)
+    await context.engine.lockName(tx.db, phoneHash)
+    if (await suspensionOf(tx.db, userId)) return
+    await recordAction(tx, caller, 'suspended', { userId, detail: ground })
+    await suspend(tx, caller, { userId, phoneHash })
+    await refreshModerationQueue(tx)
+  })
+}
+
+export function liftSuspension(context: Context, caller: Caller, userId: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const suspension = await suspensionOf(tx.db, userId)
+    if (!suspension) return
+    const lifted = await tx.db
+      .deleteFrom('suspensions')
+      .where('phoneHash', '=', suspension.phoneHash)
+      .executeTakeFirst()
+    if (lifted.numDeletedRows > 0) await recordAction(tx, caller, 'restored', { userId })
+  })
 }

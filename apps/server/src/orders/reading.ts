@@ -2,6 +2,7 @@ import { ACTIVE_STATUSES, type HistoryQuery, type Order, type Page, type Ping } 
 import type { Caller, Context } from '../context'
 import { idCursor, toPage } from '../infra/paging'
 import { found } from '../infra/refusal'
+import { recordView } from '../moderation/audit'
 import { pingOf } from '../presence/presence'
 import { loadViewer, mayTrack, type Side, sideOf, standingOf } from './access'
 import { loadOrder, loadOrderRow, loadOrders, type OrderRecord } from './orderRecord'
@@ -10,6 +11,7 @@ import { orderView } from './orderView'
 export async function getOrder({ db, clock }: Context, caller: Caller, id: string): Promise<Order> {
   const order = found(await loadOrder(db, id))
   const standing = sideOf(order, caller.id) ?? found(standingOf(order, await loadViewer(db, caller)))
+  if (standing === 'moderator') await recordView({ db, clock }, caller, 'viewedOrder', { orderId: id })
   return orderView(order, standing, clock.now())
 }
 
@@ -38,6 +40,6 @@ export async function listOrders({ db, clock }: Context, caller: Caller, query: 
 export async function getOrderLocation({ db, presence }: Context, caller: Caller, id: string): Promise<Ping | null> {
   const order = found(await loadOrderRow(db, id))
   found(sideOf(order, caller.id))
-  const fix = order.providerId && mayTrack(order, caller.id) ? presence.fixOf(order.providerId) : null
+  const fix = order.providerId && mayTrack(order, caller.id) ? await presence.fixOf(order.providerId) : null
   return fix && pingOf(fix)
 }

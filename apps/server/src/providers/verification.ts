@@ -12,6 +12,7 @@ import type { Caller, Context } from '../context'
 import type { ProfileRow } from '../infra/database/tables'
 import { found, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
+import { indexPeople } from '../moderation/search/indexing'
 import { announceChange, asModerators, notify } from '../notifications/notify'
 import { withdrawProviderOffers } from '../offers/closing'
 import { demandOf, heldJobs } from '../orders/orderRecord'
@@ -36,6 +37,7 @@ async function changeProfile(tx: Transaction, before: ProfileRow, details: Parti
   const { userId } = before
   if (Object.entries(details).every(([name, value]) => before[name as keyof ProfileRow] === value)) return before
   let profile = await updateProfile(tx, userId, { ...details, revision: before.revision + 1 })
+  if (profile.plate !== before.plate) await indexPeople(tx, [userId])
   const isNewVehicle = profile.vehicleKind !== before.vehicleKind || plateKey(profile.plate) !== plateKey(before.plate)
   if (isNewVehicle && before.status === 'approved') {
     if ((await heldJobs(tx.db, [userId])).length > 0) throw new Refusal('holds_job')
@@ -57,7 +59,7 @@ export async function saveProfile(context: Context, caller: Caller, form: Profil
     const limits = JSON.stringify(limitsFor(form.vehicleKind, form.limits ?? (before && supplyOf(before).limits)))
     const details = { ...rest, limits, tripRateFrom, regionLat: regionCenter.lat, regionLng: regionCenter.lng }
     if (before) return changeProfile(tx, before, details)
-    return tx.db
+    const created = await tx.db
       .insertInto('profiles')
       .values({
         ...details,
@@ -72,6 +74,8 @@ export async function saveProfile(context: Context, caller: Caller, form: Profil
       })
       .returningAll()
       .executeTakeFirstOrThrow()
+    await indexPeople(tx, [caller.id])
+    return created
   })
   return profileView(context, profile, caller.id)
 }

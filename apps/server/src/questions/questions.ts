@@ -7,6 +7,7 @@ import type { Database, OrderRow } from '../infra/database/tables'
 import { idCursor, toPage } from '../infra/paging'
 import { found, Refusal } from '../infra/refusal'
 import { transact } from '../infra/transaction'
+import { recordView } from '../moderation/audit'
 import { asProviders, notify } from '../notifications/notify'
 import { loadViewer, lockOwnOrder, otherSide, standingOf } from '../orders/access'
 import { matchingProviders, refreshFeeds } from '../orders/alerts'
@@ -37,13 +38,14 @@ export const questionView = (question: QuestionRow & Pick<OrderRow, 'clientId'>,
 })
 
 export async function listQuestions(
-  { db }: Context,
+  { db, clock }: Context,
   caller: Caller,
   orderId: string,
   { cursor = '', limit }: PageQuery,
 ): Promise<Page<Question>> {
   const order = found(await loadOrderRow(db, orderId))
-  found(standingOf(order, await loadViewer(db, caller)))
+  const standing = found(standingOf(order, await loadViewer(db, caller)))
+  if (standing === 'moderator') await recordView({ db, clock }, caller, 'viewedOrder', { orderId })
   const questions = await visibleQuestions(db)
     .where('questions.orderId', '=', orderId)
     .where('questions.id', '>', cursor)

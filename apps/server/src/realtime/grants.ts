@@ -1,6 +1,6 @@
 import type { OrderViewer } from '@cargo/domain'
-import type { Caller } from '../context'
-import type { Database } from '../infra/database/tables'
+import type { Caller, Context } from '../context'
+import { recordView } from '../moderation/audit'
 import { loadViewer, mayTrack, standingOf, type Viewer } from '../orders/access'
 import { heldJobs, loadOrderRow } from '../orders/orderRecord'
 
@@ -13,7 +13,11 @@ export interface PrivateChannel {
   id: string
 }
 
-export async function grantFor(db: Database, caller: Caller, { type, id }: PrivateChannel): Promise<Grant | null> {
+export async function grantFor(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  caller: Caller,
+  { type, id }: PrivateChannel,
+): Promise<Grant | null> {
   if (type === 'location') {
     if (id === caller.id) return { type, orderId: null }
     const job = (await heldJobs(db, [id])).find((held) => mayTrack(held, caller.id))
@@ -22,5 +26,6 @@ export async function grantFor(db: Database, caller: Caller, { type, id }: Priva
   const viewer = await loadViewer(db, caller)
   const order = await loadOrderRow(db, id)
   const standing = order && standingOf(order, viewer)
+  if (standing === 'moderator') await recordView({ db, clock }, caller, 'viewedOrder', { orderId: id })
   return standing ? { type, viewer, standing } : null
 }

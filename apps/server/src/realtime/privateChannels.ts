@@ -2,12 +2,12 @@ import { type ChannelEvent, channels, type Fix, type Offer } from '@cargo/domain
 import { messageView } from '../chat/chat'
 import type { Context } from '../context'
 import type { MessageRow } from '../infra/database/tables'
+import { MultiMap } from '../infra/multiMap'
 import { mayTrack, standingOf } from '../orders/access'
 import type { OrderRecord } from '../orders/orderRecord'
 import { orderView } from '../orders/orderView'
 import { pingOf } from '../presence/presence'
 import { type Grant, grantFor, type PrivateChannel } from './grants'
-import { MultiMap } from './multiMap'
 import type { Peer } from './peer'
 
 interface Subscription extends PrivateChannel {
@@ -17,12 +17,17 @@ interface Subscription extends PrivateChannel {
   grant: Grant | null
   /** Counts checks, so that one overtaken by a change is thrown away. */
   checks: number
+  unfollow?: () => void
 }
 
 const MOST_PER_SOCKET = 100
 
 const deliver = ({ peer, channel }: Subscription, event: ChannelEvent): void =>
   peer.send({ type: 'event', channel, ...event })
+
+function deliverFix(subscription: Subscription, fix: Fix | null): void {
+  if (fix && subscription.grant) deliver(subscription, { name: 'location', data: pingOf(fix) })
+}
 
 /** The `order` and `provider.loc` channels. Access is checked on subscribing, and again whenever it could have lapsed. */
 export class PrivateChannels {
@@ -35,7 +40,10 @@ export class PrivateChannels {
     const known = [...this.byPeer.get(peer)].find((subscription) => subscription.channel === channel)
     if (known?.grant) return this.confirm(known)
     if (!known && this.byPeer.get(peer).size >= MOST_PER_SOCKET) return peer.send({ type: 'refused', channel })
-    const subscription = known ?? { ...target, peer, channel, grant: null, checks: 0 }
+    const subscription: Subscription = known ?? { ...target, peer, channel, grant: null, checks: 0 }
+    if (target.type === 'location') {
+      subscription.unfollow ??= this.context.presence.follow(target.id, (fix) => deliverFix(subscription, fix))
+    }
     this.byChannel.add(channel, subscription)
     this.byPeer.add(peer, subscription)
     await this.check(subscription)
@@ -46,6 +54,8 @@ export class PrivateChannels {
     for (const subscription of this.byPeer.get(peer)) {
       if (channel !== undefined && subscription.channel !== channel) continue
       subscription.checks++
+      subscription.grant = null
+      subscription.unfollow?.()
       this.byChannel.delete(subscription.channel, subscription)
       this.byPeer.delete(peer, subscription)
     }
@@ -94,20 +104,14 @@ export class PrivateChannels {
     }
   }
 
-  providerMoved(providerId: string, fix: Fix): void {
-    for (const subscription of this.byChannel.get(channels.location(providerId))) {
-      if (subscription.grant) deliver(subscription, { name: 'location', data: pingOf(fix) })
-    }
-  }
-
   private async check(subscription: Subscription): Promise<void> {
     const attempt = ++subscription.checks
     subscription.grant = null
     try {
-      const grant = await grantFor(this.context.db, subscription.peer.caller, subscription)
+      const grant = await grantFor(this.context, subscription.peer.caller, subscription)
       if (attempt !== subscription.checks) return
       subscription.grant = grant
-      if (grant) this.confirm(subscription)
+      if (grant) await this.confirm(subscription)
       else this.refuse(subscription)
     } catch (error) {
       // Not a refusal: the app reconnects and asks again.
@@ -116,10 +120,9 @@ export class PrivateChannels {
     }
   }
 
-  private confirm(subscription: Subscription): void {
+  private async confirm(subscription: Subscription): Promise<void> {
     subscription.peer.send({ type: 'subscribed', channel: subscription.channel })
-    const fix = subscription.type === 'location' ? this.context.presence.fixOf(subscription.id) : null
-    if (fix) deliver(subscription, { name: 'location', data: pingOf(fix) })
+    if (subscription.type === 'location') deliverFix(subscription, await this.context.presence.fixOf(subscription.id))
   }
 
   private refuse({ peer, channel }: Subscription): void {

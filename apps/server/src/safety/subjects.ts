@@ -3,6 +3,7 @@ import type { Caller } from '../context'
 import { releaseFiles } from '../files/attachments'
 import { found } from '../infra/refusal'
 import type { Transaction } from '../infra/transaction'
+import { indexPeople } from '../moderation/search/indexing'
 import { announceChange } from '../notifications/notify'
 import { loadViewer, sideOf, standingOf } from '../orders/access'
 import { cancelAsModerator } from '../orders/ending'
@@ -35,6 +36,7 @@ const user: Subject = {
     const { photoId } = found(await tx.db.selectFrom('users').select('photoId').where('id', '=', id).executeTakeFirst())
     await releaseFiles(tx, photoId ? [photoId] : [])
     await tx.db.updateTable('users').set({ name: '', photoId: null }).where('id', '=', id).execute()
+    await indexPeople(tx, [id])
     announceChange(tx, [id], null)
   },
 }

@@ -16,6 +16,12 @@ const now = ({ market }) => market.in(0)
 const applicant = async ({ market }) => ({ userId: (await market.pendingProvider()).id })
 const fileId = (url) => ({ id: url.split('/').at(-1) })
 
+async function suspended({ market }) {
+  const params = { userId: (await market.client()).id }
+  await (await market.moderator()).api.suspendUser({ params })
+  return params
+}
+
 async function photoForm() {
   const form = new FormData()
   form.append('file', new Blob([await photo()]), 'photo.png')
@@ -227,11 +233,21 @@ export const ROUTES = [
     { params: async (scene) => scene.client.api.createReport({ body: await messageReport(scene) }) },
   ],
   ['GET /moderation/suspensions', MODERATORS],
-  ['DELETE /moderation/suspensions/:userId', MODERATORS, { params: ({ provider }) => ({ userId: provider.id }) }],
+  ['DELETE /moderation/suspensions/:userId', MODERATORS, { params: suspended }],
   ['GET /moderation/providers', MODERATORS],
   ['POST /moderation/providers/:userId/approve', MODERATORS, { params: applicant }],
   ['POST /moderation/providers/:userId/reject', MODERATORS, { params: applicant, body: { reason: 'Blurred' } }],
+  ['GET /moderation/counts', MODERATORS],
+  ['POST /moderation/search', MODERATORS, { body: { text: 'Test' } }],
+  ['GET /moderation/users/:userId', MODERATORS, { params: ({ provider }) => ({ userId: provider.id }) }],
+  ['GET /moderation/users/:userId/orders', MODERATORS, { params: ({ provider }) => ({ userId: provider.id }) }],
+  ['PUT /moderation/suspensions/:userId', MODERATORS, { params: applicant }],
+  ['GET /moderation/log', MODERATORS],
+  ['GET /moderation/figures', MODERATORS],
+  ['GET /moderation/unmet-demand', MODERATORS],
   ['GET /moderation/orders', MODERATORS],
+  ['GET /moderation/orders/:id', MODERATORS],
+  ['GET /moderation/orders/:id', MODERATORS, { stage: 'open' }],
   ['POST /moderation/orders/:id/complete', MODERATORS, { stage: 'loading' }],
   ['POST /moderation/orders/:id/cancel', MODERATORS, { stage: 'loading' }],
 

@@ -4,6 +4,7 @@ import { geoEndpoints } from './geo'
 import { jobEndpoints } from './jobs'
 import { moderationEndpoints } from './moderation'
 import { orderEndpoints } from './orders'
+import { oversightEndpoints } from './oversight'
 import { providerEndpoints } from './providers'
 import { safetyEndpoints } from './safety'
 import { systemEndpoints } from './system'
@@ -15,6 +16,7 @@ export * from './geo'
 export * from './jobs'
 export * from './moderation'
 export * from './orders'
+export * from './oversight'
 export * from './providers'
 export * from './system'
 
@@ -26,6 +28,7 @@ export const contract = {
   ...dealingEndpoints,
   ...jobEndpoints,
   ...moderationEndpoints,
+  ...oversightEndpoints,
   ...safetyEndpoints,
   ...geoEndpoints,
 }

@@ -45,7 +45,7 @@ export const moderationEndpoints = {
   listJobs: {
     method: 'GET',
     path: '/moderation/orders',
-    summary: 'List unfinished jobs, oldest first, or only those that asked for help',
+    summary: 'List unfinished jobs: calls for help, then overdue jobs, then the rest as they fall due',
     access: 'moderator',
     query: jobsQuery,
     reply: pageOf(orderSchema),

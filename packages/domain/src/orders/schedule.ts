@@ -26,6 +26,12 @@ export function spansOf({ startsAt, shiftCount }: Timing): [start: number, end: 
   return Array.from({ length: shiftCount }, (_, day) => [startsAt + day * DAY, startsAt + day * DAY + TIMES.shift])
 }
 
+/** When a held job starts to need a moderator: its provider has not set off, or has not finished. */
+export const overdueAt = (job: Timing & { status: OrderStatus }): number =>
+  job.status === 'assigned'
+    ? job.startsAt + TIMES.lateStart
+    : Math.max(...spansOf(job).map(([, end]) => end)) + TIMES.lateEnd
+
 /** Whether a provider who holds `jobs` must leave an open order to others. */
 export function clashes(order: Timing, jobs: (Timing & { status: OrderStatus })[], now: number): boolean {
   const wanted = spansOf({ ...order, startsAt: order.isBooking ? order.startsAt : now })

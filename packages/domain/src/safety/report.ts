@@ -22,18 +22,20 @@ export const reportSchema = z.object({
 })
 export type Report = z.infer<typeof reportSchema>
 
-const personSchema = z.object({
+/** A person as a moderator sees them. */
+export const accountSchema = z.object({
   id: z.string(),
   name: z.string(),
   phone: z.string().nullable().describe('Null once the account is deleted.'),
 })
+export type Account = z.infer<typeof accountSchema>
 
 /** A report as a moderator sees it. */
 export const reportCaseSchema = reportSchema.extend({
   content: z.string().describe('The words as they stood when they were reported.'),
   photoUrls: z.array(z.string()),
-  reporter: personSchema,
-  accused: personSchema.extend({ suspended: z.boolean(), reportCount: z.int() }),
+  reporter: accountSchema,
+  accused: accountSchema.extend({ suspended: z.boolean(), reportCount: z.int() }),
   resolvedAt: isoTime.nullable(),
 })
 export type ReportCase = z.infer<typeof reportCaseSchema>
@@ -42,5 +44,8 @@ export type ReportCase = z.infer<typeof reportCaseSchema>
 export const verdictSchema = z.object({ hideContent: z.boolean().default(false), suspend: z.boolean().default(false) })
 export type Verdict = z.output<typeof verdictSchema>
 
-export const suspensionSchema = personSchema.extend({ suspendedAt: isoTime })
+export const SUSPENSION_GROUNDS = ['fraud', 'abuse', 'safety', 'report', 'other'] as const
+export type SuspensionGround = (typeof SUSPENSION_GROUNDS)[number]
+
+export const suspensionSchema = accountSchema.extend({ suspendedAt: isoTime })
 export type Suspension = z.infer<typeof suspensionSchema>

@@ -12,6 +12,7 @@ import type {
 } from '@cargo/domain'
 import type { Generated, Kysely, Selectable } from 'kysely'
 import type { AgreementTables } from './agreementTables'
+import type { OversightTables } from './oversightTables'
 
 // Times are milliseconds since 1970, and booleans are 0 or 1, on both databases.
 export type Flag = 0 | 1
@@ -36,6 +37,8 @@ interface UsersTable {
   /** From providers, of this user as a client. */
   clientStarSum: Generated<number>
   clientRatingCount: Generated<number>
+  /** Whether `searchKeys` has been filled for them. */
+  searchable: Generated<Flag>
 }
 export type UserRow = Selectable<UsersTable>
 
@@ -141,6 +144,8 @@ interface OrdersTable {
   shareToken: string | null
   clientStars: number | null
   clientRatedAt: number | null
+  /** What the charts have counted: 0 nothing, 1 its posting, 2 its outcome too. */
+  tally: Generated<number>
 }
 export type OrderRow = Selectable<OrdersTable>
 
@@ -233,12 +238,19 @@ export interface ReportRow {
   verdict: string | null
 }
 
-export interface Tables extends AgreementTables {
+export interface Tables extends AgreementTables, OversightTables {
   secrets: { name: string; value: string }
   users: UsersTable
   sessions: SessionRow
   signInCodes: { phoneHash: string; codeHash: string; sentAt: number }
-  signInEvents: { id: string; kind: 'code' | 'wrongTry'; phoneHash: string | null; networkHash: string; at: number }
+  signInEvents: {
+    id: string
+    kind: 'code' | 'wrongTry'
+    phoneHash: string | null
+    networkHash: string
+    at: number
+    tallied: Generated<Flag>
+  }
   files: FileRow
   profiles: ProfileRow
   documents: { id: string; providerId: string; type: DocumentType; fileId: string; uploadedAt: number }

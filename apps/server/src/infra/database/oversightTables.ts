@@ -1,0 +1,44 @@
+import type { AuditDetail, AuditEntry, Period, VehicleKind } from '@cargo/domain'
+
+/** Each count is kept for its own kind and for all kinds together. */
+export type KindOrAll = VehicleKind | 'all'
+
+/** Ids and codes alone, so that erasure has nothing to remove. */
+export interface AuditRow {
+  id: string
+  at: number
+  moderatorId: string
+  action: AuditEntry['action']
+  detail: AuditDetail | null
+  userId: string | null
+  orderId: string | null
+  /** Null for an action. Repeats of one view share it. */
+  viewKey: string | null
+}
+
+export interface DailyOrdersRow {
+  kind: KindOrAll
+  /** Days since 1970, by the pickup's calendar, on which the orders were posted. */
+  day: number
+  posted: number
+  filled: number
+  unfilled: number
+  /** JSON: a histogram of the waits for a first offer. */
+  waits: string
+}
+
+export interface UnmetPlace {
+  period: Period
+  cell: number
+  kind: KindOrAll
+}
+
+export interface OversightTables {
+  auditLog: AuditRow
+  searchKeys: { key: string; userId: string }
+  dailyOrders: DailyOrdersRow
+  dailyTexts: { day: number; sent: number }
+  unmetAreas: UnmetPlace & { count: number }
+  /** When to take each order out of `unmetAreas` again. */
+  unmetExpiries: UnmetPlace & { id: string; leavesAt: number }
+}

@@ -1,0 +1,8 @@
+import type { Account } from '@cargo/domain'
+
+/** A deleted account loses its name here at once, before erasure removes it. */
+export const accountView = (id: string, name: string | null, phone: string | null): Account => ({
+  id,
+  name: phone === null ? '' : (name ?? ''),
+  phone,
+})
