@@ -13,6 +13,8 @@
       body { margin: 0; overflow: hidden; background: #141511; }
       #root { display: flex; }
     </style>
+    <!-- The content policy forbids eval, which zod would otherwise try. -->
+    <script>globalThis.__zod_globalConfig = { jitless: true }</script>
   </head>
   <body>
     <noscript>Cargo Booking needs JavaScript.</noscript>

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto'
-import { DAY, HOUR, MINUTE, type Tokens } from '@cargo/domain'
+import { DAY, HOUR, LIMITS, MINUTE, type Tokens } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import type { Context } from '../context'
 import type { SessionRow } from '../infra/database/tables'
@@ -20,7 +20,16 @@ const columnsFor = (tokens: Tokens, now: number) => ({
   refreshExpiresAt: now + REFRESH_LIFETIME,
 })
 
-export async function startSession({ db, now }: Transaction, userId: string): Promise<Tokens> {
+/** With too many devices, the one that has gone unused for longest is signed out. */
+export async function startSession(tx: Transaction, userId: string): Promise<Tokens> {
+  const { db, now } = tx
+  const newestFirst = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('refreshExpiresAt', 'desc')
+    .execute()
+  for (const { id } of newestFirst.slice(LIMITS.devices - 1)) await endSessions(tx, 'id', id)
   const newToken = (): string => randomBytes(32).toString('base64url')
   const tokens = { sessionToken: newToken(), refreshToken: newToken() }
   await db

@@ -56,7 +56,7 @@ export function sendMessage(
     const id = await createOnce(tx, { userId: caller.id, key, request: ['message', orderId, text] }, async () => {
       const order = found(await loadOrder(tx.db, orderId))
       if (!isChatOpen(order, tx.now)) throw new Refusal('chat_closed')
-      if (order.messageCount >= LIMITS.messagesPerOrder) throw new Refusal('limit_reached')
+      if (order.messageCount >= LIMITS.messagesPerOrder) throw new Refusal('chat_full')
       const message: MessageRow = {
         id: uuid(),
         hidden: 0,

@@ -1,33 +1,24 @@
 import type { Readable } from 'node:stream'
 import { idParams, LIMITS, problemSchema, uploadSchema } from '@cargo/domain'
 import multipart from '@fastify/multipart'
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+import type { FastifyInstance, FastifyReply } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import type { Context } from '../context'
-import { fieldRefusal, Refusal } from '../infra/refusal'
+import { contentPolicy } from '../http/headers'
 import { findVehiclePhoto } from '../offers/bidderProfile'
-import { readFile, uploadFile } from './files'
+import { readFile } from './files'
 import { thumbnailKey } from './fileUrl'
+import { receiveUpload } from './receiveUpload'
 
-async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  if (!request.isMultipart()) throw fieldRefusal('file', 'required')
-  const unreadable = (): never => {
-    throw new Refusal('malformed_request')
-  }
-  const part = await request.file().catch(unreadable)
-  if (part?.fieldname !== 'file') throw fieldRefusal('file', 'required')
-  const bytes = await part.toBuffer().catch(unreadable)
-  if (part.file.truncated) throw new Refusal('file_too_large')
-  return bytes
-}
+const POLICY = contentPolicy({ sandbox: '' })
 
 const sizeQuery = z.object({ size: z.enum(['thumb']).optional() })
 
 const sendFile = (reply: FastifyReply, file: { contentType: string; stream: Readable }): FastifyReply =>
   reply
     .type(file.contentType)
-    .headers({ 'cache-control': 'private, max-age=3600', vary: 'authorization', 'content-security-policy': 'sandbox' })
+    .headers({ 'cache-control': 'private, max-age=3600', vary: 'authorization', 'content-security-policy': POLICY })
     .send(file.stream)
 
 export async function fileRoutes(app: FastifyInstance, context: Context): Promise<void> {
@@ -47,7 +38,7 @@ export async function fileRoutes(app: FastifyInstance, context: Context): Promis
         response: { 200: uploadSchema, default: problemSchema },
       },
     },
-    async (request) => uploadFile(context, request.caller, await receiveFile(request)),
+    (request) => receiveUpload(context, request),
   )
 
   typed.get(

@@ -2,10 +2,11 @@ import type { Geocoder, Locality, Point } from '@cargo/domain'
 import type { Logger } from 'pino'
 import { type BaseMap, createBaseMap } from './map/baseMap'
 import { LiveRegions } from './regions/LiveRegions'
-import { createRouter } from './roads/router'
+import { createRouter, type RouteFinder } from './roads/router'
 import { type CityFile, createPlaceSearch, localityAt } from './search'
 
 export interface Geography extends Geocoder {
+  eta: RouteFinder
   localityAt(point: Point): Locality
   /** The streets and places around a point, for the app to search offline. */
   cityFile(point: Point): Promise<CityFile>

@@ -13,8 +13,8 @@ export function geoRoutes(app: FastifyInstance, { geography, settings }: Context
   route(contract.reversePlace, ({ query }) => geography.reverse(query.lat, query.lng))
   route(contract.getLocality, ({ query }) => geography.localityAt(query))
   route(contract.getGazetteer, async ({ query }, reply) => sendCityFile(await geography.cityFile(query), reply))
-  route(contract.getRoute, ({ query: { fromLat, fromLng, toLat, toLng, vehicleKind } }) =>
-    geography.eta({ lat: fromLat, lng: fromLng }, { lat: toLat, lng: toLng }, vehicleKind),
+  route(contract.getRoute, ({ caller, query: { fromLat, fromLng, toLat, toLng, vehicleKind } }) =>
+    geography.eta({ lat: fromLat, lng: fromLng }, { lat: toLat, lng: toLng }, vehicleKind, caller.id),
   )
   mapRoutes(app, geography.map, settings.MAP_STYLE_URL)
 }

@@ -42,6 +42,11 @@ export interface AppOptions {
 }
 
 const BODY_BYTES = 256 * 1024
+/** Checking a value costs far more than its bytes. Well above the largest batch of pings. */
+const BODY_VALUES = 10_000
+
+const hasTooManyValues = (json: string): boolean =>
+  json.length > BODY_VALUES && json.split(',', BODY_VALUES + 1).length > BODY_VALUES
 
 /** Many HTTP clients name JSON as the type even when they send nothing. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -49,6 +54,7 @@ function acceptEmptyJson(app: FastifyInstance): void {
   app.removeAllContentTypeParsers()
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
     if (body === '') done(null, undefined)
+    else if (hasTooManyValues(body)) done(new Refusal('too_large'))
     else void parse(request, body, done)
   })
 }

@@ -6,6 +6,8 @@ const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or http
 
 const port = z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535)
 
+const S3_FORM = 'must be https://KEY:SECRET@host/bucket, with any / in the secret written as %2F'
+
 const count = (fallback: number) => z.coerce.number({ error: 'must be a number' }).int().positive().default(fallback)
 
 const commaList = z
@@ -49,6 +51,14 @@ const settingsSchema = z
       .string()
       .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://' })
       .optional(),
+    VALKEY_URL: z
+      .url({ protocol: /^(redis|valkey)s?$/, error: 'must be an address such as redis://:PASSWORD@host:6379' })
+      .transform((url) => url.replace(/^valkey/i, 'redis'))
+      .optional(),
+    S3_URL: z
+      .url({ protocol: /^https?$/, error: S3_FORM, abort: true })
+      .regex(/^\w+:\/\/[^/:]+:[^/]+@[^/]+\/[^/?]+/, { error: S3_FORM })
+      .optional(),
     MODERATOR_PHONES: commaList,
     PHONE_COUNTRIES: commaList.pipe(z.array(country)),
     SMS_RELAY_URL: httpUrl.optional(),
@@ -63,6 +73,8 @@ const settingsSchema = z
     CODES_PER_NUMBER_DAY: count(20),
     CODES_PER_DAY: count(5000),
     REQUESTS_PER_MINUTE: count(3000),
+    ORDERS_PER_DAY: count(500),
+    MESSAGES_PER_DAY: count(5000),
     TRUSTED_PROXIES: commaList.pipe(
       z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], { error: 'must list IP addresses or ranges' })),
     ),
@@ -91,6 +103,7 @@ const settingsSchema = z
       .optional(),
     MAP_STYLE_URL: httpUrl.optional(),
     MAP_ORIGINS: commaList.pipe(z.array(httpUrl)),
+    DRAIN_SECONDS: z.coerce.number({ error: 'must be a number' }).min(0).max(300).default(0),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
     METRICS_PORT: port.optional(),
     METRICS_HOST: z.string().default('127.0.0.1'),
@@ -100,6 +113,12 @@ const settingsSchema = z
       context.addIssue({ code: 'custom', path: [name], message })
     if (settings.SMS_RELAY_URL && settings.PHONE_COUNTRIES.length === 0) {
       complain('PHONE_COUNTRIES', 'is required with SMS_RELAY_URL, or anyone could text any country at your cost')
+    }
+    if (settings.VALKEY_URL && !settings.DATABASE_URL) {
+      complain('DATABASE_URL', 'is required with VALKEY_URL, or each server would keep orders of its own')
+    }
+    if (settings.VALKEY_URL && !settings.S3_URL) {
+      complain('S3_URL', 'is required with VALKEY_URL, or a file sent to one server would be missing on the others')
     }
     const isPost = settings.SMS_RELAY_METHOD === 'POST'
     const relayRequest = `${settings.SMS_RELAY_URL} ${isPost ? settings.SMS_RELAY_BODY : ''}`

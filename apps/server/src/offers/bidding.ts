@@ -23,6 +23,7 @@ import { demandOf, isOpen, loadOrderRow, lockOrder, pickupOf } from '../orders/o
 import { approved, loadProfile, lockProfile, supplyOf, working } from '../providers/profileRecord'
 import { blockedWith } from '../safety/blockedPairs'
 import { withdrawProviderOffers } from './closing'
+import { requireRoomForOffer } from './offerLimits'
 import { announceOffers, loadOffer, offerView } from './offerRecord'
 
 interface Bid {
@@ -40,7 +41,8 @@ async function approachTo({ db, presence, geography }: Context, caller: Caller, 
   const order = found(await loadOrderRow(db, orderId))
   if (!matches(demandOf(order), supply) && (await offersBy(db, caller.id, orderId)).length === 0)
     throw new Refusal('not_found')
-  return geography.eta(blur(presence.fixOf(caller.id) ?? supply.regionCenter), pickupOf(order), supply.vehicleKind)
+  const position = (await presence.fixOf(caller.id)) ?? supply.regionCenter
+  return geography.eta(blur(position), pickupOf(order), supply.vehicleKind, caller.id)
 }
 
 /** The client's price on poorer terms is a new offer, and must not look like their own proposal. */
@@ -75,6 +77,7 @@ async function placeOffer(
     return pending.id
   if (earlier.length >= LIMITS.offersPerProviderPerOrder) throw new Refusal('limit_reached')
   if (pending) await withdrawProviderOffers(tx, profile.userId, ({ id }) => id === order.id)
+  else await requireRoomForOffer(tx.db, profile.userId, order.id)
 
   const id = uuid()
   const { etaMin, distanceKm, source: etaSource } = approach

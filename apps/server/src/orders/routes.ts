@@ -1,6 +1,7 @@
 import { contract } from '@cargo/domain'
 import type { Context } from '../context'
 import type { Router } from '../http/router'
+import { dailyLimit } from '../infra/dailyLimit'
 import { editOrder } from './editing'
 import { cancelOrder } from './ending'
 import { createOrder } from './posting'
@@ -8,7 +9,11 @@ import { askForHelp, setStatus } from './progress'
 import { getOrder, getOrderLocation, listOrders } from './reading'
 
 export function orderRoutes(route: Router, context: Context): void {
-  route(contract.createOrder, ({ caller, body, idempotencyKey }) => createOrder(context, caller, body, idempotencyKey))
+  const countOrder = dailyLimit(context, 'too_many_orders', context.settings.ORDERS_PER_DAY)
+  route(contract.createOrder, async ({ caller, body, idempotencyKey }) => {
+    await countOrder(caller)
+    return createOrder(context, caller, body, idempotencyKey)
+  })
   route(contract.listOrders, ({ caller, query }) => listOrders(context, caller, query))
   route(contract.getOrder, ({ caller, params }) => getOrder(context, caller, params.id))
   route(contract.editOrder, ({ caller, params, body }) => editOrder(context, caller, params.id, body))

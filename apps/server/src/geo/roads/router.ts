@@ -1,6 +1,7 @@
-import { distanceKm, estimateRoute, type Geocoder, type Point, type Route, type VehicleKind } from '@cargo/domain'
+import { distanceKm, estimateRoute, type Point, type Route, type VehicleKind } from '@cargo/domain'
 import polyline from '@mapbox/polyline'
 import { LRUCache } from 'lru-cache'
+import { FairQueue } from '../../infra/fairQueue'
 import { isNear } from '../bounds'
 import type { OpenRegion } from '../regions/LiveRegions'
 import { drivingMinutes } from './drivingMinutes'
@@ -13,8 +14,15 @@ const LONGEST_CACHED_SHAPE = 10_000
 /** Points within about 10 m share a cached route. */
 const CACHE_DECIMALS = 4
 const REGION_MARGIN_DEGREES = 0.02
+/** Above the legs of an order with every stop. Past it, that person gets estimates. */
+const ROUTES_PER_USER = 20
 
-export function createRouter(regions: () => OpenRegion[]): Geocoder['eta'] {
+/** With `userId`, the route waits behind that person's others and not in front of everyone's. */
+export type RouteFinder = (from: Point, to: Point, kind?: VehicleKind, userId?: string) => Promise<Route>
+
+export function createRouter(regions: () => OpenRegion[]): RouteFinder {
+  // Each region's graph has its own queue behind this one.
+  const turns = new FairQueue({ atOnce: Infinity, mostPerUser: ROUTES_PER_USER })
   const cache = new LRUCache<string, Promise<RoadPath | null | undefined>>({ max: CACHED_ROUTES })
 
   async function pathIn(region: OpenRegion, from: Point, to: Point, kind: VehicleKind): Promise<RoadPath | null> {
@@ -27,7 +35,7 @@ export function createRouter(regions: () => OpenRegion[]): Geocoder['eta'] {
     return path ?? null
   }
 
-  return async (from, to, kind = 'van') => {
+  async function routeAlongRoads(from: Point, to: Point, kind: VehicleKind): Promise<Route> {
     // Where a city lies inside a country, the fuller network knows more ways round.
     const covering = regions()
       .filter(({ bounds }) => [from, to].every((point) => isNear(bounds, point, REGION_MARGIN_DEGREES)))
@@ -37,6 +45,11 @@ export function createRouter(regions: () => OpenRegion[]): Geocoder['eta'] {
       if (path) return toRoute(path, from, to)
     }
     return estimateRoute(from, to)
+  }
+
+  return (from, to, kind = 'van', userId = undefined) => {
+    const find = (): Promise<Route> => routeAlongRoads(from, to, kind)
+    return userId ? turns.run(userId, find, () => estimateRoute(from, to)) : find()
   }
 }
 
