@@ -1,6 +1,6 @@
-// `npm test` needs only Node. With --full it goes on to PostgreSQL, Chromium, the phone bundles and the packed file.
+// `npm test` needs only Node. With --full it goes on to what needs other programs.
 import { delimiter, join } from 'node:path'
-import { findChromium, findPostgres, scratchFolder, startPostgres } from './programs.mjs'
+import { findChromium, findPostgres, findSeaweed, findValkey, scratchFolder } from './programs.mjs'
 import { EXPO_ENV, install, npm, ROOT } from './steps.mjs'
 
 /** @type {(title: string, ...call: Parameters<typeof npm>) => void} */
@@ -12,7 +12,7 @@ function step(title, args, options) {
 const isFull = process.argv.includes('--full')
 // Looked for first, so that nobody waits minutes to hear what is missing.
 const chromium = isFull ? findChromium() : ''
-const postgres = isFull && !process.env.DATABASE_URL ? findPostgres() : ''
+if (isFull) for (const find of [findPostgres, findValkey, findSeaweed]) find()
 
 await install()
 step('Lint', ['run', 'lint'])
@@ -23,8 +23,11 @@ step('The app under the iOS and Android presets', ['test', '-w', '@cargo/mobile'
 })
 
 if (isFull) {
-  const DATABASE_URL = process.env.DATABASE_URL || (await startPostgres(postgres))
+  // It needs the packages that have just been installed.
+  const { startPostgres } = await import('./services.mjs')
+  const DATABASE_URL = process.env.DATABASE_URL || (await startPostgres()).url
   step('The server on PostgreSQL', ['exec', '--', 'vitest', 'run', 'apps/server'], { env: { DATABASE_URL } })
+  step('Several servers, with Valkey and S3', ['run', 'test:cluster'], { env: { TEST_DATABASE_URL: DATABASE_URL } })
   step('Build', ['run', 'build'])
   step('The app in Chromium', ['exec', '--', 'playwright', 'test'], {
     env: { CHROMIUM_PATH: chromium, DATABASE_URL: '' },

@@ -10,7 +10,7 @@ import { sweepOversight } from './moderation/upkeep'
 import { startPushDelivery } from './notifications/pushDelivery'
 import { checkPushReceipts } from './notifications/pushReceipts'
 import { expireOrders, remindOfBookings, warnOfOverruns } from './orders/sweeps'
-import { savePositions } from './presence/persistence'
+import { forgetOldPositions, savePositions } from './presence/persistence'
 import type { Hub } from './realtime/hub'
 import { MAP_TURN_MS } from './realtime/regionWatchers'
 
@@ -26,6 +26,7 @@ const SWEEPS = [
   remindOfBookings,
   warnOfOverruns,
   savePositions,
+  forgetOldPositions,
   sweepOversight,
   eraseDeletedUsers,
   removeUnusedFiles,

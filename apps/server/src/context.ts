@@ -1,4 +1,5 @@
 import type { Logger } from 'pino'
+import type { Claim } from './cluster/claim'
 import type { Geography } from './geo/geography'
 import type { Bus } from './infra/bus'
 import type { Clock } from './infra/clock'
@@ -25,6 +26,7 @@ export interface Context {
   db: Database
   engine: Engine
   hash: KeyedHash
+  claim: Claim
   bus: Bus
   rateLimiter(allowance: Allowance): RateLimiter
   storage: Storage

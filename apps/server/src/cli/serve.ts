@@ -2,9 +2,10 @@ import { regionNameOf, servedFolders } from '../geo/regions/regionStore'
 import type { Settings } from '../infra/settings'
 import { startServer } from '../server'
 import { stopOnSignal } from './lifetime'
+import { describePlaces } from './wording'
 
 function welcome(url: string, settings: Settings): string {
-  const { SMS_RELAY_URL, MODERATOR_PHONES, DATABASE_URL, DATA_DIR } = settings
+  const { SMS_RELAY_URL, MODERATOR_PHONES, VALKEY_URL, DATA_DIR } = settings
   const codes = SMS_RELAY_URL
     ? `sent through the relay at ${new URL(SMS_RELAY_URL).host}`
     : 'printed here; set SMS_RELAY_URL to text them'
@@ -22,7 +23,8 @@ Cargo Transport Booking is ready.
   Sign-in codes  ${codes}
   Moderators     ${moderators}
   Streets        ${streets}
-  Data           ${DATABASE_URL ? `PostgreSQL, with files in ${DATA_DIR}` : DATA_DIR}
+  Data           ${describePlaces(settings)}
+  Servers        ${VALKEY_URL ? 'any number, joined by Valkey' : 'this one alone'}
 `
 }
 

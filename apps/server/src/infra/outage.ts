@@ -2,6 +2,7 @@
 const PASSING_CODES = [
   /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN)/,
   /^E(NOSPC|DQUOT|FBIG|IO|MFILE|CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/,
+  /^(VALKEY|S3)_UNAVAILABLE$/,
   /^UND_ERR_(SOCKET|\w+_TIMEOUT)$/,
   // PostgreSQL: connection, resources, shutdown, I/O, and a primary that became a replica.
   /^(08[0-9]{3}|53[0-9]{3}|57P0[1-3]|58030|25006)$/,

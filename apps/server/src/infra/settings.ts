@@ -6,6 +6,10 @@ const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or http
 
 const port = z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535)
 
+/** Part of a password that is not escaped would be taken for the host or the name, and shown in messages. */
+const POSTGRES_ADDRESS = /^\w+:\/\/([^/?#]*@)?(\[[^\]]*\]|[^/?#@:]*)(:\d{1,5})?(\/[^?#@]*)?(\?[^#@]*)?$/
+const POSTGRES_FORM = 'must be postgres://USER:PASSWORD@host/name, with / ? # in the password written as %2F %3F %23'
+
 const S3_FORM = 'must be https://KEY:SECRET@host/bucket, with any / in the secret written as %2F'
 
 const count = (fallback: number) => z.coerce.number({ error: 'must be a number' }).int().positive().default(fallback)
@@ -49,7 +53,8 @@ const settingsSchema = z
       .transform((path) => resolve(path)),
     DATABASE_URL: z
       .string()
-      .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://' })
+      .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://', abort: true })
+      .regex(POSTGRES_ADDRESS, { error: POSTGRES_FORM })
       .optional(),
     VALKEY_URL: z
       .url({ protocol: /^(redis|valkey)s?$/, error: 'must be an address such as redis://:PASSWORD@host:6379' })
@@ -140,6 +145,8 @@ const settingsSchema = z
     const LOG_LEVEL = settings.LOG_LEVEL ?? (settings.SMS_RELAY_URL ? 'info' : 'warn')
     return { ...settings, LOG_LEVEL, MODERATOR_PHONES }
   })
+
+export const SETTING_NAMES = Object.keys(settingsSchema.in.shape)
 
 export type Settings = z.output<typeof settingsSchema>
 

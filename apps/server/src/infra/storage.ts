@@ -1,12 +1,17 @@
-import { mkdir, open, rm } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { mkdir, open, opendir, rm } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import type { Readable } from 'node:stream'
+import { s3Storage } from './s3Storage'
+import type { Settings } from './settings'
 
 export interface Storage {
   put(key: string, bytes: Buffer): Promise<void>
   get(key: string): Promise<Readable>
   /** Succeeds when the key is already gone. */
   remove(key: string): Promise<void>
+  /** Of every uploaded file. A key that starts with a dot is the server's own, and is left out. */
+  keys(): AsyncIterable<string>
 }
 
 export function folderStorage(folder: string): Storage {
@@ -25,5 +30,17 @@ export function folderStorage(folder: string): Storage {
     },
     get: async (key) => (await open(pathOf(key))).createReadStream(),
     remove: (key) => rm(pathOf(key), { force: true }),
+    async *keys() {
+      if (!existsSync(folder)) return
+      for await (const subfolder of await opendir(folder)) {
+        if (!subfolder.isDirectory()) continue
+        for await (const { name } of await opendir(join(folder, subfolder.name))) if (!name.startsWith('.')) yield name
+      }
+    },
   }
 }
+
+export const filesFolderIn = (dataDir: string): string => join(dataDir, 'files')
+
+export const openStorage = ({ S3_URL, DATA_DIR }: Pick<Settings, 'S3_URL' | 'DATA_DIR'>): Storage =>
+  S3_URL ? s3Storage(S3_URL) : folderStorage(filesFolderIn(DATA_DIR))

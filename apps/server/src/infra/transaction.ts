@@ -20,14 +20,21 @@ const ATTEMPTS = 5
 export async function transact<Result>(context: Context, work: (tx: Transaction) => Promise<Result>): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     const events: BusEvent[] = []
+    const publish = (event: BusEvent): void => void events.push(event)
+    let isCommitting = false
     try {
-      const result = await context.db
-        .transaction()
-        .execute((db) => work({ db, context, now: context.clock.now(), publish: (event) => void events.push(event) }))
-      for (const event of events) context.bus.publish(event)
+      const result = await context.db.transaction().execute(async (db) => {
+        const outcome = await work({ db, context, now: context.clock.now(), publish })
+        isCommitting = true
+        return outcome
+      })
+      if (events.length > 0) await context.bus.publish(events)
       return result
     } catch (error) {
-      if (attempt === ATTEMPTS || !context.engine.isDeadlock(error)) throw error
+      // A commit whose answer was lost may have gone through.
+      if (isCommitting && events.length > 0 && context.settings.DATABASE_URL)
+        await context.bus.publish([{ type: 'gap' }])
+      if (attempt === ATTEMPTS || !context.engine.deservesRetry(error)) throw error
     }
   }
 }

@@ -29,8 +29,12 @@ export async function announceAvailability(tx: Transaction, providerId: string):
   announceChange(tx, [providerId], null)
 }
 
-export async function loadAvailabilities(db: Database): Promise<Map<string, Availability | null>> {
-  const held = db.selectFrom('orders').where('status', 'in', HELD_STATUSES)
+/** Of everyone who is online or holds a job, or of one of them. */
+export async function loadAvailabilities(db: Database, onlyId?: string): Promise<Map<string, Availability | null>> {
+  const held = db
+    .selectFrom('orders')
+    .where('status', 'in', HELD_STATUSES)
+    .$if(onlyId !== undefined, (jobs) => jobs.where('providerId', '=', onlyId ?? ''))
   const jobs = new Map((await held.selectAll().execute()).filter(isOccupying).map((job) => [job.providerId, job]))
   const profiles = await db
     .selectFrom('profiles')
@@ -38,6 +42,7 @@ export async function loadAvailabilities(db: Database): Promise<Map<string, Avai
     .where((profile) =>
       profile('online', '=', 1).or('userId', 'in', held.select('providerId').$narrowType<{ providerId: string }>()),
     )
+    .$if(onlyId !== undefined, (all) => all.where('userId', '=', onlyId ?? ''))
     .execute()
   return new Map(profiles.map((profile) => [profile.userId, availabilityOf(profile, jobs.get(profile.userId))]))
 }

@@ -1,22 +1,16 @@
+import { type Fix, TIMES } from '@cargo/domain'
 import type { Context } from '../context'
 import { inBatches } from '../infra/batches'
-import { loadAvailabilities } from './availability'
+import type { Database } from '../infra/database/tables'
 
-/** Fills presence from the database, then keeps it in step with each commit. */
-export async function restorePresence({ db, bus, presence }: Context): Promise<void> {
+export async function loadPositions(db: Database): Promise<Map<string, Fix>> {
   const saved = await db.selectFrom('locationPings').selectAll().execute()
-  const fixes = new Map(saved.map(({ providerId, lat, lng, at }) => [providerId, { lat, lng, at }]))
-  for (const [providerId, availability] of await loadAvailabilities(db)) {
-    presence.setAvailability(providerId, availability, fixes.get(providerId))
-  }
-  bus.subscribe((event) => {
-    if (event.type === 'availability') presence.setAvailability(event.providerId, event.availability)
-  })
+  return new Map(saved.map(({ providerId, lat, lng, at }) => [providerId, { lat, lng, at }]))
 }
 
 /** Keeps each provider's latest position alone, so that a restart does not empty the map. */
 export async function savePositions({ db, presence }: Context): Promise<void> {
-  const { moved, gone } = presence.drainUnsaved()
+  const { moved, gone } = await presence.drainUnsaved()
   for (const ids of inBatches(gone)) await db.deleteFrom('locationPings').where('providerId', 'in', ids).execute()
   for (const rows of inBatches(moved)) {
     await db
@@ -31,5 +25,15 @@ export async function savePositions({ db, presence }: Context): Promise<void> {
         })),
       )
       .execute()
+  }
+}
+
+/** Going offline drops a position at once. This is for a phone that fell silent while online. */
+export async function forgetOldPositions({ db, presence, clock }: Context): Promise<void> {
+  const since = clock.now() - TIMES.positionLifetime
+  const old = await db.selectFrom('locationPings').select('providerId').where('at', '<', since).execute()
+  for (const ids of inBatches(old.map(({ providerId }) => providerId))) {
+    await presence.forgetPositions(ids, since)
+    await db.deleteFrom('locationPings').where('providerId', 'in', ids).where('at', '<', since).execute()
   }
 }

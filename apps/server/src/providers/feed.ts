@@ -48,7 +48,7 @@ export async function getFeed(
     .execute()
   const myOffers = new Map(pending.map((offer) => [offer.orderId, offerView(offer)]))
   const jobs = (await heldJobs(db, [caller.id])).map(timingOfRow)
-  const position = presence.fixOf(caller.id) ?? supply.regionCenter
+  const position = (await presence.fixOf(caller.id)) ?? supply.regionCenter
   return toPage(orders, query.limit, idCursor, (order) => ({
     ...orderView(order, 'bidder', clock.now()),
     distanceKm: Math.round(distanceKm(position, pickupOf(order)) * 10) / 10,

@@ -32,11 +32,12 @@ export async function profileViews(
   if (ids.length === 0) return []
   const documents = await loadDocuments(sources.db, ids)
   const users = await sources.db.selectFrom('users').select(['id', 'name', 'phone']).where('id', 'in', ids).execute()
+  const ownFix = ids.includes(readerId) ? await sources.presence.fixOf(readerId) : null
   return profiles.map((profile) => {
     const supply = supplyOf(profile)
     const user = users.find(({ id }) => id === profile.userId)
     const { currency, city } = sources.geography.localityAt(supply.regionCenter)
-    const fix = profile.userId === readerId ? sources.presence.fixOf(readerId) : null
+    const fix = profile.userId === readerId ? ownFix : null
     return {
       ...supply,
       name: user?.name ?? '',

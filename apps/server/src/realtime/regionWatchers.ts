@@ -8,6 +8,7 @@ import type { Peer } from './peer'
 export const MAP_TURN_MS = 100
 /** Each watcher's turn comes every 1.5 s, which leaves the network half a second to show a move within two. */
 const GROUPS = 15
+export const MAP_PERIOD_MS = GROUPS * MAP_TURN_MS
 export const MAP_BYTES_PER_SECOND = 5000
 /** The most that the socket protocol adds to a frame of this size. */
 const FRAMING_BYTES = 4

@@ -10,6 +10,8 @@ const FRAME_BYTES = 4096
 const AUTH_WAIT_MS = 10 * SECOND
 const CHECK_EVERY_MS = 30 * SECOND
 const FRAMES_PER_CHECK = 1000
+const GOODBYE_WAIT_MS = SECOND
+const CLOSE_GOING_AWAY = 1001
 const CLOSE_BAD_FRAME = 1008
 
 interface SocketServices {
@@ -59,7 +61,7 @@ function attend(socket: WebSocket, { hub, authenticate, log }: SocketServices): 
   }
 }
 
-/** Serves `GET /ws`. Gives a function that drops every socket. */
+/** Serves `GET /ws`. Gives a function that closes every socket, so that its app connects elsewhere. */
 export function serveSockets(server: Server, services: SocketServices): () => void {
   const sockets = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: FRAME_BYTES })
   let framesHeard = new WeakMap<WebSocket, number>()
@@ -94,6 +96,9 @@ export function serveSockets(server: Server, services: SocketServices): () => vo
   return () => {
     clearInterval(timer)
     sockets.close()
-    for (const socket of sockets.clients) socket.terminate()
+    for (const socket of sockets.clients) socket.close(CLOSE_GOING_AWAY)
+    setTimeout(() => {
+      for (const socket of sockets.clients) socket.terminate()
+    }, GOODBYE_WAIT_MS).unref()
   }
 }

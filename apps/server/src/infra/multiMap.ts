@@ -8,6 +8,14 @@ export class MultiMap<Key, Value> {
     return this.sets.get(key) ?? NOTHING
   }
 
+  keys(): Iterable<Key> {
+    return this.sets.keys()
+  }
+
+  *values(): Generator<Value> {
+    for (const values of this.sets.values()) yield* values
+  }
+
   add(key: Key, value: Value): void {
     this.sets.set(key, (this.sets.get(key) ?? new Set<Value>()).add(value))
   }
