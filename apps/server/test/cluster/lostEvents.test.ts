@@ -19,9 +19,8 @@ test('trade goes on without Valkey, and the map comes back when it returns empty
   await signedOutThere.api.getMe()
   const socket = await client.connect()
   expect(await client.nearby()).toHaveLength(2)
-  await until(
-    async () => (await market.pass(), await market.db.selectFrom('locationPings').selectAll().execute()).length === 2,
-  )
+  const savedPositions = () => market.db.selectFrom('locationPings').selectAll().execute()
+  await until(async () => (await market.pass().then(savedPositions)).length === 2)
 
   await valkey.kill()
   await until(async () => !(await isReady(other)) && !(await isReady(market)))

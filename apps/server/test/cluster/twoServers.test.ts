@@ -1,5 +1,6 @@
 import { CLOSE_UNAUTHORIZED, channels, DAY, MINUTE, TIMES } from '@cargo/domain'
 import { expect, test } from 'vitest'
+import { areaOf } from '../../src/presence/shared/areas'
 import { alertsOn, outcome, times } from '../fixtures'
 import { TOWN, until } from '../support'
 import { addServer, startSharedMarket, valkeyOf } from './support'
@@ -76,7 +77,8 @@ test('a server hears of positions only where its users look', async () => {
   expect(markers.nearest(TOWN, 'all')).toHaveLength(1)
   expect(markers.nearest(faraway, 'all')).toEqual([])
   expect(market.server.context.presence.markers.nearest(TOWN, 'all')).toEqual([])
-  expect((await heard()).length).toBeLessThan(10)
+  expect(await heard()).toContain(`${prefix}area:${areaOf(TOWN)}`)
+  expect(await heard()).not.toContain(`${prefix}area:${areaOf(faraway)}`)
   expect(await client.nearby(faraway)).toHaveLength(1)
 })
 
@@ -140,7 +142,7 @@ test('one server at a time runs a sweep, and another takes over when it stops', 
   await market.pass(DAY + MINUTE)
   expect((await client.read(order)).status).toBe('open')
   await other.context.claim.release()
-  await until(async () => (await market.pass(), await client.read(order)).status === 'expired')
+  await until(async () => (await market.pass().then(() => client.read(order))).status === 'expired')
   release()
   expect(await outcome(client.cancel(order))).toBe('wrong_status')
 })
