@@ -1,4 +1,6 @@
+export * from './crowd'
 export * from './market'
+export * from './outsideServices'
 export * from './person'
 export * from './samples'
 export * from './until'

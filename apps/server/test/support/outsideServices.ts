@@ -21,6 +21,7 @@ export class OutsideServices {
   answerReceipt = (_ticketId) => ({ status: 'ok' })
   /** `{path, headers, body}` of each Web Push, still encrypted. Endpoints in tests have paths under /web-push/. */
   webPushes = []
+  /** A promise holds the answer back, here and for the relay. */
   webPushStatus = 201
   #server = createServer((request, response) => this.#answer(request, response).catch(() => response.destroy()))
 
@@ -39,7 +40,7 @@ export class OutsideServices {
     const raw = await buffer(request)
     if (request.url.startsWith('/web-push/')) {
       this.webPushes.push({ path: request.url, headers: request.headers, body: raw })
-      return response.writeHead(this.webPushStatus).end()
+      return response.writeHead(await this.webPushStatus).end()
     }
     const body = String(request.headers['content-encoding'] === 'gzip' ? gunzipSync(raw) : raw)
     const reply = (status, json) =>
@@ -57,7 +58,8 @@ export class OutsideServices {
       return reply(200, { data: tickets })
     }
     this.relayRequests.push({ method: request.method, url: request.url, headers: request.headers, body })
-    if (request.url === '/sms' && this.relayStatus === 200) this.texts.push(JSON.parse(body))
-    reply(this.relayStatus, {})
+    const status = await this.relayStatus
+    if (request.url === '/sms' && status === 200) this.texts.push(JSON.parse(body))
+    reply(status, {})
   }
 }

@@ -1,0 +1,10 @@
+import { once } from 'node:events'
+import type { AddressInfo, Server } from 'node:net'
+
+export const LOOPBACK = '127.0.0.1'
+
+/** Gives the free port that it took. */
+export async function listen(server: Server): Promise<number> {
+  await once(server.listen(0, LOOPBACK), 'listening')
+  return (server.address() as AddressInfo).port
+}
