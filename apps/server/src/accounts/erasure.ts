@@ -92,7 +92,7 @@ export async function eraseDeletedUsers(context: Context): Promise<void> {
   if (due.length === 0) return
   for (const { id } of due) await transact(context, (tx) => eraseUser(tx, id))
   await removeUnusedFiles(context)
-  await engine.scrub(db)
+  if (!(await engine.scrub(db))) return
   // Last, so that an interrupted erasure runs again.
   for (const { id } of due) await db.updateTable('users').set({ eraseAt: null }).where('id', '=', id).execute()
 }

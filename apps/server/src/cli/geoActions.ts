@@ -6,20 +6,16 @@ import { type ImportOptions, importRegion } from '../geo/import/importRegion'
 import { type Region, readRegion, regionNameOf, removeRegion, servedFolders } from '../geo/regions/regionStore'
 import { createPlaceSearch, loadGazetteer } from '../geo/search'
 import { progressPrinter } from './geoProgress'
-
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const
+import { interruptible } from './lifetime'
+import { count } from './wording'
 
 export async function importAndReport(options: ImportOptions): Promise<void> {
   const before = servedFolders(options.dataDir).map(regionNameOf)
-  const stopper = new AbortController()
-  const stop = (): void => stopper.abort()
-  for (const signal of STOP_SIGNALS) process.once(signal, stop)
   const progress = progressPrinter(process.stderr)
   const started = performance.now()
-  const region = await importRegion({ ...options, onProgress: progress.report, signal: stopper.signal }).finally(() => {
-    progress.end()
-    for (const signal of STOP_SIGNALS) process.off(signal, stop)
-  })
+  const region = await interruptible((signal) =>
+    importRegion({ ...options, onProgress: progress.report, signal }),
+  ).finally(progress.end)
   const seconds = ((performance.now() - started) / 1000).toFixed(1)
   console.log(`${before.includes(region.name) ? 'Replaced' : 'Imported'} "${region.name}" in ${seconds} s.`)
   console.log(describe(region))
@@ -54,9 +50,6 @@ export async function bundle(dataDir: string, pointText: string, file: string): 
   await writeFile(file, JSON.stringify(city))
   console.log(`Wrote ${count(city.entries.length, 'name')} to ${file}. ${city.credit}`)
 }
-
-const count = (number: number, one: string, many = `${one}s`): string =>
-  `${number.toLocaleString('en')} ${number === 1 ? one : many}`
 
 function describe({ counts, bounds: [west, south, east, north], noRoutesBecause }: Region): string {
   const corner = (lat: number, lng: number): string => `${lat.toFixed(2)},${lng.toFixed(2)}`

@@ -1,20 +1,13 @@
-import { Command } from 'commander'
+import type { Command } from 'commander'
 
 type Actions = typeof import('./geoActions')
 
-export function geoCommand(getDataDir: () => string): Command {
-  const geo = new Command('geo').description('manage the OpenStreetMap regions behind search, routes and the map')
+export function geoCommand(geo: Command, getDataDir: () => string): void {
+  geo.description('manage the OpenStreetMap regions behind search, routes and the map')
 
-  /** Loads the importer only when it is used, and shows an operator's mistake without a stack trace. */
-  async function run(action: (actions: Actions, dataDir: string) => Promise<void> | void): Promise<void> {
-    try {
-      await action(await import('./geoActions'), getDataDir())
-    } catch (error) {
-      const isExplained = error instanceof Error && (error.name === 'GeoError' || 'syscall' in error)
-      if (!isExplained) throw error
-      geo.error(error.message)
-    }
-  }
+  /** Loads the importer only when it is used. */
+  const run = async (action: (actions: Actions, dataDir: string) => Promise<void> | void): Promise<void> =>
+    action(await import('./geoActions'), getDataDir())
 
   geo
     .command('import')
@@ -39,5 +32,4 @@ export function geoCommand(getDataDir: () => string): Command {
     .argument('<lat,lng>', 'a point in the city, such as 43.24,76.89; put -- before a southern one')
     .argument('<file>')
     .action((point: string, file: string) => run((actions, dataDir) => actions.bundle(dataDir, point, file)))
-  return geo
 }

@@ -15,3 +15,15 @@ export function stopOnSignal(stop: () => Promise<void>): void {
   })
   void signalled.then(stop).then(() => process.exit(0))
 }
+
+/** Gives work the chance to clear up after SIGTERM or Ctrl+C. */
+export async function interruptible<Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  const stopper = new AbortController()
+  const stop = (): void => stopper.abort()
+  process.once('SIGINT', stop).once('SIGTERM', stop)
+  try {
+    return await work(stopper.signal)
+  } finally {
+    process.off('SIGINT', stop).off('SIGTERM', stop)
+  }
+}

@@ -1,38 +1,37 @@
 import { join } from 'node:path'
-import {
-  type Dialect,
-  type DialectAdapter,
-  PostgresDialect,
-  type SelectQueryBuilder,
-  SqliteAdapter,
-  type SqliteDatabase,
-  SqliteDialect,
-  type SqliteStatement,
-  sql,
-} from 'kysely'
+import { type Dialect, type SelectQueryBuilder, type SqliteDatabase, type SqliteStatement, sql } from 'kysely'
 import Libsql from 'libsql'
 import { LRUCache } from 'lru-cache'
 import pg from 'pg'
 import type { Logger } from 'pino'
 import type { Settings } from '../settings'
+import { ReusingPostgresDialect, ReusingSqliteDialect } from './dialects'
+import { isStalePlan, preparingPool } from './preparing'
 import type { Database } from './tables'
 
 /** Everything that differs between SQLite and PostgreSQL. */
 export interface Engine {
   dialect: Dialect
+  /** The setting that chose this database, for messages. */
+  setting: 'DATA_DIR' | 'DATABASE_URL'
+  hasTable(db: Database, name: string): Promise<boolean>
   /** Holds the selected rows until the transaction ends. */
   lockRows<Tables, Name extends keyof Tables, Row>(
     query: SelectQueryBuilder<Tables, Name, Row>,
   ): SelectQueryBuilder<Tables, Name, Row>
   /** Holds a name until the transaction ends, where there is no row to lock. */
   lockName(db: Database, name: string): Promise<void>
-  isDeadlock(error: unknown): boolean
-  /** Leaves no copy of deleted rows in the data folder. */
-  scrub(db: Database): Promise<void>
+  /** Whether a transaction failed through no fault of its own, as in a deadlock. */
+  deservesRetry(error: unknown): boolean
+  /** Leaves no copy of deleted rows in the data folder. Gives false while a backup is still reading them. */
+  scrub(db: Database): Promise<boolean>
 }
 
 /** The default of 2 MB does not hold the indexes that one page of a long history touches. */
 const CACHE_KB = 64 * 1024
+const BUSY_MS = 5000
+/** A new connection has to prepare everything again. By default, ten quiet seconds would end one. */
+const CONNECTION_LIFE = { idleTimeoutMillis: 240_000, maxLifetimeSeconds: 3600 }
 
 function checked(parameters: readonly unknown[]): unknown[] {
   for (const value of parameters) {
@@ -44,22 +43,40 @@ function checked(parameters: readonly unknown[]): unknown[] {
   return [...parameters]
 }
 
+/** libsql takes twice as long to give a row as an object, so the objects are made here. */
+function statementOf(statement: Libsql.Statement): SqliteStatement {
+  const { reader } = statement
+  if (reader) statement.raw()
+  let names: string[] = []
+  let blank = {}
+  function toRow(values: unknown[]): unknown {
+    // Checked on every row, since a migration can add a column to `select *`.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name)
+      blank = Object.fromEntries(names.map((name) => [name, null]))
+    }
+    const row: Record<string, unknown> = { ...blank }
+    for (let index = 0; index < names.length; index++) row[names[index] as string] = values[index]
+    return row
+  }
+  return {
+    reader,
+    all: (parameters) => (statement.all(checked(parameters)) as unknown[][]).map(toRow),
+    run: (parameters) => statement.run(checked(parameters)),
+    *iterate(parameters) {
+      for (const values of statement.iterate(checked(parameters))) yield toRow(values as unknown[])
+    },
+  }
+}
+
 function openSqlite(path: string): SqliteDatabase {
   const database = new Libsql(path)
   database.exec(`
-    pragma busy_timeout = 5000; pragma journal_mode = wal; pragma synchronous = full;
+    pragma busy_timeout = ${BUSY_MS}; pragma journal_mode = wal; pragma synchronous = full;
     pragma secure_delete = on; pragma foreign_keys = on; pragma cache_size = -${CACHE_KB}`)
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod(text) {
-      const statement = database.prepare(text)
-      return {
-        reader: statement.reader,
-        all: (parameters) => statement.all(checked(parameters)),
-        run: (parameters) => statement.run(checked(parameters)),
-        iterate: (parameters) => statement.iterate(checked(parameters)),
-      }
-    },
+    memoMethod: (text) => statementOf(database.prepare(text)),
   })
   return {
     prepare: (text) => statements.memo(text),
@@ -71,44 +88,55 @@ function openSqlite(path: string): SqliteDatabase {
   }
 }
 
-/** SQLite can roll a schema change back, though Kysely assumes not. Without this, a crash could leave half of one. */
-class AtomicSqliteAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true
-  }
-}
+/** Waiting for a reader would stop the whole process, so this does not wait. */
+const emptyJournal = (db: Database): Promise<boolean> =>
+  db.connection().execute(async (connection) => {
+    await sql`pragma busy_timeout = 0`.execute(connection)
+    try {
+      const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(connection)
+      return rows[0]?.busy === 0
+    } finally {
+      await sql`pragma busy_timeout = ${sql.lit(BUSY_MS)}`.execute(connection)
+    }
+  })
 
-class AtomicSqliteDialect extends SqliteDialect {
-  override createAdapter(): DialectAdapter {
-    return new AtomicSqliteAdapter()
-  }
-}
+export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'cargo.sqlite')
 
 /** One connection runs one transaction at a time, so there is nothing to lock. */
-const sqliteEngine = (dataDir: string): Engine => ({
-  dialect: new AtomicSqliteDialect({ database: openSqlite(join(dataDir, 'cargo.sqlite')) }),
+export const sqliteEngine = (path: string): Engine => ({
+  dialect: new ReusingSqliteDialect({ database: openSqlite(path) }),
+  setting: 'DATA_DIR',
+  hasTable: async (db, name) =>
+    (await sql`select 1 from sqlite_master where name = ${name}`.execute(db)).rows.length > 0,
   lockRows: (query) => query,
   lockName: async () => {},
-  isDeadlock: () => false,
-  scrub: async (db) => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+  deservesRetry: () => false,
+  scrub: emptyJournal,
 })
 
 function postgresEngine(connectionString: string, log: Logger): Engine {
   const types = new pg.TypeOverrides()
   for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) types.setTypeParser(type, Number)
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 })
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000, ...CONNECTION_LIFE })
   // Unheard, a dropped connection would end the process. The pool replaces it.
   pool.on('error', (error) => log.warn({ reason: error.message }, 'lost a database connection'))
   pool.on('connect', (client) => client.on('error', () => {}))
   return {
-    dialect: new PostgresDialect({ pool }),
+    dialect: new ReusingPostgresDialect({ pool: preparingPool(pool) }),
+    setting: 'DATABASE_URL',
+    hasTable: async (db, name) =>
+      (
+        await sql`select 1 from pg_tables where tablename = ${name} and schemaname = any(current_schemas(false))`.execute(
+          db,
+        )
+      ).rows.length > 0,
     lockRows: (query) => query.forNoKeyUpdate(),
     lockName: async (db, name) => void (await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(db)),
-    isDeadlock: (error) => error instanceof pg.DatabaseError && error.code === '40P01',
+    deservesRetry: (error) => (error instanceof pg.DatabaseError && error.code === '40P01') || isStalePlan(error),
     // PostgreSQL's own vacuum reclaims deleted rows.
-    scrub: async () => {},
+    scrub: async () => true,
   }
 }
 
 export const openEngine = (settings: Settings, log: Logger): Engine =>
-  settings.DATABASE_URL ? postgresEngine(settings.DATABASE_URL, log) : sqliteEngine(settings.DATA_DIR)
+  settings.DATABASE_URL ? postgresEngine(settings.DATABASE_URL, log) : sqliteEngine(sqliteFileIn(settings.DATA_DIR))

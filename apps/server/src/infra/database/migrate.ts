@@ -4,6 +4,7 @@ import type { Engine } from './engines'
 import { marketplace } from './migrations/0001-marketplace'
 import { agreements } from './migrations/0002-agreements'
 import { oversight } from './migrations/0003-oversight'
+import { lookups } from './migrations/0004-lookups'
 import type { Database } from './tables'
 
 const fromSql = (statements: string): Migration => ({
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '0001-marketplace': fromSql(marketplace),
   '0002-agreements': fromSql(agreements),
   '0003-oversight': fromSql(oversight),
+  '0004-lookups': fromSql(lookups),
 }
 
 /** The formats that data has had, oldest first. */

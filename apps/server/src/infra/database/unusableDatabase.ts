@@ -1,0 +1,19 @@
+import { type Settings, SetupError } from '../settings'
+import { sqliteFileIn } from './engines'
+
+type Place = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>
+
+/** Without the password that the address may hold. */
+export function describeDatabase({ DATABASE_URL, DATA_DIR }: Place): string {
+  if (!DATABASE_URL) return `SQLite in ${sqliteFileIn(DATA_DIR)}`
+  const [, hostAndName] = /^\w+:\/\/(?:[^/?#]*@)?([^?#]*)/.exec(DATABASE_URL) ?? []
+  return `PostgreSQL at ${hostAndName}`
+}
+
+/** Words a driver's error as a fault of the setting that led to it. */
+export function unusableDatabase(place: Place, error: unknown): SetupError {
+  if (error instanceof SetupError) return error
+  const { message, code } = error as NodeJS.ErrnoException
+  const setting = place.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR'
+  return new SetupError(`${setting}: cannot use ${describeDatabase(place)} (${message || code})`, { cause: error })
+}
