@@ -59,5 +59,6 @@ export const TIMES = {
   reviewEdit: 7 * DAY,
   pingInterval: 10 * SECOND,
   markerLifetime: 2 * MINUTE,
+  positionLifetime: DAY,
   pollInterval: 15 * SECOND,
 } as const

@@ -83,6 +83,10 @@ export class LocalPresence implements Presence {
     }
   }
 
+  markUnsaved(providerIds: string[]): void {
+    for (const id of providerIds) this.unsaved.add(id)
+  }
+
   async catchUp(): Promise<void> {
     const { db } = this.context
     const overtaken = new Set<string>()

@@ -1,18 +1,20 @@
 import { type Fix, TIMES } from '@cargo/domain'
 import type { Context } from '../context'
-import { inBatches } from '../infra/batches'
+import { inBatches, inTurns } from '../infra/batches'
 import type { Database } from '../infra/database/tables'
+import type { UnsavedPositions } from './presence'
+
+/** A few milliseconds of work. */
+const ROWS_PER_TURN = 500
 
 export async function loadPositions(db: Database): Promise<Map<string, Fix>> {
   const saved = await db.selectFrom('locationPings').selectAll().execute()
   return new Map(saved.map(({ providerId, lat, lng, at }) => [providerId, { lat, lng, at }]))
 }
 
-/** Keeps each provider's latest position alone, so that a restart does not empty the map. */
-export async function savePositions({ db, presence }: Context): Promise<void> {
-  const { moved, gone } = await presence.drainUnsaved()
+async function write(db: Database, { moved, gone }: UnsavedPositions): Promise<void> {
   for (const ids of inBatches(gone)) await db.deleteFrom('locationPings').where('providerId', 'in', ids).execute()
-  for (const rows of inBatches(moved)) {
+  for await (const rows of inTurns(moved, ROWS_PER_TURN)) {
     await db
       .insertInto('locationPings')
       .values(rows)
@@ -25,6 +27,17 @@ export async function savePositions({ db, presence }: Context): Promise<void> {
         })),
       )
       .execute()
+  }
+}
+
+/** Keeps each provider's latest position alone, so that a restart does not empty the map. */
+export async function savePositions({ db, presence }: Context): Promise<void> {
+  const unsaved = await presence.drainUnsaved()
+  try {
+    await write(db, unsaved)
+  } catch (error) {
+    await presence.markUnsaved([...unsaved.gone, ...unsaved.moved.map(({ providerId }) => providerId)])
+    throw error
   }
 }
 

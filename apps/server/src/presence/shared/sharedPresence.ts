@@ -92,6 +92,10 @@ export class SharedPresence implements Presence {
     }
   }
 
+  markUnsaved(providerIds: string[]): Promise<void> {
+    return this.store.markUnsaved(providerIds)
+  }
+
   async catchUp(): Promise<void> {
     const { db } = this.context
     const known = new Map((await this.store.readAll()).map((stored) => [stored.id, stored]))
