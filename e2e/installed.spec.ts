@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import { Market, photo } from '@cargo/server/testing'
 import { chromium } from '@playwright/test'
 import { addServiceWorker } from '../scripts/serviceWorker.mjs'
-import { expect, test, webDir } from './support'
+import { expect, Phone, test, webDir } from './support'
 
 test.use({ serviceWorkers: 'allow' })
 
@@ -20,7 +20,7 @@ const savedPaths = (page) =>
 test('Chromium finds the web app installable', async ({ market, launchOptions }, testInfo) => {
   // A private window, which is what other tests get, can install nothing.
   const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), launchOptions)
-  const page = await context.newPage()
+  const { page, errors } = await Phone.on(context)
   await page.goto(`${market.url}/app/`)
   const devTools = await context.newCDPSession(page)
   expect(await devTools.send('Page.getAppManifest')).toMatchObject({
@@ -28,6 +28,7 @@ test('Chromium finds the web app installable', async ({ market, launchOptions },
     url: expect.stringMatching(/manifest/),
   })
   expect(await devTools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] })
+  expect(errors).toEqual([])
   await context.close()
 })
 
@@ -80,7 +81,9 @@ test('a new release shows at the next start, and replaces the saved one', async 
   }
   await release('first')
   const market = await Market.start({ webDir: folder })
-  const tab = await (await browser.newContext()).newPage()
+  const phone = await Phone.on(await browser.newContext())
+  phone.expectPoorSignal()
+  const tab = phone.page
   await tab.goto(`${market.url}/app/`)
   await untilSaved(tab)
   expect(await savedPaths(tab)).toContain('/app/first.txt')
@@ -95,6 +98,7 @@ test('a new release shows at the next start, and replaces the saved one', async 
   await tab.reload()
   await expect(tab.locator('html')).toHaveAttribute('data-release', 'second')
   await expect(tab.getByRole('textbox', { name: 'Phone number' })).toBeVisible()
-  await tab.context().close()
+  expect(phone.errors).toEqual([])
+  await phone.close()
   await rm(folder, { recursive: true })
 })

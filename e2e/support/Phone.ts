@@ -1,5 +1,6 @@
 import type { Point } from '@cargo/domain'
 import type { BrowserContext, ConsoleMessage, Locator, Page, Route, WebSocketRoute } from '@playwright/test'
+import { reportViolations } from './policy'
 
 const APP_FILES = /\/app\//
 const REFUSED_CALL = /^Failed to load resource: the server responded with a status of 4\d\d/
@@ -9,7 +10,7 @@ const serveDespiteOffline = async (route: Route): Promise<void> => route.fulfill
 
 /** One person's browser, with switches for what happens to a phone on the road. */
 export class Phone {
-  /** Console errors and uncaught exceptions. The test fails if any are left at its end. */
+  /** Console errors, uncaught exceptions and policy violations. The test fails if any are left at its end. */
   readonly errors: string[] = []
   private readonly sockets = new Set<WebSocketRoute>()
   private socketsCut = false
@@ -22,6 +23,7 @@ export class Phone {
   ) {}
 
   static async on(context: BrowserContext): Promise<Phone> {
+    await reportViolations(context)
     const phone = new Phone(context, await context.newPage())
     context.on('console', (message) => phone.noteConsole(message))
     context.on('weberror', (failure) => phone.errors.push(String(failure.error().stack)))

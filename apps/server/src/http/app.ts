@@ -88,7 +88,7 @@ export async function buildApp(
   installHeaders(app)
   installGate(app, authenticate, context)
   await serveApiDocs(app)
-  if (options.webDir) await serveWebApp(app, options.webDir)
+  if (options.webDir) await serveWebApp(app, options.webDir, settings)
 
   const route = routerFor(app)
   const config: AppConfig = {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { contract } from '@cargo/domain'
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 
@@ -25,6 +26,9 @@ const FORBIDDEN: Sources = {
   'form-action': "'none'",
   'frame-ancestors': "'none'",
 }
+
+/** Lets one inline script run. */
+export const scriptHash = (script: string): string => `'sha256-${createHash('sha256').update(script).digest('base64')}'`
 
 const DATA_HEADERS = {
   // Data has no forms or links, so the short form is enough.

@@ -1,14 +1,19 @@
-import { existsSync } from 'node:fs'
+import { existsSync, readFileSync } from 'node:fs'
 import { extname, join } from 'node:path'
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 import { Refusal } from '../infra/refusal'
+import type { Settings } from '../infra/settings'
+import { appPolicy } from './appPolicy'
 import { makeScopePublic } from './gate'
+import { addDocumentHeaders } from './headers'
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/
 
 /** Serves the web export. A path that names no file is one of the app's own screens. */
-export async function serveWebApp(app: FastifyInstance, webDir: string): Promise<void> {
+export async function serveWebApp(app: FastifyInstance, webDir: string, settings: Settings): Promise<void> {
+  const page = join(webDir, 'index.html')
+  const policy = appPolicy(existsSync(page) ? readFileSync(page, 'utf8') : '', settings)
   await app.register(async (scope) => {
     makeScopePublic(scope)
     await scope.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true, cacheControl: false })
@@ -18,7 +23,8 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
       const file = extname(request.params['*']) ? request.params['*'] : 'index.html'
       if (file.includes('..') || !existsSync(join(webDir, file))) throw new Refusal('not_found')
       const caching = HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'
-      reply.removeHeader('content-security-policy')
+      // A worker obeys the policy that came with its own script.
+      addDocumentHeaders(reply, policy)
       return reply.headers({ 'cache-control': caching, vary: 'accept-encoding' }).sendFile(encodeURI(file))
     })
   })

@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto'
 import { type Language, translate } from '@cargo/domain'
 import escapeHtml from 'escape-html'
 import type { FastifyReply } from 'fastify'
-import { addDocumentHeaders, contentPolicy } from '../http/headers'
+import { addDocumentHeaders, contentPolicy, scriptHash } from '../http/headers'
 
 export class Html {
   constructor(readonly markup: string) {}
@@ -65,9 +64,7 @@ interface Extras {
 }
 
 const policyFor = (script?: string): string =>
-  script
-    ? `${POLICY}; connect-src 'self'; script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`
-    : POLICY
+  script ? `${POLICY}; connect-src 'self'; script-src ${scriptHash(script)}` : POLICY
 
 /** A page that needs no account, and works without scripts. */
 export function sendPage(
