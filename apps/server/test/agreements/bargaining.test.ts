@@ -140,7 +140,7 @@ test('a question whose asker has left no longer waits for an answer', async ({ m
 test('both sides can rate a job at the same moment without a deadlock', async ({ market }) => {
   const { client, provider, order } = await market.job()
   await provider.advance(order, 'enRoute', 'loading', 'completed')
-  const failures = vi.spyOn(market.server.context.engine, 'isDeadlock')
+  const failures = vi.spyOn(market.server.context.engine, 'deservesRetry')
   for (const stars of [1, 2, 3, 4, 5]) {
     const rating = { params: order, body: { stars } }
     await Promise.all([provider.api.rateClient(rating), client.api.saveReview(rating)])
