@@ -2,9 +2,11 @@ import { type DataExport, toIso } from '@cargo/domain'
 import { messageView } from '../chat/chat'
 import type { Caller, Context } from '../context'
 import { fileUrlOf } from '../files/fileUrl'
+import type { MessageRow } from '../infra/database/tables'
+import { inPages } from '../infra/paging'
 import { exportJobRecords } from '../jobs/dataExport'
 import { offersWithProviders, offerView } from '../offers/offerRecord'
-import { loadOrders } from '../orders/orderRecord'
+import { loadOrders, type OrderRecord } from '../orders/orderRecord'
 import { orderView } from '../orders/orderView'
 import { loadProfile } from '../providers/profileRecord'
 import { profileView } from '../providers/profileView'
@@ -15,31 +17,78 @@ import { favouritesOf } from '../shortcuts/favourites'
 import { placesOf } from '../shortcuts/places'
 import { getMe } from './account'
 
+const ORDERS_PER_TURN = 100
+const ROWS_PER_TURN = 250
+
+type History = Pick<DataExport, 'orders' | 'amendments' | 'shifts' | 'proof' | 'questions'>
+
+async function exportOrders({ db, clock }: Context, id: string): Promise<History> {
+  const history: History = { orders: [], amendments: [], shifts: [], proof: [], questions: [] }
+  for (const side of ['client', 'provider'] as const) {
+    const pages = inPages<OrderRecord>(ORDERS_PER_TURN, (after, limit) =>
+      loadOrders(db, (all) =>
+        all
+          .where(`orders.${side}Id`, '=', id)
+          .where('orders.id', '>', after?.id ?? '')
+          .orderBy('orders.id')
+          .limit(limit),
+      ),
+    )
+    for await (const orders of pages) {
+      const { amendments, shifts, proof } = await exportJobRecords(db, orders)
+      history.orders.push(...orders.map((order) => orderView(order, side, clock.now())))
+      history.amendments.push(...amendments)
+      history.shifts.push(...shifts)
+      history.proof.push(...proof)
+    }
+    const asked = visibleQuestions(db).where(side === 'client' ? 'orders.clientId' : 'questions.providerId', '=', id)
+    history.questions = history.questions.concat((await asked.execute()).map((row) => questionView(row, id)))
+  }
+  return history
+}
+
+async function viewsOf<Row, View>(
+  view: (row: Row) => View,
+  load: (after: Row | undefined, limit: number) => Promise<Row[]>,
+): Promise<View[]> {
+  const views: View[] = []
+  for await (const rows of inPages(ROWS_PER_TURN, load)) views.push(...rows.map(view))
+  return views
+}
+
 /** Built from the same views as the app's screens, so it shows nothing of others that the app would not. */
 export async function exportData(context: Context, caller: Caller): Promise<DataExport> {
   const { db } = context
   const { id } = caller
-  const now = context.clock.now()
   const profile = await loadProfile(db, id)
-  const orders = await loadOrders(db, (all) =>
-    all.where((order) => order('orders.clientId', '=', id).or('orders.providerId', '=', id)).orderBy('orders.id'),
-  )
-  const offers = await offersWithProviders(db).where('offers.providerId', '=', id).orderBy('offers.id').execute()
-  const messages = await db.selectFrom('messages').selectAll().where('senderId', '=', id).orderBy('id').execute()
+  const offers = offersWithProviders(db)
+    .where('offers.providerId', '=', id)
+    .orderBy('offers.orderId')
+    .orderBy('offers.id')
+  const messages = db.selectFrom('messages').selectAll().where('senderId', '=', id).orderBy('id')
   const reports = await db.selectFrom('reports').selectAll().where('reporterId', '=', id).orderBy('id').execute()
   const files = await db.selectFrom('files').selectAll().where('ownerId', '=', id).execute()
-  const questions = await visibleQuestions(db)
-    .where((question) => question('questions.providerId', '=', id).or('orders.clientId', '=', id))
-    .execute()
   return {
-    exportedAt: toIso(now),
+    exportedAt: toIso(context.clock.now()),
     user: await getMe(context, caller),
     providerProfile: profile ? await profileView(context, profile, id) : null,
-    orders: orders.map((order) => orderView(order, order.clientId === id ? 'client' : 'provider', now)),
-    offers: offers.map(offerView),
-    messages: messages.map((message) => messageView(message, id)),
-    questions: questions.map((question) => questionView(question, id)),
-    ...(await exportJobRecords(db, id, orders)),
+    ...(await exportOrders(context, id)),
+    offers: await viewsOf(offerView, (after, limit) =>
+      offers
+        .where(({ eb, refTuple, tuple }) =>
+          eb(refTuple('offers.orderId', 'offers.id'), '>', tuple(after?.orderId ?? '', after?.id ?? '')),
+        )
+        .limit(limit)
+        .execute(),
+    ),
+    messages: await viewsOf(
+      (message: MessageRow) => messageView(message, id),
+      (after, limit) =>
+        messages
+          .where('id', '>', after?.id ?? '')
+          .limit(limit)
+          .execute(),
+    ),
     places: await placesOf(db, id).execute(),
     favourites: await favouritesOf(db, id),
     blocks: await allBlocks(db, id),

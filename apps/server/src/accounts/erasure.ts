@@ -1,7 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { DAY } from '@cargo/domain'
 import { sql } from 'kysely'
 import type { Context } from '../context'
 import { removeUnusedFiles } from '../files/attachments'
+import { inBatches } from '../infra/batches'
 import { type Transaction, transact } from '../infra/transaction'
 import { eraseFromJobRecords } from '../jobs/erasure'
 
@@ -90,9 +92,13 @@ export async function eraseDeletedUsers(context: Context): Promise<void> {
     .where((user) => user('id', 'not in', underReport).or('eraseAt', '<=', clock.now() - LONGEST_HOLD))
     .execute()
   if (due.length === 0) return
-  for (const { id } of due) await transact(context, (tx) => eraseUser(tx, id))
+  for (const { id } of due) {
+    await transact(context, (tx) => eraseUser(tx, id))
+    await nextTurn()
+  }
   await removeUnusedFiles(context)
   if (!(await engine.scrub(db))) return
   // Last, so that an interrupted erasure runs again.
-  for (const { id } of due) await db.updateTable('users').set({ eraseAt: null }).where('id', '=', id).execute()
+  for (const ids of inBatches(due.map(({ id }) => id)))
+    await db.updateTable('users').set({ eraseAt: null }).where('id', 'in', ids).execute()
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import type { Page } from '@cargo/domain'
 import { fieldRefusal } from './refusal'
 
@@ -22,4 +23,17 @@ export function readTimeCursor(cursor: string): [time: number, id: string] {
   const [, time, id] = /^(\d{1,15})_(.+)$/.exec(cursor) ?? []
   if (!time || !id) throw fieldRefusal('cursor', 'invalid')
   return [Number(time), id]
+}
+
+/** Reads a long list page by page, and lets other requests run between the pages. `after` is the last row so far. */
+export async function* inPages<Row>(
+  limit: number,
+  load: (after: Row | undefined, limit: number) => Promise<Row[]>,
+): AsyncGenerator<Row[]> {
+  for (let after: Row | undefined; ; await nextTurn()) {
+    const rows = await load(after, limit)
+    if (rows.length > 0) yield rows
+    if (rows.length < limit) return
+    after = rows.at(-1)
+  }
 }

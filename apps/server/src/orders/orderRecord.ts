@@ -146,7 +146,12 @@ export const hasDeletedSide = (order: OrderRecord): boolean =>
   order.clientPhone === null || (order.providerId !== null && order.providerPhone === null)
 
 /** What `billOf` needs of a job. */
-export const termsOf = ({ agreedPrice, shiftCount, hourlyRate, overtimeMinutes }: OrderRow): Terms => ({
+export const termsOf = ({
+  agreedPrice,
+  shiftCount,
+  hourlyRate,
+  overtimeMinutes,
+}: Pick<OrderRow, 'agreedPrice' | 'shiftCount' | 'hourlyRate' | 'overtimeMinutes'>): Terms => ({
   price: agreedPrice ?? 0,
   shiftCount,
   hourlyRate,

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { UNDER_WAY_STATUSES } from '@cargo/domain'
 import { DateTime } from 'luxon'
 import type { Context } from '../context'
@@ -20,6 +21,8 @@ async function forEachOrder(
       const order = await lockOrder(tx, id)
       if (order) await handle(tx, order)
     })
+    // SQLite never yields by itself, so a backlog would hold up every request.
+    await nextTurn()
   }
 }
 

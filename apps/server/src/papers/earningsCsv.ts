@@ -1,8 +1,8 @@
-import { type Earning, type Language, LIMITS, translate } from '@cargo/domain'
-import { stringify } from 'csv-stringify/sync'
-import { DateTime } from 'luxon'
+import { type Earning, type Language, toIso, translate, VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
+import { type Options, stringify } from 'csv-stringify/sync'
 import type { Caller, Context } from '../context'
-import { getEarnings } from '../providers/earnings'
+import { offsetOf } from '../infra/zoneOffset'
+import { allEarnings } from '../providers/earnings'
 
 const HEADINGS = [
   'completed',
@@ -18,14 +18,20 @@ const HEADINGS = [
   'order',
 ] as const
 
-function rowOf(earning: Earning, language: Language): Record<(typeof HEADINGS)[number], string | number | null> {
+interface Words {
+  vehicles: Map<VehicleKind, string>
+  deletedUser: string
+}
+
+function rowOf(earning: Earning, words: Words): Record<(typeof HEADINGS)[number], string | number | null> {
+  const at = Date.parse(earning.completedAt)
   return {
     // The one form that spreadsheets read as a date in every locale.
-    completed: DateTime.fromISO(earning.completedAt, { zone: earning.timeZone, locale: 'en' }).toFormat(
-      'yyyy-MM-dd HH:mm',
-    ),
-    vehicle: translate(language, `vehicle.${earning.vehicleKind}`),
-    pickup: earning.address || translate(language, 'paper.deletedUser'),
+    completed: toIso(at + offsetOf(earning.timeZone, at))
+      .slice(0, 16)
+      .replace('T', ' '),
+    vehicle: words.vehicles.get(earning.vehicleKind) ?? '',
+    pickup: earning.address || words.deletedUser,
     unitPrice: earning.price,
     shifts: earning.shiftCount,
     overtime: earning.overtime,
@@ -46,23 +52,23 @@ export async function earningsCsv(
   language: Language,
   locale: string = language,
 ): Promise<string> {
-  const earnings: Earning[] = []
-  let cursor: string | undefined
-  do {
-    const page = await getEarnings(context, caller, { cursor, limit: LIMITS.pageSize })
-    earnings.push(...page.items)
-    cursor = page.next
-  } while (cursor)
-  return stringify(
-    earnings.map((earning) => rowOf(earning, language)),
-    {
-      columns: HEADINGS.map((key) => ({ key, header: translate(language, `paper.${key}`) })),
-      header: true,
-      bom: true,
-      delimiter: separatorFor(locale),
-      record_delimiter: 'windows',
-      escape_formulas: true,
-      quoted_string: true,
-    },
-  )
+  const words: Words = {
+    vehicles: new Map(VEHICLE_KINDS.map((kind) => [kind, translate(language, `vehicle.${kind}`)])),
+    deletedUser: translate(language, 'paper.deletedUser'),
+  }
+  const options: Options = {
+    columns: HEADINGS.map((key) => ({ key, header: translate(language, `paper.${key}`) })),
+    delimiter: separatorFor(locale),
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    quoted_string: true,
+  }
+  let csv = stringify([], { ...options, header: true, bom: true })
+  for await (const earnings of allEarnings(context, caller)) {
+    csv += stringify(
+      earnings.map((earning) => rowOf(earning, words)),
+      options,
+    )
+  }
+  return csv
 }

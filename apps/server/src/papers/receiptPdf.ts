@@ -1,14 +1,11 @@
-import { createRequire } from 'node:module'
 import { buffer } from 'node:stream/consumers'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import PdfDocument from 'pdfkit'
 import { APP_NAME } from '../pages/html'
+import { BOLD, REGULAR } from './fonts'
 import type { Line, Receipt } from './receipt'
 
 type Pdf = PDFKit.PDFDocument
-
-const { resolve } = createRequire(import.meta.url)
-const REGULAR = resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf')
-const BOLD = resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf')
 
 const [INK, MUTED, RULE, SIGNAL] = ['#141511', '#565850', '#CFD1C9', '#FFCC00']
 // Points, on A4.
@@ -94,14 +91,20 @@ function layOut(pdf: Pdf, { label, text, note = '', value = '' }: Line): { cells
   return { cells, height: Math.max(...cells.map(([cell, drop]) => drop + heightOf(pdf, cell))) + PADDING }
 }
 
-function drawSection(pdf: Pdf, { title, lines }: Receipt['sections'][number]): void {
-  const rows = lines.map((line) => layOut(pdf, line))
+function drawHeading(pdf: Pdf, title: string, firstRowHeight: number): void {
   pdf.y += 14
   // A heading never ends a page.
-  const start = makeRoom(pdf, HEADING_HEIGHT + (rows[0]?.height ?? 0))
+  const start = makeRoom(pdf, HEADING_HEIGHT + firstRowHeight)
   write(pdf, { style: 'heading', text: title.toUpperCase() }, start)
   ruleAt(pdf, start + HEADING_HEIGHT, INK, 1.5)
-  for (const { cells, height } of rows) {
+}
+
+async function drawSection(pdf: Pdf, { title, lines }: Receipt['sections'][number]): Promise<void> {
+  for (const [index, line] of lines.entries()) {
+    // Other requests are served between the lines, however many there are.
+    await nextTurn()
+    const { cells, height } = layOut(pdf, line)
+    if (index === 0) drawHeading(pdf, title, height)
     const top = makeRoom(pdf, height)
     for (const [cell, drop] of cells) write(pdf, cell, top + drop)
     ruleAt(pdf, top + height, RULE, 0.5)
@@ -129,7 +132,7 @@ function drawFooters(pdf: Pdf, reference: string): void {
   }
 }
 
-export function drawReceipt(receipt: Receipt): Promise<Buffer> {
+export async function drawReceipt(receipt: Receipt): Promise<Buffer> {
   const info = { Title: `${receipt.title} ${receipt.number}`, Creator: APP_NAME }
   const pdf = new PdfDocument({
     size: 'A4',
@@ -140,10 +143,10 @@ export function drawReceipt(receipt: Receipt): Promise<Buffer> {
     info,
   })
   drawMasthead(pdf, receipt)
-  drawSection(pdf, receipt.bill)
+  await drawSection(pdf, receipt.bill)
   drawTotal(pdf, receipt.bill.total)
   write(pdf, { style: 'note', text: receipt.note }, pdf.y + 8)
-  for (const section of receipt.sections) drawSection(pdf, section)
+  for (const section of receipt.sections) await drawSection(pdf, section)
   drawFooters(pdf, receipt.reference)
   pdf.end()
   return buffer(pdf)

@@ -1,14 +1,13 @@
 import { idParams, pickLanguage } from '@cargo/domain'
 import type { FastifyInstance, FastifyReply } from 'fastify'
-import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible'
 import { z } from 'zod'
-import type { Context } from '../context'
+import type { Caller, Context } from '../context'
 import { Refusal } from '../infra/refusal'
 import { earningsCsv } from './earningsCsv'
 import { loadReceipt } from './receipt'
 
-/** Drawing a receipt holds the process far longer than any other call. */
-const RECEIPTS_PER_MINUTE = 30
+/** Papers cost far more than other calls, so each kind has a smaller allowance: by default, 30 a minute. */
+const CALLS_PER_PAPER = 100
 
 const csvQuery = z.object({
   locale: z
@@ -23,15 +22,18 @@ const attach = (reply: FastifyReply, name: string, type: string, content: string
 
 /** These give files, so they are not in the contract. */
 export function paperRoutes(app: FastifyInstance, context: Context): void {
-  const receipts = new RateLimiterMemory({ points: RECEIPTS_PER_MINUTE, duration: 60 })
+  const uses = Math.ceil(context.settings.REQUESTS_PER_MINUTE / CALLS_PER_PAPER)
+  const waitFor = context.rateLimiter({ name: 'papers', uses, perSeconds: 60 })
+  async function count(paper: 'receipt' | 'csv', caller: Caller): Promise<void> {
+    const retryAfterMs = await waitFor(`${paper} ${caller.id}`)
+    if (retryAfterMs > 0) throw new Refusal('rate_limited', { retryAfterMs })
+  }
   app.get<{ Params: z.output<typeof idParams> }>(
     '/orders/:id/receipt',
     { schema: { summary: 'Download the receipt of a completed job, as a PDF', tags: ['orders'], params: idParams } },
     async ({ caller, params, headers }, reply) => {
       const receipt = await loadReceipt(context, caller, params.id, pickLanguage(headers['accept-language']))
-      await receipts.consume(caller.id).catch(({ msBeforeNext }: RateLimiterRes) => {
-        throw new Refusal('rate_limited', { retryAfterMs: msBeforeNext })
-      })
+      await count('receipt', caller)
       const { drawReceipt } = await import('./receiptPdf')
       return attach(reply, `receipt-${receipt.number}.pdf`, 'application/pdf', await drawReceipt(receipt))
     },
@@ -40,6 +42,7 @@ export function paperRoutes(app: FastifyInstance, context: Context): void {
     '/provider/earnings.csv',
     { schema: { summary: 'Download every completed job, as CSV', tags: ['provider'], querystring: csvQuery } },
     async ({ caller, query, headers }, reply) => {
+      await count('csv', caller)
       const csv = await earningsCsv(context, caller, pickLanguage(headers['accept-language']), query.locale)
       return attach(reply, 'earnings.csv', 'text/csv; charset=utf-8', csv)
     },

@@ -12,9 +12,11 @@ import {
 } from '@cargo/domain'
 import type { Caller, Context } from '../context'
 import type { Database } from '../infra/database/tables'
-import { readTimeCursor, timeCursor, toPage } from '../infra/paging'
+import { inPages, readTimeCursor, timeCursor, toPage } from '../infra/paging'
 import { Refusal } from '../infra/refusal'
 import { termsOf } from '../orders/orderRecord'
+
+const JOBS_PER_TURN = 250
 
 type Completed = { endedAt: number; weekStart: string; agreedPrice: number; agreedTotal: number }
 
@@ -48,47 +50,63 @@ export async function getRecentWeeks({ db, clock }: Context, caller: Caller): Pr
   return { items: await weekTotals(db, caller.id, weeks) }
 }
 
-export async function getEarnings(
-  { db }: Context,
-  caller: Caller,
-  query: PageQuery,
-): Promise<Page<Earning> & { weeks: WeekTotal[] }> {
-  await requireProvider(db, caller)
+/** Newest first, and before the given end and id. */
+async function loadEarnings(
+  db: Database,
+  providerId: string,
+  limit: number,
+  before?: [number, string],
+): Promise<Earning[]> {
   let jobs = db
     .selectFrom('orders')
     .innerJoin('users as client', 'client.id', 'orders.clientId')
-    .selectAll('orders')
-    .select('client.deletionRequestedAt')
-    .where('providerId', '=', caller.id)
+    .select(['orders.id', 'vehicleKind', 'pickupAddress', 'endedAt', 'timeZone', 'weekStart', 'currency'])
+    .select(['agreedPrice', 'agreedTotal', 'shiftCount', 'hourlyRate', 'overtimeMinutes', 'deletionRequestedAt'])
+    .where('providerId', '=', providerId)
     .where('status', '=', 'completed')
-  if (query.cursor) {
-    const [time, id] = readTimeCursor(query.cursor)
-    jobs = jobs.where(({ eb, refTuple, tuple }) => eb(refTuple('endedAt', 'orders.id'), '<', tuple(time, id)))
-  }
+  if (before)
+    jobs = jobs.where(({ eb, refTuple, tuple }) => eb(refTuple('endedAt', 'orders.id'), '<', tuple(...before)))
   const rows = await jobs
     .orderBy('endedAt', 'desc')
     .orderBy('orders.id', 'desc')
-    .limit(query.limit + 1)
+    .limit(limit)
     .$narrowType<Completed>()
     .execute()
+  return rows.map((job) => ({
+    orderId: job.id,
+    vehicleKind: job.vehicleKind,
+    address: job.deletionRequestedAt === null ? job.pickupAddress : '',
+    completedAt: toIso(job.endedAt),
+    timeZone: job.timeZone,
+    weekStart: job.weekStart,
+    price: job.agreedPrice,
+    shiftCount: job.shiftCount,
+    overtime: billOf(termsOf(job)).overtime,
+    total: job.agreedTotal,
+    currency: job.currency,
+  }))
+}
+
+const placeOf = ({ completedAt, orderId }: Earning): [number, string] => [Date.parse(completedAt), orderId]
+
+export async function getEarnings(
+  { db }: Context,
+  caller: Caller,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Earning> & { weeks: WeekTotal[] }> {
+  await requireProvider(db, caller)
+  const earnings = await loadEarnings(db, caller.id, limit + 1, cursor ? readTimeCursor(cursor) : undefined)
   const page = toPage(
-    rows,
-    query.limit,
-    (job) => timeCursor(job.endedAt, job.id),
-    (job) => ({
-      orderId: job.id,
-      vehicleKind: job.vehicleKind,
-      address: job.deletionRequestedAt === null ? job.pickupAddress : '',
-      completedAt: toIso(job.endedAt),
-      timeZone: job.timeZone,
-      weekStart: job.weekStart,
-      price: job.agreedPrice,
-      shiftCount: job.shiftCount,
-      overtime: billOf(termsOf(job)).overtime,
-      total: job.agreedTotal,
-      currency: job.currency,
-    }),
+    earnings,
+    limit,
+    (earning) => timeCursor(...placeOf(earning)),
+    (earning) => earning,
   )
   const weeks = [...new Set(page.items.map(({ weekStart }) => weekStart))]
   return { ...page, weeks: weeks.length > 0 ? await weekTotals(db, caller.id, weeks) : [] }
+}
+
+export async function* allEarnings({ db }: Context, caller: Caller): AsyncGenerator<Earning[]> {
+  await requireProvider(db, caller)
+  yield* inPages<Earning>(JOBS_PER_TURN, (after, limit) => loadEarnings(db, caller.id, limit, after && placeOf(after)))
 }
