@@ -14,7 +14,7 @@ const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE + 1
 const MOST_AREAS = 50
 const EXPIRIES_PER_BATCH = 200
 
-const cellOf = (lat: number, lng: number): number =>
+export const cellOf = (lat: number, lng: number): number =>
   Math.round((lat + 90) * CELLS_PER_DEGREE) * CELLS_PER_ROW + Math.round((lng + 180) * CELLS_PER_DEGREE)
 
 const middleOf = (cell: number): Point => ({
