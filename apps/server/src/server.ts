@@ -15,6 +15,9 @@ import { serveSockets } from './realtime/socketServer'
 
 const CHORES_PATIENCE_MS = 5 * SECOND
 
+/** After a restart every phone connects at once. The system may allow fewer: Linux's `somaxconn` is 4,096. */
+const WAITING_CONNECTIONS = 16_384
+
 export type ServerOptions = AppOptions & ContextOptions
 
 export interface RunningServer {
@@ -50,7 +53,7 @@ async function start(settings: Settings, options: ServerOptions, closers: Closer
   closers.add(finishRequests)
   closers.add(closeSockets)
   await app.ready()
-  await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
+  await app.listen({ host: settings.HOST, port: settings.PORT, backlog: WAITING_CONNECTIONS }).catch((error: Error) => {
     throw new SetupError(`HOST, PORT: cannot listen on ${settings.HOST}:${settings.PORT} (${error.message})`)
   })
   void chores.runAll()

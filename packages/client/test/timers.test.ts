@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@cargo/domain'
+import { MINUTE, SECOND, toIso } from '@cargo/domain'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { createApi, memoryTokenStore, Realtime, watchNearby } from '../src'
 
@@ -24,8 +24,8 @@ function setUp() {
     send(text) {
       const frame = JSON.parse(text)
       this.sent.push(frame)
-      const type = { auth: 'ready', heartbeat: 'heartbeat' }[frame.type]
-      if (type && network.isUp) queueMicrotask(() => this.onmessage?.({ data: JSON.stringify({ type }) }))
+      const type = { auth: 'ready', heartbeat: 'heartbeat', location: 'located' }[frame.type]
+      if (type && network.isUp) queueMicrotask(() => this.onmessage?.({ data: JSON.stringify({ type, id: frame.id }) }))
     }
   }
   const api = createApi({
@@ -91,4 +91,22 @@ test('watchNearby polls every 15 s while the socket is down, and only then', asy
   realtime.stop()
   await pass(MINUTE)
   expect(api.getNearby).not.toHaveBeenCalled()
+})
+
+test('receipts stand in for heartbeats, and a ping without one goes over HTTP with its true age', async () => {
+  const { network, api, realtime } = setUp()
+  api.sendLocation = vi.fn(async () => ({ ok: true, onDuty: true }))
+  const ping = () => realtime.sendLocation({ pings: [{ ...HERE, at: toIso(Date.now()) }], sentAt: toIso(Date.now()) })
+  for (let count = 0; count < 6; count++) {
+    await pass(10 * SECOND)
+    await ping()
+  }
+  expect(network.sockets[0].sent.map(({ type }) => type)).toEqual(['auth', ...Array(6).fill('location')])
+  expect(api.sendLocation).not.toHaveBeenCalled()
+
+  network.isUp = false
+  await Promise.all([ping(), pass(5 * SECOND)])
+  const [{ body }] = api.sendLocation.mock.lastCall
+  expect(Date.parse(body.sentAt) - Date.parse(body.pings[0].at)).toBe(5 * SECOND)
+  realtime.stop()
 })

@@ -1,11 +1,13 @@
 import { MINUTE } from '@cargo/domain'
 import { LRUCache } from 'lru-cache'
 import type { Caller, Context } from '../context'
+import { gathered } from '../infra/gathered'
+import type { Soon } from '../infra/soon'
 import { hashToken } from './sessions'
 import { isModeratorPhone } from './users'
 
 /** Gives the caller whose session token this is. */
-export type Authenticator = (token: string) => Promise<Caller | null>
+export type Authenticator = (token: string) => Soon<Caller | null>
 
 interface KnownSession {
   caller: Caller
@@ -22,33 +24,45 @@ export function createAuthenticator({ db, bus, clock, settings }: Context): Auth
   const ended = new LRUCache<string, true>({ ttl: 2 * REMEMBER_MS, ttlAutopurge: true })
   bus.subscribe((event) => {
     if (event.type === 'sessionEnded') ended.set(event.sessionId, true)
+    if (event.type === 'gap') known.clear()
   })
 
-  async function load(sessionHash: string, now: number): Promise<KnownSession | undefined> {
-    const session = await db
+  // After a restart every phone is unknown at once, and one query answers for hundreds of them.
+  const load = gathered(async (sessionHashes: string[]) => {
+    const now = clock.now()
+    const sessions = await db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['sessions.id', 'userId', 'sessionExpiresAt', 'confirmedAt', 'phone'])
-      .where('sessionHash', '=', sessionHash)
-      .where('sessionExpiresAt', '>', now)
-      .executeTakeFirst()
-    if (!session) return undefined
-    if (session.confirmedAt === null) {
-      await db.updateTable('sessions').set({ confirmedAt: now }).where('sessionHash', '=', sessionHash).execute()
+      .select(['sessions.id', 'sessionHash', 'userId', 'sessionExpiresAt', 'confirmedAt', 'phone'])
+      .where('sessionHash', 'in', sessionHashes)
+      .execute()
+    const live = sessions.filter(({ sessionExpiresAt }) => sessionExpiresAt > now)
+    const unconfirmed = live.filter(({ confirmedAt }) => confirmedAt === null).map(({ sessionHash }) => sessionHash)
+    if (unconfirmed.length > 0) {
+      await db.updateTable('sessions').set({ confirmedAt: now }).where('sessionHash', 'in', unconfirmed).execute()
     }
-    return {
-      caller: { id: session.userId, sessionId: session.id, isModerator: isModeratorPhone(session.phone, settings) },
-      trustedUntil: Math.min(session.sessionExpiresAt, now + REMEMBER_MS),
-    }
-  }
+    return new Map<string, KnownSession>(
+      live.map(({ id, sessionHash, userId, sessionExpiresAt, phone }) => [
+        sessionHash,
+        {
+          caller: { id: userId, sessionId: id, isModerator: isModeratorPhone(phone, settings) },
+          // Unevenly, so that sessions read together do not fall due together ever after.
+          trustedUntil: Math.min(sessionExpiresAt, now + REMEMBER_MS * (1 - Math.random() / 4)),
+        },
+      ]),
+    )
+  })
 
-  return async (token) => {
+  const callerOf = (session: KnownSession | undefined): Caller | null =>
+    session && !ended.has(session.caller.sessionId) ? session.caller : null
+
+  return (token) => {
     const sessionHash = hashToken(token)
-    let session = known.get(sessionHash)
-    if (!session || session.trustedUntil <= clock.now()) {
-      session = await load(sessionHash, clock.now())
-      known.set(sessionHash, session)
-    }
-    return session && !ended.has(session.caller.sessionId) ? session.caller : null
+    const session = known.get(sessionHash)
+    if (session && session.trustedUntil > clock.now() && bus.isHearing()) return callerOf(session)
+    return load(sessionHash).then((loaded) => {
+      known.set(sessionHash, loaded)
+      return callerOf(loaded)
+    })
   }
 }

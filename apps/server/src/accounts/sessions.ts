@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto'
+import { hash, randomBytes } from 'node:crypto'
 import { DAY, HOUR, LIMITS, MINUTE, type Tokens } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import type { Context } from '../context'
@@ -11,7 +11,7 @@ const REFRESH_LIFETIME = 180 * DAY
 /** How long the previous refresh token outlives the first use of its successor. */
 const REFRESH_GRACE = MINUTE
 
-export const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url')
+export const hashToken = (token: string): string => hash('sha256', token, 'base64url')
 
 const columnsFor = (tokens: Tokens, now: number) => ({
   sessionHash: hashToken(tokens.sessionToken),

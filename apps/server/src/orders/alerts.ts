@@ -1,31 +1,38 @@
-import { clashes, describePrice, distanceKm, LIMITS, matches } from '@cargo/domain'
+import { clashes, describePrice, matches, rulerFrom, type Supply } from '@cargo/domain'
 import { inBatches } from '../infra/batches'
 import type { OrderRow } from '../infra/database/tables'
-import { withinBox } from '../infra/database/withinBox'
+import { regionMayHold } from '../infra/database/withinBox'
 import type { Transaction } from '../infra/transaction'
 import { announceChange, asProviders, notify } from '../notifications/notify'
 import { supplyOf } from '../providers/profileRecord'
 import { blockedWith } from '../safety/blockedPairs'
-import { demandOf, heldJobs, timingOfRow } from './orderRecord'
+import { demandOf, heldJobs, pickupOf, timingOfRow } from './orderRecord'
 
-/** The ids of the online providers whose feed holds the order, nearest first. */
-export async function matchingProviders({ db, context }: Transaction, order: OrderRow): Promise<string[]> {
+/** The online providers whose feed holds the order. The database narrows them down; `matches` decides. */
+async function matchingSupply({ db }: Transaction, order: OrderRow): Promise<Supply[]> {
   const demand = demandOf(order)
   const candidates = await db
     .selectFrom('profiles')
     .select(['userId', 'vehicleKind', 'capacityKg', 'limits', 'regionLat', 'regionLng', 'regionRadiusKm'])
     .where('online', '=', 1)
     .where('vehicleKind', '=', order.vehicleKind)
-    .where(withinBox('region', demand.pickup, LIMITS.regionRadiusKm.max))
+    .where(regionMayHold(demand.pickup))
     .execute()
   const blocked = await blockedWith(db, order.clientId)
-  return candidates
-    .map(supplyOf)
-    .filter((supply) => !blocked.has(supply.userId) && matches(demand, supply))
-    .map(({ userId, regionCenter }) => ({
-      userId,
-      km: distanceKm(demand.pickup, context.presence.fixOf(userId) ?? regionCenter),
-    }))
+  return candidates.map(supplyOf).filter((supply) => !blocked.has(supply.userId) && matches(demand, supply))
+}
+
+/** The ids of the online providers whose feed holds the order. */
+export const matchingProviders = async (tx: Transaction, order: OrderRow): Promise<string[]> =>
+  (await matchingSupply(tx, order)).map(({ userId }) => userId)
+
+/** The same, in the order in which to alert them. */
+export async function matchingNearestFirst(tx: Transaction, order: OrderRow): Promise<string[]> {
+  const matching = await matchingSupply(tx, order)
+  const fixes = await tx.context.presence.fixesOf(matching.map(({ userId }) => userId))
+  const kmTo = rulerFrom(pickupOf(order))
+  return matching
+    .map(({ userId, regionCenter }, index) => ({ userId, km: kmTo(fixes[index] ?? regionCenter) }))
     .sort((a, b) => a.km - b.km)
     .map(({ userId }) => userId)
 }
@@ -54,7 +61,7 @@ export const alertProviders = (tx: Transaction, order: OrderRow, providerIds: st
   })
 
 export const refreshFeeds = (tx: Transaction, order: OrderRow, providerIds: string[]): void =>
-  announceChange(tx, providerIds, order.id)
+  announceChange(tx, providerIds, order.id, true)
 
 /** For an order that is no longer open. */
 export const removeFromFeeds = async (tx: Transaction, order: OrderRow): Promise<void> =>

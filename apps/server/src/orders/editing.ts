@@ -7,7 +7,7 @@ import { transact } from '../infra/transaction'
 import { asProviders, notify } from '../notifications/notify'
 import { closeOrderOffers } from '../offers/closing'
 import { lockOwnOrder } from './access'
-import { alertProviders, freeFor, matchingProviders, refreshFeeds } from './alerts'
+import { alertProviders, freeFor, matchingNearestFirst, matchingProviders, refreshFeeds } from './alerts'
 import { attachPhotos, detailColumns, formOf } from './orderDetails'
 import { isOpen, loadOrder, photoIdsOf, photoUrlsOf, saveOrder } from './orderRecord'
 import { orderView } from './orderView'
@@ -38,7 +38,7 @@ export function editOrder(context: Context, caller: Caller, id: string, changes:
 
     const after = { ...before, ...details, clientPrice }
     const matchedBefore = new Set(await matchingProviders(tx, before))
-    const matching = await matchingProviders(tx, after)
+    const matching = await matchingNearestFirst(tx, after)
     const free = await freeFor(tx, after, matching)
     const paysMore = (clientPrice ?? 0) > (before.clientPrice ?? 0)
     const told = new Set(bidders)

@@ -6,7 +6,7 @@ import { createOnce } from '../infra/idempotency'
 import { found, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
 import { newHandoverCode } from '../jobs/handoverCode'
-import { alertProviders, freeFor, matchingProviders, refreshFeeds } from './alerts'
+import { alertProviders, freeFor, matchingNearestFirst, refreshFeeds } from './alerts'
 import { attachPhotos, detailColumns } from './orderDetails'
 import { announceOrder, demandOf } from './orderRecord'
 import { orderView } from './orderView'
@@ -50,7 +50,7 @@ async function post(tx: Transaction, caller: Caller, form: OrderForm): Promise<s
     .returningAll()
     .executeTakeFirstOrThrow()
   await attachPhotos(tx, caller, order.id, form.photoUrls ?? [])
-  const matching = await matchingProviders(tx, order)
+  const matching = await matchingNearestFirst(tx, order)
   const free = await freeFor(tx, order, matching)
   await alertProviders(tx, order, free)
   refreshFeeds(tx, order, matching)

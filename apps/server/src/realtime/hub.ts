@@ -1,6 +1,7 @@
-import { CLOSE_UNAUTHORIZED, type ClientFrame, channels, parseChannel } from '@cargo/domain'
+import { CLOSE_UNAUTHORIZED, type ClientFrame, channels, type PingBatch, parseChannel } from '@cargo/domain'
 import type { Context } from '../context'
 import type { BusEvent } from '../infra/bus'
+import { isOutage } from '../infra/outage'
 import type { Peer } from './peer'
 import { PrivateChannels } from './privateChannels'
 import { RegionWatchers } from './regionWatchers'
@@ -39,15 +40,21 @@ export class Hub {
   }
 
   async handle(peer: Peer, frame: ClientFrame): Promise<void> {
-    if (frame.type === 'location') {
-      const isCounted = await this.context.presence.report(peer.caller.id, frame)
-      peer.send({ type: isCounted ? 'located' : 'ignored', id: frame.id })
-    }
+    if (frame.type === 'location') peer.send({ type: await this.locate(peer, frame), id: frame.id })
     if (frame.type === 'heartbeat') peer.send({ type: 'heartbeat' })
     if (frame.type === 'subscribe') await this.subscribe(peer, frame)
     if (frame.type === 'unsubscribe') {
       this.privateChannels.unsubscribe(peer, frame.channel)
       this.regions.unwatch(peer, frame.channel)
+    }
+  }
+
+  private async locate(peer: Peer, batch: PingBatch): Promise<'located' | 'ignored'> {
+    try {
+      return (await this.context.presence.report(peer.caller.id, batch)) ? 'located' : 'ignored'
+    } catch (error) {
+      if (isOutage(error)) return 'ignored'
+      throw error
     }
   }
 
@@ -71,7 +78,7 @@ export class Hub {
         void this.users.tell(event.recipients, ({ notification }) => ({ name: 'notification', data: notification }))
         break
       case 'changed':
-        this.users.tellChanged(event.userIds, event.orderId)
+        this.users.tellChanged(event.userIds, event.orderId, event.onlyFeed)
         break
       case 'order':
         this.privateChannels.orderChanged(event.order)

@@ -17,6 +17,8 @@ interface Subscription extends PrivateChannel {
   grant: Grant | null
   /** Counts checks, so that one overtaken by a change is thrown away. */
   checks: number
+  /** The order's, when last heard of. Events from two servers can cross. */
+  version?: number
   unfollow?: () => void
 }
 
@@ -67,7 +69,9 @@ export class PrivateChannels {
 
   orderChanged(order: OrderRecord): void {
     for (const subscription of this.byChannel.get(channels.order(order.id))) {
-      const { grant } = subscription
+      const { grant, version = 0 } = subscription
+      if (order.version < version) continue
+      subscription.version = order.version
       if (grant?.type !== 'order') {
         void this.check(subscription)
         continue

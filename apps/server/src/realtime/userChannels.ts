@@ -25,8 +25,8 @@ export class UserChannels {
     }
   }
 
-  tellChanged(userIds: (string | null)[], orderId: string | null): void {
+  tellChanged(userIds: (string | null)[], orderId: string | null, onlyFeed?: true): void {
     const recipients = userIds.flatMap((userId) => (userId ? [{ userId }] : []))
-    void this.tell(recipients, () => ({ name: 'changed', data: { orderId } }))
+    void this.tell(recipients, () => ({ name: 'changed', data: { orderId, onlyFeed } }))
   }
 }

@@ -18,10 +18,16 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
 ])
 export type ClientFrame = z.infer<typeof clientFrameSchema>
 
+export interface Change {
+  orderId: string | null
+  /** The order is somebody else's, and of this user's lists only the feed can hold it. */
+  onlyFeed?: true
+}
+
 export type UserEvent =
   | { name: 'notification'; data: Notification }
   /** Something in the user's lists is out of date: an order, or with null, their account or the moderation queue. */
-  | { name: 'changed'; data: { orderId: string | null } }
+  | { name: 'changed'; data: Change }
 
 export type OrderEvent =
   { name: 'status'; data: Order } | { name: 'offer'; data: Offer } | { name: 'message'; data: Message }
@@ -33,7 +39,7 @@ export type ChannelEvent = UserEvent | OrderEvent | LocationEvent
 /** `refused` also ends a subscription whose access has lapsed. Region updates are binary: see `markerFrame`. */
 export type ServerFrame =
   | { type: 'ready' | 'heartbeat' }
-  /** Answers a `location` frame. `ignored`: the sender is neither online nor on a job. */
+  /** Answers a `location` frame. After `ignored`, the same call over HTTP tells why. */
   | { type: 'located' | 'ignored'; id: number }
   | { type: 'subscribed' | 'refused'; channel: string }
   | ({ type: 'event'; channel: string } & ChannelEvent)

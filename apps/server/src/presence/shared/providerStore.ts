@@ -103,6 +103,10 @@ export class ProviderStore {
     return this.link.run(async (valkey) => valkey.spop(this.unsavedKey, await valkey.scard(this.unsavedKey)))
   }
 
+  async markUnsaved(ids: string[]): Promise<void> {
+    await this.link.run((valkey) => valkey.sadd(this.unsavedKey, ids))
+  }
+
   private markerCommands(before: Marker | null, after: Marker | null): Command[] {
     const commands: Command[] = []
     if (before && before.id !== after?.id) {
