@@ -1,27 +1,8 @@
-import { readdir, readFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import { CLOSE_UNAUTHORIZED, DAY, HOUR } from '@cargo/domain'
 import { expect } from 'vitest'
-import { outcome, test } from '../fixtures'
+import { idsOf, outcome, test } from '../fixtures'
 import { DROPOFF, PDF, until } from '../support'
-
-async function everyRow({ db }) {
-  const tables = await db.introspection.getTables()
-  return JSON.stringify(await Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute())))
-}
-
-async function everyByte({ dataDir }) {
-  const entries = await readdir(dataDir, { recursive: true, withFileTypes: true })
-  const paths = entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name))
-  return Buffer.concat([Buffer.from(paths.join()), ...(await Promise.all(paths.map((path) => readFile(path))))])
-}
-
-/** Those of the traces that are in a table, a file's name or a file. A number is also sought as SQLite stores it. */
-async function remaining(market, traces) {
-  const [rows, bytes] = [await everyRow(market), await everyByte(market)]
-  const stored = (trace) => (typeof trace === 'number' ? Buffer.from(Float64Array.of(trace).buffer).reverse() : trace)
-  return traces.filter((trace) => rows.includes(trace) || bytes.includes(stored(trace)))
-}
+import { remaining } from '../support/traces'
 
 const fileId = (url) => url.split('/').at(-1)
 
@@ -189,4 +170,30 @@ test.for(['client', 'provider'])('what the %s added to a deal is exported, then 
   await market.pass(HOUR)
   expect(await remaining(market, traces)).toEqual([])
   expect(await market.db.selectFrom('favourites').selectAll().execute()).toEqual([])
+})
+
+test('the audit log keeps what moderators did, and nothing of the person whom they did it to', async ({ market }) => {
+  const moderator = await market.moderator()
+  const applicant = await market.pendingProvider({ name: 'Erasedname', plate: '777 ERS 01' })
+  const params = { userId: applicant.id }
+  const findsApplicant = async (text) =>
+    JSON.stringify(await moderator.api.searchMarket({ body: { text } })).includes(applicant.id)
+  const queries = ['Erasedname', '777 ERS 01', applicant.phone]
+  expect(await Promise.all(queries.map(findsApplicant))).toEqual([true, true, true])
+  await moderator.api.getPersonDossier({ params })
+  await moderator.api.download(applicant.documents[0].fileUrl)
+  await moderator.api.rejectProvider({ params, body: { reason: 'Erased-reason' } })
+  const entries = async () => (await moderator.api.listAuditLog({ query: params })).items
+  const before = await entries()
+  const keys = await market.db.selectFrom('searchKeys').select('key').where('userId', '=', applicant.id).execute()
+  const traces = ['Erasedname', '777 ERS 01', 'Erased-reason', applicant.phone.slice(2)]
+  traces.push(fileId(applicant.documents[0].fileUrl), ...keys.map(({ key }) => key).filter((key) => key.length > 7))
+  expect(await remaining(market, traces)).toEqual(traces)
+
+  await applicant.api.deleteMe()
+  await market.pass(HOUR)
+  expect(await remaining(market, traces)).toEqual([])
+  expect(await Promise.all(queries.map(findsApplicant))).toEqual([false, false, false])
+  expect(before.length).toBeGreaterThanOrEqual(3)
+  expect(idsOf(await entries())).toEqual(expect.arrayContaining(idsOf(before)))
 })
