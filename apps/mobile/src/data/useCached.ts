@@ -7,12 +7,15 @@ import { type DataKey, watch } from './freshness'
 /** Marks the keys that are saved on the device. Data from a plain `useSWR` is not. */
 const SAVED = 'saved'
 const PAGE = 'page'
+/** Starts the key of other people's details, which stay off the device. */
+export const UNSAVED = 'unsaved'
 
 /** SWR's key for what `useCached` holds under `key`. */
 export const cacheKey = (key: DataKey): string => `${SAVED}:${unstable_serialize(key)}`
 
 /** A list is saved whole, under a key that SWR derives from its first page's. */
-export const isWorthSaving = (key: string): boolean => key.startsWith(`${SAVED}:`) || key.startsWith(`$inf$@"${PAGE}"`)
+export const isWorthSaving = (key: string): boolean =>
+  (key.startsWith(`${SAVED}:`) || key.startsWith(`$inf$@"${PAGE}"`)) && !key.includes(`@"${UNSAVED}"`)
 
 function useFreshness(key: DataKey | null, refresh: () => Promise<unknown>): void {
   const id = JSON.stringify(key)
@@ -42,6 +45,8 @@ export interface Paged<Reply extends Page<unknown>> {
   hasMore: boolean
   loadMore(): void
   refresh(): Promise<unknown>
+  /** Changes the pages in place. It declines, with false, while they are being fetched: the reply would be dropped. */
+  amend(change: (pages: Reply[]) => Reply[]): boolean
 }
 
 const NO_PAGES: never[] = []
@@ -51,7 +56,7 @@ export function usePaged<Reply extends Page<unknown>>(
   key: DataKey | null,
   fetchPage: (cursor: string | undefined) => Promise<Reply>,
 ): Paged<Reply> {
-  const { data, error, size, setSize, mutate } = useSWRInfinite(
+  const { data, error, size, setSize, mutate, isValidating } = useSWRInfinite(
     (index, previous: Reply | null) => (key && (index === 0 || previous?.next) ? [PAGE, key, previous?.next] : null),
     ([, , cursor]) => fetchPage(cursor as string | undefined),
     { revalidateOnMount: true },
@@ -70,5 +75,10 @@ export function usePaged<Reply extends Page<unknown>>(
       if (hasMore && size <= pages.length) void setSize(pages.length + 1)
     },
     refresh: () => mutate(),
+    amend(change) {
+      if (isValidating || !data || error) return false
+      void mutate((held) => held && change(held), { revalidate: false })
+      return true
+    },
   }
 }

@@ -4,12 +4,14 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { type ReactElement, useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { CoveredEdges, useTheme } from '../ui'
+import { View } from 'react-native'
+import { CoveredEdges, useIsWide, useTheme } from '../ui'
 import { CrashBoundary } from './CrashBoundary'
 import { forgetAddress, linking } from './linking'
 import { OrderRoute } from './OrderRoute'
 import { useWantedRoute } from './open'
 import { navigationRef, ROLE_TABS, type Routes, type TabRoutes } from './routes'
+import { SideNav } from './SideNav'
 import { stackScreens, tabScreens } from './screens'
 import { TabBar } from './TabBar'
 
@@ -19,13 +21,14 @@ const Tab = createBottomTabNavigator<TabRoutes>()
 /** Screens draw their own headers. */
 const NO_HEADER = { headerShown: false }
 
-function RoleTabs({ role }: { role: Role }): ReactElement {
+function RoleTabs({ role, hasSideNav }: { role: Role; hasSideNav: boolean }): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={NO_HEADER}
-      tabBar={(props) => <TabBar {...props} />}
+      backBehavior={role === 'moderator' ? 'history' : 'firstRoute'}
+      tabBar={(props) => !hasSideNav && <TabBar {...props} role={role} />}
       screenLayout={({ children }) => (
-        <CoveredEdges bottom>
+        <CoveredEdges bottom={!hasSideNav}>
           <CrashBoundary>{children}</CrashBoundary>
         </CoveredEdges>
       )}
@@ -41,6 +44,7 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
   const { t } = useTranslation()
   const { colors, dark } = useTheme()
   const [isReady, setReady] = useState(false)
+  const hasSideNav = useIsWide() && activeRole === 'moderator'
   useWantedRoute(isReady)
   useEffect(() => forgetAddress, [])
   const theme = useMemo(() => {
@@ -57,9 +61,15 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
     >
       <Stack.Navigator
         screenOptions={NO_HEADER}
+        layout={({ children }) => (
+          <View style={{ flex: 1, flexDirection: 'row' }}>
+            {hasSideNav && <SideNav />}
+            <View style={{ flex: 1 }}>{children}</View>
+          </View>
+        )}
         screenLayout={({ children }) => <CrashBoundary back>{children}</CrashBoundary>}
       >
-        <Stack.Screen name="Tabs">{() => <RoleTabs role={activeRole} />}</Stack.Screen>
+        <Stack.Screen name="Tabs">{() => <RoleTabs role={activeRole} hasSideNav={hasSideNav} />}</Stack.Screen>
         <Stack.Screen name="Order" component={OrderRoute} />
         <Stack.Screen name="Chat" component={stackScreens.Chat} />
         <Stack.Screen name="Shifts" component={stackScreens.Shifts} />
@@ -69,6 +79,9 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
         <Stack.Screen name="Verification" component={stackScreens.Verification} />
         <Stack.Screen name="Application" component={stackScreens.Application} />
         <Stack.Screen name="Report" component={stackScreens.Report} />
+        <Stack.Screen name="Person" component={stackScreens.Person} />
+        <Stack.Screen name="OrderDossier" component={stackScreens.OrderDossier} />
+        <Stack.Screen name="Trail" component={stackScreens.Trail} />
         <Stack.Screen name="SavedPlaces" component={stackScreens.SavedPlaces} />
         <Stack.Screen name="Calendar" component={stackScreens.Calendar} />
         <Stack.Screen name="Blocked" component={stackScreens.Blocked} />

@@ -1,52 +1,36 @@
+import type { Role } from '@cargo/domain'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import CircleUser from 'lucide-react-native/icons/circle-user'
-import ClipboardList from 'lucide-react-native/icons/clipboard-list'
-import FileCheck from 'lucide-react-native/icons/file-check'
-import Flag from 'lucide-react-native/icons/flag'
-import MapIcon from 'lucide-react-native/icons/map'
-import Truck from 'lucide-react-native/icons/truck'
-import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Column, Icon, type IconShape, makeStyles, space, Tappable, Text, useKeyboardShown } from '../ui'
-import type { TabName } from './routes'
+import { Column, Icon, makeStyles, space, Tappable, Text, useKeyboardShown } from '../ui'
+import { HEADER_TABS } from './routes'
+import { TAB_ICONS, TabCount, useTabs } from './tabs'
 
-const ICONS: Record<TabName, IconShape> = {
-  Home: MapIcon,
-  Orders: ClipboardList,
-  Work: Truck,
-  Earnings: Wallet,
-  Queue: FileCheck,
-  Jobs: Truck,
-  Reports: Flag,
-  Profile: CircleUser,
-}
-
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+export function TabBar({ state, navigation, insets, role }: BottomTabBarProps & { role: Role }): ReactElement | null {
   const styles = useStyles()
-  const { t } = useTranslation()
+  const tabs = useTabs(role).filter(({ name }) => !HEADER_TABS.includes(name))
+  const largestScale = tabs.length > 4 ? 1 : 1.3
   if (useKeyboardShown()) return null
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Column row role="tablist">
-        {state.routes.map((route, index) => {
-          const name = route.name as TabName
-          const selected = index === state.index
+        {tabs.map(({ name, title, label, count }) => {
+          const selected = name === state.routes[state.index]?.name
           const color = selected ? 'signal' : 'onBarMuted'
           return (
             <Tappable
-              key={route.key}
+              key={name}
               role="tab"
               aria-selected={selected}
-              label={t(`common.tab.${name}`)}
+              label={label}
               style={[styles.tab, selected && styles.selected]}
               onPress={() => navigation.navigate(name)}
             >
-              <Icon as={ICONS[name]} color={color} />
-              <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                {t(`common.tab.${name}`)}
+              <Icon as={TAB_ICONS[name]} color={color} />
+              <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={largestScale}>
+                {title}
               </Text>
+              <TabCount onIcon name={name} count={count} />
             </Tappable>
           )
         })}

@@ -6,8 +6,11 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 export const ROLE_TABS = {
   client: ['Home', 'Orders', 'Profile'],
   provider: ['Work', 'Earnings', 'Profile'],
-  moderator: ['Queue', 'Jobs', 'Reports', 'Profile'],
+  moderator: ['Queue', 'Jobs', 'Reports', 'Search', 'Figures', 'Log', 'Profile'],
 } as const satisfies Record<Role, string[]>
+
+/** A phone's tab bar has no room for these, so they open from the header. */
+export const HEADER_TABS: readonly TabName[] = ['Search', 'Log']
 
 export type TabName = (typeof ROLE_TABS)[Role][number]
 export type TabRoutes = Record<TabName, undefined>
@@ -25,6 +28,11 @@ export type Routes = {
   Verification: { step?: 'vehicle' | 'terms' | 'documents' } | undefined
   Application: { userId: string }
   Report: { reportId: string }
+  Person: { userId: string }
+  /** Any order, as a moderator sees it. */
+  OrderDossier: { orderId: string }
+  /** The audit log of one person or order. */
+  Trail: { userId?: string; orderId?: string }
   Blocked: undefined
   Calendar: undefined
   /** A provider who has made an offer on the order. */

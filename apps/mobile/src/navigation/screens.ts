@@ -8,12 +8,6 @@ import { FavouritesScreen } from '../features/favourites/FavouritesScreen'
 import { FeedScreen } from '../features/feed/FeedScreen'
 import { HistoryScreen, PastOrderScreen } from '../features/history'
 import { HomeScreen } from '../features/home/HomeScreen'
-import { ApplicationScreen } from '../features/moderation/ApplicationScreen'
-import { JobScreen } from '../features/moderation/JobScreen'
-import { JobsScreen } from '../features/moderation/JobsScreen'
-import { QueueScreen } from '../features/moderation/QueueScreen'
-import { ReportScreen } from '../features/moderation/reports/ReportScreen'
-import { ReportsScreen } from '../features/moderation/reports/ReportsScreen'
 import { NewOrderScreen } from '../features/newOrder/NewOrderScreen'
 import { BidderScreen } from '../features/offers/BidderScreen'
 import { OffersScreen } from '../features/offers/OffersScreen'
@@ -24,15 +18,19 @@ import { BlockedScreen } from '../features/safety/BlockedScreen'
 import { SavedPlacesScreen } from '../features/savedPlaces/SavedPlacesScreen'
 import { ShiftSheetScreen } from '../features/shifts/ShiftSheetScreen'
 import { VerificationScreen } from '../features/verification/VerificationScreen'
+import { moderatorScreen } from '../platform/moderatorScreen/moderatorScreen'
 
 export const tabScreens = {
   Home: HomeScreen,
   Orders: HistoryScreen,
   Work: FeedScreen,
   Earnings: EarningsScreen,
-  Queue: QueueScreen,
-  Jobs: JobsScreen,
-  Reports: ReportsScreen,
+  Queue: moderatorScreen('QueueScreen'),
+  Jobs: moderatorScreen('JobsScreen'),
+  Reports: moderatorScreen('ReportsScreen'),
+  Search: moderatorScreen('SearchScreen'),
+  Figures: moderatorScreen('FiguresScreen'),
+  Log: moderatorScreen('LogScreen'),
   Profile: ProfileScreen,
 }
 
@@ -43,8 +41,11 @@ export const stackScreens = {
   Review: ReviewScreen,
   NewOrder: NewOrderScreen,
   Verification: VerificationScreen,
-  Application: ApplicationScreen,
-  Report: ReportScreen,
+  Application: moderatorScreen('ApplicationScreen'),
+  Report: moderatorScreen('ReportScreen'),
+  Person: moderatorScreen('PersonScreen'),
+  OrderDossier: moderatorScreen('OrderDossierScreen'),
+  Trail: moderatorScreen('TrailScreen'),
   Blocked: BlockedScreen,
   Calendar: CalendarScreen,
   Bidder: BidderScreen,
@@ -59,6 +60,6 @@ export const orderScreens = {
   orderDetail: OrderDetailScreen,
   activeJob: ActiveJobScreen,
   jobDone: JobDoneScreen,
-  moderatedJob: JobScreen,
+  moderatedJob: moderatorScreen('JobScreen'),
   pastOrder: PastOrderScreen,
 }

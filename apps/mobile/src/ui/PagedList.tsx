@@ -20,10 +20,12 @@ interface PagedListProps<Item> {
   keyOf?(item: Item): string
   empty: ReactElement
   header?: ReactElement | null
+  /** Uses the whole window, not the column. */
+  wide?: boolean
 }
 
 /** A virtualised list that fetches the next page near its end, and has its loading, empty and error states. */
-export function PagedList<Item>({ list, renderItem, keyOf, empty, header }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>({ list, renderItem, keyOf, empty, header, wide }: PagedListProps<Item>): ReactElement {
   const [pulled, setPulled] = useState(false)
   const { bottom } = useSafeAreaInsets()
   const failure = list.error ? <ErrorState error={list.error} onRetry={list.refresh} /> : null
@@ -42,7 +44,7 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header }: Page
         void list.refresh().finally(() => setPulled(false))
       }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[columnStyle, styles.fill, { paddingBottom: bottom }]}
+      contentContainerStyle={[!wide && columnStyle, styles.fill, { paddingBottom: bottom }]}
     />
   )
 }

@@ -18,16 +18,18 @@ interface RowProps {
   onPress?(): void
   label?: string
   disabled?: boolean
+  /** Its detail is shown beside the list. */
+  selected?: boolean
   /** More lines, under the subtitle. */
   children?: ReactNode
 }
 
 /** A full-width line of a list, above a rule. */
 export function Row(props: RowProps): ReactElement {
-  const { title, subtitle, color, leading, trailing, onPress, label, disabled, children } = props
+  const { title, subtitle, color, leading, trailing, onPress, label, disabled, selected, children } = props
   const styles = useStyles()
   const isLarge = useLargeText()
-  const row = [styles.row, isLarge && styles.wrapping]
+  const row = [styles.row, isLarge && styles.wrapping, selected && styles.selected]
   const content = (
     <>
       {leading}
@@ -50,7 +52,13 @@ export function Row(props: RowProps): ReactElement {
   )
   if (!onPress) return <View style={row}>{content}</View>
   return (
-    <Tappable label={label} disabled={disabled} onPress={() => onPress()} style={row}>
+    <Tappable
+      label={label}
+      aria-current={selected || undefined}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={row}
+    >
       {content}
     </Tappable>
   )
@@ -92,6 +100,12 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
+  },
+  selected: {
+    paddingLeft: space.md,
+    borderLeftWidth: space.xs,
+    borderLeftColor: colors.signalEdge,
+    backgroundColor: colors.ground,
   },
   lines: { gap: 2 },
   // Large text keeps most of the width, and what would squeeze it moves to a line of its own.

@@ -26,11 +26,11 @@ export function spansOf({ startsAt, shiftCount }: Timing): [start: number, end: 
   return Array.from({ length: shiftCount }, (_, day) => [startsAt + day * DAY, startsAt + day * DAY + TIMES.shift])
 }
 
+export const plannedEnd = (job: Timing): number => Math.max(...spansOf(job).map(([, end]) => end))
+
 /** When a held job starts to need a moderator: its provider has not set off, or has not finished. */
 export const overdueAt = (job: Timing & { status: OrderStatus }): number =>
-  job.status === 'assigned'
-    ? job.startsAt + TIMES.lateStart
-    : Math.max(...spansOf(job).map(([, end]) => end)) + TIMES.lateEnd
+  job.status === 'assigned' ? job.startsAt + TIMES.lateStart : plannedEnd(job) + TIMES.lateEnd
 
 /** Whether a provider who holds `jobs` must leave an open order to others. */
 export function clashes(order: Timing, jobs: (Timing & { status: OrderStatus })[], now: number): boolean {

@@ -6,14 +6,20 @@ import { useFormat } from '../../i18n'
 import { NumberPlate, Stack, space, Text, VehiclePlate } from '../../ui'
 import { VehicleLimitsText } from '../details/VehicleLimitsText'
 
+interface ApplicantProps {
+  application: ProviderProfile
+  /** Where the page names the person already. */
+  vehicleOnly?: boolean
+}
+
 /** What the provider claims, to hold against their documents. */
-export function Applicant({ application }: { application: ProviderProfile }): ReactElement {
+export function Applicant({ application, vehicleOnly }: ApplicantProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const { name, vehicleKind, tripRateFrom, currency } = application
   const region = { city: application.regionCity, radius: format.distance(application.regionRadiusKm) }
   const facts = [
-    ['phone', formatPhone(application.phone)],
+    ['phone', vehicleOnly ? null : formatPhone(application.phone)],
     ['capacity', format.weight(application.capacityKg)],
     ['shiftRate', format.money(application.shiftRate, currency)],
     ['tripRate', tripRateFrom === null ? null : format.money(tripRateFrom, currency)],
@@ -25,11 +31,11 @@ export function Applicant({ application }: { application: ProviderProfile }): Re
         <VehiclePlate kind={vehicleKind} size={64} />
         <Stack grow gap="xs">
           <Text variant="title" heading>
-            {name}
+            {vehicleOnly ? t(`vehicle.${vehicleKind}`) : name}
           </Text>
           <Stack row wrap gap="sm">
             <NumberPlate plate={application.plate} />
-            <Text>{t(`vehicle.${vehicleKind}`)}</Text>
+            {!vehicleOnly && <Text>{t(`vehicle.${vehicleKind}`)}</Text>}
           </Stack>
         </Stack>
       </Stack>

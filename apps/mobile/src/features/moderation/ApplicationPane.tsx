@@ -1,4 +1,5 @@
 import type { ProviderProfile } from '@cargo/domain'
+import { useIsFocused } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Chip, Footer, Stack } from '../../ui'
@@ -15,6 +16,8 @@ interface ApplicationPaneProps {
 /** The desk layout: the claims stay in view above each document. */
 export function ApplicationPane({ application, disabled }: ApplicationPaneProps): ReactElement {
   const { t } = useTranslation()
+  // Loading a document is logged as viewing it, so a tab behind another loads none.
+  const isInView = useIsFocused()
   const documents = useNamedDocuments(application)
   const [chosen, setChosen] = useState<string>()
   const shown = documents.find(({ label }) => label === chosen) ?? documents.at(0)
@@ -28,7 +31,7 @@ export function ApplicationPane({ application, disabled }: ApplicationPaneProps)
           ))}
         </Stack>
       </Stack>
-      <Stack grow>{shown && <FileView file={shown} />}</Stack>
+      <Stack grow>{shown && isInView && <FileView file={shown} />}</Stack>
       <Footer>
         <Decision application={application} disabled={disabled} />
       </Footer>

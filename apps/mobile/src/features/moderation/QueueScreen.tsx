@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
-import { EmptyState, PagedList, Row, Screen, Text, useIsWide, useNow, VehiclePlate } from '../../ui'
+import { EmptyState, PagedList, Row, Text, useIsWide, useNow, VehiclePlate } from '../../ui'
 import { useSettled } from '../../ui/useSettled'
 import { ApplicationPane } from './ApplicationPane'
 import { Desk } from './Desk'
@@ -28,6 +28,7 @@ function ApplicationRow({ application, now, selected, onPress }: ApplicationRowP
       title={name}
       leading={<VehiclePlate kind={vehicleKind} muted={selected === false} />}
       trailing={selected === false ? null : undefined}
+      selected={selected}
       onPress={onPress}
     >
       <Text variant="caption">
@@ -54,32 +55,34 @@ export function QueueScreen(): ReactElement {
   const isSettled = useSettled(shown?.userId)
 
   return (
-    <Screen wide={wide} scroll={false} title={t('moderation.queue.title')} subtitle={waitingLine(queue)}>
-      <Desk pane={shown && <ApplicationPane key={shown.userId} application={shown} disabled={!isSettled} />}>
-        <PagedList
-          list={queue}
-          keyOf={({ userId }) => userId}
-          renderItem={(application) => (
-            <ApplicationRow
-              application={application}
-              now={now}
-              selected={shown && application.userId === shown.userId}
-              onPress={() =>
-                wide
-                  ? setChosenId(application.userId)
-                  : navigation.navigate('Application', { userId: application.userId })
-              }
-            />
-          )}
-          empty={
-            <EmptyState
-              icon={ClipboardCheck}
-              title={t('moderation.queue.empty.title')}
-              message={t('moderation.queue.empty.message')}
-            />
-          }
-        />
-      </Desk>
-    </Screen>
+    <Desk
+      title={t('moderation.queue.title')}
+      subtitle={waitingLine(queue)}
+      pane={shown && <ApplicationPane key={shown.userId} application={shown} disabled={!isSettled} />}
+    >
+      <PagedList
+        list={queue}
+        keyOf={({ userId }) => userId}
+        renderItem={(application) => (
+          <ApplicationRow
+            application={application}
+            now={now}
+            selected={shown && application.userId === shown.userId}
+            onPress={() =>
+              wide
+                ? setChosenId(application.userId)
+                : navigation.navigate('Application', { userId: application.userId })
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={ClipboardCheck}
+            title={t('moderation.queue.empty.title')}
+            message={t('moderation.queue.empty.message')}
+          />
+        }
+      />
+    </Desk>
   )
 }

@@ -1,7 +1,8 @@
-import { formatPhone, isActive, type Order } from '@cargo/domain'
+import { formatPhone, isActive, type Order, receiptNumber } from '@cargo/domain'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Clock from 'lucide-react-native/icons/clock'
 import Flag from 'lucide-react-native/icons/flag'
+import Hash from 'lucide-react-native/icons/hash'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import MapPin from 'lucide-react-native/icons/map-pin'
@@ -98,6 +99,7 @@ export function OrderSummary({ order, hidePrice }: { order: Order; hidePrice?: b
           {photoUrls.length > 0 && <FileStrip files={photoUrls.map((url) => ({ url }))} />}
         </>
       )}
+      <Fact icon={Hash} label={t('orders.number')} value={receiptNumber(order.id)} />
     </Stack>
   )
 }

@@ -1,4 +1,4 @@
-import { type Order, type OrderStatus, statusWord } from '@cargo/domain'
+import { type OrderStatus, statusWord } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Badge, type Tone } from '../../ui'
@@ -14,7 +14,7 @@ const TONES: Record<OrderStatus, Tone> = {
   expired: 'neutral',
 }
 
-export function StatusBadge({ order }: { order: Pick<Order, 'status' | 'dropoff'> }): ReactElement {
+export function StatusBadge({ order }: { order: Parameters<typeof statusWord>[0] }): ReactElement {
   const { t } = useTranslation()
   return <Badge tone={TONES[order.status]} label={t(`status.${statusWord(order)}`)} />
 }

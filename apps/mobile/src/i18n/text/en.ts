@@ -30,6 +30,7 @@ export const en = {
     failed: 'Something went wrong. Try again.',
     crashed: { title: 'This screen stopped', message: 'Your orders are safe. Try again, or go back.' },
     role: { client: 'Client', provider: 'Provider', moderator: 'Moderator' },
+    tabWaiting: '{{title}}, {{waiting}} waiting',
     tab: {
       Home: 'Map',
       Orders: 'Orders',
@@ -38,6 +39,9 @@ export const en = {
       Queue: 'Queue',
       Jobs: 'Jobs',
       Reports: 'Reports',
+      Search: 'Search',
+      Figures: 'Figures',
+      Log: 'Log',
       Profile: 'Profile',
     },
   },

@@ -33,6 +33,7 @@ export const kk = {
       message: 'Тапсырыстарыңыз сақтаулы. Қайталаңыз немесе артқа қайтыңыз.',
     },
     role: { client: 'Клиент', provider: 'Орындаушы', moderator: 'Модератор' },
+    tabWaiting: '{{title}}, күтіп тұр: {{waiting}}',
     tab: {
       Home: 'Карта',
       Orders: 'Тапсырыс',
@@ -41,6 +42,9 @@ export const kk = {
       Queue: 'Кезек',
       Jobs: 'Жұмыс',
       Reports: 'Шағым',
+      Search: 'Іздеу',
+      Figures: 'Есеп',
+      Log: 'Журнал',
       Profile: 'Профиль',
     },
   },

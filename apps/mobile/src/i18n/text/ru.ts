@@ -34,6 +34,7 @@ export const ru = {
     failed: 'Что-то пошло не так. Попробуйте ещё раз.',
     crashed: { title: 'Сбой на этом экране', message: 'С заказами всё в порядке. Повторите или вернитесь назад.' },
     role: { client: 'Заказчик', provider: 'Исполнитель', moderator: 'Модератор' },
+    tabWaiting: '{{title}}, ожидают: {{waiting}}',
     tab: {
       Home: 'Карта',
       Orders: 'Заказы',
@@ -42,6 +43,9 @@ export const ru = {
       Queue: 'Анкеты',
       Jobs: 'Заказы',
       Reports: 'Жалобы',
+      Search: 'Поиск',
+      Figures: 'Сводка',
+      Log: 'Журнал',
       Profile: 'Профиль',
     },
   },

@@ -1,11 +1,10 @@
-import { DAY, HOUR, MINUTE } from '@cargo/domain'
+import { DAY } from '@cargo/domain'
 import { sql } from 'kysely'
-import { LRUCache } from 'lru-cache'
-import { IANAZone } from 'luxon'
 import { TO_TALLY } from '../../infra/database/migrations/0003-oversight'
 import type { DailyOrdersRow } from '../../infra/database/oversightTables'
 import type { Database } from '../../infra/database/tables'
 import type { Transaction } from '../../infra/transaction'
+import { offsetOf } from '../../infra/zoneOffset'
 import { addUnmetOrders } from './unmetDemand'
 import { addWait, noWaits, sumWaits, type Waits } from './waits'
 
@@ -14,13 +13,8 @@ import { addWait, noWaits, sumWaits, type Waits } from './waits'
 
 const ROWS_PER_BATCH = 200
 
-/** Asking for a zone's offset costs more than all the rest of counting an order. */
-const offsets = new LRUCache<string, number>({ max: 1000 })
-
 function localDayOf(time: number, zone: string): { day: number; dayStart: number } {
-  const key = `${zone} ${Math.floor(time / HOUR)}`
-  const offset = offsets.get(key) ?? IANAZone.create(zone).offset(time) * MINUTE
-  offsets.set(key, offset)
+  const offset = offsetOf(zone, time)
   const day = Math.floor((time + offset) / DAY)
   return { day, dayStart: day * DAY - offset }
 }

@@ -13,7 +13,8 @@ function beginnings(word: string, { min, max }: { min: number; max: number }): s
   return letters.map((_, end) => letters.slice(0, end + 1).join('')).slice(Math.min(min, letters.length) - 1)
 }
 
-const wordsOf = (name: string): string[] => (plainSpelling(name).match(/[\p{L}\p{N}]{2,}/gu) ?? []).slice(0, MOST_WORDS)
+const wordsOf = (name: string): string[] =>
+  (plainSpelling(name).match(/[\p{L}\p{N}]{2,}|\p{N}/gu) ?? []).slice(0, MOST_WORDS)
 
 /** A J is Ж in "Janibek", but not in "Julia", so it is read both ways. */
 const readingsOf = (name: string): string[] => [...new Set([name, name.replace(/d?j/gi, 'zh')])]

@@ -1,40 +1,10 @@
 import type { ReportCase } from '@cargo/domain'
-import { formatPhone } from '@cargo/domain'
-import Phone from 'lucide-react-native/icons/phone'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
-import { Badge, IconButton, Plate, Section, Stack, Text } from '../../../ui'
-import { call } from '../../orders'
+import { Badge, Plate, Section, Stack, Text } from '../../../ui'
 import { FileStrip } from '../../uploads/FileStrip'
-import { accountName } from './accountName'
-
-function Account({ person, children }: { person: ReportCase['reporter']; children?: ReactNode }): ReactElement {
-  const { t } = useTranslation()
-  const name = accountName(person)
-  const { phone } = person
-  return (
-    <Plate row>
-      <Stack grow gap="xs">
-        <Text variant="strong">{name}</Text>
-        {phone && (
-          <Text selectable variant="caption" color="inkMuted">
-            {formatPhone(phone)}
-          </Text>
-        )}
-        {children}
-      </Stack>
-      {phone && (
-        <IconButton
-          icon={Phone}
-          variant="plate"
-          label={t('moderation.report.call', { name })}
-          onPress={() => call(phone)}
-        />
-      )}
-    </Plate>
-  )
-}
+import { AccountCard } from '../people/AccountCard'
 
 /** The complaint, the evidence, and the two people. */
 export function ReportDetails({ report }: { report: ReportCase }): ReactElement {
@@ -64,7 +34,7 @@ export function ReportDetails({ report }: { report: ReportCase }): ReactElement 
         </Plate>
       </Section>
       <Section title={t('moderation.report.accused')}>
-        <Account person={accused}>
+        <AccountCard person={accused}>
           <Stack row wrap gap="xs">
             <Badge
               tone={accused.reportCount > 1 ? 'stop' : 'neutral'}
@@ -72,10 +42,10 @@ export function ReportDetails({ report }: { report: ReportCase }): ReactElement 
             />
             {accused.suspended && <Badge tone="stop" label={t('moderation.report.suspended')} />}
           </Stack>
-        </Account>
+        </AccountCard>
       </Section>
       <Section title={t('moderation.report.reporter')}>
-        <Account person={report.reporter} />
+        <AccountCard person={report.reporter} />
       </Section>
     </>
   )

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormat } from '../../../i18n'
 import { Badge, Icon, type IconShape, makeStyles, Row, radius, space, Text } from '../../../ui'
-import { accountName } from './accountName'
+import { accountName } from '../people/accountName'
 
 const ICONS: Record<ReportSubject, IconShape> = {
   user: UserRound,
@@ -41,6 +41,7 @@ export function ReportRow({ report, now, selected, onPress }: ReportRowProps): R
         </View>
       }
       trailing={selected === false ? null : undefined}
+      selected={selected}
       onPress={onPress}
     >
       <Text variant="caption" numberOfLines={2}>

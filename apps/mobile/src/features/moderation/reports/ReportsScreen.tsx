@@ -49,32 +49,34 @@ export function ReportsScreen(): ReactElement {
     </>
   )
   return (
-    <Screen wide={wide} scroll={false} title={t('moderation.reports.title')} subtitle={waitingLine(queue)}>
-      <Desk pane={shown && <ReportPane key={shown.id} report={shown} />}>
-        {list === 'suspended' ? (
-          <Suspensions header={header} />
-        ) : (
-          <PagedList
-            list={queue}
-            header={header}
-            renderItem={(report) => (
-              <ReportRow
-                report={report}
-                now={now}
-                selected={shown && report.id === shown.id}
-                onPress={() => (wide ? setChosenId(report.id) : navigation.navigate('Report', { reportId: report.id }))}
-              />
-            )}
-            empty={
-              <EmptyState
-                icon={ShieldCheck}
-                title={t('moderation.reports.empty.title')}
-                message={t('moderation.reports.empty.message')}
-              />
-            }
-          />
-        )}
-      </Desk>
-    </Screen>
+    <Desk
+      title={t('moderation.reports.title')}
+      subtitle={waitingLine(queue)}
+      pane={shown && <ReportPane key={shown.id} report={shown} />}
+    >
+      {list === 'suspended' ? (
+        <Suspensions header={header} />
+      ) : (
+        <PagedList
+          list={queue}
+          header={header}
+          renderItem={(report) => (
+            <ReportRow
+              report={report}
+              now={now}
+              selected={shown && report.id === shown.id}
+              onPress={() => (wide ? setChosenId(report.id) : navigation.navigate('Report', { reportId: report.id }))}
+            />
+          )}
+          empty={
+            <EmptyState
+              icon={ShieldCheck}
+              title={t('moderation.reports.empty.title')}
+              message={t('moderation.reports.empty.message')}
+            />
+          }
+        />
+      )}
+    </Desk>
   )
 }

@@ -1,45 +1,22 @@
-import type { Suspension } from '@cargo/domain'
-import { formatPhone } from '@cargo/domain'
+import { formatPhone, type Suspension } from '@cargo/domain'
 import UserCheck from 'lucide-react-native/icons/user-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useAction, usePaged } from '../../../data'
+import { usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
-import { showToast } from '../../../platform/toast/toast'
 import { api } from '../../../session'
-import { Button, confirm, EmptyState, PagedList, Row, Text } from '../../../ui'
-import { accountName } from './accountName'
+import { EmptyState, PagedList, Row, Text } from '../../../ui'
+import { accountName } from '../people/accountName'
+import { RestoreButton } from '../people/suspending'
 
 function SuspensionRow({ account }: { account: Suspension }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const name = accountName(account)
-  const restore = useAction(() => api.liftSuspension({ params: { userId: account.id } }))
-
-  async function askToRestore(): Promise<void> {
-    const confirmed = await confirm({
-      title: t('moderation.suspensions.title'),
-      message: t('moderation.suspensions.message', { name }),
-      confirmLabel: t('moderation.suspensions.confirm'),
-    })
-    if (confirmed && (await restore.run())) showToast({ kind: 'done', title: t('moderation.suspensions.done') })
-  }
-
   return (
     <Row
-      title={name}
+      title={accountName(account)}
       subtitle={formatPhone(account.phone)}
-      trailing={
-        <Button
-          compact
-          variant="secondary"
-          label={t('moderation.suspensions.restore')}
-          accessibilityLabel={t('moderation.suspensions.restoreNamed', { name })}
-          busy={restore.busy}
-          disabled={restore.disabled}
-          onPress={askToRestore}
-        />
-      }
+      trailing={<RestoreButton account={account} />}
     >
       <Text variant="caption" color="inkMuted">
         {t('moderation.suspensions.since', { date: format.date(account.suspendedAt) })}

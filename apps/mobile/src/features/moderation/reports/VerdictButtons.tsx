@@ -5,7 +5,7 @@ import { revalidate, useAction } from '../../../data'
 import { showToast } from '../../../platform/toast/toast'
 import { api } from '../../../session'
 import { Button, Dialog, Stack, SwitchRow, space, Text } from '../../../ui'
-import { accountName } from './accountName'
+import { accountName } from '../people/accountName'
 
 type Outcome = 'dismiss' | 'hide' | 'suspend'
 

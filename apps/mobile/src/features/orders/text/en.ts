@@ -1,4 +1,6 @@
 export const en = {
+  number: 'Order number',
+  numbered: '№\u00a0{{number}}',
   title: 'Order',
   now: 'Now',
   when: 'When',

@@ -1,4 +1,6 @@
 export const kk = {
+  number: 'Тапсырыс нөмірі',
+  numbered: '№\u00a0{{number}}',
   title: 'Тапсырыс',
   now: 'Қазір',
   when: 'Қашан',

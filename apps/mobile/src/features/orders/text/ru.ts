@@ -1,4 +1,6 @@
 export const ru = {
+  number: 'Номер заказа',
+  numbered: '№\u00a0{{number}}',
   title: 'Заказ',
   now: 'Сейчас',
   when: 'Когда',

@@ -32,6 +32,8 @@ create index "auditViews" on "auditLog" ("viewKey", "at") where "viewKey" is not
 
 create index "ordersByUrgency" on "orders" (${URGENCY}, "id") where ${URGENCY} is not null;
 create index "ordersByNumber" on "orders" ((${ORDER_NUMBER}));
+drop index "reportsByAccused";
+create index "reportsByAccused" on "reports" ("accusedId", "id");
 create index "usersByPhoneEnd" on "users" ((${PHONE_END}), "id");
 
 alter table "users" add column "searchable" integer not null default 0;

@@ -1,0 +1,167 @@
+import type { Figures, MarketFigures } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { BarChart, makeStyles, Plate, Stack, space, Text, useFontScale, useTheme } from '../../../ui'
+import { axisOf, type Measure, useDates, useMeasures, writeMeasure } from './measures'
+
+const PLOT_HEIGHT = 120
+
+interface ChartProps {
+  measure: Measure
+  figures: MarketFigures
+  chosen: Figures | undefined
+  onSelect(from: string | undefined): void
+}
+
+function Legend({ parts, shown }: Pick<Measure, 'parts'> & { shown: Figures }): ReactElement {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  return (
+    <Stack row wrap style={{ columnGap: space.md }}>
+      {parts?.map((part) => (
+        <Stack key={part.name} row gap="xs">
+          <View style={{ width: 10, height: 10, backgroundColor: colors[part.color] }} />
+          <Text variant="caption">{t(`moderation.figures.parts.${part.name}`, { number: part.valueOf(shown) })}</Text>
+        </Stack>
+      ))}
+    </Stack>
+  )
+}
+
+function Chart({ measure, figures: { steps, total, previous }, chosen, onSelect }: ChartProps): ReactElement {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const dates = useDates()
+  const title = t(`moderation.figures.measures.${measure.name}.title`)
+  const middle = steps[Math.floor(steps.length / 2)] ?? total
+  return (
+    <Plate role="group" aria-label={title} gap="xs" pad="lg" style={styles.chart}>
+      <Text variant="label" color="inkMuted" heading>
+        {title}
+      </Text>
+      <Stack row wrap style={styles.reading}>
+        <Text variant="display" style={styles.value}>
+          {writeMeasure(measure, chosen ?? total)}
+        </Text>
+        <Text variant={chosen ? 'strong' : 'caption'} color={chosen ? 'ink' : 'inkMuted'} style={styles.beside}>
+          {chosen
+            ? dates.span(chosen)
+            : measure.valueOf(previous)
+              ? t('moderation.figures.before', { value: writeMeasure(measure, previous) })
+              : ''}
+        </Text>
+      </Stack>
+      {measure.name === 'orders' ? (
+        <Legend parts={measure.parts} shown={chosen ?? total} />
+      ) : (
+        <Text variant="caption" color="inkMuted">
+          {t(`moderation.figures.measures.${measure.name}.hint`)}
+        </Text>
+      )}
+      <Stack style={styles.plot}>
+        <BarChart
+          height={PLOT_HEIGHT}
+          axis={axisOf(measure, steps)}
+          dates={[total.from, middle.from, total.to].map(dates.day)}
+          bars={steps.map((step) => ({
+            key: step.from,
+            label: `${dates.span(step)}: ${writeMeasure(measure, step)}`,
+            parts: measure.parts?.map((part) => ({ color: part.color, value: part.valueOf(step) })) ?? [
+              { color: 'ink', value: measure.valueOf(step) ?? 0 },
+            ],
+          }))}
+          selectedKey={chosen?.from}
+          onSelect={onSelect}
+        />
+      </Stack>
+    </Plate>
+  )
+}
+
+/** Pointing at a day in one chart shows it in all four. */
+export function Charts({ figures }: { figures: MarketFigures }): ReactElement {
+  const styles = useStyles()
+  const [from, setFrom] = useState<string>()
+  const chosen = figures.steps.find((step) => step.from === from)
+  const charts = useMeasures().map((measure) => (
+    <Chart key={measure.name} measure={measure} figures={figures} chosen={chosen} onSelect={setFrom} />
+  ))
+  // In pairs, so that no width leaves three in a row and one alone.
+  return (
+    <Stack gap="lg">
+      {[0, 2].map((first) => (
+        <Stack key={first} row wrap gap="lg" style={styles.pair}>
+          {charts.slice(first, first + 2)}
+        </Stack>
+      ))}
+    </Stack>
+  )
+}
+
+/** The same figures for a screen reader or a keyboard, newest first. */
+export function FiguresTable({ figures }: { figures: MarketFigures }): ReactElement {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const dates = useDates()
+  const measures = useMeasures()
+  const headings = [
+    t('moderation.figures.date'),
+    ...measures.map(({ name }) => t(`moderation.figures.measures.${name}.title`)),
+  ]
+  return (
+    <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.fill}>
+      <Plate
+        role="table"
+        aria-label={t('moderation.figures.table')}
+        style={[styles.table, { width: 560 * useFontScale() }]}
+      >
+        <Stack row role="row" style={styles.row}>
+          {headings.map((heading, column) => (
+            <Text
+              key={heading}
+              role="columnheader"
+              variant="label"
+              color="inkMuted"
+              style={column === 0 ? styles.date : styles.cell}
+            >
+              {heading}
+            </Text>
+          ))}
+        </Stack>
+        {[...figures.steps].reverse().map((step) => (
+          <Stack key={step.from} row role="row" style={styles.row}>
+            <Text role="rowheader" variant="caption" style={styles.date}>
+              {dates.span(step)}
+            </Text>
+            {measures.map((measure) => (
+              <Text key={measure.name} role="cell" variant="caption" style={styles.cell}>
+                {writeMeasure(measure, step)}
+              </Text>
+            ))}
+          </Stack>
+        ))}
+      </Plate>
+    </ScrollView>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  pair: { alignItems: 'stretch' },
+  chart: { flexGrow: 1, flexShrink: 1, flexBasis: 320, minWidth: 0 },
+  reading: { alignItems: 'baseline', columnGap: space.md },
+  value: { textTransform: 'none' },
+  beside: { flexShrink: 1 },
+  plot: { marginTop: 'auto', paddingTop: space.sm },
+  fill: { flexGrow: 1 },
+  table: { flexGrow: 1, padding: 0, gap: 0, borderBottomWidth: 0 },
+  row: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  date: { flex: 1.2 },
+  cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+}))

@@ -1,6 +1,0 @@
-import type { ReportCase } from '@cargo/domain'
-import { nameOf } from '../../orders'
-
-/** A moderator sees every number, so an account without one is deleted. */
-export const accountName = ({ name, phone }: ReportCase['reporter']): string =>
-  nameOf({ name, deleted: phone === null })

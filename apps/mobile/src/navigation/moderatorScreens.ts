@@ -1,0 +1,11 @@
+// The web app fetches these only when one is opened. Importing them anywhere else would put them in its main script.
+export { ApplicationScreen } from '../features/moderation/ApplicationScreen'
+export { FiguresScreen } from '../features/moderation/figures/FiguresScreen'
+export { LogScreen, TrailScreen } from '../features/moderation/log/LogScreen'
+export { JobsScreen } from '../features/moderation/orders/JobsScreen'
+export { JobScreen, OrderDossierScreen } from '../features/moderation/orders/OrderPage'
+export { PersonScreen } from '../features/moderation/people/PersonPage'
+export { QueueScreen } from '../features/moderation/QueueScreen'
+export { ReportScreen } from '../features/moderation/reports/ReportScreen'
+export { ReportsScreen } from '../features/moderation/reports/ReportsScreen'
+export { SearchScreen } from '../features/moderation/search/SearchScreen'

@@ -1,0 +1,4 @@
+import * as screens from '../../navigation/moderatorScreens'
+import type { ModeratorScreen } from './types'
+
+export const moderatorScreen: ModeratorScreen = (name) => screens[name]
