@@ -7,11 +7,10 @@ import type { Context } from './context'
 import { openGeography } from './geo/geography'
 import { type Clock, systemClock } from './infra/clock'
 import type { Closers } from './infra/closers'
-import { makeDataFolder } from './infra/dataFolder'
-import { unusableDatabase } from './infra/database/unusableDatabase'
-import { openEngine } from './infra/database/engines'
 import { migrate } from './infra/database/migrate'
 import type { Tables } from './infra/database/tables'
+import { openUsableEngine, unusableDatabase } from './infra/database/unusableDatabase'
+import { makeDataFolder } from './infra/dataFolder'
 import { expoPushService, type PushService } from './infra/expoPush'
 import { openKeyedHash } from './infra/secret'
 import type { Settings } from './infra/settings'
@@ -43,7 +42,7 @@ export async function openContext(settings: Settings, options: ContextOptions, c
   const claim = sharing?.claim ?? (await claimData(settings, log))
   closers.add(() => claim.release())
 
-  const engine = openEngine(settings, log)
+  const engine = openUsableEngine(settings, log)
   const db = new Kysely<Tables>({ dialect: engine.dialect })
   closers.add(() => db.destroy())
   await migrate(db, engine).catch((error: unknown) => {

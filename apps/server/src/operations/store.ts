@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs'
 import { Kysely } from 'kysely'
 import { pino } from 'pino'
-import { type Engine, openEngine, sqliteFileIn } from '../infra/database/engines'
+import { type Engine, sqliteFileIn } from '../infra/database/engines'
 import { appliedMigrations, refuseNewerFormat } from '../infra/database/migrate'
 import type { Database, Tables } from '../infra/database/tables'
-import { unusableDatabase } from '../infra/database/unusableDatabase'
+import { openUsableEngine, unusableDatabase } from '../infra/database/unusableDatabase'
 import type { Settings } from '../infra/settings'
 
 /** A database that a command has opened, with no server around it. */
@@ -26,7 +26,7 @@ export async function withEngine<Result>(engine: Engine, work: (store: Store) =>
 }
 
 export const withStore = <Result>(settings: Settings, work: (store: Store) => Promise<Result>): Promise<Result> =>
-  withEngine(openEngine(settings, silentLog), work)
+  withEngine(openUsableEngine(settings, silentLog), work)
 
 /** The migrations that the settings' database has had: none if no market is there. It creates nothing. */
 export async function formatOf(settings: Settings): Promise<string[]> {

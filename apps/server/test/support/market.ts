@@ -25,9 +25,10 @@ export class Market {
   #options
   #database
 
-  /** `settings` are environment variables, or a function from the stand-ins' address to them. The rest go to `startServer`, or to `launch` in its place. */
-  static async start({ settings = {}, ...options } = {}) {
+  /** `settings` are environment variables, or a function from the stand-ins' address to them. `startAt` sets the clock. The rest go to `startServer`, or to `launch` in its place. */
+  static async start({ settings = {}, startAt, ...options } = {}) {
     const market = new Market()
+    if (startAt) market.moveClock(startAt - Date.now())
     market.outside = await new OutsideServices().start()
     market.dataDir = await mkdtemp(join(tmpdir(), 'cargo-test-'))
     market.#database = await createDatabase()

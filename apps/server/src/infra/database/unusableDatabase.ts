@@ -1,5 +1,6 @@
+import type { Logger } from 'pino'
 import { type Settings, SetupError } from '../settings'
-import { sqliteFileIn } from './engines'
+import { type Engine, openEngine, sqliteFileIn } from './engines'
 
 type Place = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>
 
@@ -16,4 +17,13 @@ export function unusableDatabase(place: Place, error: unknown): SetupError {
   const { message, code } = error as NodeJS.ErrnoException
   const setting = place.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR'
   return new SetupError(`${setting}: cannot use ${describeDatabase(place)} (${message || code})`, { cause: error })
+}
+
+/** SQLite fails at once on a file that it cannot read. PostgreSQL fails at the first query. */
+export function openUsableEngine(settings: Settings, log: Logger): Engine {
+  try {
+    return openEngine(settings, log)
+  } catch (error) {
+    throw unusableDatabase(settings, error)
+  }
 }
