@@ -9,6 +9,7 @@ import { type Recurring, recurring } from './infra/recurring'
 import { sweepOversight } from './moderation/upkeep'
 import { startPushDelivery } from './notifications/pushDelivery'
 import { checkPushReceipts } from './notifications/pushReceipts'
+import { sendAlertWaves } from './orders/alertWaves'
 import { expireOrders, remindOfBookings, warnOfOverruns } from './orders/sweeps'
 import { forgetOldPositions, savePositions } from './presence/persistence'
 import type { Hub } from './realtime/hub'
@@ -57,16 +58,19 @@ export function startChores(context: Context, hub: Hub): Chores {
         .timeSweep(step.name, () => step(context))
         .catch((error: unknown) => log.error({ err: error }, `${step.name} failed`))
   }
+  const alerts = recurring('alert waves', 5 * SECOND, () => sendAlertWaves(context), log)
   const pushes = startPushDelivery(context)
   const chores = [
     recurring('catching up', SECOND, catchUp, log),
     onOneServer('sweep', 30 * SECOND, sweep),
     recurring('stale markers', 5 * SECOND, () => presence.hideStaleMarkers(), log),
     recurring('live map', MAP_TURN_MS, () => hub.regions.serveDue(), log),
+    alerts,
     pushes,
     onOneServer('push receipts', 60 * SECOND, () => checkPushReceipts(context)),
   ]
   bus.subscribe((event) => {
+    if (event.type === 'alertsQueued') void alerts.run()
     if (event.type === 'pushQueued') pushes.wake()
     if (event.type === 'gap') isBehind = true
   })

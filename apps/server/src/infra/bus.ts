@@ -11,11 +11,12 @@ export type BusEvent =
   | { type: 'offer'; offer: Offer; clientId: string }
   | { type: 'message'; message: MessageRow }
   | { type: 'notified'; recipients: { userId: string; notification: Notification }[] }
-  | { type: 'changed'; userIds: string[]; orderId: string | null }
+  | { type: 'changed'; userIds: string[]; orderId: string | null; onlyFeed?: true }
   | { type: 'accessChanged'; userId: string }
   | { type: 'sessionEnded'; sessionId: string; userId: string }
   | { type: 'availability'; providerId: string; availability: Availability | null }
   | { type: 'pushQueued' }
+  | { type: 'alertsQueued' }
   /** Events may have been lost, so whatever is held in memory has to be read again. */
   | { type: 'gap' }
 

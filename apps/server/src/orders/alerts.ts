@@ -1,9 +1,9 @@
-import { clashes, describePrice, matches, rulerFrom, type Supply } from '@cargo/domain'
+import { clashes, matches, rulerFrom, type Supply } from '@cargo/domain'
 import { inBatches } from '../infra/batches'
 import type { OrderRow } from '../infra/database/tables'
 import { regionMayHold } from '../infra/database/withinBox'
 import type { Transaction } from '../infra/transaction'
-import { announceChange, asProviders, notify } from '../notifications/notify'
+import { announceChange } from '../notifications/notify'
 import { supplyOf } from '../providers/profileRecord'
 import { blockedWith } from '../safety/blockedPairs'
 import { demandOf, heldJobs, pickupOf, timingOfRow } from './orderRecord'
@@ -47,18 +47,6 @@ export async function freeFor({ db, now }: Transaction, order: OrderRow, provide
   }
   return providerIds.filter((id) => !busy.has(id))
 }
-
-export const alertProviders = (tx: Transaction, order: OrderRow, providerIds: string[]): Promise<void> =>
-  notify(tx, asProviders(providerIds), {
-    type: 'newOrder',
-    orderId: order.id,
-    vehicleKind: order.vehicleKind,
-    values: (language) => ({
-      summary: [order.clientPrice && describePrice(order.clientPrice, order, language), order.description]
-        .filter(Boolean)
-        .join(' · '),
-    }),
-  })
 
 export const refreshFeeds = (tx: Transaction, order: OrderRow, providerIds: string[]): void =>
   announceChange(tx, providerIds, order.id, true)

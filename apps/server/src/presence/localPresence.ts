@@ -1,5 +1,6 @@
 import { applyPings, blur, EMPTY_TRACK, type Fix, type PingBatch, type Track } from '@cargo/domain'
 import type { Context } from '../context'
+import { inTurns } from '../infra/batches'
 import { MultiMap } from '../infra/multiMap'
 import { type Availability, loadAvailabilities } from './availability'
 import { MarkerMap } from './markerMap'
@@ -7,16 +8,31 @@ import { loadPositions } from './persistence'
 import { type FixListener, isFresh, newMarkerId, type Presence, type UnsavedPositions } from './presence'
 
 interface Provider extends Availability {
+  id: string
   track: Track
   markerId: string | null
+  isUnsaved: boolean
 }
+
+/** A millisecond or two of work. */
+const PROVIDERS_PER_TURN = 2000
+
+const newProvider = (id: string, fix: Fix | null): Provider => ({
+  id,
+  orderId: null,
+  listing: null,
+  track: { ...EMPTY_TRACK, fix },
+  markerId: null,
+  isUnsaved: false,
+})
 
 /** Presence on one machine: all of it in this process's memory. */
 export class LocalPresence implements Presence {
   readonly markers = new MarkerMap()
   private readonly providers = new Map<string, Provider>()
   private readonly followers = new MultiMap<string, FixListener>()
-  private unsaved = new Set<string>()
+  /** Whose saved position is to be deleted. */
+  private gone = new Set<string>()
   /** Whose availability changed after `catchUp` began to read. */
   private readonly overtaken = new Set<Set<string>>()
 
@@ -38,7 +54,7 @@ export class LocalPresence implements Presence {
     const { fix } = provider.track
     if (fix && fix !== before) {
       this.placeMarker(provider)
-      this.unsaved.add(providerId)
+      provider.isUnsaved = true
       for (const listener of this.followers.get(providerId)) listener(fix)
     }
     return true
@@ -57,11 +73,11 @@ export class LocalPresence implements Presence {
     return () => this.followers.delete(providerId, listener)
   }
 
-  hideStaleMarkers(): void {
+  async hideStaleMarkers(): Promise<void> {
     const now = this.context.clock.now()
-    for (const provider of this.providers.values()) {
+    await this.forEach((provider) => {
       if (provider.markerId && !isFresh(provider.track.fix, now)) this.placeMarker(provider)
-    }
+    })
   }
 
   forgetPositions(providerIds: string[], since: number): void {
@@ -71,20 +87,24 @@ export class LocalPresence implements Presence {
     }
   }
 
-  drainUnsaved(): UnsavedPositions {
-    const unsaved = [...this.unsaved]
-    this.unsaved = new Set()
-    return {
-      moved: unsaved.flatMap((providerId) => {
-        const provider = this.providers.get(providerId)
-        return provider?.track.fix ? [{ providerId, orderId: provider.orderId, ...provider.track.fix }] : []
-      }),
-      gone: unsaved.filter((providerId) => !this.fixOf(providerId)),
-    }
+  /** In the order of coming online, which is also the table's: each batch then writes few of its pages. */
+  async drainUnsaved(): Promise<UnsavedPositions> {
+    const unsaved: UnsavedPositions = { moved: [], gone: [...this.gone] }
+    this.gone = new Set()
+    await this.forEach((provider) => {
+      const { id, orderId, track, isUnsaved } = provider
+      if (isUnsaved && track.fix) unsaved.moved.push({ providerId: id, orderId, ...track.fix })
+      provider.isUnsaved = false
+    })
+    return unsaved
   }
 
   markUnsaved(providerIds: string[]): void {
-    for (const id of providerIds) this.unsaved.add(id)
+    for (const id of providerIds) {
+      const provider = this.providers.get(id)
+      if (provider?.track.fix) provider.isUnsaved = true
+      else this.gone.add(id)
+    }
   }
 
   async catchUp(): Promise<void> {
@@ -94,7 +114,7 @@ export class LocalPresence implements Presence {
     try {
       const fixes = await loadPositions(db)
       const availabilities = await loadAvailabilities(db)
-      for (const id of new Set([...this.providers.keys(), ...availabilities.keys(), ...fixes.keys()])) {
+      for (const id of new Set([...this.providers.keys(), ...fixes.keys(), ...availabilities.keys()])) {
         if (!overtaken.has(id)) this.setAvailability(id, availabilities.get(id) ?? null, fixes.get(id))
       }
     } finally {
@@ -104,18 +124,26 @@ export class LocalPresence implements Presence {
 
   /** With null, the provider's position is forgotten. */
   private setAvailability(providerId: string, availability: Availability | null, savedFix: Fix | null = null): void {
-    const known = this.providers.get(providerId) ?? { track: { ...EMPTY_TRACK, fix: savedFix }, markerId: null }
-    const provider = { ...known, ...(availability ?? { orderId: null, listing: null }) }
+    const provider = this.providers.get(providerId) ?? newProvider(providerId, savedFix)
+    provider.orderId = availability?.orderId ?? null
+    provider.listing = availability?.listing ?? null
     this.placeMarker(provider)
     if (availability) this.providers.set(providerId, provider)
-    else if (this.providers.delete(providerId) || savedFix) this.unsaved.add(providerId)
+    else if (this.providers.delete(providerId) || savedFix) this.gone.add(providerId)
+  }
+
+  private async forEach(visit: (provider: Provider) => void): Promise<void> {
+    for await (const providers of inTurns([...this.providers.values()], PROVIDERS_PER_TURN)) providers.forEach(visit)
   }
 
   private placeMarker(provider: Provider): void {
     const { listing, track, markerId } = provider
     if (listing && isFresh(track.fix, this.context.clock.now())) {
       provider.markerId ??= this.unusedMarkerId()
-      this.markers.put({ id: provider.markerId, ...listing, ...blur(track.fix) })
+      // Field by field: spreading two objects is slow enough to show in a profile.
+      const { vehicleKind, ratingAvg, ratingCount, shiftRate } = listing
+      const { lat, lng } = blur(track.fix)
+      this.markers.put({ id: provider.markerId, vehicleKind, lat, lng, ratingAvg, ratingCount, shiftRate })
     } else if (markerId) {
       this.markers.hide(markerId)
       provider.markerId = null

@@ -5,6 +5,7 @@ import { marketplace } from './migrations/0001-marketplace'
 import { agreements } from './migrations/0002-agreements'
 import { oversight } from './migrations/0003-oversight'
 import { lookups } from './migrations/0004-lookups'
+import { alertWaves } from './migrations/0005-alert-waves'
 import type { Database } from './tables'
 
 const fromSql = (statements: string): Migration => ({
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '0002-agreements': fromSql(agreements),
   '0003-oversight': fromSql(oversight),
   '0004-lookups': fromSql(lookups),
+  '0005-alert-waves': fromSql(alertWaves),
 }
 
 /** The formats that data has had, oldest first. */

@@ -262,6 +262,8 @@ export interface Tables extends AgreementTables, OversightTables {
   reviews: ReviewRow
   idempotencyKeys: { userId: string; key: string; requestHash: string; entityId: string; createdAt: number }
   pushOutbox: PushRow
+  /** Providers, as a JSON list, who are still to hear of an order. */
+  alertWaves: { id: string; orderId: string; providerIds: string }
   blocks: { blockerId: string; blockedId: string; knowsName: Flag; createdAt: number }
   reports: ReportRow
   reportPhotos: { reportId: string; fileId: string }
