@@ -57,7 +57,7 @@ async function inflictFaults(scene: Scene, auditor: Auditor, { shape, kills }: T
   for (const [index, fault] of plan.entries()) {
     crowd.trade()
     await moreTrade(scene, WRITES_BETWEEN_FAULTS)
-    console.error(`${shape} ${index + 1}/${plan.length}: ${fault.name}`)
+    console.error(`${process.uptime().toFixed(0).padStart(4)} s  ${shape} ${index + 1}/${plan.length}: ${fault.name}`)
     await fault.strike(scene)
     stage.tally.add(fault.name)
     if (!crowd.isPaused && ++unaudited < MOST_FAULTS_BETWEEN_AUDITS) continue

@@ -153,6 +153,8 @@ export async function startS3() {
         const send = (/** @type {string} */ method, path = '') =>
           client.fetch(`http://${bucket}${path}`, { method, body: path && 'ready', signal: AbortSignal.timeout(5000) })
         await send('PUT')
+        // The first write can slip through before a warm-up of 15 s, which holds up the rest.
+        await send('PUT', '/probe')
         if (!(await send('PUT', '/probe')).ok || !(await send('DELETE', '/probe')).ok) throw new Error('Not ready')
       },
     }

@@ -12,8 +12,9 @@ const ENDED_ORDERS_KEPT_OPEN = 2
 export class App {
   readonly realtime: Realtime
   readonly screens = new Map<string, OrderScreen>()
-  readonly activeOrders: View<Order[]>
-  readonly lists: AnyView[]
+  private readonly activeOrders: View<Order[]>
+  /** A provider's. */
+  feed?: AnyView
 
   constructor(private readonly api: Api) {
     this.realtime = new Realtime(api, WebSocket)
@@ -26,11 +27,18 @@ export class App {
         for (const { id } of orders ?? []) this.open(id)
       },
     )
-    this.lists = [this.activeOrders]
     this.realtime.onConnectionChange((isConnected) => {
       if (isConnected) for (const view of this.views) void view.refresh()
     })
-    this.realtime.onUserEvent(({ name, data }) => name === 'changed' && this.changed(data.orderId))
+    this.realtime.onUserEvent(({ name, data }) => {
+      if (name !== 'changed') return
+      if (data.onlyFeed) void this.feed?.refresh()
+      else this.changed(data.orderId)
+    })
+  }
+
+  private get lists(): AnyView[] {
+    return this.feed ? [this.activeOrders, this.feed] : [this.activeOrders]
   }
 
   get views(): AnyView[] {

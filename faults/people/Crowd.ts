@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { hasCode } from '@cargo/client'
 import { type Role, SECOND } from '@cargo/domain'
+import pLimit from 'p-limit'
 import { type Random, seeded } from '../../bench/support/random'
 import { insist } from '../history'
 import { pushTokenOf } from '../stage/StandIn'
@@ -12,6 +13,7 @@ import { type Account, newPhone, signIn, type World } from './signIn'
 import { KINDS, type Trader } from './Trader'
 
 const PROVIDER_SHARE = 0.45
+const ARRIVING_AT_ONCE = 4
 const VISITORS = 2
 const THINKING_MS = 700
 const PING_EVERY_MS = SECOND
@@ -59,7 +61,7 @@ export class Crowd {
   async gather(size: number): Promise<void> {
     const { world } = this
     const moderator = await signUp(world, 'moderator', MODERATOR_PHONE)
-    const arrive = async (_: unknown, index: number): Promise<void> => {
+    const arrive = async (index: number): Promise<void> => {
       const random = seeded(this.random.below(2 ** 31))
       if (index < size * PROVIDER_SHARE) {
         const provider = new Provider(world, random, await signUp(world, 'provider'))
@@ -69,7 +71,8 @@ export class Crowd {
         this.clients.push(new Client(world, random, await signUp(world, 'client')))
       }
     }
-    await Promise.all(Array.from({ length: size }, arrive))
+    const inTurn = pLimit(ARRIVING_AT_ONCE)
+    await Promise.all(Array.from({ length: size }, (_, index) => inTurn(arrive, index)))
     for (const client of this.clients) client.watchMap()
     for (const provider of this.providers) void this.repeat(PING_EVERY_MS, () => provider.ping())
     for (const trader of this.traders) {

@@ -44,7 +44,7 @@ export class Provider extends Trader {
     }
     await this.api.submitProfile()
     await moderator.approveProvider({ params: { userId: this.id }, body: {} })
-    this.app.lists.push(this.feed)
+    this.app.feed = this.feed
     this.move()
     await this.setOnline(true)
   }
