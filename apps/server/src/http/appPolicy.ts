@@ -13,6 +13,8 @@ export function appPolicy(page: string, { MAP_STYLE_URL, MAP_ORIGINS }: Settings
     // Uploads are fetched with the session's token, and shown from memory.
     'img-src': `'self' data: blob: ${mapOrigins}`,
     'frame-src': 'blob:',
+    // A PDF's frame inherits this policy, so the app must count as a permitted parent.
+    'frame-ancestors': "'self'",
     'object-src': 'blob:',
     'connect-src': `'self' blob: ${mapOrigins}`,
     'font-src': "'self'",
