@@ -4,6 +4,7 @@ import { foundPlaceSchema, packPoints } from '../../src'
 import { worldCities } from '../../src/geo/cities'
 import { createLocalGeocoder, Gazetteer, reversePlace, suggestPlaces } from '../../src/geo/search'
 import { isOneTypoFrom } from '../../src/geo/search/spelling'
+import { NO_NODE, ROOT, Trie } from '../../src/geo/search/Trie'
 
 const TOWNS = [
   { names: ['Springfield'], lat: 51.12, lng: 71.43 },
@@ -160,6 +161,38 @@ test.each(['', ' ,. ', 'qqqzzz', 'Qwxz yard', 'https://maps.app.goo.gl/Almaty'])
 test('far cities that only start like the text do not follow a street nearby', () => {
   expect(labels('Indus', SPRINGFIELD).filter((label) => !label.startsWith('Industrial'))).toEqual([])
   expect(labels('Spring', undefined)).toContain('Springfield, United States')
+})
+
+test('with no position, the start of a metropolis comes before a small town of that whole name', async () => {
+  const alma = { kind: 'city', names: ['Alma'], lat: 48.55, lng: -71.65, people: 30_000 }
+  const towns = await Gazetteer.from({ ...worldCities, entries: [...worldCities.entries, alma] })
+  const first = (text, near) => suggestPlaces([towns], text, near)[0].formatted
+  expect(['alma', 'алма', 'алмат'].map((text) => first(text))).toEqual(Array(3).fill('Almaty, Kazakhstan'))
+  expect(first('alma', alma)).toBe('Alma')
+})
+
+test('a whole address lists no town that is named like its street', async () => {
+  const town = { kind: 'city', names: ['Сатпаева'], lat: 43.3, lng: 77, people: 70_000 }
+  const towns = await Gazetteer.from({ credit: '', towns: [], entries: [town] })
+  const kinds = (text) => suggestPlaces([region, towns], text, ALMATY).map(({ kind }) => kind)
+  expect(kinds('Сатпаева 76')).toEqual(['house'])
+  expect(kinds('Сатпаева 900')).toEqual(['street', 'city'])
+})
+
+test('the trie gives the ids of a term, and of all that start with it', () => {
+  // "a" and "с" share a bit in a node's mask.
+  const term = fc.string({ unit: fc.constantFrom('a', 'b', 'с'), minLength: 1, maxLength: 4 })
+  return fc.assert(
+    fc.asyncProperty(fc.uniqueArray(term), term, async (terms, text) => {
+      terms.sort()
+      const trie = await Trie.from(terms, (one) => [terms.indexOf(one)])
+      const node = trie.follow(ROOT, text, 0)
+      const upTo = (end) => (node === NO_NODE ? [] : trie.ids.slice(trie.idsStart(node), end).map((id) => terms[id]))
+      expect(upTo(trie.ownIdsEnd(node))).toEqual(terms.filter((one) => one === text))
+      expect(upTo(trie.idsEnd(node))).toEqual(terms.filter((one) => one.startsWith(text)))
+    }),
+    { seed: 1 },
+  )
 })
 
 test('any text and position give a short, valid list without duplicates', () => {

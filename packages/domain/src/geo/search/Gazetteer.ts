@@ -11,7 +11,8 @@ export const CELL_DEGREES = 0.005
 /** A line is filed at points this far apart. */
 export const LINE_STEP_KM = 0.2
 
-export const housePoints = (entry: GazetteerEntry): Point[] => unpackPoints(entry.houses?.points ?? [])
+export const housePoints = (entry: GazetteerEntry, count = Infinity): Point[] =>
+  unpackPoints(entry.houses?.points.slice(0, 2 * count) ?? [])
 
 /** The points of a line, with more between them so that none is over `LINE_STEP_KM` from the next. */
 export const pointsAlong = (line: Point[]): Point[] =>
@@ -37,6 +38,10 @@ export class Gazetteer {
     await forEachInSlices(data.entries, (entry) => gazetteer.add(entry))
     await gazetteer.names.seal()
     return gazetteer
+  }
+
+  get hasOnlySettlements(): boolean {
+    return this.settlements.length === this.data.entries.length
   }
 
   /** The streets, districts and places within the radius, and some just beyond it. */

@@ -14,6 +14,7 @@ export interface Listing {
 /** One of an entry's names. */
 export interface Name {
   listing: Listing
+  /** The same array for every name that is spelled alike. */
   words: Word[]
   /** Whether it is the name that is shown. */
   isMain: boolean
@@ -32,9 +33,11 @@ const countBits = (bits: number): number => (bits === 0 ? 0 : 1 + countBits(bits
 /** Narrows all names down to a few likely ones, by a rough score that is cheap enough for tens of thousands. */
 export class NameIndex {
   private readonly names: Name[] = []
-  private readonly facts: number[] = []
+  private readonly newFacts: number[] = []
+  private facts = new Float32Array(0)
   private readonly terms = new TermIndex()
   private readonly knownWords = new Map<string, Word>()
+  private readonly knownNames = new Map<string, Word[]>()
   private townCount = 0
   // Working space, wiped after each search: the tokens that hit each name or town, and what they gained it.
   private hits = new Uint16Array(0)
@@ -47,8 +50,8 @@ export class NameIndex {
       const words = this.post(text, this.names.length)
       const types = words.reduce((all, word) => all | word.types, 0)
       this.names.push({ listing, words, isMain: index === 0 })
-      this.facts.push(words.filter(isKeyWord).length, types, entry.town ?? -1, kindCost(entry))
-      this.facts.push(Number(entry.kind === 'city'), entry.lat, entry.lng, reachKm)
+      this.newFacts.push(words.filter(isKeyWord).length, types, entry.town ?? -1, kindCost(entry))
+      this.newFacts.push(Number(entry.kind === 'city'), entry.lat, entry.lng, reachKm)
     })
   }
 
@@ -60,7 +63,10 @@ export class NameIndex {
 
   async seal(): Promise<void> {
     this.knownWords.clear()
+    this.knownNames.clear()
     await this.terms.seal()
+    this.facts = new Float32Array(this.newFacts)
+    this.newFacts.length = 0
     this.hits = new Uint16Array(this.names.length)
     this.gains = new Float32Array(this.names.length)
     this.townHits = new Uint16Array(this.townCount)
@@ -120,11 +126,13 @@ export class NameIndex {
 
   /** Towns share the terms with names, under negative ids. */
   private post(text: string, id: number): Word[] {
-    const words = wordsOfName(text, (plain) => {
+    const wordFor = (plain: string): Word => {
       const word = this.knownWords.get(plain) ?? toWord(plain)
       this.knownWords.set(plain, word)
       return word
-    })
+    }
+    const words = this.knownNames.get(text) ?? wordsOfName(text, wordFor)
+    this.knownNames.set(text, words)
     for (const { plain, sound } of words.filter(isKeyWord)) {
       this.terms.add(plain, id)
       if (sound !== plain && sound !== '') this.terms.add(sound, id)

@@ -1,25 +1,14 @@
 import { COST, MIN_SHORTENED_LENGTH, MIN_TYPO_LENGTH } from './costs'
 import { forEachInSlices } from './pace'
 import type { Token } from './query'
+import { NO_NODE, ROOT, Trie } from './Trie'
 
-/** The sorted terms from `from` up to but not including `to`, which share their first `depth` letters. */
-interface Run {
-  from: number
-  to: number
-  depth: number
-}
+type Report = (id: number, cost: number) => void
 
-const END_OF_TERM = 0
-
-/** Which ids hold each word. The terms are sorted, so that they can be walked like a trie. */
+/** Which ids hold each word. */
 export class TermIndex {
   private readonly idsByTerm = new Map<string, number[]>()
-  /** All terms end to end, and where each starts: far quicker to search than scattered strings. */
-  private letters = new Uint16Array(0)
-  private readonly starts: number[] = []
-  /** The ids of all terms in the same order, and where each term's start. */
-  private readonly ids: number[] = []
-  private readonly idStarts: number[] = [0]
+  private trie = new Trie()
 
   add(term: string, id: number): void {
     const ids = this.idsByTerm.get(term)
@@ -30,101 +19,69 @@ export class TermIndex {
   /** Call once, after the last `add`. It sorts in batches, since one large sort would hold up everything else. */
   async seal(): Promise<void> {
     const batches = new Map<string, string[]>()
-    let [size, filled] = [0, 0]
     await forEachInSlices(this.idsByTerm.keys(), (term) => {
-      size += term.length + 1
       const start = term.slice(0, 2)
       if (!batches.get(start)?.push(term)) batches.set(start, [term])
     })
-    this.letters = new Uint16Array(size)
+    const sorted: string[] = []
     await forEachInSlices([...batches.keys()].sort(), (start) => {
-      for (const term of batches.get(start)?.sort() ?? []) {
-        this.starts.push(filled)
-        for (let at = 0; at < term.length; at++) this.letters[filled++] = term.charCodeAt(at)
-        this.letters[filled++] = END_OF_TERM
-        for (const id of this.idsByTerm.get(term) ?? []) this.ids.push(id)
-        this.idStarts.push(this.ids.length)
-      }
+      for (const term of batches.get(start)?.sort() ?? []) sorted.push(term)
     })
+    this.trie = await Trie.from(sorted, (term) => this.idsByTerm.get(term) ?? [])
     this.idsByTerm.clear()
   }
 
   /** Reports the ids of each term that the token could mean, likeliest first. */
-  find(token: Token, report: (id: number, cost: number) => void): void {
-    const spellings = [...new Set([token.plain, token.sound, token.otherSound])].filter((text) => text !== '')
-    const all: Run = { from: 0, to: this.starts.length, depth: 0 }
-    const reportTerms = (from: number, to: number, cost: number): void => {
-      const end = this.idStarts[to] as number
-      for (let at = this.idStarts[from] as number; at < end; at++) report(this.ids[at] as number, cost)
-    }
-    const reportWhole = (runs: Run[], cost: number): void => {
-      for (const { from, depth } of runs)
-        if (this.letterOf(from, depth) === END_OF_TERM) reportTerms(from, from + 1, cost)
-    }
-    const reportLonger = (runs: Run[], cost: number): void => {
-      for (const { from, to } of runs) reportTerms(from, to, cost)
-    }
-    const asTyped = spellings.flatMap((text) => this.follow(all, text, 0) ?? [])
-    reportWhole(asTyped, 0)
+  find(token: Token, report: Report): void {
+    const { trie } = this
+    const spellings = [token.plain, token.sound, token.otherSound].filter(
+      (text, index, all) => text !== '' && all.indexOf(text) === index,
+    )
+    const asTyped = spellings.map((text) => trie.follow(ROOT, text, 0))
+    this.reportIds(asTyped, 'whole', 0, report)
     if (token.role === 'number') return
-    if (token.isUnfinished) reportLonger(asTyped, COST.unfinishedWord)
+    if (token.isUnfinished) this.reportIds(asTyped, 'longer', COST.unfinishedWord, report)
     if (token.role !== 'name' || token.plain.length < MIN_SHORTENED_LENGTH) return
-    if (!token.isUnfinished) reportLonger(asTyped, COST.shortenedWord)
-    const typos: Run[] = []
-    const firstWords: Run[] = []
+    if (!token.isUnfinished) this.reportIds(asTyped, 'longer', COST.shortenedWord, report)
+    const typos: number[] = []
+    const firstWords: number[] = []
     for (const text of spellings) {
-      for (let run: Run | undefined = all; run; run = this.narrow(run, text.charCodeAt(run.depth))) {
-        if (run.depth >= MIN_SHORTENED_LENGTH) firstWords.push(run)
-        this.addTyposAt(run, text, typos)
-        if (run.depth === text.length) break
+      for (let at = 0, node = ROOT; node !== NO_NODE; node = trie.child(node, text.charCodeAt(at++))) {
+        if (at >= MIN_SHORTENED_LENGTH) firstWords.push(node)
+        this.addTyposAt(node, text, at, typos)
+        if (at === text.length) break
       }
     }
+    this.reportIds(typos, 'whole', COST.typo, report)
     // A term that starts the token may be the first of two words that were typed as one.
-    reportWhole([...typos, ...firstWords], COST.typo)
-    if (token.isUnfinished && token.sound.length >= MIN_TYPO_LENGTH) reportLonger(typos, COST.unfinishedWithTypo)
-  }
-
-  /** Adds where the text leads if its typo is the letter after those that the run shares. */
-  private addTyposAt(run: Run, text: string, typos: Run[]): void {
-    const at = run.depth
-    const add = (found: Run | undefined): void => {
-      if (found) typos.push(found)
-    }
-    if (at < text.length) add(this.follow(run, text, at + 1))
-    if (at + 1 < text.length) add(this.follow(run, text.charAt(at + 1) + text.charAt(at) + text.slice(at + 2), 0))
-    for (let from = run.from; from < run.to; ) {
-      const letter = this.letterOf(from, at)
-      const branch = { from, to: this.firstFrom(letter + 1, at, from, run.to), depth: at + 1 }
-      from = branch.to
-      if (letter === END_OF_TERM) continue
-      add(this.follow(branch, text, at))
-      if (at < text.length && letter !== text.charCodeAt(at)) add(this.follow(branch, text, at + 1))
+    this.reportIds(firstWords, 'whole', COST.typo, report)
+    if (token.isUnfinished && token.sound.length >= MIN_TYPO_LENGTH) {
+      this.reportIds(typos, 'longer', COST.unfinishedWithTypo, report)
     }
   }
 
-  /** The terms of a run that go on as the text does from `start`. */
-  private follow(within: Run, text: string, start: number): Run | undefined {
-    let run: Run | undefined = within
-    for (let at = start; run && at < text.length; at++) run = this.narrow(run, text.charCodeAt(at))
-    return run
-  }
-
-  private narrow({ from, to, depth }: Run, letter: number): Run | undefined {
-    const first = this.firstFrom(letter, depth, from, to)
-    if (first === to || this.letterOf(first, depth) !== letter) return undefined
-    return { from: first, to: this.firstFrom(letter + 1, depth, first + 1, to), depth: depth + 1 }
-  }
-
-  private firstFrom(letter: number, depth: number, from: number, to: number): number {
-    while (from < to) {
-      const middle = (from + to) >>> 1
-      if (this.letterOf(middle, depth) < letter) from = middle + 1
-      else to = middle
+  private reportIds(nodes: number[], terms: 'whole' | 'longer', cost: number, report: Report): void {
+    const { trie } = this
+    for (const node of nodes) {
+      if (node === NO_NODE) continue
+      const end = terms === 'whole' ? trie.ownIdsEnd(node) : trie.idsEnd(node)
+      for (let at = trie.idsStart(node); at < end; at++) report(trie.ids[at] as number, cost)
     }
-    return from
   }
 
-  private letterOf(term: number, depth: number): number {
-    return this.letters[(this.starts[term] as number) + depth] as number
+  /** Adds where the text leads if its typo is the letter at `at`: one too many, swapped, missing or wrong. */
+  private addTyposAt(node: number, text: string, at: number, typos: number[]): void {
+    const { trie } = this
+    const add = (from: number, start: number): void => {
+      const found = trie.follow(from, text, start)
+      if (found !== NO_NODE) typos.push(found)
+    }
+    if (at < text.length) add(node, at + 1)
+    const swapped = at + 1 < text.length ? trie.child(node, text.charCodeAt(at + 1)) : NO_NODE
+    if (swapped !== NO_NODE) add(trie.child(swapped, text.charCodeAt(at)), at + 2)
+    for (let child = trie.firstChild(node), end = trie.firstChild(node + 1); child < end; child++) {
+      add(child, at)
+      if (at < text.length && trie.letterOf(child) !== text.charCodeAt(at)) add(child, at + 1)
+    }
   }
 }

@@ -3,11 +3,15 @@ import type { Token } from './query'
 import { latinSpelling } from './spelling'
 import { normalise, splitWords } from './words'
 
+const ALREADY_A_KEY = /^\d+(?:[a-z]|\/\d+)?$/
+
 /** "52 «Б»" is "52b"; "12/1", "12-1" and "12 корпус 1" are "12/1". */
-export const houseKey = (number: string): string =>
-  latinSpelling(splitWords(normalise(number)).join(' '))
+export function houseKey(number: string): string {
+  if (ALREADY_A_KEY.test(number)) return number
+  return latinSpelling(splitWords(normalise(number)).join(' '))
     .replace(/ (?=\d)/g, '/')
     .replace(/[ /](?=\D)/g, '')
+}
 
 /** People take the Cyrillic В, С, Р, Н, Х and У for the Latin letters that look the same. */
 const LOOKALIKES: Record<string, string> = { v: 'b', s: 'c', ts: 'c', r: 'p', n: 'h', x: 'h', u: 'y' }

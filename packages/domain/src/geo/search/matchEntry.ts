@@ -1,7 +1,7 @@
 import { COST } from './costs'
 import type { Gazetteer } from './Gazetteer'
-import { extraNumberCost, findHouse, readHouse } from './houseNumber'
-import { matchName, wordCost } from './matchName'
+import { extraNumberCost, findHouse, type HouseReading } from './houseNumber'
+import { type NameMatch, wordCost } from './matchName'
 import type { Name } from './NameIndex'
 import type { Token } from './query'
 import type { Word } from './words'
@@ -21,7 +21,7 @@ export interface EntryMatch {
 const MAX_UNKNOWN_SHARE = 0.7
 const LARGE_CITY_PEOPLE = 50_000
 /** Almost any shorter word is a city's name in some language. */
-const MIN_CITY_LETTERS = 4
+export const MIN_CITY_LETTERS = 4
 
 function townCost(token: Token, townNames: Word[][]): number {
   let best = Infinity
@@ -42,9 +42,13 @@ function extraCost(token: Token, missingTypes: number, hasHouse: boolean): numbe
 }
 
 /** Accounts for every typed word as part of the name, the house number or the town, and sums what that costs. */
-export function matchEntry(tokens: Token[], name: Name, gazetteer: Gazetteer): EntryMatch | undefined {
-  const named = matchName(tokens, name.words)
-  if (!named) return undefined
+export function matchEntry(
+  tokens: Token[],
+  name: Name,
+  named: NameMatch,
+  readings: HouseReading[],
+  gazetteer: Gazetteer,
+): EntryMatch | undefined {
   const { entry } = name.listing
   const isWhole = named.cost <= COST.joinedWords && name.words.some(({ plain }) => plain.length >= MIN_CITY_LETTERS)
   const match: EntryMatch = {
@@ -52,11 +56,11 @@ export function matchEntry(tokens: Token[], name: Name, gazetteer: Gazetteer): E
     named: named.used,
     unknown: 0,
     isNamedCity: (entry.people ?? 0) >= LARGE_CITY_PEOPLE && isWhole,
+    house: undefined,
   }
   let used = named.used
 
-  const readings = entry.kind === 'street' ? readHouse(tokens, used) : []
-  for (const reading of readings) {
+  for (const reading of entry.kind === 'street' ? readings : []) {
     const found = findHouse(entry.houses?.numbers ?? [], reading.key)
     if (!found && reading !== readings[readings.length - 1]) continue
     match.house = { key: reading.key, index: found?.index, isUnfinished: reading.used >= 1 << (tokens.length - 1) }

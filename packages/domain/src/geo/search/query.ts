@@ -59,17 +59,19 @@ export function parseQuery(text: string): Token[] {
     .replace(CITY_ABBREVIATION, '$1,')
     .replace(NUMBER_THEN_HOUSE, `,${HOUSE_MARK}$1,`)
     .replace(HOUSE_THEN_NUMBER, `$1,${HOUSE_MARK}`)
-  const words = typed.split(/[,;]/).flatMap((piece, part) =>
-    splitWords(piece).map((plain, index) => ({
-      ...toWord(plain),
-      part,
-      isHouse: index === 0 && piece.startsWith(HOUSE_MARK),
-    })),
-  )
-  return words.slice(0, MAX_TOKENS).map((word, index) => {
+  const words: Pick<Token, 'plain' | 'part' | 'isHouse'>[] = []
+  typed.split(/[,;]/).forEach((piece, part) => {
+    splitWords(piece).forEach((plain, index) => {
+      words.push({ plain, part, isHouse: index === 0 && piece.startsWith(HOUSE_MARK) })
+    })
+  })
+  return words.slice(0, MAX_TOKENS).map(({ plain, part, isHouse }, index) => {
+    const word = toWord(plain)
+    const { sound, role, types } = word
     const isUnfinished = index === words.length - 1
-    const likeTypes = word.role === 'number' ? 0 : streetTypesLike(word.plain, isUnfinished)
-    return { ...word, otherSound: otherSoundOf(word), likeTypes, isUnfinished }
+    const likeTypes = role === 'number' ? 0 : streetTypesLike(plain, isUnfinished)
+    // Field by field, which gives every token one shape, and is several times quicker than spreading.
+    return { plain, sound, role, types, otherSound: otherSoundOf(word), likeTypes, part, isUnfinished, isHouse }
   })
 }
 

@@ -3,9 +3,11 @@ import type { GazetteerEntry } from '../gazetteerData'
 import type { Point } from '../point'
 import { COST, distanceCost, kindCost } from './costs'
 import type { Gazetteer } from './Gazetteer'
-import { longerHouses } from './houseNumber'
-import { type EntryMatch, matchEntry } from './matchEntry'
+import { type HouseReading, longerHouses, readHouse } from './houseNumber'
+import { type EntryMatch, MIN_CITY_LETTERS, matchEntry } from './matchEntry'
+import { matchName, type NameMatch } from './matchName'
 import type { Token } from './query'
+import type { Word } from './words'
 
 export interface Candidate extends EntryMatch {
   gazetteer: Gazetteer
@@ -19,6 +21,7 @@ const ANOTHER_CITY_KM = 50
 /** Only a city this well known comes before a nearby place of the same name. */
 const FAMOUS_CITY_PEOPLE = 200_000
 const DRIVING_RANGE_KM = 2000
+const METROPOLIS_PEOPLE = 1_000_000
 
 const byCost = (a: Candidate, b: Candidate): number => a.cost - b.cost
 
@@ -29,16 +32,54 @@ function isWildGuess(tokens: Token[], match: EntryMatch): boolean {
   return match.cost >= COST.unfinishedWithTypo || tokens[0]?.role === 'type'
 }
 
-function candidatesIn(gazetteer: Gazetteer, tokens: Token[], kmTo: (point: Point) => number): Candidate[] {
-  return gazetteer.names.shortlist(tokens, kmTo).flatMap((name) => {
-    const match = matchEntry(tokens, name, gazetteer)
+/** With no position to go by, "alma" is more likely the start of Almaty than the whole name of a small town. */
+const startsMetropolis = (tokens: Token[], { cost }: EntryMatch, { people = 0 }: GazetteerEntry): boolean =>
+  people >= METROPOLIS_PEOPLE &&
+  tokens.length === 1 &&
+  (tokens[0] as Token).plain.length >= MIN_CITY_LETTERS &&
+  cost >= COST.unfinishedWord &&
+  cost < COST.unfinishedWord + COST.otherSpelling
+
+const rulerFor = (near: Point | undefined): ((point: Point) => number) => (near ? rulerFrom(near) : () => 0)
+
+function remembered<Key, Value>(known: Map<Key, Value>, key: Key, find: () => Value): Value {
+  if (!known.has(key)) known.set(key, find())
+  return known.get(key) as Value
+}
+
+function candidatesIn(gazetteer: Gazetteer, tokens: Token[], near: Point | undefined): Candidate[] {
+  const kmTo = rulerFor(near)
+  const candidates: Candidate[] = []
+  // Many towns have a street of one name, and most names leave the same tokens for the house.
+  const nameMatches = new Map<Word[], NameMatch | undefined>()
+  const houseReadings = new Map<number, HouseReading[]>()
+  for (const name of gazetteer.names.shortlist(tokens, kmTo)) {
+    const named = remembered(nameMatches, name.words, () => matchName(tokens, name.words))
+    if (!named) continue
+    const readings = remembered(houseReadings, named.used, () => readHouse(tokens, named.used))
+    const match = matchEntry(tokens, name, named, readings, gazetteer)
     const { entry, reachKm } = name.listing
     const km = kmTo(entry)
-    if (!match || (km > ANOTHER_CITY_KM && isWildGuess(tokens, match))) return []
+    if (!match || (km > ANOTHER_CITY_KM && isWildGuess(tokens, match))) continue
+    if (!near && startsMetropolis(tokens, match, entry)) match.cost += COST.unfinishedMetropolis - COST.unfinishedWord
     // Among streets that all pass close by, the one whose middle is nearest comes first.
     match.cost += kindCost(entry) + distanceCost(Math.max(km / 4, km - reachKm), entry.kind === 'city')
-    return Object.assign(match, { gazetteer, entry })
-  })
+    candidates.push(Object.assign(match, { gazetteer, entry }))
+  }
+  return candidates
+}
+
+/** A house that exists, with every word accounted for. No town of a like name is worth listing beside it. */
+const isWholeAddress = ({ house, unknown, cost }: Candidate): boolean =>
+  house?.index !== undefined && unknown === 0 && cost < COST.unknownWord
+
+function allCandidates(gazetteers: Gazetteer[], tokens: Token[], near: Point | undefined): Candidate[] {
+  const found: Candidate[] = []
+  for (const gazetteer of gazetteers) {
+    if (gazetteer.hasOnlySettlements && found.some(isWholeAddress)) continue
+    found.push(...candidatesIn(gazetteer, tokens, near))
+  }
+  return found
 }
 
 /** "Абая 10, Астана" does not mean Абая 10 in Алматы, and "Астана" does not mean the café of that name. */
@@ -60,8 +101,8 @@ function withLongerHouses(candidate: Candidate): Candidate[] {
 
 /** Everything that the tokens could mean, best first. */
 export function rankCandidates(gazetteers: Gazetteer[], tokens: Token[], near: Point | undefined): Candidate[] {
-  const kmTo = near ? rulerFrom(near) : (): number => 0
-  const [best, ...others] = gazetteers.flatMap((gazetteer) => candidatesIn(gazetteer, tokens, kmTo)).sort(byCost)
+  const kmTo = rulerFor(near)
+  const [best, ...others] = allCandidates(gazetteers, tokens, near).sort(byCost)
   if (!best) return []
   // Beside a good answer nearby, another continent is listed only when it was asked for by name.
   const range = kmTo(best.entry) <= ANOTHER_CITY_KM ? DRIVING_RANGE_KM : Infinity

@@ -3,6 +3,7 @@ const pairs = (table: string): Record<string, string> =>
 
 /** Letters that Unicode does not decompose, as they are typed on a plain English or Russian keyboard. */
 const PLAIN_LETTERS = pairs('øo æae œoe ßss đd ðd þth łl ıi əa ħh әа ғг қк ңн өо ұу үу һх іи єе ґг ҳх ҷч')
+const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
 
 const LATIN_FOR_CYRILLIC = pairs(
   'аa бb вv гg дd еe жzh зz иi кk лl мm нn оo пp рr сs тt уu фf хh цts чch шsh щsh ъ ыi ь эe юiu яia јj љl њn ђdj ћch џdzh',
@@ -36,10 +37,16 @@ export const plainSpelling = (text: string): string =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f\u00ad\u200b-\u200f]/g, '')
-    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(HAS_PLAIN_FORM, (letter) => PLAIN_LETTERS[letter] ?? letter)
 
-export const latinSpelling = (plain: string): string =>
-  plain.replace(/[\u0400-\u04ff]/g, (letter) => LATIN_FOR_CYRILLIC[letter] ?? letter)
+const LATIN_BY_CODE = new Map(Object.entries(LATIN_FOR_CYRILLIC).map(([from, to]) => [from.charCodeAt(0), to]))
+
+export function latinSpelling(plain: string): string {
+  if (!hasCyrillic(plain)) return plain
+  let latin = ''
+  for (let at = 0; at < plain.length; at++) latin += LATIN_BY_CODE.get(plain.charCodeAt(at)) ?? plain.charAt(at)
+  return latin
+}
 
 /** One key for the ways to spell a word: "джандосова" and "zhandosova", "solvgade" and "soelvgade". */
 export const soundOf = (plain: string): string =>

@@ -18,7 +18,7 @@ const SAME_CITY_KM = 15
 function toFoundPlace({ gazetteer, entry, house }: Candidate): FoundPlace {
   const numbers = entry.houses?.numbers ?? []
   const index = house && (house.index ?? closestHouse(numbers, house.key))
-  const { lat, lng } = (index !== undefined && housePoints(entry)[index]) || entry
+  const { lat, lng } = (index !== undefined && housePoints(entry, index + 1)[index]) || entry
   const number = house?.index === undefined ? undefined : numbers[house.index]
   if (number)
     return { formatted: gazetteer.format(entry, { house: number }), lat, lng, kind: 'house', approximate: false }
@@ -49,8 +49,9 @@ export function suggestPlaces(gazetteers: Gazetteer[], text: string, near?: Poin
   }
   if (/^\s*https?:\/\//i.test(text)) return []
   const found = searchText(gazetteers, text, near)
+  if (found.length > 0) return found
   const retyped = inRussianLayout(text)
-  if (found.length > 0 || retyped === text.toLowerCase()) return found
+  if (retyped === text.toLowerCase()) return []
   // A guess about the keyboard is not worth a far town.
   return searchText(gazetteers, retyped, near).filter(({ kind }) => kind !== 'city')
 }

@@ -35,19 +35,20 @@ const MINOR_WORDS = new Set(
 
 /** Short words sound too much alike, so only long ones are compared by sound. */
 const LONG_WORD = 5
-const keyOf = (latin: string): string => (latin.length < LONG_WORD ? latin : soundOf(latin))
+const keyOf = (latin: string, sound: string): string => (latin.length < LONG_WORD ? latin : sound)
 
 const TYPES_BY_KEY = new Map<string, number>()
 const LONG_TYPE_WORDS: { latin: string; type: number }[] = []
 STREET_TYPES.forEach((words, line) => {
   for (const latin of words) {
-    TYPES_BY_KEY.set(keyOf(latin), (TYPES_BY_KEY.get(keyOf(latin)) ?? 0) | (1 << line))
+    const key = keyOf(latin, soundOf(latin))
+    TYPES_BY_KEY.set(key, (TYPES_BY_KEY.get(key) ?? 0) | (1 << line))
     if (latin.length >= LONG_WORD) LONG_TYPE_WORDS.push({ latin, type: 1 << line })
   }
 })
 
 /** The street types that a word can mean, one bit for each; 0 for any other word. */
-export const streetTypesOf = (plain: string): number => TYPES_BY_KEY.get(keyOf(latinSpelling(plain))) ?? 0
+export const streetTypesOf = (latin: string, sound: string): number => TYPES_BY_KEY.get(keyOf(latin, sound)) ?? 0
 
 /** The street types that a mistyped or unfinished word could be. */
 export function streetTypesLike(plain: string, isUnfinished: boolean): number {
@@ -57,4 +58,4 @@ export function streetTypesLike(plain: string, isUnfinished: boolean): number {
   return LONG_TYPE_WORDS.reduce((types, { latin, type }) => (isLike(latin) ? types | type : types), 0)
 }
 
-export const isMinorWord = (plain: string): boolean => plain.length === 1 || MINOR_WORDS.has(latinSpelling(plain))
+export const isMinorWord = (plain: string, latin: string): boolean => plain.length === 1 || MINOR_WORDS.has(latin)

@@ -44,9 +44,11 @@ export const normalise = (text: string): string =>
 export const splitWords = (normalised: string): string[] => normalised.match(WORD) ?? []
 
 export function toWord(plain: string): Word {
-  if (/^\d/.test(plain)) return { plain, sound: latinSpelling(plain), role: 'number', types: 0 }
-  const types = streetTypesOf(plain)
-  return { plain, sound: soundOf(plain), role: types ? 'type' : isMinorWord(plain) ? 'minor' : 'name', types }
+  const latin = latinSpelling(plain)
+  if (/^\d/.test(plain)) return { plain, sound: latin, role: 'number', types: 0 }
+  const sound = soundOf(latin)
+  const types = streetTypesOf(latin, sound)
+  return { plain, sound, role: types ? 'type' : isMinorWord(plain, latin) ? 'minor' : 'name', types }
 }
 
 export const isKeyWord = ({ role }: Word): boolean => role === 'name' || role === 'number'
