@@ -52,24 +52,32 @@ export async function bundleServer(outdir = DIST) {
   })
 }
 
-/** Exports beside the served folder, so that a failed build leaves the last good one. */
-async function bundleWeb() {
-  const next = join(DIST, 'web.next')
-  npm(['exec', '--', 'expo', 'export', '--platform', 'web', '--output-dir', next], {
+/**
+ * The web app with its service worker, and compressed copies of its files.
+ * @param {string} folder
+ */
+export async function exportWeb(folder) {
+  npm(['exec', '--', 'expo', 'export', '--platform', 'web', '--output-dir', folder], {
     cwd: join(ROOT, 'apps/mobile'),
     env: EXPO_ENV,
     quiet: true,
   })
-  await addServiceWorker(next)
-  const files = readdirSync(next, { recursive: true, encoding: 'utf8' }).filter((name) => COMPRESSIBLE.test(name))
+  await addServiceWorker(folder)
+  const files = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) => COMPRESSIBLE.test(name))
   await Promise.all(
     files.map(async (name) => {
-      const path = join(next, name)
+      const path = join(folder, name)
       const bytes = await readFile(path)
       await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }))
       await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes))
     }),
   )
+}
+
+/** Exports beside the served folder, so that a failed build leaves the last good one. */
+async function bundleWeb() {
+  const next = join(DIST, 'web.next')
+  await exportWeb(next)
   await rm(join(DIST, 'web'), { recursive: true, force: true })
   await rename(next, join(DIST, 'web'))
 }

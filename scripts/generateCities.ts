@@ -73,7 +73,18 @@ function withBorderVillages(towns: Place[]): Place[] {
   return misplaced.length > 0 ? withBorderVillages([...towns, ...misplaced]) : towns
 }
 
-function write(path: string, kept: Place[]): void {
+/** Hermes stores a whole string at two bytes a letter once it has one outside ASCII, so such names stand apart. */
+function withWideNamesApart(table: CityTable): CityTable {
+  const wideNames: string[] = []
+  const takeOut = (name: string): string => {
+    wideNames.push(name)
+    return ''
+  }
+  const rows = table.rows.map((row) => row.replace(/[^|]*\P{ASCII}[^|]*/gu, takeOut))
+  return { ...table, rows, wideNames: wideNames.join('|') }
+}
+
+function tableOf(kept: Place[]): CityTable {
   const zoneOf = ({ timeZone, country }: Place): string => {
     const names = ['en', 'ru', 'kk'].map((language) => new Intl.DisplayNames(language, { type: 'region' }).of(country))
     return [timeZone, country, ...new Set(names)].join('|')
@@ -85,14 +96,14 @@ function write(path: string, kept: Place[]): void {
     const point = [place.lat, place.lng].map((degrees) => Number(degrees.toFixed(3)))
     return [...point, Math.round(place.people / 100), keys.indexOf(zoneKey(place)), ...namesOf(place)].join('|')
   }
-  const table: CityTable = { credit: CREDIT, zones: [...zones.values()].map(zoneOf), rows: kept.map(rowOf) }
+  return { credit: CREDIT, zones: [...zones.values()].map(zoneOf), rows: kept.map(rowOf) }
+}
+
+function write(path: string, table: CityTable): void {
   writeFileSync(new URL(`../${path}`, import.meta.url), `${JSON.stringify(table).replaceAll('","', '",\n"')}\n`)
-  console.log(`${path}: ${kept.length} places`)
+  console.log(`${path}: ${table.rows.length} places`)
 }
 
 const towns = withBorderVillages(places.filter((place) => isLarge(place) || isHome(place) || place.people >= 5000))
-write(APP_TABLE, towns.filter(isLarge))
-write(
-  SERVER_TABLE,
-  towns.filter((place) => !isLarge(place)),
-)
+write(APP_TABLE, withWideNamesApart(tableOf(towns.filter(isLarge))))
+write(SERVER_TABLE, tableOf(towns.filter((place) => !isLarge(place))))

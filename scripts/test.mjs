@@ -1,7 +1,8 @@
 // `npm test` needs only Node. With --full it goes on to what needs other programs.
-import { delimiter, join } from 'node:path'
-import { findChromium, findPostgres, findSeaweed, findValkey, scratchFolder } from './programs.mjs'
-import { EXPO_ENV, install, npm, ROOT } from './steps.mjs'
+import { delimiter } from 'node:path'
+import { checkPhoneBundles } from './phoneBundles.mjs'
+import { findChromium, findPostgres, findSeaweed, findValkey } from './programs.mjs'
+import { EXPO_ENV, install, npm } from './steps.mjs'
 
 /** @type {(title: string, ...call: Parameters<typeof npm>) => void} */
 function step(title, args, options) {
@@ -32,16 +33,8 @@ if (isFull) {
   step('The app in Chromium', ['exec', '--', 'playwright', 'test'], {
     env: { CHROMIUM_PATH: chromium, DATABASE_URL: '' },
   })
-  // Hermes's compiler has no build for Linux on Arm.
-  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []
-  step(
-    'iOS and Android bundles',
-    ['exec', '--', 'expo', 'export', '-p', 'ios', '-p', 'android', '--output-dir', scratchFolder(), ...bytecode],
-    {
-      cwd: join(ROOT, 'apps/mobile'),
-      env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: 'https://cargo.example.com' },
-    },
-  )
+  console.log('\n== iOS and Android bundles')
+  await checkPhoneBundles()
   const otherNodes = process.env.OTHER_NODES?.split(delimiter) ?? []
   step('The packed file', ['exec', '--', 'node', 'scripts/checkPackage.mjs', ...otherNodes])
 }

@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
-import { withInfoPlist } from 'expo/config-plugins'
+import { withInfoPlist, withXcodeProject } from 'expo/config-plugins'
 import english from './assets/locales/en.json'
 import { releaseServer, requireReleaseServer } from './buildSettings'
 
@@ -87,8 +87,14 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY), eas: { projectId: EAS_PROJECT_ID } },
 }
 
+// With a source map to write, Hermes leaves 0.8 MB of debug information out of the app. Gradle asks for one by itself.
+const withSourceMap = withXcodeProject(config, (ios) => {
+  ios.modResults.addBuildProperty('SOURCEMAP_FILE', '"$(PROJECT_DIR)/main.jsbundle.map"', 'Release')
+  return ios
+})
+
 // expo-task-manager declares background fetch for every app, and this one has no such task.
-export default withInfoPlist(config, (ios) => {
+export default withInfoPlist(withSourceMap, (ios) => {
   ios.modResults.UIBackgroundModes = ['location']
   return ios
 })

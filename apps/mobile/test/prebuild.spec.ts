@@ -129,6 +129,12 @@ test('the build settings, icons and splash screen reach the native projects', ()
   expect(read('ios/CargoBooking/SplashScreen.storyboard')).toContain('SplashScreenLogo')
 })
 
+test('an iOS release writes a source map, which keeps debug information out of its bytecode', () => {
+  const configurations = read('ios/CargoBooking.xcodeproj/project.pbxproj').split('isa = XCBuildConfiguration;')
+  const mapped = configurations.filter((settings) => settings.includes('SOURCEMAP_FILE'))
+  expect(new Set(mapped.map((settings) => /\bname = (\w+);/.exec(settings)[1]))).toEqual(new Set(['Release']))
+})
+
 test('a cloud build without the server’s address stops at once, and says what to set', async () => {
   await expect(expo(['prebuild', '--no-install'], { EAS_BUILD_PROFILE: 'preview' })).rejects.toThrow(
     /A release build needs EXPO_PUBLIC_SERVER_URL.*It is not set/,

@@ -8,6 +8,8 @@ export interface CityTable {
   zones: string[]
   /** "lat|lng|hundreds of people|index into zones|name|other names…" */
   rows: string[]
+  /** The names that `rows` leave empty, in their order, between bars. */
+  wideNames?: string
 }
 
 export interface Zone {
@@ -22,7 +24,8 @@ export interface City extends Point {
   zone: Zone
 }
 
-export function readCities({ zones, rows }: CityTable): City[] {
+export function readCities({ zones, rows, wideNames = '' }: CityTable): City[] {
+  const leftOut = wideNames.split('|').values()
   const parsedZones = zones.map((row): Zone => {
     const [timeZone = '', country = '', ...countryNames] = row.split('|')
     return { timeZone, country, countryNames }
@@ -34,7 +37,7 @@ export function readCities({ zones, rows }: CityTable): City[] {
       lng: Number(fields[1]),
       people: Number(fields[2]) * 100,
       zone: parsedZones[Number(fields[3])] as Zone,
-      names: fields.slice(4),
+      names: fields.slice(4).map((name) => name || (leftOut.next().value ?? '')),
     }
   })
 }

@@ -1,0 +1,59 @@
+import { execFile } from 'node:child_process'
+import { readdirSync, readFileSync, statSync } from 'node:fs'
+import { createRequire } from 'node:module'
+import { join } from 'node:path'
+import { promisify } from 'node:util'
+import { scratchFolder } from './programs.mjs'
+import { EXPO_ENV, ROOT } from './steps.mjs'
+
+export const BYTECODE_BUDGET = 4_000_000
+
+/** Hermes's compiler has no build for Linux on Arm. */
+const HAS_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64')
+const APP = join(ROOT, 'apps/mobile')
+
+/**
+ * The packages that a bundle holds both as ES modules and as CommonJS. Two copies share no state and no React context.
+ * @param {string[]} sources
+ */
+function doubledPackages(sources) {
+  /** @param {RegExp} ending */
+  const packagesWith = (ending) =>
+    new Set(
+      sources.flatMap((path) => (ending.test(path) && /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(path)?.[1]) || []),
+    )
+  const asModules = packagesWith(/\.mjs$/)
+  return [...packagesWith(/\.c?js$/)].filter((name) => asModules.has(name))
+}
+
+/** Makes a release bundle for each phone. Without Hermes's compiler, `bytes` is null. */
+export async function exportForPhones() {
+  const folder = scratchFolder()
+  const expo = createRequire(join(APP, 'package.json')).resolve('expo/bin/cli')
+  const options = ['--output-dir', folder, '--source-maps', ...(HAS_COMPILER ? [] : ['--no-bytecode'])]
+  await promisify(execFile)(process.execPath, [expo, 'export', '-p', 'ios', '-p', 'android', ...options], {
+    cwd: APP,
+    env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: 'https://cargo.example.com' },
+  })
+  return ['android', 'ios'].map((platform) => {
+    const scripts = join(folder, '_expo/static/js', platform)
+    const map = join(scripts, readdirSync(scripts).find((name) => name.endsWith('.map')) ?? '')
+    return {
+      platform,
+      bytes: HAS_COMPILER ? statSync(map.replace(/\.map$/, '')).size : null,
+      doubled: doubledPackages(JSON.parse(readFileSync(map, 'utf8')).sources),
+    }
+  })
+}
+
+export async function checkPhoneBundles() {
+  for (const { platform, bytes, doubled } of await exportForPhones()) {
+    console.log(
+      `${platform}: ${bytes === null ? 'size not checked: no Hermes compiler' : `${bytes} bytes of bytecode`}`,
+    )
+    if (doubled.length > 0) throw new Error(`The ${platform} bundle holds two copies of ${doubled.join(', ')}.`)
+    if (bytes !== null && bytes > BYTECODE_BUDGET) {
+      throw new Error(`The ${platform} bytecode is over its budget of ${BYTECODE_BUDGET} bytes. See docs/speed.md.`)
+    }
+  }
+}
