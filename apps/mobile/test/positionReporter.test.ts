@@ -4,13 +4,14 @@ import { PositionReporter } from '../src/features/tracking/PositionReporter'
 
 const START = Date.UTC(2030, 0, 1)
 
-function vehicle() {
-  const state = { now: START, failure: null, batches: [] }
+function vehicle(shelved = []) {
+  const state = { now: START, failure: null, batches: [], shelved, writes: 0 }
   const reporter = new PositionReporter(
     async (batch) => {
       if (state.failure) throw state.failure
       state.batches.push(batch)
     },
+    { read: () => state.shelved, write: (pings) => Object.assign(state, { shelved: pings, writes: state.writes + 1 }) },
     () => state.now,
   )
   const reading = (speed = 10) => ({ lat: 51 + (state.now - START) / 1e7, lng: 71, time: state.now, speed })
@@ -120,4 +121,27 @@ test('nothing from before a reset is ever sent', async () => {
   await reporter.flush()
   await pass(30, { isSilent: true })
   expect(state.batches).toEqual([])
+})
+
+test('positions that were unsent when the app was killed go up after its next start, once', async () => {
+  const killed = vehicle()
+  await killed.pass(15)
+  expect(killed.state.writes).toBe(0)
+  killed.state.failure = new NetworkError()
+  await killed.pass(25)
+
+  const { state, pass, sentSeconds } = vehicle(killed.state.shelved)
+  state.now += 60 * SECOND
+  await pass(15)
+  expect(sentSeconds()).toEqual([[20, 30, 60], [70]])
+  expect(state.shelved).toEqual([])
+})
+
+test('going off duty also forgets the positions that were saved', async () => {
+  const { state, reporter, pass } = vehicle()
+  state.failure = new NetworkError()
+  await pass(15)
+  expect(state.shelved).toHaveLength(2)
+  reporter.reset()
+  expect(state.shelved).toEqual([])
 })

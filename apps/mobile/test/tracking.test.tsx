@@ -92,6 +92,7 @@ test('revoking the permission stops the reports and says so', async () => {
 
 test('positions from a stretch without signal go up in one batch when it returns', async () => {
   const provider = await startOnDuty()
+  moveApp('background')
   signal.set(false)
   for (const km of [0.1, 0.2, 0.3]) {
     pass(10 * SECOND)
@@ -162,4 +163,40 @@ test("a new language reaches the account, Android's notice and its channels", as
   await until(() => gps.task.options.foregroundService.notificationTitle === 'Геолокация жіберілуде')
   if (Platform.OS === 'android') await until(() => tray.channels.orders.name === 'Жаңа тапсырыстар')
   await act(() => chooseLanguage('en'))
+})
+
+test('an open app pings over its socket, and news of an order costs only that row of the feed', async () => {
+  const provider = await startOnDuty('loader')
+  const client = await market.client()
+  await client.order({ vehicleKind: 'loader', description: 'Clear the old yard' })
+  await see('Clear the old yard')
+  signal.requests = []
+
+  pass(10 * SECOND)
+  await gps.report(north(0.1))
+  await until(() => isSeenAt(provider, north(0.1)))
+  const order = await client.order({ vehicleKind: 'loader', description: 'Load three tonnes of sand' })
+  await see('Load three tonnes of sand')
+  await client.cancel(order)
+  await until(() => screen.queryByText('Load three tonnes of sand') === null)
+  await see('Clear the old yard')
+  expect(signal.requests.map(({ path }) => path)).toEqual(Array(2).fill(`/provider/feed?orderId=${order.id}`))
+})
+
+test('a locked phone sends its pings and nothing else, and catches up when it wakes', async () => {
+  await startOnDuty('tractor')
+  const client = await market.client()
+  await client.order({ vehicleKind: 'tractor', description: 'Clear the old yard' })
+  await see('Clear the old yard')
+  moveApp('background')
+  signal.requests = []
+
+  await client.order({ vehicleKind: 'tractor', description: 'Plough the far field' })
+  for (let ping = 1; ping <= 30; ping++) {
+    pass(10 * SECOND)
+    await gps.report(north(ping / 10))
+  }
+  expect(new Set(signal.requests.map(({ path }) => path))).toEqual(new Set(['/provider/location']))
+  moveApp('active')
+  await see('Plough the far field')
 })

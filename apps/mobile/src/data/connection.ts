@@ -3,7 +3,7 @@ import { AppState } from 'react-native'
 import { watchNetwork } from '../platform/network/network'
 import { tokens } from '../platform/tokens/tokens'
 import { api, finishSignOut, getUser, reachable, realtime, refreshConfig, refreshUser, whileSignedIn } from '../session'
-import { revalidate, revalidateChanged } from './freshness'
+import { revalidate, revalidateChanged, revalidateOrder } from './freshness'
 import { useStore } from './store'
 
 const PROBE_EVERY_MS = 5 * SECOND
@@ -11,15 +11,17 @@ const PROBE_EVERY_MS = 5 * SECOND
 export const useOnline = (): boolean => useStore(reachable)
 export const isOnline = reachable.get
 
+/** What nobody can see is not worth the data. Waking catches up. */
+export const isInFront = (): boolean => AppState.currentState !== 'background'
+
 const stopAll =
   (...stops: ((() => void) | undefined)[]) =>
   (): void => {
     for (const stop of stops) stop?.()
   }
 
-/** Timers rest while the app is in the background; waking catches up. */
 function whileInFront(everyMs: number, action: () => void): () => void {
-  const timer = setInterval(() => AppState.currentState !== 'background' && action(), everyMs)
+  const timer = setInterval(() => isInFront() && action(), everyMs)
   return () => clearInterval(timer)
 }
 
@@ -34,6 +36,7 @@ async function probe(): Promise<void> {
 }
 
 function catchUp(): void {
+  if (!isInFront()) return
   void refreshUser()
   void revalidate()
 }
@@ -45,7 +48,8 @@ function followUser(): () => void {
     realtime.onUserEvent(({ name, data }) => {
       if (name !== 'changed') return
       if (data.orderId === null) void refreshUser()
-      void revalidateChanged(data.orderId)
+      if (!data.onlyFeed) void revalidateChanged(data.orderId)
+      else if (isInFront()) void revalidateOrder(data.orderId)
     }),
     whileInFront(TIMES.pollInterval, () => !realtime.connected && reachable.get() && catchUp()),
     () => realtime.stop(),

@@ -59,6 +59,10 @@ async function refetchWhere(matches: (key: DataKey) => boolean): Promise<void> {
 export const revalidate = (...start: unknown[]): Promise<void> =>
   refetchWhere((key) => start.every((part, index) => part === key[index]))
 
+/** For news that concerns none of the user's own lists. */
+export const revalidateOrder = (orderId: string | null): Promise<void> =>
+  refetchWhere(([name, id]) => ABOUT_ONE_ORDER.includes(name) && id === orderId)
+
 /** The server said that an order changed, or with null, something else of this user's. */
 export const revalidateChanged = (orderId: string | null): Promise<void> =>
   refetchWhere(([name, id]) => !ABOUT_ONE_ORDER.includes(name) || id === orderId)

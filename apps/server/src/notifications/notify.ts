@@ -47,22 +47,19 @@ function wordsFor({ type, vehicleKind, values }: Notice, language: Language): Pi
 async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Notice): Promise<void> {
   const { type, orderId } = notice
   const ids = recipients.map(({ userId }) => userId)
-  const users = await tx.db
+  // A row for each device, or one for a person who has none.
+  const people = await tx.db
     .selectFrom('users')
-    .select(['id', 'language', 'notifications'])
-    .where('id', 'in', ids)
+    .leftJoin('sessions', (join) => join.onRef('sessions.userId', '=', 'users.id').on('pushToken', 'is not', null))
+    .select(['users.id', 'language', 'notifications', 'sessions.id as sessionId'])
+    .where('users.id', 'in', ids)
     .execute()
   const languages = new Map(
-    users.filter((user) => isWanted(type, notificationSettingsOf(user))).map((user) => [user.id, user.language]),
+    people.filter((user) => isWanted(type, notificationSettingsOf(user))).map((user) => [user.id, user.language]),
   )
   const words = new Map([...new Set(languages.values())].map((language) => [language, wordsFor(notice, language)]))
   const devices = new Map<string, string[]>()
-  const sessions = tx.db
-    .selectFrom('sessions')
-    .select(['id', 'userId'])
-    .where('userId', 'in', ids)
-    .where('pushToken', 'is not', null)
-  for (const { id, userId } of await sessions.execute()) devices.set(userId, [...(devices.get(userId) ?? []), id])
+  for (const { id, sessionId } of people) if (sessionId) devices.set(id, [...(devices.get(id) ?? []), sessionId])
 
   // New orders yield to news of running jobs, and go stale sooner.
   const [rank, lifetime] = type === 'newOrder' ? [1, NEW_ORDER_LIFETIME] : [0, DAY]
@@ -82,10 +79,14 @@ async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Not
     const language = languages.get(userId)
     const text = language && words.get(language)
     if (!text) continue
-    const notification: Notification = { ...text, data: { id: uuid(), type, orderId, userId, role } }
+    const notification: Notification = {
+      title: text.title,
+      body: text.body,
+      data: { id: uuid(), type, orderId, userId, role },
+    }
     notified.push({ userId, notification })
     for (const sessionId of devices.get(userId) ?? []) {
-      pushes.push({ ...delivery, id: uuid(), sessionId, payload: JSON.stringify(notification) })
+      pushes.push({ id: uuid(), sessionId, payload: JSON.stringify(notification), ...delivery })
     }
   }
   if (notified.length > 0) tx.publish({ type: 'notified', recipients: notified })
@@ -99,6 +100,6 @@ export async function notify(tx: Transaction, recipients: Recipient[], notice: N
 }
 
 /** Silently has open apps refresh an order, or with null, the account. */
-export function announceChange(tx: Transaction, userIds: string[], orderId: string | null): void {
-  if (userIds.length > 0) tx.publish({ type: 'changed', userIds: [...new Set(userIds)], orderId })
+export function announceChange(tx: Transaction, userIds: string[], orderId: string | null, onlyFeed?: true): void {
+  if (userIds.length > 0) tx.publish({ type: 'changed', userIds: [...new Set(userIds)], orderId, onlyFeed })
 }

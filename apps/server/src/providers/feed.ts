@@ -1,47 +1,57 @@
-import { clashes, distanceKm, type FeedOrder, matches, type Page, type PageQuery, type Supply } from '@cargo/domain'
+import { clashes, distanceKm, type FeedOrder, type FeedQuery, matches, type Page, type Supply } from '@cargo/domain'
 import type { Caller, Context } from '../context'
-import type { Database } from '../infra/database/tables'
+import type { Database, OrderRow } from '../infra/database/tables'
 import { withinBox } from '../infra/database/withinBox'
-import { idCursor, toPage } from '../infra/paging'
+import { idCursor, inPages, toPage } from '../infra/paging'
 import { offersWithProviders, offerView } from '../offers/offerRecord'
-import { demandOf, heldJobs, loadOrders, type OrderRecord, pickupOf, timingOfRow } from '../orders/orderRecord'
+import { DEMAND_COLUMNS, demandOf, heldJobs, loadOrders, pickupOf, timingOfRow } from '../orders/orderRecord'
 import { orderView } from '../orders/orderView'
 import { blockedWith } from '../safety/blockedPairs'
 import { loadProfile, supplyOf, working } from './profileRecord'
 
-/** The database narrows orders to a box around the region; `matches` decides. */
+type Candidate = Pick<OrderRow, 'id' | 'expiresAt' | (typeof DEMAND_COLUMNS)[number]>
+
+const CANDIDATES_PER_QUERY = 250
+
+/** Up to `limit + 1` orders. The database narrows them to a box around the region; `matches` decides. */
 async function findMatches(
   db: Database,
   supply: Supply,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, orderId }: FeedQuery,
   now: number,
-): Promise<OrderRecord[]> {
-  const batchSize = 2 * (limit + 1)
+): Promise<Candidate[]> {
   const blocked = await blockedWith(db, supply.userId)
-  const matching: OrderRecord[] = []
-  for (let before = cursor; ; ) {
-    const batch = await loadOrders(db, (all) => {
-      let open = all
-        .where('orders.status', '=', 'open')
-        .where('orders.vehicleKind', '=', supply.vehicleKind)
-        .where('orders.expiresAt', '>', now)
-        .where(withinBox('pickup', supply.regionCenter, supply.regionRadiusKm))
-      if (before) open = open.where('orders.id', '<', before)
-      return open.orderBy('orders.id', 'desc').limit(batchSize)
-    })
-    matching.push(...batch.filter((order) => !blocked.has(order.clientId) && matches(demandOf(order), supply)))
-    if (matching.length > limit || batch.length < batchSize) return matching
-    before = batch.at(-1)?.id
+  let open = db
+    .selectFrom('orders')
+    .select(['id', 'expiresAt', ...DEMAND_COLUMNS])
+    .where('status', '=', 'open')
+    .where('vehicleKind', '=', supply.vehicleKind)
+    .where(withinBox('pickup', supply.regionCenter, supply.regionRadiusKm))
+    .orderBy('id', 'desc')
+  if (orderId) open = open.where('id', '=', orderId)
+  const batches = inPages<Candidate>(CANDIDATES_PER_QUERY, (after, size) => {
+    const before = after?.id ?? cursor
+    return (before ? open.where('id', '<', before) : open).limit(size).execute()
+  })
+  const matching: Candidate[] = []
+  for await (const batch of batches) {
+    // Expiry is checked here: in the query, it would draw PostgreSQL to the index of all open orders.
+    const offered = batch.filter((order) => order.expiresAt > now && !blocked.has(order.clientId))
+    matching.push(...offered.filter((order) => matches(demandOf(order), supply)))
+    if (matching.length > limit) break
   }
+  return matching
 }
 
 export async function getFeed(
   { db, clock, presence }: Context,
   caller: Caller,
-  query: PageQuery,
+  query: FeedQuery,
 ): Promise<Page<FeedOrder>> {
   const supply = supplyOf(working(await loadProfile(db, caller.id)))
-  const orders = await findMatches(db, supply, query, clock.now())
+  const found = toPage(await findMatches(db, supply, query, clock.now()), query.limit, idCursor, (order) => order)
+  if (found.items.length === 0) return { items: [] }
+  const orders = await loadOrders(db, found.items)
   const pending = await offersWithProviders(db)
     .where('offers.providerId', '=', caller.id)
     .where('offers.status', '=', 'pending')
@@ -49,10 +59,14 @@ export async function getFeed(
   const myOffers = new Map(pending.map((offer) => [offer.orderId, offerView(offer)]))
   const jobs = (await heldJobs(db, [caller.id])).map(timingOfRow)
   const position = (await presence.fixOf(caller.id)) ?? supply.regionCenter
-  return toPage(orders, query.limit, idCursor, (order) => ({
-    ...orderView(order, 'bidder', clock.now()),
-    distanceKm: Math.round(distanceKm(position, pickupOf(order)) * 10) / 10,
-    clashes: clashes(timingOfRow(order), jobs, clock.now()),
-    myOffer: myOffers.get(order.id) ?? null,
-  }))
+  // One that was taken since it was found is no longer for a bidder to see.
+  const items = orders
+    .filter(({ status }) => status === 'open')
+    .map((order) => ({
+      distanceKm: Math.round(distanceKm(position, pickupOf(order)) * 10) / 10,
+      clashes: clashes(timingOfRow(order), jobs, clock.now()),
+      myOffer: myOffers.get(order.id) ?? null,
+      ...orderView(order, 'bidder', clock.now()),
+    }))
+  return { ...found, items }
 }

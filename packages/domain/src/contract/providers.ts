@@ -14,6 +14,11 @@ import {
 import { VEHICLE_KINDS } from '../providers/vehicleKind'
 import { done, type Endpoints, idParams, pageOf, pageQuery } from './endpoint'
 
+const feedQuery = pageQuery.extend({
+  orderId: z.uuid().optional().describe('Lists only this order, if it is in the feed.'),
+})
+export type FeedQuery = z.output<typeof feedQuery>
+
 export const providerEndpoints = {
   getProfile: {
     method: 'GET',
@@ -66,7 +71,7 @@ export const providerEndpoints = {
     method: 'GET',
     path: '/provider/feed',
     summary: 'List the open orders that match you, newest first',
-    query: pageQuery,
+    query: feedQuery,
     reply: pageOf(feedOrderSchema),
   },
   getEarnings: {

@@ -9,9 +9,16 @@ const WALKING_PACE = 1.5
 const willNeverBeAccepted = (error: unknown): boolean =>
   error instanceof ApiError && error.status < 500 && error.status !== 429
 
+/** Where unsent pings outlast a killed app. */
+export interface PingShelf {
+  read(): Ping[]
+  write(pings: Ping[]): void
+}
+
 /** Turns readings at any rate into one ping an interval, and holds pings until the server has them. */
 export class PositionReporter {
-  private waiting: Ping[] = []
+  private waiting: Ping[]
+  private isShelved: boolean
   private latest: Reading | null = null
   private isLatestSampled = false
   private sampledAt = Number.NEGATIVE_INFINITY
@@ -19,8 +26,12 @@ export class PositionReporter {
 
   constructor(
     private readonly send: (batch: PingBatch) => Promise<unknown>,
+    private readonly shelf: PingShelf,
     private readonly now = (): number => Date.now(),
-  ) {}
+  ) {
+    this.waiting = shelf.read()
+    this.isShelved = this.waiting.length > 0
+  }
 
   /** Takes readings, oldest first. */
   async record(readings: Reading[]): Promise<void> {
@@ -49,20 +60,29 @@ export class PositionReporter {
 
   /** Sends all that waits in one batch. */
   async flush(): Promise<void> {
-    if (this.isSending || this.waiting.length === 0) return
+    if (this.isSending) return this.shelve()
+    if (this.waiting.length === 0) return
     const pings = this.waiting
     this.isSending = true
     const isSettled = await this.send({ pings, sentAt: toIso(this.now()) }).then(() => true, willNeverBeAccepted)
     this.isSending = false
     const sent = new Set(isSettled ? pings : [])
     this.waiting = this.waiting.filter((ping) => !sent.has(ping))
+    this.shelve()
   }
 
   /** Forgets every position, so that none goes up later or under another account. */
   reset(): void {
     this.waiting = []
+    this.shelve()
     this.latest = null
     this.sampledAt = Number.NEGATIVE_INFINITY
+  }
+
+  /** With good signal nothing waits, and the disk is left alone. */
+  private shelve(): void {
+    if (this.isShelved || this.waiting.length > 0) this.shelf.write(this.waiting)
+    this.isShelved = this.waiting.length > 0
   }
 
   private sample({ lat, lng }: Reading, at: number): boolean {

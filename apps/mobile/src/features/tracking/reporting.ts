@@ -1,16 +1,20 @@
 import { hasCode } from '@cargo/client'
-import { MINUTE, type PingBatch, SECOND } from '@cargo/domain'
+import { MINUTE, type Ping, type PingBatch, SECOND } from '@cargo/domain'
+import { drafts, isInFront } from '../../data'
 import { i18n } from '../../i18n'
 import type { LocationSource, Reading } from '../../platform/location/types'
-import { api } from '../../session'
+import { api, realtime } from '../../session'
 import { fetchDuty } from './duty'
 import { locationSource } from './locationAccess'
 import { PositionReporter } from './PositionReporter'
 
-/** With no screen mounted nothing else hears that the job ended, or that another device went offline. */
 const DUTY_CHECK_MS = 2 * MINUTE
+const UNSENT = 'unsentPings'
 
-const reporter = new PositionReporter(send)
+const reporter = new PositionReporter(send, {
+  read: () => drafts.read<Ping[]>(UNSENT) ?? [],
+  write: (pings) => drafts.write(UNSENT, pings),
+})
 let heartbeat: ReturnType<typeof setInterval> | undefined
 /** False at first, because a start with no screen comes from a task that is already running. */
 let isStopped = false
@@ -19,11 +23,20 @@ let lastSwitch: Promise<void> = Promise.resolve()
 
 async function send(body: PingBatch): Promise<void> {
   try {
-    await api.sendLocation({ body })
+    // The wait for a socket's receipt needs timers, which may not run behind another app.
+    const { onDuty } = await (isInFront() ? realtime.sendLocation(body) : api.sendLocation({ body }))
+    if (!onDuty) await stopIfOffDuty()
   } catch (error) {
     if (hasCode(error, 'not_signed_in')) await stopReporting()
     throw error
   }
+}
+
+/**
+ * With no screen mounted nothing else hears that the job ended, or that another device went offline. One refused ping
+ * is not proof: it may have overtaken the news that the provider went online.
+ */
+async function stopIfOffDuty(): Promise<void> {
   if (Math.abs(Date.now() - dutyCheckedAt) < DUTY_CHECK_MS) return
   const askedAt = Date.now()
   dutyCheckedAt = askedAt

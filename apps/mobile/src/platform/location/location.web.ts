@@ -1,12 +1,11 @@
 import { MINUTE, SECOND } from '@cargo/domain'
-import type { LocationAccess, LocationSource, Reading, ReportHandler } from './types'
+import { reportsFrom } from './reportsFrom'
+import type { LocationAccess, LocationSource, Reading } from './types'
 
 const PRECISE = { enableHighAccuracy: true, maximumAge: 5 * SECOND }
 
 /** Safari and Firefox keep saying "prompt" after an answer that holds for this visit only. */
 let answer: LocationAccess = 'notAsked'
-let report: ReportHandler | undefined
-let stopReports: (() => void) | undefined
 
 const toReading = ({ coords, timestamp }: GeolocationPosition): Reading => ({
   lat: coords.latitude,
@@ -65,17 +64,5 @@ export const deviceLocation: LocationSource = {
   openSettings: null,
   locate,
   watch,
-
-  onReport(handler) {
-    report = handler
-  },
-
-  async startReporting() {
-    stopReports ??= watch((reading) => void report?.([reading]))
-  },
-
-  async stopReporting() {
-    stopReports?.()
-    stopReports = undefined
-  },
+  ...reportsFrom(watch),
 }
