@@ -18,9 +18,7 @@ function Vehicles({ header, nearby, center, currency, onOrder }: HomeParts & { h
       contentContainerStyle={columnStyle}
       ListHeaderComponent={header}
       renderItem={({ item }) =>
-        center && (
-          <VehicleRow marker={item} center={center} currency={currency} onPress={() => onOrder(item.vehicleKind)} />
-        )
+        center && <VehicleRow marker={item} center={center} currency={currency} onOrder={onOrder} />
       }
     />
   )

@@ -1,5 +1,5 @@
 import { distanceKm, type Marker, type Point } from '@cargo/domain'
-import { memo, type ReactElement, useSyncExternalStore } from 'react'
+import { memo, type ReactElement, useCallback, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from '../../data'
 import { useFormat } from '../../i18n'
@@ -35,12 +35,16 @@ interface NearbyMarkersProps {
 
 export function NearbyMarkers({ nearby, selectedId, onSelect }: NearbyMarkersProps): ReactElement {
   const { t } = useTranslation()
+  const renderItem = useCallback(
+    (marker: Marker) => <FreeVehicle marker={marker} selected={marker.id === selectedId} onSelect={onSelect} />,
+    [selectedId, onSelect],
+  )
   return (
     <Clusters
       items={useStore(nearby) ?? []}
       selectedId={selectedId}
       label={(count) => t('home.marker.crowd', { count })}
-      renderItem={(marker) => <FreeVehicle marker={marker} selected={marker.id === selectedId} onSelect={onSelect} />}
+      renderItem={renderItem}
     />
   )
 }

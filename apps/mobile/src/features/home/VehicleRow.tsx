@@ -1,5 +1,5 @@
-import { distanceKm, type Marker, type Point } from '@cargo/domain'
-import type { ReactElement } from 'react'
+import { distanceKm, type Marker, type Point, type VehicleKind } from '@cargo/domain'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { Rating, Row, Stack, Text, VehiclePlate } from '../../ui'
@@ -8,10 +8,11 @@ interface VehicleRowProps {
   marker: Marker
   center: Point
   currency: string | undefined
-  onPress?(): void
+  onOrder?(kind: VehicleKind): void
 }
 
-export function VehicleRow({ marker, center, currency, onPress }: VehicleRowProps): ReactElement {
+export const VehicleRow = memo(function VehicleRow(props: VehicleRowProps): ReactElement {
+  const { marker, center, currency, onOrder } = props
   const { t } = useTranslation()
   const format = useFormat()
   return (
@@ -29,9 +30,9 @@ export function VehicleRow({ marker, center, currency, onPress }: VehicleRowProp
           </Text>
         </Stack>
       }
-      onPress={onPress}
+      onPress={onOrder && (() => onOrder(marker.vehicleKind))}
     >
       <Rating average={marker.ratingAvg} count={marker.ratingCount} />
     </Row>
   )
-}
+})
