@@ -1,54 +1,96 @@
-import { type KindFilter, type Marker, type Point, VEHICLE_KINDS } from '@cargo/domain'
-import { Pin } from './pin'
-import { Strips } from './strips'
+import { type KindFilter, type Marker, type Point, toSteps, VEHICLE_KINDS } from '@cargo/domain'
+import { MarkerTexts } from './map/markerTexts'
+import { EAST, FIELDS, KEY, NORTH, REVISION, SLOT } from './map/record'
+import type { Shortlist } from './map/shortlist'
+import { StripIndex } from './map/stripIndex'
 
 const FILTERS = ['all', ...VEHICLE_KINDS] as const
+
+const record = new Int32Array(FIELDS)
+
+const isSameListing = (a: Marker, b: Marker): boolean =>
+  a.vehicleKind === b.vehicleKind &&
+  a.ratingAvg === b.ratingAvg &&
+  a.ratingCount === b.ratingCount &&
+  a.shiftRate === b.shiftRate
 
 /** The free providers as clients may know them. Each kind has its own index, so a rare one is found as fast. */
 export class MarkerMap {
   /** Changes whenever any marker does. */
   version = 0
-  private readonly pins = new Map<string, Pin>()
-  private readonly indexes = Object.fromEntries(FILTERS.map((filter) => [filter, new Strips()])) as Record<
+  /** By slot. */
+  readonly markers: (Marker | null)[] = []
+  private readonly revisions: number[] = []
+  private readonly slots = new Map<string, number>()
+  private readonly freeSlots: number[] = []
+  private readonly texts = new MarkerTexts()
+  private readonly indexes = Object.fromEntries(FILTERS.map((filter) => [filter, new StripIndex()])) as Record<
     KindFilter,
-    Strips
+    StripIndex
   >
 
   has(id: string): boolean {
-    return this.pins.has(id)
+    return this.slots.has(id)
   }
 
   /** Shows a marker, or changes the one with its id. Its position is already blurred. */
   put(marker: Marker): void {
-    let pin = this.pins.get(marker.id)
-    if (pin) {
-      if (pin.marker.lat === marker.lat && pin.marker.lng === marker.lng && pin.isListedAs(marker)) return
-      this.unlist(pin)
-      pin.become(marker)
-    } else {
-      pin = new Pin(marker)
-      this.pins.set(marker.id, pin)
+    const slot = this.slots.get(marker.id)
+    const before = slot === undefined ? null : this.markers[slot]
+    if (slot === undefined || !before || !isSameListing(before, marker)) {
+      this.hide(marker.id)
+      this.show(marker)
+    } else if (before.lat !== marker.lat || before.lng !== marker.lng) {
+      this.store(slot, marker)
+      this.indexes.all.replace(record, toSteps(before.lat), toSteps(before.lng))
+      this.indexes[marker.vehicleKind].replace(record, toSteps(before.lat), toSteps(before.lng))
     }
-    this.indexes.all.add(pin)
-    this.indexes[marker.vehicleKind].add(pin)
-    this.version++
   }
 
   hide(id: string): void {
-    const pin = this.pins.get(id)
-    if (!pin) return
-    this.unlist(pin)
-    this.pins.delete(id)
+    const slot = this.slots.get(id)
+    if (slot === undefined) return
+    const { vehicleKind, lat, lng } = this.markers[slot] as Marker
+    this.indexes.all.remove(slot, toSteps(lat), toSteps(lng))
+    this.indexes[vehicleKind].remove(slot, toSteps(lat), toSteps(lng))
+    this.markers[slot] = null
+    this.slots.delete(id)
+    this.freeSlots.push(slot)
     this.version++
   }
 
-  /** The nearest 200 within 15 km, nearest first. A good guess at how far they reach makes it quicker. */
-  nearest(center: Point, filter: KindFilter, guessKm?: number): Pin[] {
-    return this.indexes[filter].nearest(center, guessKm)
+  /** The nearest 200 within 15 km, in no order, until the next search. An earlier one's reach makes it quicker. */
+  nearest(center: Point, filter: KindFilter, firstReach?: number): Shortlist {
+    const found = this.indexes[filter].around(center, firstReach)
+    found.cut(false)
+    return found
   }
 
-  private unlist(pin: Pin): void {
-    this.indexes.all.remove(pin)
-    this.indexes[pin.marker.vehicleKind].remove(pin)
+  /** Writes the same markers as the JSON of a list, nearest first. Gives its length. */
+  writeNearest(center: Point, filter: KindFilter, page: Buffer): number {
+    const found = this.indexes[filter].around(center)
+    found.cut(true)
+    return this.texts.writePage(found, this.markers, page)
+  }
+
+  private show(marker: Marker): void {
+    const slot = this.freeSlots.pop() ?? this.markers.length
+    this.slots.set(marker.id, slot)
+    this.revisions[slot] = (this.revisions[slot] ?? 0) + 1
+    this.store(slot, marker)
+    this.indexes.all.add(record)
+    this.indexes[marker.vehicleKind].add(record)
+  }
+
+  /** Also fills `record`. */
+  private store(slot: number, marker: Marker): void {
+    this.markers[slot] = marker
+    this.texts.forget(slot)
+    this.version++
+    record[EAST] = toSteps(marker.lng)
+    record[NORTH] = toSteps(marker.lat)
+    record[SLOT] = slot
+    record[KEY] = Number(marker.id)
+    record[REVISION] = this.revisions[slot] as number
   }
 }

@@ -2,6 +2,9 @@ import { contract, type PingBatch, type ReplyOf } from '@cargo/domain'
 import type { Caller, Context } from '../context'
 import type { Router } from '../http/router'
 import { approved, loadProfile } from '../providers/profileRecord'
+import { MOST_PAGE_BYTES } from './map/markerTexts'
+
+const MOST_SPARE_PAGES = 64
 
 type Receipt = ReplyOf<typeof contract.sendLocation>
 
@@ -13,10 +16,15 @@ async function reportPosition({ presence, db }: Context, caller: Caller, batch: 
 }
 
 export function presenceRoutes(route: Router, context: Context): void {
+  // New memory for each reply would keep the garbage collector busier than the search keeps us.
+  const sparePages: Buffer[] = []
   route(contract.sendLocation, ({ caller, body }) => reportPosition(context, caller, body))
   route(contract.getNearby, async ({ query }, reply) => {
     await context.presence.cover(query)
-    const items = context.presence.markers.nearest(query, query.kind).map((pin) => pin.json)
-    return reply.type('application/json; charset=utf-8').send(`{"items":[${items.join(',')}]}`)
+    const page = sparePages.pop() ?? Buffer.allocUnsafeSlow(MOST_PAGE_BYTES)
+    // By then the system has the bytes.
+    reply.raw.once('finish', () => sparePages.length < MOST_SPARE_PAGES && sparePages.push(page))
+    const length = context.presence.markers.writeNearest(query, query.kind, page)
+    return reply.type('application/json; charset=utf-8').send(page.subarray(0, length))
   })
 }

@@ -1,9 +1,13 @@
+import type { Writable } from 'node:stream'
 import type { ServerFrame } from '@cargo/domain'
 import type { WebSocket } from 'ws'
 import type { Caller } from '../context'
 
 /** A reader this far behind is dropped. It reconnects and catches up. */
 const MOST_BUFFERED_BYTES = 1024 * 1024
+// RFC 6455, 5.2.
+const WHOLE_BINARY_FRAME = 0x82
+const LONG_FRAME = 126
 
 /** One signed-in socket. */
 export class Peer {
@@ -12,6 +16,8 @@ export class Peer {
 
   constructor(
     readonly socket: WebSocket,
+    /** The connection under the socket. */
+    private readonly stream: Writable,
     readonly caller: Caller,
   ) {}
 
@@ -19,22 +25,37 @@ export class Peer {
     return this.socket.readyState === this.socket.OPEN
   }
 
-  /** The system's own buffer is full, so anything more would wait in ours. */
+  /** The system's own buffer is full, and ours has begun to fill. */
   get isBehind(): boolean {
-    return this.socket.bufferedAmount > 0
+    return this.stream.writableNeedDrain
   }
 
   send(frame: ServerFrame): void {
-    this.write(JSON.stringify(frame))
+    if (!this.mayWrite()) return
+    // What one event sends, such as an alert and a refresh, leaves in one packet.
+    this.stream.cork()
+    process.nextTick(() => this.stream.uncork())
+    this.socket.send(JSON.stringify(frame))
   }
 
-  /** Sends a copy. */
-  sendBytes(bytes: Uint8Array): void {
-    this.write(Buffer.from(bytes))
+  /**
+   * Sends a copy of up to 64 KB, and gives its size on the wire.
+   * Framed here, it is one plain write, where `ws` would gather two.
+   */
+  sendBytes(bytes: Uint8Array): number {
+    const { length } = bytes
+    const headerLength = length < LONG_FRAME ? 2 : 4
+    const frame = Buffer.allocUnsafe(headerLength + length)
+    frame[0] = WHOLE_BINARY_FRAME
+    frame[1] = Math.min(length, LONG_FRAME)
+    if (length >= LONG_FRAME) frame.writeUInt16BE(length, 2)
+    frame.set(bytes, headerLength)
+    if (this.mayWrite()) this.stream.write(frame)
+    return frame.length
   }
 
-  private write(data: string | Buffer): void {
-    if (this.socket.bufferedAmount > MOST_BUFFERED_BYTES) this.socket.terminate()
-    else if (this.isOpen) this.socket.send(data)
+  private mayWrite(): boolean {
+    if (this.stream.writableLength > MOST_BUFFERED_BYTES) this.socket.terminate()
+    return this.isOpen
   }
 }

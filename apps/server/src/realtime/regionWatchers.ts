@@ -9,9 +9,7 @@ export const MAP_TURN_MS = 100
 /** Each watcher's turn comes every 1.5 s, which leaves the network half a second to show a move within two. */
 const GROUPS = 15
 export const MAP_PERIOD_MS = GROUPS * MAP_TURN_MS
-export const MAP_BYTES_PER_SECOND = 5000
-/** The most that the socket protocol adds to a frame of this size. */
-const FRAMING_BYTES = 4
+const MAP_BYTES_PER_SECOND = 5000
 
 interface Watch {
   peer: Peer
@@ -89,7 +87,6 @@ export class RegionWatchers {
   private send({ peer, view }: Watch, now: number): void {
     const frame = view.nextFrame()
     if (!frame) return
-    peer.sendBytes(frame)
-    peer.mapQuietUntil = now + ((frame.length + FRAMING_BYTES) * SECOND) / MAP_BYTES_PER_SECOND
+    peer.mapQuietUntil = now + (peer.sendBytes(frame) * SECOND) / MAP_BYTES_PER_SECOND
   }
 }

@@ -74,9 +74,9 @@ test('a server hears of positions only where its users look', async () => {
   await near.ping(NEXT_STREET)
   await until(() => socket.markerFrames.length > 1)
   const { markers } = other.context.presence
-  expect(markers.nearest(TOWN, 'all')).toHaveLength(1)
-  expect(markers.nearest(faraway, 'all')).toEqual([])
-  expect(market.server.context.presence.markers.nearest(TOWN, 'all')).toEqual([])
+  expect(markers.nearest(TOWN, 'all').size).toBe(1)
+  expect(markers.nearest(faraway, 'all').size).toBe(0)
+  expect(market.server.context.presence.markers.nearest(TOWN, 'all').size).toBe(0)
   expect(await heard()).toContain(`${prefix}area:${areaOf(TOWN)}`)
   expect(await heard()).not.toContain(`${prefix}area:${areaOf(faraway)}`)
   expect(await client.nearby(faraway)).toHaveLength(1)

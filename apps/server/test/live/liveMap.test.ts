@@ -1,6 +1,7 @@
 import { applyMarkerFrame, blur, decodeMarkerFrame, distanceKm, SECOND, VEHICLE_KINDS } from '@cargo/domain'
 import fc from 'fast-check'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import { MOST_PAGE_BYTES } from '../../src/presence/map/markerTexts'
 import { MarkerMap } from '../../src/presence/markerMap'
 import { Peer } from '../../src/realtime/peer'
 import { MAP_TURN_MS, RegionWatchers } from '../../src/realtime/regionWatchers'
@@ -21,17 +22,18 @@ function setUp() {
   const regions = new RegionWatchers({ presence: { markers, cover }, log: { error() {} } })
   function watcher(center = TOWN, filter = 'all') {
     const [held, frames] = [new Map(), []]
-    const socket = {
-      bufferedAmount: 0,
-      terminate: vi.fn(),
-      send(bytes) {
+    const socket = { terminate: vi.fn(), send() {} }
+    const stream = {
+      write(bytes) {
         frames.push({ at: performance.now(), size: bytes.length })
-        applyMarkerFrame(held, decodeMarkerFrame(Uint8Array.from(bytes).buffer))
+        applyMarkerFrame(held, decodeMarkerFrame(Uint8Array.from(bytes.subarray(bytes[1] < 126 ? 2 : 4)).buffer))
       },
+      cork() {},
+      uncork() {},
     }
-    const peer = new Peer(socket, { id: 'someone' })
+    const peer = new Peer(socket, stream, { id: 'someone' })
     regions.watch(peer, 'region', filter, center)
-    return { peer, socket, frames, center, filter, held: () => [...held.values()].sort(byId) }
+    return { peer, socket, stream, frames, center, filter, held: () => [...held.values()].sort(byId) }
   }
   function pass(ms, eachTurn = () => {}) {
     for (let passed = 0; passed < ms; passed += MAP_TURN_MS) {
@@ -41,7 +43,8 @@ function setUp() {
     }
   }
   const put = (id, point, listing) => markers.put({ id: String(id), ...LISTING, ...listing, ...blur(point) })
-  const polled = ({ center, filter }) => markers.nearest(center, filter).map(({ marker }) => marker)
+  const page = Buffer.alloc(MOST_PAGE_BYTES)
+  const polled = ({ center, filter }) => JSON.parse(page.subarray(0, markers.writeNearest(center, filter, page))).items
   return { markers, cover, regions, watcher, pass, put, polled }
 }
 
@@ -83,7 +86,7 @@ test.for([
     }
     pass(2 * SECOND)
     for (const one of watchers) {
-      const found = polled(one).map((marker) => ({ ...marker, lat: marker.lat + 0, lng: marker.lng + 0 }))
+      const found = polled(one)
       expect(one.held()).toEqual([...found].sort(byId))
       const kms = [...truth.values()]
         .filter(({ vehicleKind }) => one.filter === 'all' || vehicleKind === one.filter)
@@ -118,6 +121,16 @@ test('a watcher gets at most 5 KB/s, though every marker is replaced and they su
   }
 })
 
+test('a full page of markers with the longest numbers is whole', () => {
+  const { put, polled } = setUp()
+  const center = { lat: -89.999, lng: -179.999 }
+  const [vehicleKind] = [...VEHICLE_KINDS].sort((a, b) => b.length - a.length)
+  const listing = { vehicleKind, ratingAvg: 4.333333333333333, ratingCount: 2 ** 32 - 1, shiftRate: 10_000_000 }
+  const ids = Array.from({ length: 200 }, (_, index) => String(2 ** 32 - 200 + index))
+  for (const id of ids) put(id, center, listing)
+  expect(polled({ center, filter: 'all' })).toEqual(ids.map((id) => ({ id, ...center, ...listing })))
+})
+
 test('a move costs 7 bytes, and what happens far away costs nothing', () => {
   const { watcher, pass, put } = setUp()
   for (let id = 0; id < 200; id++) put(id, north(1))
@@ -127,7 +140,7 @@ test('a move costs 7 bytes, and what happens far away costs nothing', () => {
   put(200, north(2))
   put(0, north(0.8))
   pass(3 * SECOND)
-  expect(frames.map(({ size }) => size)).toEqual([1 + 200 * 23, 1 + 7])
+  expect(frames.map(({ size }) => size)).toEqual([5 + 200 * 23, 3 + 7])
 })
 
 test('a reader who falls behind is sent no map until they catch up, and then lacks nothing', () => {
@@ -135,18 +148,18 @@ test('a reader who falls behind is sent no map until they catch up, and then lac
   put(1, TOWN)
   put(2, TOWN)
   const slow = watcher()
-  slow.socket.bufferedAmount = 1
+  slow.stream.writableNeedDrain = true
   pass(10 * SECOND, () => put(1, north(performance.now() / SECOND)))
   markers.hide('2')
   expect(slow.frames).toHaveLength(1)
-  slow.socket.bufferedAmount = 0
+  slow.stream.writableNeedDrain = false
   pass(MAP_TURN_MS)
   expect([slow.frames.length, slow.held()]).toEqual([2, polled(slow)])
 })
 
 test('a reader a megabyte behind is dropped', () => {
-  const { peer, socket } = setUp().watcher()
-  socket.bufferedAmount = 1024 * 1024 + 1
+  const { peer, socket, stream } = setUp().watcher()
+  stream.writableLength = 1024 * 1024 + 1
   peer.send({ type: 'heartbeat' })
   expect(socket.terminate).toHaveBeenCalled()
 })
