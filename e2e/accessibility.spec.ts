@@ -325,6 +325,36 @@ async function bargaining(market, { t, like, inspect, visit, phoneFor }) {
   })
 }
 
+/** On a phone, or with a `viewport`, at a desk. */
+const oversight =
+  (viewport) =>
+  async (market, { t, inspect, visit, phoneFor }) => {
+    const { client, provider, order } = await market.job({ provider: await market.provider({ name: LONG_NAME }) })
+    await provider.advance(order, 'enRoute', 'loading')
+    await client.api.askForHelp({ params: order, body: { reason: 'The gate is locked' } })
+    await client.api.createReport({ body: { subject: 'user', subjectId: provider.id, reason: 'Rude' } })
+    await client.cancel(await client.order())
+    await market.job()
+    await market.pass(HOUR)
+    const phone = await phoneFor(await market.moderator(), viewport && { viewport })
+    await visit(phone, {
+      'urgent-jobs': ['jobs', phone.text(t('moderation.jobs.overdue'))],
+      'order-page': [`jobs/${order.id}`, phone.text(t('moderation.order.history'))],
+      person: [`people/${provider.id}`, phone.text(t('moderation.person.as.provider'))],
+    })
+    await phone.button(t('moderation.verdict.suspend.action')).click()
+    await inspect(phone, 'suspension', phone.radio(t('moderation.grounds.fraud')))
+    await visit(phone, { search: ['search', phone.field(t('moderation.search.field'))] })
+    await phone.field(t('moderation.search.field')).fill('northern')
+    await inspect(phone, 'found', phone.text(LONG_NAME))
+    await visit(phone, {
+      log: ['log', phone.text(t('moderation.log.actions.viewedPerson'))],
+      figures: ['figures', phone.button(/Springfield/)],
+    })
+    await phone.button(t('moderation.figures.asTable')).click()
+    await inspect(phone, 'figures-table', phone.page.getByRole('table'))
+  }
+
 const TOURS = {
   bargaining,
   'a full order': fullOrder,
@@ -332,6 +362,7 @@ const TOURS = {
   'a first day': firstDay,
   'keeping terms': keepingTerms,
   moderation,
+  oversight: oversight(),
   ordering,
   working,
   safety,
@@ -346,3 +377,6 @@ for (const [reader, settings] of Object.entries(READERS)) {
       walk(market, tourOf(phoneOf, settings)))
   }
 }
+
+test('every screen of oversight at a desk is accessible and fits', ({ market, phoneOf }) =>
+  oversight({ width: 1280, height: 800 })(market, tourOf(phoneOf, READERS.Russian)))

@@ -20,9 +20,11 @@ test('a call for help goes to the top, and a moderator completes the job for bot
 
   await rows.first().click()
   await expect(moderator.text('The client locked the gate')).toBeVisible()
-  await expect(moderator.button('Call')).toHaveCount(2)
+  await expect(moderator.button(/^Call: /)).toHaveCount(2)
   await moderator.button('Complete job').click()
   await moderator.button('Yes, complete it').click()
+  await expect(moderator.button('Complete job')).toHaveCount(0)
+  await moderator.button('Back').click()
   await expect(rows).toHaveText([/₸11,000/])
   await expect(driver.text('Collect from the client')).toBeVisible()
   expect((await client.read(order)).status).toBe('completed')
@@ -37,6 +39,8 @@ test('a moderator cancels a stuck job, and the client reads why', async ({ marke
   await moderator.button('Cancel job').click()
   await moderator.field(/^Reason/).fill('The crane broke down on site')
   await moderator.button('Yes, cancel it').click()
+  await expect(moderator.text('Cancelled by a moderator')).toBeVisible()
+  await moderator.button('Back').click()
 
   await expect(moderator.text('No unfinished jobs')).toBeVisible()
   await expect(phone.text('The crane broke down on site')).toBeVisible()

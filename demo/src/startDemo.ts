@@ -106,6 +106,8 @@ export async function startDemo({ environment, webDir, osm, onText, onFault, pac
     lives = (await populate(world, readyMade)).map((actor) => actor.live(ending.signal, onFault))
     // Only a warm-up: the server indexes the world's towns at its first search, which should not be a visitor's.
     lives.push(world.backOffice.api.suggestPlaces({ query: { text: world.town.name } }).catch(() => {}))
+    // Counts the past into the moderator's charts.
+    lives.push(server.sweep())
     open(readyMade)
     return { url, townName: osm ? world.town.name : 'Springfield, a fictional town', dataDir: folder.path, stop }
   } catch (error) {

@@ -90,6 +90,19 @@ describe('the demo', { timeout: 180_000 }, () => {
     expect((await provider.listOrders({ query: { state: 'active' } })).items).toMatchObject([{ isBooking: true }])
   })
 
+  test('the moderator finds a month of figures, unfilled demand, a call for help, an overdue job and a report', async () => {
+    const moderator = await signIn('moderator')
+    const { steps } = await until(async () => {
+      const figures = await moderator.getMarketFigures()
+      return figures.total.unfilled > 0 && figures
+    })
+    expect(steps.filter(({ posted, texts }) => posted > 0 && texts > 0).length).toBeGreaterThan(27)
+    expect((await moderator.listUnmetDemand()).items.length).toBeGreaterThan(2)
+    const [calling, overdue] = (await moderator.listJobs()).items
+    expect([calling.provider.name, overdue.provider.name]).toEqual(['Demo Stuck Driver', 'Demo Overdue Driver'])
+    expect(await moderator.getQueueCounts()).toMatchObject({ urgentJobs: 2, reports: 1 })
+  })
+
   test('the ready-made booking can be changed within reason, and the past hire disputed', async () => {
     const client = await signIn('client')
     const [booking, hire] = (await client.listOrders()).items

@@ -1,17 +1,9 @@
-import {
-  DAY,
-  HOUR,
-  jobSteps,
-  MINUTE,
-  type Order,
-  type OrderFormInput,
-  type ReviewForm,
-  toIso,
-  type VehicleKind,
-} from '@cargo/domain'
+import { DAY, HOUR, MINUTE, type Order, type ReviewForm, toIso, type VehicleKind } from '@cargo/domain'
 import { cycle } from '../chance'
 import { inventOrder, inventPlainOrder } from '../town/orderForms'
-import { roundPrice, termsFor } from '../town/prices'
+import { roundPrice } from '../town/prices'
+import { type Deal, finish, strike } from './deals'
+import { PastTrade } from './PastTrade'
 import type { Provider } from './Provider'
 import { inventReview, OVERCHARGED } from './phrases'
 import { type ReadyMade, VISITORS_KIND } from './ReadyMade'
@@ -33,26 +25,11 @@ const PAST_DAYS: [ago: number, ordered?: VehicleKind][] = [
 const HIRE_HOURS = [8, 9.5, 10]
 const HIRE_TASK = 1
 
-interface Deal {
-  client: Person
-  provider: Person
-  form: OrderFormInput
-}
-
-/** The provider has to be online. */
-async function strike({ client, provider, form }: Deal): Promise<Order> {
-  const order = await client.api.createOrder({ body: form })
-  const body = { isClientPrice: true, ...termsFor(order, 1) }
-  const offer = await provider.api.makeOffer({ params: { id: order.id }, body })
-  await client.api.acceptOffer({ params: { id: offer.id } })
-  return order
-}
-
 /** A whole job, from posting to review, with no waiting. */
 async function playJob(deal: Deal, review: ReviewForm = inventReview()): Promise<Order> {
   const order = await strike(deal)
   const params = { id: order.id }
-  for (const status of jobSteps(order).slice(1)) await deal.provider.api.setStatus({ params, body: { status } })
+  await finish(deal.provider, order)
   await deal.client.api.saveReview({ params, body: review })
   return order
 }
@@ -70,15 +47,15 @@ export async function earnRating({ town }: World, provider: Provider, client: Pe
 }
 
 /** Three days with overtime and a refused price change. The last day is left for a visitor to confirm. */
-async function playHire({ clock, town }: World, client: Person, provider: Person): Promise<Order> {
-  clock.catchUp(HIRE_HOURS.length * DAY)
+async function playHire({ clock, town }: World, trade: PastTrade, client: Person, provider: Person): Promise<Order> {
+  await trade.playUntil(HIRE_HOURS.length * DAY)
   const order = await strike({ client, provider, form: inventOrder(town, 'excavator', HIRE_TASK) })
   const params = { id: order.id }
   for (const status of ['enRoute', 'loading'] as const) await provider.api.setStatus({ params, body: { status } })
   const body = { price: roundPrice((order.clientPrice ?? 0) * 1.3), reason: 'The clay is harder than I expected.' }
   await client.api.refuseAmendment({ params: await provider.api.proposeAmendment({ params, body }) })
   const began = Math.ceil(clock.now() / MINUTE) * MINUTE
-  clock.catchUp(12 * HOUR)
+  await trade.playUntil(12 * HOUR)
   for (const [index, hours] of HIRE_HOURS.entries()) {
     const at = (hour: number): string => toIso(began + index * DAY + hour * HOUR)
     const day = { ...params, day: index + 1 }
@@ -116,12 +93,13 @@ export async function giveHistory(
     form: inventPlainOrder(town, VISITORS_KIND, task),
   })
   await provider.api.setOnline({ body: { online: true } })
+  const trade = new PastTrade(world, fleet)
   for (const [task, [ago, ordered]] of PAST_DAYS.entries()) {
-    clock.catchUp(ago)
+    await trade.playUntil(ago)
     await playRatedJob(working(task))
     if (ordered) await playRatedJob(hiring(ordered))
   }
-  const hire = await playHire(world, client, firstOf('excavator'))
+  const hire = await playHire(world, trade, client, firstOf('excavator'))
   clock.catchUp(2 * HOUR)
   await playRatedJob(working(PAST_DAYS.length))
   const scheduledAt = toIso(Math.ceil(clock.now() / HOUR) * HOUR + 5 * DAY)

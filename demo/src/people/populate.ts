@@ -11,6 +11,7 @@ import type { Provider } from './Provider'
 import { type ReadyMade, VISITORS_KIND } from './ReadyMade'
 import { Recruiter } from './Recruiter'
 import type { Person } from './Switchboard'
+import { leaveTrouble } from './trouble'
 import type { World } from './World'
 
 const MARKUPS = [1, 1.14, 0.9, 1.25, 0.95, 1.07]
@@ -49,6 +50,7 @@ export async function populate(world: World, readyMade: ReadyMade): Promise<Acto
   const clients = await Promise.all(WANTED_KINDS.map((_, index) => world.enrol(`Demo Client ${index + 1}`, 'client')))
   const fleet = (await Promise.all(VEHICLE_KINDS.map((kind) => hireFleet(world, kind, clients)))).flat()
   const openSheet = await giveHistory(world, readyMade, fleet, clients)
+  await leaveTrouble(world)
   world.clock.catchUp()
 
   const drivers = fleet.map((provider, index) => new Driver(provider, world, index % 3 !== 2))

@@ -42,9 +42,9 @@ export async function listJobs({ db, clock }: Context, caller: Caller, query: Jo
     const [after, id] = readTimeCursor(query.cursor)
     listed = listed.where(urgency, '>=', after).where((job) => job(urgency, '>', after).or('id', '>', id))
   }
-  const jobs = await loadOrders(db, (all) => all.where('orders.id', 'in', listed))
+  const jobs = await loadOrders(db, await listed.execute())
   return toPage(
-    jobs.sort((a, b) => urgencyOf(a) - urgencyOf(b) || (a.id < b.id ? -1 : 1)),
+    jobs,
     query.limit,
     (job) => timeCursor(urgencyOf(job), job.id),
     (job) => orderView(job, 'moderator', clock.now()),

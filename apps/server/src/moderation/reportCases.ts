@@ -37,7 +37,6 @@ const cases = (db: Database) =>
 type CaseRecord = Awaited<ReturnType<ReturnType<typeof cases>['executeTakeFirstOrThrow']>>
 
 const caseView = (report: CaseRecord): ReportCase => ({
-  ...reportView(report),
   content: report.content,
   photoUrls: report.photoIds?.split(' ').map(fileUrlOf) ?? [],
   reporter: { id: report.reporterId, name: report.reporterName, phone: report.reporterPhone },
@@ -49,6 +48,7 @@ const caseView = (report: CaseRecord): ReportCase => ({
     reportCount: report.reportCount,
   },
   resolvedAt: toIsoOrNull(report.resolvedAt),
+  ...reportView(report),
 })
 
 export async function listReports(

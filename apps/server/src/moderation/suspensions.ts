@@ -50,13 +50,18 @@ export async function suspend(
 }
 
 export async function listSuspensions({ db }: Context, { cursor = '', limit }: PageQuery): Promise<Page<Suspension>> {
-  const suspended = await db
+  // Cut to a page first, or the join may walk through every user.
+  const page = db
     .selectFrom('suspensions')
-    .innerJoin('users', 'users.id', 'suspensions.userId')
-    .select(['id', 'name', 'phone', 'suspendedAt'])
-    .where('id', '>', cursor)
-    .orderBy('id')
+    .selectAll()
+    .where('userId', '>', cursor)
+    .orderBy('userId')
     .limit(limit + 1)
+  const suspended = await db
+    .selectFrom(page.as('page'))
+    .innerJoin('users', 'users.id', 'page.userId')
+    .select(['id', 'name', 'phone', 'suspendedAt'])
+    .orderBy('page.userId')
     .execute()
   return toPage(suspended, limit, idCursor, (person) => ({ ...person, suspendedAt: toIso(person.suspendedAt) }))
 }

@@ -35,13 +35,9 @@ export function keysOfPerson(name: string, plate: string | null): string[] {
   return [...new Set([...names, ...plates.map((part) => `p${part}`)])]
 }
 
-/** For each reading, keys that must all match. The longest comes first, as the likeliest to be rare. */
+/** For each reading, keys that must all match. */
 export const nameKeysIn = (typed: string): string[][] =>
-  readingsOf(typed).map((reading) =>
-    wordsOf(reading)
-      .map(nameKey)
-      .sort((a, b) => b.length - a.length),
-  )
+  readingsOf(typed).map((reading) => wordsOf(reading).map(nameKey))
 
 export const plateKeyIn = (typed: string): string =>
   `p${[...plateKey(plainDigits(typed))].slice(0, PLATE_KEY.max).join('')}`

@@ -9,6 +9,8 @@ import { loadOrderBriefs } from '../orderBriefs'
 import { nameKeysIn, plateKeyIn } from './keys'
 
 const MOST_PEOPLE = 20
+/** Counting a name's bearers stops here. */
+const COMMON = 500
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/
 
 type Lookup = { execute(): Promise<{ id: string }[]> }
@@ -38,6 +40,18 @@ function byPhone({ db, settings, hash }: Context, typed: string): Lookup[] {
     // All that is left of someone who deleted a suspended account.
     db.selectFrom('suspensions').select('userId as id').where('phoneHash', 'in', hashes),
   ]
+}
+
+/** The search walks the first key's people, and a common name with a mistyped surname would walk them all. */
+async function rarestFirst(db: Database, keys: string[]): Promise<string[]> {
+  if (keys.length < 2) return keys
+  const sizes = new Map<string, number>()
+  for (const key of keys) {
+    const filed = db.selectFrom('searchKeys').select('key').where('key', '=', key).limit(COMMON).as('filed')
+    const { size } = await db.selectFrom(filed).select(sql<number>`count(*)`.as('size')).executeTakeFirstOrThrow()
+    sizes.set(key, size)
+  }
+  return keys.toSorted((a, b) => (sizes.get(a) ?? 0) - (sizes.get(b) ?? 0) || b.length - a.length)
 }
 
 function byKeys(db: Database, [first, ...others]: string[]): Lookup[] {
@@ -82,10 +96,11 @@ function orderNumberIn(text: string): string | undefined {
 export async function searchMarket(context: Context, text: string): Promise<SearchResults> {
   const { db } = context
   const typed = plainDigits(text)
+  const names = await Promise.all(nameKeysIn(typed).map((keys) => rarestFirst(db, keys)))
   const lookups = [
     ...byKeys(db, [plateKeyIn(typed)]),
     ...byPhone(context, typed),
-    ...nameKeysIn(typed).flatMap((keys) => byKeys(db, keys)),
+    ...names.flatMap((keys) => byKeys(db, keys)),
   ]
   const hits = await Promise.all(lookups.map((lookup) => lookup.execute()))
   const ids = [...new Set(hits.flat().map(({ id }) => id))]

@@ -15,11 +15,12 @@ function Step({ step, order, isLast }: { step: HistoryStep; order: Order; isLast
     type === 'cancelled'
       ? t(`history.cancelledBy.${order.cancelledByRole ?? 'moderator'}`)
       : t(`moderation.order.steps.${type}`, { price: format.money(offer?.total ?? 0, order.currency) })
+  // While the job runs, the reason for a call for help is in the page's banner.
   const note = offer
     ? accountName(offer.provider)
     : type === 'cancelled'
       ? order.cancelReason
-      : type === 'help' && order.helpReason
+      : type === 'help' && order.endedAt && order.helpReason
   return (
     <Stack row gap="md" role="listitem" style={styles.step}>
       <View style={styles.track}>
