@@ -6,7 +6,7 @@ export const COST = {
   otherName: 0.1,
   joinedWords: 0.2,
   unfinishedWord: 0.55,
-  unfinishedMetropolis: 0.15,
+  unfinishedMetropolis: 0.2,
   shortenedWord: 0.8,
   typo: 1,
   unfinishedWithTypo: 1.5,

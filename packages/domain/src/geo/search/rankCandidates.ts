@@ -38,7 +38,7 @@ const startsMetropolis = (tokens: Token[], { cost }: EntryMatch, { people = 0 }:
   tokens.length === 1 &&
   (tokens[0] as Token).plain.length >= MIN_CITY_LETTERS &&
   cost >= COST.unfinishedWord &&
-  cost < COST.unfinishedWord + COST.otherSpelling
+  cost <= COST.unfinishedWord + COST.otherSpelling
 
 const rulerFor = (near: Point | undefined): ((point: Point) => number) => (near ? rulerFrom(near) : () => 0)
 
@@ -61,7 +61,7 @@ function candidatesIn(gazetteer: Gazetteer, tokens: Token[], near: Point | undef
     const { entry, reachKm } = name.listing
     const km = kmTo(entry)
     if (!match || (km > ANOTHER_CITY_KM && isWildGuess(tokens, match))) continue
-    if (!near && startsMetropolis(tokens, match, entry)) match.cost += COST.unfinishedMetropolis - COST.unfinishedWord
+    if (!near && startsMetropolis(tokens, match, entry)) match.cost = COST.unfinishedMetropolis
     // Among streets that all pass close by, the one whose middle is nearest comes first.
     match.cost += kindCost(entry) + distanceCost(Math.max(km / 4, km - reachKm), entry.kind === 'city')
     candidates.push(Object.assign(match, { gazetteer, entry }))
