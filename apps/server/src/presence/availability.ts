@@ -15,7 +15,7 @@ export interface Availability {
 
 const isOccupying = (job: OrderRow): boolean => occupiesNow(timingOfRow(job))
 
-function availabilityOf(profile: ProfileRow, job: OrderRow | undefined): Availability | null {
+function availabilityOf(profile: Listing & Pick<ProfileRow, 'online'>, job: OrderRow | undefined): Availability | null {
   if (job) return { orderId: job.id, listing: null }
   const { vehicleKind, ratingAvg, ratingCount, shiftRate } = profile
   return profile.online ? { orderId: null, listing: { vehicleKind, ratingAvg, ratingCount, shiftRate } } : null
@@ -38,7 +38,7 @@ export async function loadAvailabilities(db: Database, onlyId?: string): Promise
   const jobs = new Map((await held.selectAll().execute()).filter(isOccupying).map((job) => [job.providerId, job]))
   const profiles = await db
     .selectFrom('profiles')
-    .selectAll()
+    .select(['userId', 'online', 'vehicleKind', 'ratingAvg', 'ratingCount', 'shiftRate'])
     .where((profile) =>
       profile('online', '=', 1).or('userId', 'in', held.select('providerId').$narrowType<{ providerId: string }>()),
     )

@@ -29,7 +29,7 @@ test('the nearest 200 agree with measuring to everyone, across the date line too
     // Signing a thousand people in would take too long, so they are put straight on the map. The rate names them.
     const crowd = fc.sample(point, { seed, numRuns: 1000 }).map((position, shiftRate) => {
       const listing = { vehicleKind: VEHICLE_KINDS[shiftRate % 7], ratingAvg: 0, ratingCount: 0, shiftRate }
-      presence.markers.show(listing, blur(position))
+      presence.markers.put({ id: String(seed * 1000 + shiftRate), ...listing, ...blur(position) })
       return { ...listing, ...blur(position) }
     })
     for (const from of [center, ...fc.sample(point, { seed: seed + 100, numRuns: 5 })]) {
