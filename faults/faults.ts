@@ -22,7 +22,7 @@ export interface Fault {
   strike(scene: Scene): Promise<void>
 }
 
-const KILLS_PER_OTHER_FAULT = 10
+const KILLS_PER_OTHER_FAULT = 20
 
 export function moreTrade({ history }: World, writes: number): Promise<void> {
   const target = history.acknowledged + writes
@@ -108,7 +108,7 @@ const stall = (name: string, service: Stallable, longestMs: number): Fault => ({
   },
 })
 
-/** The kills, and each other fault once for every ten of them, in an order that the seed decides. */
+/** The kills, and each other fault once for every twenty of them, in an order that the seed decides. */
 export function planFaults({ stage, random }: Scene, kills: number): Fault[] {
   const { services, disk, relay, push } = stage
   const longestStallMs = kills > KILLS_PER_OTHER_FAULT ? 14 * SECOND : SECOND

@@ -17,7 +17,7 @@ const atLeast =
 const options = new Command('npm run faults --')
   .description('Simulated people trade while things break. Then the recorded history is checked.')
   .addOption(new Option('--shape <shape>', 'only one server on SQLite, or only three on PostgreSQL').choices(SHAPES))
-  .option('--kills <count>', 'servers to kill in each shape; each other fault comes once for every ten', atLeast(1), 2)
+  .option('--kills <count>', 'servers to kill, shared between the shapes', atLeast(1), 4)
   .option('--people <count>', 'clients and providers', atLeast(10), 20)
   .option('--seed <number>', "decides the faults' order and people's choices", atLeast(0), 1)
   .option('--plant', 'do harm that the checker has to report', false)
@@ -47,6 +47,7 @@ function report(shapes: readonly Shape[], outcomes: Outcome[]): void {
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1))
 
 const shapes = options.shape ? [options.shape] : SHAPES
-const outcomes = await Promise.all(shapes.map((shape) => runTrial({ ...options, shape })))
+const kills = Math.ceil(options.kills / shapes.length)
+const outcomes = await Promise.all(shapes.map((shape) => runTrial({ ...options, shape, kills })))
 report(shapes, outcomes)
 process.exit(outcomes.some(({ breaches }) => breaches.size > 0) ? 1 : 0)

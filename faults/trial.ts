@@ -99,7 +99,7 @@ export async function runTrial(options: TrialOptions): Promise<Outcome> {
     breaches: judge(evidence),
     errors: stage.servers.flatMap(({ errors }) => errors),
     figures: new Map([
-      ...[...tally].sort(),
+      ...[...tally].sort(([a], [b]) => a.localeCompare(b)),
       ...figuresOf(evidence, auditor),
       ['Seconds in all', Math.round((Date.now() - startedAt) / SECOND)],
     ]),
