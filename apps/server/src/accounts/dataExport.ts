@@ -6,7 +6,7 @@ import type { MessageRow } from '../infra/database/tables'
 import { inPages } from '../infra/paging'
 import { exportJobRecords } from '../jobs/dataExport'
 import { offersWithProviders, offerView } from '../offers/offerRecord'
-import { loadOrders, type OrderRecord } from '../orders/orderRecord'
+import { loadOrders } from '../orders/orderRecord'
 import { orderView } from '../orders/orderView'
 import { loadProfile } from '../providers/profileRecord'
 import { profileView } from '../providers/profileView'
@@ -25,16 +25,15 @@ type History = Pick<DataExport, 'orders' | 'amendments' | 'shifts' | 'proof' | '
 async function exportOrders({ db, clock }: Context, id: string): Promise<History> {
   const history: History = { orders: [], amendments: [], shifts: [], proof: [], questions: [] }
   for (const side of ['client', 'provider'] as const) {
-    const pages = inPages<OrderRecord>(ORDERS_PER_TURN, (after, limit) =>
-      loadOrders(db, (all) =>
-        all
-          .where(`orders.${side}Id`, '=', id)
-          .where('orders.id', '>', after?.id ?? '')
-          .orderBy('orders.id')
-          .limit(limit),
-      ),
+    const own = db.selectFrom('orders').select('id').where(`${side}Id`, '=', id).orderBy('id')
+    const pages = inPages<{ id: string }>(ORDERS_PER_TURN, (after, limit) =>
+      own
+        .where('id', '>', after?.id ?? '')
+        .limit(limit)
+        .execute(),
     )
-    for await (const orders of pages) {
+    for await (const page of pages) {
+      const orders = await loadOrders(db, page)
       const { amendments, shifts, proof } = await exportJobRecords(db, orders)
       history.orders.push(...orders.map((order) => orderView(order, side, clock.now())))
       history.amendments.push(...amendments)

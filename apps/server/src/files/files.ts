@@ -47,10 +47,10 @@ async function mayRead(
   if (document) return asModerator('viewedDocument', document)
   const showingIt = db
     .selectFrom('orderPhotos')
-    .select('orderId')
+    .select('orderId as id')
     .where('fileId', '=', file.id)
-    .union(db.selectFrom('proofs').select('orderId').where('fileId', '=', file.id))
-  const orders = await loadOrders(db, (all) => all.where('orders.id', 'in', showingIt))
+    .union(db.selectFrom('proofs').select('orderId as id').where('fileId', '=', file.id))
+  const orders = await loadOrders(db, await showingIt.execute())
   const viewer = await loadViewer(db, caller)
   const shown = orders.find((order) => order.clientPhone !== null && standingOf(order, viewer) !== null)
   if (shown && standingOf(shown, viewer) === 'moderator') return asModerator('viewedEvidence', { orderId: shown.id })

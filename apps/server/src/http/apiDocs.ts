@@ -27,7 +27,11 @@ export async function serveApiDocs(app: FastifyInstance): Promise<void> {
   await app.register(async (scope) => {
     makeScopePublic(scope)
     scope.addHook('preHandler', async (_request, reply) => void addDocumentHeaders(reply, POLICY))
-    scope.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
+    let description: Buffer | undefined
+    scope.get('/openapi.json', { schema: { hide: true } }, (_request, reply) => {
+      description ??= Buffer.from(JSON.stringify(app.swagger()))
+      return reply.type('application/json; charset=utf-8').send(description)
+    })
     await scope.register(swaggerUi, { routePrefix: '/docs', uiConfig: { layout: 'BaseLayout' } })
   })
 }

@@ -42,7 +42,8 @@ export interface PushDelivery extends Recurring {
 export function startPushDelivery(context: Context): PushDelivery {
   const inFlight = new Map<string, Promise<void>>()
   const dispatcher = recurring('push delivery', 5 * SECOND, dispatch, context.log)
-  const wake = (): void => void dispatcher.run()
+  // After the reply that queued them: on SQLite, claiming would hold it back for a second write to the disk.
+  const wake = (): void => void setImmediate(dispatcher.run)
 
   function send(host: string, pushes: Push[]): void {
     const sent = sendPushes(context, pushes)

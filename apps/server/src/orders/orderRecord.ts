@@ -68,13 +68,17 @@ const ordersWithPeople = (db: Database) =>
       ),
     ])
 
-export type OrderQuery = ReturnType<typeof ordersWithPeople>
-
 /** An order with all that any view of it shows, from one query. A person with no phone has deleted their account. */
-export type OrderRecord = Awaited<ReturnType<OrderQuery['executeTakeFirstOrThrow']>>
+export type OrderRecord = Awaited<ReturnType<ReturnType<typeof ordersWithPeople>['executeTakeFirstOrThrow']>>
 
-export const loadOrders = (db: Database, narrow: (all: OrderQuery) => OrderQuery): Promise<OrderRecord[]> =>
-  narrow(ordersWithPeople(db)).execute()
+/** In the order given. Every list finds its ids first, so that they all share this one statement and its plan. */
+export async function loadOrders(db: Database, wanted: { id: string }[]): Promise<OrderRecord[]> {
+  if (wanted.length === 0) return []
+  const ids = wanted.map(({ id }) => id)
+  const orders = await ordersWithPeople(db).where('orders.id', 'in', ids).execute()
+  const byId = new Map(orders.map((order) => [order.id, order]))
+  return ids.flatMap((id) => byId.get(id) ?? [])
+}
 
 export const loadOrder = (db: Database, id: string): Promise<OrderRecord | undefined> =>
   ordersWithPeople(db).where('orders.id', '=', id).executeTakeFirst()
@@ -130,7 +134,7 @@ export async function activeOrderIds(db: Database, userId: string): Promise<stri
 /** An order past its time is closed, whether or not the sweep has reached it. */
 export const isOpen = (order: OrderRow, now: number): boolean => order.status === 'open' && now < order.expiresAt
 
-export const pickupOf = (order: OrderRow): Place => ({
+export const pickupOf = (order: Pick<OrderRow, 'pickupAddress' | 'pickupLat' | 'pickupLng'>): Place => ({
   address: order.pickupAddress,
   lat: order.pickupLat,
   lng: order.pickupLng,
@@ -140,7 +144,7 @@ export const dropoffOf = ({ dropoffAddress, dropoffLat, dropoffLng }: OrderRow):
   dropoffAddress === null ? null : { address: dropoffAddress, lat: dropoffLat ?? 0, lng: dropoffLng ?? 0 }
 
 export const stopsOf = (order: OrderRow): Stop[] => JSON.parse(order.stops) as Stop[]
-export const detailsOf = (order: OrderRow): JobDetails => JSON.parse(order.details) as JobDetails
+export const detailsOf = (order: Pick<OrderRow, 'details'>): JobDetails => JSON.parse(order.details) as JobDetails
 
 export const hasDeletedSide = (order: OrderRecord): boolean =>
   order.clientPhone === null || (order.providerId !== null && order.providerPhone === null)
@@ -165,7 +169,18 @@ export const reminderFor = (startsAt: number, now: number): number | null =>
 export const photoIdsOf = ({ photoIds }: OrderRecord): string[] => photoIds?.split(' ') ?? []
 export const photoUrlsOf = (order: OrderRecord): string[] => photoIdsOf(order).map(fileUrlOf)
 
-export const demandOf = (order: OrderRow): Demand => ({
+export const DEMAND_COLUMNS = [
+  'clientId',
+  'vehicleKind',
+  'pickupAddress',
+  'pickupLat',
+  'pickupLng',
+  'weightKg',
+  'details',
+  'excludedProviderIds',
+] as const
+
+export const demandOf = (order: Pick<OrderRow, (typeof DEMAND_COLUMNS)[number]>): Demand => ({
   clientId: order.clientId,
   vehicleKind: order.vehicleKind,
   pickup: pickupOf(order),

@@ -28,8 +28,8 @@ function partyOf(order: OrderRecord, side: 'client' | 'provider', showsPhone: bo
 function providerOf(order: OrderRecord, showsPhone: boolean): Order['provider'] {
   if (order.providerId === null) return null
   const party = partyOf(order, 'provider', showsPhone)
-  if (party.deleted) return { ...party, plate: '', ratingAvg: 0, ratingCount: 0 }
-  return { ...party, plate: order.plate ?? '', ratingAvg: order.ratingAvg ?? 0, ratingCount: order.ratingCount ?? 0 }
+  if (party.deleted) return { plate: '', ratingAvg: 0, ratingCount: 0, ...party }
+  return { plate: order.plate ?? '', ratingAvg: order.ratingAvg ?? 0, ratingCount: order.ratingCount ?? 0, ...party }
 }
 
 function reviewOf(order: OrderRecord): Review | null {
@@ -75,7 +75,6 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
   const showsPhones = isContactOpen(order, now) && (order.blockCount === 0 || order.endedAt === null)
   const dropoff = dropoffOf(order)
   return {
-    ...agreementView(order, viewer, showsPhones, now),
     id: order.id,
     viewer,
     version: order.version,
@@ -118,5 +117,7 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
     chatOpen: isParty && isChatOpen(order, now),
     unreadCount: isParty ? order[`${viewer}Unread`] : 0,
     review: reviewOf(order),
+    // Last: V8 is many times slower to add fields after a spread.
+    ...agreementView(order, viewer, showsPhones, now),
   }
 }

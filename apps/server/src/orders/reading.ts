@@ -5,7 +5,7 @@ import { found } from '../infra/refusal'
 import { recordView } from '../moderation/audit'
 import { pingOf } from '../presence/presence'
 import { loadViewer, mayTrack, type Side, sideOf, standingOf } from './access'
-import { loadOrder, loadOrderRow, loadOrders, type OrderRecord } from './orderRecord'
+import { loadOrder, loadOrderRow, loadOrders } from './orderRecord'
 import { orderView } from './orderView'
 
 export async function getOrder({ db, clock }: Context, caller: Caller, id: string): Promise<Order> {
@@ -18,23 +18,28 @@ export async function getOrder({ db, clock }: Context, caller: Caller, id: strin
 export async function listOrders({ db, clock }: Context, caller: Caller, query: HistoryQuery): Promise<Page<Order>> {
   const { role, state, cursor, limit } = query
   // A query for each side lets each walk its own index in order, however long the history.
-  const asSide = (side: Side): Promise<OrderRecord[]> =>
-    loadOrders(db, (all) => {
-      // Found by status first: walking a long history in order would read all of it for a few rows.
-      const active = db
-        .selectFrom('orders')
-        .select('id')
-        .where(`${side}Id`, '=', caller.id)
-        .where('status', 'in', ACTIVE_STATUSES)
-      let mine =
-        state === 'active' ? all.where('orders.id', 'in', active) : all.where(`orders.${side}Id`, '=', caller.id)
-      if (state === 'past') mine = mine.where('orders.status', 'not in', ACTIVE_STATUSES)
-      if (cursor) mine = mine.where('orders.id', '<', cursor)
-      return mine.orderBy('orders.id', 'desc').limit(limit + 1)
-    })
-  const sides: Side[] = role ? [role] : ['client', 'provider']
-  const orders = (await Promise.all(sides.map(asSide))).flat().sort((a, b) => (a.id < b.id ? 1 : -1))
-  return toPage(orders, limit, idCursor, (order) => orderView(order, found(sideOf(order, caller.id)), clock.now()))
+  function asSide(side: Side): Promise<{ id: string }[]> {
+    const mine = db.selectFrom('orders').select('id').where(`${side}Id`, '=', caller.id)
+    const active = mine.where('status', 'in', ACTIVE_STATUSES)
+    const fromCursor = (orders: typeof mine) => (cursor ? orders.where('id', '<', cursor) : orders)
+    // Unsorted, or the database might walk a long history in order for a few rows.
+    if (state === 'active') return fromCursor(active).execute()
+    const listed = state === 'past' ? mine.where('id', 'not in', active) : mine
+    return fromCursor(listed)
+      .orderBy('id', 'desc')
+      .limit(limit + 1)
+      .execute()
+  }
+  const newest: { id: string }[] = []
+  for (const side of role ? [role] : (['client', 'provider'] as const)) newest.push(...(await asSide(side)))
+  const page = toPage(
+    newest.sort((a, b) => (a.id < b.id ? 1 : -1)),
+    limit,
+    idCursor,
+    (order) => order,
+  )
+  const orders = await loadOrders(db, page.items)
+  return { ...page, items: orders.map((order) => orderView(order, found(sideOf(order, caller.id)), clock.now())) }
 }
 
 export async function getOrderLocation({ db, presence }: Context, caller: Caller, id: string): Promise<Ping | null> {

@@ -18,6 +18,7 @@ const DEALS_PER_AREA = 100
 /** "Trips from" says nothing of a trip longer than a town. */
 const LONGEST_BAND_FOR_RATES = 1
 
+/** The latest in each area, in one query. */
 async function recentDeals({ db, clock }: Context, areas: string[]) {
   const inArea = (area: string) =>
     db
@@ -28,8 +29,11 @@ async function recentDeals({ db, clock }: Context, areas: string[]) {
       .orderBy('endedAt', 'desc')
       .limit(DEALS_PER_AREA)
       .$narrowType<{ price: number; providerId: string; endedAt: number }>()
-      .execute()
-  return (await Promise.all(areas.map(inArea))).flat().sort((a, b) => b.endedAt - a.endedAt)
+  const deals = await areas
+    .map((area) => db.selectFrom(inArea(area).as('latest')).selectAll())
+    .reduce((all, one) => all.unionAll(one))
+    .execute()
+  return deals.sort((a, b) => b.endedAt - a.endedAt)
 }
 
 async function postedRates({ db, geography }: Context, job: PriceGuideQuery, currency: string): Promise<number[]> {

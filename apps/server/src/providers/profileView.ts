@@ -13,8 +13,11 @@ export async function loadDocuments(db: Database, providerIds: string[]): Promis
     .where('providerId', 'in', providerIds)
     .orderBy('documents.id')
     .execute()
-  return documents.map(({ fileId, uploadedAt, ...rest }) => ({
-    ...rest,
+  return documents.map(({ id, providerId, type, fileId, contentType, uploadedAt }) => ({
+    id,
+    providerId,
+    type,
+    contentType,
     fileUrl: fileUrlOf(fileId),
     uploadedAt: toIso(uploadedAt),
   }))
@@ -39,7 +42,6 @@ export async function profileViews(
     const { currency, city } = sources.geography.localityAt(supply.regionCenter)
     const fix = profile.userId === readerId ? ownFix : null
     return {
-      ...supply,
       name: user?.name ?? '',
       phone: user?.phone ?? '',
       plate: profile.plate,
@@ -58,6 +60,7 @@ export async function profileViews(
       ratingCount: profile.ratingCount,
       priceKept: { answers: profile.priceAnswers, yes: profile.priceKept },
       documents: documents.filter(({ providerId }) => providerId === profile.userId),
+      ...supply,
     }
   })
 }

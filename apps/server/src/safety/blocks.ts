@@ -1,4 +1,4 @@
-import { type Block, LIMITS, type Page, type PageQuery, toIso } from '@cargo/domain'
+import { type Block, HELD_STATUSES, LIMITS, type Page, type PageQuery, TIMES, toIso } from '@cargo/domain'
 import { lockCaller } from '../accounts/users'
 import type { Caller, Context } from '../context'
 import { type Database, flag } from '../infra/database/tables'
@@ -7,9 +7,11 @@ import { found, Refusal } from '../infra/refusal'
 import { type Transaction, transact } from '../infra/transaction'
 import { announceChange } from '../notifications/notify'
 import { withdrawProviderOffers } from '../offers/closing'
-import { announceOrder } from '../orders/orderRecord'
+import { loadOrders } from '../orders/orderRecord'
 import { lockProfile } from '../providers/profileRecord'
 import { acquaintance } from './acquaintance'
+
+const JOBS_REFRESHED = 10
 
 const blocksBy = (db: Database, blockerId: string) =>
   db
@@ -42,13 +44,19 @@ export async function listBlocks(
   return toPage(blocks, limit, ({ blockedId }) => blockedId, blockView)
 }
 
-/** Refreshes what the two see of each other: feeds, open subscriptions, and the chat of their latest job. */
+/** Refreshes what the two see of each other: feeds, open subscriptions, and the chats of their latest jobs. */
 async function announcePair(tx: Transaction, pair: string[]): Promise<void> {
   for (const userId of pair) tx.publish({ type: 'accessChanged', userId })
   announceChange(tx, pair, null)
-  const latest = tx.db.selectFrom('orders').select('id').where('clientId', 'in', pair).where('providerId', 'in', pair)
-  const job = await latest.orderBy('id', 'desc').limit(1).executeTakeFirst()
-  if (job) await announceOrder(tx, job.id)
+  const between = tx.db.selectFrom('orders').select('id').where('providerId', 'in', pair).where('clientId', 'in', pair)
+  // Apart, each is a short run of an index, however long the two have worked together.
+  const inContact = between
+    .where('status', 'in', HELD_STATUSES)
+    .unionAll(
+      between.where('status', 'in', ['completed', 'cancelled']).where('endedAt', '>=', tx.now - TIMES.contactAfterEnd),
+    )
+  const latest = await inContact.orderBy('id', 'desc').limit(JOBS_REFRESHED).execute()
+  for (const order of await loadOrders(tx.db, latest)) tx.publish({ type: 'order', order })
 }
 
 export function blockUser(context: Context, caller: Caller, userId: string): Promise<Block> {

@@ -18,7 +18,7 @@ export async function favouritesOf(db: Database, userId: string): Promise<Favour
     .where('deletionRequestedAt', 'is', null)
     .orderBy('providerId')
     .execute()
-  return favourites.map(({ photoId, ...provider }) => ({ ...provider, photoUrl: fileUrlOrNull(photoId) }))
+  return favourites.map(({ photoId, ...provider }) => ({ photoUrl: fileUrlOrNull(photoId), ...provider }))
 }
 
 export async function listFavourites(

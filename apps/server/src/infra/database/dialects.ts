@@ -34,11 +34,12 @@ class SqliteCompiler extends SqliteQueryCompiler {
 }
 
 class PostgresCompiler extends PostgresQueryCompiler {
-  /** A list becomes one array, so that every length shares a statement. */
+  /** A list becomes one array, so that every length shares a statement. A single value has a better plan. */
   protected override visitBinaryOperation(given: BinaryOperationNode): void {
     const node = withLiteralStatus(given)
     const { leftOperand, operator, rightOperand } = node
-    if (OperatorNode.is(operator) && operator.operator === 'in' && PrimitiveValueListNode.is(rightOperand)) {
+    const isIn = OperatorNode.is(operator) && operator.operator === 'in'
+    if (isIn && PrimitiveValueListNode.is(rightOperand) && rightOperand.values.length > 1) {
       this.visitNode(leftOperand)
       this.append(' = any(')
       this.appendValue(rightOperand.values)

@@ -31,7 +31,7 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
   return { query, release: (destroy?: boolean) => client.release(destroy) } as unknown as PostgresPoolClient
 }
 
-/** Prepares each statement once on each connection. Planning the order view costs ten times more than running it. */
+/** Prepares each statement once on each connection. Planning the order view costs more than running it. */
 export function preparingPool(pool: pg.Pool): PostgresPool {
   const wrapped = new WeakMap<pg.PoolClient, PostgresPoolClient>()
   return {

@@ -1,9 +1,14 @@
-// An index with an offer's status in it changes in 200 scattered places when an order with 200 offers closes.
+// An index of only the live rows stays small, so closing 200 offers at once rewrites few of its pages.
 export const lookups = `
 drop index "offersByProvider";
 drop index "offersByBidder";
 create index "offersByProvider" on "offers" ("providerId", "orderId", "id");
 create index "pendingOffersByProvider" on "offers" ("providerId") where "status" = 'pending';
+
+drop index "ordersToMatch";
+create index "ordersToMatch" on "orders" ("status", "vehicleKind", "pickupLat", "pickupLng") where "status" = 'open';
+
+create index "pushOutboxByOrder" on "pushOutbox" ("orderId");
 
 drop index "messagesBySender";
 create index "messagesBySender" on "messages" ("senderId", "id")
