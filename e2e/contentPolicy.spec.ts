@@ -21,6 +21,8 @@ test('a script that found its way into the app neither runs nor reaches another 
 
 test('the API can be tried at /docs', async ({ phoneOf }) => {
   const { page } = await phoneOf(null, { viewport: { width: 1200, height: 900 } })
+  // Swagger UI draws every call before it takes a click.
+  page.setDefaultTimeout(60_000)
   await page.goto('/docs')
   await page.getByText('Check that the server is up').click()
   await page.getByRole('button', { name: 'Try it out' }).click()

@@ -6,6 +6,7 @@ import { bend, toPoint } from '../../../../demo/src/springfield/geometry'
 import { importRegion, readRegion, servedFolders } from '../../src/geo'
 import { drivingMinutes } from '../../src/geo/roads/drivingMinutes'
 import { RoadGraph } from '../../src/geo/roads/RoadGraph'
+import { inTurn } from '../fixtures'
 import { Market } from '../support'
 import { extract, fileOf, routeFor, spot, street } from './extracts'
 
@@ -45,8 +46,8 @@ test.for([
 
 test('addresses all over town are reached by road, door to door, at town speeds', async () => {
   const addresses = springfieldAddresses().filter((_, index) => index % 100 === 99)
-  const routes = await Promise.all(
-    addresses.map((to, index) => routeFor(client, SPRINGFIELD_CENTRE, to, VEHICLE_KINDS[index % 7])),
+  const routes = await inTurn(addresses.length, (index) =>
+    routeFor(client, SPRINGFIELD_CENTRE, addresses[index], VEHICLE_KINDS[index % 7]),
   )
   for (const [index, { source, line, etaMin, distanceKm: km }] of routes.entries()) {
     const { lat, lng } = addresses[index]
