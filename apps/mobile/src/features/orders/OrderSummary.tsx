@@ -77,7 +77,7 @@ export function OrderSummary({ order, hidePrice }: { order: Order; hidePrice?: b
   const format = useFormat()
   const { pickup, dropoff, weightKg, photoUrls } = order
   const details = describeDetails(t, order.details).join('\n')
-  const isNow = !order.isBooking && isActive(order.status)
+  const isNow = !order.isBooking && isActive(order.status) && order.viewer !== 'moderator'
   const when = isNow ? t('orders.now') : format.dateTime(order.scheduledAt, order.timeZone)
   const load = weightKg === null ? t('orders.load') : t('orders.loadOf', { weight: format.weight(weightKg) })
   return (

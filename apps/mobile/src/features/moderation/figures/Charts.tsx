@@ -1,8 +1,8 @@
 import type { Figures, MarketFigures } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
-import { BarChart, makeStyles, Plate, Stack, space, Text, useFontScale, useTheme } from '../../../ui'
+import { StyleSheet, View } from 'react-native'
+import { BarChart, Plate, Stack, space, Text, useTheme } from '../../../ui'
 import { axisOf, type Measure, useDates, useMeasures, writeMeasure } from './measures'
 
 const PLOT_HEIGHT = 120
@@ -31,7 +31,6 @@ function Legend({ parts, shown }: Pick<Measure, 'parts'> & { shown: Figures }): 
 
 function Chart({ measure, figures: { steps, total, previous }, chosen, onSelect }: ChartProps): ReactElement {
   const { t } = useTranslation()
-  const styles = useStyles()
   const dates = useDates()
   const title = t(`moderation.figures.measures.${measure.name}.title`)
   const middle = steps[Math.floor(steps.length / 2)] ?? total
@@ -81,7 +80,6 @@ function Chart({ measure, figures: { steps, total, previous }, chosen, onSelect 
 
 /** Pointing at a day in one chart shows it in all four. */
 export function Charts({ figures }: { figures: MarketFigures }): ReactElement {
-  const styles = useStyles()
   const [from, setFrom] = useState<string>()
   const chosen = figures.steps.find((step) => step.from === from)
   const charts = useMeasures().map((measure) => (
@@ -99,69 +97,11 @@ export function Charts({ figures }: { figures: MarketFigures }): ReactElement {
   )
 }
 
-/** The same figures for a screen reader or a keyboard, newest first. */
-export function FiguresTable({ figures }: { figures: MarketFigures }): ReactElement {
-  const { t } = useTranslation()
-  const styles = useStyles()
-  const dates = useDates()
-  const measures = useMeasures()
-  const headings = [
-    t('moderation.figures.date'),
-    ...measures.map(({ name }) => t(`moderation.figures.measures.${name}.title`)),
-  ]
-  return (
-    <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.fill}>
-      <Plate
-        role="table"
-        aria-label={t('moderation.figures.table')}
-        style={[styles.table, { width: 560 * useFontScale() }]}
-      >
-        <Stack row role="row" style={styles.row}>
-          {headings.map((heading, column) => (
-            <Text
-              key={heading}
-              role="columnheader"
-              variant="label"
-              color="inkMuted"
-              style={column === 0 ? styles.date : styles.cell}
-            >
-              {heading}
-            </Text>
-          ))}
-        </Stack>
-        {[...figures.steps].reverse().map((step) => (
-          <Stack key={step.from} row role="row" style={styles.row}>
-            <Text role="rowheader" variant="caption" style={styles.date}>
-              {dates.span(step)}
-            </Text>
-            {measures.map((measure) => (
-              <Text key={measure.name} role="cell" variant="caption" style={styles.cell}>
-                {writeMeasure(measure, step)}
-              </Text>
-            ))}
-          </Stack>
-        ))}
-      </Plate>
-    </ScrollView>
-  )
-}
-
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   pair: { alignItems: 'stretch' },
   chart: { flexGrow: 1, flexShrink: 1, flexBasis: 320, minWidth: 0 },
   reading: { alignItems: 'baseline', columnGap: space.md },
   value: { textTransform: 'none' },
   beside: { flexShrink: 1 },
   plot: { marginTop: 'auto', paddingTop: space.sm },
-  fill: { flexGrow: 1 },
-  table: { flexGrow: 1, padding: 0, gap: 0, borderBottomWidth: 0 },
-  row: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.rule,
-  },
-  date: { flex: 1.2 },
-  cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
-}))
+})

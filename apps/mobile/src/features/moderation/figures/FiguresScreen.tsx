@@ -1,6 +1,6 @@
 import { type KindFilter, PERIODS, type Period } from '@cargo/domain'
 import { DateTime } from 'luxon'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { useCached } from '../../../data'
@@ -21,7 +21,8 @@ import {
 import { KindChips } from '../../home/KindChips'
 import { Desk } from '../Desk'
 import { useOnShown } from '../useOnShown'
-import { Charts, FiguresTable } from './Charts'
+import { Charts } from './Charts'
+import { FiguresTable } from './FiguresTable'
 import { useDates } from './measures'
 import { UnmetDemand } from './UnmetDemand'
 
@@ -32,6 +33,7 @@ export function FiguresScreen(): ReactElement {
   const [period, setPeriod] = useState<Period>('month')
   const [kind, setKind] = useState<KindFilter>('all')
   const [asTable, setAsTable] = useState(false)
+  const scroller = useRef<ScrollView>(null)
   const demand = { period, kind: kind === 'all' ? undefined : kind }
   const query = { ...demand, today: DateTime.fromMillis(useNow()).toISODate() ?? undefined }
   const { data, error, mutate } = useCached(['figures', query], () => api.getMarketFigures({ query }))
@@ -42,6 +44,7 @@ export function FiguresScreen(): ReactElement {
   return (
     <Desk title={t('moderation.figures.title')} subtitle={data && dates.span(data.total)}>
       <ScrollView
+        ref={scroller}
         {...scrolling}
         contentContainerStyle={{ flexGrow: 1, width: '100%', maxWidth: 1400, alignSelf: 'center' }}
       >
@@ -68,7 +71,10 @@ export function FiguresScreen(): ReactElement {
             <Button
               variant="quiet"
               label={t(asTable ? 'moderation.figures.asCharts' : 'moderation.figures.asTable')}
-              onPress={() => setAsTable(!asTable)}
+              onPress={() => {
+                setAsTable(!asTable)
+                scroller.current?.scrollTo({ y: 0, animated: false })
+              }}
             />
             <UnmetDemand query={demand} />
           </Stack>

@@ -88,6 +88,6 @@ const useStyles = makeStyles((colors) => ({
   moderator: { flex: 1, textAlign: 'right' },
   links: { columnGap: space.lg },
   linksBelow: { marginTop: -space.sm, marginBottom: -space.md },
-  link: { justifyContent: 'center', maxWidth: '100%' },
+  link: { justifyContent: 'center', paddingVertical: space.md, maxWidth: '100%' },
   underlined: { textDecorationLine: 'underline' },
 }))
