@@ -47,8 +47,13 @@ function scrub(value: unknown, depth: number): unknown {
 
 const asItIs = (value: unknown): unknown => value
 
+const dropLine = (): void => {}
+
+/** Loses lines while its disk is full. Pino's own stream would crash the server, and then retry for ever on the way out. */
+const standardOutput = (): DestinationStream => process.stdout.off('error', dropLine).on('error', dropLine)
+
 /** JSON lines that hold no token, code, phone number or position, whatever is handed to them. */
-export const createLog = (level: string, destination?: DestinationStream): Logger =>
+export const createLog = (level: string, destination = standardOutput()): Logger =>
   pino(
     {
       level,
