@@ -108,11 +108,16 @@ export function decodeMarkerFrame(buffer: ArrayBuffer): MarkerFrame {
 
 const stepped = (degrees: number, steps: number): number => (toSteps(degrees) + steps) / STEPS_PER_DEGREE
 
+/** A reconnect or a poll repeats every marker, and a new object would have each one drawn again. */
+const heldIfSame = (held: Marker | undefined, next: Marker): Marker =>
+  held && (Object.keys(next) as (keyof Marker)[]).every((key) => held[key] === next[key]) ? held : next
+
 /** Brings a watcher's markers, by id, up to date. One that did not change stays the same object. */
 export function applyMarkerFrame(markers: Map<string, Marker>, { isSnapshot, changes }: MarkerFrame): void {
+  const before = isSnapshot ? new Map(markers) : markers
   if (isSnapshot) markers.clear()
   for (const change of changes) {
-    if (change.type === 'shown') markers.set(change.marker.id, change.marker)
+    if (change.type === 'shown') markers.set(change.marker.id, heldIfSame(before.get(change.marker.id), change.marker))
     else if (change.type === 'hidden') markers.delete(change.id)
     else {
       const known = markers.get(change.id)

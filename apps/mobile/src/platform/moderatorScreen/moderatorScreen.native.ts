@@ -1,4 +1,6 @@
-import * as screens from '../../navigation/moderatorScreens'
-import type { ModeratorScreen } from './types'
+import * as all from '../../navigation/moderatorScreens'
+import type { ModeratorScreen, ModeratorScreens } from './types'
+
+const screens: ModeratorScreens = all
 
 export const moderatorScreen: ModeratorScreen = (name) => screens[name]
