@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { createStore, useStore } from '../data/store'
+import { i18n } from '../i18n'
 import { Button, IconButton } from './Button'
 import { useWindowInsets } from './Insets'
 import { Overlay } from './Overlay'
@@ -13,27 +14,32 @@ import { makeStyles, radius, space, useIsWide } from './theme'
 
 interface DialogProps {
   title: string
+  /** It holds typing that closing would lose, so closing asks first. */
+  unsaved?: boolean
   onClose(): void
   footer?: ReactNode
   children?: ReactNode
 }
 
 /** A question or a small form, within reach of the thumb. Render it only while it is open. */
-export function Dialog({ title, onClose, footer, children }: DialogProps): ReactElement {
+export function Dialog({ title, unsaved, onClose, footer, children }: DialogProps): ReactElement {
   const styles = useStyles()
   const { t } = useTranslation()
   const { top, bottom } = useWindowInsets()
   const wide = useIsWide()
+  async function close(): Promise<void> {
+    if (!unsaved || (await confirmLeaving())) onClose()
+  }
   return (
-    <Overlay transparent title={title} onBack={onClose}>
+    <Overlay transparent title={title} onBack={close}>
       <View style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
         <Column style={[styles.panel, !footer && { paddingBottom: bottom }]}>
           <Stack row style={styles.head}>
             <Text variant="title" heading style={styles.title}>
               {title}
             </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            <IconButton icon={X} label={t('common.close')} onPress={close} />
           </Stack>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
@@ -60,6 +66,14 @@ export function confirm(question: Question): Promise<boolean> {
   asked.get()?.resolve(false)
   return new Promise((resolve) => asked.set({ ...question, resolve }))
 }
+
+const confirmLeaving = (): Promise<boolean> =>
+  confirm({
+    title: i18n.t('common.unsaved.title'),
+    confirmLabel: i18n.t('common.unsaved.confirm'),
+    cancelLabel: i18n.t('common.back'),
+    danger: true,
+  })
 
 export function ConfirmHost(): ReactElement | null {
   const { t } = useTranslation()

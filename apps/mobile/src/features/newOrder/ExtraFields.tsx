@@ -2,9 +2,8 @@ import { LIMITS } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { FormField, fieldMessage, Stack, SwitchRow, space } from '../../ui'
+import { Fold, FormField, fieldMessage, Stack, SwitchRow, space } from '../../ui'
 import { AttachmentField } from '../uploads/AttachmentField'
-import { Fold } from './Fold'
 import type { OrderFormState } from './orderValues'
 
 interface ExtraFieldsProps {

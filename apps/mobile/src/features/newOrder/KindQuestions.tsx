@@ -1,10 +1,9 @@
 import type { VehicleKind } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FormField, Stack } from '../../ui'
+import { Fold, FormField, Stack } from '../../ui'
 import { ChoiceField, MeasureField } from '../details/fields'
 import { useOptions } from '../details/useOptions'
-import { Fold } from './Fold'
 import type { OrderFormProps } from './orderValues'
 import { VanQuestions } from './VanQuestions'
 

@@ -29,6 +29,7 @@ export function CounterDialog({ offer, order, onClose }: CounterDialogProps): Re
   return (
     <PriceDialog
       order={order}
+      draftName={`counter.${offer.id}`}
       title={t('offers.counter.title')}
       label={t(`offers.counter.${order.pricingMode}`)}
       hint={t('offers.counter.hint', {

@@ -27,6 +27,7 @@ export function RaiseDialog({ order, onClose }: { order: Order; onClose(): void 
   return (
     <PriceDialog
       order={order}
+      draftName={`raise.${order.id}`}
       title={t(`offers.${remedyFor(order)}.action`)}
       label={t(`offers.newPrice.${order.pricingMode}`)}
       hint={order.offerCount > 0 ? t('offers.cameMeanwhile') : undefined}

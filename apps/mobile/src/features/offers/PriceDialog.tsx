@@ -1,9 +1,9 @@
 import { counterFormSchema, type Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useAction } from '../../data'
+import { drafts, useAction } from '../../data'
 import { useFormat } from '../../i18n'
-import { Button, Chip, Dialog, FormField, Stack, showFormErrors, useSchemaForm } from '../../ui'
+import { Button, Chip, Dialog, FormField, Stack, showFormErrors, useDraftForm } from '../../ui'
 import { ShiftTotal } from '../newOrder/ShiftTotal'
 
 /** Prices at these multiples of one, rounded as people round them. */
@@ -14,6 +14,8 @@ export function stepsFrom(price: number, factors: number[]): number[] {
 
 interface PriceDialogProps {
   order: Order
+  /** A price that was typed and not sent is kept under this name. */
+  draftName: string
   title: string
   label: string
   hint?: string
@@ -26,13 +28,18 @@ interface PriceDialogProps {
 
 /** Where a client names a price: to all providers, or to one. */
 export function PriceDialog(props: PriceDialogProps): ReactElement {
-  const { order, title, label, hint, action, suggestions, onSave, onClose } = props
+  const { order, draftName, title, label, hint, action, suggestions, onSave, onClose } = props
   const format = useFormat()
-  const form = useSchemaForm(counterFormSchema, { defaultValues: { price: String(suggestions[0] ?? '') } })
+  const form = useDraftForm(draftName, counterFormSchema, { price: String(suggestions[0] ?? '') })
   const typed = useWatch({ control: form.control, name: 'price' })
-  const save = useAction((price: number) => onSave(price).then(onClose), {
-    onError: (error) => showFormErrors(form, error),
-  })
+  const save = useAction(
+    async (price: number) => {
+      await onSave(price)
+      drafts.remove(draftName)
+      onClose()
+    },
+    { onError: (error) => showFormErrors(form, error) },
+  )
   const submit = form.handleSubmit(({ price }) => save.run(price))
   return (
     <Dialog

@@ -20,6 +20,7 @@ export function EditProfileDialog({ user, onClose }: { user: User; onClose(): vo
   return (
     <Dialog
       title={t('profile.edit')}
+      unsaved={form.formState.isDirty}
       onClose={onClose}
       footer={
         <Button label={t('common.save')} busy={save.busy} disabled={save.disabled || photo.isBusy} onPress={submit} />

@@ -2,9 +2,9 @@ import { handoverCodeSchema, type Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
-import { useAction } from '../../data'
+import { drafts, useAction } from '../../data'
 import { api } from '../../session'
-import { Banner, Button, Dialog, FormField, showFormErrors, Text, useSchemaForm } from '../../ui'
+import { Banner, Button, Dialog, FormField, showFormErrors, Text, useDraftForm } from '../../ui'
 import { putOrder } from '../orders'
 
 const codeSchema = z.object({ code: handoverCodeSchema })
@@ -12,10 +12,12 @@ const codeSchema = z.object({ code: handoverCodeSchema })
 /** Completes a job that has a hand-over code. */
 export function CodeDialog({ order, onClose }: { order: Order; onClose(): void }): ReactElement {
   const { t } = useTranslation()
-  const form = useSchemaForm(codeSchema, { defaultValues: { code: '' } })
+  const draftName = `code.${order.id}`
+  const form = useDraftForm(draftName, codeSchema, { code: '' })
   const complete = useAction(
     async (code: string) => {
       putOrder(await api.setStatus({ params: { id: order.id }, body: { status: 'completed', code } }))
+      drafts.remove(draftName)
     },
     { onError: (error) => showFormErrors(form, error) },
   )

@@ -1,8 +1,7 @@
 import { questionFormSchema } from '@cargo/domain'
-import { useEffect } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { drafts, useAction } from '../../data'
-import { showFormErrors, useSchemaForm } from '../../ui'
+import { showFormErrors, useDraftForm } from '../../ui'
 
 type Words = { text: string }
 
@@ -15,13 +14,7 @@ interface WordsForm {
 
 /** The form of a question or an answer. What is typed is kept under `draftName` until it is sent. */
 export function useWordsForm(draftName: string, send: (body: Words) => Promise<void>): WordsForm {
-  const form = useSchemaForm<Words, Words>(questionFormSchema, {
-    defaultValues: { text: drafts.read<string>(draftName) ?? '' },
-  })
-  useEffect(
-    () => form.watch(({ text }, { name }) => name && drafts.write(draftName, text)).unsubscribe,
-    [form, draftName],
-  )
+  const form = useDraftForm<Words, Words>(draftName, questionFormSchema, { text: '' })
   const { run, busy, disabled } = useAction(
     async (body: Words) => {
       await send(body)

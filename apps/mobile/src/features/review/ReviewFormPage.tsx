@@ -1,8 +1,7 @@
 import { DAY, type Order, type ReviewForm, reviewFormSchema, TIMES } from '@cargo/domain'
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import type { z } from 'zod'
 import { drafts, useAction } from '../../data'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
@@ -20,7 +19,7 @@ import {
   Stars,
   showFormErrors,
   Text,
-  useSchemaForm,
+  useDraftForm,
 } from '../../ui'
 import { BillLines } from '../bill/BillLines'
 import { FavouriteOnJob } from '../favourites/FavouriteButton'
@@ -50,20 +49,13 @@ export function ReviewFormPage({ order }: { order: Order }): ReactElement {
   const navigation = useAppNavigation()
   const { review } = order
   const draftName = `review.${order.id}`
-  const form = useSchemaForm(reviewFormSchema, {
-    defaultValues: drafts.read<z.input<typeof reviewFormSchema>>(draftName) ?? {
-      stars: review?.stars ?? 0,
-      text: review?.text ?? '',
-      paidAsAgreed: review?.paidAsAgreed ?? null,
-    },
+  const form = useDraftForm(draftName, reviewFormSchema, {
+    stars: review?.stars ?? 0,
+    text: review?.text ?? '',
+    paidAsAgreed: review?.paidAsAgreed ?? null,
   })
   const { field: stars, fieldState } = useController({ control: form.control, name: 'stars' })
   const { field: paid } = useController({ control: form.control, name: 'paidAsAgreed' })
-  // Skipping, or a killed app, loses nothing that was typed.
-  useEffect(
-    () => form.watch((values, { type }) => type === 'change' && drafts.write(draftName, values)).unsubscribe,
-    [form, draftName],
-  )
 
   const send = useAction(
     async (body: ReviewForm) => {

@@ -2,10 +2,10 @@ import { type Place, type SavedPlace, type SavedPlaceForm, savedPlaceFormSchema 
 import { type ReactElement, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { revalidate, useAction } from '../../data'
+import { drafts, revalidate, useAction } from '../../data'
 import { errorMessage } from '../../i18n'
 import { api } from '../../session'
-import { Banner, Button, Chip, FormField, Screen, Stack, Text, useSchemaForm } from '../../ui'
+import { Banner, Button, Chip, FormField, Screen, Stack, Text, useDraftForm } from '../../ui'
 import { useSavedPlaces } from './useSavedPlaces'
 
 const USUAL_LABELS = ['home', 'warehouse', 'site'] as const
@@ -19,13 +19,15 @@ interface SavePlacePageProps {
 export function SavePlacePage({ place, onClose }: SavePlacePageProps): ReactElement {
   const { t } = useTranslation()
   const [failure, setFailure] = useState<string | null>(null)
-  const form = useSchemaForm(savedPlaceFormSchema, { defaultValues: { label: '', ...place } })
+  const draftName = `place.${place.id ?? [place.lat, place.lng, place.address]}`
+  const form = useDraftForm(draftName, savedPlaceFormSchema, { label: '', ...place })
   const typed = useWatch({ control: form.control, name: 'label' }).trim().toLowerCase()
   const replaced = useSavedPlaces().items.find(({ id, label }) => id !== place.id && label.toLowerCase() === typed)
 
   async function save(body: SavedPlaceForm): Promise<void> {
     const saved = await api.savePlace({ body })
     if (place.id && place.id !== saved.id) await api.removePlace({ params: { id: place.id } })
+    drafts.remove(draftName)
     await revalidate('savedPlaces')
     onClose()
   }

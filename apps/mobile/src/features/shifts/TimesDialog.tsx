@@ -12,7 +12,6 @@ import { knownZone, useFormat } from '../../i18n'
 import { api } from '../../session'
 import {
   Button,
-  confirm,
   Dialog,
   FieldError,
   FormField,
@@ -107,15 +106,6 @@ export function TimesDialog({ order, day, shift, onClose }: TimesDialogProps): R
     },
     { onError: (error) => showFormErrors(form, error) },
   )
-  async function leave(): Promise<void> {
-    const question = {
-      title: t('shifts.form.discard.title'),
-      confirmLabel: t('shifts.form.discard.confirm'),
-      cancelLabel: t('common.back'),
-      danger: true,
-    }
-    if (!isDirty || (await confirm(question))) onClose()
-  }
   const footer = (
     <Button
       label={t('common.save')}
@@ -125,7 +115,7 @@ export function TimesDialog({ order, day, shift, onClose }: TimesDialogProps): R
     />
   )
   return (
-    <Dialog title={t('shifts.day', { day })} footer={footer} onClose={leave}>
+    <Dialog title={t('shifts.day', { day })} footer={footer} unsaved={isDirty} onClose={onClose}>
       <DateField control={form.control} zone={zone} />
       <Stack gap="xs">
         <Stack row gap="md" style={{ alignItems: 'flex-start' }}>

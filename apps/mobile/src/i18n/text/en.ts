@@ -28,6 +28,7 @@ export const en = {
     unreachable: 'The server cannot be reached. Check your signal and try again.',
     notLoaded: 'This did not load',
     failed: 'Something went wrong. Try again.',
+    unsaved: { title: 'Leave without saving?', confirm: 'Leave' },
     crashed: { title: 'This screen stopped', message: 'Your orders are safe. Try again, or go back.' },
     role: { client: 'Client', provider: 'Provider', moderator: 'Moderator' },
     tabWaiting: '{{title}}, {{waiting}} waiting',

@@ -56,9 +56,5 @@ export const en = {
     to: 'To',
     addBreak: 'Add a break',
     removeBreak: 'Remove this break',
-    discard: {
-      title: 'Leave without saving?',
-      confirm: 'Leave',
-    },
   },
 } as const

@@ -56,9 +56,5 @@ export const kk = {
     to: 'Бітті',
     addBreak: 'Үзіліс қосу',
     removeBreak: 'Үзілісті өшіру',
-    discard: {
-      title: 'Сақтамай шығасыз ба?',
-      confirm: 'Шығу',
-    },
   },
 } as const

@@ -56,9 +56,5 @@ export const ru = {
     to: 'До',
     addBreak: 'Добавить перерыв',
     removeBreak: 'Убрать перерыв',
-    discard: {
-      title: 'Выйти без сохранения?',
-      confirm: 'Выйти',
-    },
   },
 } as const

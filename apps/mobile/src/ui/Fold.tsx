@@ -1,8 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
-import { Icon, makeStyles, radius, Stack, space, Tappable, Text } from '../../ui'
+import { Icon } from './Icon'
+import { Stack } from './Stack'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+import { makeStyles, radius, space } from './theme'
 
-/** Stands in for optional fields until they are asked for. */
+/** Stands in for optional fields or actions until they are asked for. */
 export function Fold({ label, hint, onOpen }: { label: string; hint: string; onOpen(): void }): ReactElement {
   return (
     <Tappable label={label} accessibilityHint={hint} style={useStyles().fold} onPress={() => onOpen()}>
