@@ -8,6 +8,7 @@ test('a proposal can be withdrawn, and a new price and time hold once agreed', a
   await client.api.proposeAmendment({ params: order, body: { price: 1000, reason: 'A slip of the thumb' } })
   const phone = await phoneOf(client, { path })
   await phone.button('Withdraw change').click()
+  await phone.button('Change or add').click()
   await phone.button('Propose a change').click()
   await phone.field('Reason').fill('Only four slabs, and in the morning')
   await phone.button('Send proposal').click()
@@ -48,6 +49,7 @@ test('a spent code is replaced, a link is revoked, and a moderator sees the proo
   await (await chooser).setFiles({ name: 'load.jpg', mimeType: 'image/jpeg', buffer: await photo() })
   await expect(phone.button('View: Photos at hand-over')).toBeVisible()
 
+  await phone.button('Change or add').click()
   await phone.button('Ask for a hand-over code').click()
   const code = phone.text(/^\d{4}$/)
   const wrong = (await code.textContent()) === '0000' ? '1111' : '0000'

@@ -14,7 +14,9 @@ test('offers come and go live, and only a change of price keeps them', async ({ 
 
   await near.offer(order, 25_000)
   const farOffer = await far.offer(order)
-  await expect(offerFrom('Near Driver')).toContainText(/No reviews yet\d+\smin · [\d.]+\skm.*just now.*₸25,000Nearest/)
+  await expect(offerFrom('Near Driver')).toContainText(
+    /No reviews yetUp to \d+\st\d+\smin · [\d.]+\skm.*just now.*₸25,000Nearest/,
+  )
   // The sample town's roads do not reach this far.
   await expect(offerFrom('Far Driver')).toContainText(/about \d+\smin.*₸20,000Your priceCheapest/)
   await far.api.withdrawOffer({ params: { id: farOffer.id } })

@@ -142,7 +142,7 @@ test('both sides get a guide from completed orders, and limits reach the client 
   await expect(driver.text(guide)).toBeVisible()
   await providers[0].offer(order)
   await phone.open(`orders/${order.id}`)
-  await phone.button(/Photos and reviews/).click()
+  await phone.button(new RegExp(`^${providers[0].name}`)).click()
   await expect(phone.text(/Lifts to 21\sm/)).toBeVisible()
   await expect(phone.page.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 64)
 

@@ -1,7 +1,7 @@
 import type { Order } from '@cargo/domain'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Banner, Stack, space } from '../../ui'
+import { Banner, Fold, Stack, space } from '../../ui'
 import { ChangeHistory } from '../amendments/ChangeHistory'
 import { PendingChange } from '../amendments/PendingChange'
 import { ProposeChange } from '../amendments/ProposeChange'
@@ -16,6 +16,21 @@ import { Headline } from './Headline'
 import { JobFrame } from './JobFrame'
 import { LiveJob } from './LiveJob'
 import { StopProgress } from './StopProgress'
+
+/** What few jobs need, folded so that it does not compete with Call. */
+function Extras({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation()
+  const [isOpen, setOpen] = useState(false)
+  if (!isOpen)
+    return <Fold label={t('activeOrder.extras')} hint={t('activeOrder.extrasHint')} onOpen={() => setOpen(true)} />
+  return (
+    <>
+      <ProposeChange order={order} />
+      {!order.handoverCode && <HandoverCode order={order} />}
+      <AnotherVehicleButton order={order} variant="secondary" />
+    </>
+  )
+}
 
 function Details({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
@@ -34,9 +49,7 @@ function Details({ order }: { order: Order }): ReactElement {
       <Questions order={order} />
       <ChangeHistory order={order} />
       <Stack gap="sm">
-        <ProposeChange order={order} />
-        {!order.handoverCode && <HandoverCode order={order} />}
-        <AnotherVehicleButton order={order} variant="secondary" />
+        <Extras order={order} />
         <OrderExit order={order} />
       </Stack>
     </Stack>

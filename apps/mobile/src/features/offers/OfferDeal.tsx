@@ -2,7 +2,7 @@ import type { Offer, Order } from '@cargo/domain'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
-import { Banner, Button, Stack, Text } from '../../ui'
+import { Banner, Button, Stack, space, Text } from '../../ui'
 import { useSettled } from '../../ui/useSettled'
 import { nameOf } from '../orders'
 import { CounterDialog } from './CounterDialog'
@@ -21,8 +21,8 @@ export function OfferPrice({ offer, order, badges }: DealProps & { badges?: Reac
   const format = useFormat()
   const { counter } = offer
   return (
-    <Stack gap="xs">
-      <Stack row wrap gap="sm">
+    <Stack style={{ gap: 2 }}>
+      <Stack row wrap style={{ columnGap: space.sm }}>
         <Text variant="display">{format.money(offer.total, offer.currency)}</Text>
         {badges}
       </Stack>
@@ -45,9 +45,10 @@ interface OfferButtonsProps extends DealProps {
   accepting: Accepting
   /** Its place in a list. */
   position?: number
+  compact?: boolean
 }
 
-export function OfferButtons({ offer, order, accepting, position }: OfferButtonsProps): ReactElement {
+export function OfferButtons({ offer, order, accepting, position, compact }: OfferButtonsProps): ReactElement {
   const { t } = useTranslation()
   const total = useFormat().money(offer.total, offer.currency)
   const [isCountering, setCountering] = useState(false)
@@ -68,6 +69,7 @@ export function OfferButtons({ offer, order, accepting, position }: OfferButtons
         />
       )}
       <Button
+        compact={compact}
         label={t('offers.accept')}
         accessibilityLabel={t('offers.acceptFrom', { total, name })}
         disabled={accepting.disabled || !isSettled}

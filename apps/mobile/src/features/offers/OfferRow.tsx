@@ -42,30 +42,32 @@ export function OfferRow(props: OfferRowProps): ReactElement {
     </>
   )
   return (
-    <Stack role="group" aria-label={t('offers.from', { name })} pad gap="sm" style={styles.row}>
+    <Stack role="group" aria-label={t('offers.from', { name })} gap="xs" style={styles.row}>
       <Stack row gap="md" style={styles.top}>
         <Tappable
+          accessibilityHint={t('offers.bidder.open')}
           style={styles.person}
           onPress={() => navigation.navigate('Bidder', { orderId: order.id, providerId })}
         >
           <PersonAvatar person={provider} />
           <Stack grow>
-            <Text variant="strong" numberOfLines={3}>
-              {name}
-            </Text>
-            <Rating average={provider.ratingAvg} count={provider.ratingCount} />
-            <Text variant="caption">{routeText({ ...offer, source: offer.etaSource })}</Text>
-            <Text variant="caption" color="inkMuted">
-              {t('offers.details', {
-                capacity: format.weight(provider.capacityKg),
-                age: format.ago(offer.createdAt, now),
-              })}
-            </Text>
             <Stack row>
-              <Text variant="caption" style={styles.link}>
-                {t('offers.bidder.open')}
+              <Text variant="strong" numberOfLines={2} style={styles.link}>
+                {name}
               </Text>
-              <Icon as={ChevronRight} size={16} />
+              <Icon as={ChevronRight} size={20} />
+            </Stack>
+            <Stack row wrap style={styles.facts}>
+              <Rating average={provider.ratingAvg} count={provider.ratingCount} />
+              <Text variant="caption" color="inkMuted">
+                {t('offers.capacity', { capacity: format.weight(provider.capacityKg) })}
+              </Text>
+            </Stack>
+            <Stack row wrap style={styles.facts}>
+              <Text variant="caption">{routeText({ ...offer, source: offer.etaSource })}</Text>
+              <Text variant="caption" color="inkMuted">
+                {format.ago(offer.createdAt, now)}
+              </Text>
             </Stack>
           </Stack>
         </Tappable>
@@ -74,15 +76,22 @@ export function OfferRow(props: OfferRowProps): ReactElement {
         </Stack>
       </Stack>
       <OfferPrice offer={offer} order={order} badges={badges} />
-      <OfferButtons offer={offer} order={order} accepting={accepting} position={position} />
+      <OfferButtons compact offer={offer} order={order} accepting={accepting} position={position} />
     </Stack>
   )
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.rule },
+  row: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
   top: { alignItems: 'flex-start' },
   person: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  link: { flexShrink: 1, fontWeight: '600', textDecorationLine: 'underline' },
+  link: { flexShrink: 1, textDecorationLine: 'underline' },
+  facts: { columnGap: space.md },
   more: { margin: -space.md },
 }))

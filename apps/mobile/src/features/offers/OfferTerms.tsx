@@ -37,7 +37,7 @@ function Term({ icon, text }: { icon: IconShape; text: string }): ReactElement {
 export function OfferTerms({ terms }: { terms: Priced }): ReactElement {
   const { included, extraTime } = useTermsText()(terms)
   return (
-    <Stack gap="xs">
+    <Stack style={{ gap: 2 }}>
       {included && <Term icon={Check} text={included} />}
       <Term icon={Clock} text={extraTime} />
     </Stack>

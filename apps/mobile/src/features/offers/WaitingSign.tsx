@@ -2,7 +2,7 @@ import { type Order, SECOND } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
-import { Banner, HazardStripe, Rule, Stack, Text, useNow, useTheme } from '../../ui'
+import { Banner, HazardStripe, Rule, Stack, space, Text, useNow, useTheme } from '../../ui'
 
 function Stopwatch({ since }: { since: string }): ReactElement {
   const { t } = useTranslation()
@@ -24,22 +24,24 @@ export function WaitingSign({ order, offerCount }: { order: Order; offerCount: n
   return (
     <Stack style={{ backgroundColor: colors.surface }}>
       <HazardStripe />
-      <Stack pad gap="sm">
+      <Stack gap="sm" style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
         <Stack row gap="md" spread>
-          <Text variant="title" heading aria-live="polite" style={{ flexShrink: 1 }}>
-            {offerCount === 0 ? t('offers.waiting') : t('offers.count', { count: offerCount })}
-          </Text>
+          <Stack grow>
+            <Text variant="title" heading aria-live="polite">
+              {offerCount === 0 ? t('offers.waiting') : t('offers.count', { count: offerCount })}
+            </Text>
+            {order.alertedCount > 0 && (
+              <Text variant="caption">{t('offers.alerted', { count: order.alertedCount })}</Text>
+            )}
+          </Stack>
           <Stopwatch since={order.createdAt} />
         </Stack>
         {isUnheard && <Banner title={t('offers.nobodyAlerted')} message={t('offers.nobodyAlertedHint')} />}
-        <Stack>
-          {order.alertedCount > 0 && <Text>{t('offers.alerted', { count: order.alertedCount })}</Text>}
-          {offerCount === 0 && (
-            <Text variant="caption" color="inkMuted">
-              {t('offers.openUntil', expiry)}
-            </Text>
-          )}
-        </Stack>
+        {offerCount === 0 && (
+          <Text variant="caption" color="inkMuted">
+            {t('offers.openUntil', expiry)}
+          </Text>
+        )}
       </Stack>
       <Rule />
     </Stack>

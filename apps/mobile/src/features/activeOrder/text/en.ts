@@ -30,4 +30,6 @@ export const en = {
   working: 'The work has started',
   delayed: 'Running late',
   delayedHint: 'Your provider is still finishing another job. Call to agree a time, or cancel.',
+  extras: 'Change or add',
+  extrasHint: 'Price, time, hand-over code, another vehicle',
 } as const

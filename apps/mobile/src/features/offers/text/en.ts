@@ -9,7 +9,7 @@ export const en = {
   nobodyAlerted: 'No provider was alerted',
   nobodyAlertedHint: 'Nobody who fits this order is online here now. Those who come online will see it.',
   openUntil: 'You can leave this screen: the order stays open.\nIt expires: {{time}}',
-  details: 'Up to {{capacity}} · {{age}}',
+  capacity: 'Up to {{capacity}}',
   yourPrice: 'Your price',
   cheapest: 'Cheapest',
   nearest: 'Nearest',

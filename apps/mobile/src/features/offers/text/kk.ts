@@ -9,7 +9,7 @@ export const kk = {
   nobodyAlerted: 'Әзірге ешкімге хабар бармады',
   nobodyAlertedHint: 'Қазір желіде лайықты орындаушы жоқ. Желіге шыққандар тапсырысты көреді.',
   openUntil: 'Бұл экраннан шыға беріңіз: тапсырыс ашық қалады.\nМерзімі: {{time}}',
-  details: 'Ең көбі {{capacity}} · {{age}}',
+  capacity: 'Ең көбі {{capacity}}',
   yourPrice: 'Сіздің бағаңыз',
   cheapest: 'Ең арзан',
   nearest: 'Ең жақын',

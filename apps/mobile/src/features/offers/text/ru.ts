@@ -13,7 +13,7 @@ export const ru = {
   nobodyAlerted: 'Заказ пока никому не отправлен',
   nobodyAlertedHint: 'Подходящих исполнителей на линии сейчас нет. Кто выйдет, тот увидит заказ.',
   openUntil: 'Можно уйти с этого экрана: заказ останется открытым.\nСрок истекает: {{time}}',
-  details: 'До {{capacity}} · {{age}}',
+  capacity: 'До {{capacity}}',
   yourPrice: 'Ваша цена',
   cheapest: 'Дешевле всех',
   nearest: 'Ближе всех',
