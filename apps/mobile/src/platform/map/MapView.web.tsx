@@ -6,6 +6,7 @@ import { DEFAULT_ZOOM, FRAME_MARGIN, paddingFor } from './geometry'
 import { toLngLat } from './latLng'
 import { MapCredit } from './MapCredit.web'
 import { createMap, loadMapLibre, type OpenMap, OpenMapContext, styleUrl } from './mapLibre.web'
+import { NoStreets } from './NoStreets.web'
 import type { Bounds, MapViewProps } from './types'
 
 const FIT_MS = 500
@@ -92,6 +93,7 @@ export function MapView({ inset = {}, children, ...props }: MapViewProps): React
       {open && (
         <OpenMapContext value={open}>
           <CameraContext value={camera}>{children}</CameraContext>
+          <NoStreets top={inset.top ?? 0} left={left} />
           <MapCredit bottom={inset.bottom ?? 0} left={left} />
         </OpenMapContext>
       )}
