@@ -13,7 +13,7 @@ import {
 import { v7 as uuid } from 'uuid'
 import { notificationSettingsOf } from '../accounts/users'
 import { inBatches } from '../infra/batches'
-import type { PushRow } from '../infra/database/tables'
+import { flag, type PushRow } from '../infra/database/tables'
 import type { Transaction } from '../infra/transaction'
 
 export interface Recipient {
@@ -51,15 +51,17 @@ async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Not
   const people = await tx.db
     .selectFrom('users')
     .leftJoin('sessions', (join) => join.onRef('sessions.userId', '=', 'users.id').on('pushToken', 'is not', null))
-    .select(['users.id', 'language', 'notifications', 'sessions.id as sessionId'])
+    .select(['users.id', 'language', 'notifications', 'sessions.id as sessionId', 'webPushKeys'])
     .where('users.id', 'in', ids)
     .execute()
   const languages = new Map(
     people.filter((user) => isWanted(type, notificationSettingsOf(user))).map((user) => [user.id, user.language]),
   )
   const words = new Map([...new Set(languages.values())].map((language) => [language, wordsFor(notice, language)]))
-  const devices = new Map<string, string[]>()
-  for (const { id, sessionId } of people) if (sessionId) devices.set(id, [...(devices.get(id) ?? []), sessionId])
+  const devices = new Map<string, Pick<PushRow, 'sessionId' | 'forBrowser'>[]>()
+  for (const { id, sessionId, webPushKeys } of people) {
+    if (sessionId) devices.set(id, [...(devices.get(id) ?? []), { sessionId, forBrowser: flag(webPushKeys !== null) }])
+  }
 
   // New orders yield to news of running jobs, and go stale sooner.
   const [rank, lifetime] = type === 'newOrder' ? [1, NEW_ORDER_LIFETIME] : [0, DAY]
@@ -85,8 +87,8 @@ async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Not
       data: { id: uuid(), type, orderId, userId, role },
     }
     notified.push({ userId, notification })
-    for (const sessionId of devices.get(userId) ?? []) {
-      pushes.push({ id: uuid(), sessionId, payload: JSON.stringify(notification), ...delivery })
+    for (const { sessionId, forBrowser } of devices.get(userId) ?? []) {
+      pushes.push({ id: uuid(), sessionId, forBrowser, payload: JSON.stringify(notification), ...delivery })
     }
   }
   if (notified.length > 0) tx.publish({ type: 'notified', recipients: notified })

@@ -1,4 +1,5 @@
 import { SECOND } from '@cargo/domain'
+import { sql } from 'kysely'
 import type { Context } from '../context'
 import type { OrderRow, PushRow } from '../infra/database/tables'
 import { PUSH_BATCH } from '../infra/expoPush'
@@ -28,7 +29,10 @@ function findDue({ db, clock }: Context, busyHosts: string[]): Promise<DuePush[]
     .where('ticketId', 'is', null)
     .where('dueAt', '<=', clock.now())
   for (const host of busyHosts) {
-    due = host === EXPO ? due.where('webPushKeys', 'is not', null) : due.where('pushToken', 'not like', `${host}/%`)
+    due =
+      host === EXPO
+        ? due.where('forBrowser', '=', sql.lit(1)).where('webPushKeys', 'is not', null)
+        : due.where('pushToken', 'not like', `${host}/%`)
   }
   return due.orderBy('rank').orderBy('pushOutbox.id').limit(PUSH_BATCH).execute()
 }

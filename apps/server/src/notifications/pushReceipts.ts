@@ -18,6 +18,7 @@ export async function checkPushReceipts(context: Context): Promise<void> {
   await db
     .deleteFrom('pushOutbox')
     .where('ticketId', 'is not', null)
+    .where('dueAt', '<=', clock.now())
     .where('expiresAt', '<', clock.now() - DAY)
     .execute()
   for (;;) {

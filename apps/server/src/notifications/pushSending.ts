@@ -11,12 +11,12 @@ const secondsLeft = (push: Push, { clock }: Context): number =>
 const attempt = (push: Push, outcome: Outcome): Attempt => ({ push, pushToken: push.pushToken, outcome })
 
 const messageOf = (push: Push, context: Context): ExpoPushMessage => ({
-  ...(JSON.parse(push.payload) as Notification),
   to: push.pushToken,
   sound: 'default',
   priority: 'high',
   channelId: push.type === 'newOrder' ? 'orders' : 'default',
   ttl: secondsLeft(push, context),
+  ...(JSON.parse(push.payload) as Notification),
 })
 
 function outcomeOf(ticket: ExpoPushTicket | undefined): Outcome {

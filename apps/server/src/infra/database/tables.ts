@@ -211,6 +211,8 @@ export interface PushRow {
   type: NotificationType
   /** JSON: the notification. */
   payload: string
+  /** Lets browsers' pushes be found without reading a backlog of phones'. */
+  forBrowser: Flag
   /** Lower goes first. */
   rank: number
   attempts: number
