@@ -2,6 +2,7 @@ import { SECOND } from '@cargo/domain'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { gathered } from '../../src/infra/gathered'
 import { localRateLimiter } from '../../src/infra/rateLimit'
+import { turnstile } from '../../src/infra/turnstile'
 
 test("a key's allowance holds for its whole window, whenever that began, and then starts afresh", () => {
   vi.useFakeTimers({ toFake: ['performance'] })
@@ -25,4 +26,16 @@ test('look-ups made together share queries, each gets its own answer, and a fail
   loadAll.mockRejectedValueOnce(new Error('Away'))
   await expect(load(1)).rejects.toThrow('Away')
   expect(await load(1)).toBe(-1)
+})
+
+test('a turnstile lets a few through at once, and the rest in order while other work goes on', async () => {
+  const pass = turnstile(2)
+  const seen = []
+  const all = [1, 2, 3, 4, 5].map(async (number) => {
+    await pass()
+    seen.push(number)
+  })
+  setImmediate(() => seen.push('other'))
+  await Promise.all(all)
+  expect(seen).toEqual([1, 2, 3, 4, 'other', 5])
 })
