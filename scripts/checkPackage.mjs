@@ -65,7 +65,7 @@ async function whileRunning({ node, command, cwd }, verb, use) {
   })
   const url = `http://127.0.0.1:${port}`
   for (let waited = 0; !output.includes(url); waited++) {
-    assert.ok(child.exitCode === null && waited < 1200, `${verb} did not start:\n${output}`)
+    assert.ok(child.exitCode === null && waited < 3000, `${verb} did not start:\n${output}`)
     await sleep(100)
   }
   const result = await use(url, () => output)

@@ -20,7 +20,7 @@ export function stopOnSignal(stop: () => Promise<void>): void {
 export async function interruptible<Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
   const stopper = new AbortController()
   const stop = (): void => stopper.abort()
-  process.once('SIGINT', stop).once('SIGTERM', stop)
+  process.on('SIGINT', stop).on('SIGTERM', stop)
   try {
     return await work(stopper.signal)
   } finally {

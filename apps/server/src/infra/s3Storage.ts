@@ -65,7 +65,8 @@ export function s3Storage(address: string): Storage {
       for (;;) {
         const page = (xml.parse(await (await send('GET', `?${query}`)).text()) as Listing).ListBucketResult
         const keys = (page.Contents ?? []).map(({ Key }) => Key.slice(Key.lastIndexOf('/') + 1))
-        yield* keys.filter((key) => !key.startsWith('.'))
+        // A folder made in a provider's console is an object with no name of its own.
+        yield* keys.filter((key) => key !== '' && !key.startsWith('.'))
         if (!page.NextContinuationToken) return
         query.set('continuation-token', page.NextContinuationToken)
       }

@@ -16,10 +16,8 @@ export class FileLoader {
   static async open(settings: Settings): Promise<FileLoader> {
     const storage = openStorage(settings)
     const [setting, place] = settings.S3_URL ? ['S3_URL', 'the bucket'] : ['DATA_DIR', filesFolderIn(settings.DATA_DIR)]
-    for await (const _key of storage.keys()) {
-      throw new SetupError(
-        `${setting}: ${place} already holds files, which will not be overwritten. Name an empty one.`,
-      )
+    for await (const key of storage.keys()) {
+      throw new SetupError(`${setting}: ${place} already holds files, such as "${key}". Name an empty one.`)
     }
     return new FileLoader(storage, setting)
   }
