@@ -1,26 +1,44 @@
-import { DAY, MINUTE, type Place, type VehicleKind } from '@cargo/domain'
-import { between, chance, cycle, oneOf } from '../chance'
+import { DAY, MINUTE, type Place, type ReviewForm, type VehicleKind } from '@cargo/domain'
+import { between, chance, oneOf } from '../chance'
 import { inventPlainOrder } from '../town/orderForms'
-import { finish, strike } from './deals'
+import { playJob } from './deals'
 import type { Provider } from './Provider'
+import { OVERCHARGED } from './phrases'
 import type { Person } from './Switchboard'
 import type { World } from './World'
 
 const DAYS = 30
-/** Kinds whose price guide already comes from deals, so that these jobs change nothing else that a visitor sees. */
-const EVERYDAY_KINDS: VehicleKind[] = ['van', 'lightVan', 'towTruck']
+/** From this one on, the providers of a kind are new, with no rating. The price guide needs five deals. */
+const FIRST_NEWCOMER: Partial<Record<VehicleKind, number>> = { lightVan: 5, van: 6, towTruck: 5 }
+const OTHER_FIRST_NEWCOMER = 3
 const SCARCE_KINDS: VehicleKind[] = ['crane', 'crane', 'crane', 'excavator', 'excavator', 'loader', 'tractor', 'van']
 
-/** A month of a small, growing market, for the moderator's charts and map. */
+interface PastJob {
+  provider: Provider
+  /** Among the providers of their kind. */
+  number: number
+  review?: ReviewForm
+}
+
+/** One each, since the demo is not ready until they are done. Those who haggle have a complaint too. */
+const jobsFor = (fleet: Provider[]): PastJob[] =>
+  fleet
+    .map((provider) => ({ provider, number: fleet.filter(({ kind }) => kind === provider.kind).indexOf(provider) }))
+    .filter(({ provider, number }) => number < (FIRST_NEWCOMER[provider.kind] ?? OTHER_FIRST_NEWCOMER))
+    .flatMap((job) => (job.provider.habit === 'haggles' ? [job, { ...job, review: OVERCHARGED }] : [job]))
+    .sort((a, b) => a.number - b.number)
+
+/** A month of a small market. It earns the fleet its ratings, and fills the moderator's charts and map. */
 export class PastTrade {
   private daysLeft = DAYS
-  private customers = 0
+  private readonly jobs: PastJob[]
   private readonly buildingSite: Place
 
   constructor(
     private readonly world: World,
-    private readonly fleet: Provider[],
+    fleet: Provider[],
   ) {
+    this.jobs = jobsFor(fleet)
     this.buildingSite = world.town.anyAddress()
   }
 
@@ -31,29 +49,21 @@ export class PastTrade {
   }
 
   private async playDay(): Promise<void> {
-    const { clock, town } = this.world
-    const growth = 1 - this.daysLeft / DAYS
+    const { clock, town, enrol } = this.world
     let ago = this.daysLeft * DAY
     clock.catchUp(ago)
-    let client = await this.newCustomer()
-    for (let left = Math.round(between(0.3, 2)); left > 0; left--) await this.giveUp(client, left)
-    for (let left = Math.round(between(1, 2.5) + 1.5 * growth); left > 0; left--) {
-      if (chance(0.2)) client = await this.newCustomer()
-      const kind = cycle(EVERYDAY_KINDS, left)
-      const provider = oneOf(this.fleet.filter((other) => other.kind === kind))
-      ago -= between(1, 8 - 5 * growth) * MINUTE
-      const deal = { client, provider, form: inventPlainOrder(town, kind, left) }
-      await finish(provider, await strike(deal, () => clock.catchUp(ago)))
+    const client = await enrol(`Demo Customer ${DAYS + 1 - this.daysLeft}`, 'client')
+    for (let left = Math.round(between(0, 1.6)); left > 0; left--) await this.giveUp(client, left)
+    for (const { provider, number, review } of this.jobs.splice(0, Math.floor(this.jobs.length / this.daysLeft))) {
+      ago -= between(1, 3 + this.daysLeft / 6) * MINUTE
+      const deal = { client, provider, form: inventPlainOrder(town, provider.kind, number) }
+      await playJob(deal, review, () => clock.catchUp(ago))
     }
-  }
-
-  private newCustomer(): Promise<Person> {
-    return this.world.enrol(`Demo Customer ${++this.customers}`, 'client')
   }
 
   private async giveUp({ api }: Person, task: number): Promise<void> {
     const form = inventPlainOrder(this.world.town, oneOf(SCARCE_KINDS), task)
-    const body = !form.dropoff && chance(0.35) ? { ...form, pickup: this.buildingSite } : form
+    const body = !form.dropoff && chance(0.3) ? { ...form, pickup: this.buildingSite } : form
     await api.cancelOrder({ params: await api.createOrder({ body }), body: { reason: 'Nobody answered' } })
   }
 }

@@ -1,5 +1,6 @@
-import { jobSteps, type Order, type OrderFormInput } from '@cargo/domain'
+import { jobSteps, type Order, type OrderFormInput, type ReviewForm } from '@cargo/domain'
 import { termsFor } from '../town/prices'
+import { inventReview } from './phrases'
 import type { Person } from './Switchboard'
 
 export interface Deal {
@@ -18,8 +19,15 @@ export async function strike({ client, provider, form }: Deal, beforeOffer?: () 
   return order
 }
 
-/** Every step of a job, with no waiting. */
-export async function finish(provider: Person, order: Order): Promise<void> {
-  for (const status of jobSteps(order).slice(1))
-    await provider.api.setStatus({ params: { id: order.id }, body: { status } })
+/** A whole job, from posting to review, with no other waiting. */
+export async function playJob(
+  deal: Deal,
+  review: ReviewForm = inventReview(),
+  beforeOffer?: () => void,
+): Promise<Order> {
+  const order = await strike(deal, beforeOffer)
+  const params = { id: order.id }
+  for (const status of jobSteps(order).slice(1)) await deal.provider.api.setStatus({ params, body: { status } })
+  await deal.client.api.saveReview({ params, body: review })
+  return order
 }

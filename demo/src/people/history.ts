@@ -1,11 +1,10 @@
-import { DAY, HOUR, MINUTE, type Order, type ReviewForm, toIso, type VehicleKind } from '@cargo/domain'
+import { DAY, HOUR, MINUTE, type Order, toIso, type VehicleKind } from '@cargo/domain'
 import { cycle } from '../chance'
 import { inventOrder, inventPlainOrder } from '../town/orderForms'
 import { roundPrice } from '../town/prices'
-import { type Deal, finish, strike } from './deals'
+import { type Deal, playJob, strike } from './deals'
 import { PastTrade } from './PastTrade'
 import type { Provider } from './Provider'
-import { inventReview, OVERCHARGED } from './phrases'
 import { type ReadyMade, VISITORS_KIND } from './ReadyMade'
 import type { Person } from './Switchboard'
 import type { World } from './World'
@@ -25,25 +24,9 @@ const PAST_DAYS: [ago: number, ordered?: VehicleKind][] = [
 const HIRE_HOURS = [8, 9.5, 10]
 const HIRE_TASK = 1
 
-/** A whole job, from posting to review, with no waiting. */
-async function playJob(deal: Deal, review: ReviewForm = inventReview()): Promise<Order> {
-  const order = await strike(deal)
-  const params = { id: order.id }
-  await finish(deal.provider, order)
-  await deal.client.api.saveReview({ params, body: review })
-  return order
-}
-
 async function playRatedJob(deal: Deal): Promise<void> {
   const { id } = await playJob(deal)
   await deal.provider.api.rateClient({ params: { id }, body: { stars: 5 } })
-}
-
-/** One job each, since the demo is not ready until they are done. Those who haggle have a complaint too. */
-export async function earnRating({ town }: World, provider: Provider, client: Person, number: number): Promise<void> {
-  const deal = (): Deal => ({ client, provider, form: inventPlainOrder(town, provider.kind, number) })
-  await playJob(deal())
-  if (provider.habit === 'haggles') await playJob(deal(), OVERCHARGED)
 }
 
 /** Three days with overtime and a refused price change. The last day is left for a visitor to confirm. */

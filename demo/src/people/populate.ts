@@ -6,19 +6,15 @@ import type { Actor } from './Actor'
 import { apply, approve, inventProfile } from './applying'
 import { Customer } from './Customer'
 import { Driver } from './Driver'
-import { earnRating, giveHistory } from './history'
+import { giveHistory } from './history'
 import type { Provider } from './Provider'
 import { type ReadyMade, VISITORS_KIND } from './ReadyMade'
 import { Recruiter } from './Recruiter'
-import type { Person } from './Switchboard'
 import { leaveTrouble } from './trouble'
 import type { World } from './World'
 
 const MARKUPS = [1, 1.14, 0.9, 1.25, 0.95, 1.07]
 const HABITS: Provider['habit'][] = [undefined, 'asks', 'haggles']
-/** From this one on, the providers of a kind are new, with no rating. The price guide needs five deals. */
-const FIRST_NEWCOMER: Partial<Record<VehicleKind, number>> = { lightVan: 5, van: 6, towTruck: 5 }
-const OTHER_FIRST_NEWCOMER = 3
 /** A client for each kind, and more for the ready-made provider's feed. */
 const WANTED_KINDS: VehicleKind[] = [...VEHICLE_KINDS, VISITORS_KIND, VISITORS_KIND, VISITORS_KIND]
 /** Each client's first task. Those for vans show the ready-made provider a code, a shift and a move with a stop. */
@@ -33,22 +29,15 @@ async function hire(world: World, kind: VehicleKind, index: number, papers: Pape
   return { ...person, kind, markup, habit: HABITS[index] }
 }
 
-async function hireFleet(world: World, kind: VehicleKind, clients: Person[]): Promise<Provider[]> {
+async function hireFleet(world: World, kind: VehicleKind): Promise<Provider[]> {
   const papers = await drawTokenPapers(kind)
-  return Promise.all(
-    Array.from({ length: TRADES[kind].fleetSize }, async (_, index) => {
-      const provider = await hire(world, kind, index, papers)
-      if (index < (FIRST_NEWCOMER[kind] ?? OTHER_FIRST_NEWCOMER))
-        await earnRating(world, provider, cycle(clients, index), index)
-      return provider
-    }),
-  )
+  return Promise.all(Array.from({ length: TRADES[kind].fleetSize }, (_, index) => hire(world, kind, index, papers)))
 }
 
 /** Signs everyone up and plays their past. It ends in the present, with vehicles on the map and orders open. */
 export async function populate(world: World, readyMade: ReadyMade): Promise<Actor[]> {
   const clients = await Promise.all(WANTED_KINDS.map((_, index) => world.enrol(`Demo Client ${index + 1}`, 'client')))
-  const fleet = (await Promise.all(VEHICLE_KINDS.map((kind) => hireFleet(world, kind, clients)))).flat()
+  const fleet = (await Promise.all(VEHICLE_KINDS.map((kind) => hireFleet(world, kind)))).flat()
   const openSheet = await giveHistory(world, readyMade, fleet, clients)
   await leaveTrouble(world)
   world.clock.catchUp()
