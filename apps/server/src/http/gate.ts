@@ -4,6 +4,7 @@ import type { Authenticator } from '../accounts/authenticator'
 import type { Caller, Context } from '../context'
 import { Refusal } from '../infra/refusal'
 import { isProbe } from '../monitoring/routes'
+import { givingWayToConnections } from './giveWay'
 import { networkOf } from './network'
 
 declare module 'fastify' {
@@ -33,12 +34,14 @@ export function installGate(
     uses: settings.REQUESTS_PER_MINUTE * NETWORK_ALLOWANCE,
     perSeconds: 60,
   })
+  const giveWay = givingWayToConnections(app.server)
   app.decorateRequest('caller')
   app.addHook('onRequest', async (request, reply) => {
     const version = request.headers['app-version']
     if (version && byVersion(String(version), settings.MIN_APP_VERSION) < 0) throw new Refusal('app_outdated')
-    const { access, url } = request.routeOptions.config
+    const { access, url, isBare } = request.routeOptions.config
     if (isProbe(url)) return
+    if (isBare) await giveWay()
     const isPublic = access === 'public' || request.is404
     const token = isPublic ? undefined : /^Bearer +(\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1]
     const caller = token ? await authenticate(token) : null

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises'
+import { setTimeout as delay } from 'node:timers/promises'
 import { describePrice } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import type { Context } from '../context'
@@ -10,6 +10,8 @@ import { isOpen, loadOrderRow } from './orderRecord'
 
 /** A few milliseconds of work. */
 const PROVIDERS_PER_WAVE = 100
+/** Lets what queued up behind one wave finish before the next. */
+const PAUSE_MS = 5
 
 const alertNow = (tx: Transaction, order: OrderRow, providerIds: string[]): Promise<void> =>
   notify(tx, asProviders(providerIds), {
@@ -47,6 +49,6 @@ async function sendNextWave(tx: Transaction): Promise<boolean> {
 }
 
 export async function sendAlertWaves(context: Context): Promise<void> {
-  do await nextTurn()
+  do await delay(PAUSE_MS)
   while (await transact(context, sendNextWave))
 }

@@ -1,16 +1,10 @@
 import { contract, type PingBatch, type ReplyOf } from '@cargo/domain'
 import type { Caller, Context } from '../context'
 import type { Router } from '../http/router'
-import { turnstile } from '../infra/turnstile'
 import { approved, loadProfile } from '../providers/profileRecord'
 import { MOST_PAGE_BYTES } from './map/markerTexts'
 
 const MOST_SPARE_PAGES = 64
-/**
- * Node accepts one connection in each turn of the event loop. If a turn answered every waiting ping, a busy server
- * would accept only a few sockets a second, and phones would give up before it came to them.
- */
-const PINGS_PER_TURN = 4
 
 type Receipt = ReplyOf<typeof contract.sendLocation>
 
@@ -24,11 +18,7 @@ async function reportPosition({ presence, db }: Context, caller: Caller, batch: 
 export function presenceRoutes(route: Router, context: Context): void {
   // New memory for each reply would keep the garbage collector busier than the search keeps us.
   const sparePages: Buffer[] = []
-  const pingsTurn = turnstile(PINGS_PER_TURN)
-  route(contract.sendLocation, async ({ caller, body }) => {
-    await pingsTurn()
-    return reportPosition(context, caller, body)
-  })
+  route(contract.sendLocation, ({ caller, body }) => reportPosition(context, caller, body))
   route(contract.getNearby, async ({ query }, reply) => {
     await context.presence.cover(query)
     const page = sparePages.pop() ?? Buffer.allocUnsafeSlow(MOST_PAGE_BYTES)
