@@ -11,7 +11,7 @@ const TALLEST_BAR = 96
 
 const mondayOf = (weekStart: string): number => DateTime.fromISO(weekStart).toMillis()
 
-function Chart({ series: { currency, weeks }, thisWeek }: { series: WeeklySeries; thisWeek: string }): ReactElement {
+function Chart({ series: { currency, weeks } }: { series: WeeklySeries }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const [chosenWeek, setChosenWeek] = useState<string>()
@@ -40,7 +40,7 @@ function Chart({ series: { currency, weeks }, thisWeek }: { series: WeeklySeries
           parts: [{ value: week.total, color: 'ink' }],
         }))}
         dates={[...weeks.slice(0, 1), ...weeks.slice(-1)].map(({ weekStart }) => dayOf(weekStart))}
-        selectedKey={chosenWeek ?? thisWeek}
+        selectedKey={chosenWeek}
         onSelect={setChosenWeek}
       />
     </Plate>
@@ -51,7 +51,5 @@ function Chart({ series: { currency, weeks }, thisWeek }: { series: WeeklySeries
 export function WeeklyCharts(): ReactElement[] {
   const { data } = useCached(['recentWeeks'], () => api.getRecentWeeks())
   const thisWeek = weekStartOf(useNow(), 'system')
-  return weeklySeries(data?.items ?? [], thisWeek).map((series) => (
-    <Chart key={series.currency} series={series} thisWeek={thisWeek} />
-  ))
+  return weeklySeries(data?.items ?? [], thisWeek).map((series) => <Chart key={series.currency} series={series} />)
 }
