@@ -134,6 +134,8 @@ test('the profile saves a name, a photo and settings, and switches role', async 
   await phone.button('Save').click()
   await expect(phone.text('Fill this in')).toBeVisible()
   await phone.field('Your name').fill('<b>Renamed</b>')
+  await phone.button('Close').click()
+  await phone.page.getByRole('dialog', { name: 'Close without saving?' }).getByRole('button', { name: 'Back' }).click()
   await phone.button('Save').click()
   await expect(phone.text('<b>Renamed</b>')).toBeVisible()
 

@@ -28,7 +28,7 @@ test('with no streets imported, typed addresses and a pin make an order', async 
   await searchPlace(phone, 'Drop-off', 'Abay 150')
   await phone.button(/^Use “Abay 150”/).click()
   await expect(phone.text(/^No street is known here/)).toBeVisible()
-  await expect(phone.text(/^This service has no street map/)).toBeVisible()
+  await expect(phone.text(/^No street map for this area/)).toBeVisible()
   // The map opens on the pickup, which is not where the cargo goes.
   await phone.button('Use this place').click()
   await dragMap(phone, 'Map for choosing the spot', { x: 120, y: 80 })

@@ -70,6 +70,7 @@ export function Sheet({
   const [head, setHead] = useState(0)
   const [foot, setFoot] = useState(0)
   const [content, setContent] = useState(0)
+  const [isScrolled, setScrolled] = useState(false)
   const list = useRef<ScrollView>(null)
   useEffect(() => {
     setStop(initial)
@@ -77,7 +78,7 @@ export function Sheet({
   }, [initial, news])
 
   const heights = useMemo(() => {
-    const most = Math.min(scroll ? content : Infinity, Math.max(0, room - insets.top - space.sm - head - foot))
+    const most = Math.min(scroll ? content : Infinity, Math.max(0, room - insets.top - head - foot))
     return { peek: 0, half: Math.min(most, Math.max(room * LEAST_BODY, room * HALF - head - foot)), full: most }
   }, [scroll, content, room, insets.top, head, foot])
   const { height, dragHandlers } = useDrag(heights, stop, setStop)
@@ -104,10 +105,16 @@ export function Sheet({
             </Pressable>
           )}
           {!headerScrolls && header}
+          {isScrolled && <View style={styles.edge} />}
         </View>
         <Animated.View style={wide ? styles.fill : { height, overflow: 'hidden' }}>
           {scroll ? (
-            <ScrollView ref={list} {...scrolling}>
+            <ScrollView
+              ref={list}
+              {...scrolling}
+              scrollEventThrottle={100}
+              onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+            >
               <View onLayout={measure(setContent)}>
                 {headerScrolls && header}
                 {children}
@@ -186,6 +193,8 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   // Dragging with a mouse would select the header's text.
   head: { userSelect: 'none' } as ViewStyle,
+  // Marks where the content slides under the header.
+  edge: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 1, backgroundColor: colors.rule },
   handle: { height: 24, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 44, height: 4, backgroundColor: colors.outline },
 }))

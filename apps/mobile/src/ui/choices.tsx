@@ -35,7 +35,7 @@ export function Chip({ label, selected, onPress, leading, disabled, grow, multip
       onPress={() => onPress()}
       style={[styles.chip, selected && styles.selected, grow && styles.grow, disabled && styles.faded]}
     >
-      {leading}
+      {multiple ? <Icon as={selected ? Check : Plus} size={16} color={selected ? 'onSignal' : 'inkMuted'} /> : leading}
       <Text variant="label" color={selected ? 'onSignal' : 'ink'} center style={styles.chipLabel}>
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import type { Order } from '@cargo/domain'
+import { nextStatus, type Order } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Fold, Stack, space } from '../../ui'
@@ -34,15 +34,19 @@ function Extras({ order }: { order: Order }): ReactElement {
 
 function Details({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
+  const code = order.handoverCode ? <HandoverCode order={order} /> : null
+  // The provider is about to ask for it.
+  const isCodeDue = nextStatus(order) === 'completed' && order.stops.every(({ doneAt }) => doneAt)
   return (
     <Stack gap="lg" style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>
       {order.delayed && <Banner title={t('activeOrder.delayed')} message={t('activeOrder.delayedHint')} />}
       <PendingChange order={order} />
       <ShiftSheetLink order={order} />
+      {isCodeDue && code}
       <StopProgress order={order} />
       <StatusStepper order={order} />
       <PartyCard order={order} />
-      {order.handoverCode && <HandoverCode order={order} />}
+      {!isCodeDue && code}
       <TrackingLink order={order} />
       <ProofRecord order={order} />
       <OrderSummary order={order} />

@@ -1,5 +1,4 @@
 import type { Earning } from '@cargo/domain'
-import HandCoins from 'lucide-react-native/icons/hand-coins'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { DateTime } from 'luxon'
 import { type ReactElement, useMemo } from 'react'
@@ -8,7 +7,7 @@ import { usePaged } from '../../data'
 import { useFormat } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { api } from '../../session'
-import { Banner, EmptyState, makeStyles, PagedList, Row, Screen, Stack, space, Text, useNow } from '../../ui'
+import { EmptyState, makeStyles, PagedList, Row, Screen, Stack, space, Text, useNow } from '../../ui'
 import { ExportButton } from './ExportButton'
 import { isEarning, ledgerOf, type Week } from './ledger'
 import { WeeklyCharts } from './WeeklyChart'
@@ -72,7 +71,7 @@ export function EarningsScreen(): ReactElement {
   const lines = useMemo(() => ledgerOf(earnings.pages), [earnings.pages])
   const findWork = { label: t('earnings.empty.action'), onPress: () => navigation.navigate('Tabs', { screen: 'Work' }) }
   return (
-    <Screen title={t('earnings.title')} scroll={false}>
+    <Screen title={t('earnings.title')} scroll={false} actions={lines.length > 0 && <ExportButton />}>
       <PagedList
         list={{ ...earnings, items: lines }}
         keyOf={(line) => (isEarning(line) ? line.orderId : line.weekStart)}
@@ -80,8 +79,9 @@ export function EarningsScreen(): ReactElement {
         header={
           <Stack gap="md" style={styles.note}>
             <WeeklyCharts />
-            {lines.length > 0 && <ExportButton />}
-            <Banner tone="neutral" icon={HandCoins} message={t('earnings.note')} />
+            <Text variant="caption" color="inkMuted">
+              {t('earnings.note')}
+            </Text>
           </Stack>
         }
         empty={

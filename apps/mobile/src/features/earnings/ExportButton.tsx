@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { serverNow, useAction } from '../../data'
 import { localeOf, useLanguage } from '../../i18n'
-import { Button } from '../../ui'
+import { IconButton } from '../../ui'
 import { saveFromServer } from '../uploads/saveFromServer'
 
 const saveEarnings = (locale: string): Promise<void> =>
@@ -19,13 +19,11 @@ export function ExportButton(): ReactElement {
   const locale = localeOf(useLanguage())
   const save = useAction(saveEarnings)
   return (
-    <Button
-      compact
-      variant="secondary"
+    <IconButton
+      variant="bar"
       icon={Download}
       label={t('earnings.export')}
-      busy={save.busy}
-      disabled={save.disabled}
+      disabled={save.disabled || save.busy}
       onPress={() => save.run(locale)}
     />
   )

@@ -2,13 +2,16 @@ import type { Offer, Order } from '@cargo/domain'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
-import { Banner, Button, Stack, space, Text } from '../../ui'
+import { Banner, Button, Stack, space, Text, useFontScale } from '../../ui'
 import { useSettled } from '../../ui/useSettled'
 import { nameOf } from '../orders'
 import { CounterDialog } from './CounterDialog'
 import { OfferTerms } from './OfferTerms'
 import { PriceKept } from './PriceKept'
 import type { Accepting } from './useAccepting'
+
+/** With this much beside the price, badges stack there instead of taking a line of their own. */
+const BADGE_ROOM = 120
 
 interface DealProps {
   offer: Offer
@@ -19,12 +22,15 @@ interface DealProps {
 export function OfferPrice({ offer, order, badges }: DealProps & { badges?: ReactNode }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const fontScale = useFontScale()
   const { counter } = offer
   return (
     <Stack style={{ gap: 2 }}>
       <Stack row wrap style={{ columnGap: space.sm }}>
         <Text variant="display">{format.money(offer.total, offer.currency)}</Text>
-        {badges}
+        <Stack row wrap gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: BADGE_ROOM * fontScale }}>
+          {badges}
+        </Stack>
       </Stack>
       {order.shiftCount !== null && <Text variant="caption">{format.price(offer.price, order)}</Text>}
       <OfferTerms terms={offer} />
@@ -56,7 +62,7 @@ export function OfferButtons({ offer, order, accepting, position, compact }: Off
   const isSettled = useSettled(`${offer.id} ${position}`)
   const name = nameOf(offer.provider)
   return (
-    <Stack row wrap gap="sm" style={{ alignItems: 'stretch' }}>
+    <Stack row wrap gap="sm" style={{ alignItems: 'stretch', marginTop: compact ? space.xs : 0 }}>
       {offer.countersLeft > 0 && (
         <Button
           compact

@@ -52,7 +52,7 @@ export function OfferRow(props: OfferRowProps): ReactElement {
           <PersonAvatar person={provider} />
           <Stack grow>
             <Stack row>
-              <Text variant="strong" numberOfLines={2} style={styles.link}>
+              <Text variant="strong" numberOfLines={2} style={styles.name}>
                 {name}
               </Text>
               <Icon as={ChevronRight} size={20} />
@@ -91,7 +91,7 @@ const useStyles = makeStyles((colors) => ({
   },
   top: { alignItems: 'flex-start' },
   person: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  link: { flexShrink: 1, textDecorationLine: 'underline' },
+  name: { flexShrink: 1 },
   facts: { columnGap: space.md },
   more: { margin: -space.md },
 }))

@@ -26,7 +26,7 @@ export function useAccepting(order: Order): Accepting {
     const { included, extraTime } = termsText(offer)
     const terms = [included, extraTime].filter(Boolean).join('\n')
     const confirmed = await confirm({
-      title: format.price(offer.price, order),
+      title: t('offers.confirmTitle', { price: format.price(offer.price, order) }),
       message: `${terms}\n\n${t('offers.confirm', { name: nameOf(offer.provider) })}`,
       confirmLabel: t('offers.confirmAccept'),
       cancelLabel: t('offers.keepLooking'),

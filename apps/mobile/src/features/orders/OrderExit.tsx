@@ -1,5 +1,6 @@
 import { canAskForHelp, canCancel, type Order, optionalReasonSchema } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../data'
 import { api } from '../../session'
@@ -17,6 +18,7 @@ export function OrderExit({ order }: { order: Order }): ReactElement | null {
   const [isOpen, setOpen] = useState(false)
   const way = canCancel(order.status) ? 'cancel' : 'help'
   const form = useSchemaForm(optionalReasonSchema, { defaultValues: { reason: '' } })
+  const typed = useWatch({ control: form.control, name: 'reason' })
   const send = useAction(
     async (reason: string | null) => {
       const call = way === 'cancel' ? api.cancelOrder : api.askForHelp
@@ -30,7 +32,10 @@ export function OrderExit({ order }: { order: Order }): ReactElement | null {
   if (way === 'help' && order.helpReason !== null) {
     return <Banner title={t('orders.helpAsked.title')} message={t('orders.helpAsked.message')} />
   }
-  const reasons = way === 'cancel' ? COMMON_REASONS[order.viewer === 'client' ? 'client' : 'provider'] : []
+  const keys = way === 'cancel' ? COMMON_REASONS[order.viewer === 'client' ? 'client' : 'provider'] : []
+  const reasons = keys.map((key): string => t(`orders.reasons.${key}`))
+  // A stray tap must not replace the person's own words.
+  const isOwnWording = !['', ...reasons].includes(typed ?? '')
   const variant = way === 'cancel' ? 'danger' : 'secondary'
   const footer = (
     <>
@@ -59,10 +64,14 @@ export function OrderExit({ order }: { order: Order }): ReactElement | null {
           <FormField control={form.control} name="reason" label={t(`orders.${way}.field`)} multiline={way === 'help'} />
           {reasons.length > 0 && (
             <Stack gap="sm">
-              {reasons.map((key) => {
-                const reason = t(`orders.reasons.${key}`)
-                return <Chip key={key} label={reason} onPress={() => form.setValue('reason', reason)} />
-              })}
+              {reasons.map((reason) => (
+                <Chip
+                  key={reason}
+                  label={reason}
+                  disabled={isOwnWording}
+                  onPress={() => form.setValue('reason', reason)}
+                />
+              ))}
             </Stack>
           )}
         </Dialog>

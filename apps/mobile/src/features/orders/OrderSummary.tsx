@@ -16,6 +16,8 @@ import { BillLines } from '../bill/BillLines'
 import { describeDetails } from '../details/wording'
 import { FileStrip } from '../uploads/FileStrip'
 
+const BEFORE_WORK: Order['status'][] = ['open', 'assigned', 'enRoute']
+
 function Fact({ icon, label, value }: { icon: IconShape; label: string; value: string }): ReactElement {
   return (
     <Stack row gap="md" style={{ alignItems: 'flex-start' }}>
@@ -77,7 +79,8 @@ export function OrderSummary({ order, hidePrice }: { order: Order; hidePrice?: b
   const format = useFormat()
   const { pickup, dropoff, weightKg, photoUrls } = order
   const details = describeDetails(t, order.details).join('\n')
-  const isNow = !order.isBooking && isActive(order.status) && order.viewer !== 'moderator'
+  // Once the work has begun, "Now" would be wrong for a hire that started days ago.
+  const isNow = !order.isBooking && BEFORE_WORK.includes(order.status) && order.viewer !== 'moderator'
   const when = isNow ? t('orders.now') : format.dateTime(order.scheduledAt, order.timeZone)
   const load = weightKg === null ? t('orders.load') : t('orders.loadOf', { weight: format.weight(weightKg) })
   return (

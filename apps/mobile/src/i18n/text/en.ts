@@ -28,8 +28,8 @@ export const en = {
     unreachable: 'The server cannot be reached. Check your signal and try again.',
     notLoaded: 'This did not load',
     failed: 'Something went wrong. Try again.',
-    unsaved: { title: 'Leave without saving?', confirm: 'Leave' },
-    crashed: { title: 'This screen stopped', message: 'Your orders are safe. Try again, or go back.' },
+    unsaved: { title: 'Close without saving?', confirm: 'Do not save' },
+    crashed: { title: 'This screen stopped', message: 'Your orders are safe. Try again, or open another screen.' },
     role: { client: 'Client', provider: 'Provider', moderator: 'Moderator' },
     tabWaiting: '{{title}}, {{waiting}} waiting',
     tab: {

@@ -2,11 +2,11 @@ import type * as MapLibre from 'maplibre-gl'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Banner, space, TARGET } from '../../ui'
+import { space, Text, useTheme } from '../../ui'
 import { useOpenMap } from './mapLibre.web'
 
-/** The server's own style draws imported regions from this source, and nothing else beyond this zoom. */
-const STREETS = { source: 'regions', zoom: 9 }
+/** The server's own style draws imported regions from this source, and its world outline has mostly faded by this zoom. */
+const STREETS = { source: 'regions', zoom: 8 }
 const SAMPLE_PIXELS = 100
 
 function isBlank(map: MapLibre.Map): boolean {
@@ -24,13 +24,32 @@ function isBlank(map: MapLibre.Map): boolean {
 /** Says why the map is empty, which would otherwise look like one that is still loading. */
 export function NoStreets({ top, left }: { top: number; left: number }): ReactElement | null {
   const { t } = useTranslation()
+  const { colors } = useTheme()
   const { map } = useOpenMap()
   const [isShown, setShown] = useState(false)
   useEffect(() => map.on('idle', () => setShown(isBlank(map))).unsubscribe, [map])
   if (!isShown) return null
   return (
-    <View style={{ position: 'absolute', top, left, maxWidth: 9 * TARGET, padding: space.sm, pointerEvents: 'none' }}>
-      <Banner tone="neutral" message={t('map.noStreets')} />
+    <View
+      role="status"
+      style={{
+        position: 'absolute',
+        top,
+        left,
+        right: 0,
+        alignItems: 'center',
+        padding: space.xs,
+        pointerEvents: 'none',
+      }}
+    >
+      <Text
+        variant="caption"
+        color="inkMuted"
+        center
+        style={{ paddingHorizontal: space.xs, backgroundColor: colors.surface }}
+      >
+        {t('map.noStreets')}
+      </Text>
     </View>
   )
 }

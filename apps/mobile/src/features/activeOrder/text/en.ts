@@ -31,5 +31,5 @@ export const en = {
   delayed: 'Running late',
   delayedHint: 'Your provider is still finishing another job. Call to agree a time, or cancel.',
   extras: 'Change or add',
-  extrasHint: 'Price, time, hand-over code, another vehicle',
+  extrasHint: 'Price, time, code or another vehicle',
 } as const

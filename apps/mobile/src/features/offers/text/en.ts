@@ -16,6 +16,7 @@ export const en = {
   accept: 'Accept',
   acceptFrom: 'Accept {{total}} from {{name}}',
   confirm: '{{name}} gets the job, and any other offers are declined. You pay the provider directly, with no fee.',
+  confirmTitle: 'Agree on {{price}}?',
   confirmAccept: 'Accept offer',
   keepLooking: 'Not yet',
   overdue: 'No offers after {{minutes}} minutes',

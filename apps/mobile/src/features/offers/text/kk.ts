@@ -16,6 +16,7 @@ export const kk = {
   accept: 'Қабылдау',
   acceptFrom: 'Қабылдау: {{total}}, {{name}}',
   confirm: 'Тапсырысты {{name}} алады, басқа ұсыныстар қабылданбайды. Орындаушыға тікелей, комиссиясыз төлейсіз.',
+  confirmTitle: 'Келісесіз бе: {{price}}?',
   confirmAccept: 'Иә, қабылдау',
   keepLooking: 'Әзірге жоқ',
   overdue: '{{minutes}} минутта ұсыныс түспеді',

@@ -21,6 +21,7 @@ export const ru = {
   acceptFrom: 'Принять: {{total}}, {{name}}',
   confirm:
     '{{name}} получит заказ, остальные предложения будут отклонены. Вы платите исполнителю напрямую, без комиссии.',
+  confirmTitle: 'Согласны на {{price}}?',
   confirmAccept: 'Да, принять',
   keepLooking: 'Пока нет',
   overdue: 'За {{minutes}} мин ни одного предложения',

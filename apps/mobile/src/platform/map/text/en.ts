@@ -1,5 +1,5 @@
 export const en = {
   youAreHere: 'You are here',
   recentre: 'Centre the map',
-  noStreets: 'This service has no street map of this area. Pins and distances still work: go by the addresses.',
+  noStreets: 'No street map for this area. Go by the addresses.',
 } as const
