@@ -29,6 +29,7 @@ if (isFull) {
   const DATABASE_URL = process.env.DATABASE_URL || (await startPostgres()).url
   step('The server on PostgreSQL', ['exec', '--', 'vitest', 'run', 'apps/server'], { env: { DATABASE_URL } })
   step('Several servers, with Valkey and S3', ['run', 'test:cluster'], { env: { TEST_DATABASE_URL: DATABASE_URL } })
+  step('A short fault run', ['run', 'faults'])
   step('Build', ['run', 'build'])
   step('The app in Chromium', ['exec', '--', 'playwright', 'test'], {
     env: { CHROMIUM_PATH: chromium, DATABASE_URL: '' },
