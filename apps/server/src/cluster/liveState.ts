@@ -16,7 +16,7 @@ export type LiveState = Pick<Context, 'bus' | 'presence' | 'rateLimiter'>
 type Sources = Pick<Context, 'settings' | 'log' | 'clock' | 'db' | 'storage' | 'readiness'>
 
 export async function keepLiveState({ settings, log, clock, db, storage }: Sources): Promise<LiveState> {
-  if (settings.S3_URL) await markBucket(storage, await marketIdOf(db))
+  if (settings.S3_URL) await markBucket({ db, storage }, await marketIdOf(db))
   const bus = new InProcessBus(log)
   return { bus, presence: new LocalPresence({ db, bus, clock }), rateLimiter: localRateLimiter }
 }
@@ -32,10 +32,14 @@ export async function shareLiveState(
   closers.add(() => bus.stop())
   await bus.start()
   await claim.join(async () => {
-    await ((await claim.countJoined()) === 0 ? markBucket : requireMarkedBucket)(storage, marketId)
-    await requireSameValkey(bus, () => claim.countJoined())
+    await ((await claim.countOthers('joined')) === 0 ? markBucket : requireMarkedBucket)({ db, storage }, marketId)
+    await requireSameValkey(bus, () => claim.countOthers('joined'))
   })
-  readiness.require('valkey', () => link.run((valkey) => valkey.ping()))
+  await claim.raiseWhile('hearing', () => link.isUp)
+  // If every server stepped aside when Valkey went, no order could be placed, though orders do not need it.
+  readiness.require('valkey', async () => {
+    if (!link.isUp && (await claim.countOthers('hearing')) > 0) throw new Error('Other servers still reach Valkey')
+  })
   return {
     bus,
     presence: new SharedPresence({ db, bus, clock }, link),

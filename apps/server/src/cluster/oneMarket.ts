@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { text } from 'node:stream/consumers'
 import { setTimeout as delay } from 'node:timers/promises'
 import { SECOND } from '@cargo/domain'
+import type { Context } from '../context'
 import type { Database } from '../infra/database/tables'
 import { S3Error } from '../infra/s3Storage'
 import { storedSecret } from '../infra/secret'
@@ -9,7 +10,11 @@ import { SetupError } from '../infra/settings'
 import type { Storage } from '../infra/storage'
 import type { ValkeyBus } from './valkeyBus'
 
+type Stores = Pick<Context, 'db' | 'storage'>
+
 const MARK = '.market'
+/** More than one, so that a lost file does not stop a restored market. */
+const DOCUMENTS_TRIED = 10
 /** Long enough for a server that has just lost Valkey to come back to it. */
 const PATIENCE_MS = 5 * SECOND
 const ASK_EVERY_MS = 200
@@ -20,15 +25,32 @@ function blameStore(error: unknown): never {
   throw error instanceof S3Error ? new SetupError(`S3_URL: ${error.message}`) : error
 }
 
-/** Tries the keys, and leaves a mark by which later servers know the bucket. */
-export const markBucket = (storage: Storage, marketId: string): Promise<void> =>
-  storage.put(MARK, Buffer.from(marketId)).catch(blameStore)
+const nullIfAbsent = (error: unknown): null =>
+  error instanceof S3Error && error.status === 404 ? null : blameStore(error)
 
-export async function requireMarkedBucket(storage: Storage, marketId: string): Promise<void> {
-  const mark = await storage
-    .get(MARK)
-    .then(text, (error: unknown) => (error instanceof S3Error && error.status === 404 ? null : blameStore(error)))
-  if (mark !== marketId) throw new SetupError('S3_URL: the other servers on this database keep their files elsewhere')
+const markOf = (storage: Storage): Promise<string | null> => storage.get(MARK).then(text, nullIfAbsent)
+
+/** In another bucket the old uploads would be missing, and erasure would no longer reach them. */
+async function requireOwnFiles({ db, storage }: Stores): Promise<void> {
+  const documents = await db.selectFrom('documents').select('fileId').limit(DOCUMENTS_TRIED).execute()
+  for (const { fileId } of documents) {
+    if (await storage.get(fileId).then((file) => file.destroy(), nullIfAbsent)) return
+  }
+  if (documents.length > 0) {
+    throw new SetupError('S3_URL: the uploads that the database names are not here. Name the bucket that holds them.')
+  }
+}
+
+/** Tries the keys, and leaves a mark by which later servers know the bucket. */
+export async function markBucket(stores: Stores, marketId: string): Promise<void> {
+  if ((await markOf(stores.storage)) !== marketId) await requireOwnFiles(stores)
+  await stores.storage.put(MARK, Buffer.from(marketId)).catch(blameStore)
+}
+
+export async function requireMarkedBucket({ storage }: Stores, marketId: string): Promise<void> {
+  if ((await markOf(storage)) !== marketId) {
+    throw new SetupError('S3_URL: the other servers on this database keep their files elsewhere')
+  }
 }
 
 export async function requireSameValkey(bus: ValkeyBus, countOthers: () => Promise<number>): Promise<void> {

@@ -13,8 +13,9 @@ type Mode = 'sole' | 'shared'
 /** Advisory locks are named by two numbers. The first keeps ours apart from the migrator's and the use cases'. */
 const SERVING = 1
 const JOBS = 2
-const JOINED = 3
-const JOIN = `select pg_advisory_lock_shared(${JOINED}, 0)`
+/** A server holds one of these, shared, to show the others how it stands. */
+const FLAGS = { joined: 3, hearing: 4 }
+type Flag = keyof typeof FLAGS
 /** Time for PostgreSQL to notice that the last holder has gone. */
 const HANDOVER = '3s'
 const LOCK_NOT_AVAILABLE = '55P03'
@@ -42,7 +43,8 @@ async function openServing(url: string, mode: Mode): Promise<LockSession> {
 /** Advisory locks on a connection of its own: PostgreSQL frees them when a server dies. */
 export class PostgresClaim implements Claim {
   private readonly keeper: Recurring
-  private hasJoined = false
+  private readonly conditions = new Map<Flag, () => boolean>()
+  private raised = new Set<Flag>()
 
   private constructor(
     private session: LockSession,
@@ -78,16 +80,21 @@ export class PostgresClaim implements Claim {
   async join(check: () => Promise<void>): Promise<void> {
     const enter = async (): Promise<void> => {
       await check()
-      await this.session.count(JOIN)
-      this.hasJoined = true
+      await this.raiseWhile('joined', () => true)
     }
     while (!(await this.alone('joining', enter))) await delay(TURN_WAIT_MS)
   }
 
-  countJoined(): Promise<number> {
+  /** Keeps a flag in step with its condition, to within a second. */
+  raiseWhile(flag: Flag, condition: () => boolean): Promise<void> {
+    this.conditions.set(flag, condition)
+    return this.keeper.run()
+  }
+
+  countOthers(flag: Flag): Promise<number> {
     return this.session.count(`
-      select 1 from pg_locks where locktype = 'advisory' and classid = ${JOINED} and objsubid = 2 and granted
-      and database = (select oid from pg_database where datname = current_database())`)
+      select 1 from pg_locks where locktype = 'advisory' and classid = ${FLAGS[flag]} and objsubid = 2 and granted
+      and pid <> pg_backend_pid() and database = (select oid from pg_database where datname = current_database())`)
   }
 
   async release(): Promise<void> {
@@ -96,8 +103,17 @@ export class PostgresClaim implements Claim {
   }
 
   private async keep(): Promise<void> {
-    if (this.session.isOpen) return void (await this.session.count('select 1'))
-    this.session = await this.reopen()
-    if (this.hasJoined) await this.session.count(JOIN)
+    if (this.session.isOpen) await this.session.count('select 1')
+    else {
+      this.session = await this.reopen()
+      this.raised = new Set()
+    }
+    for (const [flag, condition] of this.conditions) {
+      const isWanted = condition()
+      if (isWanted === this.raised.has(flag)) continue
+      await this.session.count(`select pg_advisory_${isWanted ? 'lock' : 'unlock'}_shared(${FLAGS[flag]}, 0)`)
+      if (isWanted) this.raised.add(flag)
+      else this.raised.delete(flag)
+    }
   }
 }

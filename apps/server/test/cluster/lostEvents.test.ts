@@ -23,7 +23,9 @@ test('trade goes on without Valkey, and the map comes back when it returns empty
   await until(async () => (await market.pass().then(savedPositions)).length === 2)
 
   await valkey.kill()
-  await until(async () => !(await isReady(other)) && !(await isReady(market)))
+  const servers = [market.server, other]
+  await until(() => servers.every(({ context }) => !context.bus.isHearing()))
+  await until(async () => (await isReady(other)) && (await isReady(market)))
   await signedOut.api.signOut()
   expect((await signedOutThere.send('GET', '/me')).status).toBe(401)
   await leaves.api.setOnline({ body: { online: false } })
@@ -33,11 +35,29 @@ test('trade goes on without Valkey, and the map comes back when it returns empty
 
   await valkey.start()
   expect(await until(() => socket.closeCode)).toBe(TRY_AGAIN)
-  await until(async () => (await isReady(other)) && (await isReady(market)))
+  await until(() => servers.every(({ context }) => context.bus.isHearing()))
   await until(async () => (await client.nearby()).length > 0)
   expect(await client.nearby()).toMatchObject([{ shiftRate: 1000 }])
   expect((await stays.ping()).onDuty).toBe(true)
   expect((await leaves.ping()).onDuty).toBe(false)
+})
+
+test('a server that alone has lost Valkey steps aside until it is back', async () => {
+  const valkey = await startValkey()
+  onTestFinished(() => valkey.stop())
+  const market = await startSharedMarket({ VALKEY_URL: valkey.url })
+  const { valkey: admin } = await valkeyOf(market)
+  await admin.acl('SETUSER', 'other', 'on', '>secret', '~*', '&*', '+@all')
+  const other = await addServer(market, { VALKEY_URL: valkey.url.replace('//', '//other:secret@') })
+
+  await admin.acl('SETUSER', 'other', 'resetpass', '>changed')
+  // Or a refused connection would carry on as the default user.
+  await admin.acl('SETUSER', 'default', 'resetpass', '>admin')
+  await admin.client('KILL', 'USER', 'other')
+  await until(async () => (await send(`${other.url}/ready`)).body.obstacles?.includes('valkey'))
+  expect(await isReady(market)).toBe(true)
+  await admin.acl('SETUSER', 'other', '>secret')
+  await until(() => isReady(other))
 })
 
 test('a server that falls silent after a commit makes the others read everything again', async () => {
