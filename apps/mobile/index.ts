@@ -1,4 +1,4 @@
-import './src/features/tracking/backgroundTask'
+import './src/background'
 import { registerRootComponent } from 'expo'
 import { App } from './src/App'
 
