@@ -26,6 +26,9 @@ export type RuleName = keyof typeof RULES
 
 /** The breaches of each rule that has any. */
 export function judge(evidence: Evidence): Map<RuleName, string[]> {
-  const verdicts = Object.entries(RULES).map(([name, rule]): [RuleName, string[]] => [name as RuleName, rule(evidence)])
+  const verdicts = Object.entries(RULES).map(([name, rule]): [RuleName, string[]] => [
+    name as RuleName,
+    [...new Set(rule(evidence))],
+  ])
   return new Map(verdicts.filter(([, breaches]) => breaches.length > 0))
 }
