@@ -4,7 +4,7 @@ import type { WebSocket } from 'ws'
 import type { Caller } from '../context'
 
 /** A reader this far behind is dropped. It reconnects and catches up. */
-const MOST_BUFFERED_BYTES = 1024 * 1024
+export const MOST_BUFFERED_BYTES = 1024 * 1024
 // RFC 6455, 5.2.
 const WHOLE_BINARY_FRAME = 0x82
 const LONG_FRAME = 126

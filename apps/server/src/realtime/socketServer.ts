@@ -5,7 +5,7 @@ import type { Logger } from 'pino'
 import { type RawData, type WebSocket, WebSocketServer } from 'ws'
 import type { Authenticator } from '../accounts/authenticator'
 import type { Hub } from './hub'
-import { Peer } from './peer'
+import { MOST_BUFFERED_BYTES, Peer } from './peer'
 
 const FRAME_BYTES = 4096
 const AUTH_WAIT_MS = 10 * SECOND
@@ -68,20 +68,29 @@ function attend(
 
 /** Serves `GET /ws`. Gives a function that closes every socket, so that its app connects elsewhere. */
 export function serveSockets(server: Server, services: SocketServices): () => void {
-  const sockets = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: FRAME_BYTES })
+  const sockets = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: FRAME_BYTES, autoPong: false })
   let framesHeard = new WeakMap<WebSocket, number>()
   const pinged = new WeakSet<WebSocket>()
+
+  function admitFrame(socket: WebSocket): boolean {
+    const count = (framesHeard.get(socket) ?? 0) + 1
+    framesHeard.set(socket, count)
+    pinged.delete(socket)
+    if (count > FRAMES_PER_CHECK) socket.close(CLOSE_BAD_FRAME)
+    return count <= FRAMES_PER_CHECK
+  }
 
   server.on('upgrade', (request, stream, head) =>
     sockets.handleUpgrade(request, stream, head, (socket) => {
       const receive = attend(socket, stream, services)
       socket.on('pong', () => pinged.delete(socket))
+      socket.on('ping', (data) => {
+        if (admitFrame(socket)) socket.pong(data)
+        // Pongs would pile up for a socket that never reads, signed in or not.
+        if (stream.writableLength > MOST_BUFFERED_BYTES) socket.terminate()
+      })
       socket.on('message', (data) => {
-        const count = (framesHeard.get(socket) ?? 0) + 1
-        framesHeard.set(socket, count)
-        pinged.delete(socket)
-        if (count > FRAMES_PER_CHECK) socket.close(CLOSE_BAD_FRAME)
-        else receive(data)
+        if (admitFrame(socket)) receive(data)
       })
     }),
   )

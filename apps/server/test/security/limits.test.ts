@@ -83,6 +83,16 @@ test('a socket takes frames of 4 KB, and a thousand in a row', async () => {
   expect(await until(() => busy.closeCode)).toBe(1008)
 })
 
+test('a socket’s pings are answered, and count as frames', async () => {
+  const socket = await (await market.client()).connect()
+  let pongs = 0
+  socket.socket.on('pong', () => pongs++)
+  socket.socket.ping()
+  await until(() => pongs === 1)
+  for (let sent = 0; sent <= 2000; sent++) socket.socket.ping()
+  expect(await until(() => socket.closeCode)).toBe(1008)
+})
+
 test('a socket holds 100 subscriptions, and a person 50 sockets', async () => {
   const client = await market.client()
   const { id } = await client.order({ at: newTown() })
