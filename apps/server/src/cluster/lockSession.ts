@@ -1,11 +1,10 @@
 import { SECOND } from '@cargo/domain'
 import pLimit from 'p-limit'
 import pg from 'pg'
+import { KEEP_ALIVE } from '../infra/database/engines'
 import { SetupError } from '../infra/settings'
 
 const ANSWER_MS = 10 * SECOND
-/** Frees the locks of a machine that lost its power within half a minute. */
-const KEEP_ALIVE = 'set tcp_keepalives_idle = 10; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3'
 
 /** A PostgreSQL connection that holds advisory locks. It ends at its first failure, since its locks are then unknown. */
 export class LockSession {
