@@ -33,6 +33,16 @@ test('a server whose settings would split the market is refused, by the settingâ
   expect((await send(`${(await addServer(market)).url}/ready`)).status).toBe(200)
 })
 
+test('the first server to start is refused a bucket that lacks the marketâ€™s uploads', async () => {
+  const market = await startSharedMarket()
+  await market.provider()
+  await market.restart(async () => {
+    for (const VALKEY_URL of [market.settings.VALKEY_URL, '']) {
+      await expect(addServer(market, { S3_URL: newBucket(), VALKEY_URL })).rejects.toThrow(/^S3_URL: the uploads/)
+    }
+  })
+})
+
 test('a server cannot join one that keeps its events to itself', async () => {
   const market = await startMarket({ settings: { S3_URL: newBucket() } })
   await expect(addServer(market, { VALKEY_URL: process.env.TEST_VALKEY_URL })).rejects.toThrow(
