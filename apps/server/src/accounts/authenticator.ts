@@ -22,9 +22,12 @@ export function createAuthenticator({ db, bus, clock, settings }: Context): Auth
   const known = new LRUCache<string, KnownSession>({ maxSize: MOST_REMEMBERED, sizeCalculation: () => 1 })
   // Kept for longer than any entry above, including one that was being read while its session ended.
   const ended = new LRUCache<string, true>({ ttl: 2 * REMEMBER_MS, ttlAutopurge: true })
+  let gaps = 0
   bus.subscribe((event) => {
     if (event.type === 'sessionEnded') ended.set(event.sessionId, true)
-    if (event.type === 'gap') known.clear()
+    if (event.type !== 'gap') return
+    gaps++
+    known.clear()
   })
 
   // After a restart every phone is unknown at once, and one query answers for hundreds of them.
@@ -60,8 +63,10 @@ export function createAuthenticator({ db, bus, clock, settings }: Context): Auth
     const sessionHash = hashToken(token)
     const session = known.get(sessionHash)
     if (session && session.trustedUntil > clock.now() && bus.isHearing()) return callerOf(session)
+    const gapsBefore = gaps
     return load(sessionHash).then((loaded) => {
-      known.set(sessionHash, loaded)
+      // What was read before a gap may have ended unheard.
+      if (gaps === gapsBefore) known.set(sessionHash, loaded)
       return callerOf(loaded)
     })
   }
