@@ -44,16 +44,17 @@ export function useLocation(): OwnLocation {
   const position = useStore(latest)
   const [hasWaited, setHasWaited] = useState(false)
 
+  useEffect(() => (isAllowed ? joinWatch(source) : undefined), [source, isAllowed])
+
+  const isAwaited = isAllowed && !position
   useEffect(() => {
-    if (!isAllowed) return
+    if (!isAwaited) return
     const timer = setTimeout(() => setHasWaited(true), PATIENCE_MS)
-    const leave = joinWatch(source)
     return () => {
       clearTimeout(timer)
-      leave()
       setHasWaited(false)
     }
-  }, [source, isAllowed])
+  }, [isAwaited])
 
-  return { access, position, isLocating: access === 'checking' || (isAllowed && !position && !hasWaited) }
+  return { access, position, isLocating: access === 'checking' || (isAwaited && !hasWaited) }
 }
