@@ -4,7 +4,7 @@ import type { Closers } from '../infra/closers'
 import { localRateLimiter } from '../infra/rateLimit'
 import { LocalPresence } from '../presence/localPresence'
 import { SharedPresence } from '../presence/shared/sharedPresence'
-import { markBucket, marketIdOf, requireMarkedBucket, requireSameValkey } from './oneMarket'
+import { markBucket, marketIdOf, requireMarkedBucket, requireNoBucket, requireSameValkey } from './oneMarket'
 import type { PostgresClaim } from './postgresClaim'
 import { sharedRateLimiter } from './sharedRateLimit'
 import { ValkeyBus } from './valkeyBus'
@@ -17,6 +17,7 @@ type Sources = Pick<Context, 'settings' | 'log' | 'clock' | 'db' | 'storage' | '
 
 export async function keepLiveState({ settings, log, clock, db, storage }: Sources): Promise<LiveState> {
   if (settings.S3_URL) await markBucket({ db, storage }, await marketIdOf(db))
+  else await requireNoBucket(db)
   const bus = new InProcessBus(log)
   return { bus, presence: new LocalPresence({ db, bus, clock }), rateLimiter: localRateLimiter }
 }

@@ -13,13 +13,28 @@ import type { ValkeyBus } from './valkeyBus'
 type Stores = Pick<Context, 'db' | 'storage'>
 
 const MARK = '.market'
+/** Names of rows among the secrets. */
+const MARKET_ID = 'marketId'
+const HAS_BUCKET = 'hasBucket'
 /** More than one, so that a lost file does not stop a restored market. */
 const DOCUMENTS_TRIED = 10
 /** Long enough for a server that has just lost Valkey to come back to it. */
 const PATIENCE_MS = 5 * SECOND
 const ASK_EVERY_MS = 200
 
-export const marketIdOf = (db: Database): Promise<string> => storedSecret(db, 'marketId', randomUUID)
+/** Names the market in Valkey and in its bucket. */
+export const marketIdOf = (db: Database): Promise<string> => storedSecret(db, MARKET_ID, randomUUID)
+
+/** For a restored copy, which has neither the original's keys in Valkey nor its bucket. */
+export async function forgetServices(db: Database): Promise<void> {
+  await db.deleteFrom('secrets').where('name', 'in', [MARKET_ID, HAS_BUCKET]).execute()
+}
+
+export async function requireNoBucket(db: Database): Promise<void> {
+  if (await db.selectFrom('secrets').select('name').where('name', '=', HAS_BUCKET).executeTakeFirst()) {
+    throw new SetupError('S3_URL: is required, since this market keeps its files in a bucket')
+  }
+}
 
 function blameStore(error: unknown): never {
   throw error instanceof S3Error ? new SetupError(`S3_URL: ${error.message}`) : error
@@ -45,6 +60,7 @@ async function requireOwnFiles({ db, storage }: Stores): Promise<void> {
 export async function markBucket(stores: Stores, marketId: string): Promise<void> {
   if ((await markOf(stores.storage)) !== marketId) await requireOwnFiles(stores)
   await stores.storage.put(MARK, Buffer.from(marketId)).catch(blameStore)
+  await storedSecret(stores.db, HAS_BUCKET, () => 'yes')
 }
 
 export async function requireMarkedBucket({ storage }: Stores, marketId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs'
 import { rm } from 'node:fs/promises'
 import { claimData, refuseStrandedData } from '../cluster/claim'
+import { forgetServices } from '../cluster/oneMarket'
 import { makeDataFolder } from '../infra/dataFolder'
 import type { Settings } from '../infra/settings'
 import { readArchive } from './archive'
@@ -9,7 +10,7 @@ import { load } from './load'
 import { localData } from './localData'
 import { type Contents, counted } from './parts'
 import { occupied } from './RowLoader'
-import { formatOf, silentLog } from './store'
+import { formatOf, silentLog, withStore } from './store'
 
 /** Reads the whole archive, and writes nothing. */
 export async function verifyArchive(file: string, signal?: AbortSignal): Promise<Contents> {
@@ -30,6 +31,7 @@ export async function restore(settings: Settings, file: string, signal?: AbortSi
     .flat()
   try {
     await load(counted(readArchive(file), signal).parts, settings)
+    await withStore(settings, ({ db }) => forgetServices(db))
   } catch (error) {
     for (const path of toBeMade) await rm(path, { recursive: true, force: true })
     throw error

@@ -2,12 +2,14 @@ import { CLOSE_UNAUTHORIZED, type ClientFrame, channels, type PingBatch, parseCh
 import type { Context } from '../context'
 import type { BusEvent } from '../infra/bus'
 import { isOutage } from '../infra/outage'
+import type { RateLimiter } from '../infra/rateLimit'
 import type { Peer } from './peer'
 import { PrivateChannels } from './privateChannels'
 import { RegionWatchers } from './regionWatchers'
 import { UserChannels } from './userChannels'
 
 const MOST_SOCKETS_PER_USER = 50
+const SUBSCRIPTIONS_PER_MINUTE = 1200
 const CLOSE_TRY_AGAIN = 1013
 
 /** Carries committed events to the sockets that may hear them. */
@@ -15,10 +17,13 @@ export class Hub {
   readonly regions: RegionWatchers
   private readonly privateChannels: PrivateChannels
   private readonly users = new UserChannels()
+  /** Over all of a person's sockets: each subscription costs a query, or makes this server mirror an area. */
+  private readonly subscribing: RateLimiter
 
   constructor(private readonly context: Context) {
     this.regions = new RegionWatchers(context)
     this.privateChannels = new PrivateChannels(context)
+    this.subscribing = context.rateLimiter({ name: 'subscriptions', uses: SUBSCRIPTIONS_PER_MINUTE, perSeconds: 60 })
     context.bus.subscribe((event) => this.dispatch(event))
   }
 
@@ -59,6 +64,8 @@ export class Hub {
   }
 
   private async subscribe(peer: Peer, { channel, lat, lng }: ClientFrame & { type: 'subscribe' }): Promise<void> {
+    if ((await this.subscribing(peer.caller.id)) > 0) return peer.socket.close(CLOSE_TRY_AGAIN)
+    if (!peer.isOpen) return
     const target = parseChannel(channel)
     if (target?.type === 'order' || target?.type === 'location') {
       await this.privateChannels.subscribe(peer, channel, { type: target.type, id: target.id })

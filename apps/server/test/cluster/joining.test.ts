@@ -50,6 +50,18 @@ test('a server cannot join one that keeps its events to itself', async () => {
   )
 })
 
+test('a market that keeps its files in a bucket does not start without it', async () => {
+  const market = await startMarket({ settings: { S3_URL: newBucket() } })
+  await market.restart(() => expect(addServer(market, { S3_URL: '' })).rejects.toThrow(/^S3_URL: is required/))
+})
+
+test('a mistyped bucket does not bind a market that never used one', async () => {
+  const market = await startMarket()
+  const S3_URL = newBucket().replace('@', 'wrong@')
+  await market.restart(() => expect(addServer(market, { S3_URL })).rejects.toThrow(/answered 403/))
+  expect((await send(`${market.url}/ready`)).status).toBe(200)
+})
+
 test('a bucket lists more files than one page holds, and forgets one twice without complaint', async () => {
   const storage = openStorage({ S3_URL: newBucket() })
   const keys = Array.from({ length: 1010 }, (_, index) => String(index).padStart(5, '0'))

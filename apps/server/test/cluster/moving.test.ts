@@ -42,6 +42,17 @@ test('a market on SQLite moves to PostgreSQL and S3, and two servers carry on wi
   expect((await findings(market.settings)).filter(({ level }) => level === 'fault')).toEqual([])
 })
 
+test('a restored copy beside its original, on one Valkey, leaves the original’s map alone', async () => {
+  const original = await startSharedMarket()
+  const { record, file } = await backedUp(original)
+  const faraway = { lat: 43.24, lng: 76.91 }
+  const client = await original.client()
+  await original.provider({ at: faraway })
+  const settings = { S3_URL: newBucket(), VALKEY_URL: process.env.TEST_VALKEY_URL }
+  await startOn(record, (place) => restore(place, file), settings)
+  expect(await client.nearby(faraway)).toHaveLength(1)
+})
+
 test('the database and the files can move on different days', async () => {
   const { record, file } = await backedUp(await startMarket({ settings: ON_SQLITE }))
   async function moveInSteps(settings) {

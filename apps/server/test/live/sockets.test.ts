@@ -147,3 +147,14 @@ test('a region watcher holds what polling would give, whatever city it names', a
     expect(held).toEqual(await client.nearby(TOWN, 'crane'))
   }
 })
+
+test('a person’s subscriptions are counted over all of their sockets', async ({ market }) => {
+  const client = await market.client()
+  const [first, second] = [await client.connect(), await client.connect()]
+  for (const socket of [first, second]) {
+    for (let count = 0; count < 600; count++) socket.send({ type: 'subscribe', channel: channels.user(client.id) })
+    expect(await socket.settle()).toBe('heartbeat')
+  }
+  expect(await first.subscribe(channels.user(client.id))).toBe('closed')
+  expect(first.closeCode).toBe(1013)
+})
