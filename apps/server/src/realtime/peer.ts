@@ -9,6 +9,22 @@ export const MOST_BUFFERED_BYTES = 1024 * 1024
 const WHOLE_BINARY_FRAME = 0x82
 const LONG_FRAME = 126
 
+const held: Writable[] = []
+
+function releaseWrites(): void {
+  for (const stream of held.splice(0)) stream.uncork()
+}
+
+/**
+ * Until the work in hand is done. What one event sends, such as an alert and a refresh, then leaves in one packet,
+ * and a group's map frames are made without a system call emptying the processor's caches between each two.
+ */
+function holdWrites(stream: Writable): Writable {
+  if (held.push(stream) === 1) process.nextTick(releaseWrites)
+  stream.cork()
+  return stream
+}
+
 /** One signed-in socket. */
 export class Peer {
   /** When the last map frame is paid for. Kept here, so that subscribing again buys no more bytes. */
@@ -32,9 +48,7 @@ export class Peer {
 
   send(frame: ServerFrame): void {
     if (!this.mayWrite()) return
-    // What one event sends, such as an alert and a refresh, leaves in one packet.
-    this.stream.cork()
-    process.nextTick(() => this.stream.uncork())
+    holdWrites(this.stream)
     this.socket.send(JSON.stringify(frame))
   }
 
@@ -50,7 +64,7 @@ export class Peer {
     frame[1] = Math.min(length, LONG_FRAME)
     if (length >= LONG_FRAME) frame.writeUInt16BE(length, 2)
     frame.set(bytes, headerLength)
-    if (this.mayWrite()) this.stream.write(frame)
+    if (this.mayWrite()) holdWrites(this.stream).write(frame)
     return frame.length
   }
 

@@ -5,9 +5,9 @@ import { MapView } from './mapView'
 import type { Peer } from './peer'
 
 /** Watchers take turns in groups, so that serving them all never holds up other work. */
-export const MAP_TURN_MS = 100
+export const MAP_TURN_MS = 50
 /** Each watcher's turn comes every 1.5 s, which leaves the network half a second to show a move within two. */
-const GROUPS = 15
+const GROUPS = 30
 export const MAP_PERIOD_MS = GROUPS * MAP_TURN_MS
 const MAP_BYTES_PER_SECOND = 5000
 

@@ -8,6 +8,9 @@ create index "pendingOffersByProvider" on "offers" ("providerId") where "status"
 drop index "ordersToMatch";
 create index "ordersToMatch" on "orders" ("status", "vehicleKind", "pickupLat", "pickupLng") where "status" = 'open';
 
+drop index "profilesToMatch";
+create index "profilesToMatch" on "profiles" ("online", "vehicleKind", "regionLat", "regionLng", "regionRadiusKm");
+
 alter table "pushOutbox" add column "forBrowser" integer not null default 0;
 create index "pushOutboxForBrowsers" on "pushOutbox" ("rank", "id") where "ticketId" is null and "forBrowser" = 1;
 create index "pushOutboxByOrder" on "pushOutbox" ("orderId");
