@@ -1,5 +1,5 @@
 import type { NotificationType } from '@cargo/domain'
-import { pushTokenOf } from '../stage/StandIn'
+import { pushTokenOf } from '../../bench/support/standIns'
 import { type Evidence, groupBy, type Rule, type Stored, stepsOf } from './evidence'
 
 interface Due {

@@ -1,8 +1,8 @@
 import type { Selectable } from 'kysely'
 import type { Database, Tables } from '../../apps/server/src/infra/database/tables'
+import type { Push } from '../../bench/support/standIns'
 import type { Entry } from '../history'
 import type { Comparison } from '../people/View'
-import type { Push } from '../stage/StandIn'
 
 const TABLES = ['users', 'profiles', 'orders', 'offers', 'messages', 'reviews'] as const
 

@@ -1,5 +1,6 @@
 import type { Random } from '../../bench/support/random'
 import { type ServerSettings, scratchSettings } from '../../bench/support/serverProcess'
+import { PushService, SmsRelay } from '../../bench/support/standIns'
 import { scratchFolder } from '../../scripts/programs.mjs'
 import { type Service, startPostgres, startS3, startValkey } from '../../scripts/services.mjs'
 import { Tally } from '../tally'
@@ -7,7 +8,6 @@ import { Balancer } from './Balancer'
 import { CommitTrap } from './CommitTrap'
 import { type Disk, fileSizeLimit, mountVolume } from './disk'
 import { Server } from './Server'
-import { PushService, SmsRelay } from './StandIn'
 
 export const SHAPES = ['single', 'cluster'] as const
 export type Shape = (typeof SHAPES)[number]

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
+import { pushTokenOf } from '../../bench/support/standIns'
 import { judge } from '../checks/rules'
-import { pushTokenOf } from '../stage/StandIn'
 
 /** A completed job, a cancelled order and an open one, with every kind of write. */
 function soundEvidence() {
