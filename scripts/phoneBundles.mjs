@@ -6,7 +6,7 @@ import { promisify } from 'node:util'
 import { scratchFolder } from './programs.mjs'
 import { EXPO_ENV, ROOT } from './steps.mjs'
 
-export const BYTECODE_BUDGET = 4_000_000
+const BYTECODE_BUDGET = 4_000_000
 
 /** Hermes's compiler has no build for Linux on Arm. */
 const HAS_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64')

@@ -13,7 +13,7 @@ export interface Street {
 export const LOW_BRIDGE = { street: 'Station Road', maxheight: '3.2' }
 export const WEAK_BRIDGE = { street: 'Mill Road', maxweight: '12' }
 
-export const POINT_GAP = 30
+const POINT_GAP = 30
 /** Lines run a little past the road that they end on, so that they are sure to cross it. */
 const OVERSHOOT = 45
 

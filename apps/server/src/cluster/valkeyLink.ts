@@ -5,7 +5,7 @@ import { connectValkey } from './valkey'
 
 export type Hear = (message: string) => void
 
-export class ValkeyError extends Error {
+class ValkeyError extends Error {
   readonly code = 'VALKEY_UNAVAILABLE'
 }
 

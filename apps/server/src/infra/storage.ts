@@ -14,7 +14,7 @@ export interface Storage {
   keys(): AsyncIterable<string>
 }
 
-export function folderStorage(folder: string): Storage {
+function folderStorage(folder: string): Storage {
   // Subfolders keep any one of them small enough to list.
   const pathOf = (key: string): string => join(folder, key.slice(0, 2), key)
   return {

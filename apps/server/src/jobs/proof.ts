@@ -13,7 +13,7 @@ import { dropoffOf, hasDeletedSide, loadOrder, type OrderRecord, pickupOf, saveO
 import { isFresh } from '../presence/presence'
 import { loadJob } from './jobAccess'
 
-export const proofsOf = (db: Database, orderId: string): Promise<ProofRow[]> =>
+const proofsOf = (db: Database, orderId: string): Promise<ProofRow[]> =>
   db.selectFrom('proofs').selectAll().where('orderId', '=', orderId).orderBy('id').execute()
 
 /** The photos are the provider's, and show the client's things, so they go with either account. */

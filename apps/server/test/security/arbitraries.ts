@@ -95,7 +95,7 @@ function validText({ format, pattern, minLength = 0, maxLength = 60 }, name, kno
 }
 
 /** Values that the JSON Schema allows, with its edges and the scene's real ids, times and files among them. */
-export function validValue(schema, name, known) {
+function validValue(schema, name, known) {
   const choices = schema.anyOf ?? schema.oneOf
   if (choices) return fc.oneof(...choices.map((choice) => validValue(choice, name, known)))
   if (schema.allOf) return validValue(Object.assign({ ...schema, allOf: undefined }, ...schema.allOf), name, known)

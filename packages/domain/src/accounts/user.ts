@@ -6,7 +6,7 @@ import { LANGUAGES } from '../text/translate'
 export const ROLES = ['client', 'provider', 'moderator'] as const
 export type Role = (typeof ROLES)[number]
 
-export const notificationSettingsSchema = z.object({
+const notificationSettingsSchema = z.object({
   newOrders: z.boolean(),
   offers: z.boolean(),
   statuses: z.boolean(),

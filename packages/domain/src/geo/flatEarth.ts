@@ -4,7 +4,7 @@ import { KM_PER_DEGREE, type Point } from './point'
 
 export const kmPerDegreeEast = (lat: number): number => KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180)
 
-export function degreesEast(from: Point, to: Point): number {
+function degreesEast(from: Point, to: Point): number {
   const degrees = to.lng - from.lng
   return degrees > 180 ? degrees - 360 : degrees < -180 ? degrees + 360 : degrees
 }

@@ -6,7 +6,7 @@ import { optionalWholeNumber } from '../input/wholeNumber'
 import { LIMITS } from '../limits'
 import { PRICE_RANGE } from '../orders/price'
 
-export const AMENDMENT_STATUSES = ['pending', 'accepted', 'refused', 'withdrawn', 'lapsed'] as const
+const AMENDMENT_STATUSES = ['pending', 'accepted', 'refused', 'withdrawn', 'lapsed'] as const
 export type AmendmentStatus = (typeof AMENDMENT_STATUSES)[number]
 
 export const amendmentSchema = z.object({

@@ -4,7 +4,7 @@ import { plainDigits } from '../input/digits'
 import { issue } from '../input/issue'
 import type { OrderStatus } from '../orders/status'
 
-export const PROOF_TYPES = ['arrived', 'loading', 'handover', 'code'] as const
+const PROOF_TYPES = ['arrived', 'loading', 'handover', 'code'] as const
 export type ProofType = (typeof PROOF_TYPES)[number]
 
 export const proofSchema = z.object({

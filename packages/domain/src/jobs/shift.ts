@@ -16,7 +16,7 @@ export const shiftTimesSchema = z.object({
 })
 export type ShiftTimes = z.infer<typeof shiftTimesSchema>
 
-export const SHIFT_STATUSES = ['running', 'submitted', 'confirmed', 'disputed'] as const
+const SHIFT_STATUSES = ['running', 'submitted', 'confirmed', 'disputed'] as const
 export type ShiftStatus = (typeof SHIFT_STATUSES)[number]
 
 export const shiftSchema = shiftTimesSchema.extend({

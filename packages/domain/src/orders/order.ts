@@ -21,7 +21,7 @@ const partySchema = z.object({
 })
 export type Party = z.infer<typeof partySchema>
 
-export const ORDER_VIEWERS = ['client', 'provider', 'bidder', 'moderator'] as const
+const ORDER_VIEWERS = ['client', 'provider', 'bidder', 'moderator'] as const
 /** How the caller stands to an order. A bidder is a provider whom an open order matches. */
 export type OrderViewer = (typeof ORDER_VIEWERS)[number]
 

@@ -15,7 +15,7 @@ export const MODERATOR_ACTIONS = [
 ] as const
 export type ModeratorAction = (typeof MODERATOR_ACTIONS)[number]
 
-export const MODERATOR_VIEWS = [
+const MODERATOR_VIEWS = [
   'viewedPerson',
   'viewedOrder',
   'viewedDocument',

@@ -7,7 +7,7 @@ import { providerProfileSchema } from '../providers/profile'
 import { VEHICLE_KINDS } from '../providers/vehicleKind'
 import { accountSchema, reportSchema, verdictSchema } from '../safety/report'
 
-export const foundPersonSchema = accountSchema.extend({
+const foundPersonSchema = accountSchema.extend({
   vehicle: z.object({ kind: z.enum(VEHICLE_KINDS), plate: z.string() }).nullable(),
   suspended: z.boolean(),
 })

@@ -12,7 +12,7 @@ import { VEHICLE_KINDS } from './vehicleKind'
 export const DOCUMENT_TYPES = ['id', 'licence', 'registration', 'vehiclePhoto'] as const
 export type DocumentType = (typeof DOCUMENT_TYPES)[number]
 
-export const PROVIDER_STATUSES = ['draft', 'pending', 'approved', 'rejected'] as const
+const PROVIDER_STATUSES = ['draft', 'pending', 'approved', 'rejected'] as const
 export type ProviderStatus = (typeof PROVIDER_STATUSES)[number]
 
 export const documentSchema = z.object({

@@ -3,7 +3,7 @@ import { choice, isoTime } from '../input/common'
 import { text } from '../input/text'
 import { LIMITS } from '../limits'
 
-export const REPORT_SUBJECTS = ['user', 'order', 'message', 'review', 'question'] as const
+const REPORT_SUBJECTS = ['user', 'order', 'message', 'review', 'question'] as const
 export type ReportSubject = (typeof REPORT_SUBJECTS)[number]
 
 export const reportFormSchema = z.object({

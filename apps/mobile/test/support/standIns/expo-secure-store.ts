@@ -1,4 +1,3 @@
-export const AFTER_FIRST_UNLOCK = 0
 export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1
 
 export const keychain = Object.assign(new Map(), { isLocked: false })

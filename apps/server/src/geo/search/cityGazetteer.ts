@@ -8,7 +8,7 @@ const RADIUS_KM = 30
 const COVERS_KM = 10
 const CENTRES_PER_DEGREE = 20
 /** What a cheap phone can hold and index; about a third of it goes over the network. */
-export const MAX_CITY_BYTES = 3_000_000
+const MAX_CITY_BYTES = 3_000_000
 /** Streets are kept first, but may not crowd out every house and place. */
 const STREETS_SHARE = 0.6
 
