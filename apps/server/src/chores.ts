@@ -82,7 +82,7 @@ export function startChores(context: Context, hub: Hub): Chores {
     async stop() {
       await Promise.all(chores.map((chore) => chore.stop()))
       await claim
-        .alone('sweep', () => savePositions(context))
+        .alone('sweep', () => savePositions(context, true))
         .catch((error: unknown) => log.error({ err: error }, 'could not save positions'))
     },
   }

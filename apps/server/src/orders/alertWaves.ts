@@ -1,17 +1,15 @@
-import { setTimeout as delay } from 'node:timers/promises'
 import { describePrice } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import type { Context } from '../context'
 import { inBatches } from '../infra/batches'
 import type { OrderRow } from '../infra/database/tables'
+import { spareTime } from '../infra/spareTime'
 import { type Transaction, transact } from '../infra/transaction'
 import { asProviders, notify } from '../notifications/notify'
 import { isOpen, loadOrderRow } from './orderRecord'
 
 /** A few milliseconds of work. */
 const PROVIDERS_PER_WAVE = 100
-/** Lets what queued up behind one wave finish before the next. */
-const PAUSE_MS = 5
 
 const alertNow = (tx: Transaction, order: OrderRow, providerIds: string[]): Promise<void> =>
   notify(tx, asProviders(providerIds), {
@@ -49,6 +47,6 @@ async function sendNextWave(tx: Transaction): Promise<boolean> {
 }
 
 export async function sendAlertWaves(context: Context): Promise<void> {
-  do await delay(PAUSE_MS)
+  do await spareTime()
   while (await transact(context, sendNextWave))
 }

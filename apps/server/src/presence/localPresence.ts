@@ -1,4 +1,4 @@
-import { applyPings, blur, EMPTY_TRACK, type Fix, type PingBatch, type Track } from '@cargo/domain'
+import { applyPings, blur, EMPTY_TRACK, type Fix, MINUTE, type PingBatch, type Track } from '@cargo/domain'
 import type { Context } from '../context'
 import { inTurns } from '../infra/batches'
 import { MultiMap } from '../infra/multiMap'
@@ -12,10 +12,15 @@ interface Provider extends Availability {
   track: Track
   markerId: string | null
   isUnsaved: boolean
+  /** When the position next goes to the database, if it has changed. */
+  saveAt: number
 }
 
 /** A millisecond or two of work. */
 const PROVIDERS_PER_TURN = 2000
+
+/** A free provider pings again within seconds of a crash, so saving 50,000 of them more often would buy little. */
+const SAVE_EVERY_MS = 5 * MINUTE
 
 const newProvider = (id: string, fix: Fix | null): Provider => ({
   id,
@@ -24,6 +29,7 @@ const newProvider = (id: string, fix: Fix | null): Provider => ({
   track: { ...EMPTY_TRACK, fix },
   markerId: null,
   isUnsaved: false,
+  saveAt: fix ? fix.at + Math.random() * SAVE_EVERY_MS : 0,
 })
 
 /** Presence on one machine: all of it in this process's memory. */
@@ -88,13 +94,16 @@ export class LocalPresence implements Presence {
   }
 
   /** In the order of coming online, which is also the table's: each batch then writes few of its pages. */
-  async drainUnsaved(): Promise<UnsavedPositions> {
+  async drainUnsaved(isLastChance: boolean): Promise<UnsavedPositions> {
+    const now = this.context.clock.now()
     const unsaved: UnsavedPositions = { moved: [], gone: [...this.gone] }
     this.gone = new Set()
     await this.forEach((provider) => {
       const { id, orderId, track, isUnsaved } = provider
-      if (isUnsaved && track.fix) unsaved.moved.push({ providerId: id, orderId, ...track.fix })
+      if (!isUnsaved || !(isLastChance || orderId || now >= provider.saveAt)) return
+      if (track.fix) unsaved.moved.push({ providerId: id, orderId, ...track.fix })
       provider.isUnsaved = false
+      provider.saveAt = now + SAVE_EVERY_MS * (1 - Math.random() / 2)
     })
     return unsaved
   }
@@ -102,7 +111,7 @@ export class LocalPresence implements Presence {
   markUnsaved(providerIds: string[]): void {
     for (const id of providerIds) {
       const provider = this.providers.get(id)
-      if (provider?.track.fix) provider.isUnsaved = true
+      if (provider?.track.fix) Object.assign(provider, { isUnsaved: true, saveAt: 0 })
       else this.gone.add(id)
     }
   }

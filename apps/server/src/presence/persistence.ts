@@ -31,8 +31,8 @@ async function write(db: Database, { moved, gone }: UnsavedPositions): Promise<v
 }
 
 /** Keeps each provider's latest position alone, so that a restart does not empty the map. */
-export async function savePositions({ db, presence }: Context): Promise<void> {
-  const unsaved = await presence.drainUnsaved()
+export async function savePositions({ db, presence }: Context, isLastChance = false): Promise<void> {
+  const unsaved = await presence.drainUnsaved(isLastChance)
   try {
     await write(db, unsaved)
   } catch (error) {

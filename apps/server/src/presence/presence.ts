@@ -28,7 +28,8 @@ export interface Presence {
   hideStaleMarkers(): Soon<void>
   /** Drops the positions of these providers, unless they have one from `since` on. */
   forgetPositions(providerIds: string[], since: number): Soon<void>
-  drainUnsaved(): Soon<UnsavedPositions>
+  /** Some may be left for a later call, unless the server is stopping. */
+  drainUnsaved(isLastChance: boolean): Soon<UnsavedPositions>
   /** Takes back what was drained but could not be written. */
   markUnsaved(providerIds: string[]): Soon<void>
   /** Takes from the database who is available, and a last position for those who lack one. */
