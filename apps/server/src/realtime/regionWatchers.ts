@@ -9,6 +9,10 @@ export const MAP_TURN_MS = 50
 /** Each watcher's turn comes every 1.5 s, which leaves the network half a second to show a move within two. */
 const GROUPS = 30
 export const MAP_PERIOD_MS = GROUPS * MAP_TURN_MS
+/** About 15 ms of work. Fewer, fuller groups cost less than many thin ones, each of which starts with cold caches. */
+export const GROUP_SIZE = 400
+/** Shares no factor with `GROUPS`, so groups that fill one after another have their turns far apart. */
+const STRIDE = 13
 const MAP_BYTES_PER_SECOND = 5000
 
 interface Watch {
@@ -34,7 +38,9 @@ export class RegionWatchers {
   /** Replaces the region that this socket was watching. The centre must be covered. */
   watch(peer: Peer, channel: string, filter: KindFilter, center: Point): void {
     this.unwatch(peer)
-    const group = this.groups.reduce((smallest, other) => (other.size < smallest.size ? other : smallest))
+    const group =
+      this.groups.find(({ size }) => size < GROUP_SIZE) ??
+      this.groups.reduce((smallest, other) => (other.size < smallest.size ? other : smallest))
     const view = new MapView(this.context.presence.markers, filter, center)
     const watch = { peer, channel, group, view, coveredAt: performance.now() }
     this.byPeer.set(peer, watch)
@@ -55,7 +61,7 @@ export class RegionWatchers {
     const [now, turn] = [performance.now(), currentTurn()]
     for (const watch of this.waiting) if (this.serve(watch, now)) this.waiting.delete(watch)
     for (let due = Math.max(this.lastTurn, turn - GROUPS) + 1; due <= turn; due++) {
-      for (const watch of this.groups[due % GROUPS] ?? []) this.serve(watch, now)
+      for (const watch of this.groups[(due * STRIDE) % GROUPS] ?? []) this.serve(watch, now)
     }
     this.lastTurn = turn
   }

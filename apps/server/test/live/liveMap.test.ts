@@ -4,7 +4,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { MOST_PAGE_BYTES } from '../../src/presence/map/markerTexts'
 import { MarkerMap } from '../../src/presence/markerMap'
 import { Peer } from '../../src/realtime/peer'
-import { MAP_TURN_MS, RegionWatchers } from '../../src/realtime/regionWatchers'
+import { GROUP_SIZE, MAP_TURN_MS, RegionWatchers } from '../../src/realtime/regionWatchers'
 import { north, TOWN } from '../support'
 
 // Thousands of providers and a reader who stalls on cue need a moved clock, so the sockets here are scripted.
@@ -166,10 +166,11 @@ test('a reader a megabyte behind is dropped', () => {
 
 test('watchers who came together are served in turns, and their region is kept covered', () => {
   const { cover, watcher, pass, put } = setUp()
-  const watchers = Array.from({ length: 30 }, () => watcher())
+  const watchers = Array.from({ length: 2 * GROUP_SIZE }, () => watcher())
   put(1, TOWN)
-  pass(MAP_TURN_MS)
-  expect(watchers.filter(({ held }) => held().length > 0)).toHaveLength(1)
+  const served = new Set()
+  pass(2 * SECOND, () => served.add(watchers.filter(({ held }) => held().length > 0).length))
+  expect([...served]).toEqual([0, GROUP_SIZE, 2 * GROUP_SIZE])
   pass(30 * SECOND)
-  expect(cover).toHaveBeenCalledTimes(30)
+  expect(cover).toHaveBeenCalledTimes(watchers.length)
 })

@@ -119,3 +119,18 @@ test('a booking is tracked from setting off to the end, even with its provider o
   await provider.advance(order, 'loading', 'completed')
   expect(await tracked()).toBeNull()
 })
+
+test('a free provider’s position is saved every few minutes, and at a stop', async ({ market }) => {
+  const provider = await market.provider()
+  const savedLat = async () => (await market.db.selectFrom('locationPings').select('lat').executeTakeFirst()).lat
+  const [first, second] = [TOWN.lat + 0.001, TOWN.lat + 0.002]
+  await market.pass()
+  await provider.ping({ ...TOWN, lat: first })
+  await market.pass(MINUTE)
+  expect(await savedLat()).toBe(TOWN.lat)
+  await market.pass(5 * MINUTE)
+  expect(await savedLat()).toBe(first)
+  await provider.ping({ ...TOWN, lat: second })
+  await market.restart()
+  expect(await savedLat()).toBe(second)
+})
