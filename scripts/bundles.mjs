@@ -53,6 +53,18 @@ export async function bundleServer(outdir = DIST) {
 }
 
 /**
+ * The app draws nothing without its font, which would otherwise be asked for only once the script has run.
+ * @param {string} folder
+ */
+async function preloadFonts(folder) {
+  const links = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => name.endsWith('.ttf'))
+    .map((name) => `<link rel="preload" as="font" crossorigin href="/app/${name.replaceAll('\\', '/')}" />`)
+  const page = join(folder, 'index.html')
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${links.join('')}</head>`))
+}
+
+/**
  * The web app with its service worker, and compressed copies of its files.
  * @param {string} folder
  */
@@ -62,6 +74,7 @@ export async function exportWeb(folder) {
     env: EXPO_ENV,
     quiet: true,
   })
+  await preloadFonts(folder)
   await addServiceWorker(folder)
   const files = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) => COMPRESSIBLE.test(name))
   await Promise.all(
