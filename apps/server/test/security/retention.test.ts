@@ -21,7 +21,7 @@ test('only the latest position is stored, and going offline drops it', async ({ 
   const provider = await market.provider()
   await market.pass(HOUR)
   await provider.ping(AT)
-  await market.pass()
+  await market.pass(5 * MINUTE)
   expect(await rowsOf(market, 'locationPings')).toMatchObject([AT])
   await provider.api.setOnline({ body: { online: false } })
   await market.pass()
