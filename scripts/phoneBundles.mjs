@@ -7,23 +7,20 @@ import { scratchFolder } from './programs.mjs'
 import { EXPO_ENV, ROOT } from './steps.mjs'
 
 const BYTECODE_BUDGET = 4_000_000
+const SCRIPT_ENDING = /(\.module)?\.[cm]?js$/
 
 /** Hermes's compiler has no build for Linux on Arm. */
 const HAS_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64')
 const APP = join(ROOT, 'apps/mobile')
 
 /**
- * The packages that a bundle holds both as ES modules and as CommonJS. Two copies share no state and no React context.
+ * The packages of which a bundle holds one file in two module formats. Two copies share no state and no React context.
  * @param {string[]} sources
  */
 function doubledPackages(sources) {
-  /** @param {RegExp} ending */
-  const packagesWith = (ending) =>
-    new Set(
-      sources.flatMap((path) => (ending.test(path) && /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(path)?.[1]) || []),
-    )
-  const asModules = packagesWith(/\.mjs$/)
-  return [...packagesWith(/\.c?js$/)].filter((name) => asModules.has(name))
+  const stems = sources.filter((path) => SCRIPT_ENDING.test(path)).map((path) => path.replace(SCRIPT_ENDING, ''))
+  const twice = stems.filter((stem, index) => stems.indexOf(stem) !== index)
+  return [...new Set(twice.flatMap((stem) => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(stem)?.[1] ?? []))]
 }
 
 /** Makes a release bundle for each phone. Without Hermes's compiler, `bytes` is null. */
