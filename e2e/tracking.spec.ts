@@ -5,11 +5,12 @@ import { expect, test } from './support'
 test('a parked provider whose browser reports nothing new stays on the map', async ({ market, phoneOf }) => {
   const provider = await market.provider({ silent: true })
   const client = await market.client()
-  const driver = await phoneOf(provider)
+  await phoneOf(provider)
   await expect.poll(() => client.nearby()).toHaveLength(1)
 
   await market.pass(1.5 * MINUTE)
-  await driver.page.waitForResponse(/\/provider\/location$/)
+  const positionAge = async () => market.now() - Date.parse((await provider.api.getProfile()).lastLocationAt)
+  await expect.poll(positionAge).toBeLessThan(MINUTE / 2)
   await market.pass(MINUTE)
   expect(await client.nearby()).toMatchObject([TOWN])
 })
