@@ -1,0 +1,24 @@
+// Holds the shape that docs/architecture.md draws. Biome sees cycles between files, but not between folders.
+import { join } from 'node:path'
+import { ROOT } from '../steps.mjs'
+import { readImports } from './readImports'
+import { findCycles, findUpwardImports } from './rules'
+
+/** Each source folder, with its floors from the highest down where it has them. */
+const SOURCES: Record<string, string[] | null> = {
+  'apps/server/src': null,
+
+  'apps/mobile/src': null,
+
+  'packages/domain/src': null,
+  'packages/client/src': null,
+  'demo/src': null,
+}
+
+for (const [folder, floors] of Object.entries(SOURCES)) {
+  const imports = readImports(join(ROOT, folder))
+  const faults = [...findCycles(imports), ...(floors ? findUpwardImports(imports, floors) : [])]
+  if (faults.length === 0) continue
+  console.error(`In ${folder}:\n${faults.join('\n')}\n`)
+  process.exitCode = 1
+}
