@@ -38,7 +38,7 @@ export async function bundleServer(outdir = DIST) {
   await rm(join(outdir, 'server'), { recursive: true, force: true })
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { cli: 'apps/server/src/cli/main.ts' },
+    entryPoints: { cli: 'apps/cli/src/main.ts' },
     outdir,
     // Commands and large tables load only when they are used.
     splitting: true,
@@ -97,7 +97,7 @@ async function bundleWeb() {
 
 export const buildServer = () =>
   unlessDone(
-    { label: 'Building the server', stamp: 'dist/.server', inputs: fingerprint(['apps/server', 'demo']) },
+    { label: 'Building the server', stamp: 'dist/.server', inputs: fingerprint(['apps/cli', 'apps/server', 'demo']) },
     bundleServer,
   )
 

@@ -8,7 +8,7 @@ import { hasCyrillic, plainSpelling, soundOf } from '../packages/domain/src/geo/
 
 const CREDIT = 'GeoNames (geonames.org), CC BY 4.0; filtered and rounded'
 const APP_TABLE = 'packages/domain/src/geo/cities/cities.generated.json'
-const SERVER_TABLE = 'apps/server/src/geo/search/towns.generated.json'
+const SERVER_TABLE = 'apps/server/src/services/geo/search/towns.generated.json'
 /** Countries whose smaller places are kept too, because the app speaks their languages. */
 const HOME_COUNTRIES = ['KZ']
 /** Parts of cities, and historical, abandoned or destroyed places. */

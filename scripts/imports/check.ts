@@ -10,6 +10,7 @@ const SOURCES: Record<string, string[] | null> = {
 
   'apps/mobile/src': null,
 
+  'apps/cli/src': null,
   'packages/domain/src': null,
   'packages/client/src': null,
   'demo/src': null,

@@ -1,5 +1,5 @@
-export type { Router } from './http/router'
 export type { Clock } from './infra/clock'
+export type { Router } from './infra/http/router'
 export { readSettings, type Settings, SetupError } from './infra/settings'
-export type { Sms, SmsSender } from './infra/sms'
-export { type RunningServer, type ServerOptions, startServer } from './server'
+export { printText, type Sms, type SmsSender } from './infra/sms'
+export { type RunningServer, type ServerOptions, startServer } from './wiring/server'

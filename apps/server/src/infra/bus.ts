@@ -1,7 +1,7 @@
 import type { Notification, Offer } from '@cargo/domain'
 import type { Logger } from 'pino'
-import type { OrderRecord } from '../orders/orderRecord'
-import type { Availability } from '../presence/availability'
+import type { Availability } from '../records/availability'
+import type { OrderRecord } from '../records/orders/orders'
 import type { MessageRow } from './database/tables'
 import type { Soon } from './soon'
 

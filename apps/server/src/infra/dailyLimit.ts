@@ -1,5 +1,5 @@
 import { DAY, type ProblemCode, SECOND } from '@cargo/domain'
-import type { Caller, Context } from '../context'
+import type { Caller, Context } from '../services/context'
 import { Refusal } from './refusal'
 
 /** Gives a check that counts one attempt, and refuses with `code` once a person has made `uses` of them in a day. */

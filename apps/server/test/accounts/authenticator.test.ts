@@ -1,5 +1,5 @@
 import { expect } from 'vitest'
-import { createAuthenticator } from '../../src/accounts/authenticator'
+import { createAuthenticator } from '../../src/market/accounts/authenticator'
 import { test } from '../fixtures'
 
 test('a session that was being read during a gap is not remembered', async ({ market }) => {

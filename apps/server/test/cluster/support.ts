@@ -6,7 +6,7 @@ import { Valkey } from 'iovalkey'
 import { pino } from 'pino'
 import { onTestFinished } from 'vitest'
 import { readSettings, startServer } from '../../src'
-import { marketIdOf } from '../../src/cluster/oneMarket'
+import { marketIdOf } from '../../src/infra/cluster/oneMarket'
 import { startMarket } from '../fixtures'
 import { Person } from '../support'
 

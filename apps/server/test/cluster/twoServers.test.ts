@@ -1,6 +1,6 @@
 import { CLOSE_UNAUTHORIZED, channels, DAY, MINUTE, TIMES } from '@cargo/domain'
 import { expect, test } from 'vitest'
-import { areaOf } from '../../src/presence/shared/areas'
+import { areaOf } from '../../src/services/presence/shared/areas'
 import { alertsOn, outcome, times } from '../fixtures'
 import { TOWN, until } from '../support'
 import { addServer, startSharedMarket, valkeyOf } from './support'

@@ -5,12 +5,12 @@ import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { gazetteerDataSchema } from '@cargo/domain'
 import { expect } from 'vitest'
-import { importRegion } from '../../src/geo'
+import { importRegion } from '../../src/services/geo'
 import { test } from '../fixtures'
 import { until } from '../support'
 import { downloadSite, fileOf, streetsFound, village } from './extracts'
 
-const CLI = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url))
+const CLI = fileURLToPath(new URL('../../../cli/src/main.ts', import.meta.url))
 
 function geo({ dataDir }, ...args) {
   const child = spawn(process.execPath, ['--import', 'tsx', CLI, 'geo', ...args], {

@@ -6,7 +6,7 @@ import { VectorTile } from '@mapbox/vector-tile'
 import { PbfReader } from 'pbf'
 import { onTestFinished } from 'vitest'
 import { OsmPbfWriter } from '../../../../demo/src/osm/OsmPbfWriter'
-import { tileAt as tileAround } from '../../src/geo/map/tileGrid'
+import { tileAt as tileAround } from '../../src/services/geo/map/tileGrid'
 import { send } from '../support'
 
 /** A spot in the empty steppe, `east` and `north` in thousandths of a degree. */

@@ -1,13 +1,13 @@
 import { writeFile } from 'node:fs/promises'
 import { estimateRoute } from '@cargo/domain'
 import { expect, vi } from 'vitest'
-import { importRegion } from '../../src/geo'
-import { RoadGraph } from '../../src/geo/roads/RoadGraph'
-import { findValhalla } from '../../src/geo/roads/valhalla'
+import { importRegion } from '../../src/services/geo'
+import { RoadGraph } from '../../src/services/geo/roads/RoadGraph'
+import { findValhalla } from '../../src/services/geo/roads/valhalla'
 import { test } from '../fixtures'
 import { fileOf, namesOf, routeFor, spot, streetsFound, tileAt, village } from './extracts'
 
-vi.mock('../../src/geo/roads/valhalla', async (original) => ({ ...(await original()), findValhalla: vi.fn() }))
+vi.mock('../../src/services/geo/roads/valhalla', async (original) => ({ ...(await original()), findValhalla: vi.fn() }))
 
 const [from, to] = [spot(1, 0), spot(9, 0)]
 const importVillage = async ({ dataDir }) => importRegion({ dataDir, source: await fileOf(village('Juniper Street')) })

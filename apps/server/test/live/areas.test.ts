@@ -1,7 +1,7 @@
 import { distanceKm, LIMITS } from '@cargo/domain'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { areaOf, areasAround } from '../../src/presence/shared/areas'
+import { areaOf, areasAround } from '../../src/services/presence/shared/areas'
 
 const between = (min, max) => fc.double({ min, max, noNaN: true })
 

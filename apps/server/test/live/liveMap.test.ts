@@ -1,10 +1,10 @@
 import { applyMarkerFrame, blur, decodeMarkerFrame, distanceKm, SECOND, VEHICLE_KINDS } from '@cargo/domain'
 import fc from 'fast-check'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
-import { MOST_PAGE_BYTES } from '../../src/presence/map/markerTexts'
-import { MarkerMap } from '../../src/presence/markerMap'
-import { Peer } from '../../src/realtime/peer'
-import { GROUP_SIZE, MAP_TURN_MS, RegionWatchers } from '../../src/realtime/regionWatchers'
+import { Peer } from '../../src/crossCutting/sockets/peer'
+import { GROUP_SIZE, MAP_TURN_MS, RegionWatchers } from '../../src/crossCutting/sockets/regionWatchers'
+import { MOST_PAGE_BYTES } from '../../src/services/presence/map/markerTexts'
+import { MarkerMap } from '../../src/services/presence/markerMap'
 import { north, TOWN } from '../support'
 
 // Thousands of providers and a reader who stalls on cue need a moved clock, so the sockets here are scripted.

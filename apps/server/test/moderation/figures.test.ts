@@ -1,8 +1,8 @@
 import { DAY, HOUR, MINUTE, toIso } from '@cargo/domain'
 import fc from 'fast-check'
 import { expect } from 'vitest'
-import { addWait, medianSeconds, noWaits } from '../../src/moderation/figures/waits'
-import { catchUpOversight } from '../../src/moderation/upkeep'
+import { addWait, medianSeconds, noWaits } from '../../src/crossCutting/moderation/figures/waits'
+import { catchUpOversight } from '../../src/crossCutting/moderation/upkeep'
 import { inTurn, test, times } from '../fixtures'
 import { north, TOWN } from '../support'
 

@@ -8,10 +8,10 @@ import { text } from 'node:stream/consumers'
 import { fileURLToPath } from 'node:url'
 import { onTestFinished } from 'vitest'
 import { readSettings } from '../../src'
-import { examine } from '../../src/operations/doctor/examine'
+import { examine } from '../../src/crossCutting/operations/doctor/examine'
 import { createDatabase } from '../support/database'
 
-const CLI = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url))
+const CLI = fileURLToPath(new URL('../../../cli/src/main.ts', import.meta.url))
 const TSX = new URL('../../../../node_modules/tsx/dist/loader.mjs', import.meta.url).href
 
 export async function newFolder() {

@@ -7,8 +7,8 @@ import { makeUpCountry } from '../../../../bench/search/madeUpCountry'
 import { survey } from '../../../../bench/search/survey'
 import { runQueries, writeQueries } from '../../../../bench/search/trial'
 import { seeded } from '../../../../bench/support/random'
-import { createPlaceSearch, isSearchable, sendCityFile } from '../../src/geo/search'
-import { cutCity } from '../../src/geo/search/cityGazetteer'
+import { createPlaceSearch, isSearchable, sendCityFile } from '../../src/services/geo/search'
+import { cutCity } from '../../src/services/geo/search/cityGazetteer'
 
 /** Kilometres north and east of a point in the steppe, near enough. */
 const at = (north, east) => ({ lat: 48 + north / 111, lng: 70 + east / 74 })

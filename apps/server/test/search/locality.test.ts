@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { localityAt } from '../../src/geo/search'
+import { localityAt } from '../../src/services/geo/search'
 
 test.each([
   [51.12, 71.43, 'Astana', 'KZT', 'Asia/Almaty'],

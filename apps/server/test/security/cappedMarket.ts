@@ -3,7 +3,7 @@ import { once } from 'node:events'
 import { createInterface } from 'node:readline'
 import { Kysely } from 'kysely'
 import { openEngine } from '../../src/infra/database/engines'
-import { createLog } from '../../src/monitoring/log'
+import { createLog } from '../../src/infra/monitoring/log'
 import { Market } from '../support'
 
 /** Past this, V8 ends the process. */

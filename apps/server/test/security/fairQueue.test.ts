@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { expect, test } from 'vitest'
-import { createRouter } from '../../src/geo/roads/router'
 import { FairQueue } from '../../src/infra/fairQueue'
+import { createRouter } from '../../src/services/geo/roads/router'
 import { outcome, times } from '../fixtures'
 import { north, TOWN } from '../support'
 

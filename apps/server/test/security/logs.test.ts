@@ -1,7 +1,7 @@
 import { channels } from '@cargo/domain'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { createLog } from '../../src/monitoring/log'
+import { createLog } from '../../src/infra/monitoring/log'
 import { outcome, refusal, startMarket, test } from '../fixtures'
 import { browserSubscription, send, until } from '../support'
 

@@ -5,7 +5,7 @@ import { sql } from 'kysely'
 import pg from 'pg'
 import { expect } from 'vitest'
 import { isOutage } from '../../src/infra/outage'
-import { claimPushes } from '../../src/notifications/outbox'
+import { claimPushes } from '../../src/services/notifications/outbox'
 import { refusal, startMarket, test } from '../fixtures'
 import { browserSubscription, orderForm, PDF, until } from '../support'
 

@@ -13,7 +13,7 @@ const PROGRAM = `
 import { createRequire } from 'node:module'
 const require = createRequire('${import.meta.url}')
 require('tsx/cjs')
-require('../../src/cli/lifetime.ts').stopOnSignal(async () => console.log('stopped'))
+require('../../../cli/src/lifetime.ts').stopOnSignal(async () => console.log('stopped'))
 setTimeout(() => {}, 20_000)
 console.error('ready')`
 

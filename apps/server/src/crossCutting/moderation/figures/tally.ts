@@ -1,0 +1,122 @@
+import { DAY } from '@cargo/domain'
+import { sql } from 'kysely'
+import { TO_TALLY } from '../../../infra/database/migrations/0003-oversight'
+import type { DailyOrdersRow } from '../../../infra/database/oversightTables'
+import type { Database } from '../../../infra/database/tables'
+import { offsetOf } from '../../../infra/zoneOffset'
+import type { Transaction } from '../../../records/transaction'
+import { addUnmetOrders } from './unmetDemand'
+import { addWait, noWaits, sumWaits, type Waits } from './waits'
+
+// Counting happens in a sweep, so that posting an order never waits for a shared row.
+// An order is counted twice over: when it is posted, and when it stops being open. `tally` says how far it has come.
+
+const ROWS_PER_BATCH = 200
+
+function localDayOf(time: number, zone: string): { day: number; dayStart: number } {
+  const offset = offsetOf(zone, time)
+  const day = Math.floor((time + offset) / DAY)
+  return { day, dayStart: day * DAY - offset }
+}
+
+async function ordersToTally(db: Database) {
+  const orders = await db
+    .selectFrom('orders')
+    .select(['id', 'tally', 'status', 'providerId', 'vehicleKind', 'pickupLat', 'pickupLng', 'createdAt', 'timeZone'])
+    .select(
+      sql<number | null>`(select "createdAt" from "offers" where "orderId" = "orders"."id" order by "id" limit 1)`.as(
+        'firstOfferAt',
+      ),
+    )
+    .where(sql.raw<boolean>(TO_TALLY))
+    .orderBy('id')
+    .limit(ROWS_PER_BATCH)
+    .execute()
+  return orders.map((order) => ({ ...order, ...localDayOf(order.createdAt, order.timeZone) }))
+}
+
+type Counted = Awaited<ReturnType<typeof ordersToTally>>[number]
+type Day = Omit<DailyOrdersRow, 'waits'> & { waits: Waits }
+
+function countByDay(orders: Counted[]): Day[] {
+  const days = new Map<string, Day>()
+  for (const order of orders) {
+    for (const kind of [order.vehicleKind, 'all'] as const) {
+      const key = `${kind} ${order.day}`
+      const day = days.get(key) ?? { kind, day: order.day, posted: 0, filled: 0, unfilled: 0, waits: noWaits() }
+      days.set(key, day)
+      if (order.tally === 0) day.posted++
+      if (order.status === 'open') continue
+      day[order.providerId === null ? 'unfilled' : 'filled']++
+      if (order.firstOfferAt !== null) addWait(day.waits, order.firstOfferAt - order.createdAt)
+    }
+  }
+  return [...days.values()]
+}
+
+async function addToDays(db: Database, days: Day[]): Promise<void> {
+  const stored = await db
+    .selectFrom('dailyOrders')
+    .selectAll()
+    .where('kind', 'in', [...new Set(days.map(({ kind }) => kind))])
+    .where('day', 'in', [...new Set(days.map(({ day }) => day))])
+    .execute()
+  const rows = days.map((added) => {
+    const before = stored.find(({ kind, day }) => kind === added.kind && day === added.day)
+    return { ...added, waits: JSON.stringify(sumWaits(added.waits, JSON.parse(before?.waits ?? '[]') as Waits)) }
+  })
+  await db
+    .insertInto('dailyOrders')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['kind', 'day']).doUpdateSet((eb) => ({
+        posted: eb('dailyOrders.posted', '+', eb.ref('excluded.posted')),
+        filled: eb('dailyOrders.filled', '+', eb.ref('excluded.filled')),
+        unfilled: eb('dailyOrders.unfilled', '+', eb.ref('excluded.unfilled')),
+        waits: eb.ref('excluded.waits'),
+      })),
+    )
+    .execute()
+}
+
+/** Says whether more may wait. */
+export async function tallyOrders(tx: Transaction): Promise<boolean> {
+  const orders = await ordersToTally(tx.db)
+  if (orders.length === 0) return false
+  await addToDays(tx.db, countByDay(orders))
+  await addUnmetOrders(
+    tx,
+    orders.filter(({ status, providerId }) => status !== 'open' && providerId === null),
+  )
+  for (const tally of [1, 2]) {
+    const ids = orders.filter(({ status }) => (status === 'open' ? 1 : 2) === tally).map(({ id }) => id)
+    if (ids.length > 0) await tx.db.updateTable('orders').set({ tally }).where('id', 'in', ids).execute()
+  }
+  return orders.length === ROWS_PER_BATCH
+}
+
+/** Says whether more may wait. */
+export async function tallyTexts({ db }: Transaction): Promise<boolean> {
+  const waiting = db.selectFrom('signInEvents').select('id').where('tallied', '=', sql.lit(0)).orderBy('id')
+  const events = await db
+    .updateTable('signInEvents')
+    .set({ tallied: 1 })
+    .where('id', 'in', waiting.limit(ROWS_PER_BATCH))
+    .returning(['kind', 'phoneHash', 'at'])
+    .execute()
+  // A text that the relay refused has lost its number.
+  const days = events
+    .filter(({ kind, phoneHash }) => kind === 'code' && phoneHash)
+    .map(({ at }) => Math.floor(at / DAY))
+  for (const day of new Set(days)) {
+    const sent = days.filter((other) => other === day).length
+    await db
+      .insertInto('dailyTexts')
+      .values({ day, sent })
+      .onConflict((conflict) =>
+        conflict.column('day').doUpdateSet((eb) => ({ sent: eb('dailyTexts.sent', '+', sent) })),
+      )
+      .execute()
+  }
+  return events.length === ROWS_PER_BATCH
+}

@@ -1,0 +1,71 @@
+import { isHeld, type JobsQuery, type Order, overdueAt, type Page } from '@cargo/domain'
+import { sql } from 'kysely'
+import { URGENCY } from '../../infra/database/migrations/0003-oversight'
+import type { Database, OrderRow } from '../../infra/database/tables'
+import { readTimeCursor, timeCursor, toPage } from '../../infra/paging'
+import { found, Refusal } from '../../infra/refusal'
+import { cancelAsModerator, endOrder } from '../../market/orders/ending'
+import { notifyStatus } from '../../market/orders/progress'
+import { bothSides, sideOf } from '../../records/orders/access'
+import { loadOrder, loadOrders, lockOrder, timingOfRow } from '../../records/orders/orders'
+import { orderView } from '../../records/orders/orderView'
+import { transact } from '../../records/transaction'
+import type { Caller, Context } from '../../services/context'
+import { recordAction } from './audit'
+
+/** Puts every call for help ahead of every other job. */
+const NO_CALL = 10_000_000_000_000
+
+/** Lower is more urgent. `URGENCY` is the same in SQL, where it is indexed. */
+const urgencyOf = (job: OrderRow): number => job.helpRequestedAt ?? NO_CALL + overdueAt(timingOfRow(job))
+
+const urgency = sql.raw<number>(URGENCY)
+
+const jobsByUrgency = (db: Database, caller: Caller) =>
+  db
+    .selectFrom('orders')
+    .select('id')
+    .where(urgency, 'is not', null)
+    .where('clientId', '!=', caller.id)
+    .where('providerId', '!=', caller.id)
+    .orderBy(urgency)
+    .orderBy('id')
+
+/** Calls for help, and overdue jobs. */
+export const urgentJobIds = (db: Database, caller: Caller, now: number) =>
+  jobsByUrgency(db, caller).where(urgency, '<=', NO_CALL + now)
+
+export async function listJobs({ db, clock }: Context, caller: Caller, query: JobsQuery): Promise<Page<Order>> {
+  let listed = jobsByUrgency(db, caller).limit(query.limit + 1)
+  if (query.only === 'help') listed = listed.where(urgency, '<', NO_CALL)
+  if (query.cursor) {
+    const [after, id] = readTimeCursor(query.cursor)
+    listed = listed.where(urgency, '>=', after).where((job) => job(urgency, '>', after).or('id', '>', id))
+  }
+  const jobs = await loadOrders(db, await listed.execute())
+  return toPage(
+    jobs,
+    query.limit,
+    (job) => timeCursor(urgencyOf(job), job.id),
+    (job) => orderView(job, 'moderator', clock.now()),
+  )
+}
+
+type Settlement = { status: 'completed' } | { status: 'cancelled'; reason: string | null }
+
+/** Ends a job that its two sides cannot end themselves. */
+export function settleJob(context: Context, caller: Caller, id: string, ending: Settlement): Promise<Order> {
+  return transact(context, async (tx) => {
+    const job = found(await lockOrder(tx, id))
+    if (sideOf(job, caller.id)) throw new Refusal('own_account')
+    if (job.providerId === null) throw new Refusal('not_found')
+    if (job.status === ending.status) return orderView(found(await loadOrder(tx.db, id)), 'moderator', tx.now)
+    if (!isHeld(job.status)) throw new Refusal('wrong_status')
+    await recordAction(tx, caller, `${ending.status}Job`, { orderId: id, userId: job.providerId })
+    if (ending.status === 'cancelled')
+      return orderView(await cancelAsModerator(tx, caller, job, ending.reason), 'moderator', tx.now)
+    const ended = await endOrder(tx, job, ending)
+    await notifyStatus(tx, ended, bothSides(job))
+    return orderView(ended, 'moderator', tx.now)
+  })
+}

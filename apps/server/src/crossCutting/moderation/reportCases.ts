@@ -1,0 +1,109 @@
+import { type Page, type PageQuery, type ReportCase, toIsoOrNull, type Verdict } from '@cargo/domain'
+import { sql } from 'kysely'
+import type { Database } from '../../infra/database/tables'
+import { idCursor, toPage } from '../../infra/paging'
+import { found, Refusal } from '../../infra/refusal'
+import { refreshModerationQueue } from '../../market/providers/verification'
+import { reportView } from '../../market/safety/reports'
+import { SUBJECTS } from '../../market/safety/subjects'
+import { fileUrlOf } from '../../records/files'
+import { transact } from '../../records/transaction'
+import type { Caller, Context } from '../../services/context'
+import { releaseFiles } from '../../services/files/attachments'
+import { recordAction } from './audit'
+import { suspend } from './suspensions'
+
+const cases = (db: Database) =>
+  db
+    .selectFrom('reports')
+    .innerJoin('users as reporter', 'reporter.id', 'reports.reporterId')
+    .innerJoin('users as accused', 'accused.id', 'reports.accusedId')
+    .leftJoin('suspensions', 'suspensions.userId', 'reports.accusedId')
+    .selectAll('reports')
+    .select([
+      'reporter.name as reporterName',
+      'reporter.phone as reporterPhone',
+      'accused.name as accusedName',
+      'accused.phone as accusedPhone',
+      'suspensions.suspendedAt',
+      sql<number>`(select count(*) from "reports" as "others" where "others"."accusedId" = "reports"."accusedId")`.as(
+        'reportCount',
+      ),
+      sql<string | null>`(select string_agg("fileId", ' ') from "reportPhotos" where "reportId" = "reports"."id")`.as(
+        'photoIds',
+      ),
+    ])
+
+type CaseRecord = Awaited<ReturnType<ReturnType<typeof cases>['executeTakeFirstOrThrow']>>
+
+const caseView = (report: CaseRecord): ReportCase => ({
+  content: report.content,
+  photoUrls: report.photoIds?.split(' ').map(fileUrlOf) ?? [],
+  reporter: { id: report.reporterId, name: report.reporterName, phone: report.reporterPhone },
+  accused: {
+    id: report.accusedId,
+    name: report.accusedName,
+    phone: report.accusedPhone,
+    suspended: report.suspendedAt !== null,
+    reportCount: report.reportCount,
+  },
+  resolvedAt: toIsoOrNull(report.resolvedAt),
+  ...reportView(report),
+})
+
+export async function listReports(
+  { db }: Context,
+  caller: Caller,
+  { cursor = '', limit }: PageQuery,
+): Promise<Page<ReportCase>> {
+  const open = cases(db)
+    .where('resolvedAt', 'is', null)
+    .where('accusedId', '!=', caller.id)
+    .where('reporterId', '!=', caller.id)
+  return toPage(
+    await open
+      .where('reports.id', '>', cursor)
+      .orderBy('reports.id')
+      .limit(limit + 1)
+      .execute(),
+    limit,
+    idCursor,
+    caseView,
+  )
+}
+
+export function resolveReport(context: Context, caller: Caller, id: string, verdict: Verdict): Promise<ReportCase> {
+  return transact(context, async (tx) => {
+    const { db } = tx
+    const report = found(
+      await context.engine.lockRows(db.selectFrom('reports').selectAll().where('id', '=', id)).executeTakeFirst(),
+    )
+    if (caller.id === report.accusedId || caller.id === report.reporterId) throw new Refusal('own_account')
+    const outcome = JSON.stringify(verdict)
+    if (report.verdict !== null && report.verdict !== outcome) throw new Refusal('already_resolved')
+    if (report.verdict === null) {
+      const subject = { userId: report.accusedId, orderId: report.subject === 'order' ? report.subjectId : null }
+      if (verdict.hideContent) await recordAction(tx, caller, 'hidContent', subject)
+      else if (!verdict.suspend) await recordAction(tx, caller, 'dismissedReport', subject)
+      if (verdict.suspend) {
+        await recordAction(tx, caller, 'suspended', { ...subject, detail: 'report' })
+        await suspend(tx, caller, { userId: report.accusedId, phoneHash: report.accusedPhoneHash })
+      }
+      // A client's report on their own job holds nothing of the provider's to hide.
+      const isAboutConduct = report.subject === 'order' && report.content === ''
+      if (verdict.hideContent && !isAboutConduct) await SUBJECTS[report.subject].hide(tx, caller, report.subjectId)
+      const photos = await db.deleteFrom('reportPhotos').where('reportId', '=', id).returning('fileId').execute()
+      await releaseFiles(
+        tx,
+        photos.map(({ fileId }) => fileId),
+      )
+      await db
+        .updateTable('reports')
+        .set({ resolvedAt: tx.now, resolvedBy: caller.id, verdict: outcome })
+        .where('id', '=', id)
+        .execute()
+      await refreshModerationQueue(tx)
+    }
+    return caseView(await cases(db).where('reports.id', '=', id).executeTakeFirstOrThrow())
+  })
+}

@@ -1,0 +1,8 @@
+export { describeDatabase, unusableDatabase } from '../../infra/database/unusableDatabase'
+export { isOutage } from '../../infra/outage'
+export { S3Error } from '../../infra/s3Storage'
+export { backup } from './backup'
+export { examine } from './doctor/examine'
+export { move } from './move'
+export type { Contents } from './parts'
+export { restore, verifyArchive } from './restore'

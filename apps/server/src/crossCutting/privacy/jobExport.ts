@@ -1,0 +1,34 @@
+import type { DataExport } from '@cargo/domain'
+import type { Database } from '../../infra/database/tables'
+import { found } from '../../infra/refusal'
+import { proofView } from '../../market/orders/proof'
+import { amendmentView } from '../../records/orders/amendments'
+import type { OrderRecord } from '../../records/orders/orders'
+import { shiftView } from '../../records/orders/shifts'
+
+/** What was recorded on these orders. */
+export async function exportJobRecords(
+  db: Database,
+  orders: OrderRecord[],
+): Promise<Pick<DataExport, 'amendments' | 'shifts' | 'proof'>> {
+  const byId = new Map(orders.map((order) => [order.id, order]))
+  const ids = [...byId.keys()]
+  const views = <Row extends { orderId: string }, View>(
+    rows: Row[],
+    view: (row: Row, order: OrderRecord) => View,
+  ): View[] => rows.map((row) => view(row, found(byId.get(row.orderId))))
+  return {
+    amendments: views(
+      await db.selectFrom('amendments').selectAll().where('orderId', 'in', ids).orderBy('id').execute(),
+      amendmentView,
+    ),
+    shifts: views(
+      await db.selectFrom('shifts').selectAll().where('orderId', 'in', ids).orderBy('startedAt').execute(),
+      shiftView,
+    ),
+    proof: views(
+      await db.selectFrom('proofs').selectAll().where('orderId', 'in', ids).orderBy('id').execute(),
+      proofView,
+    ),
+  }
+}

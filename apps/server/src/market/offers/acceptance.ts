@@ -1,0 +1,56 @@
+import { clashes, describePrice, type Offer } from '@cargo/domain'
+import { found, Refusal } from '../../infra/refusal'
+import { announceAvailability } from '../../records/availability'
+import { closeOrderOffers, withdrawClashingOffers } from '../../records/offers/closing'
+import { announceOffers, loadOffer, offerView } from '../../records/offers/offers'
+import { heldJobs, isOpen, lockOrder, reminderFor, saveOrder, timingOfRow } from '../../records/orders/orders'
+import { lockProfile } from '../../records/profiles'
+import { transact } from '../../records/transaction'
+import { lockCaller } from '../../records/users'
+import type { Caller, Context } from '../../services/context'
+import { asProviders, notify } from '../../services/notifications/notify'
+import { removeFromFeeds } from '../orders/alerts'
+
+export function acceptOffer(context: Context, caller: Caller, id: string): Promise<Offer> {
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    const { orderId, providerId, clientId } = found(await loadOffer(tx.db, id))
+    if (clientId !== caller.id) throw new Refusal('not_found')
+    // The order's lock settles a race with cancelling; the profile's, one with withdrawing or with another client.
+    const order = found(await lockOrder(tx, orderId))
+    const profile = await lockProfile(tx, providerId)
+    const offer = found(await loadOffer(tx.db, id))
+    if (offer.status === 'accepted' && order.status !== 'cancelled') return offerView(offer)
+    if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
+    if (offer.status !== 'pending' || profile?.status !== 'approved') throw new Refusal('offer_closed')
+    const jobs = (await heldJobs(tx.db, [providerId])).map(timingOfRow)
+    if (clashes(timingOfRow(order), jobs, tx.now)) throw new Refusal('provider_busy')
+
+    await tx.db.updateTable('offers').set({ status: 'accepted' }).where('id', '=', id).execute()
+    await announceOffers(tx, [offer])
+    const losers = await closeOrderOffers(tx, orderId, 'declined')
+    await saveOrder(tx, order, {
+      status: 'assigned',
+      acceptedOfferId: id,
+      providerId,
+      plate: profile.plate,
+      agreedPrice: offer.price,
+      agreedTotal: offer.total,
+      includes: offer.includes,
+      hourlyRate: offer.hourlyRate,
+      acceptedAt: tx.now,
+      remindAt: reminderFor(order.scheduledAt, tx.now),
+    })
+    await withdrawClashingOffers(tx, providerId)
+    await announceAvailability(tx, providerId)
+    await removeFromFeeds(tx, order)
+    await notify(tx, asProviders([providerId]), {
+      type: 'offerAccepted',
+      orderId,
+      vehicleKind: order.vehicleKind,
+      values: (language) => ({ price: describePrice(offer.price, order, language) }),
+    })
+    await notify(tx, asProviders(losers), { type: 'offerDeclined', orderId })
+    return offerView({ ...offer, status: 'accepted' })
+  })
+}

@@ -1,0 +1,137 @@
+import {
+  blur,
+  describePrice,
+  INCLUSIONS,
+  type Inclusion,
+  LIMITS,
+  matches,
+  type Offer,
+  type OfferForm,
+  type Route,
+  totalPrice,
+} from '@cargo/domain'
+import { v7 as uuid } from 'uuid'
+import { type Database, flag, type OfferRow, type OrderRow, type ProfileRow } from '../../infra/database/tables'
+import { fieldRefusal, found, Refusal } from '../../infra/refusal'
+import { blockedWith } from '../../records/blocks'
+import { createOnce } from '../../records/idempotency'
+import { withdrawProviderOffers } from '../../records/offers/closing'
+import { announceOffers, loadOffer, offerView } from '../../records/offers/offers'
+import { otherSide } from '../../records/orders/access'
+import { demandOf, isOpen, loadOrderRow, lockOrder, pickupOf } from '../../records/orders/orders'
+import { approved, loadProfile, lockProfile, supplyOf, working } from '../../records/profiles'
+import { type Transaction, transact } from '../../records/transaction'
+import { lockCaller } from '../../records/users'
+import type { Caller, Context } from '../../services/context'
+import { notify } from '../../services/notifications/notify'
+import { requireRoomForOffer } from './offerLimits'
+
+interface Bid {
+  orderId: string
+  form: OfferForm
+  key: string | undefined
+}
+
+const offersBy = (db: Database, providerId: string, orderId: string) =>
+  db.selectFrom('offers').selectAll().where('orderId', '=', orderId).where('providerId', '=', providerId).execute()
+
+/** Routing is slow, so it comes before the transaction. It starts from the blurred position, like all that a client sees. */
+async function approachTo({ db, presence, geography }: Context, caller: Caller, orderId: string): Promise<Route> {
+  const supply = supplyOf(approved(await loadProfile(db, caller.id)))
+  const order = found(await loadOrderRow(db, orderId))
+  if (!matches(demandOf(order), supply) && (await offersBy(db, caller.id, orderId)).length === 0)
+    throw new Refusal('not_found')
+  const position = (await presence.fixOf(caller.id)) ?? supply.regionCenter
+  return geography.eta(blur(position), pickupOf(order), supply.vehicleKind, caller.id)
+}
+
+/** The client's price on poorer terms is a new offer, and must not look like their own proposal. */
+const takesCounter = (countered: OfferRow, price: number, { includes = [], hourlyRate }: OfferForm): boolean =>
+  countered.counterPrice === price &&
+  (hourlyRate ?? 0) <= (countered.hourlyRate ?? 0) &&
+  (JSON.parse(countered.includes) as Inclusion[]).every((inclusion) => includes.includes(inclusion))
+
+async function placeOffer(
+  tx: Transaction,
+  { order, profile }: { order: OrderRow; profile: ProfileRow },
+  form: OfferForm,
+  approach: Route,
+): Promise<string> {
+  if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
+  if (form.revision !== undefined && form.revision !== order.revision) throw new Refusal('order_changed')
+  const isBlocked = (await blockedWith(tx.db, profile.userId)).has(order.clientId)
+  if (isBlocked || !matches(demandOf(order), supplyOf(profile))) throw new Refusal('not_found')
+  const price = form.isClientPrice ? order.clientPrice : form.price
+  if (!price) throw fieldRefusal('price', 'noClientPrice')
+  const terms = {
+    price,
+    isClientPrice: flag(form.isClientPrice === true),
+    includes: JSON.stringify(INCLUSIONS.filter((inclusion) => form.includes?.includes(inclusion))),
+    hourlyRate: form.hourlyRate ?? null,
+  }
+
+  const earlier = await offersBy(tx.db, profile.userId, order.id)
+  const pending = earlier.find(({ status }) => status === 'pending')
+  // A double tap is one offer, with or without a key.
+  if (pending && Object.entries(terms).every(([name, value]) => pending[name as keyof typeof terms] === value))
+    return pending.id
+  if (earlier.length >= LIMITS.offersPerProviderPerOrder) throw new Refusal('limit_reached')
+  if (pending) await withdrawProviderOffers(tx, profile.userId, ({ id }) => id === order.id)
+  else await requireRoomForOffer(tx.db, profile.userId, order.id)
+
+  const id = uuid()
+  const { etaMin, distanceKm, source: etaSource } = approach
+  await tx.db
+    .insertInto('offers')
+    .values({
+      ...terms,
+      id,
+      orderId: order.id,
+      providerId: profile.userId,
+      total: totalPrice(price, order),
+      currency: order.currency,
+      isCounterPrice: flag(pending !== undefined && takesCounter(pending, price, form)),
+      counterDeclined: 0,
+      counterCount: 0,
+      etaMin,
+      distanceKm,
+      etaSource,
+      status: 'pending',
+      createdAt: tx.now,
+    })
+    .execute()
+  await announceOffers(tx, [{ id }])
+  await notify(tx, otherSide(order, 'provider'), {
+    type: 'newOffer',
+    orderId: order.id,
+    vehicleKind: order.vehicleKind,
+    values: (language) => ({ price: describePrice(price, order, language), etaMin }),
+  })
+  return id
+}
+
+export async function makeOffer(context: Context, caller: Caller, { orderId, form, key }: Bid): Promise<Offer> {
+  const approach = await approachTo(context, caller, orderId)
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    const id = await createOnce(tx, { userId: caller.id, key, request: ['offer', orderId, form] }, async () => {
+      const order = found(await lockOrder(tx, orderId))
+      const profile = working(await lockProfile(tx, caller.id))
+      return placeOffer(tx, { order, profile }, form, approach)
+    })
+    return offerView(found(await loadOffer(tx.db, id)))
+  })
+}
+
+export function withdrawOffer(context: Context, caller: Caller, id: string): Promise<Offer> {
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    await lockProfile(tx, caller.id)
+    const offer = found(await loadOffer(tx.db, id))
+    if (offer.providerId !== caller.id) throw new Refusal('not_found')
+    if (offer.status === 'pending') await withdrawProviderOffers(tx, caller.id, (order) => order.id === offer.orderId)
+    const after = found(await loadOffer(tx.db, id))
+    if (after.status !== 'withdrawn') throw new Refusal('offer_closed')
+    return offerView(after)
+  })
+}

@@ -1,0 +1,63 @@
+import { describePrice, LIMITS, type Offer } from '@cargo/domain'
+import type { OfferRow, OrderRow } from '../../infra/database/tables'
+import { fieldRefusal, found, Refusal } from '../../infra/refusal'
+import { announceOffers, loadOffer, type OfferRecord, offerView } from '../../records/offers/offers'
+import type { Side } from '../../records/orders/access'
+import { isOpen, lockOrder } from '../../records/orders/orders'
+import { type Transaction, transact } from '../../records/transaction'
+import { lockCaller } from '../../records/users'
+import type { Caller, Context } from '../../services/context'
+import { notify } from '../../services/notifications/notify'
+
+// A counter-offer binds nobody. The provider takes it by making a new offer at that price, which the client then accepts.
+
+async function lockPendingOffer(
+  tx: Transaction,
+  caller: Caller,
+  id: string,
+  side: Side,
+): Promise<{ offer: OfferRecord; order: OrderRow }> {
+  await lockCaller(tx, caller)
+  const seen = found(await loadOffer(tx.db, id))
+  if (seen[`${side}Id`] !== caller.id) throw new Refusal('not_found')
+  const order = found(await lockOrder(tx, seen.orderId))
+  const offer = found(await loadOffer(tx.db, id))
+  if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
+  if (offer.status !== 'pending') throw new Refusal('offer_closed')
+  return { offer, order }
+}
+
+async function change(tx: Transaction, offer: OfferRecord, changes: Partial<OfferRow>): Promise<Offer> {
+  await tx.db.updateTable('offers').set(changes).where('id', '=', offer.id).execute()
+  await announceOffers(tx, [offer])
+  return offerView({ ...offer, ...changes })
+}
+
+export function counterOffer(context: Context, caller: Caller, id: string, price: number): Promise<Offer> {
+  return transact(context, async (tx) => {
+    const { offer, order } = await lockPendingOffer(tx, caller, id, 'client')
+    if (offer.counterPrice === price) return offerView(offer)
+    if (price >= offer.price) throw fieldRefusal('price', 'counterNotLower')
+    if (offer.counterCount >= LIMITS.countersPerOffer) throw new Refusal('limit_reached')
+    await notify(tx, [{ userId: offer.providerId, role: 'provider' }], {
+      type: 'counter',
+      orderId: order.id,
+      values: (language) => ({ price: describePrice(price, order, language) }),
+    })
+    return change(tx, offer, { counterPrice: price, counterDeclined: 0, counterCount: offer.counterCount + 1 })
+  })
+}
+
+export function declineCounter(context: Context, caller: Caller, id: string): Promise<Offer> {
+  return transact(context, async (tx) => {
+    const { offer, order } = await lockPendingOffer(tx, caller, id, 'provider')
+    if (offer.counterPrice === null) throw new Refusal('wrong_status')
+    if (offer.counterDeclined) return offerView(offer)
+    await notify(tx, [{ userId: order.clientId, role: 'client' }], {
+      type: 'counterDeclined',
+      orderId: order.id,
+      values: (language) => ({ price: describePrice(offer.price, order, language) }),
+    })
+    return change(tx, offer, { counterDeclined: 1 })
+  })
+}

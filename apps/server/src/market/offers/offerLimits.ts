@@ -1,0 +1,16 @@
+import { LIMITS } from '@cargo/domain'
+import type { Database } from '../../infra/database/tables'
+import { Refusal } from '../../infra/refusal'
+
+/** Before a provider's first waiting offer on an order. Needs the order and the provider locked. */
+export async function requireRoomForOffer(db: Database, providerId: string, orderId: string): Promise<void> {
+  const waiting = db.selectFrom('offers').select(db.fn.countAll<number>().as('count')).where('status', '=', 'pending')
+  const { onOrder, byProvider } = await db
+    .selectNoFrom([
+      waiting.where('orderId', '=', orderId).as('onOrder'),
+      waiting.where('providerId', '=', providerId).as('byProvider'),
+    ])
+    .executeTakeFirstOrThrow()
+  if ((onOrder ?? 0) >= LIMITS.waitingOffersPerOrder) throw new Refusal('order_full')
+  if ((byProvider ?? 0) >= LIMITS.waitingOffersPerProvider) throw new Refusal('too_many_offers')
+}

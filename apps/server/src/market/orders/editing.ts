@@ -1,0 +1,61 @@
+import { LIMITS, type Order, type OrderChanges, orderFormSchema } from '@cargo/domain'
+import type { OrderRow } from '../../infra/database/tables'
+import { found, inputRefusal, Refusal } from '../../infra/refusal'
+import { closeOrderOffers } from '../../records/offers/closing'
+import { lockOwnOrder } from '../../records/orders/access'
+import { isOpen, loadOrder, photoIdsOf, photoUrlsOf, saveOrder } from '../../records/orders/orders'
+import { orderView } from '../../records/orders/orderView'
+import { transact } from '../../records/transaction'
+import type { Caller, Context } from '../../services/context'
+import { releaseFiles } from '../../services/files/attachments'
+import { asProviders, notify } from '../../services/notifications/notify'
+import { freeFor, matchingNearestFirst, matchingProviders, refreshFeeds } from './alerts'
+import { alertProviders } from './alertWaves'
+import { attachPhotos, detailColumns, formOf } from './orderDetails'
+
+/** A new price keeps the offers. Any other change makes it a different job, so it withdraws them. */
+export function editOrder(context: Context, caller: Caller, id: string, changes: OrderChanges): Promise<Order> {
+  return transact(context, async (tx) => {
+    await lockOwnOrder(tx, caller, { id, only: 'client' })
+    const before = found(await loadOrder(tx.db, id))
+    if (!isOpen(before, tx.now)) throw new Refusal('order_closed')
+    const parsed = orderFormSchema.safeParse({ ...formOf(before), ...changes })
+    if (!parsed.success) throw inputRefusal(parsed.error)
+    const { photoUrls = [], clientPrice = null } = parsed.data
+    const details = detailColumns(tx, parsed.data, before)
+    const hasNewPhotos = photoUrls.join() !== photoUrlsOf(before).join()
+    const isNewJob =
+      hasNewPhotos || Object.entries(details).some(([name, value]) => before[name as keyof OrderRow] !== value)
+    if (!isNewJob && clientPrice === before.clientPrice) return orderView(before, 'client', tx.now)
+    if (before.revision > LIMITS.orderEdits) throw new Refusal('limit_reached')
+
+    if (hasNewPhotos) {
+      await tx.db.deleteFrom('orderPhotos').where('orderId', '=', id).execute()
+      await releaseFiles(tx, photoIdsOf(before))
+      await attachPhotos(tx, caller, id, photoUrls)
+    }
+    const bidders = isNewJob ? await closeOrderOffers(tx, id, 'withdrawn') : []
+    await notify(tx, asProviders(bidders), { type: 'orderEdited', orderId: id })
+
+    const after = { ...before, ...details, clientPrice }
+    const matchedBefore = new Set(await matchingProviders(tx, before))
+    const matching = await matchingNearestFirst(tx, after)
+    const free = await freeFor(tx, after, matching)
+    const paysMore = (clientPrice ?? 0) > (before.clientPrice ?? 0)
+    const told = new Set(bidders)
+    await alertProviders(
+      tx,
+      after,
+      free.filter((userId) => !told.has(userId) && (paysMore || !matchedBefore.has(userId))),
+    )
+    refreshFeeds(tx, after, [...matchedBefore, ...matching])
+    const saved = await saveOrder(tx, before, {
+      ...details,
+      clientPrice,
+      revision: before.revision + 1,
+      editedAt: tx.now,
+      alertedCount: free.length,
+    })
+    return orderView(saved, 'client', tx.now)
+  })
+}

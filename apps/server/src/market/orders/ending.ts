@@ -1,0 +1,66 @@
+import { canCancel, type Order, weekStartOf } from '@cargo/domain'
+import type { OrderRow } from '../../infra/database/tables'
+import { found, Refusal } from '../../infra/refusal'
+import { announceAvailability } from '../../records/availability'
+import { closeOrderOffers } from '../../records/offers/closing'
+import { bothSides, lockOwnOrder, otherSide } from '../../records/orders/access'
+import { lapseAmendments } from '../../records/orders/amendments'
+import { loadOrder, type OrderRecord, saveOrder } from '../../records/orders/orders'
+import { orderView } from '../../records/orders/orderView'
+import { type Transaction, transact } from '../../records/transaction'
+import { moderatorIds } from '../../records/users'
+import type { Caller, Context } from '../../services/context'
+import { announceChange, asProviders, notify } from '../../services/notifications/notify'
+import { priceAreaOf } from '../priceGuide/priceArea'
+import { removeFromFeeds } from './alerts'
+
+export type Ending =
+  { status: 'completed' | 'expired' } | { status: 'cancelled'; cancelledBy: string; cancelReason: string | null }
+
+/** The one way that a locked order ends. Its bidders are told here; telling its two sides is for the caller. */
+export async function endOrder(tx: Transaction, order: OrderRow, ending: Ending): Promise<OrderRecord> {
+  if (order.status === 'open') {
+    const bidders = await closeOrderOffers(tx, order.id, 'declined')
+    const type = ending.status === 'expired' ? 'expired' : 'cancelled'
+    await notify(tx, asProviders(bidders), { type, orderId: order.id, vehicleKind: order.vehicleKind })
+    await removeFromFeeds(tx, order)
+  }
+  await lapseAmendments(tx, order.id, 'all')
+  const filing = ending.status === 'completed' && {
+    weekStart: weekStartOf(tx.now, order.timeZone),
+    priceArea: priceAreaOf(order),
+  }
+  const ended = await saveOrder(tx, order, {
+    ...ending,
+    ...filing,
+    endedAt: tx.now,
+    remindAt: null,
+    delayed: 0,
+    shareToken: null,
+  })
+  if (order.providerId) await announceAvailability(tx, order.providerId)
+  if (order.helpRequestedAt !== null) announceChange(tx, await moderatorIds(tx), order.id)
+  return ended
+}
+
+export async function cancelAsModerator(
+  tx: Transaction,
+  moderator: Caller,
+  order: OrderRow,
+  cancelReason: string | null,
+): Promise<OrderRecord> {
+  const cancelled = await endOrder(tx, order, { status: 'cancelled', cancelledBy: moderator.id, cancelReason })
+  await notify(tx, bothSides(order), { type: 'cancelled', orderId: order.id, vehicleKind: order.vehicleKind })
+  return cancelled
+}
+
+export function cancelOrder(context: Context, caller: Caller, id: string, reason: string | null): Promise<Order> {
+  return transact(context, async (tx) => {
+    const { order, side } = await lockOwnOrder(tx, caller, { id })
+    if (order.status === 'cancelled') return orderView(found(await loadOrder(tx.db, id)), side, tx.now)
+    if (!canCancel(order.status)) throw new Refusal('wrong_status')
+    const cancelled = await endOrder(tx, order, { status: 'cancelled', cancelledBy: caller.id, cancelReason: reason })
+    await notify(tx, otherSide(order, side), { type: 'cancelled', orderId: id, vehicleKind: order.vehicleKind })
+    return orderView(cancelled, side, tx.now)
+  })
+}

@@ -1,0 +1,69 @@
+import { detailsFor, expiryOf, type OrderForm, type OrderFormInput, scheduleIssue, toIso } from '@cargo/domain'
+import { flag, type OrderRow } from '../../infra/database/tables'
+import { Refusal } from '../../infra/refusal'
+import { detailsOf, dropoffOf, type OrderRecord, photoUrlsOf, pickupOf, stopsOf } from '../../records/orders/orders'
+import type { Transaction } from '../../records/transaction'
+import type { Caller } from '../../services/context'
+import { claimFiles } from '../../services/files/attachments'
+
+// Between the order form and its columns, for posting and editing alike.
+
+type Schedule = Pick<OrderRow, 'isBooking' | 'scheduledAt' | 'expiresAt'>
+
+/** A start that has already come means "now". An edit that leaves the start alone keeps it, even once it has passed. */
+function scheduleOf(form: OrderForm, now: number, before?: OrderRow): Schedule {
+  const asked = form.scheduledAt ? Date.parse(form.scheduledAt) : null
+  if (before && (asked === null ? !before.isBooking : asked === before.scheduledAt)) {
+    return { isBooking: before.isBooking, scheduledAt: before.scheduledAt, expiresAt: before.expiresAt }
+  }
+  const message = asked === null ? null : scheduleIssue(asked, now)
+  if (message) throw new Refusal('invalid_input', { issues: [{ field: 'scheduledAt', message }] })
+  const timing = { isBooking: asked !== null && asked > now, startsAt: Math.max(asked ?? now, now) }
+  return { isBooking: flag(timing.isBooking), scheduledAt: timing.startsAt, expiresAt: expiryOf(timing) }
+}
+
+/** Every column that the form decides, but the price. */
+export function detailColumns({ now, context }: Transaction, form: OrderForm, before?: OrderRow) {
+  const { currency, timeZone } = context.geography.localityAt(form.pickup)
+  return {
+    ...scheduleOf(form, now, before),
+    vehicleKind: form.vehicleKind,
+    pickupAddress: form.pickup.address,
+    pickupLat: form.pickup.lat,
+    pickupLng: form.pickup.lng,
+    dropoffAddress: form.dropoff?.address ?? null,
+    dropoffLat: form.dropoff?.lat ?? null,
+    dropoffLng: form.dropoff?.lng ?? null,
+    stops: JSON.stringify((form.stops ?? []).map((stop) => ({ ...stop, doneAt: null }))),
+    details: JSON.stringify(detailsFor(form.vehicleKind, form.details)),
+    description: form.description,
+    weightKg: form.weightKg ?? null,
+    shiftCount: form.pricingMode === 'shift' ? (form.shiftCount ?? null) : null,
+    currency,
+    timeZone,
+  } satisfies Partial<OrderRow>
+}
+
+export const formOf = (order: OrderRecord): OrderFormInput => ({
+  vehicleKind: order.vehicleKind,
+  pickup: pickupOf(order),
+  dropoff: dropoffOf(order),
+  stops: stopsOf(order),
+  details: detailsOf(order),
+  scheduledAt: order.isBooking ? toIso(order.scheduledAt) : null,
+  description: order.description,
+  weightKg: order.weightKg,
+  photoUrls: photoUrlsOf(order),
+  pricingMode: order.shiftCount === null ? 'trip' : 'shift',
+  shiftCount: order.shiftCount,
+  clientPrice: order.clientPrice,
+})
+
+export async function attachPhotos(tx: Transaction, caller: Caller, orderId: string, urls: string[]): Promise<void> {
+  const fileIds = await claimFiles(tx, caller, { field: 'photoUrls', urls })
+  if (fileIds.length === 0) return
+  await tx.db
+    .insertInto('orderPhotos')
+    .values(fileIds.map((fileId, position) => ({ orderId, fileId, position })))
+    .execute()
+}

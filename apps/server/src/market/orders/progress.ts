@@ -1,0 +1,104 @@
+import {
+  canAskForHelp,
+  isUnderWay,
+  nextStatus,
+  nextStopIndex,
+  type Order,
+  type OrderStatus,
+  statusWord,
+  translate,
+} from '@cargo/domain'
+import type { OrderRow } from '../../infra/database/tables'
+import { found, Refusal } from '../../infra/refusal'
+import { announceAvailability } from '../../records/availability'
+import { withdrawClashingOffers } from '../../records/offers/closing'
+import { lockOwnOrder, otherSide } from '../../records/orders/access'
+import { lapseAmendments } from '../../records/orders/amendments'
+import { dropoffOf, heldJobs, loadOrder, type OrderRecord, saveOrder, stopsOf } from '../../records/orders/orders'
+import { orderView } from '../../records/orders/orderView'
+import { lockProfile } from '../../records/profiles'
+import { type Transaction, transact } from '../../records/transaction'
+import { moderatorIds } from '../../records/users'
+import type { Caller, Context } from '../../services/context'
+import { announceChange, asModerators, notify, type Recipient } from '../../services/notifications/notify'
+import { endOrder } from './ending'
+import { checkHandoverCode } from './handoverCode'
+
+export const notifyStatus = (tx: Transaction, order: OrderRow, recipients: Recipient[]): Promise<void> =>
+  notify(tx, recipients, {
+    type: 'status',
+    orderId: order.id,
+    vehicleKind: order.vehicleKind,
+    values: (language) => ({
+      status: translate(language, `status.${statusWord({ status: order.status, dropoff: dropoffOf(order) })}`),
+    }),
+  })
+
+/** Tells the client, once, that the provider is still on another job. */
+export async function markDelayed(tx: Transaction, order: OrderRow): Promise<void> {
+  if (order.delayed) return
+  await saveOrder(tx, order, { delayed: 1 })
+  await notify(tx, otherSide(order, 'provider'), { type: 'delayed', orderId: order.id, vehicleKind: order.vehicleKind })
+}
+
+async function setOff(tx: Transaction, order: OrderRow, providerId: string): Promise<OrderRecord | Refusal> {
+  await lockProfile(tx, providerId)
+  if ((await heldJobs(tx.db, [providerId])).some(({ status }) => isUnderWay(status))) {
+    // A tap on next week's booking is a slip, and no reason to worry its client.
+    if (order.remindAt === null || order.remindAt <= tx.now) await markDelayed(tx, order)
+    return new Refusal('job_under_way')
+  }
+  await lapseAmendments(tx, order.id, 'newTime')
+  const started = await saveOrder(tx, order, { status: 'enRoute', delayed: 0, remindAt: null })
+  await withdrawClashingOffers(tx, providerId)
+  await announceAvailability(tx, providerId)
+  return started
+}
+
+interface Move {
+  status: OrderStatus
+  code?: string
+}
+
+/** A refusal is given and not thrown where something has to be committed with it: a delay, or a wrong code. */
+async function moveOn(
+  tx: Transaction,
+  order: OrderRow,
+  { status, code }: Move,
+  providerId: string,
+): Promise<OrderRecord | Refusal> {
+  if (status === 'enRoute') return setOff(tx, order, providerId)
+  if (status !== 'completed') return saveOrder(tx, order, { status })
+  if (nextStopIndex(stopsOf(order)) !== -1) throw new Refusal('stops_remaining')
+  return (await checkHandoverCode(tx, order, code)) ?? endOrder(tx, order, { status })
+}
+
+export async function setStatus(context: Context, caller: Caller, id: string, move: Move): Promise<Order> {
+  const moved = await transact(context, async (tx) => {
+    const { order } = await lockOwnOrder(tx, caller, { id, only: 'provider' })
+    if (order.status === move.status) return found(await loadOrder(tx.db, id))
+    if (move.status !== nextStatus({ status: order.status, dropoff: dropoffOf(order) }))
+      throw new Refusal('wrong_status')
+    const saved = await moveOn(tx, order, move, caller.id)
+    if (!(saved instanceof Refusal)) await notifyStatus(tx, saved, otherSide(order, 'provider'))
+    return saved
+  })
+  if (moved instanceof Refusal) throw moved
+  return orderView(moved, 'provider', context.clock.now())
+}
+
+export function askForHelp(context: Context, caller: Caller, id: string, reason: string | null): Promise<Order> {
+  return transact(context, async (tx) => {
+    const { order, side } = await lockOwnOrder(tx, caller, { id })
+    if (!canAskForHelp(order.status)) throw new Refusal('wrong_status')
+    if (order[`${side}HelpReason`] !== null) return orderView(found(await loadOrder(tx.db, id)), side, tx.now)
+    const saved = await saveOrder(tx, order, {
+      helpRequestedAt: order.helpRequestedAt ?? tx.now,
+      [`${side}HelpReason`]: reason ?? '',
+    })
+    const moderators = await moderatorIds(tx)
+    announceChange(tx, moderators, id)
+    await notify(tx, asModerators(moderators), { type: 'help', orderId: id, vehicleKind: order.vehicleKind })
+    return orderView(saved, side, tx.now)
+  })
+}

@@ -1,0 +1,50 @@
+import { ACTIVE_STATUSES, type HistoryQuery, type Order, type Page, type Ping } from '@cargo/domain'
+import { recordView } from '../../crossCutting/moderation/audit'
+import { idCursor, toPage } from '../../infra/paging'
+import { found } from '../../infra/refusal'
+import { loadViewer, mayTrack, type Side, sideOf, standingOf } from '../../records/orders/access'
+import { loadOrder, loadOrderRow, loadOrders } from '../../records/orders/orders'
+import { orderView } from '../../records/orders/orderView'
+import type { Caller, Context } from '../../services/context'
+import { pingOf } from '../../services/presence/presence'
+
+export async function getOrder({ db, clock }: Context, caller: Caller, id: string): Promise<Order> {
+  const order = found(await loadOrder(db, id))
+  const standing = sideOf(order, caller.id) ?? found(standingOf(order, await loadViewer(db, caller)))
+  if (standing === 'moderator') await recordView({ db, clock }, caller, 'viewedOrder', { orderId: id })
+  return orderView(order, standing, clock.now())
+}
+
+export async function listOrders({ db, clock }: Context, caller: Caller, query: HistoryQuery): Promise<Page<Order>> {
+  const { role, state, cursor, limit } = query
+  // A query for each side lets each walk its own index in order, however long the history.
+  function asSide(side: Side): Promise<{ id: string }[]> {
+    const mine = db.selectFrom('orders').select('id').where(`${side}Id`, '=', caller.id)
+    const active = mine.where('status', 'in', ACTIVE_STATUSES)
+    const fromCursor = (orders: typeof mine) => (cursor ? orders.where('id', '<', cursor) : orders)
+    // Unsorted, or the database might walk a long history in order for a few rows.
+    if (state === 'active') return fromCursor(active).execute()
+    const listed = state === 'past' ? mine.where('id', 'not in', active) : mine
+    return fromCursor(listed)
+      .orderBy('id', 'desc')
+      .limit(limit + 1)
+      .execute()
+  }
+  const newest: { id: string }[] = []
+  for (const side of role ? [role] : (['client', 'provider'] as const)) newest.push(...(await asSide(side)))
+  const page = toPage(
+    newest.sort((a, b) => (a.id < b.id ? 1 : -1)),
+    limit,
+    idCursor,
+    (order) => order,
+  )
+  const orders = await loadOrders(db, page.items)
+  return { ...page, items: orders.map((order) => orderView(order, found(sideOf(order, caller.id)), clock.now())) }
+}
+
+export async function getOrderLocation({ db, presence }: Context, caller: Caller, id: string): Promise<Ping | null> {
+  const order = found(await loadOrderRow(db, id))
+  found(sideOf(order, caller.id))
+  const fix = order.providerId && mayTrack(order, caller.id) ? await presence.fixOf(order.providerId) : null
+  return fix && pingOf(fix)
+}

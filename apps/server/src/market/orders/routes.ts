@@ -1,0 +1,28 @@
+import { contract } from '@cargo/domain'
+import { dailyLimit } from '../../infra/dailyLimit'
+import type { Router } from '../../infra/http/router'
+import type { Context } from '../../services/context'
+import { editOrder } from './editing'
+import { cancelOrder } from './ending'
+import { createOrder } from './posting'
+import { askForHelp, setStatus } from './progress'
+import { getOrder, getOrderLocation, listOrders } from './reading'
+
+export function orderRoutes(route: Router, context: Context): void {
+  const countOrder = dailyLimit(context, 'too_many_orders', context.settings.ORDERS_PER_DAY)
+  route(contract.createOrder, async ({ caller, body, idempotencyKey }) => {
+    await countOrder(caller)
+    return createOrder(context, caller, body, idempotencyKey)
+  })
+  route(contract.listOrders, ({ caller, query }) => listOrders(context, caller, query))
+  route(contract.getOrder, ({ caller, params }) => getOrder(context, caller, params.id))
+  route(contract.editOrder, ({ caller, params, body }) => editOrder(context, caller, params.id, body))
+  route(contract.setStatus, ({ caller, params, body }) => setStatus(context, caller, params.id, body))
+  route(contract.cancelOrder, ({ caller, params, body }) =>
+    cancelOrder(context, caller, params.id, body.reason || null),
+  )
+  route(contract.askForHelp, ({ caller, params, body }) => askForHelp(context, caller, params.id, body.reason || null))
+  route(contract.getOrderLocation, async ({ caller, params }) => ({
+    location: await getOrderLocation(context, caller, params.id),
+  }))
+}

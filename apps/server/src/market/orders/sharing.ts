@@ -1,0 +1,18 @@
+import { randomBytes } from 'node:crypto'
+import { isHeld, type Order } from '@cargo/domain'
+import { Refusal } from '../../infra/refusal'
+import { lockOwnOrder } from '../../records/orders/access'
+import { saveOrder } from '../../records/orders/orders'
+import { orderView } from '../../records/orders/orderView'
+import { transact } from '../../records/transaction'
+import type { Caller, Context } from '../../services/context'
+
+/** Sharing again gives the same link. After revoking, it gives another. */
+export function setSharing(context: Context, caller: Caller, id: string, isShared: boolean): Promise<Order> {
+  return transact(context, async (tx) => {
+    const { order } = await lockOwnOrder(tx, caller, { id, only: 'client' })
+    if (isShared && !isHeld(order.status)) throw new Refusal('wrong_status')
+    const shareToken = isShared ? (order.shareToken ?? randomBytes(16).toString('base64url')) : null
+    return orderView(await saveOrder(tx, order, { shareToken }), 'client', tx.now)
+  })
+}

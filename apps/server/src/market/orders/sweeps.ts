@@ -1,0 +1,75 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import { UNDER_WAY_STATUSES } from '@cargo/domain'
+import { DateTime } from 'luxon'
+import type { OrderRow } from '../../infra/database/tables'
+import { bothSides, otherSide } from '../../records/orders/access'
+import { lockOrder } from '../../records/orders/orders'
+import { type Transaction, transact } from '../../records/transaction'
+import type { Context } from '../../services/context'
+import { notify } from '../../services/notifications/notify'
+import { endOrder } from './ending'
+import { markDelayed } from './progress'
+
+/** Each order gets its own transaction, and `handle` checks it again under the lock. */
+async function forEachOrder(
+  context: Context,
+  due: { execute(): Promise<{ id: string }[]> },
+  handle: (tx: Transaction, order: OrderRow) => Promise<void>,
+): Promise<void> {
+  for (const { id } of await due.execute()) {
+    await transact(context, async (tx) => {
+      const order = await lockOrder(tx, id)
+      if (order) await handle(tx, order)
+    })
+    // SQLite never yields by itself, so a backlog would hold up every request.
+    await nextTurn()
+  }
+}
+
+export function expireOrders(context: Context): Promise<void> {
+  const due = context.db
+    .selectFrom('orders')
+    .select('id')
+    .where('status', '=', 'open')
+    .where('expiresAt', '<=', context.clock.now())
+  return forEachOrder(context, due, async (tx, order) => {
+    if (order.status !== 'open' || order.expiresAt > tx.now) return
+    await endOrder(tx, order, { status: 'expired' })
+    await notify(tx, otherSide(order, 'provider'), {
+      type: 'expired',
+      orderId: order.id,
+      vehicleKind: order.vehicleKind,
+    })
+  })
+}
+
+export function remindOfBookings(context: Context): Promise<void> {
+  const due = context.db.selectFrom('orders').select('id').where('remindAt', '<=', context.clock.now())
+  return forEachOrder(context, due, async (tx, order) => {
+    if (order.remindAt === null) return
+    await tx.db.updateTable('orders').set({ remindAt: null }).where('id', '=', order.id).execute()
+    if (order.scheduledAt < tx.now) return
+    const start = DateTime.fromMillis(order.scheduledAt, { zone: order.timeZone })
+    await notify(tx, bothSides(order), {
+      type: 'reminder',
+      orderId: order.id,
+      vehicleKind: order.vehicleKind,
+      values: (locale) => ({ time: start.toLocaleString(DateTime.TIME_SIMPLE, { locale }) }),
+    })
+  })
+}
+
+/** Finds jobs that should have started while their provider is still on another. */
+export function warnOfOverruns(context: Context): Promise<void> {
+  const due = context.db
+    .selectFrom('orders as next')
+    .innerJoin('orders as current', 'current.providerId', 'next.providerId')
+    .select('next.id')
+    .where('next.status', '=', 'assigned')
+    .where('next.delayed', '=', 0)
+    .where('next.scheduledAt', '<=', context.clock.now())
+    .where('current.status', 'in', UNDER_WAY_STATUSES)
+  return forEachOrder(context, due, async (tx, order) => {
+    if (order.status === 'assigned') await markDelayed(tx, order)
+  })
+}

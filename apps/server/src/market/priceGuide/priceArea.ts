@@ -1,0 +1,29 @@
+import { type PriceGuideQuery, tripBand, tripKmOf } from '@cargo/domain'
+import type { OrderRow } from '../../infra/database/tables'
+import { detailsOf, dropoffOf, pickupOf, stopsOf } from '../../records/orders/orders'
+
+// Deals are filed under fixed squares of about 28 km. With a circle around the asker's own point,
+// moving it a little at a time would show each deal coming in and out.
+const SQUARE_DEGREES = 0.25
+
+/** What makes two jobs alike, with the square that is `north` and `east` squares from this one's. */
+function areaKey(job: PriceGuideQuery, currency: string, north = 0, east = 0): string {
+  const size = job.pricingMode === 'shift' ? 'shift' : tripBand(job.tripKm)
+  const square = [Math.floor(job.lat / SQUARE_DEGREES) + north, Math.floor(job.lng / SQUARE_DEGREES) + east]
+  return [job.vehicleKind, size, job.loaders > 0 ? 'loaders' : 'alone', currency, ...square].join(' ')
+}
+
+export const areasAround = (job: PriceGuideQuery, currency: string): string[] =>
+  [-1, 0, 1].flatMap((north) => [-1, 0, 1].map((east) => areaKey(job, currency, north, east)))
+
+export function priceAreaOf(order: OrderRow): string {
+  const pickup = pickupOf(order)
+  const job: PriceGuideQuery = {
+    ...pickup,
+    vehicleKind: order.vehicleKind,
+    pricingMode: order.shiftCount === null ? 'trip' : 'shift',
+    tripKm: tripKmOf([pickup, ...stopsOf(order), dropoffOf(order) ?? pickup]),
+    loaders: detailsOf(order).loaders ?? 0,
+  }
+  return areaKey(job, order.currency)
+}

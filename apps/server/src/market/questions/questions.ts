@@ -1,0 +1,116 @@
+import { LIMITS, type Page, type PageQuery, type Question, toIso, toIsoOrNull } from '@cargo/domain'
+import { v7 as uuid } from 'uuid'
+import { recordView } from '../../crossCutting/moderation/audit'
+import type { QuestionRow } from '../../infra/database/agreementTables'
+import type { Database, OrderRow } from '../../infra/database/tables'
+import { idCursor, toPage } from '../../infra/paging'
+import { found, Refusal } from '../../infra/refusal'
+import { loadViewer, lockOwnOrder, otherSide, standingOf } from '../../records/orders/access'
+import { isOpen, loadOrderRow, lockOrder, saveOrder } from '../../records/orders/orders'
+import { loadProfile, working } from '../../records/profiles'
+import { transact } from '../../records/transaction'
+import { lockCaller } from '../../records/users'
+import type { Caller, Context } from '../../services/context'
+import { asProviders, notify } from '../../services/notifications/notify'
+import { matchingProviders, refreshFeeds } from '../orders/alerts'
+
+/** Without those whose asker or answerer has deleted their account. */
+export const visibleQuestions = (db: Database) =>
+  db
+    .selectFrom('questions')
+    .innerJoin('orders', 'orders.id', 'questions.orderId')
+    .innerJoin('users as asker', 'asker.id', 'questions.providerId')
+    .innerJoin('users as client', 'client.id', 'orders.clientId')
+    .selectAll('questions')
+    .select('orders.clientId')
+    .where('asker.deletionRequestedAt', 'is', null)
+    .where('client.deletionRequestedAt', 'is', null)
+    .orderBy('questions.id')
+
+export const questionView = (question: QuestionRow & Pick<OrderRow, 'clientId'>, readerId: string): Question => ({
+  id: question.id,
+  orderId: question.orderId,
+  providerId: readerId === question.clientId || readerId === question.providerId ? question.providerId : null,
+  text: question.text,
+  answer: question.answer,
+  askedAt: toIso(question.askedAt),
+  answeredAt: toIsoOrNull(question.answeredAt),
+})
+
+export async function listQuestions(
+  { db, clock }: Context,
+  caller: Caller,
+  orderId: string,
+  { cursor = '', limit }: PageQuery,
+): Promise<Page<Question>> {
+  const order = found(await loadOrderRow(db, orderId))
+  const standing = found(standingOf(order, await loadViewer(db, caller)))
+  if (standing === 'moderator') await recordView({ db, clock }, caller, 'viewedOrder', { orderId })
+  const questions = await visibleQuestions(db)
+    .where('questions.orderId', '=', orderId)
+    .where('questions.id', '>', cursor)
+    .limit(limit + 1)
+    .execute()
+  return toPage(questions, limit, idCursor, (question) => questionView(question, caller.id))
+}
+
+export function askQuestion(context: Context, caller: Caller, orderId: string, text: string): Promise<Question> {
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    working(await loadProfile(tx.db, caller.id))
+    const order = found(await lockOrder(tx, orderId))
+    const standing = found(standingOf(order, await loadViewer(tx.db, caller)))
+    if (standing !== 'bidder' || !isOpen(order, tx.now))
+      throw new Refusal(standing === 'client' ? 'not_allowed' : 'order_closed')
+    const asked = await visibleQuestions(tx.db).where('questions.orderId', '=', orderId).execute()
+    const own = asked.filter(({ providerId }) => providerId === caller.id)
+    const earlier = own.find((question) => question.text === text)
+    if (earlier) return questionView(earlier, caller.id)
+    if (own.length >= LIMITS.questionsPerProviderPerOrder || asked.length >= LIMITS.questionsPerOrder)
+      throw new Refusal('limit_reached')
+    const question = {
+      id: uuid(),
+      orderId,
+      providerId: caller.id,
+      text,
+      answer: null,
+      askedAt: tx.now,
+      answeredAt: null,
+    }
+    await tx.db.insertInto('questions').values(question).execute()
+    await saveOrder(tx, order, {})
+    await notify(tx, otherSide(order, 'provider'), { type: 'question', orderId, values: () => ({ text }) })
+    refreshFeeds(tx, order, await matchingProviders(tx, order))
+    return questionView({ ...question, clientId: order.clientId }, caller.id)
+  })
+}
+
+/** An answer is final, since offers rest on it. */
+export function answerQuestion(context: Context, caller: Caller, id: string, answer: string): Promise<Question> {
+  return transact(context, async (tx) => {
+    const stored = visibleQuestions(tx.db).where('questions.id', '=', id)
+    const { orderId } = found(await stored.executeTakeFirst())
+    const { order } = await lockOwnOrder(tx, caller, { id: orderId, only: 'client' })
+    const question = found(await stored.executeTakeFirst())
+    if (question.answer === answer) return questionView(question, caller.id)
+    if (question.answer !== null) throw new Refusal('already_answered')
+    if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
+    await tx.db.updateTable('questions').set({ answer, answeredAt: tx.now }).where('id', '=', id).execute()
+    await saveOrder(tx, order, {})
+    const matching = await matchingProviders(tx, order)
+    const bidders = await tx.db
+      .selectFrom('offers')
+      .select('providerId')
+      .where('orderId', '=', orderId)
+      .where('status', '=', 'pending')
+      .execute()
+    // The asker hears only while the order is still theirs to see.
+    const told = new Set([
+      ...matching.filter((userId) => userId === question.providerId),
+      ...bidders.map(({ providerId }) => providerId),
+    ])
+    await notify(tx, asProviders([...told]), { type: 'answer', orderId, values: () => ({ text: answer }) })
+    refreshFeeds(tx, order, [...matching, ...told])
+    return questionView({ ...question, answer, answeredAt: tx.now }, caller.id)
+  })
+}

@@ -1,0 +1,140 @@
+import type { ReportSubject } from '@cargo/domain'
+import { found } from '../../infra/refusal'
+import { acquaintance } from '../../records/acquaintance'
+import { loadViewer, sideOf, standingOf } from '../../records/orders/access'
+import { detailsOf, loadOrder, lockOrder, photoIdsOf, saveOrder, stopsOf } from '../../records/orders/orders'
+import { indexPeople } from '../../records/search/indexing'
+import type { Transaction } from '../../records/transaction'
+import type { Caller } from '../../services/context'
+import { releaseFiles } from '../../services/files/attachments'
+import { announceChange } from '../../services/notifications/notify'
+import { cancelAsModerator } from '../orders/ending'
+import { visibleQuestions } from '../questions/questions'
+import { recomputeRating } from '../reviews/saveReview'
+
+export interface Evidence {
+  accusedId: string
+  content: string
+  photoIds: string[]
+}
+
+/** What each kind of thing means to a report: who answers for it, and how it is taken down. */
+interface Subject {
+  /** Null unless the reporter can see it. */
+  evidence(tx: Transaction, reporter: Caller, id: string): Promise<Evidence | null>
+  hide(tx: Transaction, moderator: Caller, id: string): Promise<void>
+}
+
+const user: Subject = {
+  async evidence({ db }, reporter, id) {
+    if (!(await acquaintance(db, reporter.id, id))) return null
+    const { name, photoId } = found(await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst())
+    return { accusedId: id, content: name, photoIds: photoId ? [photoId] : [] }
+  },
+  // With no name, the app asks for one at its next start.
+  async hide(tx, _moderator, id) {
+    const { photoId } = found(await tx.db.selectFrom('users').select('photoId').where('id', '=', id).executeTakeFirst())
+    await releaseFiles(tx, photoId ? [photoId] : [])
+    await tx.db.updateTable('users').set({ name: '', photoId: null }).where('id', '=', id).execute()
+    await indexPeople(tx, [id])
+    announceChange(tx, [id], null)
+  },
+}
+
+const order: Subject = {
+  async evidence({ db }, reporter, id) {
+    const posted = await loadOrder(db, id)
+    if (!posted || !standingOf(posted, await loadViewer(db, reporter))) return null
+    // From its client, a report on a job is about how the provider did it.
+    const accusedId = posted.clientId === reporter.id ? posted.providerId : posted.clientId
+    const content = [
+      posted.description,
+      detailsOf(posted).towedModel,
+      posted.pickupAddress,
+      ...stopsOf(posted).flatMap(({ address, note }) => [address, note]),
+      posted.dropoffAddress,
+    ]
+      .filter(Boolean)
+      .join('\n')
+    if (accusedId === null) return null
+    return accusedId === posted.clientId
+      ? { accusedId, content, photoIds: photoIdsOf(posted) }
+      : { accusedId, content: '', photoIds: [] }
+  },
+  async hide(tx, moderator, id) {
+    if (!(await lockOrder(tx, id))) return
+    const posted = found(await loadOrder(tx.db, id))
+    await tx.db.deleteFrom('orderPhotos').where('orderId', '=', id).execute()
+    await releaseFiles(tx, photoIdsOf(posted))
+    const hidden = await saveOrder(tx, posted, {
+      description: '',
+      stops: JSON.stringify(stopsOf(posted).map((stop) => ({ ...stop, note: '' }))),
+      details: JSON.stringify({ ...detailsOf(posted), towedModel: undefined }),
+    })
+    if (hidden.status === 'open') await cancelAsModerator(tx, moderator, hidden, null)
+  },
+}
+
+const message: Subject = {
+  async evidence({ db }, reporter, id) {
+    const sent = await db
+      .selectFrom('messages')
+      .innerJoin('orders', 'orders.id', 'messages.orderId')
+      .select(['senderId', 'text', 'clientId', 'providerId'])
+      .where('messages.id', '=', id)
+      .executeTakeFirst()
+    return sent && sideOf(sent, reporter.id) ? { accusedId: sent.senderId, content: sent.text, photoIds: [] } : null
+  },
+  async hide(tx, _moderator, id) {
+    const sent = await tx.db
+      .updateTable('messages')
+      .set({ hidden: 1 })
+      .where('id', '=', id)
+      .returning('orderId')
+      .executeTakeFirst()
+    const job = sent && (await lockOrder(tx, sent.orderId))
+    if (job) await saveOrder(tx, job, {})
+  },
+}
+
+const review: Subject = {
+  async evidence({ db }, reporter, id) {
+    const written = await db.selectFrom('reviews').selectAll().where('id', '=', id).executeTakeFirst()
+    if (written?.providerId !== reporter.id) return null
+    return { accusedId: written.clientId, content: `${'★'.repeat(written.stars)} ${written.text}`.trim(), photoIds: [] }
+  },
+  async hide(tx, _moderator, id) {
+    const written = await tx.db
+      .updateTable('reviews')
+      .set({ hidden: 1 })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst()
+    const job = written && (await lockOrder(tx, written.orderId))
+    if (!job) return
+    await recomputeRating(tx, written.providerId)
+    await saveOrder(tx, job, {})
+  },
+}
+
+const question: Subject = {
+  async evidence({ db }, reporter, id) {
+    const asked = await visibleQuestions(db).where('questions.id', '=', id).executeTakeFirst()
+    const posted = asked && (await loadOrder(db, asked.orderId))
+    if (!posted || !standingOf(posted, await loadViewer(db, reporter))) return null
+    // The client reports the question. Anyone else reports the answer, once there is one.
+    const isAnswer = reporter.id !== asked.clientId && asked.answer !== null
+    return {
+      accusedId: isAnswer ? asked.clientId : asked.providerId,
+      content: (isAnswer && asked.answer) || asked.text,
+      photoIds: [],
+    }
+  },
+  async hide(tx, _moderator, id) {
+    const asked = await tx.db.deleteFrom('questions').where('id', '=', id).returning('orderId').executeTakeFirst()
+    const posted = asked && (await lockOrder(tx, asked.orderId))
+    if (posted) await saveOrder(tx, posted, {})
+  },
+}
+
+export const SUBJECTS: Record<ReportSubject, Subject> = { user, order, message, review, question }

@@ -1,0 +1,55 @@
+import { type Favourite, LIMITS, type Page, type PageQuery } from '@cargo/domain'
+import type { Database } from '../../infra/database/tables'
+import { toPage } from '../../infra/paging'
+import { found, Refusal } from '../../infra/refusal'
+import { offersBetween } from '../../records/acquaintance'
+import { fileUrlOrNull } from '../../records/files'
+import { transact } from '../../records/transaction'
+import { lockCaller } from '../../records/users'
+import type { Caller, Context } from '../../services/context'
+
+export async function favouritesOf(db: Database, userId: string): Promise<Favourite[]> {
+  const favourites = await db
+    .selectFrom('favourites')
+    .innerJoin('users', 'users.id', 'favourites.providerId')
+    .innerJoin('profiles', 'profiles.userId', 'favourites.providerId')
+    .select(['providerId', 'name', 'photoId', 'vehicleKind', 'profiles.ratingAvg', 'profiles.ratingCount'])
+    .where('favourites.userId', '=', userId)
+    .where('deletionRequestedAt', 'is', null)
+    .orderBy('providerId')
+    .execute()
+  return favourites.map(({ photoId, ...provider }) => ({ photoUrl: fileUrlOrNull(photoId), ...provider }))
+}
+
+export async function listFavourites(
+  { db }: Context,
+  caller: Caller,
+  { cursor = '', limit }: PageQuery,
+): Promise<Page<Favourite>> {
+  const later = (await favouritesOf(db, caller.id)).filter(({ providerId }) => providerId > cursor)
+  return toPage(
+    later,
+    limit,
+    ({ providerId }) => providerId,
+    (favourite) => favourite,
+  )
+}
+
+export function addFavourite(context: Context, caller: Caller, providerId: string): Promise<Favourite> {
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    found(await offersBetween(tx.db, caller.id, providerId).executeTakeFirst())
+    await tx.db
+      .insertInto('favourites')
+      .values({ userId: caller.id, providerId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute()
+    const favourites = await favouritesOf(tx.db, caller.id)
+    if (favourites.length > LIMITS.favourites) throw new Refusal('limit_reached')
+    return found(favourites.find((favourite) => favourite.providerId === providerId))
+  })
+}
+
+export async function removeFavourite({ db }: Context, caller: Caller, providerId: string): Promise<void> {
+  await db.deleteFrom('favourites').where('userId', '=', caller.id).where('providerId', '=', providerId).execute()
+}

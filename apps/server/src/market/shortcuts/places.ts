@@ -1,0 +1,47 @@
+import { LIMITS, type Page, type PageQuery, type SavedPlace, type SavedPlaceForm } from '@cargo/domain'
+import { v7 as uuid } from 'uuid'
+import type { Database } from '../../infra/database/tables'
+import { idCursor, toPage } from '../../infra/paging'
+import { Refusal } from '../../infra/refusal'
+import { transact } from '../../records/transaction'
+import { lockCaller } from '../../records/users'
+import type { Caller, Context } from '../../services/context'
+
+export const placesOf = (db: Database, userId: string) =>
+  db.selectFrom('places').select(['id', 'label', 'address', 'lat', 'lng']).where('userId', '=', userId).orderBy('id')
+
+export async function listPlaces(
+  { db }: Context,
+  caller: Caller,
+  { cursor = '', limit }: PageQuery,
+): Promise<Page<SavedPlace>> {
+  return toPage(
+    await placesOf(db, caller.id)
+      .where('id', '>', cursor)
+      .limit(limit + 1)
+      .execute(),
+    limit,
+    idCursor,
+    (place) => place,
+  )
+}
+
+export function savePlace(context: Context, caller: Caller, form: SavedPlaceForm): Promise<SavedPlace> {
+  return transact(context, async (tx) => {
+    await lockCaller(tx, caller)
+    const saved = await placesOf(tx.db, caller.id).execute()
+    const earlier = saved.find(({ label }) => label.toLowerCase() === form.label.toLowerCase())
+    if (!earlier && saved.length >= LIMITS.savedPlaces) throw new Refusal('limit_reached')
+    const place = { ...form, id: earlier?.id ?? uuid() }
+    await tx.db
+      .insertInto('places')
+      .values({ ...place, userId: caller.id })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(form))
+      .execute()
+    return place
+  })
+}
+
+export async function removePlace({ db }: Context, caller: Caller, id: string): Promise<void> {
+  await db.deleteFrom('places').where('id', '=', id).where('userId', '=', caller.id).execute()
+}

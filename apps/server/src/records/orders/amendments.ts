@@ -1,0 +1,36 @@
+import { type Amendment, toIso, toIsoOrNull } from '@cargo/domain'
+import type { AmendmentRow } from '../../infra/database/agreementTables'
+import type { Database } from '../../infra/database/tables'
+import type { Transaction } from '../transaction'
+import type { OrderRecord } from './orders'
+
+export const amendmentsOf = (db: Database, orderId: string): Promise<AmendmentRow[]> =>
+  db.selectFrom('amendments').selectAll().where('orderId', '=', orderId).orderBy('id').execute()
+
+export const amendmentView = (amendment: AmendmentRow, order: OrderRecord): Amendment => ({
+  id: amendment.id,
+  orderId: amendment.orderId,
+  proposedBy: amendment.proposedBy,
+  price: amendment.price,
+  scheduledAt: toIsoOrNull(amendment.scheduledAt),
+  previousPrice: amendment.previousPrice,
+  previousScheduledAt: toIso(amendment.previousScheduledAt),
+  reason: order[`${amendment.proposedBy}Phone`] === null ? '' : amendment.reason,
+  status: amendment.status,
+  createdAt: toIso(amendment.createdAt),
+  decidedAt: toIsoOrNull(amendment.decidedAt),
+})
+
+/** Closes a proposal that events have overtaken: any one, or only one for a new time. */
+export async function lapseAmendments(
+  { db, now }: Transaction,
+  orderId: string,
+  which: 'all' | 'newTime',
+): Promise<void> {
+  const pending = db
+    .updateTable('amendments')
+    .set({ status: 'lapsed', decidedAt: now })
+    .where('orderId', '=', orderId)
+    .where('status', '=', 'pending')
+  await (which === 'all' ? pending : pending.where('scheduledAt', 'is not', null)).execute()
+}

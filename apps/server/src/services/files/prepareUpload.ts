@@ -1,0 +1,78 @@
+import { fileTypeFromBuffer } from 'file-type'
+import type { Sharp } from 'sharp'
+import { Refusal } from '../../infra/refusal'
+import { decodeHeic, MOST_PIXELS_AT_ONCE } from './decodeHeic'
+
+export interface PreparedUpload {
+  contentType: string
+  bytes: Buffer
+  thumbnail?: Buffer
+}
+
+const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/apng', 'image/webp']
+const HEIC_TYPES = ['image/heic', 'image/heif', 'image/heic-sequence', 'image/heif-sequence']
+/** Above a 108-megapixel phone camera. */
+const MOST_PIXELS = 120_000_000
+/** A row of pixels is always held whole. Above any phone's panorama. */
+const LONGEST_SIDE = 30_000
+/** The app shrinks photos before it sends them, so its own are far below this. */
+const MOST_USUAL_PIXELS = 6_000_000
+/** Enough to read a licence. */
+const PHOTO_SIDE = 2048
+const THUMBNAIL_SIDE = 320
+
+async function loadSharp(): Promise<typeof import('sharp').default> {
+  const { default: sharp } = await import('sharp')
+  // No photo is opened twice, and the cache would keep each one's buffers.
+  sharp.cache(false)
+  return sharp
+}
+
+const open = async (original: Buffer): Promise<Sharp> =>
+  (await loadSharp())(original, { limitInputPixels: MOST_PIXELS, failOn: 'error', autoOrient: true })
+
+async function openHeic(original: Buffer): Promise<Sharp> {
+  const { width, height, data } = await decodeHeic(original)
+  return (await loadSharp())(data, { raw: { width, height, channels: 4 } })
+}
+
+/** Only a plain JPEG or PNG is shrunk a few rows at a time. A progressive one of 1 MB can unpack to 800. */
+async function countPixels(original: Buffer): Promise<number> {
+  const { width, height, format, isProgressive } = await (await open(original)).metadata()
+  const most = isProgressive || format === 'webp' ? MOST_PIXELS_AT_ONCE : MOST_PIXELS
+  if (width * height > most || Math.max(width, height) > LONGEST_SIDE) throw new Refusal('image_too_large')
+  return width * height
+}
+
+const shrink = (image: Sharp, side: number): Promise<Buffer> =>
+  image
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer()
+
+function refuseUndecodable(error: Error): never {
+  if (error instanceof Refusal) throw error
+  throw new Refusal(error.message.includes('pixel limit') ? 'image_too_large' : 'damaged_file')
+}
+
+/** Re-encoding turns a photo upright, and drops its location tags and anything hidden in it. */
+async function preparePhoto(opening: Promise<Sharp>): Promise<PreparedUpload> {
+  const bytes = await opening.then((image) => shrink(image, PHOTO_SIDE)).catch(refuseUndecodable)
+  return { contentType: 'image/jpeg', bytes, thumbnail: await shrink(await open(bytes), THUMBNAIL_SIDE) }
+}
+
+/** The bytes decide the type, whatever the file's name says. `unless heavy` gives null for a photo that takes much memory. */
+export function prepareUpload(bytes: Buffer): Promise<PreparedUpload>
+export function prepareUpload(bytes: Buffer, when: 'unless heavy'): Promise<PreparedUpload | null>
+export async function prepareUpload(bytes: Buffer, when?: 'unless heavy'): Promise<PreparedUpload | null> {
+  const mime = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime ?? ''
+  if (HEIC_TYPES.includes(mime)) return when ? null : preparePhoto(openHeic(bytes))
+  if (PHOTO_TYPES.includes(mime)) {
+    const isHeavy = (await countPixels(bytes).catch(refuseUndecodable)) > MOST_USUAL_PIXELS
+    return isHeavy && when ? null : preparePhoto(open(bytes))
+  }
+  if (mime !== 'application/pdf') throw new Refusal('unsupported_file')
+  if (!bytes.includes('%%EOF')) throw new Refusal('damaged_file')
+  return { contentType: mime, bytes }
+}

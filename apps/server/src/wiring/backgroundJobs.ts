@@ -1,0 +1,89 @@
+import { SECOND } from '@cargo/domain'
+import { sweepOversight } from '../crossCutting/moderation/upkeep'
+import { eraseDeletedUsers } from '../crossCutting/privacy/erasure'
+import type { Hub } from '../crossCutting/sockets/hub'
+import { MAP_TURN_MS } from '../crossCutting/sockets/regionWatchers'
+import { type Recurring, recurring } from '../infra/recurring'
+import { forgetOldSessions } from '../market/accounts/sessions'
+import { forgetOldSignIns } from '../market/accounts/signInLimits'
+import { sendAlertWaves } from '../market/orders/alertWaves'
+import { expireOrders, remindOfBookings, warnOfOverruns } from '../market/orders/sweeps'
+import { forgetOldKeys } from '../records/idempotency'
+import type { Context } from '../services/context'
+import { removeUnusedFiles } from '../services/files/attachments'
+import { startPushDelivery } from '../services/notifications/pushDelivery'
+import { checkPushReceipts } from '../services/notifications/pushReceipts'
+import { forgetOldPositions, savePositions } from '../services/presence/persistence'
+
+export interface Chores {
+  /** Does everything that is due, without waiting for the timers. */
+  runAll(): Promise<void>
+  stop(): Promise<void>
+}
+
+/** Each works on whatever rows are due, so a restart misses nothing. Positions are saved before erasure looks for them. */
+const SWEEPS = [
+  expireOrders,
+  remindOfBookings,
+  warnOfOverruns,
+  savePositions,
+  forgetOldPositions,
+  sweepOversight,
+  eraseDeletedUsers,
+  removeUnusedFiles,
+  forgetOldKeys,
+  forgetOldSignIns,
+  forgetOldSessions,
+]
+
+export function startChores(context: Context, hub: Hub): Chores {
+  const { log, presence, bus, claim } = context
+  let isBehind = false
+  /** Tries until the database answers. */
+  async function catchUp(): Promise<void> {
+    if (!isBehind || !bus.isHearing()) return
+    isBehind = false
+    let hasRun = false
+    try {
+      hasRun = await claim.alone('catching up', () => presence.catchUp())
+    } finally {
+      isBehind ||= !hasRun
+    }
+  }
+  const onOneServer = (name: string, everyMs: number, job: () => Promise<void>): Recurring =>
+    recurring(name, everyMs, async () => void (await claim.alone(name, job)), log)
+  async function sweep(): Promise<void> {
+    for (const step of SWEEPS)
+      await context.metrics
+        .timeSweep(step.name, () => step(context))
+        .catch((error: unknown) => log.error({ err: error }, `${step.name} failed`))
+  }
+  const alerts = recurring('alert waves', 5 * SECOND, () => sendAlertWaves(context), log)
+  const pushes = startPushDelivery(context)
+  const chores = [
+    recurring('catching up', SECOND, catchUp, log),
+    onOneServer('sweep', 30 * SECOND, sweep),
+    recurring('stale markers', 5 * SECOND, () => presence.hideStaleMarkers(), log),
+    recurring('live map', MAP_TURN_MS, () => hub.regions.serveDue(), log),
+    alerts,
+    pushes,
+    onOneServer('push receipts', 60 * SECOND, () => checkPushReceipts(context)),
+  ]
+  bus.subscribe((event) => {
+    if (event.type === 'alertsQueued') void alerts.run()
+    if (event.type === 'pushQueued') pushes.wake()
+    if (event.type === 'gap') isBehind = true
+  })
+  return {
+    async runAll() {
+      for (const chore of chores) await chore.run()
+      hub.regions.flush()
+    },
+    async stop() {
+      await Promise.all(chores.map((chore) => chore.stop()))
+      await claim
+        .alone('sweep', () => savePositions(context, true))
+        .catch((error: unknown) => log.error({ err: error }, 'could not save positions'))
+    },
+  }
+}
