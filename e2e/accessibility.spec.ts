@@ -98,8 +98,8 @@ async function working(market, { t, inspect, visit, phoneFor }) {
   const phone = await phoneFor(provider)
   await inspect(phone, 'feed', phone.button(/Industrial Street/))
   await visit(phone, { 'order-detail': [`orders/${open.id}`, phone.text(open.description)] })
-  await phone.button(t('orderDetail.change')).click()
-  await inspect(phone, 'offer-form', phone.button(t('orderDetail.form.send')))
+  await phone.button(t('bidder.change')).click()
+  await inspect(phone, 'offer-form', phone.button(t('bidder.form.send')))
   await visit(phone, {
     earnings: ['earnings', phone.text(/100.000.000/)],
     'job-done': [`orders/${done.order.id}`, phone.text(t('activeJob.done.collect'))],
@@ -187,7 +187,7 @@ async function firstDay(market, { t, like, inspect, visit, phoneFor }) {
   })
   const asked = await phoneFor(await market.provider({ offline: true }), { at: null })
   await asked.page.getByRole('switch').click()
-  await inspect(asked, 'location', asked.button(t('tracking.notNow')))
+  await inspect(asked, 'location', asked.button(t('location.notNow')))
 
   const applicant = await market.pendingProvider()
   const moderator = await phoneFor(await market.moderator(), { path: `applications/${applicant.id}` })
@@ -229,7 +229,7 @@ async function fullOrder(market, { t, like, inspect, visit, phoneFor }) {
 
   const driver = await phoneFor(provider)
   await visit(driver, {
-    'detail-with-stops': [`orders/${order.id}`, driver.text(t('details.byCode'))],
+    'detail-with-stops': [`orders/${order.id}`, driver.text(t('vehicleDetails.byCode'))],
     limits: ['verification', driver.field(t('verification.limit.volumeM3'))],
   })
 }
@@ -299,9 +299,9 @@ async function bargaining(market, { t, like, inspect, visit, phoneFor }) {
   await driver.button(t('questions.ask')).click()
   await inspect(driver, 'question', driver.button(t('questions.askSend')))
   await driver.button(t('common.close')).click()
-  await driver.button(like('orderDetail.form.includes')).click()
+  await driver.button(like('bidder.form.includes')).click()
   await driver.page.getByRole('checkbox').first().click()
-  await inspect(driver, 'offer-terms', driver.field(t('orderDetail.form.hourlyRate')))
+  await inspect(driver, 'offer-terms', driver.field(t('bidder.form.hourlyRate')))
   const terms = { price: 30_000, includes: ['fuel', 'travel', 'waiting'], hourlyRate: 9000 }
   await provider.api.makeOffer({ params: order, body: terms })
   await (await market.provider()).offer(order)
@@ -315,7 +315,7 @@ async function bargaining(market, { t, like, inspect, visit, phoneFor }) {
   await phone.button(t('offers.counter.send')).click()
   await inspect(phone, 'compared-offers', phone.text(like('offers.counter.waiting')))
   await visit(driver, {
-    countered: [path, driver.button(t('orderDetail.counter.decline'))],
+    countered: [path, driver.button(t('bidder.counter.decline'))],
     'rated-client': [`orders/${done.id}`, driver.text(t('review.client.given'))],
   })
   await visit(phone, {

@@ -31,7 +31,7 @@ config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
   transform: isPhone(platform)
     ? // Expo's handling of imports makes a function of each export. Phones get Babel's, which their tests run too.
       { experimentalImportSupport: false, inlineRequires: false }
-    : // A browser compiles what it runs, so a module waits until it is first used: see src/background.ts.
+    : // A browser compiles what it runs, so a module waits until it is first used: see src/shell/background.ts.
       { experimentalImportSupport: true, inlineRequires: true, nonInlinedRequires: RUN_AT_ONCE },
 })
 

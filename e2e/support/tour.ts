@@ -11,7 +11,7 @@ export const LONG_NAME = 'Northern Heavy Lifting and Long-Distance Haulage Partn
 const USERS_TEXT = [LONG_NAME, TOWN.address, DROPOFF.address, orderForm().description, '/share/']
 
 // The app is a CommonJS package that imports ES modules, which Playwright's loader cannot follow.
-const textOf = (language) => requireTs(`../../apps/mobile/src/i18n/${language}.ts`, import.meta.url)[language]
+const textOf = (language) => requireTs(`../../apps/mobile/src/shell/text/${language}.ts`, import.meta.url)[language]
 
 const i18n = createInstance({
   resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: textOf(language) }])),

@@ -8,7 +8,7 @@ import { findCycles, findUpwardImports } from './rules'
 const SOURCES: Record<string, string[] | null> = {
   'apps/server/src': null,
 
-  'apps/mobile/src': null,
+  'apps/mobile/src': ['shell', 'features', 'navigation', 'map', 'ui', 'data', 'session', 'i18n', 'state', 'platform'],
 
   'apps/cli/src': null,
   'packages/domain/src': null,

@@ -1,5 +1,5 @@
 import { applyPings, distanceKm, EMPTY_TRACK, MINUTE, SECOND, toIso } from '@cargo/domain'
-import { createSimulatedLocation } from '../src/features/demo/simulatedLocation'
+import { createSimulatedLocation } from '../src/features/shared/location/demo/simulatedLocation'
 
 const TOWN = { lat: 51.12, lng: 71.43 }
 const CORNER = { lat: 51.13, lng: 71.43 }

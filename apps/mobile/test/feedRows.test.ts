@@ -1,4 +1,4 @@
-import { withOrder } from '../src/features/feed/withOrder'
+import { withOrder } from '../src/features/provider/feed/withOrder'
 
 const pagesOf = (hasMore) => [
   { items: [{ id: '8' }, { id: '6' }], next: '6' },

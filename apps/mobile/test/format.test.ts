@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@cargo/domain'
 import { IANAZone } from 'luxon'
 import { formatFor } from '../src/i18n'
+import '../src/shell/text/setUpText'
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-DE' }, { languageTag: 'en-GB' }] }))
 

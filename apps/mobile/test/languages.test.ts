@@ -6,6 +6,7 @@ const { PluralRules } = Intl
 function startText() {
   delete Intl.PluralRules
   jest.resetModules()
+  require('../src/shell/text/setUpText')
   return require('../src/i18n')
 }
 

@@ -1,5 +1,5 @@
 import { distanceKm } from '@cargo/domain'
-import { boundsOf, crowds, paddingFor, spreadOut } from '../src/platform/map/geometry'
+import { boundsOf, crowds, paddingFor, spreadOut } from '../src/map/geometry'
 
 const vehicles = [
   { id: '1', lat: 51.12, lng: 71.43 },

@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import NativeMap from 'react-native-maps'
-import { MapView } from '../src/platform/map'
+import { MapView } from '../src/map'
 
 test('a double tap that shifts the map moves the pin, and coming to rest does not', () => {
   const onMoveEnd = jest.fn()

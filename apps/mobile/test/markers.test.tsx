@@ -2,7 +2,7 @@
 import { SECOND } from '@cargo/domain'
 import { asRecorded, fleetAround, movedOn, recordRenders } from '../../../e2e/support/renders'
 
-jest.mock('../src/platform/map/support.native', () => ({ canDrawMap: () => true }))
+jest.mock('../src/map/support.native', () => ({ canDrawMap: () => true }))
 
 recordRenders()
 const library = require('@testing-library/react-native')

@@ -1,6 +1,6 @@
 import { ApiError, NetworkError } from '@cargo/client'
 import { applyPings, EMPTY_TRACK, HOUR, LIMITS, SECOND } from '@cargo/domain'
-import { PositionReporter } from '../src/features/tracking/PositionReporter'
+import { PositionReporter } from '../src/features/provider/positionReporting/PositionReporter'
 
 const START = Date.UTC(2030, 0, 1)
 

@@ -1,5 +1,5 @@
-import { ledgerOf } from '../src/features/earnings/ledger'
-import { suggestedPrices } from '../src/features/orderDetail/suggestedPrices'
+import { suggestedPrices } from '../src/features/provider/bidder/suggestedPrices'
+import { ledgerOf } from '../src/features/provider/earnings/ledger'
 
 describe('suggested prices', () => {
   const rates = { shiftRate: 87_500, tripRateFrom: null, currency: 'KZT' }

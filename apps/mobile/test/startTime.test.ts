@@ -6,7 +6,7 @@ import {
   moveToDay,
   slotsOn,
   tomorrowMorning,
-} from '../src/features/newOrder/startTime'
+} from '../src/features/job/startTime/startTime'
 
 const ZONE = 'Asia/Tashkent'
 const at = (iso) => Date.parse(iso)

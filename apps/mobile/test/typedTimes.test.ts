@@ -1,4 +1,4 @@
-import { readTimes, writeTimes } from '../src/features/shifts/typedTimes'
+import { readTimes, writeTimes } from '../src/features/job/shifts/typedTimes'
 
 test('a night shift ends on the next day of the site’s clock, and reads back as it was typed', () => {
   const typed = { date: '2030-01-07', startedAt: '22:00', breaks: [{ from: '23:45', to: '00:15' }], endedAt: '06:30' }

@@ -1,4 +1,4 @@
-import { adjust, FITTED, follow, gripOf, LARGEST_SCALE } from '../src/features/uploads/zoom'
+import { adjust, FITTED, follow, gripOf, LARGEST_SCALE } from '../src/features/shared/uploads/zoom'
 
 const frame = { width: 300, height: 600 }
 const fingers = (...xs) => gripOf(xs.map((pageX) => ({ pageX, pageY: 300 })))

@@ -4,7 +4,8 @@ import { formatPhone, LANGUAGES, translate } from '../src'
 const PLURAL_FORM = /_(zero|one|two|few|many|other)$/
 
 /** The app's catalogue holds the shared text too. */
-const textOf = async (language) => flatten((await import(`../../../apps/mobile/src/i18n/${language}.ts`))[language])
+const textOf = async (language) =>
+  flatten((await import(`../../../apps/mobile/src/shell/text/${language}.ts`))[language])
 
 function flatten(tree, prefix = '') {
   return Object.entries(tree).flatMap(([name, branch]) =>

@@ -3,8 +3,8 @@ import { AppState } from 'react-native'
 import { watchNetwork } from '../platform/network/network'
 import { tokens } from '../platform/tokens/tokens'
 import { api, finishSignOut, getUser, reachable, realtime, refreshConfig, refreshUser, whileSignedIn } from '../session'
+import { useStore } from '../state/store'
 import { revalidate, revalidateChanged, revalidateOrder } from './freshness'
-import { useStore } from './store'
 
 const PROBE_EVERY_MS = 5 * SECOND
 

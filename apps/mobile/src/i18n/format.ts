@@ -1,6 +1,6 @@
 import { DAY, describePrice, formatMoney, HOUR, type Language, MINUTE } from '@cargo/domain'
 import { DateTime, Duration, Info } from 'luxon'
-import { serverNow } from '../data/clock'
+import { serverNow } from '../state/clock'
 import { type DateStyle, writeDate } from './calendar'
 import { i18n, localeOf, useLanguage } from './instance'
 

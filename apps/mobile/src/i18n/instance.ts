@@ -4,14 +4,7 @@ import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
 import { initReactI18next, useTranslation } from 'react-i18next'
 import { saved } from '../platform/cache/saved'
-import { languages } from '../platform/languages/languages'
-import type { en } from './en'
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en }
-  }
-}
+import type { Languages } from './types'
 
 /** The choice belongs to the device, so it outlasts a sign-out. */
 const CHOICE_KEY = 'language'
@@ -24,24 +17,30 @@ let wanted = pickLanguage([saved.read<string>(CHOICE_KEY), ...phoneTags()].join(
 export const i18n = createInstance({
   lng: wanted,
   fallbackLng: DEFAULT_LANGUAGE,
-  resources: Object.fromEntries(
-    LANGUAGES.flatMap((language) => {
-      const catalogue = languages.catalogues[language]
-      return 'text' in catalogue ? [[language, { translation: catalogue.text }]] : []
-    }),
-  ),
+  resources: {},
   initAsync: false,
   // React shows the result as text, never as markup.
   interpolation: { escapeValue: false },
 })
 void i18n.use(initReactI18next).init()
 
+let languages: Languages | undefined
+
+/** Gives i18next the features' text, which is collected above this floor. Call it once, before any text is shown. */
+export function provideText(provided: Languages): void {
+  languages = provided
+  for (const language of LANGUAGES) {
+    const catalogue = provided.catalogues[language]
+    if ('text' in catalogue) i18n.addResourceBundle(language, 'translation', catalogue.text)
+  }
+}
+
 async function show(language: Language): Promise<void> {
-  const catalogue = languages.catalogues[language]
-  if ('fetch' in catalogue) i18n.addResourceBundle(language, 'translation', await catalogue.fetch())
+  const catalogue = languages?.catalogues[language]
+  if (catalogue && 'fetch' in catalogue) i18n.addResourceBundle(language, 'translation', await catalogue.fetch())
   if (language !== wanted) return
   await i18n.changeLanguage(language)
-  languages.announce?.(language)
+  languages?.announce?.(language)
 }
 
 /** Call it once Expo has started, which brings the web's loader. If the text cannot be fetched, English stands in. */

@@ -1,8 +1,8 @@
 import type { Role } from '@cargo/domain'
 import { CommonActions } from '@react-navigation/native'
 import { useEffect } from 'react'
-import { createStore, useStore } from '../data/store'
 import { switchRole } from '../session'
+import { createStore, useStore } from '../state/store'
 import { navigationRef, type Routes } from './routes'
 
 const wanted = createStore<{ name: keyof Routes; params?: object } | null>(null)

@@ -36,7 +36,7 @@ export type Routes = {
   Blocked: undefined
   Calendar: undefined
   /** A provider who has made an offer on the order. */
-  Bidder: { orderId: string; providerId: string }
+  ProviderProfile: { orderId: string; providerId: string }
   Favourites: undefined
   SavedPlaces: undefined
 }

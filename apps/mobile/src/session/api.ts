@@ -1,9 +1,9 @@
 import { createApi, Realtime } from '@cargo/client'
 import Constants from 'expo-constants'
 import { Platform } from 'react-native'
-import { createStore } from '../data/store'
 import { currentLanguage } from '../i18n/instance'
 import { tokens } from '../platform/tokens/tokens'
+import { createStore } from '../state/store'
 import { setUser } from './state'
 
 const LOCAL_SERVER = 'http://localhost:3000'

@@ -1,7 +1,7 @@
 import type { AppConfig } from '@cargo/domain'
-import { noteServerTime } from '../data/clock'
-import { createStore, useStore } from '../data/store'
 import { saved } from '../platform/cache/saved'
+import { noteServerTime } from '../state/clock'
+import { createStore, useStore } from '../state/store'
 import { api } from './api'
 
 const KEY = 'config'

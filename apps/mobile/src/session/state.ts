@@ -1,6 +1,6 @@
 import type { User } from '@cargo/domain'
-import { createStore, useStore } from '../data/store'
 import { PERSONAL, saved } from '../platform/cache/saved'
+import { createStore, useStore } from '../state/store'
 
 const USER_KEY = `${PERSONAL}user`
 

@@ -1,7 +1,7 @@
 import { MINUTE } from '@cargo/domain'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
-import { clockError, serverNow } from '../data/clock'
+import { clockError, serverNow } from '../state/clock'
 
 /** The server's time, read anew at each tick and on waking, so that what counts from it is right after a sleep. */
 export function useNow(everyMs: number = MINUTE): number {

@@ -1,0 +1,89 @@
+import { isUnderWay, type Notification, type NotificationType, type Order } from '@cargo/domain'
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+import { readCached } from '../../../data'
+import { useLanguage } from '../../../i18n'
+import { openRoute } from '../../../navigation/open'
+import { navigationRef } from '../../../navigation/routes'
+import { push } from '../../../platform/push/push'
+import { showToast } from '../../../platform/toast/toast'
+import { getUser, realtime, updateUser, useConfig, whileSignedIn } from '../../../session'
+import { Inbox } from './Inbox'
+import { registerForPush } from './registerForPush'
+
+const SHOWN_BY_SHEET: NotificationType[] = ['shift', 'shiftConfirmed', 'shiftDisputed']
+
+const screenOf = (type: NotificationType): 'Chat' | 'Shifts' | 'Order' =>
+  type === 'message' ? 'Chat' : SHOWN_BY_SHEET.includes(type) ? 'Shifts' : 'Order'
+
+function openScreen({ type, role, orderId }: Notification['data']): void {
+  // At a cold start the saved role may look right, though another device has changed it since.
+  if (getUser()?.activeRole === role) void updateUser({ activeRole: role }).catch(() => {})
+  if (orderId) void openRoute(role, screenOf(type), { orderId })
+  else if (type === 'report') void openRoute(role, 'Tabs', { screen: 'Reports' })
+  else
+    void openRoute(role, 'Tabs', { screen: ({ client: 'Home', provider: 'Work', moderator: 'Queue' } as const)[role] })
+}
+
+const SHOWN_BY_ORDER: NotificationType[] = [
+  'newOffer',
+  'question',
+  'counter',
+  'offerAccepted',
+  'status',
+  'cancelled',
+  'expired',
+  'delayed',
+  'amendment',
+  'arrived',
+  'stop',
+  'shift',
+  'shiftDisputed',
+]
+
+/** A chat and an order show their own news, and a driver on a job needs the screen. */
+function isNeedless({ type, orderId }: Notification['data']): boolean {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
+  const shownId = (route?.params as { orderId?: string } | undefined)?.orderId
+  if (route?.name === 'Chat' || route?.name === 'Shifts') return screenOf(type) === route.name && shownId === orderId
+  // Review opens on the same news, and may get there before the notification.
+  if (route?.name !== 'Order' && route?.name !== 'Review') return false
+  if (SHOWN_BY_ORDER.includes(type)) return shownId === orderId
+  const shown = readCached<Order>(['order', shownId])
+  return type === 'newOrder' && shown?.viewer === 'provider' && isUnderWay(shown.status)
+}
+
+// The next person to hold the phone must not read them.
+whileSignedIn(() => () => void push.leave().catch(() => {}))
+
+/** Turns pushes and socket events into toasts, and taps on pushes into screens. */
+export function Notifications(): null {
+  const config = useConfig()
+  const webPushKey = push.browser && config?.webPushKey
+  const language = useLanguage()
+  // Registering again also renames Android's channels.
+  useEffect(() => registerForPush(webPushKey), [webPushKey, language])
+
+  useEffect(() => {
+    const inbox = new Inbox({
+      user: getUser,
+      isNeedless,
+      show: ({ title, body }) => showToast({ title, message: body, kind: 'info' }),
+      open: openScreen,
+    })
+    const stopPushes = push.listen({
+      onReceived: (message) => inbox.receive(message),
+      onOpened: (message) => inbox.open(message),
+    })
+    const stopEvents = realtime.onUserEvent((event) => {
+      // Behind another app the socket may still be open, but the system is showing the push.
+      if (event.name === 'notification' && AppState.currentState !== 'background') inbox.receive(event.data)
+    })
+    return () => {
+      stopPushes()
+      stopEvents()
+    }
+  }, [])
+
+  return null
+}

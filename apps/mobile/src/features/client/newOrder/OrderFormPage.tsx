@@ -1,0 +1,119 @@
+import type { Order, OrderFormInput, VehicleKind } from '@cargo/domain'
+import { StackActions } from '@react-navigation/native'
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { type ScrollView, View } from 'react-native'
+import { useAppNavigation } from '../../../navigation/routes'
+import { Banner, Button, FormField, Screen, space } from '../../../ui'
+import { useLocality } from '../../shared/places'
+import { ExtraFields } from './ExtraFields'
+import { KindField } from './KindField'
+import { hasQuestions, KindQuestions } from './KindQuestions'
+import { detailsInView, type Purpose } from './orderValues'
+import { PlaceFields } from './PlaceFields'
+import { PriceFields } from './PriceFields'
+import { StartField } from './StartField'
+import { useOrderForm } from './useOrderForm'
+
+type FieldName = keyof OrderFormInput
+
+export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehicleKind?: VehicleKind }): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const scroller = useRef<ScrollView>(null)
+  const parts = useRef(new Map<FieldName, View | null>())
+  const top = useRef<View>(null)
+  const [refusals, setRefusals] = useState(0)
+  const [isUploading, setUploading] = useState(false)
+  const source = purpose.type === 'new' ? undefined : purpose.source
+  const isEdit = purpose.type === 'edit'
+
+  function onSaved({ id }: Order): void {
+    if (isEdit) navigation.goBack()
+    else navigation.dispatch(StackActions.replace('Order', { orderId: id }))
+  }
+  const { form, isRestored, isFindingPickup, startOver, submit, busy, disabled, failure } = useOrderForm({
+    purpose,
+    vehicleKind,
+    onSaved,
+    onInvalid: () => setRefusals((count) => count + 1),
+  })
+  const { control } = form
+  const locality = useLocality(useWatch({ control, name: 'pickup' })) ?? source
+  const kind = useWatch({ control, name: 'vehicleKind' })
+  // Answers from a draft or an earlier order unfold their questions, so that nothing is posted unseen.
+  const [unfolded, setUnfolded] = useState<VehicleKind>()
+  if (unfolded !== kind && Object.keys(detailsInView(form.getValues())).length > 0) setUnfolded(kind)
+  const isCraneAsked = kind === 'crane' && unfolded === kind
+
+  const showFirstError = useEffectEvent(() => {
+    const [, wrong] = [...parts.current].find(([name, view]) => view && form.getFieldState(name).invalid) ?? []
+    if (top.current) wrong?.measureLayout(top.current, (_, y) => scroller.current?.scrollTo({ y }))
+  })
+  useEffect(() => {
+    if (refusals > 0) showFirstError()
+  }, [refusals])
+  const part = (names: FieldName[], children: ReactNode): ReactElement => (
+    <View
+      collapsable={false}
+      ref={(view) => {
+        for (const name of names) parts.current.set(name, view)
+      }}
+    >
+      {children}
+    </View>
+  )
+
+  const footer = (
+    <>
+      {failure && <Banner tone="stop" message={failure} />}
+      <Button
+        label={t(isUploading ? 'newOrder.uploading' : isEdit ? 'newOrder.saveChanges' : 'newOrder.post')}
+        busy={busy}
+        disabled={disabled || isUploading}
+        onPress={submit}
+      />
+    </>
+  )
+  return (
+    <Screen back title={t(`newOrder.title.${purpose.type}`)} footer={footer} scrollRef={scroller}>
+      <View ref={top} collapsable={false} style={{ gap: space.lg }}>
+        {isRestored && (
+          <Banner
+            tone="neutral"
+            message={t('newOrder.restored')}
+            action={{ label: t('newOrder.startOver'), onPress: startOver }}
+          />
+        )}
+        {isEdit && source && source.offerCount > 0 && (
+          <Banner message={t('newOrder.offersAtRisk', { count: source.offerCount })} />
+        )}
+        {part(['vehicleKind'], <KindField form={form} />)}
+        {part(['pickup', 'stops', 'dropoff'], <PlaceFields form={form} isFindingPickup={isFindingPickup} />)}
+        {part(
+          ['description'],
+          <FormField
+            control={control}
+            name="description"
+            label={t('newOrder.description')}
+            placeholder={t(`newOrder.example.${kind ?? 'van'}`)}
+            multiline
+            style={{ minHeight: 72 }}
+          />,
+        )}
+        {hasQuestions(kind) &&
+          part(
+            isCraneAsked ? ['details', 'weightKg'] : ['details'],
+            <KindQuestions form={form} kind={kind} isOpen={unfolded === kind} onOpen={() => setUnfolded(kind)} />,
+          )}
+        {part(['scheduledAt'], <StartField form={form} zone={locality?.timeZone} />)}
+        {part(['pricingMode', 'shiftCount', 'clientPrice'], <PriceFields form={form} currency={locality?.currency} />)}
+        {part(
+          isCraneAsked ? ['photoUrls'] : ['weightKg', 'photoUrls'],
+          <ExtraFields form={form} asksWeight={!isCraneAsked} onUploading={setUploading} />,
+        )}
+      </View>
+    </Screen>
+  )
+}

@@ -1,0 +1,96 @@
+import { MOST_LOADERS } from '@cargo/domain'
+import type { ReactElement } from 'react'
+import { useController, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { FormField, Stack, Stepper, Text, Tile, useLargeText } from '../../../ui'
+import { ChoiceField, Labelled, SideBySide } from '../../shared/vehicleDetails/fields'
+import { useOptions } from '../../shared/vehicleDetails/useOptions'
+import type { OrderFormProps } from './orderValues'
+
+const LOAD_SIZES = [
+  { name: 'boxes', m3: 1 },
+  { name: 'furniture', m3: 4 },
+  { name: 'room', m3: 8 },
+  { name: 'smallFlat', m3: 12 },
+  { name: 'flat', m3: 18 },
+  { name: 'house', m3: 30 },
+] as const
+const LIGHT_VAN_M3 = 8
+
+/** Few people know their load in cubic metres, so they choose what it is like. */
+function LoadSize({ form: { control } }: OrderFormProps): ReactElement {
+  const { t } = useTranslation()
+  const { field } = useController({ control, name: 'details.volumeM3' })
+  const isLight = useWatch({ control, name: 'vehicleKind' }) === 'lightVan'
+  const flexBasis = useLargeText() ? '45%' : '30%'
+  const chosen = Number(field.value)
+  const presets = LOAD_SIZES.filter(({ m3 }) => !isLight || m3 <= LIGHT_VAN_M3 || m3 === chosen)
+  // The API takes any volume, and an order is never posted with one unseen.
+  const isOther = chosen > 0 && !presets.some(({ m3 }) => m3 === chosen)
+  const sizes = isOther ? [...presets, { name: 'other', m3: chosen } as const] : presets
+  return (
+    <Labelled label={t('newOrder.ask.size')}>
+      <Stack row wrap gap="xs" role="radiogroup" aria-label={t('newOrder.ask.size')} style={{ alignItems: 'stretch' }}>
+        {sizes.map(({ name, m3 }) => {
+          const ink = m3 === chosen ? 'onSignal' : 'ink'
+          return (
+            <Tile
+              key={name}
+              selected={m3 === chosen}
+              style={{ flexBasis, flexGrow: 1 }}
+              onPress={() => field.onChange(m3 === chosen ? null : m3)}
+            >
+              <Text variant="label" color={ink} center style={{ letterSpacing: 0 }}>
+                {t(`newOrder.size.${name}`)}
+              </Text>
+              <Text variant="caption" color={ink} center>
+                {t('vehicleDetails.job.volumeM3', { value: m3 })}
+              </Text>
+            </Tile>
+          )
+        })}
+      </Stack>
+    </Labelled>
+  )
+}
+
+export function VanQuestions({ form }: OrderFormProps): ReactElement {
+  const { t } = useTranslation()
+  const { yesOrNo } = useOptions()
+  const { control } = form
+  const { field: loaders } = useController({ control, name: 'details.loaders' })
+  return (
+    <>
+      <LoadSize form={form} />
+      <Stepper
+        label={t('newOrder.ask.loaders')}
+        value={Number(loaders.value ?? 0)}
+        min={0}
+        max={MOST_LOADERS}
+        onChange={(count) => loaders.onChange(count || null)}
+      />
+      {(['pickup', 'dropoff'] as const).map((end) => (
+        <SideBySide
+          key={end}
+          first={
+            <FormField
+              control={control}
+              name={`details.${end}Floor`}
+              keypad="number"
+              label={t(`newOrder.ask.${end}Floor`)}
+            />
+          }
+          second={
+            <ChoiceField
+              control={control}
+              name={`details.${end}Lift`}
+              label={t('newOrder.ask.lift')}
+              groupLabel={t(`newOrder.ask.${end}Lift`)}
+              options={yesOrNo}
+            />
+          }
+        />
+      ))}
+    </>
+  )
+}

@@ -1,0 +1,121 @@
+import { type AmendmentForm, amendmentFormSchema, type Order, totalAfter } from '@cargo/domain'
+import Pencil from 'lucide-react-native/icons/pencil'
+import { type ReactElement, useState } from 'react'
+import { useController, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { revalidate, useAction } from '../../../data'
+import { knownZone, useFormat } from '../../../i18n'
+import { api } from '../../../session'
+import { serverNow } from '../../../state/clock'
+import {
+  Button,
+  Dialog,
+  FieldError,
+  FormField,
+  fieldMessage,
+  Segmented,
+  Stack,
+  showFormErrors,
+  Text,
+  useSchemaForm,
+} from '../../../ui'
+import { DayAndTime } from '../startTime/DayAndTime'
+import { tomorrowMorning } from '../startTime/startTime'
+import { Change } from './Change'
+
+interface NewStartProps {
+  order: Order
+  start: string | null | undefined
+  onChange(start: string | null): void
+}
+
+function NewStart({ order, start, onChange }: NewStartProps): ReactElement {
+  const { t } = useTranslation()
+  const zone = knownZone(order.timeZone)
+  const isAhead = Date.parse(order.scheduledAt) > serverNow()
+  const suggested = isAhead ? order.scheduledAt : tomorrowMorning(zone, serverNow())
+  return (
+    <Stack gap="sm">
+      <Segmented
+        label={t('amendments.start')}
+        value={Boolean(start)}
+        options={[
+          { value: false, label: t('amendments.form.sameTime') },
+          { value: true, label: t('amendments.form.newTime') },
+        ]}
+        onChange={(isNew) => onChange(isNew ? (start ?? suggested) : null)}
+      />
+      {start ? <DayAndTime start={start} zone={zone} onChange={onChange} /> : null}
+    </Stack>
+  )
+}
+
+/** The form outlives its dialog, so that what was typed survives another look at the job. */
+export function ProposeChange({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const [isOpen, setOpen] = useState(false)
+  const form = useSchemaForm(amendmentFormSchema, { defaultValues: { price: '', scheduledAt: null, reason: '' } })
+  const start = useController({ control: form.control, name: 'scheduledAt' })
+  const price = amendmentFormSchema.shape.price.safeParse(useWatch({ control: form.control, name: 'price' })).data
+  const canMove = order.status === 'assigned'
+  const propose = useAction(
+    async (body: AmendmentForm) => {
+      await api.proposeAmendment({ params: { id: order.id }, body })
+      await revalidate('amendments', order.id)
+      setOpen(false)
+      form.reset()
+    },
+    { onError: (error) => showFormErrors(form, error) },
+  )
+  function send(): void {
+    // The provider may have set off while the form was open.
+    if (!canMove) form.setValue('scheduledAt', null)
+    void form.handleSubmit((body) => propose.run(body))()
+  }
+
+  const money = (amount: number): string => format.money(amount, order.currency)
+  const footer = (
+    <>
+      {price && order.bill ? (
+        <Change
+          large
+          label={t('amendments.total')}
+          from={money(order.bill.total)}
+          to={money(totalAfter(order, { price }))}
+        />
+      ) : null}
+      <Button label={t('amendments.form.send')} busy={propose.busy} disabled={propose.disabled} onPress={send} />
+    </>
+  )
+  return (
+    <>
+      {order.amendmentFrom === null && (
+        <Button
+          compact
+          variant="secondary"
+          icon={Pencil}
+          label={t('amendments.form.open')}
+          disabled={propose.disabled}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {isOpen && (
+        <Dialog title={t('amendments.form.open')} footer={footer} onClose={() => setOpen(false)}>
+          <Text>{t('amendments.form.intro')}</Text>
+          <FormField
+            control={form.control}
+            name="price"
+            keypad="number"
+            label={t(`amendments.form.price.${order.pricingMode}`)}
+            hint={t('amendments.form.priceNow', { price: money(order.agreedPrice ?? 0) })}
+            suffix={format.currencySign(order.currency)}
+          />
+          {canMove && <NewStart order={order} start={start.field.value} onChange={start.field.onChange} />}
+          {start.fieldState.error && <FieldError message={fieldMessage(start.fieldState.error)} />}
+          <FormField multiline control={form.control} name="reason" label={t('amendments.form.reason')} />
+        </Dialog>
+      )}
+    </>
+  )
+}

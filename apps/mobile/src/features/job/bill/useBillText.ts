@@ -1,0 +1,24 @@
+import type { Order } from '@cargo/domain'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../../i18n'
+
+interface BillText {
+  total: string
+  /** The price, times the shifts if there are any. */
+  base: string
+  /** The total in one line: as a sum, for as long as that sum is all of it. */
+  line: string
+}
+
+/** Null until an offer is accepted. */
+export function useBillText({ bill, agreedPrice, shiftCount, currency }: Order): BillText | null {
+  const { t } = useTranslation()
+  const format = useFormat()
+  if (!bill || agreedPrice === null) return null
+  const money = (amount: number): string => format.money(amount, currency)
+  const base =
+    shiftCount === null
+      ? money(bill.base)
+      : t('price.perShift', { price: money(agreedPrice), shifts: shiftCount, total: money(bill.base) })
+  return { total: money(bill.total), base, line: bill.total === bill.base ? base : money(bill.total) }
+}

@@ -1,0 +1,69 @@
+import { isActive, type Order, totalPrice } from '@cargo/domain'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Star from 'lucide-react-native/icons/star'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../../i18n'
+import { useAppNavigation } from '../../../navigation/routes'
+import { Badge, Row, Stack, space, Text, VehiclePlate } from '../../../ui'
+import { otherSide } from './PartyCard'
+import { StatusBadge } from './StatusBadge'
+
+interface OrderRowProps {
+  order: Order
+  onPress?(): void
+  /** More lines, at the foot of the row. */
+  children?: ReactNode
+}
+
+/** An order in a list, with what is new about it. It opens the order unless told otherwise. */
+export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const navigation = useAppNavigation()
+  const total = order.bill?.total ?? (order.clientPrice === null ? null : totalPrice(order.clientPrice, order))
+  const awaitsReview = order.viewer === 'client' && order.status === 'completed' && !order.review
+  return (
+    <Row
+      leading={<VehiclePlate kind={order.vehicleKind} muted={!isActive(order.status)} />}
+      trailing={null}
+      onPress={onPress ?? (() => navigation.navigate('Order', { orderId: order.id }))}
+    >
+      <Stack row wrap spread style={{ columnGap: space.sm }}>
+        <Text variant="button">{t(`vehicle.${order.vehicleKind}`)}</Text>
+        {total !== null && <Text variant="figure">{format.money(total, order.currency)}</Text>}
+      </Stack>
+      <Text variant="caption" numberOfLines={1}>
+        {order.client?.deleted ? t('common.deletedUser') : order.pickup.address}
+      </Text>
+      <Text variant="caption" color="inkMuted">
+        {format.dateTime(order.scheduledAt, order.timeZone)}
+      </Text>
+      <Stack row wrap gap="xs" style={{ marginTop: 2 }}>
+        <StatusBadge order={order} />
+        {order.status === 'open' && order.offerCount > 0 && (
+          <Badge tone="signal" label={t('orders.offers', { count: order.offerCount })} />
+        )}
+        {order.viewer === 'client' && order.unansweredCount > 0 && (
+          <Badge tone="notice" label={t('questions.unanswered', { count: order.unansweredCount })} />
+        )}
+        {order.unreadCount > 0 && (
+          <Badge tone="stop" icon={MessageSquare} label={t('orders.unread', { count: order.unreadCount })} />
+        )}
+        {order.amendmentFrom === otherSide(order) && order.viewer !== 'moderator' && (
+          <Badge tone="stop" icon={Pencil} label={t('amendments.needsAnswer')} />
+        )}
+        {order.viewer === 'client' && order.shiftsToConfirm > 0 && (
+          <Badge tone="stop" icon={ClipboardList} label={t('shifts.toConfirm')} />
+        )}
+        {order.viewer === 'provider' && order.shiftsToCorrect > 0 && (
+          <Badge tone="stop" icon={ClipboardList} label={t('shifts.toCorrect')} />
+        )}
+        {awaitsReview && <Badge icon={Star} label={t('orders.notRated')} />}
+      </Stack>
+      {children}
+    </Row>
+  )
+}

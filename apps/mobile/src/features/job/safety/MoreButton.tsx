@@ -1,0 +1,26 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '../../../ui'
+import { openTarget, type SafetyTarget } from './target'
+
+interface MoreButtonProps {
+  target: SafetyTarget | null
+  inHeader?: boolean
+  /** Tells it from the others in a list. */
+  label?: string
+}
+
+/** The one way in to reporting and blocking. */
+export function MoreButton({ target, inHeader, label }: MoreButtonProps): ReactElement | null {
+  const { t } = useTranslation()
+  if (!target) return null
+  return (
+    <IconButton
+      icon={EllipsisVertical}
+      variant={inHeader ? 'bar' : 'muted'}
+      label={label ?? t('safety.more')}
+      onPress={() => openTarget.set(target)}
+    />
+  )
+}

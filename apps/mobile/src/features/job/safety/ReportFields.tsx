@@ -1,0 +1,45 @@
+import type { ReportForm, ReportSubject } from '@cargo/domain'
+import type { ReactElement } from 'react'
+import { type UseFormReturn, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Chip, FormField, Stack } from '../../../ui'
+import type { en } from './text/en'
+
+const USUAL_REASONS: Record<ReportSubject, (keyof typeof en.reasons)[]> = {
+  user: ['abuse', 'fraud', 'noShow', 'unsafe', 'profile'],
+  order: ['illegal', 'fake', 'offensive', 'spam'],
+  message: ['abuse', 'fraud', 'offensive', 'spam'],
+  review: ['untrue', 'abuse', 'personal'],
+  question: ['abuse', 'fraud', 'personal', 'spam'],
+}
+
+/** A usual reason opens the text, and anything typed follows it. */
+export function ReportFields({ form }: { form: UseFormReturn<ReportForm> }): ReactElement {
+  const { t } = useTranslation()
+  const [subject, typed] = useWatch({ control: form.control, name: ['subject', 'reason'] })
+  const labels = USUAL_REASONS[subject].map((key) => t(`safety.reasons.${key}`))
+  const chosen = labels.find((label) => typed.startsWith(`${label}.`))
+  const ownWords = (chosen ? typed.slice(chosen.length + 1) : typed).trimStart()
+  return (
+    <>
+      <Stack row wrap gap="sm" role="radiogroup" aria-label={t('moderation.report.reason')}>
+        {labels.map((label) => (
+          <Chip
+            key={label}
+            grow
+            label={label}
+            selected={label === chosen}
+            onPress={() => form.setValue('reason', `${label}. ${ownWords}`, { shouldValidate: true })}
+          />
+        ))}
+      </Stack>
+      <FormField
+        multiline
+        control={form.control}
+        name="reason"
+        label={t('safety.report.field')}
+        hint={t('safety.report.hint')}
+      />
+    </>
+  )
+}

@@ -1,0 +1,43 @@
+import type { Order, ReportForm } from '@cargo/domain'
+import { i18n } from '../../../i18n'
+import { whileSignedIn } from '../../../session'
+import { createStore } from '../../../state/store'
+import { nameOf, otherSide } from '../orders'
+
+export type Reportable = Pick<ReportForm, 'subject' | 'subjectId'>
+
+/** Someone who can be reported or blocked, where they were met. */
+export interface SafetyTarget {
+  /** Null for an author who is not named, whose words alone can be reported. */
+  userId: string | null
+  name: string
+  /** What of theirs can be reported here, besides the person. */
+  content?: Reportable
+  /** A chat that holds messages of theirs. */
+  chatOrderId?: string
+}
+
+/** Kept outside the screens, so that a report being typed outlives the offer or order that it is about. */
+export const openTarget = createStore<SafetyTarget | null>(null)
+whileSignedIn(() => () => openTarget.set(null))
+
+/** The other side of an order. Null while there is none, and once their account is deleted. */
+export function personOn(order: Order): (SafetyTarget & { userId: string }) | null {
+  const side = otherSide(order)
+  const userId = order[`${side}Id`]
+  const party = order[side]
+  if (userId === null || party?.deleted || order.viewer === 'moderator') return null
+  return { userId, name: party ? nameOf(party) : i18n.t('common.role.client') }
+}
+
+/** The other side, with all of theirs that an order's screen leads to. */
+export function targetOn(order: Order): SafetyTarget | null {
+  const person = personOn(order)
+  return (
+    person && {
+      ...person,
+      content: order.viewer === 'client' ? undefined : { subject: 'order', subjectId: order.id },
+      chatOrderId: order.providerId === null ? undefined : order.id,
+    }
+  )
+}

@@ -1,0 +1,79 @@
+import { headingOf, isUnderWay, nextStatus, type Order, type OrderStatus, statusWord, TIMES } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAction } from '../../../data'
+import { useFormat } from '../../../i18n'
+import { useAppNavigation } from '../../../navigation/routes'
+import { api } from '../../../session'
+import { serverNow } from '../../../state/clock'
+import { Banner, Button, confirm, GLOVE_TARGET } from '../../../ui'
+import { useSettled } from '../../../ui/useSettled'
+import { putOrder } from '../../job/orders'
+import { CodeDialog } from '../../job/proof/CodeDialog'
+import { useHeldJobs } from '../useHeldJobs'
+import type { en } from './text/en'
+
+interface NextStatusButtonProps {
+  order: Order
+  isMain: boolean
+  /** A photo counts only during its own stage, so the job waits for it. */
+  isUploading: boolean
+}
+
+/** No status or stop can be taken back, so the button rests after each, and the two costly ones ask first. */
+export function NextStatusButton({ order, isMain, isUploading }: NextStatusButtonProps): ReactElement | null {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const navigation = useAppNavigation()
+  const heading = headingOf(order)
+  const stop = heading?.kind === 'stop' ? heading.number : null
+  const isSettled = useSettled(`${order.status} ${stop} ${isMain}`)
+  const [isAskingCode, setAskingCode] = useState(false)
+  const otherJob = useHeldJobs().find(({ id, status }) => id !== order.id && isUnderWay(status))
+
+  async function isMeant(status: OrderStatus): Promise<boolean> {
+    const { shiftCount, scheduledAt, timeZone } = order
+    if (status === 'completed') {
+      return confirm({
+        title: t('activeJob.finish.title'),
+        message: shiftCount ? t('activeJob.finish.shifts', { count: shiftCount }) : t('activeJob.finish.message'),
+        confirmLabel: t('activeJob.finish.confirm'),
+        cancelLabel: t('activeJob.finish.dismiss'),
+      })
+    }
+    if (status !== 'enRoute' || Date.parse(scheduledAt) - serverNow() < TIMES.trip) return true
+    return confirm({
+      title: t('activeJob.early.title'),
+      message: t('activeJob.early.message', { time: format.dateTime(scheduledAt, timeZone) }),
+      confirmLabel: t('activeJob.early.confirm'),
+    })
+  }
+  const advance = useAction(async (status: OrderStatus) => {
+    if (stop !== null) putOrder(await api.finishStop({ params: { id: order.id, number: stop } }))
+    else if (status === 'completed' && order.wantsCode) setAskingCode(true)
+    else if (await isMeant(status)) putOrder(await api.setStatus({ params: { id: order.id }, body: { status } }))
+  })
+
+  const status = nextStatus(order)
+  if (!status) return null
+  if (status === 'enRoute' && otherJob) {
+    const onPress = (): void => navigation.push('Order', { orderId: otherJob.id })
+    return <Banner title={t('activeJob.blocked.title')} action={{ label: t('activeJob.blocked.action'), onPress }} />
+  }
+  const word = statusWord({ status, dropoff: order.dropoff }) as keyof typeof en.next
+  const label = stop === null ? t(`activeJob.next.${word}`) : t('activeJob.stop.done', { number: stop })
+  return (
+    <>
+      <Button
+        variant={isMain ? 'primary' : 'secondary'}
+        compact={!isMain}
+        label={isUploading ? t('activeJob.uploading') : label}
+        busy={advance.busy || isUploading}
+        disabled={advance.disabled || !isSettled}
+        style={isMain && { minHeight: GLOVE_TARGET }}
+        onPress={() => advance.run(status)}
+      />
+      {isAskingCode && order.wantsCode && <CodeDialog order={order} onClose={() => setAskingCode(false)} />}
+    </>
+  )
+}

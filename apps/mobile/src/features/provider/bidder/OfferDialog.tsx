@@ -1,0 +1,86 @@
+import type { Offer, Order, ProviderProfile } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../../i18n'
+import { Button, Chip, Dialog, FormField, Stack, Text } from '../../../ui'
+import { PriceGuideNote } from '../../job/priceGuide/PriceGuideNote'
+import { suggestedPrices } from './suggestedPrices'
+import { TermsFields, TermsSummary } from './TermsFields'
+import { type OwnOfferForm, ownOfferSchema } from './useOfferForm'
+import type { Offering } from './useOffering'
+
+interface OfferDialogProps {
+  form: OwnOfferForm
+  /** What the provider came to change. */
+  about: 'price' | 'terms'
+  order: Order
+  profile: ProviderProfile
+  pending: Offer | undefined
+  offer: Offering['offer']
+  onClose(): void
+}
+
+export function OfferDialog({ form, about, order, profile, pending, offer, onClose }: OfferDialogProps): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const typed = useWatch({ control: form.control })
+  const price = ownOfferSchema.shape.price.safeParse(typed.price).data
+  const rate = ownOfferSchema.shape.hourlyRate.safeParse(typed.hourlyRate)
+  const [showsTerms, setShowsTerms] = useState(about === 'terms' || !rate.success)
+
+  const send = form.handleSubmit((terms) => offer.run(terms))
+  const money = (amount: number): string => format.money(amount, order.currency)
+  const footer = (
+    <>
+      <Stack row wrap spread gap="sm" aria-live="polite">
+        <Text variant="label">{t('bidder.form.total')}</Text>
+        <Text variant="figure">{price === undefined ? '—' : format.price(price, order)}</Text>
+      </Stack>
+      <Button label={t('bidder.form.send')} busy={offer.busy} disabled={offer.disabled} onPress={send} />
+    </>
+  )
+  return (
+    <Dialog title={t('bidder.form.title')} footer={footer} onClose={onClose}>
+      <FormField
+        autoFocus={about === 'price'}
+        selectTextOnFocus
+        control={form.control}
+        name="price"
+        keypad="number"
+        label={t(`bidder.form.${order.pricingMode}`)}
+        hint={
+          order.clientPrice === null ? undefined : t('bidder.form.clientPrice', { price: money(order.clientPrice) })
+        }
+        suffix={format.currencySign(order.currency)}
+        returnKeyType="send"
+        onSubmitEditing={() => send()}
+      />
+      {about === 'price' && (
+        <Stack row wrap gap="sm">
+          {suggestedPrices(order, profile).map((amount) => (
+            <Chip
+              key={amount}
+              grow
+              label={money(amount)}
+              onPress={() => form.setValue('price', format.number(amount), { shouldValidate: true })}
+            />
+          ))}
+        </Stack>
+      )}
+      <PriceGuideNote job={order} />
+      {showsTerms ? (
+        <TermsFields form={form} order={order} />
+      ) : (
+        <TermsSummary
+          terms={{ includes: typed.includes ?? [], hourlyRate: rate.data ?? null }}
+          order={order}
+          onEdit={() => setShowsTerms(true)}
+        />
+      )}
+      <Text variant="caption" color="inkMuted">
+        {pending ? t('bidder.form.replaces', { price: money(pending.price) }) : t('bidder.form.noFee')}
+      </Text>
+    </Dialog>
+  )
+}

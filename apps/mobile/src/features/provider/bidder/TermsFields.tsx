@@ -1,0 +1,70 @@
+import { INCLUSIONS_OF_KIND, type Order } from '@cargo/domain'
+import Pencil from 'lucide-react-native/icons/pencil'
+import type { ReactElement } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useFormat } from '../../../i18n'
+import { Chip, FormField, Icon, Section, Stack, space, Tappable, Text } from '../../../ui'
+import { OfferTerms, type PriceTerms, useTermsText } from '../../job/bill/OfferTerms'
+import type { OwnOfferForm } from './useOfferForm'
+
+interface TermsSummaryProps {
+  terms: PriceTerms
+  order: Order
+  onEdit(): void
+}
+
+/** What will go out with the price, and the way to change it. */
+export function TermsSummary({ terms, order, onEdit }: TermsSummaryProps): ReactElement {
+  const { t } = useTranslation()
+  const priced = { ...terms, currency: order.currency }
+  const { included, extraTime } = useTermsText()(priced)
+  const label = [t('bidder.form.includes'), included, extraTime].filter(Boolean).join('. ')
+  return (
+    <Tappable label={label} style={styles.line} onPress={onEdit}>
+      <Stack grow gap="xs">
+        {!included && <Text variant="label">{t('bidder.form.includes')}</Text>}
+        <OfferTerms terms={priced} />
+      </Stack>
+      <Icon as={Pencil} size={20} />
+    </Tappable>
+  )
+}
+
+export function TermsFields({ form, order }: { form: OwnOfferForm; order: Order }): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { field } = useController({ control: form.control, name: 'includes' })
+  const chosen = field.value ?? []
+  return (
+    <>
+      <Section title={t('bidder.form.includes')}>
+        <Stack row wrap gap="sm">
+          {INCLUSIONS_OF_KIND[order.vehicleKind].map((name) => (
+            <Chip
+              key={name}
+              multiple
+              grow
+              label={t(`inclusion.${name}`)}
+              selected={chosen.includes(name)}
+              onPress={() =>
+                field.onChange(chosen.includes(name) ? chosen.filter((other) => other !== name) : [...chosen, name])
+              }
+            />
+          ))}
+        </Stack>
+      </Section>
+      <FormField
+        control={form.control}
+        name="hourlyRate"
+        keypad="number"
+        label={t('bidder.form.hourlyRate')}
+        hint={t('bidder.form.hourlyRateHint')}
+        suffix={format.currencySign(order.currency)}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: space.md } })

@@ -1,0 +1,41 @@
+import { type Order, spansOf, timingOf } from '@cargo/domain'
+import { DateTime } from 'luxon'
+import { knownZone } from '../../../i18n'
+
+export interface Entry {
+  job: Order
+  start: number
+  end: number
+  /** From 1. */
+  shift: number
+  /** The date at the pickup, as `2030-01-31`. */
+  day: string
+}
+
+const LEAST_WEEKS = 2
+
+export const dayOf = (time: number, zone?: string): string =>
+  DateTime.fromMillis(time, { zone: knownZone(zone) }).toISODate() ?? ''
+
+/** The hours that jobs take, soonest first. Earlier days drop out, but an overdue job keeps its last. */
+export function agendaOf(jobs: Order[], now: number): Entry[] {
+  return jobs
+    .flatMap((job) =>
+      spansOf(timingOf(job))
+        .map(([start, end], index) => ({ job, start, end, shift: index + 1, day: dayOf(start, job.timeZone) }))
+        .filter(({ end, day, shift }, _, all) => end > now || day === dayOf(now, job.timeZone) || shift === all.length),
+    )
+    .sort((a, b) => a.day.localeCompare(b.day) || a.start - b.start)
+}
+
+/** Whole weeks of dates from Monday, from this week to that of the last entry. */
+export function weeksShown(entries: Entry[], now: number): string[][] {
+  const monday = DateTime.fromMillis(now).startOf('week')
+  const { weeks } = DateTime.fromISO(entries.at(-1)?.day ?? dayOf(now)).diff(monday, 'weeks')
+  return Array.from({ length: Math.max(LEAST_WEEKS, Math.floor(weeks) + 1) }, (_, week) =>
+    Array.from({ length: 7 }, (_, days) => dayOf(monday.plus({ weeks: week, days }).toMillis())),
+  )
+}
+
+/** A date as a moment that the phone's own zone writes as that date. */
+export const startOfDay = (day: string): number => DateTime.fromISO(day).toMillis()

@@ -1,0 +1,29 @@
+import type { FeedOrder } from '@cargo/domain'
+import { useEffect, useEffectEvent } from 'react'
+import { isInFront, revalidate, usePaged } from '../../../data'
+import { api, realtime } from '../../../session'
+import type { PagedItems } from '../../../ui'
+import { withOrder } from './withOrder'
+
+/** The server gives the feed only to a provider who is approved and online. News of an order costs only its row. */
+export function useFeed(isOnline: boolean): PagedItems<FeedOrder> {
+  const feed = usePaged(isOnline ? ['feed'] : null, (cursor) => api.getFeed({ query: { cursor } }))
+  const put = useEffectEvent((id: string, order?: FeedOrder) => feed.amend((pages) => withOrder(pages, id, order)))
+
+  useEffect(() => {
+    if (!isOnline) return
+    async function fetchRow(orderId: string): Promise<void> {
+      const page = await api.getFeed({ query: { orderId } }).catch(() => null)
+      if (!page || !put(orderId, page.items[0])) void revalidate('feed')
+    }
+    // One at a time, so that a slow reply cannot bring back an order that has gone.
+    let last = Promise.resolve()
+    return realtime.onUserEvent(({ name, data }) => {
+      if (name !== 'changed' || !data.onlyFeed || !isInFront()) return
+      const { orderId } = data
+      if (orderId) last = last.then(() => fetchRow(orderId))
+    })
+  }, [isOnline])
+
+  return feed
+}

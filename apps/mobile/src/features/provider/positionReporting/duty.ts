@@ -1,0 +1,24 @@
+import { hasCode } from '@cargo/client'
+import { isUnderWay, LIMITS, type Order, occupiesNow } from '@cargo/domain'
+import { api } from '../../../session'
+
+export interface Duty {
+  /** Online, or holding a job that is under way or for now. */
+  isOn: boolean
+  job: Order | null
+}
+
+/** Whether the server wants this user's position. Their active role has no say in it. */
+export async function fetchDuty(): Promise<Duty> {
+  try {
+    const [{ online }, { items }] = await Promise.all([
+      api.getProfile(),
+      api.listOrders({ query: { role: 'provider', state: 'active', limit: LIMITS.pageSize } }),
+    ])
+    const job = items.find(({ status }) => isUnderWay(status)) ?? items.find(occupiesNow) ?? null
+    return { isOn: online || job !== null, job }
+  } catch (error) {
+    if (!hasCode(error, 'not_found', 'role_required', 'not_signed_in')) throw error
+    return { isOn: false, job: null }
+  }
+}

@@ -1,0 +1,116 @@
+import { DOCUMENT_TYPES, type ProviderProfile } from '@cargo/domain'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
+import { useFormState, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import type { ScrollView, ViewStyle } from 'react-native'
+import type { ScreenProps } from '../../../navigation/routes'
+import { Banner, Button, ErrorState, FieldError, Header, LoadingState, Screen, Stack } from '../../../ui'
+import { useHeldJobs } from '../useHeldJobs'
+import { useProviderProfile } from '../useProviderProfile'
+import { keepsApproval, type Step } from './application'
+import { ApprovedDocuments, DocumentsStep } from './DocumentsStep'
+import { StatusNotice } from './StatusNotice'
+import { StepTabs } from './StepTabs'
+import { TermsStep } from './TermsStep'
+import { useApplicationForm } from './useApplicationForm'
+import { useBackStep } from './useBackStep'
+import { VehicleStep } from './VehicleStep'
+
+interface VerificationProps {
+  profile: ProviderProfile | null
+  back?: boolean
+  firstStep?: Step
+  onSent(profile: ProviderProfile): void
+}
+
+export function Verification({ profile, back, firstStep, onSent }: VerificationProps): ReactElement {
+  const { t } = useTranslation()
+  const { form, step, hasDraft, sending, goTo, next, send, discard } = useApplicationForm(profile, onSent, firstStep)
+  useBackStep(step, goTo)
+  const [uploads, setUploads] = useState(0)
+  const [vehicleKind, plate] = useWatch({ control: form.control, name: ['vehicleKind', 'plate'] })
+  const scrollRef = useRef<ScrollView>(null)
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }, [step])
+
+  const status = profile?.status ?? 'draft'
+  const isSmallEdit = keepsApproval(profile, { vehicleKind, plate })
+  const isNewVehicle = status === 'approved' && !isSmallEdit
+  const sendLabel = t(status === 'rejected' || status === 'pending' ? 'verification.sendAgain' : 'verification.send')
+  const showsStatus = status === 'rejected' || step === 'vehicle'
+  const hasNothingNew = !hasDraft && (status === 'approved' || status === 'pending')
+
+  const isRefused = useHeldJobs().length > 0 && isNewVehicle
+  const { errors } = useFormState({ control: form.control })
+  const missing = DOCUMENT_TYPES.filter((type) => errors[type]).map((type) => t(`verification.document.${type}`))
+
+  const warning = isRefused ? (
+    <Banner tone="stop" message={t('problem.holds_job')} />
+  ) : (
+    isNewVehicle && <Banner title={t('verification.newVehicle.title')} message={t('verification.newVehicle.message')} />
+  )
+  const footer = (
+    <>
+      {step === 'documents' && missing.length > 0 && (
+        <FieldError message={t('verification.missing', { documents: missing.join(', ') })} />
+      )}
+      {isSmallEdit || step === 'documents' ? (
+        <Button
+          label={isSmallEdit ? t('verification.saveChanges') : sendLabel}
+          busy={sending.busy}
+          disabled={sending.disabled || hasNothingNew || isRefused || uploads > 0}
+          onPress={send}
+        />
+      ) : (
+        <Button label={t('verification.next')} onPress={next} />
+      )}
+    </>
+  )
+  // Hidden steps stay mounted, so that an upload goes on while another step is open.
+  const only = (shown: Step): ViewStyle => ({ display: step === shown ? 'flex' : 'none' })
+
+  return (
+    <Stack grow>
+      <Header title={t(status === 'approved' ? 'verification.editTitle' : 'verification.title')} back={back} />
+      <StepTabs step={step} onChange={goTo} />
+      <Screen scrollRef={scrollRef} footer={footer}>
+        {showsStatus && <StatusNotice profile={profile} />}
+        {step === 'documents' && warning}
+        <Stack gap="lg" style={only('vehicle')}>
+          <VehicleStep form={form} warning={step === 'vehicle' && warning} />
+        </Stack>
+        <Stack gap="lg" style={only('terms')}>
+          <TermsStep form={form} />
+        </Stack>
+        <Stack gap="lg" style={only('documents')}>
+          {profile && isSmallEdit ? (
+            <ApprovedDocuments profile={profile} />
+          ) : (
+            <DocumentsStep form={form} onBusyChange={(isBusy) => setUploads((count) => count + (isBusy ? 1 : -1))} />
+          )}
+        </Stack>
+        {hasDraft && status !== 'draft' && (
+          <Button variant="quiet" label={t('verification.discard')} onPress={discard} />
+        )}
+      </Screen>
+    </Stack>
+  )
+}
+
+export function VerificationScreen({ navigation, route }: ScreenProps<'Verification'>): ReactElement {
+  const { t } = useTranslation()
+  const { profile, error, refresh, put } = useProviderProfile()
+  if (profile === undefined) {
+    return (
+      <Screen back title={t('verification.title')}>
+        {error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />}
+      </Screen>
+    )
+  }
+  function leave(sent: ProviderProfile): void {
+    put(sent)
+    navigation.goBack()
+  }
+  return <Verification back firstStep={route.params?.step} profile={profile} onSent={leave} />
+}

@@ -1,0 +1,76 @@
+import {
+  answered,
+  DOCUMENT_TYPES,
+  issue,
+  LIMITS,
+  LIMITS_OF_KIND,
+  type ProviderProfile,
+  plateKey,
+  profileFormSchema,
+  type Upload,
+} from '@cargo/domain'
+import type { UseFormReturn } from 'react-hook-form'
+import { z } from 'zod'
+import { filesOf } from '../../shared/documents/filesOf'
+
+export const FILES_PER_DOCUMENT = LIMITS.documents / DOCUMENT_TYPES.length
+const USUAL_RADIUS_KM = 30
+
+const files = z.array(z.custom<Upload>()).min(1, { error: issue('documentMissing') })
+
+/** The profile and its documents as one form, though the server takes them one after another. */
+const applicationFields = profileFormSchema.extend({
+  regionCity: z.string(),
+  id: files,
+  licence: files,
+  registration: files,
+  vehiclePhoto: files,
+})
+export type Application = z.output<typeof applicationFields>
+export type ApplicationInput = z.input<typeof applicationFields>
+export type ApplicationForm = UseFormReturn<ApplicationInput, unknown, Application>
+
+/** Limits typed for another kind are out of sight, so they are neither checked nor sent. */
+export const applicationSchema = z
+  .custom<ApplicationInput>()
+  .transform(
+    (values): ApplicationInput => ({
+      ...values,
+      limits: answered(LIMITS_OF_KIND[values.vehicleKind] ?? [], values.limits),
+    }),
+  )
+  .pipe(applicationFields)
+
+export const STEPS = ['vehicle', 'terms', 'documents'] as const
+export type Step = (typeof STEPS)[number]
+
+export const FIELDS_OF: Record<Step, readonly (keyof ApplicationInput)[]> = {
+  vehicle: ['vehicleKind', 'plate', 'capacityKg', 'limits'],
+  terms: ['regionCenter', 'regionRadiusKm', 'shiftRate', 'tripRateFrom'],
+  documents: DOCUMENT_TYPES,
+}
+
+export const firstStepWith = (fields: string[]): Step | undefined =>
+  STEPS.find((step) => FIELDS_OF[step].some((field) => fields.includes(field)))
+
+export function valuesOf(profile: ProviderProfile | null): Partial<ApplicationInput> {
+  return {
+    vehicleKind: profile?.vehicleKind,
+    plate: profile?.plate ?? '',
+    capacityKg: String(profile?.capacityKg ?? ''),
+    limits: profile?.limits ?? {},
+    shiftRate: String(profile?.shiftRate ?? ''),
+    tripRateFrom: String(profile?.tripRateFrom ?? ''),
+    regionCenter: profile?.regionCenter,
+    regionCity: profile?.regionCity ?? '',
+    regionRadiusKm: profile?.regionRadiusKm ?? USUAL_RADIUS_KM,
+    ...Object.fromEntries(DOCUMENT_TYPES.map((type) => [type, filesOf(profile, type)])),
+  }
+}
+
+/** Whether saving these values leaves an approved provider approved. */
+export const keepsApproval = (
+  profile: ProviderProfile | null,
+  { vehicleKind, plate }: Pick<ApplicationInput, 'vehicleKind' | 'plate'>,
+): boolean =>
+  profile?.status === 'approved' && profile.vehicleKind === vehicleKind && plateKey(profile.plate) === plateKey(plate)

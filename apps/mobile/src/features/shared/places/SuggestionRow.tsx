@@ -1,0 +1,39 @@
+import { distanceKm, type FoundPlace, type Point } from '@cargo/domain'
+import Building from 'lucide-react-native/icons/building'
+import House from 'lucide-react-native/icons/house'
+import LandPlot from 'lucide-react-native/icons/land-plot'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import Signpost from 'lucide-react-native/icons/signpost'
+import Warehouse from 'lucide-react-native/icons/warehouse'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../../i18n'
+import { Icon, Row, Text } from '../../../ui'
+
+const ICONS = { house: House, street: Signpost, district: LandPlot, place: Warehouse, city: Building, pin: MapPin }
+
+interface SuggestionRowProps {
+  place: FoundPlace
+  near?: Point | null
+  onPress(): void
+}
+
+export function SuggestionRow({ place, near, onPress }: SuggestionRowProps): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  return (
+    <Row
+      title={place.formatted}
+      subtitle={place.kind === 'city' ? undefined : t(`places.kind.${place.kind}`)}
+      leading={<Icon as={ICONS[place.kind]} />}
+      trailing={
+        near && (
+          <Text variant="caption" color="inkMuted">
+            {format.distance(distanceKm(near, place))}
+          </Text>
+        )
+      }
+      onPress={onPress}
+    />
+  )
+}

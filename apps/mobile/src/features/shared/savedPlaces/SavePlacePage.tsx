@@ -1,0 +1,68 @@
+import { type Place, type SavedPlace, type SavedPlaceForm, savedPlaceFormSchema } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { drafts, revalidate, useAction } from '../../../data'
+import { errorMessage } from '../../../i18n'
+import { api } from '../../../session'
+import { Banner, Button, Chip, FormField, Screen, Stack, Text, useDraftForm } from '../../../ui'
+import { useSavedPlaces } from './useSavedPlaces'
+
+const USUAL_LABELS = ['home', 'warehouse', 'site'] as const
+
+interface SavePlacePageProps {
+  /** One that is saved already gets a new name. */
+  place: Place & Partial<SavedPlace>
+  onClose(): void
+}
+
+export function SavePlacePage({ place, onClose }: SavePlacePageProps): ReactElement {
+  const { t } = useTranslation()
+  const [failure, setFailure] = useState<string | null>(null)
+  const draftName = `place.${place.id ?? [place.lat, place.lng, place.address]}`
+  const form = useDraftForm(draftName, savedPlaceFormSchema, { label: '', ...place })
+  const typed = useWatch({ control: form.control, name: 'label' }).trim().toLowerCase()
+  const replaced = useSavedPlaces().items.find(({ id, label }) => id !== place.id && label.toLowerCase() === typed)
+
+  async function save(body: SavedPlaceForm): Promise<void> {
+    const saved = await api.savePlace({ body })
+    if (place.id && place.id !== saved.id) await api.removePlace({ params: { id: place.id } })
+    drafts.remove(draftName)
+    await revalidate('savedPlaces')
+    onClose()
+  }
+  function onError(error: unknown): true {
+    setFailure(errorMessage(error))
+    return true
+  }
+  const { run, busy, disabled } = useAction(save, { onError })
+  const submit = form.handleSubmit((values) => run(values))
+  return (
+    <Screen
+      back
+      title={t(place.id ? 'savedPlaces.rename' : 'savedPlaces.save')}
+      onBack={onClose}
+      footer={<Button label={t('common.save')} busy={busy} disabled={disabled} onPress={submit} />}
+    >
+      <Text variant="strong">{place.address}</Text>
+      <FormField
+        control={form.control}
+        name="label"
+        label={t('savedPlaces.name')}
+        hint={replaced && t('savedPlaces.replaces', { address: replaced.address })}
+        onSubmitEditing={() => submit()}
+      />
+      <Stack row wrap gap="sm">
+        {USUAL_LABELS.map((name) => t(`savedPlaces.usual.${name}`)).map((label) => (
+          <Chip
+            key={label}
+            grow
+            label={label}
+            onPress={() => form.setValue('label', label, { shouldValidate: true })}
+          />
+        ))}
+      </Stack>
+      {failure && <Banner tone="stop" message={failure} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,8 @@
+// On the web a module runs when it is first used. These start or clean up something whichever screen is open.
+import './text/setUpText'
+import '../features/job/chat/outbox'
+import '../features/account/notifications/Notifications'
+import '../features/shared/places/localGeocoder'
+import '../features/provider/positionReporting/backgroundTask'
+import '../features/shared/uploads/downloads'
+import '../platform/push/push'

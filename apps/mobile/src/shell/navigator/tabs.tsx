@@ -1,0 +1,65 @@
+import { MINUTE, QUEUE_COUNT_CAP, type Role } from '@cargo/domain'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useCached } from '../../data'
+import { ROLE_TABS, type TabName } from '../../navigation/routes'
+import { api } from '../../session'
+import { radius, space, Text, themes } from '../../ui'
+
+interface Tab {
+  name: TabName
+  title: string
+  /** With the count, for a screen reader. */
+  label: string
+  count: number
+}
+
+const countText = (count: number): string => (count < QUEUE_COUNT_CAP ? String(count) : `${QUEUE_COUNT_CAP - 1}+`)
+
+export function useTabs(role: Role): Tab[] {
+  const { t } = useTranslation()
+  // No event says that a job has become overdue.
+  const { data } = useCached(role === 'moderator' ? ['queueCounts'] : null, () => api.getQueueCounts(), {
+    refreshInterval: MINUTE,
+  })
+  const counts: Partial<Record<TabName, number>> = {
+    Queue: data?.applications,
+    Jobs: data?.urgentJobs,
+    Reports: data?.reports,
+  }
+  return ROLE_TABS[role].map((name) => {
+    const title = t(`common.tab.${name}`)
+    const count = counts[name] ?? 0
+    return {
+      name,
+      title,
+      count,
+      label: count > 0 ? t('common.tabWaiting', { title, waiting: countText(count) }) : title,
+    }
+  })
+}
+
+export function TabCount({
+  name,
+  count,
+  onIcon,
+}: Pick<Tab, 'name' | 'count'> & { onIcon: boolean }): ReactElement | null {
+  if (count === 0) return null
+  return (
+    <View style={[styles.count, name === 'Jobs' && styles.urgent, onIcon && styles.onIcon]}>
+      <Text variant="label" color="onSignal" center allowFontScaling={false}>
+        {countText(count)}
+      </Text>
+    </View>
+  )
+}
+
+// The bar is dark in both themes.
+const { signal, stop } = themes.dark.colors
+
+const styles = StyleSheet.create({
+  count: { minWidth: 20, paddingHorizontal: space.xs, borderRadius: radius, backgroundColor: signal },
+  urgent: { backgroundColor: stop },
+  onIcon: { position: 'absolute', top: 2, left: '50%', marginLeft: 9 },
+})

@@ -1,0 +1,11 @@
+// The web app fetches these only when one is opened. Importing them anywhere else would put them in its main script.
+export { ApplicationScreen } from '../../features/moderator/applications/ApplicationScreen'
+export { QueueScreen } from '../../features/moderator/applications/QueueScreen'
+export { FiguresScreen } from '../../features/moderator/figures/FiguresScreen'
+export { LogScreen, TrailScreen } from '../../features/moderator/log/LogScreen'
+export { JobsScreen } from '../../features/moderator/orders/JobsScreen'
+export { JobScreen, OrderDossierScreen } from '../../features/moderator/orders/OrderPage'
+export { PersonScreen } from '../../features/moderator/people/PersonPage'
+export { ReportScreen } from '../../features/moderator/reports/ReportScreen'
+export { ReportsScreen } from '../../features/moderator/reports/ReportsScreen'
+export { SearchScreen } from '../../features/moderator/search/SearchScreen'
