@@ -1,11 +1,11 @@
 import { LIMITS, SECOND } from '@cargo/domain'
 import { crowdOfProviders, TOWN } from '@cargo/server/testing'
 import { v7 as uuid } from 'uuid'
-import { signedInAt } from '../bench/app/browser'
-import { HOME_BUDGET, weighHome } from '../bench/app/homeWeight'
-import { insertRows } from '../bench/support/database'
+import { HOME_BUDGET, weighHome } from '../testkit/app/homeWeight'
+import { asRecorded, fleetAround, movedOn, recordRenders } from '../testkit/app/renders'
+import { signedInAt } from '../testkit/app/signedInAt'
+import { insertRows } from '../testkit/database'
 import { expect, test } from './support'
-import { asRecorded, fleetAround, movedOn, recordRenders } from './support/renders'
 
 const POINTS = fleetAround(TOWN)
 const MODERATOR_SCRIPT = /\/moderatorScreens-/

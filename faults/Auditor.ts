@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@cargo/domain'
 import pLimit from 'p-limit'
-import { withDatabase } from '../bench/support/database'
+import { withDatabase } from '../testkit/database'
 import { dueAlertsWentOut } from './checks/alerts'
 import { appProbes, endedSessionProbes } from './checks/apps'
 import { type Evidence, readStored } from './checks/evidence'

@@ -1,5 +1,5 @@
 import type { Database } from '../apps/server/src/infra/database/tables'
-import type { PushService } from '../bench/support/standIns'
+import type { PushService } from '../testkit/standIns'
 
 // Harm done behind the server's back, to show that the checker sees it.
 

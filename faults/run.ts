@@ -1,5 +1,5 @@
 import { Command, InvalidArgumentError, Option } from 'commander'
-import { table } from '../bench/support/figures'
+import { table } from '../testkit/figures'
 import { RULES, type RuleName } from './checks/rules'
 import { SHAPES, type Shape } from './stage/stage'
 import { type Outcome, runTrial, type TrialOptions } from './trial'

@@ -1,5 +1,5 @@
 import type { NotificationType } from '@cargo/domain'
-import { pushTokenOf } from '../../bench/support/standIns'
+import { pushTokenOf } from '../../testkit/standIns'
 import { type Evidence, groupBy, type Rule, type Stored, stepsOf } from './evidence'
 
 interface Due {

@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely'
 import type { Database, Tables } from '../../apps/server/src/infra/database/tables'
-import type { Push } from '../../bench/support/standIns'
+import type { Push } from '../../testkit/standIns'
 import type { Entry } from '../history'
 import type { Comparison } from '../people/View'
 

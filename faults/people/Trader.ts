@@ -1,6 +1,6 @@
 import type { Api } from '@cargo/client'
 import type { Order, Point, VehicleKind } from '@cargo/domain'
-import type { Random } from '../../bench/support/random'
+import type { Random } from '../../testkit/random'
 import type { Write } from '../history'
 import { App } from './App'
 import type { Account, World } from './signIn'

@@ -1,8 +1,8 @@
 import { Agent, createServer, request as forward, type IncomingMessage, type ServerResponse } from 'node:http'
 import { connect } from 'node:net'
 import { type Duplex, pipeline } from 'node:stream'
-import { LOOPBACK, listen } from '../../bench/support/listen'
-import type { Random } from '../../bench/support/random'
+import { LOOPBACK, listen } from '../../testkit/listen'
+import type { Random } from '../../testkit/random'
 import { type Tally, UNAVAILABLE } from '../tally'
 
 const LOST_REPLY_SHARE = 0.03

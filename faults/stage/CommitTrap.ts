@@ -1,5 +1,5 @@
 import { connect, createServer, type Socket } from 'node:net'
-import { LOOPBACK, listen } from '../../bench/support/listen'
+import { LOOPBACK, listen } from '../../testkit/listen'
 
 /**
  * Relays one server's connections to PostgreSQL. Armed, it keeps back the answer to a COMMIT, which opens

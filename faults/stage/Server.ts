@@ -1,4 +1,4 @@
-import { type ServerProcess, type ServerSettings, startServerProcess } from '../../bench/support/serverProcess'
+import { type ServerProcess, type ServerSettings, startServerProcess } from '../../testkit/serverProcess'
 import type { Tally } from '../tally'
 import type { CommitTrap } from './CommitTrap'
 

@@ -2,10 +2,10 @@ import { once } from 'node:events'
 import { connect } from 'node:net'
 import { OutsideServices, send, TestSocket, until } from '@cargo/server/testing'
 import { expect, onTestFinished, test } from 'vitest'
-import { withDatabase } from '../../bench/support/database'
-import { Country } from '../../bench/support/fleet'
-import { apiFor, asProviders, seedPeople } from '../../bench/support/people'
-import { scratchSettings, startServerProcess } from '../../bench/support/serverProcess'
+import { withDatabase } from '../../testkit/database'
+import { Country } from '../../testkit/fleet'
+import { apiFor, asProviders, seedPeople } from '../../testkit/people'
+import { scratchSettings, startServerProcess } from '../../testkit/serverProcess'
 
 test('SIGTERM: unready but serving, then sockets go away, requests finish, positions are saved, and the code is 0', async () => {
   const outside = await new OutsideServices().start()

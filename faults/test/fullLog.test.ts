@@ -3,8 +3,8 @@ import { once } from 'node:events'
 import { existsSync, openSync } from 'node:fs'
 import { send, until } from '@cargo/server/testing'
 import { expect, onTestFinished, test } from 'vitest'
-import { builtCommand, scratchSettings } from '../../bench/support/serverProcess'
 import { freePort } from '../../scripts/programs.mjs'
+import { builtCommand, scratchSettings } from '../../testkit/serverProcess'
 
 /** Linux's device on which every write fails for want of room. */
 const FULL = '/dev/full'

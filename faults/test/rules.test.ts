@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { pushTokenOf } from '../../bench/support/standIns'
+import { pushTokenOf } from '../../testkit/standIns'
 import { judge } from '../checks/rules'
 
 /** A completed job, a cancelled order and an open one, with every kind of write. */

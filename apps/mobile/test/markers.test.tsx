@@ -1,6 +1,6 @@
 /** @withServer */
 import { SECOND } from '@cargo/domain'
-import { asRecorded, fleetAround, movedOn, recordRenders } from '../../../e2e/support/renders'
+import { asRecorded, fleetAround, movedOn, recordRenders } from '../../../testkit/app/renders'
 
 jest.mock('../src/map/support.native', () => ({ canDrawMap: () => true }))
 

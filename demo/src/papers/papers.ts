@@ -1,9 +1,8 @@
-import { type DocumentType, type ProfileForm, translate, type VehicleKind } from '@cargo/domain'
+import { type ProfileForm, translate, type VehicleKind } from '@cargo/domain'
 import sharp from 'sharp'
+import type { Papers } from '../enrolment'
 import { drawPdf, type Field } from './pdf'
 import { drawCard, drawVehicle } from './pictures'
-
-export type Papers = Record<DocumentType, Blob>
 
 interface Holder extends Pick<ProfileForm, 'vehicleKind' | 'plate' | 'capacityKg'> {
   name: string

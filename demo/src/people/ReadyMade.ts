@@ -1,7 +1,8 @@
 import { hasCode } from '@cargo/client'
 import type { Role, SignedIn, Tokens, VehicleKind } from '@cargo/domain'
+import { applyAsProvider } from '../enrolment'
 import { drawPapers } from '../papers/papers'
-import { apply, approve, inventProfile } from './applying'
+import { approve, inventProfile } from './applying'
 import type { Person } from './Switchboard'
 import type { World } from './World'
 
@@ -52,7 +53,7 @@ export class ReadyMade {
       await person.api.submitProfile()
     } else {
       const profile = inventProfile(this.world.town, VISITORS_KIND, 0)
-      await apply(person, profile, await drawPapers({ ...profile, name: person.user.name }))
+      await applyAsProvider(person.api, profile, await drawPapers({ ...profile, name: person.user.name }))
     }
     await approve(this.world.backOffice, person)
   }

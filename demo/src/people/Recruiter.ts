@@ -1,8 +1,9 @@
 import { SECOND, VEHICLE_KINDS } from '@cargo/domain'
 import { cycle } from '../chance'
+import { applyAsProvider } from '../enrolment'
 import { drawPapers } from '../papers/papers'
 import { Actor } from './Actor'
-import { apply, inventProfile } from './applying'
+import { inventProfile } from './applying'
 import type { World } from './World'
 
 const QUEUE_LENGTH = 4
@@ -35,7 +36,11 @@ export class Recruiter extends Actor {
     const profile = inventProfile(this.world.town, cycle(VEHICLE_KINDS, 2 * number), number)
     // Every third one gives the moderator a reason to reject.
     const hasExpiredLicence = number % 3 === 0
-    await apply(applicant, profile, await drawPapers({ ...profile, name: applicant.user.name, hasExpiredLicence }))
+    await applyAsProvider(
+      applicant.api,
+      profile,
+      await drawPapers({ ...profile, name: applicant.user.name, hasExpiredLicence }),
+    )
     this.waiting++
   }
 }

@@ -1,9 +1,10 @@
 import { translate, VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
 import { cycle } from '../chance'
-import { drawTokenPapers, type Papers } from '../papers/papers'
+import { applyAsProvider, type Papers } from '../enrolment'
+import { drawTokenPapers } from '../papers/papers'
 import { TRADES } from '../town/trades'
 import type { Actor } from './Actor'
-import { apply, approve, inventProfile } from './applying'
+import { approve, inventProfile } from './applying'
 import { Customer } from './Customer'
 import { Driver } from './Driver'
 import { giveHistory } from './history'
@@ -23,7 +24,7 @@ const FIRST_TASKS = [0, 1, 0, 1, 0, 0, 0, 5, 2, 0]
 async function hire(world: World, kind: VehicleKind, index: number, papers: Papers): Promise<Provider> {
   const person = await world.enrol(`Demo ${translate('en', `vehicle.${kind}`)} ${index + 1}`, 'provider')
   const markup = cycle(MARKUPS, index)
-  await apply(person, inventProfile(world.town, kind, index, markup), papers)
+  await applyAsProvider(person.api, inventProfile(world.town, kind, index, markup), papers)
   await approve(world.backOffice, person)
   await person.api.setOnline({ body: { online: true } })
   return { ...person, kind, markup, habit: HABITS[index] }

@@ -1,7 +1,8 @@
 import { MINUTE, type Order, type VehicleKind } from '@cargo/domain'
+import { applyAsProvider } from '../enrolment'
 import { drawTokenPapers } from '../papers/papers'
 import { inventPlainOrder } from '../town/orderForms'
-import { apply, approve, inventProfile } from './applying'
+import { approve, inventProfile } from './applying'
 import { strike } from './deals'
 import type { Person } from './Switchboard'
 import type { World } from './World'
@@ -17,7 +18,7 @@ async function stuckJob(
 ): Promise<{ client: Person; provider: Person; order: Order }> {
   const client = await world.enrol(`Demo ${name} Client`, 'client')
   const provider = await world.enrol(`Demo ${name} Driver`, 'provider')
-  await apply(provider, inventProfile(world.town, kind, VEHICLE_NUMBER), await drawTokenPapers(kind))
+  await applyAsProvider(provider.api, inventProfile(world.town, kind, VEHICLE_NUMBER), await drawTokenPapers(kind))
   await approve(world.backOffice, provider)
   await provider.api.setOnline({ body: { online: true } })
   const order = await strike({ client, provider, form: inventPlainOrder(world.town, kind, 0) })

@@ -1,4 +1,4 @@
-import { asProviders, seedPeople, tokensOf } from '../../../../bench/support/people'
+import { asProviders, seedPeople, tokensOf } from '../../../../testkit/people'
 import { Person } from './person'
 
 const CRANE = {

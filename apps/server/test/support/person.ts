@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util'
 import { createApi, memoryTokenStore } from '@cargo/client'
 import { contract } from '@cargo/domain'
-import { orderForm, photo, TOWN } from './samples'
+import { plainPhoto } from '../../../../testkit/papers'
+import { orderForm, TOWN } from './samples'
 import { TestSocket } from './socket'
 
 export { TestSocket }
@@ -55,7 +56,7 @@ export class Person {
   }
 
   async upload(bytes) {
-    return (await this.api.upload(new Blob([bytes ?? (await photo())]))).url
+    return (await this.api.upload(new Blob([bytes ?? (await plainPhoto())]))).url
   }
 
   /** Gives this session a push token, and returns it. */

@@ -1,5 +1,5 @@
-import { withDatabase } from '../../support/database'
-import type { ServerSettings } from '../../support/serverProcess'
+import { withDatabase } from '../../database'
+import type { ServerSettings } from '../../serverProcess'
 import type { Cast } from '../cast'
 import { bulkLoad } from './bulkLoad'
 import { addHistory } from './history'

@@ -1,5 +1,5 @@
 import type { Point } from '@cargo/domain'
-import type { Random } from '../support/random'
+import type { Random } from '../random'
 import * as typing from './typing'
 
 /** An address, street or place as the map file gives it, before any merging or cleaning. */

@@ -19,6 +19,8 @@ export interface Timing {
   ms: number
 }
 
+export const nameOf = ({ route, about }: Timing): string => `\`${route}\`${about ? `, ${about}` : ''}`
+
 export interface Line {
   dispatcher: Dispatcher
   record(timing: Timing): void

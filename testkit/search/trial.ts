@@ -1,6 +1,6 @@
 import { distanceKm, type FoundPlace, KM_PER_DEGREE, kmPerDegreeEast, type Point } from '@cargo/domain'
 import { createPlaceSearch } from '../../apps/server/src/services/geo/search'
-import type { Random } from '../support/random'
+import type { Random } from '../random'
 import { QUERY_KINDS, type QueryKind, type Target } from './queries'
 import type { Survey } from './survey'
 import { inOtherAlphabet, splitType, withoutDiacritics } from './typing'

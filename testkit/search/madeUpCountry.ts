@@ -1,6 +1,6 @@
 import type { Point } from '@cargo/domain'
 import type { OsmFeature } from '../../apps/server/src/services/geo/import/osmFeature'
-import type { Random } from '../support/random'
+import type { Random } from '../random'
 import { ROMANISATIONS } from './typing'
 
 const SYLLABLES =

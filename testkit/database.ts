@@ -1,9 +1,9 @@
 import { type Insertable, Kysely } from 'kysely'
 import { pino } from 'pino'
-import { openEngine } from '../../apps/server/src/infra/database/engines'
-import { migrate } from '../../apps/server/src/infra/database/migrate'
-import type { Database, Tables } from '../../apps/server/src/infra/database/tables'
-import { readSettings } from '../../apps/server/src/infra/settings'
+import { openEngine } from '../apps/server/src/infra/database/engines'
+import { migrate } from '../apps/server/src/infra/database/migrate'
+import type { Database, Tables } from '../apps/server/src/infra/database/tables'
+import { readSettings } from '../apps/server/src/infra/settings'
 import type { ServerSettings } from './serverProcess'
 
 const ROWS_PER_INSERT = 500

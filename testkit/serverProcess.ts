@@ -1,8 +1,8 @@
 import { symlinkSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { bundleServer } from '../../scripts/bundles.mjs'
-import { scratchFolder } from '../../scripts/programs.mjs'
-import { ROOT } from '../../scripts/steps.mjs'
+import { bundleServer } from '../scripts/bundles.mjs'
+import { scratchFolder } from '../scripts/programs.mjs'
+import { ROOT } from '../scripts/steps.mjs'
 import { type Program, startProgram } from './program'
 
 /** The server's environment. It inherits nothing, so a developer's own settings cannot reach it. */

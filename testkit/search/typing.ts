@@ -1,5 +1,5 @@
 // How people write, modelled without any of the matcher's tables, so that a gap in those shows as a miss.
-import type { Random } from '../support/random'
+import type { Random } from '../random'
 
 const TYPE_SPELLINGS = [
   ['улица', 'ул.', 'ул', 'көшесі', 'к-сі', 'street', 'st', 'str.', 'st.'],
