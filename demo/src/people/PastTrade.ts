@@ -1,6 +1,7 @@
 import { DAY, MINUTE, type Place, type ReviewForm, type VehicleKind } from '@cargo/domain'
 import { between, chance, oneOf } from '../chance'
 import { inventPlainOrder } from '../town/orderForms'
+import { TRADES } from '../town/trades'
 import { playJob } from './deals'
 import type { Provider } from './Provider'
 import { OVERCHARGED } from './phrases'
@@ -8,9 +9,6 @@ import type { Person } from './Switchboard'
 import type { World } from './World'
 
 const DAYS = 30
-/** From this one on, the providers of a kind are new, with no rating. The price guide needs five deals. */
-const FIRST_NEWCOMER: Partial<Record<VehicleKind, number>> = { lightVan: 5, van: 6, towTruck: 5 }
-const OTHER_FIRST_NEWCOMER = 3
 const SCARCE_KINDS: VehicleKind[] = ['crane', 'crane', 'crane', 'excavator', 'excavator', 'loader', 'tractor', 'van']
 
 interface PastJob {
@@ -24,7 +22,7 @@ interface PastJob {
 const jobsFor = (fleet: Provider[]): PastJob[] =>
   fleet
     .map((provider) => ({ provider, number: fleet.filter(({ kind }) => kind === provider.kind).indexOf(provider) }))
-    .filter(({ provider, number }) => number < (FIRST_NEWCOMER[provider.kind] ?? OTHER_FIRST_NEWCOMER))
+    .filter(({ provider, number }) => number < TRADES[provider.kind].ratedProviders)
     .flatMap((job) => (job.provider.habit === 'haggles' ? [job, { ...job, review: OVERCHARGED }] : [job]))
     .sort((a, b) => a.number - b.number)
 

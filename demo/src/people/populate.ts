@@ -16,10 +16,13 @@ import type { World } from './World'
 
 const MARKUPS = [1, 1.14, 0.9, 1.25, 0.95, 1.07]
 const HABITS: Provider['habit'][] = [undefined, 'asks', 'haggles']
-/** A client for each kind, and more for the ready-made provider's feed. */
-const WANTED_KINDS: VehicleKind[] = [...VEHICLE_KINDS, VISITORS_KIND, VISITORS_KIND, VISITORS_KIND]
-/** Each client's first task. Those for vans show the ready-made provider a code, a shift and a move with a stop. */
-const FIRST_TASKS = [0, 1, 0, 1, 0, 0, 0, 5, 2, 0]
+/** The number of a client's first task, where it is not 0. */
+const FIRST_TASK: Partial<Record<VehicleKind, number>> = { van: 1, excavator: 1 }
+/** A client for each kind. Three more show the ready-made provider a code, a shift and a move with a stop. */
+const CLIENTS = [
+  ...VEHICLE_KINDS.map((kind) => ({ kind, task: FIRST_TASK[kind] ?? 0 })),
+  ...[5, 2, 0].map((task) => ({ kind: VISITORS_KIND, task })),
+]
 
 async function hire(world: World, kind: VehicleKind, index: number, papers: Papers): Promise<Provider> {
   const person = await world.enrol(`Demo ${translate('en', `vehicle.${kind}`)} ${index + 1}`, 'provider')
@@ -37,7 +40,7 @@ async function hireFleet(world: World, kind: VehicleKind): Promise<Provider[]> {
 
 /** Signs everyone up and plays their past. It ends in the present, with vehicles on the map and orders open. */
 export async function populate(world: World, readyMade: ReadyMade): Promise<Actor[]> {
-  const clients = await Promise.all(WANTED_KINDS.map((_, index) => world.enrol(`Demo Client ${index + 1}`, 'client')))
+  const clients = await Promise.all(CLIENTS.map((_, index) => world.enrol(`Demo Client ${index + 1}`, 'client')))
   const fleet = (await Promise.all(VEHICLE_KINDS.map((kind) => hireFleet(world, kind)))).flat()
   const openSheet = await giveHistory(world, readyMade, fleet, clients)
   await leaveTrouble(world)
@@ -45,9 +48,10 @@ export async function populate(world: World, readyMade: ReadyMade): Promise<Acto
 
   const drivers = fleet.map((provider, index) => new Driver(provider, world, index % 3 !== 2))
   drivers[fleet.indexOf(openSheet.provider)]?.follow(openSheet.orderId)
-  const customers = clients.map(
-    (client, index) => new Customer(client, world, cycle(WANTED_KINDS, index), cycle(FIRST_TASKS, index)),
-  )
+  const customers = clients.map((client, index) => {
+    const { kind, task } = cycle(CLIENTS, index)
+    return new Customer(client, world, kind, task)
+  })
   // Some first orders go to the first bidder, so that moderators soon have jobs to look at.
   await Promise.all([
     ...drivers.map((driver) => driver.appear()),

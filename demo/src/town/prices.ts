@@ -1,11 +1,11 @@
 import {
   distanceKm,
-  INCLUSIONS_OF_KIND,
   LIMITS,
   type OfferForm,
   type Order,
   type Point,
   type PricingMode,
+  VEHICLES,
   type VehicleKind,
 } from '@cargo/domain'
 import { between, chance } from '../chance'
@@ -54,7 +54,7 @@ export function goingRate({ vehicleKind, pricingMode, currency, pickup, dropoff 
 
 /** The dearer the provider, the more the price includes, and the dearest charge nothing for overtime. */
 export function termsFor(order: Order, markup: number): Pick<OfferForm, 'includes' | 'hourlyRate'> {
-  const extras = INCLUSIONS_OF_KIND[order.vehicleKind].filter((name) => name !== 'loaders')
+  const extras = VEHICLES[order.vehicleKind].inclusions.filter((name) => name !== 'loaders')
   const included = extras.slice(0, markup > 1.1 ? extras.length : markup < 1 ? 1 : 2)
   const hourlyRate = roundPrice((markup * goingRate({ ...order, pricingMode: 'shift' })) / SHIFT_HOURS)
   return {

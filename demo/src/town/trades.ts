@@ -14,6 +14,8 @@ interface Task {
 
 interface Trade {
   fleetSize: number
+  /** How many of the fleet have a past job and a rating. The price guide needs five. */
+  ratedProviders: number
   /** Its price for an hour, where a van's is 1. */
   dearness: number
   capacitiesKg: number[]
@@ -35,6 +37,7 @@ const carry = (description: string, weightKg: number, extras?: Partial<Task>): T
 export const TRADES: Record<VehicleKind, Trade> = {
   lightVan: {
     fleetSize: 6,
+    ratedProviders: 5,
     dearness: 0.7,
     capacitiesKg: [1500, 800, 1000],
     limits: [
@@ -53,6 +56,7 @@ export const TRADES: Record<VehicleKind, Trade> = {
   },
   van: {
     fleetSize: 9,
+    ratedProviders: 6,
     dearness: 1,
     capacitiesKg: [5000, 2000, 3500, 10_000],
     limits: [
@@ -83,6 +87,7 @@ export const TRADES: Record<VehicleKind, Trade> = {
   },
   crane: {
     fleetSize: 5,
+    ratedProviders: 3,
     dearness: 3,
     capacitiesKg: [50_000, 16_000, 25_000],
     limits: [
@@ -99,6 +104,7 @@ export const TRADES: Record<VehicleKind, Trade> = {
   },
   excavator: {
     fleetSize: 5,
+    ratedProviders: 3,
     dearness: 2.6,
     capacitiesKg: [22_000, 8000, 14_000],
     limits: [
@@ -123,6 +129,7 @@ export const TRADES: Record<VehicleKind, Trade> = {
   },
   loader: {
     fleetSize: 5,
+    ratedProviders: 3,
     dearness: 2,
     capacitiesKg: [6000, 3000, 5000],
     question: ['How wide is the gate?', 'Four metres.'],
@@ -134,6 +141,7 @@ export const TRADES: Record<VehicleKind, Trade> = {
   },
   tractor: {
     fleetSize: 4,
+    ratedProviders: 3,
     dearness: 1.4,
     capacitiesKg: [9000, 4000, 6000],
     question: ['Is the ground dry?', 'Yes, it has not rained for a week.'],
@@ -145,6 +153,7 @@ export const TRADES: Record<VehicleKind, Trade> = {
   },
   towTruck: {
     fleetSize: 6,
+    ratedProviders: 5,
     dearness: 1.5,
     capacitiesKg: [8000, 3000, 4500],
     limits: [

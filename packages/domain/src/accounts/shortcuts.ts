@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { placeSchema, pointSchema } from '../geo/point'
 import { text } from '../input/text'
-import { VEHICLE_KINDS } from '../providers/vehicleKind'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 
 export const savedPlaceFormSchema = placeSchema.extend({ label: text({ min: 1, max: 40 }) })
 export type SavedPlaceForm = z.output<typeof savedPlaceFormSchema>

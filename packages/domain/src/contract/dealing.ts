@@ -3,13 +3,13 @@ import { favouriteSchema, savedPlaceFormSchema, savedPlaceSchema } from '../acco
 import { latInQuery, lngInQuery } from '../geo/point'
 import { choice } from '../input/common'
 import { wholeNumber } from '../input/wholeNumber'
-import { MOST_LOADERS } from '../orders/details'
 import { counterFormSchema, offerSchema, offerVehicleSchema } from '../orders/offer'
 import { PRICING_MODES } from '../orders/orderForm'
 import { priceGuideSchema } from '../orders/priceGuide'
 import { questionFormSchema, questionSchema } from '../orders/question'
 import { publicReviewSchema } from '../orders/review'
-import { VEHICLE_KINDS } from '../providers/vehicleKind'
+import { MOST_LOADERS } from '../vehicles/details'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 import { done, type Endpoints, idParams, pageOf, pageQuery, userParams } from './endpoint'
 
 const guideQuery = z.object({

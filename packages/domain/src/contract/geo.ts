@@ -4,7 +4,7 @@ import { foundPlaceSchema, localitySchema, routeSchema } from '../geo/geocoder'
 import { latInQuery, lngInQuery } from '../geo/point'
 import { choice } from '../input/common'
 import { text } from '../input/text'
-import { VEHICLE_KINDS } from '../providers/vehicleKind'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 import { type Endpoints, pageOf } from './endpoint'
 
 const pointQuery = z.object({ lat: latInQuery, lng: lngInQuery })

@@ -10,8 +10,8 @@ import {
   searchResultsSchema,
 } from '../oversight/dossiers'
 import { marketFiguresSchema, PERIODS, unmetAreaSchema } from '../oversight/figures'
-import { VEHICLE_KINDS } from '../providers/vehicleKind'
 import { SUSPENSION_GROUNDS } from '../safety/report'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 import { done, type Endpoints, idParams, pageOf, pageQuery, userParams } from './endpoint'
 
 export const SEARCH_LENGTH = { min: 2, max: 200 }

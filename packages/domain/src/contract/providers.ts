@@ -11,7 +11,7 @@ import {
   profileFormSchema,
   providerProfileSchema,
 } from '../providers/profile'
-import { VEHICLE_KINDS } from '../providers/vehicleKind'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 import { done, type Endpoints, idParams, pageOf, pageQuery } from './endpoint'
 
 const feedQuery = pageQuery.extend({

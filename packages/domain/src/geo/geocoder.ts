@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { VehicleKind } from '../providers/vehicleKind'
+import type { VehicleKind } from '../vehicles/kinds'
 import { type Point, pointSchema } from './point'
 
 export const foundPlaceSchema = z.object({

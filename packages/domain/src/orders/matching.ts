@@ -1,6 +1,6 @@
 import { distanceKm, type Point } from '../geo/point'
-import type { VehicleKind } from '../providers/vehicleKind'
-import { isWithinLimits, type JobDetails, type VehicleLimits } from './details'
+import { isWithinLimits, type JobDetails, type VehicleLimits } from '../vehicles/details'
+import type { VehicleKind } from '../vehicles/kinds'
 
 export interface Demand {
   clientId: string

@@ -2,29 +2,12 @@ import { z } from 'zod'
 import { choice, isoTime } from '../input/common'
 import { issue } from '../input/issue'
 import { optionalWholeNumber, wholeNumber } from '../input/wholeNumber'
-import type { VehicleKind } from '../providers/vehicleKind'
-import { vehicleLimitsSchema } from './details'
+import { vehicleLimitsSchema } from '../vehicles/details'
+import { INCLUSIONS } from '../vehicles/inclusions'
 import { PRICE_RANGE } from './price'
 
 export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'withdrawn'] as const
 export type OfferStatus = (typeof OFFER_STATUSES)[number]
-
-export const INCLUSIONS = ['fuel', 'travel', 'loaders', 'packing', 'rigger', 'waiting'] as const
-export type Inclusion = (typeof INCLUSIONS)[number]
-
-const VAN_INCLUSIONS = ['fuel', 'loaders', 'packing', 'waiting'] as const
-const MACHINE_INCLUSIONS = ['fuel', 'travel', 'waiting'] as const
-
-/** What an offer's form asks about. `travel` is bringing the machine to the site; `waiting`, the first half hour. */
-export const INCLUSIONS_OF_KIND: Record<VehicleKind, readonly Inclusion[]> = {
-  lightVan: VAN_INCLUSIONS,
-  van: VAN_INCLUSIONS,
-  crane: [...MACHINE_INCLUSIONS, 'rigger'],
-  excavator: MACHINE_INCLUSIONS,
-  loader: MACHINE_INCLUSIONS,
-  tractor: MACHINE_INCLUSIONS,
-  towTruck: MACHINE_INCLUSIONS,
-}
 
 /** How many clients answered "Did you pay what was agreed?", and how many said yes. */
 export const priceKeptSchema = z.object({ answers: z.int(), yes: z.int() })

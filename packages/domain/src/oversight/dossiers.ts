@@ -4,8 +4,8 @@ import { isoTime } from '../input/common'
 import { orderSchema } from '../orders/order'
 import { ORDER_STATUSES } from '../orders/status'
 import { providerProfileSchema } from '../providers/profile'
-import { VEHICLE_KINDS } from '../providers/vehicleKind'
 import { accountSchema, reportSchema, verdictSchema } from '../safety/report'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 
 const foundPersonSchema = accountSchema.extend({
   vehicle: z.object({ kind: z.enum(VEHICLE_KINDS), plate: z.string() }).nullable(),

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { pointSchema } from '../geo/point'
-import { VEHICLE_KINDS } from '../providers/vehicleKind'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 
 export const PERIODS = ['week', 'month', 'quarter', 'year'] as const
 export type Period = (typeof PERIODS)[number]

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon'
 import { z } from 'zod'
 import { isoTime } from '../input/common'
-import { VEHICLE_KINDS } from './vehicleKind'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 
 export const earningSchema = z.object({
   orderId: z.string(),

@@ -3,11 +3,11 @@ import { pointSchema } from '../geo/point'
 import { choice, fileUrl, isoTime } from '../input/common'
 import { optionalWholeNumber, wholeNumber } from '../input/wholeNumber'
 import { LIMITS } from '../limits'
-import { limitsFormSchema, vehicleLimitsSchema } from '../orders/details'
 import { priceKeptSchema } from '../orders/offer'
 import { PRICE_RANGE } from '../orders/price'
+import { limitsFormSchema, vehicleLimitsSchema } from '../vehicles/details'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 import { plateSchema } from './plate'
-import { VEHICLE_KINDS } from './vehicleKind'
 
 export const DOCUMENT_TYPES = ['id', 'licence', 'registration', 'vehiclePhoto'] as const
 export type DocumentType = (typeof DOCUMENT_TYPES)[number]

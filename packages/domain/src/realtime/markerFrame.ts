@@ -1,5 +1,5 @@
 import type { Marker } from '../providers/profile'
-import { VEHICLE_KINDS } from '../providers/vehicleKind'
+import { VEHICLE_KINDS } from '../vehicles/kinds'
 
 /** One change on the home map. Most are moves, which is why they carry the least: steps from the last position. */
 export type MarkerChange =

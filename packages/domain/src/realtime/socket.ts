@@ -5,7 +5,7 @@ import type { Message } from '../orders/message'
 import type { Offer } from '../orders/offer'
 import type { Order } from '../orders/order'
 import { type Ping, pingBatchSchema } from '../providers/position'
-import { VEHICLE_KINDS, type VehicleKind } from '../providers/vehicleKind'
+import { VEHICLE_KINDS, type VehicleKind } from '../vehicles/kinds'
 
 const channelName = z.string().max(300)
 

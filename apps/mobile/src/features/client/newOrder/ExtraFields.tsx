@@ -8,7 +8,7 @@ import type { OrderFormState } from './orderValues'
 
 interface ExtraFieldsProps {
   form: OrderFormState
-  /** False while a crane's own questions ask for it. */
+  /** False while the kind's own questions ask for it. */
   asksWeight: boolean
   onUploading(isUploading: boolean): void
 }

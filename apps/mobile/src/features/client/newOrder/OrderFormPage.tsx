@@ -1,4 +1,11 @@
-import type { Order, OrderFormInput, VehicleKind } from '@cargo/domain'
+import {
+  DEFAULT_VEHICLE_KIND,
+  hasQuestions,
+  type Order,
+  type OrderFormInput,
+  VEHICLES,
+  type VehicleKind,
+} from '@cargo/domain'
 import { StackActions } from '@react-navigation/native'
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useWatch } from 'react-hook-form'
@@ -9,7 +16,7 @@ import { Banner, Button, FormField, Screen, space } from '../../../ui'
 import { useLocality } from '../../shared/places'
 import { ExtraFields } from './ExtraFields'
 import { KindField } from './KindField'
-import { hasQuestions, KindQuestions } from './KindQuestions'
+import { KindQuestions } from './KindQuestions'
 import { detailsInView, type Purpose } from './orderValues'
 import { PlaceFields } from './PlaceFields'
 import { PriceFields } from './PriceFields'
@@ -45,7 +52,7 @@ export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehi
   // Answers from a draft or an earlier order unfold their questions, so that nothing is posted unseen.
   const [unfolded, setUnfolded] = useState<VehicleKind>()
   if (unfolded !== kind && Object.keys(detailsInView(form.getValues())).length > 0) setUnfolded(kind)
-  const isCraneAsked = kind === 'crane' && unfolded === kind
+  const isWeightAsked = hasQuestions(kind) && unfolded === kind && VEHICLES[kind].questions.includes('heaviestLoad')
 
   const showFirstError = useEffectEvent(() => {
     const [, wrong] = [...parts.current].find(([name, view]) => view && form.getFieldState(name).invalid) ?? []
@@ -97,21 +104,21 @@ export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehi
             control={control}
             name="description"
             label={t('newOrder.description')}
-            placeholder={t(`newOrder.example.${kind ?? 'van'}`)}
+            placeholder={t(`newOrder.example.${kind ?? DEFAULT_VEHICLE_KIND}`)}
             multiline
             style={{ minHeight: 72 }}
           />,
         )}
         {hasQuestions(kind) &&
           part(
-            isCraneAsked ? ['details', 'weightKg'] : ['details'],
+            isWeightAsked ? ['details', 'weightKg'] : ['details'],
             <KindQuestions form={form} kind={kind} isOpen={unfolded === kind} onOpen={() => setUnfolded(kind)} />,
           )}
         {part(['scheduledAt'], <StartField form={form} zone={locality?.timeZone} />)}
         {part(['pricingMode', 'shiftCount', 'clientPrice'], <PriceFields form={form} currency={locality?.currency} />)}
         {part(
-          isCraneAsked ? ['photoUrls'] : ['weightKg', 'photoUrls'],
-          <ExtraFields form={form} asksWeight={!isCraneAsked} onUploading={setUploading} />,
+          isWeightAsked ? ['photoUrls'] : ['weightKg', 'photoUrls'],
+          <ExtraFields form={form} asksWeight={!isWeightAsked} onUploading={setUploading} />,
         )}
       </View>
     </Screen>

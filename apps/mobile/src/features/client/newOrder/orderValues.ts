@@ -1,6 +1,6 @@
 import {
   answered,
-  DETAILS_OF_KIND,
+  detailNamesOf,
   type Order,
   type OrderChanges,
   type OrderForm,
@@ -22,7 +22,7 @@ export interface OrderFormProps {
 
 /** Answers for another kind stay in the form, in case the client goes back to it, but are neither checked nor sent. */
 export const detailsInView = ({ vehicleKind, details }: OrderValues): NonNullable<OrderFormInput['details']> =>
-  vehicleKind ? answered(DETAILS_OF_KIND[vehicleKind], details) : {}
+  vehicleKind ? answered(detailNamesOf(vehicleKind), details) : {}
 
 export const shownOrderSchema = z
   .custom<OrderFormInput>()

@@ -1,4 +1,4 @@
-import { INCLUSIONS_OF_KIND, type Order } from '@cargo/domain'
+import { type Order, VEHICLES } from '@cargo/domain'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
@@ -41,7 +41,7 @@ export function TermsFields({ form, order }: { form: OwnOfferForm; order: Order 
     <>
       <Section title={t('bidder.form.includes')}>
         <Stack row wrap gap="sm">
-          {INCLUSIONS_OF_KIND[order.vehicleKind].map((name) => (
+          {VEHICLES[order.vehicleKind].inclusions.map((name) => (
             <Chip
               key={name}
               multiple

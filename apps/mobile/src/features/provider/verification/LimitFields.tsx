@@ -1,4 +1,4 @@
-import { LIMITS_OF_KIND, type VehicleKind, type VehicleLimits } from '@cargo/domain'
+import { VEHICLES, type VehicleKind, type VehicleLimits } from '@cargo/domain'
 import { Fragment, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormField, Rule, Text } from '../../../ui'
@@ -24,14 +24,15 @@ export function LimitFields({ form, kind }: { form: ApplicationForm; kind: Vehic
         return <MeasureField {...field} unit={limit === 'volumeM3' ? 'm3' : 'm'} />
     }
   }
-  if (LIMITS_OF_KIND[kind].length === 0) return null
+  const { limits } = VEHICLES[kind]
+  if (limits.length === 0) return null
   return (
     <>
       <Rule />
       <Text variant="caption" color="inkMuted">
         {t('verification.limitsNote')}
       </Text>
-      {LIMITS_OF_KIND[kind].map((limit) => (
+      {limits.map((limit) => (
         <Fragment key={limit}>{fieldFor(limit)}</Fragment>
       ))}
     </>

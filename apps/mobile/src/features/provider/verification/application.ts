@@ -3,11 +3,11 @@ import {
   DOCUMENT_TYPES,
   issue,
   LIMITS,
-  LIMITS_OF_KIND,
   type ProviderProfile,
   plateKey,
   profileFormSchema,
   type Upload,
+  VEHICLES,
 } from '@cargo/domain'
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
@@ -36,7 +36,7 @@ export const applicationSchema = z
   .transform(
     (values): ApplicationInput => ({
       ...values,
-      limits: answered(LIMITS_OF_KIND[values.vehicleKind] ?? [], values.limits),
+      limits: answered(VEHICLES[values.vehicleKind]?.limits ?? [], values.limits),
     }),
   )
   .pipe(applicationFields)

@@ -1,4 +1,12 @@
-import { distanceKm, estimateRoute, type Point, type Route, type VehicleKind } from '@cargo/domain'
+import {
+  DEFAULT_VEHICLE_KIND,
+  distanceKm,
+  estimateRoute,
+  type Point,
+  type Route,
+  VEHICLES,
+  type VehicleKind,
+} from '@cargo/domain'
 import polyline from '@mapbox/polyline'
 import { LRUCache } from 'lru-cache'
 import { FairQueue } from '../../../infra/fairQueue'
@@ -6,7 +14,7 @@ import { isNear } from '../bounds'
 import type { OpenRegion } from '../regions/LiveRegions'
 import { drivingMinutes } from './drivingMinutes'
 import type { RoadPath } from './RoadGraph'
-import { routeRequest, VEHICLES } from './vehicles'
+import { routeRequest } from './routeRequest'
 
 const CACHED_ROUTES = 5000
 /** Keeps the cache under 50 MB by leaving out trips across a country. */
@@ -28,7 +36,7 @@ export function createRouter(regions: () => OpenRegion[]): RouteFinder {
   async function pathIn(region: OpenRegion, from: Point, to: Point, kind: VehicleKind): Promise<RoadPath | null> {
     const ends = [from.lat, from.lng, to.lat, to.lng].map((degrees) => degrees.toFixed(CACHE_DECIMALS))
     const key = [region.folder, kind, ...ends].join()
-    const answer = cache.get(key) ?? region.roads?.route(routeRequest(from, to, VEHICLES[kind]))
+    const answer = cache.get(key) ?? region.roads?.route(routeRequest(from, to, VEHICLES[kind].routing))
     cache.set(key, answer)
     const path = await answer
     if (path === undefined || (path && path.shape.length > LONGEST_CACHED_SHAPE)) cache.delete(key)
@@ -47,7 +55,7 @@ export function createRouter(regions: () => OpenRegion[]): RouteFinder {
     return estimateRoute(from, to)
   }
 
-  return (from, to, kind = 'van', userId = undefined) => {
+  return (from, to, kind = DEFAULT_VEHICLE_KIND, userId = undefined) => {
     const find = (): Promise<Route> => routeAlongRoads(from, to, kind)
     return userId ? turns.run(userId, find, () => estimateRoute(from, to)) : find()
   }

@@ -42,6 +42,7 @@ export const en = {
   code: 'Hand-over code',
   codeHint: 'You get a code, and the provider needs it to complete the job.',
   topic: {
+    lightVan: 'Size, loaders, floors',
     van: 'Size, loaders, floors',
     crane: 'Load, height, reach',
     excavator: 'Depth and attachment',

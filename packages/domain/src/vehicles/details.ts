@@ -3,10 +3,8 @@ import { choice } from '../input/common'
 import { optionalMeasure } from '../input/measure'
 import { text } from '../input/text'
 import { optionalWholeNumber } from '../input/wholeNumber'
-import type { VehicleKind } from '../providers/vehicleKind'
 
-// What each kind of job has to say about itself, and the limits that a provider states against it.
-// A crane's load is the order's `weightKg`, against the provider's `capacityKg`.
+// The details that a client gives about a job, and the limits that a provider states for a vehicle.
 
 export const ATTACHMENTS = ['bucket', 'breaker', 'auger', 'grapple'] as const
 export const TOWED_VEHICLES = ['motorcycle', 'car', 'suv', 'van', 'truck'] as const
@@ -73,41 +71,22 @@ export const vehicleLimitsSchema = z
   .partial()
 export type VehicleLimits = z.infer<typeof vehicleLimitsSchema>
 
-const VAN_DETAILS = ['volumeM3', 'loaders', 'pickupFloor', 'pickupLift', 'dropoffFloor', 'dropoffLift'] as const
-
-export const DETAILS_OF_KIND: Record<VehicleKind, readonly (keyof JobDetails)[]> = {
-  lightVan: VAN_DETAILS,
-  van: VAN_DETAILS,
-  crane: ['heightM', 'reachM'],
-  excavator: ['depthM', 'attachment'],
-  loader: [],
-  tractor: [],
-  towTruck: ['towedVehicle', 'towedModel', 'wheelsRoll'],
-}
-
-export const LIMITS_OF_KIND: Record<VehicleKind, readonly (keyof VehicleLimits)[]> = {
-  lightVan: ['volumeM3', 'loaders'],
-  van: ['volumeM3', 'loaders'],
-  crane: ['heightM', 'reachM'],
-  excavator: ['depthM', 'attachments'],
-  loader: [],
-  tractor: [],
-  towTruck: ['towedVehicles', 'hasWinch'],
-}
-
-type Answers<Shape> = { [Name in keyof Shape]?: Shape[Name] | null }
-
-/** The answers to these questions, without blanks. */
-export function answered<Shape>(names: readonly (keyof Shape)[], answers: Answers<Shape> | null | undefined): Shape {
-  const isGiven = (value: unknown): boolean => value !== null && value !== undefined && String(value) !== ''
-  return Object.fromEntries(names.map((name) => [name, answers?.[name]]).filter(([, value]) => isGiven(value))) as Shape
-}
-
-/** Drops blanks, and answers left over from another kind. */
-export const detailsFor = (kind: VehicleKind, answers?: Answers<JobDetails> | null): JobDetails =>
-  answered(DETAILS_OF_KIND[kind], answers)
-export const limitsFor = (kind: VehicleKind, answers?: Answers<VehicleLimits> | null): VehicleLimits =>
-  answered(LIMITS_OF_KIND[kind], answers)
+/** Each question that an order form can ask, with the details that answer it. */
+export const DETAILS_OF_QUESTION = {
+  loadSize: ['volumeM3'],
+  loaders: ['loaders'],
+  floors: ['pickupFloor', 'pickupLift', 'dropoffFloor', 'dropoffLift'],
+  // The answer is the order's own `weightKg`, which is matched against the provider's `capacityKg`.
+  heaviestLoad: [],
+  height: ['heightM'],
+  reach: ['reachM'],
+  depth: ['depthM'],
+  attachment: ['attachment'],
+  towedVehicle: ['towedVehicle'],
+  towedModel: ['towedModel'],
+  wheelsRoll: ['wheelsRoll'],
+} as const satisfies Record<string, readonly (keyof JobDetails)[]>
+export type JobQuestion = keyof typeof DETAILS_OF_QUESTION
 
 const MEASURES = Object.keys(measures) as (keyof typeof measures)[]
 const offers = <Item>(stated: Item[] | undefined, wanted: Item | undefined): boolean =>

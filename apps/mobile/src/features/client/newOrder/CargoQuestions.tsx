@@ -1,6 +1,6 @@
-import { MOST_LOADERS } from '@cargo/domain'
+import { MOST_LOADERS, VEHICLES, type VehicleKind } from '@cargo/domain'
 import type { ReactElement } from 'react'
-import { useController, useWatch } from 'react-hook-form'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormField, Stack, Stepper, Text, Tile, useLargeText } from '../../../ui'
 import { ChoiceField, Labelled, SideBySide } from '../../shared/vehicleDetails/fields'
@@ -15,16 +15,15 @@ const LOAD_SIZES = [
   { name: 'flat', m3: 18 },
   { name: 'house', m3: 30 },
 ] as const
-const LIGHT_VAN_M3 = 8
 
 /** Few people know their load in cubic metres, so they choose what it is like. */
-function LoadSize({ form: { control } }: OrderFormProps): ReactElement {
+export function LoadSize({ form: { control }, kind }: OrderFormProps & { kind: VehicleKind }): ReactElement {
   const { t } = useTranslation()
   const { field } = useController({ control, name: 'details.volumeM3' })
-  const isLight = useWatch({ control, name: 'vehicleKind' }) === 'lightVan'
+  const { largestLoadM3 = Infinity } = VEHICLES[kind]
   const flexBasis = useLargeText() ? '45%' : '30%'
   const chosen = Number(field.value)
-  const presets = LOAD_SIZES.filter(({ m3 }) => !isLight || m3 <= LIGHT_VAN_M3 || m3 === chosen)
+  const presets = LOAD_SIZES.filter(({ m3 }) => m3 <= largestLoadM3 || m3 === chosen)
   // The API takes any volume, and an order is never posted with one unseen.
   const isOther = chosen > 0 && !presets.some(({ m3 }) => m3 === chosen)
   const sizes = isOther ? [...presets, { name: 'other', m3: chosen } as const] : presets
@@ -54,21 +53,25 @@ function LoadSize({ form: { control } }: OrderFormProps): ReactElement {
   )
 }
 
-export function VanQuestions({ form }: OrderFormProps): ReactElement {
+export function Loaders({ form: { control } }: OrderFormProps): ReactElement {
+  const { t } = useTranslation()
+  const { field } = useController({ control, name: 'details.loaders' })
+  return (
+    <Stepper
+      label={t('newOrder.ask.loaders')}
+      value={Number(field.value ?? 0)}
+      min={0}
+      max={MOST_LOADERS}
+      onChange={(count) => field.onChange(count || null)}
+    />
+  )
+}
+
+export function Floors({ form: { control } }: OrderFormProps): ReactElement {
   const { t } = useTranslation()
   const { yesOrNo } = useOptions()
-  const { control } = form
-  const { field: loaders } = useController({ control, name: 'details.loaders' })
   return (
     <>
-      <LoadSize form={form} />
-      <Stepper
-        label={t('newOrder.ask.loaders')}
-        value={Number(loaders.value ?? 0)}
-        min={0}
-        max={MOST_LOADERS}
-        onChange={(count) => loaders.onChange(count || null)}
-      />
       {(['pickup', 'dropoff'] as const).map((end) => (
         <SideBySide
           key={end}
