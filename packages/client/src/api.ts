@@ -14,7 +14,7 @@ type Part<E, Name extends string> =
 export type CallInput<E extends Endpoint> = Part<E, 'params'> &
   Part<E, 'query'> &
   Part<E, 'body'> & {
-    /** Keep one key for all attempts at one write, across restarts too. Without it, each call makes its own. */
+    /** Use the same key for every attempt at one write, even after a restart. By default each call makes a new key. */
     idempotencyKey?: string
   }
 
@@ -50,7 +50,7 @@ function pathOf(endpoint: Endpoint, { params = {}, query = {} }: AnyInput): stri
   return given.length > 0 ? `${path}?${new URLSearchParams(given)}` : path
 }
 
-/** A second attempt at these would be refused, which hides that the first one worked. */
+/** These calls are never retried: the server would refuse the retry even though the first attempt had worked. */
 const SINGLE_ATTEMPT: Endpoint[] = [contract.requestCode, contract.verifyCode]
 const TRANSFER_TIMEOUT_MS = 2 * MINUTE
 

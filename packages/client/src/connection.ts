@@ -23,10 +23,10 @@ interface ConnectionEvents {
 
 const OPEN = 1
 
-/** Silence for this long prompts a heartbeat, and as long again without an answer means a dead socket. */
+/** A heartbeat is sent after this much silence. If it gets no answer in the same time, the socket is dead. */
 const QUIET_MS = 14 * SECOND
 
-/** One authenticated socket that notices when it dies, and comes back. */
+/** An authenticated socket that detects a dead connection and reconnects. */
 export class Connection {
   connected = false
   private wanted = false
@@ -69,7 +69,7 @@ export class Connection {
     socket.onerror = () => {}
     socket.onclose = ({ code }) => {
       this.reconnect()
-      // A refresh either mends the token for the next attempt or signs the user out.
+      // A refresh either gets a new token for the next attempt or signs the user out.
       if (code === CLOSE_UNAUTHORIZED) this.transport.refresh(tokens).catch(() => {})
     }
     this.after(QUIET_MS, () => this.reconnect())

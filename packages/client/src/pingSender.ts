@@ -2,13 +2,13 @@ import { type contract, type PingBatch, type ReplyOf, SECOND, toIso } from '@car
 import type { Api } from './api'
 import type { Connection } from './connection'
 
-/** As many as are sure to fit in one frame. */
+/** This many pings always fit in one socket frame. */
 const MOST_PINGS_PER_FRAME = 20
 const RECEIPT_WAIT_MS = 5 * SECOND
 
 export type LocationReceipt = ReplyOf<typeof contract.sendLocation>
 
-/** Positions count as sent only with the server's receipt. It drops repeats, so sending again over HTTP is safe. */
+/** A ping counts as sent once the server acknowledges it. The server drops repeats, so resending is safe. */
 export class PingSender {
   private readonly awaited = new Map<number, (isTaken: boolean) => void>()
   private lastId = 0

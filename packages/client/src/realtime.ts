@@ -17,7 +17,7 @@ import { type LocationReceipt, PingSender } from './pingSender'
 
 export interface Listener<Event> {
   onEvent(event: Event): void
-  /** Called on every reconnect too. Whatever happened earlier was missed, so this is the moment to fetch. */
+  /** Also called after each reconnect. Earlier events are not replayed, so fetch the current state here. */
   onSubscribed?(): void
   /** Access was refused or has lapsed. */
   onRefused?(): void
@@ -103,7 +103,7 @@ export class Realtime {
   private subscribe(channel: string, listener: Listener<ChannelEvent>, center?: Point): Unsubscribe {
     const listeners = this.subscriptions.get(channel)?.listeners ?? new Set()
     this.subscriptions.set(channel, { listeners: listeners.add(listener), center })
-    // Asking again is harmless, and tells this listener where it stands.
+    // Subscribing twice is harmless, and the answer tells this listener whether it has access.
     this.request(channel, center)
     return () => {
       if (!listeners.delete(listener) || listeners.size > 0) return

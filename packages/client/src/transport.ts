@@ -81,7 +81,7 @@ export class Transport {
   private async rotate(refused: Tokens): Promise<Tokens> {
     const stillHeld = async (): Promise<boolean> => (await this.tokens.read())?.refreshToken === refused.refreshToken
     const held = await this.tokens.read()
-    // Another tab or the background task got there first.
+    // Another tab or the background task has already refreshed the tokens.
     if (held && held.refreshToken !== refused.refreshToken) return held
     const { method, path } = contract.refreshSession
     const body = JSON.stringify({ refreshToken: refused.refreshToken })

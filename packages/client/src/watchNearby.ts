@@ -47,7 +47,7 @@ export function watchNearby({ api, realtime, kind, center, onMarkers }: NearbyWa
     const page = await api.getNearby({ query: { lat: center.lat, lng: center.lng, kind } }).catch(() => null)
     if (!watching || realtime.connected) return
     if (page) heardAt = Date.now()
-    // With no news at all, markers are kept only as long as the server would keep them.
+    // When neither the socket nor a poll answers, markers expire as they would on the server.
     else if (Date.now() - heardAt < TIMES.markerLifetime) return
     apply({ isSnapshot: true, changes: (page?.items ?? []).map((marker) => ({ type: 'shown', marker })) })
   }

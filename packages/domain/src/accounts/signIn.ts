@@ -3,7 +3,7 @@ import { plainDigits } from '../input/digits'
 import { issue, requiredOrInvalid } from '../input/issue'
 import { userSchema } from './user'
 
-/** Only the server can read a local spelling, since it knows the operator's countries. */
+/** Only the server can parse a number in local format, since it knows the operator's countries. */
 const typedPhone = z
   .string({ error: requiredOrInvalid })
   .overwrite(plainDigits)

@@ -22,7 +22,7 @@ const guideQuery = z.object({
 })
 export type PriceGuideQuery = z.output<typeof guideQuery>
 
-/** What helps two people to a deal. */
+/** The calls that help a client and a provider to reach a deal. */
 export const dealingEndpoints = {
   getPriceGuide: {
     method: 'GET',

@@ -17,7 +17,7 @@ const seenRevision = z.object({
 })
 export const disputeFormSchema = seenRevision.extend({ reason: text({ min: 1, ...LIMITS.reason }) })
 
-/** What the two sides record during a job. Each of these lists is short, and comes whole. */
+/** What the two sides record during a job. These lists are short, so they are not paged. */
 export const jobEndpoints = {
   finishStop: {
     method: 'POST',

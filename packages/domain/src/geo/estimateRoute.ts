@@ -7,7 +7,7 @@ const HIGHWAY_KMH = 65
 /** The first kilometres of any trip are driven at town speed. */
 const TOWN_KM = 25
 
-/** The answer where no road data covers a trip. */
+/** Estimates a route from the straight line, for trips that no road data covers. */
 export function estimateRoute(from: Point, to: Point): Route {
   const km = distanceKm(from, to) * ROAD_TO_STRAIGHT_LINE
   const hours = Math.min(km, TOWN_KM) / TOWN_KMH + Math.max(0, km - TOWN_KM) / HIGHWAY_KMH

@@ -9,7 +9,7 @@ function degreesEast(from: Point, to: Point): number {
   return degrees > 180 ? degrees - 360 : degrees < -180 ? degrees + 360 : degrees
 }
 
-/** Measures from one point to many. */
+/** Gives a function that measures distances from this point, which is quicker for many points. */
 export function rulerFrom(origin: Point): (to: Point) => number {
   const scale = kmPerDegreeEast(origin.lat)
   return (to) => Math.sqrt((degreesEast(origin, to) * scale) ** 2 + ((to.lat - origin.lat) * KM_PER_DEGREE) ** 2)
@@ -28,7 +28,7 @@ export interface SpotOnLine {
   next: number
 }
 
-/** The nearest spot on a line, the earliest if it passes there twice. A line needs two points to have one. */
+/** The nearest spot on a line of two or more points. If the line passes there twice, the first pass counts. */
 export function nearestOnLine(line: Point[], position: Point): SpotOnLine | undefined {
   const scale = kmPerDegreeEast(position.lat)
   let nearest: SpotOnLine | undefined

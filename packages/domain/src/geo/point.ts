@@ -26,7 +26,7 @@ export const KM_PER_DEGREE = 111.195
 
 export const distanceKm = (from: Point, to: Point): number => distance([from.lng, from.lat], [to.lng, to.lat])
 
-/** About 100 m: what anyone but a job's client may know of a provider's position. */
+/** Rounds a position to about 100 m. Only a job's client may see a provider's position more exactly. */
 export const blur = ({ lat, lng }: Point): Point => ({
   lat: Math.round(lat * 1000) / 1000,
   lng: Math.round(lng * 1000) / 1000,

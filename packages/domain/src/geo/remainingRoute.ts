@@ -3,12 +3,12 @@ import { lineLengthKm, nearestOnLine } from './flatEarth'
 import type { Route } from './geocoder'
 import type { Point } from './point'
 
-/** Wider than a cheap phone's error between tall buildings, narrower than a city block. */
+/** This is more than a cheap phone's GPS error between tall buildings, and less than a city block. */
 const OFF_ROUTE_KM = 0.08
 
 /**
  * What is left of a route for a vehicle at `position`, or null once it has left the road and needs a new route.
- * Always pass the route as it was first found: its figures are rounded, so a remainder of a remainder drifts.
+ * Always pass the route as it was first found: its figures are rounded, so passing a result back in adds error.
  */
 export function remainingRoute(route: Route, position: Point): Route | null {
   const destination = route.line.at(-1)

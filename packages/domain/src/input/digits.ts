@@ -2,7 +2,7 @@
 const ZEROS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50]
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g
 
-/** Folds what keyboards and pasting add: other scripts' digits, wide forms, odd spaces, direction marks. */
+/** Turns other scripts' digits, wide forms and odd spaces into ASCII, and removes direction marks. */
 export function plainDigits(typed: string): string {
   return typed
     .normalize('NFKC')

@@ -3,7 +3,7 @@ import { issue, requiredOrInvalid } from './issue'
 
 // biome-ignore lint/suspicious/noControlCharactersInRegex: neither database stores a NUL, and no one types these
 const CONTROLS = /[\u0000-\u0008\u000b-\u001f\u007f]/g
-/** Half an emoji, as a length limit leaves it, is not text that UTF-8 can carry. */
+/** A length limit can cut an emoji in half, and UTF-8 cannot encode the half that is left. */
 const LONE_SURROGATES = /[\ud800-\udfff]/gu
 const ONLY_BLANKS = /^[\s\u200b-\u200f\u2060]*$/
 
@@ -12,7 +12,7 @@ function clean(typed: string): string {
   return ONLY_BLANKS.test(kept) ? '' : kept
 }
 
-/** Counts as people do: an emoji is one character, not two code units. */
+/** Counts code points, so that an emoji is one character and not two. */
 export const characterCount = (typed: string): number => [...clean(typed)].length
 
 /** Free text, trimmed before it is measured. */

@@ -28,7 +28,7 @@ export const proofFormSchema = z
   })
 export type ProofForm = z.output<typeof proofFormSchema>
 
-/** Each proof belongs to its own stage, so that its time means something. */
+/** A proof can be added only at its own stage of the job, so that its time shows when that stage happened. */
 export function canProve(
   type: ProofForm['type'],
   { status, dropoff }: { status: OrderStatus; dropoff: object | null },

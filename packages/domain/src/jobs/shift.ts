@@ -39,7 +39,7 @@ export function workedMinutes({ startedAt, breaks, endedAt }: ShiftTimes, now: n
 
 export const overtimeMinutes = (worked: number): number => Math.max(0, worked - TIMES.shift / MINUTE)
 
-/** Why a day's times cannot be true, as an `issue` on a field. `earliest` is the end of the day before, or the acceptance. */
+/** Validates a day's times. `earliest` is the end of the previous day, or the time when the offer was accepted. */
 export function shiftIssue(
   times: ShiftTimes,
   { earliest, latest }: { earliest: number; latest: number },

@@ -11,7 +11,7 @@ export function openDay(sheet: ShiftTimes[], shiftCount: number): number | null 
   return day <= shiftCount ? day : null
 }
 
-/** A day's times after a press of the clock. Times are whole minutes, so that the sheet adds up as it reads. */
+/** A day's times after a punch of the clock. They are whole minutes, so that totals match the times shown. */
 export function punch(times: ShiftTimes | undefined, action: Punch, now: number): ShiftTimes {
   const minute = Math.floor(now / MINUTE) * MINUTE
   if (!times) return { startedAt: toIso(minute), breaks: [], endedAt: null }

@@ -23,7 +23,7 @@ const partySchema = z.object({
 export type Party = z.infer<typeof partySchema>
 
 const ORDER_VIEWERS = ['client', 'provider', 'bidder', 'moderator'] as const
-/** How the caller stands to an order. A bidder is a provider whom an open order matches. */
+/** The caller's relation to an order. A bidder is a provider whom an open order matches. */
 export type OrderViewer = (typeof ORDER_VIEWERS)[number]
 
 export const orderSchema = z.object({
@@ -97,7 +97,7 @@ export const feedOrderSchema = orderSchema.extend({
 })
 export type FeedOrder = z.infer<typeof feedOrderSchema>
 
-/** An order as `clashes` takes it. */
+/** The fields of an order that `clashes` needs. */
 export const timingOf = (order: Order): Timing & { status: OrderStatus } => ({
   status: order.status,
   isBooking: order.isBooking,
@@ -105,5 +105,5 @@ export const timingOf = (order: Order): Timing & { status: OrderStatus } => ({
   startsAt: Date.parse(order.isBooking ? order.scheduledAt : (order.acceptedAt ?? order.scheduledAt)),
 })
 
-/** Short enough to read out. An id starts with its time, so its end tells orders apart. */
+/** A number that is short enough to read out. An id starts with a timestamp, so its random end is used. */
 export const receiptNumber = (orderId: string): string => orderId.slice(-8).toUpperCase()

@@ -19,7 +19,7 @@ export interface Terms {
   shiftCount: number | null
   /** With none agreed, overtime is free. */
   hourlyRate?: number | null
-  /** On days that the client has confirmed. */
+  /** Counts only the days that the client has confirmed. */
   overtimeMinutes?: number
 }
 

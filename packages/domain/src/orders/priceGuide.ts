@@ -45,7 +45,7 @@ export function rangeOfDeals(latestFirst: { price: number; clientId: string; pro
   const isEnough =
     deals.length >= FEWEST_DEALS && Math.min(distinct('clientId'), distinct('providerId')) >= FEWEST_PEOPLE
   if (!isEnough) return null
-  // Coarse ends: from an exact mean, a side of one deal could work out the price next to their own.
+  // The ends are rounded, since from an exact mean a party to one deal could work out another deal's price.
   const { low, high } = usualRange(deals.map(({ price }) => price))
   return { low: stepsAround(low).low, high: stepsAround(high).high }
 }
@@ -60,5 +60,5 @@ export function rangeOfRates(rates: number[]): Range | null {
 export const tripKmOf = (places: Point[]): number =>
   places.reduce((km, place, index) => km + distanceKm(places[index - 1] ?? place, place), 0)
 
-/** Trips in one band count as alike. */
+/** The price guide compares trips in the same band of distance. */
 export const tripBand = (km: number): number => TRIP_BANDS_KM.filter((limit) => km > limit).length

@@ -32,7 +32,7 @@ export const plannedEnd = (job: Timing): number => Math.max(...spansOf(job).map(
 export const overdueAt = (job: Timing & { status: OrderStatus }): number =>
   job.status === 'assigned' ? job.startsAt + TIMES.lateStart : plannedEnd(job) + TIMES.lateEnd
 
-/** Whether a provider who holds `jobs` must leave an open order to others. */
+/** Whether an open order clashes in time with the jobs that a provider holds. */
 export function clashes(order: Timing, jobs: (Timing & { status: OrderStatus })[], now: number): boolean {
   const wanted = spansOf({ ...order, startsAt: order.isBooking ? order.startsAt : now })
   return jobs.some((job) => {
@@ -46,6 +46,6 @@ export function clashes(order: Timing, jobs: (Timing & { status: OrderStatus })[
 export const occupiesNow = (job: { status: OrderStatus; isBooking: boolean }): boolean =>
   isUnderWay(job.status) || (isHeld(job.status) && !job.isBooking)
 
-/** Phone numbers and the chat: from acceptance until a day after the end. */
+/** Phone numbers and the chat are open from acceptance until a day after the job ends. */
 export const isContactOpen = (order: { providerId: string | null; endedAt: number | null }, now: number): boolean =>
   order.providerId !== null && (order.endedAt === null || now < order.endedAt + TIMES.contactAfterEnd)

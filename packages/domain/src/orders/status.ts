@@ -24,7 +24,7 @@ interface Progress {
   dropoff: object | null
 }
 
-/** The steps of a job, in order. With nowhere to drive to, there is no transit. */
+/** The steps of a job, in order. A job with no drop-off skips `inTransit`. */
 export const jobSteps = ({ dropoff }: Pick<Progress, 'dropoff'>): OrderStatus[] =>
   dropoff
     ? ['assigned', 'enRoute', 'loading', 'inTransit', 'completed']
@@ -39,7 +39,7 @@ export function nextStatus(order: Progress): OrderStatus | null {
 export const canCancel = (status: OrderStatus): boolean =>
   status === 'open' || status === 'assigned' || status === 'enRoute'
 
-/** Once cancelling is over, a moderator is the way out. */
+/** Once a job can no longer be cancelled, either side can ask a moderator for help. */
 export const canAskForHelp = (status: OrderStatus): boolean => isHeld(status) && !canCancel(status)
 
 /** The key under `status.` that names a status to people. */

@@ -41,7 +41,7 @@ interface Journey<Place> {
   dropoff: Place | null
 }
 
-/** Where a job's vehicle is driving now: the pickup, then each stop in turn, then the drop-off. Null while it stands. */
+/** Where a job's vehicle is going: the pickup, then each stop, then the drop-off. Null when it is not driving. */
 export function headingOf<Place>({ status, pickup, stops, dropoff }: Journey<Place>): Heading<Place> | null {
   if (status === 'assigned' || status === 'enRoute') return { kind: 'pickup', place: pickup }
   if (status !== 'inTransit' || !dropoff) return null

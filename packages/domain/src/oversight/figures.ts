@@ -31,11 +31,11 @@ export const marketFiguresSchema = z.object({
 })
 export type MarketFigures = z.infer<typeof marketFiguresSchema>
 
-/** From 0 to 1. Orders that are still open count for neither side. */
+/** The share of orders that found a provider, from 0 to 1. Orders that are still open are left out. */
 export const shareFilled = ({ filled, unfilled }: Figures): number | null =>
   filled + unfilled === 0 ? null : filled / (filled + unfilled)
 
-/** A square of about 2 km, by its middle. */
+/** A square about 2 km wide. The point is its centre. */
 export const unmetAreaSchema = pointSchema.extend({
   count: z.int(),
   kinds: z.array(z.object({ vehicleKind: z.enum(VEHICLE_KINDS), count: z.int() })).describe('Most wanted first.'),

@@ -50,7 +50,7 @@ export interface WeeklySeries {
 
 /** The last weeks, empty ones included, for each currency that was earned in them. */
 export function weeklySeries(totals: WeekTotal[], thisWeek: string): WeeklySeries[] {
-  // A job to the east may already be in next week.
+  // A job in a time zone further east may already be in next week.
   const last = [thisWeek, ...totals.map(({ weekStart }) => weekStart)].sort().at(-1) ?? thisWeek
   const weekStarts = weeksUpTo(last, CHART_WEEKS)
   const shown = totals.filter(({ weekStart }) => weekStarts.includes(weekStart))

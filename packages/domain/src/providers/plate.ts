@@ -5,7 +5,7 @@ import { issue, requiredOrInvalid } from '../input/issue'
 const CYRILLIC = 'АВЕКМНОРСТУХ'
 const LATIN = 'ABEKMHOPCTYX'
 
-/** What makes two spellings the same plate: not spacing, case, or Cyrillic letters that look Latin. */
+/** A key for comparing plates. It ignores spacing and case, and maps Cyrillic letters to their Latin twins. */
 export const plateKey = (plate: string): string =>
   plate
     .toUpperCase()

@@ -23,7 +23,7 @@ export interface Track {
   fix: Fix | null
   /** Fixes that agree with each other but are an impossible jump away from `fix`. */
   dissent: Fix[]
-  /** The phone's own times on recent pings. */
+  /** The timestamps of recent pings, by the phone's clock. */
   seen: number[]
 }
 
@@ -33,13 +33,13 @@ const FASTEST_KMH = 200
 const GPS_SCATTER_KM = 0.3
 const FIXES_TO_OVERRULE = 3
 const PINGS_REMEMBERED = 8
-/** How long a request can be held up on the way. A longer step back is the phone's clock being set. */
+/** The longest that a request can be delayed. A longer step back means that the phone's clock was changed. */
 const LONGEST_DELAY = MINUTE
 
 const isReachable = (from: Fix, to: Fix): boolean =>
   distanceKm(from, to) <= GPS_SCATTER_KM + (FASTEST_KMH * Math.abs(to.at - from.at)) / HOUR
 
-/** A request that was held up gets a later corrected time, so only the phone's own times expose it. */
+/** A delayed request looks new after clock correction, so this compares the phone's own timestamps. */
 function isRepeatedOrOvertaken({ seen }: Track, phoneTime: number): boolean {
   const behind = (seen.at(-1) ?? phoneTime) - phoneTime
   return seen.includes(phoneTime) || (behind > 0 && behind < LONGEST_DELAY)
@@ -55,7 +55,7 @@ function follow(track: Track, fix: Fix, phoneTime: number): Track {
   return dissent.length >= FIXES_TO_OVERRULE ? { fix, dissent: [], seen } : { fix: track.fix, dissent, seen }
 }
 
-/** Moves a track by the pings that can be believed, whatever the phone's clock says. */
+/** Adds a batch's plausible pings to a track, with their times corrected to the server's clock. */
 export function applyPings(track: Track, batch: PingBatch, receivedAt: number): Track {
   const sentAt = Date.parse(batch.sentAt)
   return batch.pings

@@ -1,7 +1,7 @@
 import type { Marker } from '../providers/profile'
 import { VEHICLE_KINDS } from '../vehicles/kinds'
 
-/** One change on the home map. Most are moves, which is why they carry the least: steps from the last position. */
+/** One change on the home map. Most changes are moves, so a move holds only its offset, in grid steps. */
 export type MarkerChange =
   | { type: 'shown'; marker: Marker }
   | { type: 'moved'; id: string; north: number; east: number }
@@ -13,12 +13,12 @@ export interface MarkerFrame {
   changes: MarkerChange[]
 }
 
-/** Markers stand on a lattice of this many steps to a degree. */
+/** Markers' positions are rounded to a grid with this many steps in a degree. */
 export const STEPS_PER_DEGREE = 1000
 export const LONGEST_MOVE_STEPS = 127
 
 // A flag byte, then records that start with tag u8, id u32. A move adds north i8, east i8.
-// A tag below these two is the index of a vehicle kind, and adds lat i32, lng i32, rating u16, reviews u32, rate u32.
+// Any other tag is an index into `VEHICLE_KINDS`, and adds lat i32, lng i32, rating u16, reviews u32, rate u32.
 const MOVED = 254
 const HIDDEN = 255
 const RECORD_BYTES = { hidden: 5, moved: 7, shown: 23 }
@@ -31,8 +31,8 @@ export class MarkerFrameWriter {
   private readonly view: DataView
   private length = 1
 
-  constructor(mostRecords: number) {
-    this.view = new DataView(new ArrayBuffer(1 + mostRecords * RECORD_BYTES.shown))
+  constructor(maxRecords: number) {
+    this.view = new DataView(new ArrayBuffer(1 + maxRecords * RECORD_BYTES.shown))
   }
 
   get isEmpty(): boolean {
@@ -108,8 +108,8 @@ export function decodeMarkerFrame(buffer: ArrayBuffer): MarkerFrame {
 
 const stepped = (degrees: number, steps: number): number => (toSteps(degrees) + steps) / STEPS_PER_DEGREE
 
-/** A reconnect or a poll repeats every marker, and a new object would have each one drawn again. */
-const heldIfSame = (held: Marker | undefined, next: Marker): Marker =>
+/** Keeps the old object for an unchanged marker, so that a reconnect or a poll does not redraw them all. */
+const reuseIfSame = (held: Marker | undefined, next: Marker): Marker =>
   held && (Object.keys(next) as (keyof Marker)[]).every((key) => held[key] === next[key]) ? held : next
 
 /** Brings a watcher's markers, by id, up to date. One that did not change stays the same object. */
@@ -117,7 +117,7 @@ export function applyMarkerFrame(markers: Map<string, Marker>, { isSnapshot, cha
   const before = isSnapshot ? new Map(markers) : markers
   if (isSnapshot) markers.clear()
   for (const change of changes) {
-    if (change.type === 'shown') markers.set(change.marker.id, heldIfSame(before.get(change.marker.id), change.marker))
+    if (change.type === 'shown') markers.set(change.marker.id, reuseIfSame(before.get(change.marker.id), change.marker))
     else if (change.type === 'hidden') markers.delete(change.id)
     else {
       const known = markers.get(change.id)

@@ -20,13 +20,13 @@ export type ClientFrame = z.infer<typeof clientFrameSchema>
 
 export interface Change {
   orderId: string | null
-  /** The order is somebody else's, and of this user's lists only the feed can hold it. */
+  /** The order is somebody else's, so only this user's feed needs refreshing. */
   onlyFeed?: true
 }
 
 export type UserEvent =
   | { name: 'notification'; data: Notification }
-  /** Something in the user's lists is out of date: an order, or with null, their account or the moderation queue. */
+  /** An order has changed. With a null `orderId`, the user's account or the moderation queue has changed. */
   | { name: 'changed'; data: Change }
 
 export type OrderEvent =
@@ -39,7 +39,7 @@ export type ChannelEvent = UserEvent | OrderEvent | LocationEvent
 /** `refused` also ends a subscription whose access has lapsed. Region updates are binary: see `markerFrame`. */
 export type ServerFrame =
   | { type: 'ready' | 'heartbeat' }
-  /** Answers a `location` frame. After `ignored`, the same call over HTTP tells why. */
+  /** Answers a `location` frame. After `ignored`, send the pings over HTTP to learn the reason. */
   | { type: 'located' | 'ignored'; id: number }
   | { type: 'subscribed' | 'refused'; channel: string }
   | ({ type: 'event'; channel: string } & ChannelEvent)

@@ -40,7 +40,7 @@ export const reportCaseSchema = reportSchema.extend({
 })
 export type ReportCase = z.infer<typeof reportCaseSchema>
 
-/** With neither, the report is dismissed. */
+/** A verdict that neither hides the content nor suspends the account dismisses the report. */
 export const verdictSchema = z.object({ hideContent: z.boolean().default(false), suspend: z.boolean().default(false) })
 export type Verdict = z.output<typeof verdictSchema>
 

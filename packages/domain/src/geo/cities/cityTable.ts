@@ -8,7 +8,7 @@ export interface CityTable {
   zones: string[]
   /** "lat|lng|hundreds of people|index into zones|name|other names…" */
   rows: string[]
-  /** The names that `rows` leave empty, in their order, between bars. */
+  /** The names that `rows` leave empty, in the same order, separated by "|". */
   wideNames?: string
 }
 
@@ -42,7 +42,7 @@ export function readCities({ zones, rows, wideNames = '' }: CityTable): City[] {
   })
 }
 
-/** Cities to search, each with its country where a street has its town. */
+/** Makes cities searchable. A city's country goes in the field that holds a street's town. */
 export function citiesAsGazetteer(cities: City[], credit: string): GazetteerData {
   const countries = new Map(cities.map(({ zone }) => [zone.country, zone.countryNames]))
   const indexes = new Map([...countries.keys()].map((country, index) => [country, index]))

@@ -1,14 +1,14 @@
 import { nearestOnLine, pointBetween, rulerFrom } from '../flatEarth'
 import { type GazetteerData, type GazetteerEntry, type GazetteerTown, unpackPoints } from '../gazetteerData'
 import type { Point } from '../point'
+import { forEachInSlices } from './forEachInSlices'
 import { NameIndex } from './NameIndex'
 import { PointGrid } from './PointGrid'
-import { forEachInSlices } from './pace'
 import { hasCyrillic } from './spelling'
 import type { Word } from './words'
 
 export const CELL_DEGREES = 0.005
-/** A line is filed at points this far apart. */
+/** A line is indexed at points this far apart. */
 export const LINE_STEP_KM = 0.2
 
 export const housePoints = (entry: GazetteerEntry, count = Infinity): Point[] =>

@@ -20,8 +20,8 @@ export interface Name {
   isMain: boolean
 }
 
-/** What the rough score needs of each name, side by side in one array: following objects costs ten times more. */
-const [KEY_WORDS, TYPES, TOWN, KIND_COST, IS_CITY, LAT, LNG, REACH_KM, FACTS_PER_NAME] = [0, 1, 2, 3, 4, 5, 6, 7, 8]
+/** Offsets of each name's fields in one flat array. Reading them from objects is ten times slower. */
+const [KEY_WORDS, TYPES, TOWN, KIND_COST, IS_CITY, LAT, LNG, REACH_KM, FIELDS_PER_NAME] = [0, 1, 2, 3, 4, 5, 6, 7, 8]
 
 /** How many names go on to the exact comparison. */
 const SHORTLIST = 32
@@ -33,13 +33,13 @@ const countBits = (bits: number): number => (bits === 0 ? 0 : 1 + countBits(bits
 /** Narrows all names down to a few likely ones, by a rough score that is cheap enough for tens of thousands. */
 export class NameIndex {
   private readonly names: Name[] = []
-  private readonly newFacts: number[] = []
-  private facts = new Float32Array(0)
+  private readonly newFields: number[] = []
+  private fields = new Float32Array(0)
   private readonly terms = new TermIndex()
   private readonly knownWords = new Map<string, Word>()
   private readonly knownNames = new Map<string, Word[]>()
   private townCount = 0
-  // Working space, wiped after each search: the tokens that hit each name or town, and what they gained it.
+  // Scratch arrays, cleared after each search: the tokens that matched each name or town, and their scores.
   private hits = new Uint16Array(0)
   private townHits = new Uint16Array(0)
   private gains = new Float32Array(0)
@@ -50,12 +50,12 @@ export class NameIndex {
       const words = this.post(text, this.names.length)
       const types = words.reduce((all, word) => all | word.types, 0)
       this.names.push({ listing, words, isMain: index === 0 })
-      this.newFacts.push(words.filter(isKeyWord).length, types, entry.town ?? -1, kindCost(entry))
-      this.newFacts.push(Number(entry.kind === 'city'), entry.lat, entry.lng, reachKm)
+      this.newFields.push(words.filter(isKeyWord).length, types, entry.town ?? -1, kindCost(entry))
+      this.newFields.push(Number(entry.kind === 'city'), entry.lat, entry.lng, reachKm)
     })
   }
 
-  /** Takes the next town, and gives the words of each of its names. */
+  /** Adds the next town, and returns the words of each of its names. */
   addTown(names: string[]): Word[][] {
     const id = ~this.townCount++
     return names.map((name) => this.post(name, id))
@@ -65,16 +65,16 @@ export class NameIndex {
     this.knownWords.clear()
     this.knownNames.clear()
     await this.terms.seal()
-    this.facts = new Float32Array(this.newFacts)
-    this.newFacts.length = 0
+    this.fields = new Float32Array(this.newFields)
+    this.newFields.length = 0
     this.hits = new Uint16Array(this.names.length)
     this.gains = new Float32Array(this.names.length)
     this.townHits = new Uint16Array(this.townCount)
   }
 
   shortlist(tokens: Token[], kmTo: (point: Point) => number): Name[] {
-    const { hits, gains, townHits, facts } = this
-    const fact = (id: number, which: number): number => facts[id * FACTS_PER_NAME + which] as number
+    const { hits, gains, townHits, fields } = this
+    const field = (id: number, which: number): number => fields[id * FIELDS_PER_NAME + which] as number
     const typedTypes = tokens.reduce((all, token) => all | token.types, 0)
     let best: { id: number; cost: number }[] = []
     let cutOff = Infinity
@@ -84,20 +84,20 @@ export class NameIndex {
     }
     for (const id of this.collectHits(tokens)) {
       const ownHits = hits[id] as number
-      const town = fact(id, TOWN)
-      const types = fact(id, TYPES)
+      const town = field(id, TOWN)
+      const types = field(id, TYPES)
       const inTown = town < 0 ? 0 : (townHits[town] as number) & ~ownHits
       let cost =
-        fact(id, KIND_COST) +
-        Math.max(0, fact(id, KEY_WORDS) - countBits(ownHits)) * COST.missingWord +
+        field(id, KIND_COST) +
+        Math.max(0, field(id, KEY_WORDS) - countBits(ownHits)) * COST.missingWord +
         (typedTypes && !(typedTypes & types) ? (types ? COST.wrongType : COST.extraType) : 0) -
         countBits(inTown) * (COST.unknownWord - COST.widerTown) -
         (gains[id] as number)
       hits[id] = 0
       gains[id] = 0
       if (cost >= cutOff) continue
-      const km = kmTo({ lat: fact(id, LAT), lng: fact(id, LNG) })
-      cost += distanceCost(Math.max(0, km - fact(id, REACH_KM)), fact(id, IS_CITY) === 1)
+      const km = kmTo({ lat: field(id, LAT), lng: field(id, LNG) })
+      cost += distanceCost(Math.max(0, km - field(id, REACH_KM)), field(id, IS_CITY) === 1)
       if (cost < cutOff && best.push({ id, cost }) === 2 * SHORTLIST) trim()
     }
     townHits.fill(0)
@@ -124,7 +124,7 @@ export class NameIndex {
     return hitNames
   }
 
-  /** Towns share the terms with names, under negative ids. */
+  /** Towns are kept in the same term index as names, under negative ids. */
   private post(text: string, id: number): Word[] {
     const wordFor = (plain: string): Word => {
       const word = this.knownWords.get(plain) ?? toWord(plain)

@@ -1,11 +1,11 @@
 import { COST, MIN_SHORTENED_LENGTH, MIN_TYPO_LENGTH } from './costs'
-import { forEachInSlices } from './pace'
+import { forEachInSlices } from './forEachInSlices'
 import type { Token } from './query'
 import { NO_NODE, ROOT, Trie } from './Trie'
 
 type Report = (id: number, cost: number) => void
 
-/** Which ids hold each word. */
+/** An inverted index from each word to the ids that contain it. */
 export class TermIndex {
   private readonly idsByTerm = new Map<string, number[]>()
   private trie = new Trie()
@@ -69,7 +69,7 @@ export class TermIndex {
     }
   }
 
-  /** Adds where the text leads if its typo is the letter at `at`: one too many, swapped, missing or wrong. */
+  /** Adds the trie nodes that the text reaches if the letter at `at` is extra, swapped, missing or wrong. */
   private addTyposAt(node: number, text: string, at: number, typos: number[]): void {
     const { trie } = this
     const add = (from: number, start: number): void => {

@@ -1,4 +1,4 @@
-import { forEachInSlices } from './pace'
+import { forEachInSlices } from './forEachInSlices'
 
 export const ROOT = 0
 export const NO_NODE = -1
@@ -16,9 +16,9 @@ function sharedLength(a: string, b = ''): number {
 export class Trie {
   readonly ids: number[] = []
   private readonly letters: Uint16Array
-  /** Two for each node: its first child, and a bit for each child's letter, which ends most look-ups at once. */
+  /** Two entries a node: its first child, and a bitmask of its children's letters, which rejects most misses. */
   private readonly links: Int32Array
-  /** Two for each node: where the ids under it start and end. */
+  /** Two entries a node: where the ids under it start and end. */
   private readonly spans: Int32Array
 
   constructor(nodes = 1) {
@@ -72,7 +72,7 @@ export class Trie {
     return NO_NODE
   }
 
-  /** Where the text, from `start` on, leads from a node. */
+  /** The node that is reached from this one by following the text from `start` on. */
   follow(from: number, text: string, start: number): number {
     let node = from
     for (let at = start; node !== NO_NODE && at < text.length; at++) node = this.child(node, text.charCodeAt(at))
@@ -83,12 +83,12 @@ export class Trie {
     return this.spans[2 * node] as number
   }
 
-  /** Past the ids of every term that starts as the node does. */
+  /** The index after the ids of all the terms under the node. */
   idsEnd(node: number): number {
     return this.spans[2 * node + 1] as number
   }
 
-  /** Past the ids of the term that ends at the node, which come first. */
+  /** The index after the ids of the term that ends at the node. Those ids come first. */
   ownIdsEnd(node: number): number {
     return this.links[2 * node + 1] ? this.idsStart(this.firstChild(node)) : this.idsEnd(node)
   }

@@ -1,6 +1,6 @@
 import type { GazetteerEntry } from '../gazetteerData'
 
-/** What each difference between the typed text and a place counts against the place. The lowest sum comes first. */
+/** The penalty for each difference between the typed text and a place. The lowest total ranks first. */
 export const COST = {
   otherSpelling: 0.15,
   otherName: 0.1,

@@ -7,7 +7,7 @@ import { PointGrid } from './PointGrid'
 import type { Token } from './query'
 import { type Candidate, rankCandidates } from './rankCandidates'
 
-/** Stored lines are simplified, and a side street may end at a service road. */
+/** Streets count as meeting across a small gap, since lines are simplified and may end at a service road. */
 const MEETING_KM = 0.04
 const STEPS = 10
 const STREETS_TRIED = 3

@@ -75,7 +75,7 @@ export function closestHouse(numbers: string[], key: string): number {
   return gaps.reduce((best, gap, index) => (gap < (gaps[best] as number) ? index : best), 0)
 }
 
-/** Houses whose numbers go on from what was typed: 12 leads to 12a, 12/1 and 120. */
+/** Houses whose numbers start with what was typed: 12 finds 12a, 12/1 and 120. */
 export function longerHouses(numbers: string[], key: string, limit: number): number[] {
   const digits = /^\d*/.exec(key)?.[0] ?? ''
   const found: number[] = []

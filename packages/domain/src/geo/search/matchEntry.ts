@@ -8,7 +8,7 @@ import type { Word } from './words'
 
 export interface EntryMatch {
   cost: number
-  /** The tokens that its name accounts for and those that nothing does, one bit for each. */
+  /** Bitmasks of the tokens that its name matches, and of the tokens that match nothing. */
   named: number
   unknown: number
   /** It is a large city, and its whole name was typed. */
@@ -17,7 +17,7 @@ export interface EntryMatch {
   house?: { key: string; index?: number; isUnfinished: boolean }
 }
 
-/** Text with more unknown letters than this share is about something else. */
+/** There is no match if a larger share of the typed letters is unknown. */
 const MAX_UNKNOWN_SHARE = 0.7
 const LARGE_CITY_PEOPLE = 50_000
 /** Almost any shorter word is a city's name in some language. */

@@ -33,7 +33,7 @@ const isJoined = (whole: Word, first: Word, second: Word | undefined): boolean =
 
 export interface NameMatch {
   cost: number
-  /** The tokens that the name accounts for, one bit for each. */
+  /** A bitmask of the tokens that the name matches. */
   used: number
   /** The name's street types that were not typed. */
   missingTypes: number

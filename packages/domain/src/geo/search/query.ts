@@ -4,15 +4,15 @@ import { LETTER, normalise, splitWords, toWord, type Word } from './words'
 
 /** A typed word. */
 export interface Token extends Word {
-  /** Its sound with "j" read as "ж", as in Kazakh and French, or the reverse. */
+  /** Its phonetic key with "j" read as "ж", as in Kazakh and French, or the reverse. */
   otherSound: string
   /** Street types that it is a typo or the start of. */
   likeTypes: number
-  /** Counts the commas before it. */
+  /** The number of commas before it. */
   part: number
   /** The person may still be typing it. */
   isUnfinished: boolean
-  /** Said to be the house number, as in "дом 5". */
+  /** The text marks it as the house number, as in "дом 5". */
   isHouse: boolean
 }
 
@@ -32,7 +32,7 @@ const CORNER =
 const CITY_ABBREVIATION = new RegExp(`(^|[ ,])г\\. ?(?=${LETTER}{3})`, 'g')
 const HOUSE_THEN_NUMBER = /(^|[ ,.])(?:дом|д|dom|house|уи)[ .]*(?=\d)/g
 const NUMBER_THEN_HOUSE = /(\d[\d/a-zа-я]*)[ -]*уи(?![а-я])/g
-/** Stands before the house number while the text is cut into parts. No typed text holds capitals by then. */
+/** Marks the house number while the text is split. The text is lower case by then, so a capital is safe. */
 const HOUSE_MARK = 'H'
 
 function withoutFlat(text: string): string {

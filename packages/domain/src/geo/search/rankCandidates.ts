@@ -25,7 +25,7 @@ const METROPOLIS_PEOPLE = 1_000_000
 
 const byCost = (a: Candidate, b: Candidate): number => a.cost - b.cost
 
-/** Somewhere in the world, something loosely resembles any one word, and starts like "ул". */
+/** Any word loosely resembles some place in the world, so weak matches, and "ул" alone, count as guesses. */
 function isWildGuess(tokens: Token[], match: EntryMatch): boolean {
   if (match.isNamedCity) return false
   if (tokens.length > 1) return match.unknown !== 0 && match.cost >= COST.unknownWord + COST.typo
@@ -50,7 +50,7 @@ function remembered<Key, Value>(known: Map<Key, Value>, key: Key, find: () => Va
 function candidatesIn(gazetteer: Gazetteer, tokens: Token[], near: Point | undefined): Candidate[] {
   const kmTo = rulerFor(near)
   const candidates: Candidate[] = []
-  // Many towns have a street of one name, and most names leave the same tokens for the house.
+  // Results are reused, since many towns share street names and most names leave the same house tokens.
   const nameMatches = new Map<Word[], NameMatch | undefined>()
   const houseReadings = new Map<number, HouseReading[]>()
   for (const name of gazetteer.names.shortlist(tokens, kmTo)) {
@@ -69,7 +69,7 @@ function candidatesIn(gazetteer: Gazetteer, tokens: Token[], near: Point | undef
   return candidates
 }
 
-/** A house that exists, with every word accounted for. No town of a like name is worth listing beside it. */
+/** A known house that matches every typed word. Towns with similar names are not listed beside it. */
 const isWholeAddress = ({ house, unknown, cost }: Candidate): boolean =>
   house?.index !== undefined && unknown === 0 && cost < COST.unknownWord
 

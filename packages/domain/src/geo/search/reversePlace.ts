@@ -8,7 +8,7 @@ import { formatPoint } from './pastedPoint'
 const HOUSE_KM = 0.07
 const STREET_KM = 0.3
 const SETTLEMENT_KM = 50
-/** A later gazetteer must have a settlement this much nearer to be believed over an earlier one. */
+/** A later gazetteer wins over an earlier one only if its settlement is this much nearer. */
 const LATER_GAZETTEER_KM = 5
 
 interface Nearby {

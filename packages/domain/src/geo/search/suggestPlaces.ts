@@ -39,7 +39,7 @@ function isSameCity(a: GazetteerEntry, b: GazetteerEntry): boolean {
 const withoutRepeats = (ranked: Candidate[]): Candidate[] =>
   ranked.filter((a) => a === ranked.find((b) => a.entry === b.entry && a.house?.index === b.house?.index))
 
-/** What the text could mean, best first. Of two gazetteers that list one city, the earlier one names it. */
+/** What the text could mean, best first. If two gazetteers list a city, the first one's name is used. */
 export function suggestPlaces(gazetteers: Gazetteer[], text: string, near?: Point): FoundPlace[] {
   const pin = pastedPoint(text)
   if (pin) {
@@ -52,7 +52,7 @@ export function suggestPlaces(gazetteers: Gazetteer[], text: string, near?: Poin
   if (found.length > 0) return found
   const retyped = inRussianLayout(text)
   if (retyped === text.toLowerCase()) return []
-  // A guess about the keyboard is not worth a far town.
+  // Reading the text in another keyboard layout is a guess, so cities are left out of its results.
   return searchText(gazetteers, retyped, near).filter(({ kind }) => kind !== 'city')
 }
 

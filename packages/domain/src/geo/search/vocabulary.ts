@@ -1,6 +1,6 @@
 import { isOneTypoFrom, latinSpelling, plainSpelling, soundOf } from './spelling'
 
-/** One line for each type of street. A word on several lines can mean any of them, and in a name means the first. */
+/** One line for each type of street. A typed word can mean any line that has it. In a name it means the first. */
 const STREET_TYPES = [
   'street st str улица ул ulica көшесі көше rue straße calle',
   'avenue ave av проспект пр просп прс пркт пт даңғылы даңғыл даң',

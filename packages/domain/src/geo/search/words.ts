@@ -16,7 +16,7 @@ const WORD = new RegExp(`\\d+${SUFFIX}?(?:/(?:\\d+${SUFFIX}?|${SUFFIX}))?|${LETT
 
 const alone = (pattern: string): RegExp => new RegExp(`(^|[ ,.;(\\d])(?:${pattern})(?!${LETTER})`, 'g')
 
-/** Brings the ways to write one thing to a single form, before the text is cut into words. */
+/** Normalises variant spellings before the text is split into words. */
 const REWRITES: [RegExp, string][] = [
   [new RegExp(`(\\d)(?:-?(?:st|nd|rd|th|er|ere|eme|ая|ыи|ии|ои|го|ши|шы|ya|aya)|-[яи])(?!${LETTER})`, 'g'), '$1'],
   [/(\d) *дробь *(?=\d)/g, '$1/'],
