@@ -9,6 +9,29 @@ import { WebSocket } from 'ws'
 let serverKit
 
 /**
+ * Gives a function that cancels the sandbox's timers, and any that it starts afterwards, as closing an app does. Jest's
+ * Node environment leaves them running. SWR never cancels its own, which last up to 3 s, and the client pauses between
+ * retries, so a worker would outlive the half second that Jest gives it to exit.
+ */
+function trackTimers(sandbox) {
+  const timers = []
+  let isClosed = false
+  for (const name of ['setTimeout', 'setInterval']) {
+    const start = sandbox[name]
+    sandbox[name] = (...args) => {
+      const timer = start(...args)
+      if (isClosed) clearTimeout(timer)
+      else timers.push(timer)
+      return timer
+    }
+  }
+  return () => {
+    isClosed = true
+    for (const timer of timers.splice(0)) clearTimeout(timer)
+  }
+}
+
+/**
  * Hands the tests, as `host`, what has to load outside React Native's sandbox. A file that starts with
  * `@withServer` in a doc comment gets a real server of its own, before the app reads the server's address.
  */
@@ -16,6 +39,7 @@ export default class PhoneEnvironment extends NativeEnvironment {
   constructor(config, context) {
     super(config, context)
     this.needsServer = 'withServer' in context.docblockPragmas
+    this.cancelTimers = trackTimers(this.global)
   }
 
   async setup() {
@@ -29,6 +53,7 @@ export default class PhoneEnvironment extends NativeEnvironment {
   }
 
   async teardown() {
+    this.cancelTimers()
     rmSync(this.host.cacheDir, { recursive: true, force: true })
     await super.teardown()
     await this.host.market?.stop()
