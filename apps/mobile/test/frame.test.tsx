@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CrashBoundary } from '../src/shell/CrashBoundary'
+import '../src/shell/text/setUpText'
 import { AboveKeyboard, CoveredEdges, Dialog, OfflineFrame, Text } from '../src/ui'
 
 const NOTCHED = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, bottom: 34, left: 0, right: 0 } }

@@ -4,14 +4,14 @@ import { watchNetwork } from '../platform/network/network'
 import { tokens } from '../platform/tokens/tokens'
 import { api, finishSignOut, getUser, reachable, realtime, refreshConfig, refreshUser, whileSignedIn } from '../session'
 import { useStore } from '../state/store'
-import { revalidate, revalidateChanged, revalidateOrder } from './freshness'
+import { revalidateAll, revalidateChanged } from './freshness'
 
 const PROBE_EVERY_MS = 5 * SECOND
 
 export const useOnline = (): boolean => useStore(reachable)
 export const isOnline = reachable.get
 
-/** What nobody can see is not worth the data. Waking catches up. */
+/** The app fetches little in the background, to save mobile data. It catches up when it returns. */
 export const isInFront = (): boolean => AppState.currentState !== 'background'
 
 const stopAll =
@@ -38,7 +38,7 @@ async function probe(): Promise<void> {
 function catchUp(): void {
   if (!isInFront()) return
   void refreshUser()
-  void revalidate()
+  void revalidateAll()
 }
 
 function followUser(): () => void {
@@ -48,8 +48,7 @@ function followUser(): () => void {
     realtime.onUserEvent(({ name, data }) => {
       if (name !== 'changed') return
       if (data.orderId === null) void refreshUser()
-      if (!data.onlyFeed) void revalidateChanged(data.orderId)
-      else if (isInFront()) void revalidateOrder(data.orderId)
+      if (!data.onlyFeed || isInFront()) void revalidateChanged(data)
     }),
     whileInFront(TIMES.pollInterval, () => !realtime.connected && reachable.get() && catchUp()),
     () => realtime.stop(),

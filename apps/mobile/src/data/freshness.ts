@@ -1,33 +1,20 @@
-/** A name, then what tells one copy from another. */
-export type DataKey = readonly [name: string, ...details: unknown[]]
+import type { Change } from '@cargo/domain'
+import { type Freshness, idOf, type RefreshOn } from './resource'
 
 type Refresh = () => Promise<unknown>
 
 interface Watched {
-  key: DataKey
+  refreshOn: RefreshOn
   refreshers: Set<Refresh>
   state: 'idle' | 'fetching' | 'fetchAgain'
 }
 
-/** Keys with these names go on with an order's id, and only news of that order concerns them. */
-const ABOUT_ONE_ORDER = [
-  'order',
-  'offers',
-  'messages',
-  'questions',
-  'offerVehicle',
-  'offerReviews',
-  'amendments',
-  'shifts',
-  'proof',
-]
-
 const watched = new Map<string, Watched>()
 
 /** Registers data that is on a screen now. Anything else is fetched when a screen next shows it. */
-export function watch(key: DataKey, refresh: Refresh): () => void {
-  const id = JSON.stringify(key)
-  const entry = watched.get(id) ?? { key, refreshers: new Set(), state: 'idle' }
+export function watch(resource: Freshness, refresh: Refresh): () => void {
+  const id = idOf(resource)
+  const entry = watched.get(id) ?? { refreshOn: resource.refreshOn, refreshers: new Set(), state: 'idle' }
   watched.set(id, entry)
   entry.refreshers.add(refresh)
   return () => {
@@ -36,7 +23,7 @@ export function watch(key: DataKey, refresh: Refresh): () => void {
   }
 }
 
-/** One request at a time for each key: a burst of news costs two, and a slow reply is never thrown away. */
+/** A resource has one request at a time. A burst of changes costs two requests, and a slow reply is not discarded. */
 async function refetch(entry: Watched): Promise<void> {
   if (entry.state !== 'idle') {
     entry.state = 'fetchAgain'
@@ -51,18 +38,18 @@ async function refetch(entry: Watched): Promise<void> {
   if (again) await refetch(entry)
 }
 
-async function refetchWhere(matches: (key: DataKey) => boolean): Promise<void> {
-  await Promise.all([...watched.values()].filter(({ key }) => matches(key)).map(refetch))
+async function refetchWhere(matches: (refreshOn: RefreshOn) => boolean): Promise<void> {
+  await Promise.all([...watched.values()].filter(({ refreshOn }) => matches(refreshOn)).map(refetch))
 }
 
-/** Fetches again whatever is shown under keys that start like this; with no arguments, everything. */
-export const revalidate = (...start: unknown[]): Promise<void> =>
-  refetchWhere((key) => start.every((part, index) => part === key[index]))
+/** Fetches these resources again, where a screen shows them. */
+export async function revalidate(...resources: Freshness[]): Promise<void> {
+  await Promise.all(resources.flatMap((resource) => watched.get(idOf(resource)) ?? []).map(refetch))
+}
 
-/** For news that concerns none of the user's own lists. */
-export const revalidateOrder = (orderId: string | null): Promise<void> =>
-  refetchWhere(([name, id]) => ABOUT_ONE_ORDER.includes(name) && id === orderId)
+/** Fetches again what a change on the server concerns. A change to the feed alone leaves the user's own lists be. */
+export const revalidateChanged = ({ orderId, onlyFeed }: Change): Promise<void> =>
+  refetchWhere((on) => (typeof on === 'object' ? on.order === orderId : on === 'anyChange' && !onlyFeed))
 
-/** The server said that an order changed, or with null, something else of this user's. */
-export const revalidateChanged = (orderId: string | null): Promise<void> =>
-  refetchWhere(([name, id]) => !ABOUT_ONE_ORDER.includes(name) || id === orderId)
+/** Fetches again everything that follows changes, for when some may have been missed. */
+export const revalidateAll = (): Promise<void> => refetchWhere((on) => typeof on === 'object' || on === 'anyChange')

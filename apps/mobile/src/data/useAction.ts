@@ -2,7 +2,7 @@ import { useRef, useState } from 'react'
 import { errorMessage } from '../i18n'
 import { showToast } from '../platform/toast/toast'
 import { useOnline } from './connection'
-import { revalidate } from './freshness'
+import { revalidateAll } from './freshness'
 
 interface ActionOptions {
   /** Return true when the error was shown in another way, such as beside a field. Otherwise it becomes a toast. */
@@ -17,7 +17,7 @@ export interface WriteAction<Input extends unknown[]> {
   disabled: boolean
 }
 
-/** A write to the server, for a button. What is on screen is fetched again afterwards, since a refusal is news too. */
+/** A write to the server, for a button. What is on screen is fetched again afterwards, since a refusal may mean that it is stale. */
 export function useAction<Input extends unknown[]>(
   write: (...input: Input) => Promise<unknown>,
   { onError }: ActionOptions = {},
@@ -39,7 +39,7 @@ export function useAction<Input extends unknown[]>(
     } finally {
       running.current = false
       setBusy(false)
-      void revalidate()
+      void revalidateAll()
     }
   }
 

@@ -1,38 +1,52 @@
 import type { Page } from '@cargo/domain'
 import { useEffect, useMemo } from 'react'
-import useSWR, { type SWRConfiguration, type SWRResponse, unstable_serialize } from 'swr'
+import useSWR, { type SWRConfiguration, type SWRResponse } from 'swr'
 import useSWRInfinite from 'swr/infinite'
-import { type DataKey, watch } from './freshness'
+import { useDeviceCopies } from './DataProvider'
+import { watch } from './freshness'
+import { type Freshness, idOf, type Keeping, type PagedResource, type Resource } from './resource'
 
-/** Marks the keys that are saved on the device. Data from a plain `useSWR` is not. */
-const SAVED = 'saved'
-const PAGE = 'page'
-/** Starts the key of other people's details, which stay off the device. */
-export const UNSAVED = 'unsaved'
+type Declaration<Data> = Freshness & Keeping<Data>
 
-/** SWR's key for what `useCached` holds under `key`. */
-export const cacheKey = (key: DataKey): string => `${SAVED}:${unstable_serialize(key)}`
-
-/** A list is saved whole, under a key that SWR derives from its first page's. */
-export const isWorthSaving = (key: string): boolean =>
-  (key.startsWith(`${SAVED}:`) || key.startsWith(`$inf$@"${PAGE}"`)) && !key.includes(`@"${UNSAVED}"`)
-
-function useFreshness(key: DataKey | null, refresh: () => Promise<unknown>): void {
-  const id = JSON.stringify(key)
-  useEffect(() => {
-    const stableKey = JSON.parse(id) as DataKey | null
-    return stableKey ? watch(stableKey, refresh) : undefined
-  }, [id, refresh])
+/** The part of a declaration that SWR carries out itself. */
+function useDeclaredOptions<Data>(resource: Declaration<Data> | null): {
+  fallbackData?: Data
+  revalidateIfStale: boolean
+  refreshInterval: number
+} {
+  const copies = useDeviceCopies()
+  return {
+    fallbackData: resource ? copies.read(resource) : undefined,
+    revalidateIfStale: resource?.refreshOn !== 'never',
+    refreshInterval: resource?.refreshEvery ?? 0,
+  }
 }
 
-/** Server data that is readable offline, and fetched again on news of a change, on reconnect and by polling. */
+/** Keeps a resource fresh and its copy on the device current, while a screen shows it. */
+function useUpkeep<Data>(
+  resource: Declaration<Data> | null,
+  data: Data | undefined,
+  refresh: () => Promise<unknown>,
+): void {
+  const copies = useDeviceCopies()
+  // A declaration may be a new object at each render, so its key stands for it.
+  const id = resource && idOf(resource)
+  const isRefused = resource?.keep === false
+  useEffect(() => (resource ? watch(resource, refresh) : undefined), [id, refresh])
+  useEffect(() => (resource ? copies.update(resource, data) : undefined), [id, data, isRefused, copies])
+}
+
+/** A resource's data, from memory or the device at first. With null, nothing is fetched. */
 export function useCached<Data>(
-  key: DataKey | null,
-  fetcher: () => Promise<Data>,
-  options?: SWRConfiguration<Data>,
+  resource: Resource<Data> | null,
+  options?: Pick<SWRConfiguration, 'keepPreviousData' | 'shouldRetryOnError' | 'refreshInterval'>,
 ): SWRResponse<Data> {
-  const response = useSWR<Data>(key && cacheKey(key), () => fetcher(), options)
-  useFreshness(key, response.mutate)
+  const response = useSWR<Data>(resource && idOf(resource), resource && (() => resource.fetch()), {
+    ...useDeclaredOptions<Data>(resource),
+    ...options,
+  })
+  // Previous data belongs to another key, so it must not be saved under this one.
+  useUpkeep(resource, options?.keepPreviousData ? undefined : response.data, response.mutate)
   return response
 }
 
@@ -45,23 +59,21 @@ export interface Paged<Reply extends Page<unknown>> {
   hasMore: boolean
   loadMore(): void
   refresh(): Promise<unknown>
-  /** Changes the pages in place. It declines, with false, while they are being fetched: the reply would be dropped. */
+  /** Changes the pages in place. Returns false while they are being fetched, since SWR would drop that reply. */
   amend(change: (pages: Reply[]) => Reply[]): boolean
 }
 
 const NO_PAGES: never[] = []
 
 /** `useCached` for a list that comes a page at a time. */
-export function usePaged<Reply extends Page<unknown>>(
-  key: DataKey | null,
-  fetchPage: (cursor: string | undefined) => Promise<Reply>,
-): Paged<Reply> {
+export function usePaged<Reply extends Page<unknown>>(resource: PagedResource<Reply> | null): Paged<Reply> {
   const { data, error, size, setSize, mutate, isValidating } = useSWRInfinite(
-    (index, previous: Reply | null) => (key && (index === 0 || previous?.next) ? [PAGE, key, previous?.next] : null),
-    ([, , cursor]) => fetchPage(cursor as string | undefined),
-    { revalidateOnMount: true },
+    (index, previous: Reply | null) =>
+      resource && (index === 0 || previous?.next) ? ([idOf(resource), previous?.next ?? undefined] as const) : null,
+    resource && (([, cursor]) => resource.fetchPage(cursor)),
+    { ...useDeclaredOptions<Reply[]>(resource), revalidateOnMount: true },
   )
-  useFreshness(key, mutate)
+  useUpkeep(resource, data, mutate)
   const pages: Reply[] = data ?? NO_PAGES
   const items = useMemo(() => pages.flatMap((page) => page.items), [pages])
   const hasMore = Boolean(pages.at(-1)?.next)
@@ -69,7 +81,7 @@ export function usePaged<Reply extends Page<unknown>>(
     items,
     pages,
     error,
-    isLoading: key !== null && data === undefined,
+    isLoading: resource !== null && data === undefined,
     hasMore,
     loadMore: () => {
       if (hasMore && size <= pages.length) void setSize(pages.length + 1)

@@ -6,3 +6,6 @@ import '../features/shared/places/localGeocoder'
 import '../features/provider/positionReporting/backgroundTask'
 import '../features/shared/uploads/downloads'
 import '../platform/push/push'
+import { upgradeCopies } from '../data/upgradeCopies'
+
+upgradeCopies()

@@ -1,6 +1,6 @@
 import { hasCode } from '@cargo/client'
 import type { ProviderProfile } from '@cargo/domain'
-import { useCached } from '../../data'
+import { type Resource, useCached } from '../../data'
 import { api } from '../../session'
 
 export interface OwnProfile {
@@ -21,8 +21,15 @@ async function fetchProfile(): Promise<{ profile: ProviderProfile | null }> {
   }
 }
 
+const profileResource: Resource<{ profile: ProviderProfile | null }> = {
+  key: ['provider'],
+  fetch: fetchProfile,
+  refreshOn: 'anyChange',
+  keep: true,
+}
+
 export function useProviderProfile(): OwnProfile {
-  const { data, error, mutate } = useCached(['provider'], fetchProfile)
+  const { data, error, mutate } = useCached(profileResource)
   return {
     profile: data?.profile,
     error,

@@ -1,8 +1,9 @@
+import type { QueueCounts } from '@cargo/domain'
 import { MINUTE, QUEUE_COUNT_CAP, type Role } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useCached } from '../../data'
+import { type Resource, useCached } from '../../data'
 import { ROLE_TABS, type TabName } from '../../navigation/routes'
 import { api } from '../../session'
 import { radius, space, Text, themes } from '../../ui'
@@ -15,14 +16,19 @@ interface Tab {
   count: number
 }
 
+const queueCountsResource: Resource<QueueCounts> = {
+  key: ['queueCounts'],
+  fetch: () => api.getQueueCounts(),
+  refreshOn: 'anyChange',
+  // No event says that a job has become overdue.
+  refreshEvery: MINUTE,
+}
+
 const countText = (count: number): string => (count < QUEUE_COUNT_CAP ? String(count) : `${QUEUE_COUNT_CAP - 1}+`)
 
 export function useTabs(role: Role): Tab[] {
   const { t } = useTranslation()
-  // No event says that a job has become overdue.
-  const { data } = useCached(role === 'moderator' ? ['queueCounts'] : null, () => api.getQueueCounts(), {
-    refreshInterval: MINUTE,
-  })
+  const { data } = useCached(role === 'moderator' ? queueCountsResource : null)
   const counts: Partial<Record<TabName, number>> = {
     Queue: data?.applications,
     Jobs: data?.urgentJobs,

@@ -1,4 +1,4 @@
-import { isUnderWay, type Notification, type NotificationType, type Order } from '@cargo/domain'
+import { isUnderWay, type Notification, type NotificationType } from '@cargo/domain'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { readCached } from '../../../data'
@@ -8,6 +8,7 @@ import { navigationRef } from '../../../navigation/routes'
 import { push } from '../../../platform/push/push'
 import { showToast } from '../../../platform/toast/toast'
 import { getUser, realtime, updateUser, useConfig, whileSignedIn } from '../../../session'
+import { orderResource } from '../../job/orders/resources'
 import { Inbox } from './Inbox'
 import { registerForPush } from './registerForPush'
 
@@ -49,7 +50,7 @@ function isNeedless({ type, orderId }: Notification['data']): boolean {
   // Review opens on the same news, and may get there before the notification.
   if (route?.name !== 'Order' && route?.name !== 'Review') return false
   if (SHOWN_BY_ORDER.includes(type)) return shownId === orderId
-  const shown = readCached<Order>(['order', shownId])
+  const shown = shownId ? readCached(orderResource(shownId)) : undefined
   return type === 'newOrder' && shown?.viewer === 'provider' && isUnderWay(shown.status)
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { revalidate } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { api } from '../../../session'
-import { nameOf } from '../../job/orders'
+import { nameOf, offersResource } from '../../job/orders'
 import { PriceDialog, stepsFrom } from './PriceDialog'
 
 const CUTS = [0.95, 0.9, 0.85]
@@ -23,7 +23,7 @@ export function CounterDialog({ offer, order, onClose }: CounterDialogProps): Re
 
   async function send(price: number): Promise<void> {
     await api.counterOffer({ params: { id: offer.id }, body: { price } })
-    await revalidate('offers', order.id)
+    await revalidate(offersResource(order.id))
   }
 
   return (

@@ -42,7 +42,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
 
   const accepting = useAccepting(order)
   const favourites = useFavouriteIds()
-  const unanswered = useQuestions(order.id).questions.filter(({ answer }) => answer === null)
+  const unanswered = useQuestions(order).questions.filter(({ answer }) => answer === null)
   const [answering, setAnswering] = useState<Question | null>(null)
   const [nextQuestion] = unanswered
   const [isRaising, setRaising] = useState(false)
@@ -117,7 +117,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
           />
         )}
       />
-      {answering && <AnswerDialog question={answering} onClose={() => setAnswering(null)} />}
+      {answering && <AnswerDialog order={order} question={answering} onClose={() => setAnswering(null)} />}
       {isRaising && <RaiseDialog order={order} onClose={() => setRaising(false)} />}
     </Screen>
   )

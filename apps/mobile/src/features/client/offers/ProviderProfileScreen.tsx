@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { useCached, usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
 import type { ScreenProps } from '../../../navigation/routes'
-import { api } from '../../../session'
 import {
   EmptyState,
   ErrorState,
@@ -26,6 +25,7 @@ import { MoreButton } from '../../job/safety'
 import { FileStrip } from '../../shared/uploads/FileStrip'
 import { VehicleLimitsText } from '../../shared/vehicleDetails/VehicleLimitsText'
 import { OfferButtons, OfferPrice } from './OfferDeal'
+import { offerReviewsResource, offerVehicleResource } from './resources'
 import { useAccepting } from './useAccepting'
 
 interface ProfileProps {
@@ -36,9 +36,7 @@ interface ProfileProps {
 function Vehicle({ offer, order }: ProfileProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const { data, error, mutate } = useCached(['offerVehicle', order.id, offer.id], () =>
-    api.getOfferVehicle({ params: { id: offer.id } }),
-  )
+  const { data, error, mutate } = useCached(offerVehicleResource(offer))
   return (
     <Section title={t(`vehicle.${order.vehicleKind}`)}>
       {data && <FileStrip files={data.photoUrls.map((url) => ({ url }))} label={t('offers.provider.photo')} />}
@@ -60,9 +58,7 @@ function ReviewRow({ review }: { review: PublicReview }): ReactElement {
 function Profile({ offer, order }: ProfileProps): ReactElement {
   const { t } = useTranslation()
   const accepting = useAccepting(order)
-  const reviews = usePaged(['offerReviews', order.id, offer.id], (cursor) =>
-    api.listOfferReviews({ params: { id: offer.id }, query: { cursor } }),
-  )
+  const reviews = usePaged(offerReviewsResource(offer))
   const { provider, providerId } = offer
   const name = nameOf(provider)
   const header = (

@@ -5,7 +5,7 @@ import { useFormat } from '../../../i18n'
 import { api } from '../../../session'
 import { confirm } from '../../../ui'
 import { useTermsText } from '../../job/bill/OfferTerms'
-import { nameOf } from '../../job/orders'
+import { nameOf, orderResource } from '../../job/orders'
 
 export interface Accepting {
   /** Reads the offer back to the client, and accepts it if they agree. */
@@ -20,7 +20,7 @@ export function useAccepting(order: Order): Accepting {
   const accept = useAction(async ({ id }: Offer) => {
     await api.acceptOffer({ params: { id } })
     // The buttons stay locked until the screen has moved on.
-    await revalidate('order', order.id)
+    await revalidate(orderResource(order.id))
   })
   async function ask(offer: Offer): Promise<void> {
     const { included, extraTime } = termsText(offer)

@@ -11,7 +11,7 @@ const TONES: Partial<Record<AmendmentStatus, Tone>> = { accepted: 'go', refused:
 export function ChangeHistory({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
-  const decided = useAmendments(order.id).flatMap((amendment) =>
+  const decided = useAmendments(order).flatMap((amendment) =>
     amendment.status === 'pending' ? [] : [{ ...amendment, status: amendment.status }],
   )
   if (decided.length === 0) return null

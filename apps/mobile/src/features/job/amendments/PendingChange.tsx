@@ -6,7 +6,7 @@ import { useFormat } from '../../../i18n'
 import { api } from '../../../session'
 import { Button, confirm, Plate, Stack, Text, useTheme } from '../../../ui'
 import { AmendmentTerms } from './AmendmentTerms'
-import { useAmendments } from './useAmendments'
+import { amendmentsResource, useAmendments } from './useAmendments'
 
 function Answers({ order, amendment }: { order: Order; amendment: Amendment }): ReactElement {
   const { t } = useTranslation()
@@ -27,7 +27,7 @@ function Answers({ order, amendment }: { order: Order; amendment: Amendment }): 
   const answer = useAction(async (way: 'accept' | 'refuse' | 'withdraw') => {
     if (way === 'accept' && !(await isAgreed())) return
     await api[`${way}Amendment`]({ params: { id } })
-    await revalidate('amendments', order.id)
+    await revalidate(amendmentsResource(order))
   })
   const ways = amendment.proposedBy === order.viewer ? (['withdraw'] as const) : (['refuse', 'accept'] as const)
   return (
@@ -51,7 +51,7 @@ function Answers({ order, amendment }: { order: Order; amendment: Amendment }): 
 export function PendingChange({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const amendment = useAmendments(order.id).find(({ status }) => status === 'pending')
+  const amendment = useAmendments(order).find(({ status }) => status === 'pending')
   if (!amendment) return null
   const title = t(`amendments.pending.${amendment.proposedBy === order.viewer ? 'you' : amendment.proposedBy}`)
   return (

@@ -22,6 +22,7 @@ import {
 import { DayAndTime } from '../startTime/DayAndTime'
 import { tomorrowMorning } from '../startTime/startTime'
 import { Change } from './Change'
+import { amendmentsResource } from './useAmendments'
 
 interface NewStartProps {
   order: Order
@@ -62,7 +63,7 @@ export function ProposeChange({ order }: { order: Order }): ReactElement {
   const propose = useAction(
     async (body: AmendmentForm) => {
       await api.proposeAmendment({ params: { id: order.id }, body })
-      await revalidate('amendments', order.id)
+      await revalidate(amendmentsResource(order))
       setOpen(false)
       form.reset()
     },

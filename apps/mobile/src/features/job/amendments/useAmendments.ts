@@ -1,7 +1,14 @@
-import type { Amendment } from '@cargo/domain'
-import { useCached } from '../../../data'
+import type { Amendment, Order, Page } from '@cargo/domain'
+import { type Resource, useCached } from '../../../data'
 import { api } from '../../../session'
+import { isOwnOrder } from '../orders'
+
+export const amendmentsResource = (order: Order): Resource<Page<Amendment>> => ({
+  key: ['amendments', order.id],
+  fetch: () => api.listAmendments({ params: { id: order.id } }),
+  refreshOn: { order: order.id },
+  keep: isOwnOrder(order),
+})
 
 /** Oldest first. */
-export const useAmendments = (id: string): Amendment[] =>
-  useCached(['amendments', id], () => api.listAmendments({ params: { id } })).data?.items ?? []
+export const useAmendments = (order: Order): Amendment[] => useCached(amendmentsResource(order)).data?.items ?? []

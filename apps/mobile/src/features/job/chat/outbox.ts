@@ -4,6 +4,7 @@ import { drafts, isOnline, revalidate } from '../../../data'
 import { errorMessage } from '../../../i18n'
 import { api, reachable, whileSignedIn } from '../../../session'
 import { createStore } from '../../../state/store'
+import { messagesResource } from '../orders/resources'
 
 export interface QueuedMessage {
   /** The same on every attempt, after a restart too, so the server takes the message once. */
@@ -43,7 +44,7 @@ async function deliver({ key, orderId, text }: QueuedMessage): Promise<boolean> 
     const message = await api.sendMessage({ params: { id: orderId }, body: { text }, idempotencyKey: key })
     delivered.set([...delivered.get(), message])
     discard(key)
-    void revalidate('messages', orderId)
+    void revalidate(messagesResource(orderId))
     return true
   } catch (error) {
     if (isRefusal(error)) setRefusal(key, errorMessage(error))

@@ -6,6 +6,7 @@ import { type Paged, revalidateChanged, useOnline, usePaged } from '../../../dat
 import { api, useUser } from '../../../session'
 import { useStore } from '../../../state/store'
 import { useNow } from '../../../ui'
+import { messagesResource } from '../orders'
 import { delivered, type QueuedMessage, queued } from './outbox'
 
 export type Line = { id: string; message: Message } | { id: string; unsent: QueuedMessage }
@@ -31,7 +32,7 @@ function useMarkRead(orderId: string, latestIncomingId: string | undefined): voi
     if (!watching || !latestIncomingId) return
     api
       .markMessagesRead({ params: { id: orderId } })
-      .then(() => revalidateChanged(orderId))
+      .then(() => revalidateChanged({ orderId }))
       // The count stays, and clears at the next look.
       .catch(() => {})
   }, [orderId, latestIncomingId, watching])
@@ -39,7 +40,7 @@ function useMarkRead(orderId: string, latestIncomingId: string | undefined): voi
 
 export function useConversation({ id }: Order): { lines: Line[]; list: Paged<{ items: Message[] }> } {
   const user = useUser()
-  const list = usePaged(['messages', id], (cursor) => api.listMessages({ params: { id }, query: { cursor } }))
+  const list = usePaged(messagesResource(id))
   const waiting = useStore(queued)
   const confirmed = useStore(delivered)
   const lines = useMemo(() => {

@@ -1,13 +1,19 @@
-import type { Favourite } from '@cargo/domain'
-import { revalidate, useAction, usePaged, type WriteAction } from '../../../data'
+import type { Favourite, Page } from '@cargo/domain'
+import { type PagedResource, revalidate, useAction, usePaged, type WriteAction } from '../../../data'
 import { useAllPages } from '../../../data/useAllPages'
 import { i18n } from '../../../i18n'
 import { showToast } from '../../../platform/toast/toast'
 import { api } from '../../../session'
 import type { PagedItems } from '../../../ui'
 
-export const useFavourites = (): PagedItems<Favourite> =>
-  usePaged(['favourites'], (cursor) => api.listFavourites({ query: { cursor } }))
+const favouritesResource: PagedResource<Page<Favourite>> = {
+  key: ['favourites'],
+  fetchPage: (cursor) => api.listFavourites({ query: { cursor } }),
+  refreshOn: 'anyChange',
+  keep: true,
+}
+
+export const useFavourites = (): PagedItems<Favourite> => usePaged(favouritesResource)
 
 export const useFavouriteIds = (): Set<string> =>
   new Set(useAllPages(useFavourites()).map(({ providerId }) => providerId))
@@ -16,6 +22,6 @@ export const useSetFavourite = (providerId: string): WriteAction<[isFavourite: b
   useAction(async (isFavourite: boolean) => {
     if (isFavourite) await api.addFavourite({ body: { providerId } })
     else await api.removeFavourite({ params: { userId: providerId } })
-    await revalidate('favourites')
+    await revalidate(favouritesResource)
     if (isFavourite) showToast({ title: i18n.t('favourites.added'), kind: 'done' })
   })

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useAction } from '../../../data'
 import { api } from '../../../session'
 import { Banner, Button, Chip, Dialog, FormField, Stack, showFormErrors, Text, useSchemaForm } from '../../../ui'
-import { putOrder } from './hooks'
+import { putOrder } from './resources'
 
 const COMMON_REASONS = {
   client: ['plansChanged', 'foundAnother', 'tooLong'],

@@ -1,31 +1,16 @@
-import { hasCode } from '@cargo/client'
-import { type HistoryQuery, LIMITS, type Offer, type Order, type Page } from '@cargo/domain'
+import type { Offer, Order, Page } from '@cargo/domain'
 import { useEffect } from 'react'
-import { type Paged, readCached, revalidate, useCached, usePaged, writeCached } from '../../../data'
-import { api, realtime, whileSignedIn } from '../../../session'
-
-/** Orders as lists last showed them, so that one opens at once, and offline though it was never opened before. */
-const listed = new Map<string, Order>()
-whileSignedIn(() => () => listed.clear())
-
-const heldCopy = (orderId: string): Order | null | undefined => readCached<Order | null>(['order', orderId])
-
-/** Shows an order from a reply or an event, unless a newer copy got here first. */
-export function putOrder(order: Order): void {
-  if (order.version >= (heldCopy(order.id)?.version ?? 0)) writeCached(['order', order.id], order)
-}
-
-/** Null replaces the saved copy of an order that this user may no longer see. */
-async function fetchOrder(id: string): Promise<Order | null> {
-  try {
-    const fetched = await api.getOrder({ params: { id } })
-    const held = heldCopy(id)
-    return held && held.version > fetched.version ? held : fetched
-  } catch (error) {
-    if (hasCode(error, 'not_found', 'invalid_input')) return null
-    throw error
-  }
-}
+import { type Paged, revalidate, useCached, usePaged } from '../../../data'
+import { realtime } from '../../../session'
+import {
+  listed,
+  messagesResource,
+  type OrderFilter,
+  offersResource,
+  orderResource,
+  ordersResource,
+  putOrder,
+} from './resources'
 
 export interface LiveOrder {
   order: Order | undefined
@@ -36,7 +21,7 @@ export interface LiveOrder {
 }
 
 export function useOrder(orderId: string | null | undefined): LiveOrder {
-  const { data, error, mutate } = useCached(orderId ? ['order', orderId] : null, () => fetchOrder(orderId ?? ''))
+  const { data, error, mutate } = useCached(orderId ? orderResource(orderId) : null)
   const inList = orderId ? listed.get(orderId) : undefined
   const order = data === null ? undefined : inList && inList.version > (data?.version ?? -1) ? inList : data
   const viewer = order?.viewer
@@ -44,13 +29,12 @@ export function useOrder(orderId: string | null | undefined): LiveOrder {
   // A new viewer, as when a bidder wins, has new rights to the channel.
   useEffect(() => {
     if (!orderId || !viewer) return
-    const catchUp = (): void => {
-      for (const name of ['order', 'offers', 'messages']) void revalidate(name, orderId)
-    }
+    const catchUp = (): void =>
+      void revalidate(orderResource(orderId), offersResource(orderId), messagesResource(orderId))
     return realtime.followOrder(orderId, {
       onEvent(event) {
         if (event.name === 'status') putOrder(event.data)
-        else void revalidate(event.name === 'offer' ? 'offers' : 'messages', orderId)
+        else void revalidate(event.name === 'offer' ? offersResource(orderId) : messagesResource(orderId))
       },
       onSubscribed: catchUp,
       onRefused: catchUp,
@@ -58,11 +42,6 @@ export function useOrder(orderId: string | null | undefined): LiveOrder {
   }, [orderId, viewer])
 
   return { order, isGone: data === null, error, refresh: () => mutate() }
-}
-
-async function fetchOffers(id: string, cursor?: string): Promise<Offer[]> {
-  const { items, next } = await api.listOffers({ params: { id }, query: { cursor, limit: LIMITS.pageSize } })
-  return next ? [...items, ...(await fetchOffers(id, next))] : items
 }
 
 export interface LiveOffers {
@@ -74,13 +53,13 @@ export interface LiveOffers {
 
 /** Live under the Order route, whose `useOrder` follows the channel. */
 export function useOffers(orderId: string): LiveOffers {
-  const { data, error, mutate } = useCached(['offers', orderId], () => fetchOffers(orderId))
+  const { data, error, mutate } = useCached(offersResource(orderId))
   return { offers: data, error, refresh: () => mutate() }
 }
 
 /** The user's orders or jobs, newest first. */
-export function useOrders({ role, state }: Pick<HistoryQuery, 'role' | 'state'>): Paged<Page<Order>> {
-  const list = usePaged(['orders', role, state], (cursor) => api.listOrders({ query: { role, state, cursor } }))
+export function useOrders(filter: OrderFilter): Paged<Page<Order>> {
+  const list = usePaged(ordersResource(filter))
   useEffect(() => {
     for (const order of list.items) listed.set(order.id, order)
   }, [list.items])

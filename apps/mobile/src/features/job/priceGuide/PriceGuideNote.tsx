@@ -1,3 +1,4 @@
+import type { PriceGuide } from '@cargo/domain'
 import {
   needsDropoff,
   type Point,
@@ -9,8 +10,7 @@ import {
 import Scale from 'lucide-react-native/icons/scale'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import useSWR from 'swr'
-import { useOnline } from '../../../data'
+import { type Resource, useCached, useOnline } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { api } from '../../../session'
 import { Icon, makeStyles, radius, Stack, Text } from '../../../ui'
@@ -32,13 +32,19 @@ function queryOf({ vehicleKind, pricingMode, pickup, stops = [], dropoff, detail
   return { vehicleKind, pricingMode, lat: pickup.lat, lng: pickup.lng, tripKm, loaders: Number(details?.loaders ?? 0) }
 }
 
+const priceGuideResource = (query: PriceGuideQuery): Resource<{ guide: PriceGuide | null }> => ({
+  key: ['priceGuide', query],
+  fetch: () => api.getPriceGuide({ query }),
+  refreshOn: 'mount',
+})
+
 /** The usual price of like jobs, and where the figures come from. It is only advice, so a failure shows nothing. */
 export function PriceGuideNote({ job }: { job: Job }): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
   const styles = useStyles()
   const query = useOnline() && queryOf(job)
-  const { data } = useSWR(query ? ['priceGuide', query] : null, ([, asked]) => api.getPriceGuide({ query: asked }))
+  const { data } = useCached(query ? priceGuideResource(query) : null)
   if (!data?.guide) return null
   const { low, high, currency, source } = data.guide
   const range = [...new Set([low, high])].map((amount) => format.money(amount, currency)).join(' – ')

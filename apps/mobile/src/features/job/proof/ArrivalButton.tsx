@@ -10,7 +10,7 @@ import { addProof } from './useProof'
 export function ArrivalButton({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
-  const arrive = useAction(() => addProof(order.id, { type: 'arrived' }))
+  const arrive = useAction(() => addProof(order, { type: 'arrived' }))
   if (!canProve('arrived', order)) return null
   if (order.arrivedAt) {
     return <Banner tone="go" title={t('proof.toldClient', { time: format.time(order.arrivedAt, order.timeZone) })} />

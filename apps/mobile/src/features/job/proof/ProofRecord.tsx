@@ -37,7 +37,7 @@ interface ProofRecordProps {
 export function ProofRecord({ order, onUploading }: ProofRecordProps): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
-  const proof = useProof(order.id)
+  const proof = useProof(order)
   const when = (moment: string): string => format.dateTime(moment, order.timeZone)
   const canAdd = (stage: PhotoStage): boolean => order.viewer === 'provider' && canProve(stage, order)
   const arrival = proof.find(({ type }) => type === 'arrived')
@@ -53,7 +53,7 @@ export function ProofRecord({ order, onUploading }: ProofRecordProps): ReactElem
           label={label}
           files={files}
           max={LIMITS.proofPhotos}
-          onAdd={({ url }) => addProof(order.id, { type: stage, photoUrl: url })}
+          onAdd={({ url }) => addProof(order, { type: stage, photoUrl: url })}
           onBusyChange={(isBusy) => onUploading?.(stage, isBusy)}
         />
       )

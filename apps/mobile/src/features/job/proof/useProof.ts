@@ -1,12 +1,19 @@
-import type { Proof, ProofForm } from '@cargo/domain'
-import { revalidate, useCached } from '../../../data'
+import type { Order, Page, Proof, ProofForm } from '@cargo/domain'
+import { type Resource, revalidate, useCached } from '../../../data'
 import { api } from '../../../session'
+import { isOwnOrder, orderResource } from '../orders'
+
+const proofResource = (order: Order): Resource<Page<Proof>> => ({
+  key: ['proof', order.id],
+  fetch: () => api.listProof({ params: { id: order.id } }),
+  refreshOn: { order: order.id },
+  keep: isOwnOrder(order),
+})
 
 /** Oldest first. */
-export const useProof = (id: string): Proof[] =>
-  useCached(['proof', id], () => api.listProof({ params: { id } })).data?.items ?? []
+export const useProof = (order: Order): Proof[] => useCached(proofResource(order)).data?.items ?? []
 
-export async function addProof(id: string, body: ProofForm): Promise<void> {
-  await api.addProof({ params: { id }, body })
-  await Promise.all([revalidate('proof', id), revalidate('order', id)])
+export async function addProof(order: Order, body: ProofForm): Promise<void> {
+  await api.addProof({ params: { id: order.id }, body })
+  await revalidate(proofResource(order), orderResource(order.id))
 }

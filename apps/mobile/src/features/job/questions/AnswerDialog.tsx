@@ -1,19 +1,26 @@
-import type { Question } from '@cargo/domain'
+import type { Order, Question } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { revalidate } from '../../../data'
 import { showToast } from '../../../platform/toast/toast'
 import { api } from '../../../session'
 import { Button, Chip, Dialog, FormField, Stack, Text } from '../../../ui'
+import { questionsResource } from './useQuestions'
 import { useWordsForm } from './useWordsForm'
 
 const USUAL_ANSWERS = ['yes', 'no', 'unknown'] as const
 
-export function AnswerDialog({ question, onClose }: { question: Question; onClose(): void }): ReactElement {
+interface AnswerDialogProps {
+  order: Order
+  question: Question
+  onClose(): void
+}
+
+export function AnswerDialog({ order, question, onClose }: AnswerDialogProps): ReactElement {
   const { t } = useTranslation()
   const { form, submit, ...state } = useWordsForm(`answer.${question.id}`, async (body) => {
     await api.answerQuestion({ params: { id: question.id }, body })
-    await revalidate('questions', question.orderId)
+    await revalidate(questionsResource(order))
     showToast({ title: t('questions.answerSent'), kind: 'done' })
     onClose()
   })

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next'
 import { revalidate } from '../../../data'
 import { api } from '../../../session'
 import { Button, Dialog, FormField, Text } from '../../../ui'
+import { questionsResource } from './useQuestions'
 import { useWordsForm } from './useWordsForm'
 
 function AskDialog({ order, onClose }: { order: Order; onClose(): void }): ReactElement {
   const { t } = useTranslation()
   const { form, submit, ...state } = useWordsForm(`question.${order.id}`, async (body) => {
     await api.askQuestion({ params: { id: order.id }, body })
-    await revalidate('questions', order.id)
+    await revalidate(questionsResource(order))
     onClose()
   })
   return (

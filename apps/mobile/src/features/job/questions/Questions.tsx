@@ -19,7 +19,7 @@ export function Questions({ order, onAnswer }: QuestionsProps): ReactElement {
   const { t } = useTranslation()
   const { id: userId } = useUser()
   const isOnline = useOnline()
-  const { questions, error, refresh } = useQuestions(order.id)
+  const { questions, error, refresh } = useQuestions(order)
   const isOpen = order.status === 'open'
   const shown = questions.filter(({ answer }) => isOpen || answer !== null)
   return (

@@ -1,6 +1,7 @@
-import { LIMITS, type Question } from '@cargo/domain'
-import { useCached } from '../../../data'
+import { LIMITS, type Order, type Question } from '@cargo/domain'
+import { type Resource, useCached } from '../../../data'
 import { api } from '../../../session'
+import { isOwnOrder } from '../orders'
 
 interface LiveQuestions {
   /** Oldest first. */
@@ -13,7 +14,14 @@ interface LiveQuestions {
 const fetchQuestions = async (id: string): Promise<Question[]> =>
   (await api.listQuestions({ params: { id }, query: { limit: LIMITS.questionsPerOrder } })).items
 
-export function useQuestions(orderId: string): LiveQuestions {
-  const { data = [], error, mutate } = useCached(['questions', orderId], () => fetchQuestions(orderId))
+export const questionsResource = (order: Order): Resource<Question[]> => ({
+  key: ['questions', order.id],
+  fetch: () => fetchQuestions(order.id),
+  refreshOn: { order: order.id },
+  keep: isOwnOrder(order),
+})
+
+export function useQuestions(order: Order): LiveQuestions {
+  const { data = [], error, mutate } = useCached(questionsResource(order))
   return { questions: data, error, refresh: () => mutate() }
 }

@@ -27,7 +27,7 @@ export function ShiftAnswers({ order, shift }: { order: Order; shift: Shift }): 
       confirmLabel: t('shifts.confirming.confirm'),
       cancelLabel: t('common.back'),
     })
-    if (isMeant) putShift(await api.confirmShift({ params, body: { revision } }))
+    if (isMeant) putShift(order, await api.confirmShift({ params, body: { revision } }))
   })
   return (
     <Stack row gap="sm">
@@ -58,7 +58,7 @@ export function ShiftAnswers({ order, shift }: { order: Order; shift: Shift }): 
           confirm: t('shifts.dispute.confirm'),
         }}
         onSend={async ({ reason }) =>
-          putShift(await api.disputeShift({ params, body: { revision: disputedRevision ?? revision, reason } }))
+          putShift(order, await api.disputeShift({ params, body: { revision: disputedRevision ?? revision, reason } }))
         }
         onClose={() => setDisputedRevision(null)}
       />

@@ -24,7 +24,7 @@ export function ShiftClock({ order, day, shift }: ShiftClockProps): ReactElement
   const press = useAction(async (action: Punch) => {
     // A day that was left running ends with its job.
     const now = order.endedAt ? Date.parse(order.endedAt) : serverNow()
-    putShift(await api.saveShift({ params: { id: order.id, day }, body: punch(shift, action, now) }))
+    putShift(order, await api.saveShift({ params: { id: order.id, day }, body: punch(shift, action, now) }))
   })
   const offered = order.endedAt ? actions.filter((action) => action === 'end') : actions
   const main = offered.find((action) => action !== 'break')

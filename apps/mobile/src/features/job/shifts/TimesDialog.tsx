@@ -102,7 +102,7 @@ export function TimesDialog({ order, day, shift, onClose }: TimesDialogProps): R
   const { isDirty, errors } = form.formState
   const save = useAction(
     async (typed: TypedTimes) => {
-      putShift(await api.saveShift({ params: { id: order.id, day }, body: readTimes(typed, zone) }))
+      putShift(order, await api.saveShift({ params: { id: order.id, day }, body: readTimes(typed, zone) }))
       onClose()
     },
     { onError: (error) => showFormErrors(form, error) },

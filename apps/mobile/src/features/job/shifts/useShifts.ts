@@ -1,6 +1,14 @@
 import type { Order, Shift } from '@cargo/domain'
-import { readCached, useCached, writeCached } from '../../../data'
+import { type Resource, readCached, useCached, writeCached } from '../../../data'
 import { api } from '../../../session'
+import { isOwnOrder } from '../orders'
+
+const shiftsResource = (order: Order): Resource<Shift[]> => ({
+  key: ['shifts', order.id],
+  fetch: async () => (await api.listShifts({ params: { id: order.id } })).items,
+  refreshOn: { order: order.id },
+  keep: isOwnOrder(order),
+})
 
 interface Sheet {
   /** In order of day. Undefined until it has loaded, and for a job that is priced by the trip. */
@@ -9,18 +17,15 @@ interface Sheet {
   refresh(): Promise<unknown>
 }
 
-export function useShifts({ id, shiftCount }: Order): Sheet {
-  const { data, error, mutate } = useCached(
-    shiftCount === null ? null : ['shifts', id],
-    async () => (await api.listShifts({ params: { id } })).items,
-  )
+export function useShifts(order: Order): Sheet {
+  const { data, error, mutate } = useCached(order.shiftCount === null ? null : shiftsResource(order))
   return { sheet: data, error, refresh: () => mutate() }
 }
 
 /** Shows a reply at once, so that the next press of the clock builds on it. */
-export function putShift(shift: Shift): void {
-  const key = ['shifts', shift.orderId] as const
-  const sheet = [...(readCached<Shift[]>(key) ?? [])]
+export function putShift(order: Order, shift: Shift): void {
+  const resource = shiftsResource(order)
+  const sheet = [...(readCached(resource) ?? [])]
   sheet[shift.day - 1] = shift
-  writeCached(key, sheet)
+  writeCached(resource, sheet)
 }

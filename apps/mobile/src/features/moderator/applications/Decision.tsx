@@ -9,6 +9,7 @@ import { showToast } from '../../../platform/toast/toast'
 import { api, useUser } from '../../../session'
 import { Banner, Button, Stack } from '../../../ui'
 import { ReasonDialog } from '../../shared/ReasonDialog'
+import { applicationsResource } from '../resources'
 
 const USUAL_REASONS = ['unreadable', 'expired', 'plate', 'name'] as const
 
@@ -30,7 +31,7 @@ export function Decision({ application, disabled, onDecided }: DecisionProps): R
   async function report(outcome: 'approved' | 'rejected'): Promise<void> {
     showToast({ kind: 'done', title: t(`moderation.${outcome}`, { name }) })
     onDecided?.()
-    await revalidate('applications')
+    await revalidate(applicationsResource)
   }
   const approve = useAction(async () => {
     await api.approveProvider({ params: { userId }, body: { revision } })

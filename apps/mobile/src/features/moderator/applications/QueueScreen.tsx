@@ -2,14 +2,15 @@ import type { ProviderProfile } from '@cargo/domain'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
 import { EmptyState, PagedList, Row, Text, useIsWide, useNow, VehiclePlate } from '../../../ui'
 import { useSettled } from '../../../ui/useSettled'
 import { Desk } from '../Desk'
+import { applicationsResource } from '../resources'
 import { waitingLine } from '../waitingLine'
 import { ApplicationPane } from './ApplicationPane'
-import { useApplications } from './useApplications'
 
 interface ApplicationRowProps {
   application: ProviderProfile
@@ -48,7 +49,7 @@ export function QueueScreen(): ReactElement {
   const navigation = useAppNavigation()
   const now = useNow()
   const wide = useIsWide()
-  const queue = useApplications()
+  const queue = usePaged(applicationsResource)
   const [chosenId, setChosenId] = useState<string>()
   const shown = wide ? (queue.items.find(({ userId }) => userId === chosenId) ?? queue.items.at(0)) : undefined
   // The next application slides in under the pointer, where a second click would approve it unread.

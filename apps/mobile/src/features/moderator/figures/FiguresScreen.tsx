@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { useCached } from '../../../data'
 import { TAB_ICONS } from '../../../navigation/tabIcons'
-import { api } from '../../../session'
 import {
   Button,
   EmptyState,
@@ -20,6 +19,7 @@ import {
 } from '../../../ui'
 import { KindChips } from '../../shared/vehicleDetails/KindChips'
 import { Desk } from '../Desk'
+import { figuresResource } from '../resources'
 import { useOnShown } from '../useOnShown'
 import { Charts } from './Charts'
 import { FiguresTable } from './FiguresTable'
@@ -36,7 +36,7 @@ export function FiguresScreen(): ReactElement {
   const scroller = useRef<ScrollView>(null)
   const demand = { period, kind: kind === 'all' ? undefined : kind }
   const query = { ...demand, today: DateTime.fromMillis(useNow()).toISODate() ?? undefined }
-  const { data, error, mutate } = useCached(['figures', query], () => api.getMarketFigures({ query }))
+  const { data, error, mutate } = useCached(figuresResource(query))
   useOnShown(() => mutate())
 
   const waiting = error ? <ErrorState error={error} onRetry={() => mutate()} /> : <LoadingState />

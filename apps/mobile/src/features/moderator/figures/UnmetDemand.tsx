@@ -3,11 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import useSWR from 'swr'
 import { useCached } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { Clusters, MapFrame, MapMarker, MapView, useMapAvailability } from '../../../map'
-import { api } from '../../../session'
 import {
   Button,
   EmptyState,
@@ -21,7 +19,7 @@ import {
   TARGET,
   Text,
 } from '../../../ui'
-import { nameOf } from '../../shared/places'
+import { areaNameResource, unmetDemandResource } from '../resources'
 import { useOnShown } from '../useOnShown'
 
 const AREAS_AT_A_TIME = 5
@@ -43,7 +41,7 @@ function useKindsText(): (area: Area) => string {
 function AreaRow({ area, selected, onPress }: AreaProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const { data: place = '…' } = useSWR(['areaName', area.id], () => nameOf(area), { revalidateIfStale: false })
+  const { data: place = '…' } = useCached(areaNameResource(area))
   return (
     <Row
       title={t('moderation.demand.near', { place })}
@@ -134,7 +132,7 @@ function Areas({ areas, first }: { areas: Area[]; first: Area }): ReactElement {
 export function UnmetDemand({ query }: { query: DemandQuery }): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { data, error, mutate } = useCached(['unmetDemand', query], () => api.listUnmetDemand({ query }))
+  const { data, error, mutate } = useCached(unmetDemandResource(query))
   useOnShown(() => mutate())
   const areas = data?.items.map((area) => ({ ...area, id: `${area.lat} ${area.lng}` }))
   const first = areas?.[0]

@@ -2,11 +2,10 @@ import { type AuditEntry, receiptNumber } from '@cargo/domain'
 import X from 'lucide-react-native/icons/x'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { UNSAVED, usePaged } from '../../../data'
+import { usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
 import type { ScreenProps } from '../../../navigation/routes'
 import { TAB_ICONS } from '../../../navigation/tabIcons'
-import { api } from '../../../session'
 import {
   Chip,
   EmptyState,
@@ -21,6 +20,7 @@ import {
 } from '../../../ui'
 import { accountName } from '../accountName'
 import { Desk } from '../Desk'
+import { auditLogResource } from '../resources'
 import { Finder, type Found } from '../search/Finder'
 import { useOnShown } from '../useOnShown'
 import { LogRow } from './LogRow'
@@ -37,7 +37,7 @@ function AuditLog({ initial = {} }: { initial?: Filter }): ReactElement {
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('all')
   const [isChoosing, setChoosing] = useState(false)
   const query = { userId, orderId, only: scope === 'actions' ? scope : undefined }
-  const list = usePaged([UNSAVED, 'log', query], (cursor) => api.listAuditLog({ query: { ...query, cursor } }))
+  const list = usePaged(auditLogResource(query))
   useOnShown(list.refresh)
 
   // From the entries, since reading the person's page would itself be logged.

@@ -2,10 +2,9 @@ import { type Order, receiptNumber } from '@cargo/domain'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { UNSAVED, usePaged } from '../../../data'
+import { usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
-import { api } from '../../../session'
 import {
   Badge,
   EmptyState,
@@ -21,6 +20,7 @@ import {
 } from '../../../ui'
 import { nameOf, StatusBadge } from '../../job/orders'
 import { Desk } from '../Desk'
+import { jobsResource } from '../resources'
 import { OrderPage } from './OrderPage'
 import { type Trouble, troubleOf } from './trouble'
 
@@ -64,7 +64,7 @@ export function JobsScreen(): ReactElement {
   const format = useFormat()
   const now = useNow()
   const wide = useIsWide()
-  const list = usePaged([UNSAVED, 'jobs'], (cursor) => api.listJobs({ query: { cursor } }))
+  const list = usePaged(jobsResource)
   const [chosenId, setChosenId] = useState<string>()
   // Once shown, a job stays, so that a new call for help cannot take its place under the pointer.
   const firstId = list.items.at(0)?.id

@@ -1,12 +1,11 @@
-import { isActive, isHeld, type Order, type OrderDossier, receiptNumber, TIMES } from '@cargo/domain'
+import { isActive, isHeld, type Order, type OrderDossier, receiptNumber } from '@cargo/domain'
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { UNSAVED, useCached } from '../../../data'
+import { useCached } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes'
 import { TAB_ICONS } from '../../../navigation/tabIcons'
-import { api } from '../../../session'
 import {
   Banner,
   Button,
@@ -27,6 +26,7 @@ import { ProofRecord } from '../../job/proof/ProofRecord'
 import { ShiftSheetLink } from '../../job/shifts/ShiftSheetLink'
 import { Dossier, Side, Sides } from '../Desk'
 import { AccountCard } from '../people/AccountCard'
+import { orderDossierResource } from '../resources'
 import { OrderHistory } from './OrderHistory'
 import { Settlement } from './Settlement'
 import { troubleOf } from './trouble'
@@ -98,9 +98,7 @@ function Contents({ dossier }: { dossier: OrderDossier }): ReactElement {
 /** Any order as a moderator sees it: hear both sides, then settle it. */
 export function OrderPage({ orderId, inPane }: { orderId: string; inPane?: boolean }): ReactElement {
   const { t } = useTranslation()
-  const reading = useCached([UNSAVED, 'order', orderId], () => api.getOrderDossier({ params: { id: orderId } }), {
-    refreshInterval: useIsFocused() ? TIMES.pollInterval : 0,
-  })
+  const reading = useCached(orderDossierResource(orderId), useIsFocused() ? undefined : { refreshInterval: 0 })
   const dossier = reading.data
   return (
     <Dossier

@@ -3,17 +3,18 @@ import Ban from 'lucide-react-native/icons/ban'
 import Phone from 'lucide-react-native/icons/phone'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { UNSAVED, useCached } from '../../../data'
+import { useCached } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes'
 import { TAB_ICONS } from '../../../navigation/tabIcons'
-import { api, useUser } from '../../../session'
+import { useUser } from '../../../session'
 import { Badge, Banner, Button, Plate, Rating, Section, Stack, Text, type Tone, useIsWide } from '../../../ui'
 import { call, PersonAvatar } from '../../job/orders'
 import { DocumentRows } from '../../shared/documents/DocumentRows'
 import { accountName } from '../accountName'
 import { Applicant } from '../applications/Applicant'
 import { Dossier, Side, Sides } from '../Desk'
+import { personResource } from '../resources'
 import { PersonOrders, PersonReports } from './PersonRecord'
 import { RestoreButton, SuspendButton } from './suspending'
 
@@ -111,7 +112,7 @@ function Vehicle({ profile }: { profile: ProviderProfile }): ReactElement {
 export function PersonPage({ userId, inPane }: { userId: string; inPane?: boolean }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const reading = useCached([UNSAVED, 'person', userId], () => api.getPersonDossier({ params: { userId } }))
+  const reading = useCached(personResource(userId))
   const person = reading.data
   return (
     <Dossier title={t('moderation.person.title')} inPane={inPane} reading={reading}>

@@ -1,15 +1,13 @@
 import type { PersonDossier, Verdict } from '@cargo/domain'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { UNSAVED, usePaged } from '../../../data'
+import { usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
-import { api } from '../../../session'
 import { Badge, Button, ErrorState, LoadingState, Plate, Row, Section, Text } from '../../../ui'
 import { accountName } from '../accountName'
 import { OrderBriefRow } from '../OrderBriefRow'
-
-const ORDERS_AT_A_TIME = 6
+import { personOrdersResource } from '../resources'
 
 /** Rows in a frame, or a line that says there are none. */
 function Rows({ none, children }: { none: string; children: ReactNode[] }): ReactElement {
@@ -54,9 +52,7 @@ export function PersonReports({ reports }: Pick<PersonDossier, 'reports'>): Reac
 export function PersonOrders({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const list = usePaged([UNSAVED, 'personOrders', userId], (cursor) =>
-    api.listPersonOrders({ params: { userId }, query: { cursor, limit: ORDERS_AT_A_TIME } }),
-  )
+  const list = usePaged(personOrdersResource(userId))
   const waiting = list.error ? <ErrorState error={list.error} onRetry={list.refresh} /> : <LoadingState />
   return (
     <Section title={t('moderation.person.orders')}>

@@ -2,14 +2,15 @@ import type { ReportCase } from '@cargo/domain'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { usePaged } from '../../../data'
 import { useAppNavigation } from '../../../navigation/routes'
 import { EmptyState, PagedList, Rule, Screen, Segmented, Stack, useIsWide, useNow } from '../../../ui'
 import { Desk } from '../Desk'
+import { reportsResource } from '../resources'
 import { waitingLine } from '../waitingLine'
 import { ReportDetails } from './ReportDetails'
 import { ReportRow } from './ReportRow'
 import { Suspensions } from './Suspensions'
-import { useReports } from './useReports'
 import { VerdictButtons } from './VerdictButtons'
 
 const LISTS = ['open', 'suspended'] as const
@@ -30,7 +31,7 @@ export function ReportsScreen(): ReactElement {
   const navigation = useAppNavigation()
   const now = useNow()
   const wide = useIsWide()
-  const queue = useReports()
+  const queue = usePaged(reportsResource)
   const [list, setList] = useState<(typeof LISTS)[number]>('open')
   const [chosenId, setChosenId] = useState<string>()
   const shown =

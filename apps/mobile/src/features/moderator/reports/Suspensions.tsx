@@ -4,10 +4,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
-import { api } from '../../../session'
 import { EmptyState, PagedList, Row, Text } from '../../../ui'
 import { accountName } from '../accountName'
 import { RestoreButton } from '../people/suspending'
+import { suspensionsResource } from '../resources'
 
 function SuspensionRow({ account }: { account: Suspension }): ReactElement {
   const { t } = useTranslation()
@@ -27,7 +27,7 @@ function SuspensionRow({ account }: { account: Suspension }): ReactElement {
 
 export function Suspensions({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation()
-  const list = usePaged(['suspensions'], (cursor) => api.listSuspensions({ query: { cursor } }))
+  const list = usePaged(suspensionsResource)
   return (
     <PagedList
       list={list}

@@ -6,6 +6,7 @@ import { showToast } from '../../../platform/toast/toast'
 import { api } from '../../../session'
 import { Button, Dialog, Stack, SwitchRow, space, Text } from '../../../ui'
 import { accountName } from '../accountName'
+import { reportsResource } from '../resources'
 
 type Outcome = 'dismiss' | 'hide' | 'suspend'
 
@@ -22,7 +23,7 @@ function VerdictDialog(props: VerdictProps & { outcome: Outcome; onClose(): void
     await api.resolveReport({ params: { id: report.id }, body: { hideContent, suspend: outcome === 'suspend' } })
     showToast({ kind: 'done', title: t(`moderation.verdict.${outcome}.done`) })
     onDecided?.()
-    await revalidate('reports')
+    await revalidate(reportsResource)
   })
   const hiding = t(`moderation.verdict.hiding.${report.subject}`)
   const footer = (

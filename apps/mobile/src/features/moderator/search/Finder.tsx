@@ -4,8 +4,7 @@ import X from 'lucide-react-native/icons/x'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
-import { UNSAVED, useCached } from '../../../data'
-import { api } from '../../../session'
+import { useCached } from '../../../data'
 import {
   Avatar,
   Badge,
@@ -24,6 +23,7 @@ import {
 } from '../../../ui'
 import { accountName } from '../accountName'
 import { OrderBriefRow } from '../OrderBriefRow'
+import { searchResource } from '../resources'
 
 const PAUSE_MS = 250
 const WAYS = ['phone', 'name', 'plate', 'order'] as const
@@ -122,9 +122,7 @@ export function Finder(choice: FinderProps): ReactElement {
     return () => clearTimeout(timer)
   }, [typed])
   const isAsked = characterCount(text) >= SEARCH_LENGTH.min
-  const { data, error, mutate } = useCached(isAsked ? [UNSAVED, 'search', text] : null, () =>
-    api.searchMarket({ body: { text } }),
-  )
+  const { data, error, mutate } = useCached(isAsked ? searchResource(text) : null)
 
   function openFirst(): void {
     const [order, person] = text === typed ? [data?.orders[0], data?.people[0]] : []

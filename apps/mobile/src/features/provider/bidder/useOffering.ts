@@ -1,6 +1,6 @@
 import { hasCode } from '@cargo/client'
 import type { Offer, OfferForm, Order } from '@cargo/domain'
-import { revalidate, useAction, type WriteAction } from '../../../data'
+import { revalidateAll, useAction, type WriteAction } from '../../../data'
 import { type SeenRevision, useSeenRevision } from '../../../data/useSeenRevision'
 import { api } from '../../../session'
 import type { PriceTerms } from '../../job/bill/OfferTerms'
@@ -30,7 +30,7 @@ export function useOffering(order: Order, onAnswered: () => void): Offering {
     } catch (error) {
       // Each of these has its own notice, which the fresh data brings up.
       if (!hasCode(error, 'order_changed', 'order_closed', 'not_found', 'provider_offline')) throw error
-      await revalidate()
+      await revalidateAll()
     }
     onAnswered()
   })

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next'
 import { usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
-import { api } from '../../../session'
 import { EmptyState, makeStyles, PagedList, Row, Screen, Stack, space, Text, useNow } from '../../../ui'
 import { ExportButton } from './ExportButton'
 import { isEarning, ledgerOf, type Week } from './ledger'
+import { earningsResource } from './resources'
 import { WeeklyCharts } from './WeeklyChart'
 
 const NEAR_WEEKS: Record<number, 'earnings.thisWeek' | 'earnings.lastWeek'> = {
@@ -67,7 +67,7 @@ export function EarningsScreen(): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useAppNavigation()
-  const earnings = usePaged(['earnings'], (cursor) => api.getEarnings({ query: { cursor } }))
+  const earnings = usePaged(earningsResource)
   const lines = useMemo(() => ledgerOf(earnings.pages), [earnings.pages])
   const findWork = { label: t('earnings.empty.action'), onPress: () => navigation.navigate('Tabs', { screen: 'Work' }) }
   return (

@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCached } from '../../../data'
 import { useFormat } from '../../../i18n'
-import { api } from '../../../session'
 import { BarChart, Plate, Stack, Text, useNow } from '../../../ui'
+import { recentWeeksResource } from './resources'
 
 const TALLEST_BAR = 96
 
@@ -49,7 +49,7 @@ function Chart({ series: { currency, weeks } }: { series: WeeklySeries }): React
 
 /** One chart for each currency earned lately. The list below reports a failure to load. */
 export function WeeklyCharts(): ReactElement[] {
-  const { data } = useCached(['recentWeeks'], () => api.getRecentWeeks())
+  const { data } = useCached(recentWeeksResource)
   const thisWeek = weekStartOf(useNow(), 'system')
   return weeklySeries(data?.items ?? [], thisWeek).map((series) => <Chart key={series.currency} series={series} />)
 }

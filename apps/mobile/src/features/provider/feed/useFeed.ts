@@ -1,20 +1,27 @@
-import type { FeedOrder } from '@cargo/domain'
+import type { FeedOrder, Page } from '@cargo/domain'
 import { useEffect, useEffectEvent } from 'react'
-import { isInFront, revalidate, usePaged } from '../../../data'
+import { isInFront, type PagedResource, revalidate, usePaged } from '../../../data'
 import { api, realtime } from '../../../session'
 import type { PagedItems } from '../../../ui'
 import { withOrder } from './withOrder'
 
+const feedResource: PagedResource<Page<FeedOrder>> = {
+  key: ['feed'],
+  fetchPage: (cursor) => api.getFeed({ query: { cursor } }),
+  refreshOn: 'anyChange',
+  keep: true,
+}
+
 /** The server gives the feed only to a provider who is approved and online. News of an order costs only its row. */
 export function useFeed(isOnline: boolean): PagedItems<FeedOrder> {
-  const feed = usePaged(isOnline ? ['feed'] : null, (cursor) => api.getFeed({ query: { cursor } }))
+  const feed = usePaged(isOnline ? feedResource : null)
   const put = useEffectEvent((id: string, order?: FeedOrder) => feed.amend((pages) => withOrder(pages, id, order)))
 
   useEffect(() => {
     if (!isOnline) return
     async function fetchRow(orderId: string): Promise<void> {
       const page = await api.getFeed({ query: { orderId } }).catch(() => null)
-      if (!page || !put(orderId, page.items[0])) void revalidate('feed')
+      if (!page || !put(orderId, page.items[0])) void revalidate(feedResource)
     }
     // One at a time, so that a slow reply cannot bring back an order that has gone.
     let last = Promise.resolve()

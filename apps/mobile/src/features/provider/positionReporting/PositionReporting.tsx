@@ -5,13 +5,13 @@ import { useLanguage } from '../../../i18n'
 import { realtime, useUser } from '../../../session'
 import { useDemoDrive } from '../../shared/location/demo/useDemoDrive'
 import { isUsable, useAccessChecks, useLocationAccess } from '../../shared/location/locationAccess'
-import { fetchDuty } from './duty'
+import { dutyResource } from './duty'
 import { sendWaitingPings, startReporting, stopReporting } from './reporting'
 
 /** Reports the position for as long as the server says that the provider is on duty. */
 export function PositionReporting(): null {
   const isProvider = useUser().roles.includes('provider')
-  const { data: duty } = useCached(isProvider ? ['duty'] : null, fetchDuty)
+  const { data: duty } = useCached(isProvider ? dutyResource : null)
   const access = useLocationAccess()
   const isKnown = duty !== undefined && access !== 'checking'
   const isWanted = duty?.isOn === true && isUsable(access, 'provider')

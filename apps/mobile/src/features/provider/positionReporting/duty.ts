@@ -1,5 +1,6 @@
 import { hasCode } from '@cargo/client'
 import { isUnderWay, LIMITS, type Order, occupiesNow } from '@cargo/domain'
+import type { Resource } from '../../../data'
 import { api } from '../../../session'
 
 export interface Duty {
@@ -21,4 +22,11 @@ export async function fetchDuty(): Promise<Duty> {
     if (!hasCode(error, 'not_found', 'role_required', 'not_signed_in')) throw error
     return { isOn: false, job: null }
   }
+}
+
+export const dutyResource: Resource<Duty> = {
+  key: ['duty'],
+  fetch: fetchDuty,
+  refreshOn: 'anyChange',
+  keep: true,
 }

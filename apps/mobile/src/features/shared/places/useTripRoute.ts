@@ -1,5 +1,5 @@
 import { estimateRoute, type Order, type Point, type Route, type VehicleKind } from '@cargo/domain'
-import useSWR from 'swr'
+import { type Resource, useCached } from '../../../data'
 import { geocoder } from './geocoder'
 
 async function routeThrough(points: Point[], vehicleKind: VehicleKind): Promise<Route> {
@@ -18,9 +18,15 @@ async function routeThrough(points: Point[], vehicleKind: VehicleKind): Promise<
   }
 }
 
+const tripResource = (points: Point[], vehicleKind: VehicleKind): Resource<Route> => ({
+  key: ['trip', points, vehicleKind],
+  fetch: () => routeThrough(points, vehicleKind),
+  refreshOn: 'mount',
+})
+
 /** The way from the pickup through each stop to the drop-off; null for work on one site. */
 export function useTripRoute({ pickup, stops, dropoff, vehicleKind }: Order): Route | null {
   const points = dropoff && [pickup, ...stops, dropoff].map(({ lat, lng }) => ({ lat, lng }))
-  const { data } = useSWR(points && ['trip', points, vehicleKind], ([, through]) => routeThrough(through, vehicleKind))
+  const { data } = useCached(points && tripResource(points, vehicleKind))
   return data ?? null
 }

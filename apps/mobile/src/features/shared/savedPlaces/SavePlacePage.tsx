@@ -6,7 +6,7 @@ import { drafts, revalidate, useAction } from '../../../data'
 import { errorMessage } from '../../../i18n'
 import { api } from '../../../session'
 import { Banner, Button, Chip, FormField, Screen, Stack, Text, useDraftForm } from '../../../ui'
-import { useSavedPlaces } from './useSavedPlaces'
+import { savedPlacesResource, useSavedPlaces } from './useSavedPlaces'
 
 const USUAL_LABELS = ['home', 'warehouse', 'site'] as const
 
@@ -28,7 +28,7 @@ export function SavePlacePage({ place, onClose }: SavePlacePageProps): ReactElem
     const saved = await api.savePlace({ body })
     if (place.id && place.id !== saved.id) await api.removePlace({ params: { id: place.id } })
     drafts.remove(draftName)
-    await revalidate('savedPlaces')
+    await revalidate(savedPlacesResource)
     onClose()
   }
   function onError(error: unknown): true {

@@ -1,10 +1,17 @@
 import type { Page, SavedPlace } from '@cargo/domain'
-import { type Paged, usePaged } from '../../../data'
+import { type Paged, type PagedResource, usePaged } from '../../../data'
 import { useAllPages } from '../../../data/useAllPages'
 import { api } from '../../../session'
 
+export const savedPlacesResource: PagedResource<Page<SavedPlace>> = {
+  key: ['savedPlaces'],
+  fetchPage: (cursor) => api.listPlaces({ query: { cursor } }),
+  refreshOn: 'anyChange',
+  keep: true,
+}
+
 export function useSavedPlaces(): Paged<Page<SavedPlace>> {
-  const list = usePaged(['savedPlaces'], (cursor) => api.listPlaces({ query: { cursor } }))
+  const list = usePaged(savedPlacesResource)
   useAllPages(list)
   return list
 }
