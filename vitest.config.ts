@@ -12,7 +12,10 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'shared',
-          include: ['{packages/*,apps/server,bench,demo,faults}/test/**/*.test.ts', 'apps/mobile/test/*.spec.ts'],
+          include: [
+            '{packages/*,apps/server,bench,demo,faults,scripts}/test/**/*.test.ts',
+            'apps/mobile/test/*.spec.ts',
+          ],
           exclude: [...MOCKING, 'apps/server/test/cluster/**'],
           // Each test starts its own server, so files can share one import of it.
           isolate: false,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { type Api, createApi, memoryTokenStore } from '@cargo/client'
 import { DAY, type Role, type Tokens } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
-import { type Database, flag } from '../apps/server/src/infra/database/tables'
+import type { Database } from '../apps/server/src/infra/database/tables'
 import { openKeyedHash } from '../apps/server/src/infra/secret'
 import { hashToken } from '../apps/server/src/market/accounts/sessions'
 import { insertRows } from './database'
@@ -39,15 +39,15 @@ async function seedAccounts(db: Database, people: (Person & Spot)[], role: Role,
       phone,
       phoneHash: hash('phone', phone),
       name: `Test ${role} ${index}`,
-      isClient: flag(role === 'client'),
-      isProvider: flag(role === 'provider'),
+      isClient: role === 'client' ? (1 as const) : (0 as const),
+      isProvider: role === 'provider' ? (1 as const) : (0 as const),
       activeRole: role,
       city: city.name,
       language: 'en' as const,
       notifications: '{}',
       createdAt: now,
       // Or the server would spend its first minutes filing them for the moderators' search.
-      searchable: flag(true),
+      searchable: 1 as const,
     }
   })
   await insertRows(db, 'sessions', people, ({ id, token }) => ({
@@ -83,7 +83,7 @@ export async function seedPeople(
     regionRadiusKm: provider.regionRadiusKm,
     status: 'approved' as const,
     revision: 1,
-    online: flag(true),
+    online: 1 as const,
     ratingAvg: provider.ratingAvg,
     ratingCount: provider.ratingCount,
     priceAnswers: 0,

@@ -1,7 +1,15 @@
 import { statSync } from 'node:fs'
 import { regionNameOf, servedFolders } from '@cargo/server/geo'
-import type { Contents } from '@cargo/server/operations'
-import { backup, isOutage, move, restore, S3Error, unusableDatabase, verifyArchive } from '@cargo/server/operations'
+import {
+  backup,
+  type Contents,
+  isOutage,
+  move,
+  restore,
+  S3Error,
+  unusableDatabase,
+  verifyArchive,
+} from '@cargo/server/operations'
 import { type Settings, SetupError } from '@cargo/server/settings'
 import { interruptible } from './lifetime'
 import { count, describePlaces } from './wording'

@@ -1,8 +1,10 @@
 import { DAY, HOUR, VEHICLE_KINDS } from '@cargo/domain'
 import { cellOf } from '../../../apps/server/src/crossCutting/moderation/figures/unmetDemand'
+import { found } from '../../../apps/server/src/infra/refusal'
 import { hashToken } from '../../../apps/server/src/market/accounts/sessions'
 import { priceAreaOf } from '../../../apps/server/src/market/priceGuide/priceArea'
-import { keysOfPerson } from '../../../apps/server/src/records/search/keys'
+import { loadOrderRow } from '../../../apps/server/src/records/orders/orders'
+import { keysOfPerson } from '../../../apps/server/src/records/people/searchKeys'
 import { type Cast, HERE, ORDER } from '../cast'
 import { childId, type Filler, type Kind, oneOf, person, personId, quoted } from './Filler'
 import { CROWDED_PER_ROUND, type Size } from './sizes'
@@ -26,7 +28,7 @@ export const tokenOf = (kind: Kind, n: number): string => `${kind}-${n}`
 
 /** Cities lie along one parallel, the hardest case for an index on latitude. */
 async function addSpots(filler: Filler, { job }: Cast, size: Size): Promise<void> {
-  const order = await filler.db.selectFrom('orders').selectAll().where('id', '=', job.id).executeTakeFirstOrThrow()
+  const order = found(await loadOrderRow(filler.db, job.id))
   const spots = Array.from({ length: tradesOf(size) * SPOTS_PER_TRADE }, (_, n) => {
     const vehicleKind = KINDS[n % KINDS.length] ?? ORDER.vehicleKind
     const city = Math.floor(n / KINDS.length) % size.cities

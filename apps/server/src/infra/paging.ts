@@ -3,15 +3,18 @@ import type { Page } from '@cargo/domain'
 import { fieldRefusal } from './refusal'
 
 /** Makes a page from up to `limit + 1` rows; the extra one shows that more follow. */
-export function toPage<Row, Item>(
+export function toPage<Row, Item = Row>(
   rows: Row[],
   limit: number,
   cursorOf: (row: Row) => string,
-  view: (row: Row) => Item,
+  view?: (row: Row) => Item,
 ): Page<Item> {
   const shown = rows.slice(0, limit)
   const last = shown.at(-1)
-  return { items: shown.map(view), ...(rows.length > limit && last && { next: cursorOf(last) }) }
+  return {
+    items: view ? shown.map(view) : (shown as unknown as Item[]),
+    ...(rows.length > limit && last && { next: cursorOf(last) }),
+  }
 }
 
 /** Ids are UUIDv7, so they sort by age. */

@@ -1,8 +1,7 @@
 import { SECOND } from '@cargo/domain'
-import type { Soon } from './soon'
 
 /** Counts one use. Gives 0, or the milliseconds to wait when the key has used up its allowance. */
-export type RateLimiter = (key: string) => Soon<number>
+export type RateLimiter = (key: string) => Promise<number>
 
 export interface Allowance {
   /** Servers share a count under this name. */
@@ -10,6 +9,8 @@ export interface Allowance {
   uses: number
   perSeconds: number
 }
+
+export type RateLimiterFactory = (allowance: Allowance) => RateLimiter
 
 /**
  * A key's window opens with its first use. Windows are kept in two generations and forgotten a generation at a time,
@@ -20,7 +21,7 @@ export function localRateLimiter({ uses, perSeconds }: Allowance): RateLimiter {
   let recent = new Map<string, { used: number; endsAt: number }>()
   let older: typeof recent = new Map()
   let agesAt = 0
-  return (key) => {
+  return async (key) => {
     const now = Math.floor(performance.now())
     if (now >= agesAt) {
       older = recent

@@ -1,13 +1,14 @@
 import { HELD_STATUSES, type Marker, occupiesNow } from '@cargo/domain'
-import type { Database, OrderRow, ProfileRow } from '../infra/database/tables'
-import { announceChange } from '../services/notifications/notify'
-import { heldJobs, timingOfRow } from './orders/orders'
-import { lockProfile } from './profiles'
+import { literals } from '../infra/database/literals'
+import type { Database } from '../infra/database/tables'
+import { announceChange } from './events'
+import { allOrders, findOrders, heldJobs, type OrderQuery, type OrderRow, timingOfRow } from './orders/orders'
+import { isOnline, lockProfile, type ProfileRow, profiles } from './people/profiles'
 import type { Transaction } from './transaction'
 
 export type Listing = Omit<Marker, 'id' | 'lat' | 'lng'>
 
-/** How a provider whose position counts stands: on a job, or free and listed on the map. */
+/** A provider is either on a job, or free and listed on the map. One who is offline with no job has no availability. */
 export interface Availability {
   orderId: string | null
   listing: Listing | null
@@ -29,20 +30,21 @@ export async function announceAvailability(tx: Transaction, providerId: string):
   announceChange(tx, [providerId], null)
 }
 
-/** Of everyone who is online or holds a job, or of one of them. */
+/** For every provider who is online or holds a job, or with `onlyId`, for that one. */
 export async function loadAvailabilities(db: Database, onlyId?: string): Promise<Map<string, Availability | null>> {
-  const held = db
-    .selectFrom('orders')
-    .where('status', 'in', HELD_STATUSES)
-    .$if(onlyId !== undefined, (jobs) => jobs.where('providerId', '=', onlyId ?? ''))
-  const jobs = new Map((await held.selectAll().execute()).filter(isOccupying).map((job) => [job.providerId, job]))
-  const profiles = await db
+  const held = (all: OrderQuery): OrderQuery =>
+    all
+      .where('status', 'in', literals(HELD_STATUSES))
+      .$if(onlyId !== undefined, (jobs) => jobs.where('providerId', '=', onlyId ?? ''))
+  const jobs = new Map((await findOrders(db, held)).filter(isOccupying).map((job) => [job.providerId, job]))
+  const holders = held(allOrders(db)).clearSelect().select('providerId').$narrowType<{ providerId: string }>()
+  const rows = await db
     .selectFrom('profiles')
     .select(['userId', 'online', 'vehicleKind', 'ratingAvg', 'ratingCount', 'shiftRate'])
-    .where((profile) =>
-      profile('online', '=', 1).or('userId', 'in', held.select('providerId').$narrowType<{ providerId: string }>()),
-    )
+    .where(({ eb, or }) => or([isOnline, eb('userId', 'in', holders)]))
     .$if(onlyId !== undefined, (all) => all.where('userId', '=', onlyId ?? ''))
     .execute()
-  return new Map(profiles.map((profile) => [profile.userId, availabilityOf(profile, jobs.get(profile.userId))]))
+  return new Map(
+    rows.map(profiles.decode).map((profile) => [profile.userId, availabilityOf(profile, jobs.get(profile.userId))]),
+  )
 }

@@ -1,7 +1,6 @@
 import { DAY } from '@cargo/domain'
 import { Refusal } from '../infra/refusal'
-import type { Context } from '../services/context'
-import type { Transaction } from './transaction'
+import type { RecordsContext, Transaction } from './transaction'
 
 /** Long enough for a message that waited in a switched-off phone. */
 const KEY_LIFETIME = 30 * DAY
@@ -17,7 +16,7 @@ interface Attempt {
 export async function createOnce(tx: Transaction, attempt: Attempt, create: () => Promise<string>): Promise<string> {
   const { userId, key } = attempt
   if (!key) return create()
-  const requestHash = tx.context.hash('request', JSON.stringify(attempt.request))
+  const requestHash = tx.hash('request', JSON.stringify(attempt.request))
   const earlier = await tx.db
     .selectFrom('idempotencyKeys')
     .select(['requestHash', 'entityId'])
@@ -31,7 +30,7 @@ export async function createOnce(tx: Transaction, attempt: Attempt, create: () =
   return entityId
 }
 
-export async function forgetOldKeys({ db, clock }: Context): Promise<void> {
+export async function forgetOldKeys({ db, clock }: RecordsContext): Promise<void> {
   await db
     .deleteFrom('idempotencyKeys')
     .where('createdAt', '<', clock.now() - KEY_LIFETIME)

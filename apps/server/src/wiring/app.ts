@@ -4,7 +4,9 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
 import { validatorCompiler } from 'fastify-type-provider-zod'
 import { moderationRoutes } from '../crossCutting/moderation/routes'
 import { pageRoutes } from '../crossCutting/pages/routes'
-import { paperRoutes } from '../crossCutting/receipts/routes'
+import { privacyRoutes } from '../crossCutting/privacy/routes'
+import { receiptRoutes } from '../crossCutting/receipts/routes'
+import type { Authenticator } from '../infra/caller'
 import { serveApiDocs } from '../infra/http/apiDocs'
 import { installGate } from '../infra/http/gate'
 import { installHeaders } from '../infra/http/headers'
@@ -14,11 +16,11 @@ import { RequestLog } from '../infra/http/requestLog'
 import { type Router, routerFor } from '../infra/http/router'
 import { serveWebApp } from '../infra/http/webApp'
 import { Refusal } from '../infra/refusal'
-import type { Authenticator } from '../market/accounts/authenticator'
 import { examplePhone } from '../market/accounts/phone'
 import { accountRoutes } from '../market/accounts/routes'
 import { chatRoutes } from '../market/chat/routes'
-import { presenceRoutes } from '../market/liveMap/routes'
+import { geoRoutes } from '../market/geocoding/routes'
+import { liveMapRoutes } from '../market/liveMap/routes'
 import { offerRoutes } from '../market/offers/routes'
 import { jobRoutes } from '../market/orders/jobRoutes'
 import { orderRoutes } from '../market/orders/routes'
@@ -30,7 +32,6 @@ import { safetyRoutes } from '../market/safety/routes'
 import { shortcutRoutes } from '../market/shortcuts/routes'
 import { fileRoutes } from '../market/uploads/routes'
 import type { Context } from '../services/context'
-import { geoRoutes } from '../services/geo/routes'
 
 export interface AppOptions {
   /** The web export, served at /app/. */
@@ -97,12 +98,13 @@ export async function buildApp(
     webPushKey: context.webPush.publicKey,
     demo: options.demo?.config ?? null,
   }
-  healthRoutes(app, context)
+  healthRoutes(app, context.readiness)
   route(contract.getConfig, () => ({ ...config, now: toIso(context.clock.now()) }))
   const subjects = [
     accountRoutes,
+    privacyRoutes,
     providerRoutes,
-    presenceRoutes,
+    liveMapRoutes,
     orderRoutes,
     offerRoutes,
     questionRoutes,
@@ -115,7 +117,7 @@ export async function buildApp(
     moderationRoutes,
   ]
   for (const addRoutes of subjects) addRoutes(route, context)
-  paperRoutes(app, context)
+  receiptRoutes(app, context)
   await app.register((scope) => fileRoutes(scope, context))
   await app.register(async (scope) => geoRoutes(scope, context))
   await app.register((scope) => pageRoutes(scope, context))

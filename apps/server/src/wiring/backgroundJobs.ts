@@ -15,7 +15,7 @@ import { startPushDelivery } from '../services/notifications/pushDelivery'
 import { checkPushReceipts } from '../services/notifications/pushReceipts'
 import { forgetOldPositions, savePositions } from '../services/presence/persistence'
 
-export interface Chores {
+export interface BackgroundJobs {
   /** Does everything that is due, without waiting for the timers. */
   runAll(): Promise<void>
   stop(): Promise<void>
@@ -36,8 +36,8 @@ const SWEEPS = [
   forgetOldSessions,
 ]
 
-export function startChores(context: Context, hub: Hub): Chores {
-  const { log, presence, bus, claim } = context
+export function startBackgroundJobs(context: Context, hub: Hub): BackgroundJobs {
+  const { log, presence, bus, serverLock } = context
   let isBehind = false
   /** Tries until the database answers. */
   async function catchUp(): Promise<void> {
@@ -45,13 +45,13 @@ export function startChores(context: Context, hub: Hub): Chores {
     isBehind = false
     let hasRun = false
     try {
-      hasRun = await claim.alone('catching up', () => presence.catchUp())
+      hasRun = await serverLock.runAlone('catching up', () => presence.catchUp())
     } finally {
       isBehind ||= !hasRun
     }
   }
   const onOneServer = (name: string, everyMs: number, job: () => Promise<void>): Recurring =>
-    recurring(name, everyMs, async () => void (await claim.alone(name, job)), log)
+    recurring(name, everyMs, async () => void (await serverLock.runAlone(name, job)), log)
   async function sweep(): Promise<void> {
     for (const step of SWEEPS)
       await context.metrics
@@ -60,7 +60,7 @@ export function startChores(context: Context, hub: Hub): Chores {
   }
   const alerts = recurring('alert waves', 5 * SECOND, () => sendAlertWaves(context), log)
   const pushes = startPushDelivery(context)
-  const chores = [
+  const jobs = [
     recurring('catching up', SECOND, catchUp, log),
     onOneServer('sweep', 30 * SECOND, sweep),
     recurring('stale markers', 5 * SECOND, () => presence.hideStaleMarkers(), log),
@@ -76,13 +76,13 @@ export function startChores(context: Context, hub: Hub): Chores {
   })
   return {
     async runAll() {
-      for (const chore of chores) await chore.run()
+      for (const job of jobs) await job.run()
       hub.regions.flush()
     },
     async stop() {
-      await Promise.all(chores.map((chore) => chore.stop()))
-      await claim
-        .alone('sweep', () => savePositions(context, true))
+      await Promise.all(jobs.map((job) => job.stop()))
+      await serverLock
+        .runAlone('sweep', () => savePositions(context, true))
         .catch((error: unknown) => log.error({ err: error }, 'could not save positions'))
     },
   }

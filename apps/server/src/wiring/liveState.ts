@@ -7,16 +7,17 @@ import {
   requireNoBucket,
   requireSameValkey,
 } from '../infra/cluster/oneMarket'
-import type { PostgresClaim } from '../infra/cluster/postgresLock'
+import type { PostgresLock } from '../infra/cluster/postgresLock'
 import { sharedRateLimiter } from '../infra/cluster/sharedRateLimit'
 import { ValkeyBus } from '../infra/cluster/valkeyBus'
 import { ValkeyLink } from '../infra/cluster/valkeyLink'
 import { localRateLimiter } from '../infra/rateLimit'
+import type { MarketEvent } from '../records/events'
 import type { Context } from '../services/context'
 import { LocalPresence } from '../services/presence/localPresence'
 import { SharedPresence } from '../services/presence/shared/sharedPresence'
 
-/** What is not in the database: in this process on one machine, and in Valkey on several. */
+/** State that the database does not hold. One server keeps it in memory; several share it through Valkey. */
 export type LiveState = Pick<Context, 'bus' | 'presence' | 'rateLimiter'>
 
 type Sources = Pick<Context, 'settings' | 'log' | 'clock' | 'db' | 'storage' | 'readiness'>
@@ -24,28 +25,28 @@ type Sources = Pick<Context, 'settings' | 'log' | 'clock' | 'db' | 'storage' | '
 export async function keepLiveState({ settings, log, clock, db, storage }: Sources): Promise<LiveState> {
   if (settings.S3_URL) await markBucket({ db, storage }, await marketIdOf(db))
   else await requireNoBucket(db)
-  const bus = new InProcessBus(log)
+  const bus = new InProcessBus<MarketEvent>(log)
   return { bus, presence: new LocalPresence({ db, bus, clock }), rateLimiter: localRateLimiter }
 }
 
 export async function shareLiveState(
   { log, clock, db, storage, readiness }: Sources,
-  { url, claim, closers }: { url: string; claim: PostgresClaim; closers: Closers },
+  { url, serverLock, closers }: { url: string; serverLock: PostgresLock; closers: Closers },
 ): Promise<LiveState> {
   const marketId = await marketIdOf(db)
   const link = await ValkeyLink.open(url, `cargo:${marketId.slice(0, 8)}:`, log)
   closers.add(() => link.close())
-  const bus = new ValkeyBus(link, log)
+  const bus = new ValkeyBus<MarketEvent>(link, log)
   closers.add(() => bus.stop())
   await bus.start()
-  await claim.join(async () => {
-    await ((await claim.countOthers('joined')) === 0 ? markBucket : requireMarkedBucket)({ db, storage }, marketId)
-    await requireSameValkey(bus, () => claim.countOthers('joined'))
+  await serverLock.join(async () => {
+    await ((await serverLock.countOthers('joined')) === 0 ? markBucket : requireMarkedBucket)({ db, storage }, marketId)
+    await requireSameValkey(bus, () => serverLock.countOthers('joined'))
   })
-  await claim.raiseWhile('hearing', () => link.isUp)
+  await serverLock.raiseWhile('hearing', () => link.isUp)
   // If every server stepped aside when Valkey went, no order could be placed, though orders do not need it.
   readiness.require('valkey', async () => {
-    if (!link.isUp && (await claim.countOthers('hearing')) > 0) throw new Error('Other servers still reach Valkey')
+    if (!link.isUp && (await serverLock.countOthers('hearing')) > 0) throw new Error('Other servers still reach Valkey')
   })
   return {
     bus,

@@ -6,6 +6,7 @@ import { collectDefaultMetrics, Gauge, type Registry } from 'prom-client'
 import type { Database } from '../infra/database/tables'
 import { withinTime } from '../infra/monitoring/withinTime'
 import { SetupError } from '../infra/settings'
+import { isOnline } from '../records/people/profiles'
 import type { Context } from '../services/context'
 
 export interface MetricsServer {
@@ -34,7 +35,7 @@ function addMarketGauges(registry: Registry, db: Database): void {
     })
   }
   gauge('cargo_providers_online', 'Providers who are online', async () => {
-    const online = db.selectFrom('profiles').select(total).where('online', '=', 1)
+    const online = db.selectFrom('profiles').select(total).where(isOnline)
     return (await online.executeTakeFirstOrThrow()).total
   })
   gauge('cargo_outbox_pushes', 'Pushes that no push service has taken yet', async () => {

@@ -2,8 +2,8 @@ import { Kysely, sql } from 'kysely'
 import type { Logger } from 'pino'
 import { type Clock, systemClock } from '../infra/clock'
 import type { Closers } from '../infra/closers'
-import { PostgresClaim } from '../infra/cluster/postgresLock'
-import { claimData, refuseStrandedData } from '../infra/cluster/serverLock'
+import { PostgresLock } from '../infra/cluster/postgresLock'
+import { lockData, refuseStrandedData } from '../infra/cluster/serverLock'
 import { migrate } from '../infra/database/migrate'
 import type { Tables } from '../infra/database/tables'
 import { openUsableEngine, unusableDatabase } from '../infra/database/unusableDatabase'
@@ -37,10 +37,10 @@ export async function openContext(settings: Settings, options: ContextOptions, c
   refuseStrandedData(settings)
   const sharing =
     DATABASE_URL && VALKEY_URL
-      ? { url: VALKEY_URL, claim: await PostgresClaim.take(DATABASE_URL, 'shared', log), closers }
+      ? { url: VALKEY_URL, serverLock: await PostgresLock.take(DATABASE_URL, 'shared', log), closers }
       : null
-  const claim = sharing?.claim ?? (await claimData(settings, log))
-  closers.add(() => claim.release())
+  const serverLock = sharing?.serverLock ?? (await lockData(settings, log))
+  closers.add(() => serverLock.release())
 
   const engine = openUsableEngine(settings, log)
   const db = new Kysely<Tables>({ dialect: engine.dialect })
@@ -49,7 +49,7 @@ export async function openContext(settings: Settings, options: ContextOptions, c
     throw unusableDatabase(settings, error)
   })
   const readiness = new Readiness()
-  readiness.require('database', () => (claim.isHeld() ? sql`select 1`.execute(db) : Promise.reject(new Error())))
+  readiness.require('database', () => (serverLock.isHeld() ? sql`select 1`.execute(db) : Promise.reject(new Error())))
 
   const stores = { settings, log, clock, db, readiness, storage: openStorage(settings) }
   const liveState = await (sharing ? shareLiveState(stores, sharing) : keepLiveState(stores))
@@ -59,7 +59,7 @@ export async function openContext(settings: Settings, options: ContextOptions, c
   return {
     ...stores,
     ...liveState,
-    claim,
+    serverLock,
     engine,
     geography,
     metrics,

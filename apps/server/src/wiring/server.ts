@@ -9,11 +9,11 @@ import { type Settings, SetupError } from '../infra/settings'
 import { createAuthenticator } from '../market/accounts/authenticator'
 import type { Context } from '../services/context'
 import { type AppOptions, buildApp } from './app'
-import { type Chores, startChores } from './backgroundJobs'
+import { type BackgroundJobs, startBackgroundJobs } from './backgroundJobs'
 import { serveMetrics } from './metricsServer'
 import { type ContextOptions, openContext } from './openContext'
 
-const CHORES_PATIENCE_MS = 5 * SECOND
+const JOBS_PATIENCE_MS = 5 * SECOND
 
 /** After a restart every phone connects at once. The system may allow fewer: Linux's `somaxconn` is 4,096. */
 const WAITING_CONNECTIONS = 16_384
@@ -30,11 +30,11 @@ export interface RunningServer {
   stop(): Promise<void>
 }
 
-async function stopChores(chores: Chores, { push, webPush }: Context): Promise<void> {
+async function stopBackgroundJobs(jobs: BackgroundJobs, { push, webPush }: Context): Promise<void> {
   // A push service that hangs must not hold up the stop. What it has not taken stays in the outbox.
-  const choresDone = chores.stop()
-  await Promise.race([choresDone, delay(CHORES_PATIENCE_MS, undefined, { ref: false })])
-  await Promise.all([push.close(), webPush.close(), choresDone])
+  const jobsDone = jobs.stop()
+  await Promise.race([jobsDone, delay(JOBS_PATIENCE_MS, undefined, { ref: false })])
+  await Promise.all([push.close(), webPush.close(), jobsDone])
 }
 
 async function start(settings: Settings, options: ServerOptions, closers: Closers): Promise<RunningServer> {
@@ -48,15 +48,15 @@ async function start(settings: Settings, options: ServerOptions, closers: Closer
   const finishRequests = drainable(app)
   const closeSockets = serveSockets(app.server, { hub, authenticate, log: context.log })
   context.metrics.countSockets(app.server)
-  const chores = startChores(context, hub)
-  closers.add(() => stopChores(chores, context))
+  const jobs = startBackgroundJobs(context, hub)
+  closers.add(() => stopBackgroundJobs(jobs, context))
   closers.add(finishRequests)
   closers.add(closeSockets)
   await app.ready()
   await app.listen({ host: settings.HOST, port: settings.PORT, backlog: WAITING_CONNECTIONS }).catch((error: Error) => {
     throw new SetupError(`HOST, PORT: cannot listen on ${settings.HOST}:${settings.PORT} (${error.message})`)
   })
-  void chores.runAll()
+  void jobs.runAll()
 
   const { port } = app.server.address() as AddressInfo
   const host = ['0.0.0.0', '::'].includes(settings.HOST) ? 'localhost' : settings.HOST
@@ -64,7 +64,7 @@ async function start(settings: Settings, options: ServerOptions, closers: Closer
     url: `http://${host.includes(':') ? `[${host}]` : host}:${port}`,
     metricsPort: metricsServer?.port,
     context,
-    sweep: chores.runAll,
+    sweep: jobs.runAll,
     async stop() {
       context.readiness.drain()
       // Time for a load balancer to notice, so that it sends nobody to a closed port.

@@ -133,7 +133,7 @@ test('one server at a time runs a sweep, and another takes over when it stops', 
   let release
   await until(
     () => {
-      void other.context.claim.alone('sweep', () => new Promise((resolve) => (release = resolve)))
+      void other.context.serverLock.runAlone('sweep', () => new Promise((resolve) => (release = resolve)))
       return release
     },
     'the claim',
@@ -141,7 +141,7 @@ test('one server at a time runs a sweep, and another takes over when it stops', 
   )
   await market.pass(DAY + MINUTE)
   expect((await client.read(order)).status).toBe('open')
-  await other.context.claim.release()
+  await other.context.serverLock.release()
   await until(async () => (await market.pass().then(() => client.read(order))).status === 'expired')
   release()
   expect(await outcome(client.cancel(order))).toBe('wrong_status')

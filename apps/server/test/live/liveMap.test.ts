@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { Peer } from '../../src/crossCutting/sockets/peer'
 import { GROUP_SIZE, MAP_TURN_MS, RegionWatchers } from '../../src/crossCutting/sockets/regionWatchers'
-import { MOST_PAGE_BYTES } from '../../src/services/presence/map/markerTexts'
+
 import { MarkerMap } from '../../src/services/presence/markerMap'
 import { north, TOWN } from '../support'
 
@@ -43,8 +43,8 @@ function setUp() {
     }
   }
   const put = (id, point, listing) => markers.put({ id: String(id), ...LISTING, ...listing, ...blur(point) })
-  const page = Buffer.alloc(MOST_PAGE_BYTES)
-  const polled = ({ center, filter }) => JSON.parse(page.subarray(0, markers.writeNearest(center, filter, page))).items
+
+  const polled = ({ center, filter }) => JSON.parse(markers.nearestAsJson(center, filter)).items
   return { markers, cover, regions, watcher, pass, put, polled }
 }
 

@@ -5,7 +5,7 @@ import { sql } from 'kysely'
 import pg from 'pg'
 import { expect } from 'vitest'
 import { isOutage } from '../../src/infra/outage'
-import { claimPushes } from '../../src/services/notifications/outbox'
+import { leasePushes } from '../../src/services/notifications/outbox'
 import { refusal, startMarket, test } from '../fixtures'
 import { browserSubscription, orderForm, PDF, until } from '../support'
 
@@ -21,7 +21,8 @@ function heldBack() {
 test('a full database answers 503 with Retry-After, goes on reading, and takes the same write once there is room', async () => {
   const market = await startMarket({ settings: { DATABASE_URL: '' } })
   const { client, order } = await market.job()
-  // SQLite then fails, and rolls back, as it does on a full disk.
+  // With no free page and no leave to grow, SQLite fails and rolls back as it does on a full disk.
+  await sql`vacuum`.execute(market.db)
   await sql`pragma max_page_count = 1`.execute(market.db)
   const say = (key) =>
     client.send('POST', `/orders/${order.id}/messages`, { text: 'ж'.repeat(2000) }, { 'idempotency-key': key })
@@ -117,7 +118,7 @@ test('a push goes to one server, and is sent by another if that one dies holding
   const waiting = await market.db.selectFrom('pushOutbox').selectAll().execute()
   const later = market.now() + 60 * SECOND
   const otherServer = { db: market.db, clock: { now: () => later } }
-  const claims = await Promise.all([claimPushes(otherServer, waiting), claimPushes(otherServer, waiting)])
+  const claims = await Promise.all([leasePushes(otherServer, waiting), leasePushes(otherServer, waiting)])
   expect(claims.flat()).toHaveLength(1)
   await market.pass(60 * SECOND)
   expect(market.outside.pushes).toEqual([])

@@ -1,39 +1,33 @@
 import type { Page, PageQuery, ProviderProfile } from '@cargo/domain'
+import { sql } from 'kysely'
+import type { Caller } from '../../infra/caller'
 import { readTimeCursor, timeCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
 import { profileView, profileViews } from '../../market/providers/profileView'
-import { refreshModerationQueue } from '../../market/providers/verification'
-import { lockProfile, updateProfile } from '../../records/profiles'
+import { recordAction } from '../../records/audit'
+import { announceChange } from '../../records/events'
+import { refreshModerationQueue } from '../../records/people/moderators'
+import { findProfiles, lockProfile, updateProfile } from '../../records/people/profiles'
 import { transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
-import { announceChange, asProviders, notify } from '../../services/notifications/notify'
-import { recordAction } from './audit'
+import type { Context } from '../../services/context'
+import { asProviders, notify } from '../../services/notifications/notify'
 
 export async function listApplications(
   context: Context,
   caller: Caller,
   query: PageQuery,
 ): Promise<Page<ProviderProfile>> {
-  let pending = context.db
-    .selectFrom('profiles')
-    .selectAll()
-    .where('status', '=', 'pending')
-    .where('userId', '!=', caller.id)
-  if (query.cursor) {
-    const [time, id] = readTimeCursor(query.cursor)
-    pending = pending.where(({ eb, refTuple, tuple }) => eb(refTuple('submittedAt', 'userId'), '>', tuple(time, id)))
-  }
-  const rows = await pending
-    .orderBy('submittedAt')
-    .orderBy('userId')
-    .limit(query.limit + 1)
-    .execute()
-  const page = toPage(
-    rows,
-    query.limit,
-    (row) => timeCursor(row.submittedAt, row.userId),
-    (row) => row,
-  )
+  const after = query.cursor ? readTimeCursor(query.cursor) : null
+  const rows = await findProfiles(context.db, (all) => {
+    let pending = all.where('status', '=', sql.lit('pending')).where('userId', '!=', caller.id)
+    if (after)
+      pending = pending.where(({ eb, refTuple, tuple }) => eb(refTuple('submittedAt', 'userId'), '>', tuple(...after)))
+    return pending
+      .orderBy('submittedAt')
+      .orderBy('userId')
+      .limit(query.limit + 1)
+  })
+  const page = toPage(rows, query.limit, (row) => timeCursor(row.submittedAt, row.userId))
   return { ...page, items: await profileViews(context, page.items, caller.id) }
 }
 

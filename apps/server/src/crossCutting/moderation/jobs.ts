@@ -1,42 +1,45 @@
-import { isHeld, type JobsQuery, type Order, overdueAt, type Page } from '@cargo/domain'
+import { HELD_STATUSES, isHeld, type JobsQuery, type Order, overdueAt, type Page } from '@cargo/domain'
 import { sql } from 'kysely'
-import { URGENCY } from '../../infra/database/migrations/0003-oversight'
-import type { Database, OrderRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
+import { literals } from '../../infra/database/literals'
+import type { Database } from '../../infra/database/tables'
 import { readTimeCursor, timeCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
 import { cancelAsModerator, endOrder } from '../../market/orders/ending'
 import { notifyStatus } from '../../market/orders/progress'
+import { recordAction } from '../../records/audit'
 import { bothSides, sideOf } from '../../records/orders/access'
-import { loadOrder, loadOrders, lockOrder, timingOfRow } from '../../records/orders/orders'
+import { loadOrder, loadOrders } from '../../records/orders/orderRecord'
+import { lockOrder, type OrderRow, overdueAtSql, timingOfRow } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
 import { transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
-import { recordAction } from './audit'
+import type { Context } from '../../services/context'
 
 /** Puts every call for help ahead of every other job. */
 const NO_CALL = 10_000_000_000_000
 
-/** Lower is more urgent. `URGENCY` is the same in SQL, where it is indexed. */
+/** Lower is more urgent. */
 const urgencyOf = (job: OrderRow): number => job.helpRequestedAt ?? NO_CALL + overdueAt(timingOfRow(job))
 
-const urgency = sql.raw<number>(URGENCY)
+const urgency = sql<number>`coalesce("helpRequestedAt", ${sql.lit(NO_CALL)} + ${overdueAtSql})`
 
-const jobsByUrgency = (db: Database, caller: Caller) =>
+const othersJobs = (db: Database, caller: Caller) =>
   db
     .selectFrom('orders')
     .select('id')
-    .where(urgency, 'is not', null)
+    .where('status', 'in', literals(HELD_STATUSES))
     .where('clientId', '!=', caller.id)
     .where('providerId', '!=', caller.id)
-    .orderBy(urgency)
-    .orderBy('id')
 
 /** Calls for help, and overdue jobs. */
 export const urgentJobIds = (db: Database, caller: Caller, now: number) =>
-  jobsByUrgency(db, caller).where(urgency, '<=', NO_CALL + now)
+  othersJobs(db, caller).where(urgency, '<=', NO_CALL + now)
 
 export async function listJobs({ db, clock }: Context, caller: Caller, query: JobsQuery): Promise<Page<Order>> {
-  let listed = jobsByUrgency(db, caller).limit(query.limit + 1)
+  let listed = othersJobs(db, caller)
+    .orderBy(urgency)
+    .orderBy('id')
+    .limit(query.limit + 1)
   if (query.only === 'help') listed = listed.where(urgency, '<', NO_CALL)
   if (query.cursor) {
     const [after, id] = readTimeCursor(query.cursor)

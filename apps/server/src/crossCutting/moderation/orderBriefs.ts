@@ -32,5 +32,5 @@ export async function listPersonOrders({ db }: Context, userId: string, query: P
     ),
   )
   const orders = (await Promise.all(sides)).flat().sort((a, b) => (a.id < b.id ? 1 : -1))
-  return toPage(orders, limit, idCursor, (order) => order)
+  return toPage(orders, limit, idCursor)
 }

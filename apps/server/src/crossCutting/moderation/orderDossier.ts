@@ -1,10 +1,12 @@
 import { type HistoryStep, type OrderDossier, toIso } from '@cargo/domain'
-import type { Database, OrderRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
+import type { Database } from '../../infra/database/tables'
 import { found, Refusal } from '../../infra/refusal'
 import { sideOf } from '../../records/orders/access'
-import { loadOrder } from '../../records/orders/orders'
+import { loadOrder } from '../../records/orders/orderRecord'
+import type { OrderRow } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { accountView } from './accountView'
 
 const FIRST_OFFERS = 50
@@ -40,12 +42,12 @@ export async function getOrderDossier({ db, clock }: Context, caller: Caller, id
   const order = found(await loadOrder(db, id))
   if (sideOf(order, caller.id)) throw new Refusal('own_account')
   const view = orderView(order, 'moderator', clock.now())
-  const { providerId } = order
+  const { providerId, provider } = order
   return {
     // The photos of an order that never became a job reach a moderator only through a report.
     order: providerId === null ? { ...view, photoUrls: [] } : view,
-    client: accountView(order.clientId, order.clientName, order.clientPhone),
-    provider: providerId === null ? null : accountView(providerId, order.providerName, order.providerPhone),
+    client: accountView(order.clientId, order.client.name, order.client.phone),
+    provider: providerId && provider ? accountView(providerId, provider.name, provider.phone) : null,
     history: await historyOf(db, order),
   }
 }

@@ -1,7 +1,8 @@
 import { QUEUE_COUNT_CAP, type QueueCounts } from '@cargo/domain'
 import { type RawBuilder, sql } from 'kysely'
+import type { Caller } from '../../infra/caller'
 import { found } from '../../infra/refusal'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { urgentJobIds } from './jobs'
 
 const sizeOf = (queue: { limit(most: number): unknown }): RawBuilder<number> =>
@@ -11,7 +12,7 @@ export async function getQueueCounts({ db, clock }: Context, caller: Caller): Pr
   const applications = db
     .selectFrom('profiles')
     .select('userId')
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending'))
     .where('userId', '!=', caller.id)
   const reports = db
     .selectFrom('reports')

@@ -1,16 +1,18 @@
 import { type Page, type PageQuery, type ReportCase, toIsoOrNull, type Verdict } from '@cargo/domain'
 import { sql } from 'kysely'
+import type { Caller } from '../../infra/caller'
 import type { Database } from '../../infra/database/tables'
 import { idCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
-import { refreshModerationQueue } from '../../market/providers/verification'
-import { reportView } from '../../market/safety/reports'
 import { SUBJECTS } from '../../market/safety/subjects'
+import { recordAction } from '../../records/audit'
+import { alreadyHolds } from '../../records/codec'
 import { fileUrlOf } from '../../records/files'
+import { refreshModerationQueue } from '../../records/people/moderators'
+import { lockReport, reportView, updateReport } from '../../records/reports'
 import { transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { releaseFiles } from '../../services/files/attachments'
-import { recordAction } from './audit'
 import { suspend } from './suspensions'
 
 const cases = (db: Database) =>
@@ -75,12 +77,10 @@ export async function listReports(
 export function resolveReport(context: Context, caller: Caller, id: string, verdict: Verdict): Promise<ReportCase> {
   return transact(context, async (tx) => {
     const { db } = tx
-    const report = found(
-      await context.engine.lockRows(db.selectFrom('reports').selectAll().where('id', '=', id)).executeTakeFirst(),
-    )
+    const report = found(await lockReport(tx, id))
     if (caller.id === report.accusedId || caller.id === report.reporterId) throw new Refusal('own_account')
-    const outcome = JSON.stringify(verdict)
-    if (report.verdict !== null && report.verdict !== outcome) throw new Refusal('already_resolved')
+
+    if (report.verdict !== null && !alreadyHolds(report, { verdict })) throw new Refusal('already_resolved')
     if (report.verdict === null) {
       const subject = { userId: report.accusedId, orderId: report.subject === 'order' ? report.subjectId : null }
       if (verdict.hideContent) await recordAction(tx, caller, 'hidContent', subject)
@@ -97,11 +97,7 @@ export function resolveReport(context: Context, caller: Caller, id: string, verd
         tx,
         photos.map(({ fileId }) => fileId),
       )
-      await db
-        .updateTable('reports')
-        .set({ resolvedAt: tx.now, resolvedBy: caller.id, verdict: outcome })
-        .where('id', '=', id)
-        .execute()
+      await updateReport(tx, id, { resolvedAt: tx.now, resolvedBy: caller.id, verdict })
       await refreshModerationQueue(tx)
     }
     return caseView(await cases(db).where('reports.id', '=', id).executeTakeFirstOrThrow())

@@ -1,9 +1,9 @@
 import { type FoundPerson, plainDigits, plateKey, type SearchResults } from '@cargo/domain'
 import { sql } from 'kysely'
 import { type CountryCode, getCountryCallingCode } from 'libphonenumber-js/max'
-import { ORDER_NUMBER, PHONE_END } from '../../infra/database/migrations/0003-oversight'
+
 import type { Database } from '../../infra/database/tables'
-import { nameKeysIn, plateKeyIn } from '../../records/search/keys'
+import { nameKeysIn, plateKeyIn } from '../../records/people/searchKeys'
 import type { Context } from '../../services/context'
 import { accountView } from './accountView'
 import { loadOrderBriefs } from './orderBriefs'
@@ -12,6 +12,10 @@ const MOST_PEOPLE = 20
 /** Counting a name's bearers stops here. */
 const COMMON = 500
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/
+
+// Spelled as in the indexes `usersByPhoneEnd` and `ordersByNumber`, which a query can use only then.
+const phoneEnd = sql<string>`substr("phone", length("phone") - 3)`
+const orderNumber = sql<string>`substr("id", 29)`
 
 type Lookup = { execute(): Promise<{ id: string }[]> }
 
@@ -33,7 +37,7 @@ function byPhone({ db, settings, hash }: Context, typed: string): Lookup[] {
   const end = digits.length > 9 ? digits.replace(/^0+/, '').slice(-10) : digits
   const hashes = beginnings.map((phone) => hash('phone', phone))
   return [
-    users.where(sql.raw(PHONE_END), '=', digits.slice(-4)).where('phone', 'like', `%${end}`).orderBy('id', 'desc'),
+    users.where(phoneEnd, '=', digits.slice(-4)).where('phone', 'like', `%${end}`).orderBy('id', 'desc'),
     ...beginnings.map((start) =>
       users.where('phone', '>=', start).where('phone', '<=', start.padEnd(17, '9')).orderBy('phone'),
     ),
@@ -108,6 +112,6 @@ export async function searchMarket(context: Context, text: string): Promise<Sear
   return {
     people: await loadPeople(db, ids.slice(0, MOST_PEOPLE)),
     hasMorePeople: ids.length > MOST_PEOPLE,
-    orders: number ? await loadOrderBriefs(db, (all) => all.where(sql.raw(ORDER_NUMBER), '=', number)) : [],
+    orders: number ? await loadOrderBriefs(db, (all) => all.where(orderNumber, '=', number)) : [],
   }
 }

@@ -7,16 +7,18 @@ import {
   type SuspensionGround,
   toIso,
 } from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import type { Database, Tables } from '../../infra/database/tables'
 import { idCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
 import { withdrawFromMarket } from '../../market/accounts/leaving'
 import { cancelAsModerator } from '../../market/orders/ending'
-import { refreshModerationQueue } from '../../market/providers/verification'
-import { activeOrderIds, lockOrder, saveOrder } from '../../records/orders/orders'
+import { recordAction } from '../../records/audit'
+import { saveOrder } from '../../records/orders/orderRecord'
+import { activeOrderIds, lockOrder } from '../../records/orders/orders'
+import { refreshModerationQueue } from '../../records/people/moderators'
 import { type Transaction, transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
-import { recordAction } from './audit'
+import type { Context } from '../../services/context'
 
 /** Cancels what can be cancelled. A job with a load on board goes to the moderators' calls for help instead. */
 async function stopOrders(tx: Transaction, moderator: Caller, userId: string): Promise<void> {
@@ -35,7 +37,7 @@ export async function suspend(
   moderator: Caller,
   { userId, phoneHash }: { userId: string; phoneHash: string },
 ): Promise<void> {
-  await tx.context.engine.lockName(tx.db, phoneHash)
+  await tx.engine.lockName(tx.db, phoneHash)
   await tx.db
     .insertInto('suspensions')
     .values({ phoneHash, userId, suspendedAt: tx.now })
@@ -43,7 +45,7 @@ export async function suspend(
     .execute()
   // The person may have deleted the reported account and started another on the same number.
   const accounts = tx.db.selectFrom('users').select('id').where('phoneHash', '=', phoneHash)
-  for (const { id } of await tx.context.engine.lockRows(accounts).execute()) {
+  for (const { id } of await tx.engine.lockRows(accounts).execute()) {
     await withdrawFromMarket(tx, id)
     await stopOrders(tx, moderator, id)
   }
@@ -85,7 +87,7 @@ export function suspendUser(context: Context, caller: Caller, userId: string, gr
     if (userId === caller.id) throw new Refusal('own_account')
     const user = await tx.db.selectFrom('users').select('phoneHash').where('id', '=', userId).executeTakeFirst()
     const phoneHash = found(user?.phoneHash)
-    await context.engine.lockName(tx.db, phoneHash)
+    await tx.engine.lockName(tx.db, phoneHash)
     if (await suspensionOf(tx.db, userId)) return
     await recordAction(tx, caller, 'suspended', { userId, detail: ground })
     await suspend(tx, caller, { userId, phoneHash })

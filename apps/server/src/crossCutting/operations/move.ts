@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { mkdtemp, rename } from 'node:fs/promises'
 import { basename, join } from 'node:path'
-import { type Claim, claimData } from '../../infra/cluster/serverLock'
+import { lockData, type ServerLock } from '../../infra/cluster/serverLock'
 import { sqliteFileIn } from '../../infra/database/engines'
 import { type Settings, SetupError } from '../../infra/settings'
 import { filesFolderIn, openStorage } from '../../infra/storage'
@@ -35,9 +35,9 @@ export async function move(settings: Settings, signal?: AbortSignal): Promise<Mo
   if (!(wanted.rows || wanted.files) || (await formatOf(from)).length === 0) {
     throw new SetupError(`DATA_DIR: ${DATA_DIR} holds nothing to move.`)
   }
-  const claims: Claim[] = []
+  const claims: ServerLock[] = []
   try {
-    for (const place of new Set([from, settings])) claims.push(await claimData(place, silentLog))
+    for (const place of new Set([from, settings])) claims.push(await lockData(place, silentLog))
     const copy = await withStore(from, async (store) => {
       let missing = 0
       const storage = wanted.files ? openStorage({ DATA_DIR }) : undefined
@@ -50,6 +50,6 @@ export async function move(settings: Settings, signal?: AbortSignal): Promise<Mo
     const moved = [...(wanted.files ? files : []), ...(wanted.rows ? rows : [])]
     return { ...copy, setAside: await setAside(DATA_DIR, moved) }
   } finally {
-    for (const claim of claims) await claim.release()
+    for (const serverLock of claims) await serverLock.release()
   }
 }

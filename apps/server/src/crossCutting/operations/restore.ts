@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { rm } from 'node:fs/promises'
 import { forgetServices } from '../../infra/cluster/oneMarket'
-import { claimData, refuseStrandedData } from '../../infra/cluster/serverLock'
+import { lockData, refuseStrandedData } from '../../infra/cluster/serverLock'
 import { makeDataFolder } from '../../infra/dataFolder'
 import type { Settings } from '../../infra/settings'
 import { readArchive } from './archive'
@@ -25,7 +25,7 @@ export async function restore(settings: Settings, file: string, signal?: AbortSi
   if ((await formatOf(settings)).length > 0) throw occupied(settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR')
   const contents = await verifyArchive(file, signal)
   await makeDataFolder(settings.DATA_DIR)
-  const claim = await claimData(settings, silentLog)
+  const serverLock = await lockData(settings, silentLog)
   const toBeMade = Object.values(localData(settings.DATA_DIR))
     .filter((paths) => !paths.some((path) => existsSync(path)))
     .flat()
@@ -36,7 +36,7 @@ export async function restore(settings: Settings, file: string, signal?: AbortSi
     for (const path of toBeMade) await rm(path, { recursive: true, force: true })
     throw error
   } finally {
-    await claim.release()
+    await serverLock.release()
   }
   await addLegalTexts(settings.DATA_DIR, contents.header.legalTexts)
   return contents

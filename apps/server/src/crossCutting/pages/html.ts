@@ -2,6 +2,7 @@ import { type Language, translate } from '@cargo/domain'
 import escapeHtml from 'escape-html'
 import type { FastifyReply } from 'fastify'
 import { addDocumentHeaders, contentPolicy, scriptHash } from '../../infra/http/headers'
+import { APP_NAME } from '../wording'
 
 export class Html {
   constructor(readonly markup: string) {}
@@ -42,7 +43,6 @@ a { display: inline-block; padding: 12px 0; color: inherit }
 
 const POLICY = contentPolicy({ 'img-src': "'self' data:", 'style-src': "'unsafe-inline'", 'form-action': "'self'" })
 
-export const APP_NAME = 'Cargo Booking'
 const PAGES = [
   ['terms', 'page.terms'],
   ['privacy', 'page.privacy'],

@@ -1,20 +1,20 @@
 import { type DataExport, toIso } from '@cargo/domain'
-import type { MessageRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { inPages } from '../../infra/paging'
 import { getMe } from '../../market/accounts/account'
-import { messageView } from '../../market/chat/chat'
 import { profileView } from '../../market/providers/profileView'
-import { questionView, visibleQuestions } from '../../market/questions/questions'
-import { allBlocks } from '../../market/safety/blocks'
-import { reportView } from '../../market/safety/reports'
 import { favouritesOf } from '../../market/shortcuts/favourites'
 import { placesOf } from '../../market/shortcuts/places'
 import { fileUrlOf } from '../../records/files'
-import { offersWithProviders, offerView } from '../../records/offers/offers'
-import { loadOrders } from '../../records/orders/orders'
+import { findMessages, type MessageRow, messageView } from '../../records/orders/messages'
+import { findOffers, offerView } from '../../records/orders/offers'
+import { loadOrders } from '../../records/orders/orderRecord'
 import { orderView } from '../../records/orders/orderView'
-import { loadProfile } from '../../records/profiles'
-import type { Caller, Context } from '../../services/context'
+import { questionView, visibleQuestions } from '../../records/orders/questions'
+import { findBlocks } from '../../records/people/blocks'
+import { loadProfile } from '../../records/people/profiles'
+import { reportView } from '../../records/reports'
+import type { Context } from '../../services/context'
 import { exportJobRecords } from './jobExport'
 
 const ORDERS_PER_TURN = 100
@@ -60,11 +60,6 @@ export async function exportData(context: Context, caller: Caller): Promise<Data
   const { db } = context
   const { id } = caller
   const profile = await loadProfile(db, id)
-  const offers = offersWithProviders(db)
-    .where('offers.providerId', '=', id)
-    .orderBy('offers.orderId')
-    .orderBy('offers.id')
-  const messages = db.selectFrom('messages').selectAll().where('senderId', '=', id).orderBy('id')
   const reports = await db.selectFrom('reports').selectAll().where('reporterId', '=', id).orderBy('id').execute()
   const files = await db.selectFrom('files').selectAll().where('ownerId', '=', id).execute()
   return {
@@ -73,24 +68,31 @@ export async function exportData(context: Context, caller: Caller): Promise<Data
     providerProfile: profile ? await profileView(context, profile, id) : null,
     ...(await exportOrders(context, id)),
     offers: await viewsOf(offerView, (after, limit) =>
-      offers
-        .where(({ eb, refTuple, tuple }) =>
-          eb(refTuple('offers.orderId', 'offers.id'), '>', tuple(after?.orderId ?? '', after?.id ?? '')),
-        )
-        .limit(limit)
-        .execute(),
+      findOffers(db, (all) =>
+        all
+          .where('offers.providerId', '=', id)
+          .where(({ eb, refTuple, tuple }) =>
+            eb(refTuple('offers.orderId', 'offers.id'), '>', tuple(after?.orderId ?? '', after?.id ?? '')),
+          )
+          .orderBy('offers.orderId')
+          .orderBy('offers.id')
+          .limit(limit),
+      ),
     ),
     messages: await viewsOf(
       (message: MessageRow) => messageView(message, id),
       (after, limit) =>
-        messages
-          .where('id', '>', after?.id ?? '')
-          .limit(limit)
-          .execute(),
+        findMessages(db, (all) =>
+          all
+            .where('senderId', '=', id)
+            .where('messages.id', '>', after?.id ?? '')
+            .orderBy('messages.id')
+            .limit(limit),
+        ),
     ),
     places: await placesOf(db, id).execute(),
     favourites: await favouritesOf(db, id),
-    blocks: await allBlocks(db, id),
+    blocks: await findBlocks(db, id),
     reports: reports.map(reportView),
     files: files.map((file) => ({ url: fileUrlOf(file.id), contentType: file.contentType, bytes: file.bytes })),
   }

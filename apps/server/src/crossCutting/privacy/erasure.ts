@@ -2,6 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 import { DAY } from '@cargo/domain'
 import { sql } from 'kysely'
 import { inBatches } from '../../infra/batches'
+import { orders } from '../../records/orders/orders'
+import { updateUser } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { removeUnusedFiles } from '../../services/files/attachments'
@@ -30,10 +32,9 @@ async function eraseFromOrders({ db }: Transaction, userId: string): Promise<voi
       dropoffLat: null,
       dropoffLng: null,
       description: '',
-      stops: '[]',
-      details: '{}',
       priceArea: null,
       clientHelpReason: null,
+      ...orders.encode({ stops: [], details: {} }),
     })
     .where('clientId', '=', userId)
     .execute()
@@ -41,7 +42,7 @@ async function eraseFromOrders({ db }: Transaction, userId: string): Promise<voi
   await shared.set({ plate: null, providerHelpReason: null }).where('providerId', '=', userId).execute()
   await shared.set({ cancelReason: null }).where('cancelledBy', '=', userId).execute()
   await db.deleteFrom('messages').where('senderId', '=', userId).execute()
-  await db.deleteFrom('offers').where('providerId', '=', userId).where('status', '!=', 'accepted').execute()
+  await db.deleteFrom('offers').where('providerId', '=', userId).where('status', '!=', sql.lit('accepted')).execute()
   await db.updateTable('reviews').set({ text: '' }).where('clientId', '=', userId).execute()
 }
 
@@ -65,21 +66,17 @@ async function eraseUser(tx: Transaction, userId: string): Promise<void> {
   await db.updateTable('reports').set({ reason: '' }).where('reporterId', '=', userId).execute()
   await db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute()
   await db.updateTable('files').set({ checkAt: tx.now }).where('ownerId', '=', userId).execute()
-  await db
-    .updateTable('users')
-    .set({
-      name: '',
-      photoId: null,
-      city: '',
-      isClient: 0,
-      isProvider: 0,
-      activeRole: null,
-      notifications: '{}',
-      clientStarSum: 0,
-      clientRatingCount: 0,
-    })
-    .where('id', '=', userId)
-    .execute()
+  await updateUser(tx, userId, {
+    name: '',
+    photoId: null,
+    city: '',
+    isClient: false,
+    isProvider: false,
+    activeRole: null,
+    notifications: {},
+    clientStarSum: 0,
+    clientRatingCount: 0,
+  })
 }
 
 export async function eraseDeletedUsers(context: Context): Promise<void> {

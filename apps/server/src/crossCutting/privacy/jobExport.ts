@@ -1,10 +1,10 @@
 import type { DataExport } from '@cargo/domain'
 import type { Database } from '../../infra/database/tables'
 import { found } from '../../infra/refusal'
-import { proofView } from '../../market/orders/proof'
 import { amendmentView } from '../../records/orders/amendments'
-import type { OrderRecord } from '../../records/orders/orders'
-import { shiftView } from '../../records/orders/shifts'
+import type { OrderRecord } from '../../records/orders/orderRecord'
+import { proofView } from '../../records/orders/proofs'
+import { shiftsOf, shiftView } from '../../records/orders/shifts'
 
 /** What was recorded on these orders. */
 export async function exportJobRecords(
@@ -23,7 +23,7 @@ export async function exportJobRecords(
       amendmentView,
     ),
     shifts: views(
-      await db.selectFrom('shifts').selectAll().where('orderId', 'in', ids).orderBy('startedAt').execute(),
+      (await shiftsOf(db, ids)).sort((a, b) => a.startedAt - b.startedAt),
       shiftView,
     ),
     proof: views(

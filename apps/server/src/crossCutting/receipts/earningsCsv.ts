@@ -1,8 +1,9 @@
 import { type Earning, type Language, toIso, translate, VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
 import { type Options, stringify } from 'csv-stringify/sync'
+import type { Caller } from '../../infra/caller'
 import { offsetOf } from '../../infra/zoneOffset'
 import { allEarnings } from '../../market/providers/earnings'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 
 const HEADINGS = [
   'completed',

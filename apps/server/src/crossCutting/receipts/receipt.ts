@@ -12,15 +12,16 @@ import {
   translate,
   workedMinutes,
 } from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { listProof } from '../../market/orders/proof'
 import { sideOf } from '../../records/orders/access'
 import { amendmentsOf, amendmentView } from '../../records/orders/amendments'
-import { loadOrder } from '../../records/orders/orders'
+import { loadOrder } from '../../records/orders/orderRecord'
 import { orderView } from '../../records/orders/orderView'
 import { shiftsOf, shiftView } from '../../records/orders/shifts'
-import type { Caller, Context } from '../../services/context'
-import { writeDuration, writeMoment } from './wording'
+import type { Context } from '../../services/context'
+import { writeDuration, writeMoment } from '../wording'
 
 export interface Line {
   label: string
@@ -136,7 +137,7 @@ export async function loadReceipt(context: Context, caller: Caller, id: string, 
   const { bill, completedAt } = order
   if (!bill || !completedAt) throw new Refusal('wrong_status')
   const amendments = (await amendmentsOf(db, id)).map((row) => amendmentView(row, record))
-  const shifts = (await shiftsOf(db, id)).map((row) => shiftView(row, record))
+  const shifts = (await shiftsOf(db, [id])).map((row) => shiftView(row, record))
   const codeAt = (await listProof(context, caller, id)).items.find(({ type }) => type === 'code')?.at
   const words: Words = {
     t: (key, values) => translate(language, key, values),

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers'
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import PdfDocument from 'pdfkit'
-import { APP_NAME } from '../pages/html'
+import { APP_NAME } from '../wording'
 import { BOLD, REGULAR } from './fonts'
 import type { Line, Receipt } from './receipt'
 

@@ -1,13 +1,14 @@
 import { idParams, pickLanguage } from '@cargo/domain'
 import type { FastifyInstance, FastifyReply } from 'fastify'
 import { z } from 'zod'
+import type { Caller } from '../../infra/caller'
 import { Refusal } from '../../infra/refusal'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { earningsCsv } from './earningsCsv'
 import { loadReceipt } from './receipt'
 
-/** Papers cost far more than other calls, so each kind has a smaller allowance: by default, 30 a minute. */
-const CALLS_PER_PAPER = 100
+/** A receipt or a CSV costs far more than other calls, so each has a smaller allowance: by default, 30 a minute. */
+const CALLS_PER_DOWNLOAD = 100
 
 const csvQuery = z.object({
   locale: z
@@ -21,11 +22,11 @@ const attach = (reply: FastifyReply, name: string, type: string, content: string
   reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(content)
 
 /** These give files, so they are not in the contract. */
-export function paperRoutes(app: FastifyInstance, context: Context): void {
-  const uses = Math.ceil(context.settings.REQUESTS_PER_MINUTE / CALLS_PER_PAPER)
+export function receiptRoutes(app: FastifyInstance, context: Context): void {
+  const uses = Math.ceil(context.settings.REQUESTS_PER_MINUTE / CALLS_PER_DOWNLOAD)
   const waitFor = context.rateLimiter({ name: 'papers', uses, perSeconds: 60 })
-  async function count(paper: 'receipt' | 'csv', caller: Caller): Promise<void> {
-    const retryAfterMs = await waitFor(`${paper} ${caller.id}`)
+  async function count(download: 'receipt' | 'csv', caller: Caller): Promise<void> {
+    const retryAfterMs = await waitFor(`${download} ${caller.id}`)
     if (retryAfterMs > 0) throw new Refusal('rate_limited', { retryAfterMs })
   }
   app.get<{ Params: z.output<typeof idParams> }>(

@@ -1,8 +1,8 @@
 import type { OrderViewer } from '@cargo/domain'
-import { loadViewer, mayTrack, standingOf, type Viewer } from '../../records/orders/access'
+import type { Caller } from '../../infra/caller'
+import { admitViewer, loadViewer, mayTrack, type Viewer } from '../../records/orders/access'
 import { heldJobs, loadOrderRow } from '../../records/orders/orders'
-import type { Caller, Context } from '../../services/context'
-import { recordView } from '../moderation/audit'
+import type { Context } from '../../services/context'
 
 /** Why a socket may hear a private channel, with what it takes to check that again when the order changes. */
 export type Grant =
@@ -25,7 +25,6 @@ export async function grantFor(
   }
   const viewer = await loadViewer(db, caller)
   const order = await loadOrderRow(db, id)
-  const standing = order && standingOf(order, viewer)
-  if (standing === 'moderator') await recordView({ db, clock }, caller, 'viewedOrder', { orderId: id })
+  const standing = order && (await admitViewer({ db, clock }, order, viewer))
   return standing ? { type, viewer, standing } : null
 }

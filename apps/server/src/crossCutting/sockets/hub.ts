@@ -1,7 +1,8 @@
 import { CLOSE_UNAUTHORIZED, type ClientFrame, channels, type PingBatch, parseChannel } from '@cargo/domain'
-import type { BusEvent } from '../../infra/bus'
+import type { Gap } from '../../infra/bus'
 import { isOutage } from '../../infra/outage'
 import type { RateLimiter } from '../../infra/rateLimit'
+import type { MarketEvent } from '../../records/events'
 import type { Context } from '../../services/context'
 import type { Peer } from './peer'
 import { PrivateChannels } from './privateChannels'
@@ -79,7 +80,7 @@ export class Hub {
     }
   }
 
-  private dispatch(event: BusEvent): void {
+  private dispatch(event: MarketEvent | Gap): void {
     switch (event.type) {
       case 'notified':
         void this.users.tell(event.recipients, ({ notification }) => ({ name: 'notification', data: notification }))

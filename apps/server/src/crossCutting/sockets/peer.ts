@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream'
 import type { ServerFrame } from '@cargo/domain'
 import type { WebSocket } from 'ws'
-import type { Caller } from '../../services/context'
+import type { Caller } from '../../infra/caller'
 
 /** A reader this far behind is dropped. It reconnects and catches up. */
 export const MOST_BUFFERED_BYTES = 1024 * 1024

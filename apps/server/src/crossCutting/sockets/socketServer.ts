@@ -3,7 +3,7 @@ import type { Writable } from 'node:stream'
 import { CLOSE_UNAUTHORIZED, type ClientFrame, clientFrameSchema, SECOND } from '@cargo/domain'
 import type { Logger } from 'pino'
 import { type RawData, type WebSocket, WebSocketServer } from 'ws'
-import type { Authenticator } from '../../market/accounts/authenticator'
+import type { Authenticator } from '../../infra/caller'
 import type { Hub } from './hub'
 import { MOST_BUFFERED_BYTES, Peer } from './peer'
 

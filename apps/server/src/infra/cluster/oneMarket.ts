@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 import { text } from 'node:stream/consumers'
 import { setTimeout as delay } from 'node:timers/promises'
 import { SECOND } from '@cargo/domain'
-import type { Context } from '../../services/context'
 import type { Database } from '../database/tables'
 import { S3Error } from '../s3Storage'
 import { storedSecret } from '../secret'
@@ -10,7 +9,10 @@ import { SetupError } from '../settings'
 import type { Storage } from '../storage'
 import type { ValkeyBus } from './valkeyBus'
 
-type Stores = Pick<Context, 'db' | 'storage'>
+interface Stores {
+  db: Database
+  storage: Storage
+}
 
 const MARK = '.market'
 /** Names of rows among the secrets. */
@@ -69,7 +71,10 @@ export async function requireMarkedBucket({ storage }: Stores, marketId: string)
   }
 }
 
-export async function requireSameValkey(bus: ValkeyBus, countOthers: () => Promise<number>): Promise<void> {
+export async function requireSameValkey(
+  bus: Pick<ValkeyBus<unknown>, 'countListeners'>,
+  countOthers: () => Promise<number>,
+): Promise<void> {
   const deadline = performance.now() + PATIENCE_MS
   while ((await bus.countListeners()) <= (await countOthers())) {
     if (performance.now() > deadline) {

@@ -5,7 +5,7 @@ import type { Logger } from 'pino'
 import { type Recurring, recurring } from '../recurring'
 import { SetupError } from '../settings'
 import { LockSession } from './lockSession'
-import type { Claim } from './serverLock'
+import type { ServerLock } from './serverLock'
 
 /** A `sole` server keeps live state to itself, so it shares the database with nobody. */
 type Mode = 'sole' | 'shared'
@@ -41,7 +41,7 @@ async function openServing(url: string, mode: Mode): Promise<LockSession> {
 }
 
 /** Advisory locks on a connection of its own: PostgreSQL frees them when a server dies. */
-export class PostgresClaim implements Claim {
+export class PostgresLock implements ServerLock {
   private readonly keeper: Recurring
   private readonly conditions = new Map<Flag, () => boolean>()
   private raised = new Set<Flag>()
@@ -51,19 +51,19 @@ export class PostgresClaim implements Claim {
     private readonly reopen: () => Promise<LockSession>,
     log: Logger,
   ) {
-    const complain = (error: Error): void => log.warn({ reason: error.message }, 'cannot claim the database')
-    this.keeper = recurring('claiming the database', SECOND, () => this.keep().catch(complain), log)
+    const complain = (error: Error): void => log.warn({ reason: error.message }, 'cannot lock the database')
+    this.keeper = recurring('locking the database', SECOND, () => this.keep().catch(complain), log)
   }
 
-  static async take(url: string, mode: Mode, log: Logger): Promise<PostgresClaim> {
-    return new PostgresClaim(await openServing(url, mode), () => openServing(url, mode), log)
+  static async take(url: string, mode: Mode, log: Logger): Promise<PostgresLock> {
+    return new PostgresLock(await openServing(url, mode), () => openServing(url, mode), log)
   }
 
   isHeld(): boolean {
     return this.session.isOpen
   }
 
-  async alone(name: string, job: () => Promise<void>): Promise<boolean> {
+  async runAlone(name: string, job: () => Promise<void>): Promise<boolean> {
     const { session } = this
     const lock = `(${JOBS}, hashtext($1))`
     if (!session.isOpen || !(await session.count(`select 1 where pg_try_advisory_lock${lock}`, [name]))) return false
@@ -82,7 +82,7 @@ export class PostgresClaim implements Claim {
       await check()
       await this.raiseWhile('joined', () => true)
     }
-    while (!(await this.alone('joining', enter))) await delay(TURN_WAIT_MS)
+    while (!(await this.runAlone('joining', enter))) await delay(TURN_WAIT_MS)
   }
 
   /** Keeps a flag in step with its condition, to within a second. */

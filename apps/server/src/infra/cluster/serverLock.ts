@@ -5,19 +5,19 @@ import type { Logger } from 'pino'
 import { sqliteFileIn } from '../database/engines'
 import { type Settings, SetupError } from '../settings'
 import { filesFolderIn } from '../storage'
-import { PostgresClaim } from './postgresLock'
+import { PostgresLock } from './postgresLock'
 
-/** The right to serve a market's data. It ends with the process, however that ends. */
-export interface Claim {
+/** The lock that a server holds on a market's data. It ends with the process, however that ends. */
+export interface ServerLock {
   /** False while the database cannot confirm it. */
   isHeld(): boolean
   /** Runs a job unless another server is running the one of that name. Says whether it ran. */
-  alone(name: string, job: () => Promise<void>): Promise<boolean>
+  runAlone(name: string, job: () => Promise<void>): Promise<boolean>
   release(): Promise<void>
 }
 
 /** SQLite's own lock is the operating system's, on every platform, so a killed server leaves nothing to clear up. */
-function claimFolder(dataDir: string): Claim {
+function lockFolder(dataDir: string): ServerLock {
   const lock = new Libsql(join(dataDir, 'server.lock'))
   try {
     lock.exec('pragma busy_timeout = 0; pragma journal_mode = off; begin exclusive')
@@ -30,7 +30,7 @@ function claimFolder(dataDir: string): Claim {
   }
   return {
     isHeld: () => true,
-    alone: (_name, job) => job().then(() => true),
+    runAlone: (_name, job) => job().then(() => true),
     async release() {
       lock.exec('rollback')
       lock.close()
@@ -38,10 +38,13 @@ function claimFolder(dataDir: string): Claim {
   }
 }
 
-/** Claims the data for this process alone. */
-export async function claimData(settings: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>, log: Logger): Promise<Claim> {
+/** Locks the data for this process alone. */
+export async function lockData(
+  settings: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
+  log: Logger,
+): Promise<ServerLock> {
   const { DATABASE_URL, DATA_DIR } = settings
-  return DATABASE_URL ? PostgresClaim.take(DATABASE_URL, 'sole', log) : claimFolder(DATA_DIR)
+  return DATABASE_URL ? PostgresLock.take(DATABASE_URL, 'sole', log) : lockFolder(DATA_DIR)
 }
 
 /** Serving from elsewhere would start a second, empty market beside the one in the folder. */

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { SECOND } from '@cargo/domain'
 import type { Logger } from 'pino'
-import { type BusEvent, InProcessBus } from '../bus'
+import { type Gap, InProcessBus } from '../bus'
 import type { ValkeyLink } from './valkeyLink'
 
-interface Envelope {
+interface Envelope<Event> {
   from: string
   /** Counts the sender's messages, sent or not, so that a lost one shows. */
   number: number
-  events: BusEvent[]
+  events: (Event | Gap)[]
   isGoodbye?: boolean
 }
 
@@ -19,13 +19,13 @@ interface Sender {
 
 const BEAT_MS = SECOND
 const BEATS_TO_GIVE_UP = 5
-const GAP: BusEvent[] = [{ type: 'gap' }]
+const GAP: Gap[] = [{ type: 'gap' }]
 
 /**
  * Carries events to every server. Valkey stores none of them, so each way of losing one ends in a `gap`:
  * a broken connection, a message out of sequence, or a server that falls silent, perhaps just after a commit.
  */
-export class ValkeyBus extends InProcessBus {
+export class ValkeyBus<Event> extends InProcessBus<Event> {
   private readonly id = randomUUID()
   private readonly channel: string
   private readonly senders = new Map<string, Sender>()
@@ -42,14 +42,14 @@ export class ValkeyBus extends InProcessBus {
   }
 
   async start(): Promise<void> {
-    await this.link.listen(this.channel, (message) => this.receive(JSON.parse(message) as Envelope))
+    await this.link.listen(this.channel, (message) => this.receive(JSON.parse(message) as Envelope<Event>))
     // Told to all, since they may have missed this server's events too.
     this.link.onRestored(() => void this.publish(GAP))
     this.timer = setInterval(() => this.beat(), BEAT_MS)
     await this.send([])
   }
 
-  override async publish(events: BusEvent[]): Promise<void> {
+  override async publish(events: (Event | Gap)[]): Promise<void> {
     await Promise.all([this.send(events), this.deliver(events, true)])
   }
 
@@ -68,12 +68,12 @@ export class ValkeyBus extends InProcessBus {
     await this.send([], true)
   }
 
-  private async send(events: BusEvent[], isGoodbye?: boolean): Promise<void> {
-    const envelope: Envelope = { from: this.id, number: ++this.sent, events, isGoodbye }
+  private async send(events: (Event | Gap)[], isGoodbye?: boolean): Promise<void> {
+    const envelope: Envelope<Event> = { from: this.id, number: ++this.sent, events, isGoodbye }
     await this.link.commands.publish(this.channel, JSON.stringify(envelope)).catch(() => {})
   }
 
-  private receive({ from, number, events, isGoodbye }: Envelope): void {
+  private receive({ from, number, events, isGoodbye }: Envelope<Event>): void {
     if (from === this.id) {
       this.beatsSinceOwn = 0
       return

@@ -1,4 +1,5 @@
-import type { AmendmentStatus, ProofType, ShiftStatus } from '@cargo/domain'
+import type { AmendmentStatus, ProofType, ShiftStatus, ShiftTimes } from '@cargo/domain'
+import type { Json } from './tables'
 
 export interface QuestionRow {
   id: string
@@ -24,14 +25,13 @@ export interface AmendmentRow {
   decidedAt: number | null
 }
 
-export interface ShiftRow {
+interface ShiftsTable {
   orderId: string
   day: number
   revision: number
   status: ShiftStatus
   startedAt: number
-  /** JSON, with ISO times. */
-  breaks: string
+  breaks: Json<ShiftTimes['breaks']>
   endedAt: number | null
   disputeReason: string | null
 }
@@ -48,7 +48,7 @@ export interface ProofRow {
 export interface AgreementTables {
   questions: QuestionRow
   amendments: AmendmentRow
-  shifts: ShiftRow
+  shifts: ShiftsTable
   proofs: ProofRow
   places: { id: string; userId: string; label: string; address: string; lat: number; lng: number }
   favourites: { userId: string; providerId: string }

@@ -1,11 +1,18 @@
 import { join } from 'node:path'
-import { type Dialect, type SelectQueryBuilder, type SqliteDatabase, type SqliteStatement, sql } from 'kysely'
+import {
+  type Dialect,
+  type SelectQueryBuilder,
+  type SqliteDatabase,
+  SqliteDialect,
+  type SqliteStatement,
+  sql,
+} from 'kysely'
 import Libsql from 'libsql'
 import { LRUCache } from 'lru-cache'
 import pg from 'pg'
 import type { Logger } from 'pino'
 import type { Settings } from '../settings'
-import { ReusingPostgresDialect, ReusingSqliteDialect } from './dialects'
+import { ReusingPostgresDialect } from './dialects'
 import { isStalePlan, preparingPool } from './preparing'
 import type { Database } from './tables'
 
@@ -108,7 +115,7 @@ export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'cargo.sq
 
 /** One connection runs one transaction at a time, so there is nothing to lock. */
 export const sqliteEngine = (path: string): Engine => ({
-  dialect: new ReusingSqliteDialect({ database: openSqlite(path) }),
+  dialect: new SqliteDialect({ database: openSqlite(path) }),
   setting: 'DATA_DIR',
   hasTable: async (db, name) =>
     (await sql`select 1 from sqlite_master where name = ${name}`.execute(db)).rows.length > 0,

@@ -6,6 +6,7 @@ import { agreements } from './migrations/0002-agreements'
 import { oversight } from './migrations/0003-oversight'
 import { lookups } from './migrations/0004-lookups'
 import { alertWaves } from './migrations/0005-alert-waves'
+import { overdue } from './migrations/0006-overdue'
 import type { Database } from './tables'
 
 const fromSql = (statements: string): Migration => ({
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '0003-oversight': fromSql(oversight),
   '0004-lookups': fromSql(lookups),
   '0005-alert-waves': fromSql(alertWaves),
+  '0006-overdue': fromSql(overdue),
 }
 
 /** The formats that data has had, oldest first. */

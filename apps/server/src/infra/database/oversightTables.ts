@@ -1,4 +1,5 @@
 import type { AuditDetail, AuditEntry, Period, VehicleKind } from '@cargo/domain'
+import type { Json } from './tables'
 
 /** Each count is kept for its own kind and for all kinds together. */
 export type KindOrAll = VehicleKind | 'all'
@@ -16,15 +17,15 @@ export interface AuditRow {
   viewKey: string | null
 }
 
-export interface DailyOrdersRow {
+interface DailyOrdersTable {
   kind: KindOrAll
   /** Days since 1970, by the pickup's calendar, on which the orders were posted. */
   day: number
   posted: number
   filled: number
   unfilled: number
-  /** JSON: a histogram of the waits for a first offer. */
-  waits: string
+  /** A histogram of the waits for a first offer. */
+  waits: Json<number[]>
 }
 
 export interface UnmetPlace {
@@ -36,7 +37,7 @@ export interface UnmetPlace {
 export interface OversightTables {
   auditLog: AuditRow
   searchKeys: { key: string; userId: string }
-  dailyOrders: DailyOrdersRow
+  dailyOrders: DailyOrdersTable
   dailyTexts: { day: number; sent: number }
   unmetAreas: UnmetPlace & { count: number }
   /** When to take each order out of `unmetAreas` again. */

@@ -1,6 +1,10 @@
 import type {
   DocumentType,
+  Inclusion,
+  JobDetails,
   Language,
+  Notification,
+  NotificationSettings,
   NotificationType,
   OfferStatus,
   OrderStatus,
@@ -8,18 +12,24 @@ import type {
   ReportSubject,
   Role,
   Route,
+  Stop,
   VehicleKind,
+  VehicleLimits,
+  Verdict,
+  WebPushSubscription,
 } from '@cargo/domain'
-import type { Generated, Kysely, Selectable } from 'kysely'
+import type { Generated, Kysely } from 'kysely'
 import type { AgreementTables } from './agreementTables'
 import type { OversightTables } from './oversightTables'
 
 // Times are milliseconds since 1970, and booleans are 0 or 1, on both databases.
 export type Flag = 0 | 1
-export const flag = (value: boolean): Flag => (value ? 1 : 0)
+/** A text column that holds this value as JSON. The property exists only for the compiler. */
+export type Json<Value> = string & { readonly parsed?: Value }
 
 interface UsersTable {
   id: string
+  /** Null once the account is deleted. */
   phone: string | null
   phoneHash: string | null
   name: string
@@ -29,8 +39,8 @@ interface UsersTable {
   activeRole: Role | null
   city: string
   language: Language
-  /** JSON: the notification settings that the user has changed. */
-  notifications: string
+  /** The settings that the user has changed. */
+  notifications: Json<Partial<NotificationSettings>>
   createdAt: number
   deletionRequestedAt: number | null
   eraseAt: number | null
@@ -40,9 +50,8 @@ interface UsersTable {
   /** Whether `searchKeys` has been filled for them. */
   searchable: Generated<Flag>
 }
-export type UserRow = Selectable<UsersTable>
 
-export interface SessionRow {
+interface SessionsTable {
   id: string
   userId: string
   sessionHash: string
@@ -52,18 +61,17 @@ export interface SessionRow {
   previousRefreshHash: string | null
   /** When the current tokens were first used, which proves that the device got them. */
   confirmedAt: number | null
-  /** An Expo token, or with `webPushKeys` (JSON), a Web Push endpoint. */
+  /** An Expo token, or with `webPushKeys`, a Web Push endpoint. */
   pushToken: string | null
-  webPushKeys: string | null
+  webPushKeys: Json<WebPushSubscription['keys']> | null
 }
 
-export interface ProfileRow {
+interface ProfilesTable {
   userId: string
   vehicleKind: VehicleKind
   plate: string
   capacityKg: number
-  /** JSON. */
-  limits: string
+  limits: Json<VehicleLimits>
   shiftRate: number
   tripRateFrom: number | null
   regionLat: number
@@ -103,8 +111,7 @@ interface OrdersTable {
   clientPrice: number | null
   currency: string
   timeZone: string
-  /** JSON. */
-  excludedProviderIds: string
+  excludedProviderIds: Json<string[]>
   alertedCount: Generated<number>
   acceptedOfferId: string | null
   providerId: string | null
@@ -131,10 +138,9 @@ interface OrdersTable {
   weekStart: string | null
   /** Set on completion alone: which jobs this one is like, for the price guide. */
   priceArea: string | null
-  /** JSON, like `stops` and `includes`. */
-  details: string
-  stops: string
-  includes: Generated<string>
+  details: Json<JobDetails>
+  stops: Json<Stop[]>
+  includes: Generated<Json<Inclusion[]>>
   hourlyRate: number | null
   /** On confirmed days. */
   overtimeMinutes: Generated<number>
@@ -147,9 +153,8 @@ interface OrdersTable {
   /** What the charts have counted: 0 nothing, 1 its posting, 2 its outcome too. */
   tally: Generated<number>
 }
-export type OrderRow = Selectable<OrdersTable>
 
-export interface OfferRow {
+interface OffersTable {
   id: string
   orderId: string
   providerId: string
@@ -161,8 +166,7 @@ export interface OfferRow {
   counterPrice: number | null
   counterDeclined: Flag
   counterCount: number
-  /** JSON. */
-  includes: string
+  includes: Json<Inclusion[]>
   hourlyRate: number | null
   etaMin: number
   distanceKm: number
@@ -171,7 +175,7 @@ export interface OfferRow {
   createdAt: number
 }
 
-export interface MessageRow {
+interface MessagesTable {
   id: string
   orderId: string
   senderId: string
@@ -181,7 +185,7 @@ export interface MessageRow {
   sentAt: number
 }
 
-export interface ReviewRow {
+interface ReviewsTable {
   id: string
   orderId: string
   clientId: string
@@ -204,13 +208,12 @@ export interface FileRow {
   checkAt: number | null
 }
 
-export interface PushRow {
+interface PushOutboxTable {
   id: string
   sessionId: string
   orderId: string | null
   type: NotificationType
-  /** JSON: the notification. */
-  payload: string
+  payload: Json<Notification>
   /** Lets browsers' pushes be found without reading a backlog of phones'. */
   forBrowser: Flag
   /** Lower goes first. */
@@ -223,7 +226,7 @@ export interface PushRow {
   expiresAt: number
 }
 
-export interface ReportRow {
+interface ReportsTable {
   id: string
   reporterId: string
   accusedId: string
@@ -236,14 +239,13 @@ export interface ReportRow {
   createdAt: number
   resolvedAt: number | null
   resolvedBy: string | null
-  /** JSON. */
-  verdict: string | null
+  verdict: Json<Verdict> | null
 }
 
 export interface Tables extends AgreementTables, OversightTables {
   secrets: { name: string; value: string }
   users: UsersTable
-  sessions: SessionRow
+  sessions: SessionsTable
   signInCodes: { phoneHash: string; codeHash: string; sentAt: number }
   signInEvents: {
     id: string
@@ -254,20 +256,20 @@ export interface Tables extends AgreementTables, OversightTables {
     tallied: Generated<Flag>
   }
   files: FileRow
-  profiles: ProfileRow
+  profiles: ProfilesTable
   documents: { id: string; providerId: string; type: DocumentType; fileId: string; uploadedAt: number }
   locationPings: { providerId: string; orderId: string | null; lat: number; lng: number; at: number }
   orders: OrdersTable
   orderPhotos: { orderId: string; fileId: string; position: number }
-  offers: OfferRow
-  messages: MessageRow
-  reviews: ReviewRow
+  offers: OffersTable
+  messages: MessagesTable
+  reviews: ReviewsTable
   idempotencyKeys: { userId: string; key: string; requestHash: string; entityId: string; createdAt: number }
-  pushOutbox: PushRow
-  /** Providers, as a JSON list, who are still to hear of an order. */
-  alertWaves: { id: string; orderId: string; providerIds: string }
+  pushOutbox: PushOutboxTable
+  /** Providers who are still to hear of an order. */
+  alertWaves: { id: string; orderId: string; providerIds: Json<string[]> }
   blocks: { blockerId: string; blockedId: string; knowsName: Flag; createdAt: number }
-  reports: ReportRow
+  reports: ReportsTable
   reportPhotos: { reportId: string; fileId: string }
   suspensions: { phoneHash: string; userId: string; suspendedAt: number }
 }

@@ -1,9 +1,9 @@
 import type { Endpoint } from '@cargo/domain'
 import type { FastifyInstance } from 'fastify'
-import type { Authenticator } from '../../market/accounts/authenticator'
-import type { Caller, Context } from '../../services/context'
+import type { Authenticator, Caller } from '../caller'
+import type { RateLimiterFactory } from '../rateLimit'
 import { Refusal } from '../refusal'
-import { givingWayToConnections } from './giveWay'
+import type { Settings } from '../settings'
 import { isProbe } from './health'
 import { networkOf } from './network'
 
@@ -26,7 +26,7 @@ const byVersion = new Intl.Collator('en', { numeric: true }).compare
 export function installGate(
   app: FastifyInstance,
   authenticate: Authenticator,
-  { settings, rateLimiter }: Context,
+  { settings, rateLimiter }: { settings: Settings; rateLimiter: RateLimiterFactory },
 ): void {
   const perUser = rateLimiter({ name: 'user', uses: settings.REQUESTS_PER_MINUTE, perSeconds: 60 })
   const perNetwork = rateLimiter({
@@ -34,14 +34,14 @@ export function installGate(
     uses: settings.REQUESTS_PER_MINUTE * NETWORK_ALLOWANCE,
     perSeconds: 60,
   })
-  const giveWay = givingWayToConnections(app.server)
+
   app.decorateRequest('caller')
   app.addHook('onRequest', async (request, reply) => {
     const version = request.headers['app-version']
     if (version && byVersion(String(version), settings.MIN_APP_VERSION) < 0) throw new Refusal('app_outdated')
-    const { access, url, isBare } = request.routeOptions.config
+    const { access, url } = request.routeOptions.config
     if (isProbe(url)) return
-    if (isBare) await giveWay()
+
     const isPublic = access === 'public' || request.is404
     const token = isPublic ? undefined : /^Bearer +(\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1]
     const caller = token ? await authenticate(token) : null

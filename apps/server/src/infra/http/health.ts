@@ -1,7 +1,7 @@
 import { contract } from '@cargo/domain'
 import type { FastifyInstance } from 'fastify'
 import { z } from 'zod'
-import type { Context } from '../../services/context'
+import type { Readiness } from '../monitoring/readiness'
 import { DONE, routerFor } from './router'
 
 const READY_PATH = '/ready'
@@ -14,7 +14,7 @@ const readinessSchema = z.object({
   obstacles: z.array(z.string()).describe('Any of `database`, `valkey` and `draining`.'),
 })
 
-export function healthRoutes(app: FastifyInstance, { readiness }: Context): void {
+export function healthRoutes(app: FastifyInstance, readiness: Readiness): void {
   routerFor(app)(contract.health, DONE)
   app.get(
     READY_PATH,

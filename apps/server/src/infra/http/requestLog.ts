@@ -1,6 +1,7 @@
 import { SECOND } from '@cargo/domain'
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify'
-import type { Context } from '../../services/context'
+import type { Logger } from 'pino'
+import type { Metrics } from '../monitoring/metrics'
 
 const SLOW_MS = SECOND
 
@@ -29,7 +30,7 @@ function levelOf(
 
 /** Counts and logs each finished request, in place of Fastify's own lines. */
 export class RequestLog extends LogController {
-  constructor(private readonly context: Pick<Context, 'log' | 'metrics'>) {
+  constructor(private readonly context: { log: Logger; metrics: Metrics }) {
     super({ disableRequestLogging: true })
   }
 

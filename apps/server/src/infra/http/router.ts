@@ -1,7 +1,7 @@
 import { type Endpoint, type Language, pickLanguage, problemSchema, type ReplyOf } from '@cargo/domain'
 import type { FastifyInstance, FastifyReply } from 'fastify'
 import { z } from 'zod'
-import type { Caller } from '../../services/context'
+import type { Caller } from '../caller'
 import { networkOf } from './network'
 
 type Parsed<E, Name extends string> = E extends Record<Name, infer Schema extends z.ZodType> ? z.output<Schema> : never

@@ -1,16 +1,15 @@
 import type { User, UserChanges } from '@cargo/domain'
-import { flag } from '../../infra/database/tables'
-import { Refusal } from '../../infra/refusal'
-import { indexPeople } from '../../records/search/indexing'
+import type { Caller } from '../../infra/caller'
+import { found, Refusal } from '../../infra/refusal'
+import { announceChange } from '../../records/events'
+import { indexPeople } from '../../records/people/searchIndex'
+import { loadUser, lockCaller, notificationSettingsOf, updateUser, userView } from '../../records/people/users'
 import { transact } from '../../records/transaction'
-import { lockCaller, notificationSettingsOf, userView } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
-import { claimFiles, releaseFiles } from '../../services/files/attachments'
-import { announceChange } from '../../services/notifications/notify'
+import type { Context } from '../../services/context'
+import { attachFiles, releaseFiles } from '../../services/files/attachments'
 
 export async function getMe({ db, settings }: Context, caller: Caller): Promise<User> {
-  const user = await db.selectFrom('users').selectAll().where('id', '=', caller.id).executeTakeFirstOrThrow()
-  return userView(user, settings)
+  return userView(found(await loadUser(db, caller.id)), settings)
 }
 
 export function updateMe(context: Context, caller: Caller, changes: UserChanges): Promise<User> {
@@ -21,20 +20,16 @@ export function updateMe(context: Context, caller: Caller, changes: UserChanges)
     let { photoId } = user
     if (photoUrl !== undefined) {
       await releaseFiles(tx, photoId ? [photoId] : [])
-      photoId = (await claimFiles(tx, caller, { field: 'photoUrl', urls: photoUrl ? [photoUrl] : [] }))[0] ?? null
+      photoId = (await attachFiles(tx, caller, { field: 'photoUrl', urls: photoUrl ? [photoUrl] : [] }))[0] ?? null
     }
-    const updated = await tx.db
-      .updateTable('users')
-      .set({
-        ...plain,
-        photoId,
-        isClient: user.isClient || flag(changes.activeRole === 'client'),
-        isProvider: user.isProvider || flag(changes.activeRole === 'provider'),
-        notifications: JSON.stringify({ ...notificationSettingsOf(user), ...notifications }),
-      })
-      .where('id', '=', caller.id)
-      .returningAll()
-      .executeTakeFirstOrThrow()
+    const updated = await updateUser(tx, caller.id, {
+      ...plain,
+      photoId,
+      isClient: user.isClient || changes.activeRole === 'client',
+      isProvider: user.isProvider || changes.activeRole === 'provider',
+      notifications: { ...notificationSettingsOf(user), ...notifications },
+    })
+
     if (updated.name !== user.name) await indexPeople(tx, [caller.id])
     announceChange(tx, [caller.id], null)
     return userView(updated, context.settings)

@@ -1,13 +1,10 @@
 import { MINUTE } from '@cargo/domain'
+import DataLoader from 'dataloader'
 import { LRUCache } from 'lru-cache'
-import { gathered } from '../../infra/gathered'
-import type { Soon } from '../../infra/soon'
-import { isModeratorPhone } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Authenticator, Caller } from '../../infra/caller'
+import { isModeratorPhone } from '../../records/people/moderators'
+import type { Context } from '../../services/context'
 import { hashToken } from './sessions'
-
-/** Gives the caller whose session token this is. */
-export type Authenticator = (token: string) => Soon<Caller | null>
 
 interface KnownSession {
   caller: Caller
@@ -30,8 +27,7 @@ export function createAuthenticator({ db, bus, clock, settings }: Context): Auth
     known.clear()
   })
 
-  // After a restart every phone is unknown at once, and one query answers for hundreds of them.
-  const load = gathered(async (sessionHashes: string[]) => {
+  async function loadSessions(sessionHashes: readonly string[]): Promise<(KnownSession | undefined)[]> {
     const now = clock.now()
     const sessions = await db
       .selectFrom('sessions')
@@ -44,30 +40,32 @@ export function createAuthenticator({ db, bus, clock, settings }: Context): Auth
     if (unconfirmed.length > 0) {
       await db.updateTable('sessions').set({ confirmedAt: now }).where('sessionHash', 'in', unconfirmed).execute()
     }
-    return new Map<string, KnownSession>(
+    const byHash = new Map<string, KnownSession>(
       live.map(({ id, sessionHash, userId, sessionExpiresAt, phone }) => [
         sessionHash,
         {
           caller: { id: userId, sessionId: id, isModerator: isModeratorPhone(phone, settings) },
-          // Unevenly, so that sessions read together do not fall due together ever after.
+          // With jitter, so that sessions that were read together do not all expire together.
           trustedUntil: Math.min(sessionExpiresAt, now + REMEMBER_MS * (1 - Math.random() / 4)),
         },
       ]),
     )
-  })
+    return sessionHashes.map((sessionHash) => byHash.get(sessionHash))
+  }
+  // After a restart every phone is unknown at once. Waiting out the event loop's turn lets one query answer for hundreds.
+  const loader = new DataLoader(loadSessions, { cache: false, maxBatchSize: 256, batchScheduleFn: setImmediate })
 
   const callerOf = (session: KnownSession | undefined): Caller | null =>
     session && !ended.has(session.caller.sessionId) ? session.caller : null
 
-  return (token) => {
+  return async (token) => {
     const sessionHash = hashToken(token)
     const session = known.get(sessionHash)
     if (session && session.trustedUntil > clock.now() && bus.isHearing()) return callerOf(session)
     const gapsBefore = gaps
-    return load(sessionHash).then((loaded) => {
-      // What was read before a gap may have ended unheard.
-      if (gaps === gapsBefore) known.set(sessionHash, loaded)
-      return callerOf(loaded)
-    })
+    const loaded = await loader.load(sessionHash)
+    // A session that was read before a gap may have ended without this server hearing of it.
+    if (gaps === gapsBefore) known.set(sessionHash, loaded)
+    return callerOf(loaded)
   }
 }

@@ -1,22 +1,15 @@
 import type { WebPushSubscription } from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import { isPushToken } from '../../infra/expoPush'
 import { fieldRefusal } from '../../infra/refusal'
 import { isKnownPushHost, isPushKey } from '../../infra/webPush'
+import { assignDevice } from '../../records/people/devices'
 import { transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
-
-/** A device belongs to whoever signed in on it last. */
-function claimDevice(context: Context, caller: Caller, pushToken: string, webPushKeys: string | null): Promise<void> {
-  return transact(context, async ({ db }) => {
-    await context.engine.lockName(db, pushToken)
-    await db.updateTable('sessions').set({ pushToken: null }).where('pushToken', '=', pushToken).execute()
-    await db.updateTable('sessions').set({ pushToken, webPushKeys }).where('id', '=', caller.sessionId).execute()
-  })
-}
+import type { Context } from '../../services/context'
 
 export async function registerDevice(context: Context, caller: Caller, pushToken: string): Promise<void> {
   if (!isPushToken(pushToken)) throw fieldRefusal('pushToken', 'invalid')
-  await claimDevice(context, caller, pushToken, null)
+  await transact(context, (tx) => assignDevice(tx, caller.sessionId, { pushToken, webPushKeys: null }))
 }
 
 export async function registerBrowser(
@@ -26,5 +19,5 @@ export async function registerBrowser(
 ): Promise<void> {
   if (!isKnownPushHost(endpoint)) throw fieldRefusal('endpoint', 'unknownPushHost')
   if (!isPushKey(keys.p256dh)) throw fieldRefusal('keys.p256dh', 'invalid')
-  await claimDevice(context, caller, endpoint, JSON.stringify(keys))
+  await transact(context, (tx) => assignDevice(tx, caller.sessionId, { pushToken: endpoint, webPushKeys: keys }))
 }

@@ -1,8 +1,8 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY, HOUR, LIMITS, MINUTE, type Tokens } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
-import type { SessionRow } from '../../infra/database/tables'
 import { Refusal } from '../../infra/refusal'
+import type { SessionRow } from '../../records/people/devices'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 
@@ -44,7 +44,7 @@ export async function endSessions(tx: Transaction, column: 'id' | 'userId', valu
   for (const { id, userId } of ended) tx.publish({ type: 'sessionEnded', sessionId: id, userId })
 }
 
-const isWithinGrace = ({ confirmedAt }: SessionRow, now: number): boolean =>
+const isWithinGrace = ({ confirmedAt }: Pick<SessionRow, 'confirmedAt'>, now: number): boolean =>
   confirmedAt === null || now <= confirmedAt + REFRESH_GRACE
 
 /**
@@ -62,7 +62,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
       .selectFrom('sessions')
       .selectAll()
       .where((row) => row('refreshHash', '=', presented).or('previousRefreshHash', '=', presented))
-    const session = await context.engine.lockRows(query).executeTakeFirst()
+    const session = await tx.engine.lockRows(query).executeTakeFirst()
     if (!session || session.refreshExpiresAt < tx.now) return false
     const isReplay = session.refreshHash !== presented
     if (isReplay && !isWithinGrace(session, tx.now)) {

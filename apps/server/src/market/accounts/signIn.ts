@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto'
 import { type Language, SECOND, type SignedIn, TIMES, translate } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
-import type { UserRow } from '../../infra/database/tables'
+
 import { fieldRefusal, Refusal } from '../../infra/refusal'
+import { insertUser, lockUser, type UserRow, userView } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
-import { userView } from '../../records/users'
 import type { Context } from '../../services/context'
 import { readPhone } from './phone'
 import { startSession } from './sessions'
@@ -33,7 +33,7 @@ export async function requestCode(
   const code = String(randomInt(1_000_000)).padStart(6, '0')
   const codeHash = context.hash('code', phone + code)
   const { eventId, earlier } = await transact(context, async (tx) => {
-    await context.engine.lockName(tx.db, 'sign-in codes')
+    await tx.engine.lockName(tx.db, 'sign-in codes')
     const earlier = await findCode(tx, phoneHash)
     const retryAfterMs = (earlier?.sentAt ?? 0) + TIMES.codeResend - tx.now
     if (retryAfterMs > 0) throw new Refusal('resend_too_soon', { retryAfterMs })
@@ -83,7 +83,7 @@ export async function withProvenPhone<Result>(
   const { phone, source } = identify(context, entry)
   const { phoneHash } = source
   const done = await transact(context, async (tx) => {
-    await context.engine.lockName(tx.db, phoneHash)
+    await tx.engine.lockName(tx.db, phoneHash)
     await enforceTryLimit(tx, source)
     const sent = await findCode(tx, phoneHash)
     if (!sent) return null
@@ -94,16 +94,14 @@ export async function withProvenPhone<Result>(
       return null
     }
     await tx.db.deleteFrom('signInCodes').where('phoneHash', '=', phoneHash).execute()
-    const user = await context.engine
-      .lockRows(tx.db.selectFrom('users').selectAll().where('phone', '=', phone))
-      .executeTakeFirst()
+    const user = await lockUser(tx, 'phone', phone)
     return { result: await work(tx, { phone, phoneHash, user }) }
   })
   if (!done) throw fieldRefusal('code', 'codeIncorrect', 'code_incorrect')
   return done.result
 }
 
-const NEW_USER = { name: '', city: '', isClient: 0, isProvider: 0, notifications: '{}' } as const
+const NEW_USER = { name: '', city: '', isClient: false, isProvider: false, notifications: {} } as const
 
 export function verifyCode(context: Context, entry: CodeEntry): Promise<SignedIn> {
   return withProvenPhone(context, entry, async (tx, { phone, phoneHash, user: known }) => {
@@ -115,11 +113,7 @@ export function verifyCode(context: Context, entry: CodeEntry): Promise<SignedIn
     if (suspension) throw new Refusal('suspended')
     const user =
       known ??
-      (await tx.db
-        .insertInto('users')
-        .values({ ...NEW_USER, id: uuid(), phone, phoneHash, language: entry.language, createdAt: tx.now })
-        .returningAll()
-        .executeTakeFirstOrThrow())
+      (await insertUser(tx, { ...NEW_USER, id: uuid(), phone, phoneHash, language: entry.language, createdAt: tx.now }))
     return { ...(await startSession(tx, user.id)), user: userView(user, context.settings) }
   })
 }

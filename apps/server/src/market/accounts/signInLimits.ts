@@ -46,7 +46,7 @@ async function enforce({ db, now }: Transaction, source: SignInSource, limit: Li
 }
 
 export async function enforceCodeLimits(tx: Transaction, source: SignInSource): Promise<void> {
-  const { settings } = tx.context
+  const { settings } = tx
   const code = { kind: 'code', problem: 'too_many_codes' } as const
   await enforce(tx, source, { ...code, per: 'phoneHash', most: settings.CODES_PER_NUMBER_DAY, within: DAY })
   await enforce(tx, source, { ...code, per: 'networkHash', most: settings.CODES_PER_IP_HOUR, within: HOUR })

@@ -1,13 +1,15 @@
 import { clashes, describePrice, type Offer } from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
-import { closeOrderOffers, withdrawClashingOffers } from '../../records/offers/closing'
-import { announceOffers, loadOffer, offerView } from '../../records/offers/offers'
-import { heldJobs, isOpen, lockOrder, reminderFor, saveOrder, timingOfRow } from '../../records/orders/orders'
-import { lockProfile } from '../../records/profiles'
+import { closeOrderOffers, withdrawClashingOffers } from '../../records/orders/offerClosing'
+import { loadOffer, offerView, saveOffer } from '../../records/orders/offers'
+import { saveOrder } from '../../records/orders/orderRecord'
+import { heldJobs, isOpen, lockOrder, reminderFor, timingOfRow } from '../../records/orders/orders'
+import { lockProfile } from '../../records/people/profiles'
+import { lockCaller } from '../../records/people/users'
 import { transact } from '../../records/transaction'
-import { lockCaller } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { asProviders, notify } from '../../services/notifications/notify'
 import { removeFromFeeds } from '../orders/alerts'
 
@@ -26,8 +28,7 @@ export function acceptOffer(context: Context, caller: Caller, id: string): Promi
     const jobs = (await heldJobs(tx.db, [providerId])).map(timingOfRow)
     if (clashes(timingOfRow(order), jobs, tx.now)) throw new Refusal('provider_busy')
 
-    await tx.db.updateTable('offers').set({ status: 'accepted' }).where('id', '=', id).execute()
-    await announceOffers(tx, [offer])
+    const accepted = await saveOffer(tx, offer, { status: 'accepted' })
     const losers = await closeOrderOffers(tx, orderId, 'declined')
     await saveOrder(tx, order, {
       status: 'assigned',
@@ -51,6 +52,6 @@ export function acceptOffer(context: Context, caller: Caller, id: string): Promi
       values: (language) => ({ price: describePrice(offer.price, order, language) }),
     })
     await notify(tx, asProviders(losers), { type: 'offerDeclined', orderId })
-    return offerView({ ...offer, status: 'accepted' })
+    return offerView(accepted)
   })
 }

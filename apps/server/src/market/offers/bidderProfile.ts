@@ -1,17 +1,20 @@
 import type { OfferVehicle, Page, PageQuery, PublicReview } from '@cargo/domain'
+import { sql } from 'kysely'
+import type { Caller } from '../../infra/caller'
 import type { Database } from '../../infra/database/tables'
-import { idCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
-import { blockedWith } from '../../records/blocks'
-import { loadOffer } from '../../records/offers/offers'
-import { loadProfile, supplyOf } from '../../records/profiles'
-import { reviewView } from '../../records/reviews'
-import type { Caller, Context } from '../../services/context'
+import { loadOffer } from '../../records/orders/offers'
+import { listReviewsOf } from '../../records/orders/reviews'
+import { blockedWith } from '../../records/people/blocks'
+import { loadProfile } from '../../records/people/profiles'
+import { isDeleted } from '../../records/people/users'
+import type { Context } from '../../services/context'
 
 /** An offer that stands is what lets a client look its provider over. Gives the provider's id. */
 async function bidderBehind(db: Database, caller: Caller, offerId: string): Promise<string> {
-  const { clientId, providerId, status, deletionRequestedAt } = found(await loadOffer(db, offerId))
-  const stands = (status === 'pending' || status === 'accepted') && deletionRequestedAt === null
+  const offer = found(await loadOffer(db, offerId))
+  const { clientId, providerId, status } = offer
+  const stands = (status === 'pending' || status === 'accepted') && !isDeleted(offer)
   const mayLook =
     providerId === caller.id || (clientId === caller.id && !(await blockedWith(db, caller.id)).has(providerId))
   if (!stands || !mayLook) throw new Refusal('not_found')
@@ -26,13 +29,13 @@ const vehiclePhotos = (db: Database, providerId: string) =>
     .select(['id', 'fileId'])
     .where('providerId', '=', providerId)
     .where('type', '=', 'vehiclePhoto')
-    .where('status', '=', 'approved')
+    .where('status', '=', sql.lit('approved'))
     .orderBy('id')
 
 export async function getOfferVehicle({ db }: Context, caller: Caller, offerId: string): Promise<OfferVehicle> {
   const providerId = await bidderBehind(db, caller, offerId)
   const photos = await vehiclePhotos(db, providerId).execute()
-  const { limits } = supplyOf(found(await loadProfile(db, providerId)))
+  const { limits } = found(await loadProfile(db, providerId))
   return { photoUrls: photos.map(({ id }) => `/offers/${offerId}/photos/${id}`), limits }
 }
 
@@ -55,24 +58,13 @@ export async function listOfferReviews(
   offerId: string,
   query: PageQuery,
 ): Promise<Page<PublicReview>> {
-  let reviews = db
-    .selectFrom('reviews')
-    .innerJoin('users', 'users.id', 'reviews.clientId')
-    .selectAll('reviews')
-    .select('deletionRequestedAt')
-    .where('providerId', '=', await bidderBehind(db, caller, offerId))
-    .where('hidden', '=', 0)
-  if (query.cursor) reviews = reviews.where('reviews.id', '<', query.cursor)
-  return toPage(
-    await reviews
-      .orderBy('reviews.id', 'desc')
-      .limit(query.limit + 1)
-      .execute(),
-    query.limit,
-    idCursor,
-    (review) => {
-      const { id, stars, text, paidAsAgreed, createdAt } = reviewView(review)
-      return { id, stars, text: review.deletionRequestedAt === null ? text : '', paidAsAgreed, createdAt }
-    },
-  )
+  const page = await listReviewsOf(db, await bidderBehind(db, caller, offerId), query)
+  const items = page.items.map(({ id, stars, text, paidAsAgreed, createdAt }) => ({
+    id,
+    stars,
+    text,
+    paidAsAgreed,
+    createdAt,
+  }))
+  return { ...page, items }
 }

@@ -2,7 +2,6 @@ import {
   blur,
   describePrice,
   INCLUSIONS,
-  type Inclusion,
   LIMITS,
   matches,
   type Offer,
@@ -11,18 +10,19 @@ import {
   totalPrice,
 } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
-import { type Database, flag, type OfferRow, type OrderRow, type ProfileRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { fieldRefusal, found, Refusal } from '../../infra/refusal'
-import { blockedWith } from '../../records/blocks'
+import { alreadyHolds } from '../../records/codec'
 import { createOnce } from '../../records/idempotency'
-import { withdrawProviderOffers } from '../../records/offers/closing'
-import { announceOffers, loadOffer, offerView } from '../../records/offers/offers'
-import { otherSide } from '../../records/orders/access'
-import { demandOf, isOpen, loadOrderRow, lockOrder, pickupOf } from '../../records/orders/orders'
-import { approved, loadProfile, lockProfile, supplyOf, working } from '../../records/profiles'
+import { otherSide, suits } from '../../records/orders/access'
+import { withdrawProviderOffers } from '../../records/orders/offerClosing'
+import { insertOffer, loadOffer, type OfferRow, offersBy, offerView } from '../../records/orders/offers'
+import { demandOf, isOpen, loadOrderRow, lockOrder, type OrderRow, pickupOf } from '../../records/orders/orders'
+import { blockedWith } from '../../records/people/blocks'
+import { approved, loadProfile, lockProfile, type ProfileRow, supplyOf, working } from '../../records/people/profiles'
+import { lockCaller } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
-import { lockCaller } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
 import { requireRoomForOffer } from './offerLimits'
 
@@ -31,9 +31,6 @@ interface Bid {
   form: OfferForm
   key: string | undefined
 }
-
-const offersBy = (db: Database, providerId: string, orderId: string) =>
-  db.selectFrom('offers').selectAll().where('orderId', '=', orderId).where('providerId', '=', providerId).execute()
 
 /** Routing is slow, so it comes before the transaction. It starts from the blurred position, like all that a client sees. */
 async function approachTo({ db, presence, geography }: Context, caller: Caller, orderId: string): Promise<Route> {
@@ -49,7 +46,7 @@ async function approachTo({ db, presence, geography }: Context, caller: Caller, 
 const takesCounter = (countered: OfferRow, price: number, { includes = [], hourlyRate }: OfferForm): boolean =>
   countered.counterPrice === price &&
   (hourlyRate ?? 0) <= (countered.hourlyRate ?? 0) &&
-  (JSON.parse(countered.includes) as Inclusion[]).every((inclusion) => includes.includes(inclusion))
+  countered.includes.every((inclusion) => includes.includes(inclusion))
 
 async function placeOffer(
   tx: Transaction,
@@ -59,48 +56,44 @@ async function placeOffer(
 ): Promise<string> {
   if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
   if (form.revision !== undefined && form.revision !== order.revision) throw new Refusal('order_changed')
-  const isBlocked = (await blockedWith(tx.db, profile.userId)).has(order.clientId)
-  if (isBlocked || !matches(demandOf(order), supplyOf(profile))) throw new Refusal('not_found')
+  const blocked = await blockedWith(tx.db, profile.userId)
+  if (!suits(demandOf(order), { supply: supplyOf(profile), blocked })) throw new Refusal('not_found')
   const price = form.isClientPrice ? order.clientPrice : form.price
   if (!price) throw fieldRefusal('price', 'noClientPrice')
   const terms = {
     price,
-    isClientPrice: flag(form.isClientPrice === true),
-    includes: JSON.stringify(INCLUSIONS.filter((inclusion) => form.includes?.includes(inclusion))),
+    isClientPrice: form.isClientPrice === true,
+    includes: INCLUSIONS.filter((inclusion) => form.includes?.includes(inclusion)),
     hourlyRate: form.hourlyRate ?? null,
   }
 
   const earlier = await offersBy(tx.db, profile.userId, order.id)
   const pending = earlier.find(({ status }) => status === 'pending')
   // A double tap is one offer, with or without a key.
-  if (pending && Object.entries(terms).every(([name, value]) => pending[name as keyof typeof terms] === value))
-    return pending.id
+  if (pending && alreadyHolds(pending, terms)) return pending.id
   if (earlier.length >= LIMITS.offersPerProviderPerOrder) throw new Refusal('limit_reached')
   if (pending) await withdrawProviderOffers(tx, profile.userId, ({ id }) => id === order.id)
   else await requireRoomForOffer(tx.db, profile.userId, order.id)
 
   const id = uuid()
   const { etaMin, distanceKm, source: etaSource } = approach
-  await tx.db
-    .insertInto('offers')
-    .values({
-      ...terms,
-      id,
-      orderId: order.id,
-      providerId: profile.userId,
-      total: totalPrice(price, order),
-      currency: order.currency,
-      isCounterPrice: flag(pending !== undefined && takesCounter(pending, price, form)),
-      counterDeclined: 0,
-      counterCount: 0,
-      etaMin,
-      distanceKm,
-      etaSource,
-      status: 'pending',
-      createdAt: tx.now,
-    })
-    .execute()
-  await announceOffers(tx, [{ id }])
+  await insertOffer(tx, {
+    ...terms,
+    id,
+    orderId: order.id,
+    providerId: profile.userId,
+    total: totalPrice(price, order),
+    currency: order.currency,
+    isCounterPrice: pending !== undefined && takesCounter(pending, price, form),
+    counterDeclined: false,
+    counterCount: 0,
+    etaMin,
+    distanceKm,
+    etaSource,
+    status: 'pending',
+    createdAt: tx.now,
+  })
+
   await notify(tx, otherSide(order, 'provider'), {
     type: 'newOffer',
     orderId: order.id,

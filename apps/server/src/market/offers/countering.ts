@@ -1,12 +1,12 @@
 import { describePrice, LIMITS, type Offer } from '@cargo/domain'
-import type { OfferRow, OrderRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { fieldRefusal, found, Refusal } from '../../infra/refusal'
-import { announceOffers, loadOffer, type OfferRecord, offerView } from '../../records/offers/offers'
 import type { Side } from '../../records/orders/access'
-import { isOpen, lockOrder } from '../../records/orders/orders'
+import { loadOffer, type OfferRecord, offerView, saveOffer } from '../../records/orders/offers'
+import { isOpen, lockOrder, type OrderRow } from '../../records/orders/orders'
+import { lockCaller } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
-import { lockCaller } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
 
 // A counter-offer binds nobody. The provider takes it by making a new offer at that price, which the client then accepts.
@@ -27,12 +27,6 @@ async function lockPendingOffer(
   return { offer, order }
 }
 
-async function change(tx: Transaction, offer: OfferRecord, changes: Partial<OfferRow>): Promise<Offer> {
-  await tx.db.updateTable('offers').set(changes).where('id', '=', offer.id).execute()
-  await announceOffers(tx, [offer])
-  return offerView({ ...offer, ...changes })
-}
-
 export function counterOffer(context: Context, caller: Caller, id: string, price: number): Promise<Offer> {
   return transact(context, async (tx) => {
     const { offer, order } = await lockPendingOffer(tx, caller, id, 'client')
@@ -44,7 +38,9 @@ export function counterOffer(context: Context, caller: Caller, id: string, price
       orderId: order.id,
       values: (language) => ({ price: describePrice(price, order, language) }),
     })
-    return change(tx, offer, { counterPrice: price, counterDeclined: 0, counterCount: offer.counterCount + 1 })
+    return offerView(
+      await saveOffer(tx, offer, { counterPrice: price, counterDeclined: false, counterCount: offer.counterCount + 1 }),
+    )
   })
 }
 
@@ -58,6 +54,6 @@ export function declineCounter(context: Context, caller: Caller, id: string): Pr
       orderId: order.id,
       values: (language) => ({ price: describePrice(offer.price, order, language) }),
     })
-    return change(tx, offer, { counterDeclined: 1 })
+    return offerView(await saveOffer(tx, offer, { counterDeclined: true }))
   })
 }

@@ -1,10 +1,12 @@
 import type { Offer, OffersQuery, Page } from '@cargo/domain'
+import { sql } from 'kysely'
+import type { Caller } from '../../infra/caller'
 import { idCursor, toPage } from '../../infra/paging'
 import { found } from '../../infra/refusal'
-import { offersWithProviders, offerView } from '../../records/offers/offers'
 import { loadViewer, standingOf } from '../../records/orders/access'
+import { findOffers, offersBy, offerView } from '../../records/orders/offers'
 import { loadOrderRow } from '../../records/orders/orders'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 
 /** The client sees every offer. A provider sees their own, even after losing sight of the order. */
 export async function listOffers(
@@ -14,21 +16,16 @@ export async function listOffers(
   query: OffersQuery,
 ): Promise<Page<Offer>> {
   const order = found(await loadOrderRow(db, orderId))
-  let offers = offersWithProviders(db).where('offers.orderId', '=', orderId)
-  if (order.clientId !== caller.id) {
-    offers = offers.where('offers.providerId', '=', caller.id)
-    const isBidder = standingOf(order, await loadViewer(db, caller)) === 'bidder'
-    if (!isBidder) found(await offers.limit(1).executeTakeFirst())
+  const isClient = order.clientId === caller.id
+  if (!isClient && standingOf(order, await loadViewer(db, caller)) !== 'bidder') {
+    found((await offersBy(db, caller.id, orderId))[0])
   }
-  if (query.status) offers = offers.where('offers.status', '=', query.status)
-  if (query.cursor) offers = offers.where('offers.id', '>', query.cursor)
-  return toPage(
-    await offers
-      .orderBy('offers.id')
-      .limit(query.limit + 1)
-      .execute(),
-    query.limit,
-    idCursor,
-    offerView,
-  )
+  const offers = await findOffers(db, (all) => {
+    let listed = all.where('offers.orderId', '=', orderId)
+    if (!isClient) listed = listed.where('offers.providerId', '=', caller.id)
+    if (query.status) listed = listed.where('offers.status', '=', sql.lit(query.status))
+    if (query.cursor) listed = listed.where('offers.id', '>', query.cursor)
+    return listed.orderBy('offers.id').limit(query.limit + 1)
+  })
+  return toPage(offers, query.limit, idCursor, offerView)
 }

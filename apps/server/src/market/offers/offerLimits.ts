@@ -1,10 +1,14 @@
 import { LIMITS } from '@cargo/domain'
+import { sql } from 'kysely'
 import type { Database } from '../../infra/database/tables'
 import { Refusal } from '../../infra/refusal'
 
 /** Before a provider's first waiting offer on an order. Needs the order and the provider locked. */
 export async function requireRoomForOffer(db: Database, providerId: string, orderId: string): Promise<void> {
-  const waiting = db.selectFrom('offers').select(db.fn.countAll<number>().as('count')).where('status', '=', 'pending')
+  const waiting = db
+    .selectFrom('offers')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('status', '=', sql.lit('pending'))
   const { onOrder, byProvider } = await db
     .selectNoFrom([
       waiting.where('orderId', '=', orderId).as('onOrder'),

@@ -1,9 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { describePrice } from '@cargo/domain'
-import { v7 as uuid } from 'uuid'
 import { inBatches } from '../../infra/batches'
-import type { OrderRow } from '../../infra/database/tables'
-import { spareTime } from '../../infra/spareTime'
-import { isOpen, loadOrderRow } from '../../records/orders/orders'
+import { queueAlertWaves, takeAlertWave } from '../../records/orders/alertWaves'
+import { isOpen, loadOrderRow, type OrderRow } from '../../records/orders/orders'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { asProviders, notify } from '../../services/notifications/notify'
@@ -30,23 +29,19 @@ const alertNow = (tx: Transaction, order: OrderRow, providerIds: string[]): Prom
 export async function alertProviders(tx: Transaction, order: OrderRow, providerIds: string[]): Promise<void> {
   const [first = [], ...later] = inBatches(providerIds, PROVIDERS_PER_WAVE)
   await alertNow(tx, order, first)
-  if (later.length === 0) return
-  const waves = later.map((ids) => ({ id: uuid(), orderId: order.id, providerIds: JSON.stringify(ids) }))
-  await tx.db.insertInto('alertWaves').values(waves).execute()
-  tx.publish({ type: 'alertsQueued' })
+  if (later.length > 0) await queueAlertWaves(tx, order.id, later)
 }
 
-/** False if there is none, or another server took it and so carries on. */
+/** Gives false when this server has no wave left to send. */
 async function sendNextWave(tx: Transaction): Promise<boolean> {
-  const oldest = tx.db.selectFrom('alertWaves').select('id').orderBy('id').limit(1)
-  const wave = await tx.db.deleteFrom('alertWaves').where('id', '=', oldest).returningAll().executeTakeFirst()
+  const wave = await takeAlertWave(tx)
   if (!wave) return false
   const order = await loadOrderRow(tx.db, wave.orderId)
-  if (order && isOpen(order, tx.now)) await alertNow(tx, order, JSON.parse(wave.providerIds) as string[])
+  if (order && isOpen(order, tx.now)) await alertNow(tx, order, wave.providerIds)
   return true
 }
 
 export async function sendAlertWaves(context: Context): Promise<void> {
-  do await spareTime()
+  do await nextTurn()
   while (await transact(context, sendNextWave))
 }

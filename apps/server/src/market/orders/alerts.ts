@@ -1,38 +1,41 @@
-import { clashes, matches, rulerFrom, type Supply } from '@cargo/domain'
+import { clashes, type Demand, matches, rulerFrom, type Supply } from '@cargo/domain'
 import { inBatches } from '../../infra/batches'
-import type { OrderRow } from '../../infra/database/tables'
-import { regionMayHold } from '../../infra/database/withinBox'
-import { blockedWith } from '../../records/blocks'
-import { demandOf, heldJobs, pickupOf, timingOfRow } from '../../records/orders/orders'
-import { supplyOf } from '../../records/profiles'
+import { announceChange } from '../../records/events'
+import { demandOf, heldJobs, type OrderRow, pickupOf, timingOfRow } from '../../records/orders/orders'
+import { blockedWith } from '../../records/people/blocks'
+import { findCandidates } from '../../records/people/profiles'
 import type { Transaction } from '../../records/transaction'
-import { announceChange } from '../../services/notifications/notify'
+import type { Context } from '../../services/context'
+import type { Locator } from '../../services/presence/presence'
 
 /** The online providers whose feed holds the order. The database narrows them down; `matches` decides. */
 async function matchingSupply({ db }: Transaction, order: OrderRow): Promise<Supply[]> {
   const demand = demandOf(order)
-  const candidates = await db
-    .selectFrom('profiles')
-    .select(['userId', 'vehicleKind', 'capacityKg', 'limits', 'regionLat', 'regionLng', 'regionRadiusKm'])
-    .where('online', '=', 1)
-    .where('vehicleKind', '=', order.vehicleKind)
-    .where(regionMayHold(demand.pickup))
-    .execute()
+  const candidates = await findCandidates(db, demand)
   const blocked = await blockedWith(db, order.clientId)
-  return candidates.map(supplyOf).filter((supply) => !blocked.has(supply.userId) && matches(demand, supply))
+  return candidates.filter((supply) => !blocked.has(supply.userId) && matches(demand, supply))
 }
 
 /** The ids of the online providers whose feed holds the order. */
 export const matchingProviders = async (tx: Transaction, order: OrderRow): Promise<string[]> =>
   (await matchingSupply(tx, order)).map(({ userId }) => userId)
 
-/** The same, in the order in which to alert them. */
-export async function matchingNearestFirst(tx: Transaction, order: OrderRow): Promise<string[]> {
+/** Reads where the providers are whom an order may alert. It can wait for Valkey, so it comes before the transaction. */
+export const locateCandidates = (
+  { db, presence }: Context,
+  findDemand: () => Promise<Pick<Demand, 'vehicleKind' | 'pickup'> | undefined>,
+): Promise<Locator> =>
+  presence.locate(async () => {
+    const demand = await findDemand()
+    return demand ? (await findCandidates(db, demand)).map(({ userId }) => userId) : []
+  })
+
+/** `matchingProviders`, in the order in which to alert them. One with no known position counts from their region's centre. */
+export async function matchingNearestFirst(tx: Transaction, order: OrderRow, fixOf: Locator): Promise<string[]> {
   const matching = await matchingSupply(tx, order)
-  const fixes = await tx.context.presence.fixesOf(matching.map(({ userId }) => userId))
   const kmTo = rulerFrom(pickupOf(order))
   return matching
-    .map(({ userId, regionCenter }, index) => ({ userId, km: kmTo(fixes[index] ?? regionCenter) }))
+    .map(({ userId, regionCenter }) => ({ userId, km: kmTo(fixOf(userId) ?? regionCenter) }))
     .sort((a, b) => a.km - b.km)
     .map(({ userId }) => userId)
 }

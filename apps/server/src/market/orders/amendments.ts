@@ -10,28 +10,20 @@ import {
   scheduleIssue,
 } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
+import type { Caller } from '../../infra/caller'
 import type { AmendmentRow } from '../../infra/database/agreementTables'
-import type { OrderRow } from '../../infra/database/tables'
 import { fieldRefusal, found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
 import { createOnce } from '../../records/idempotency'
-import { withdrawClashingOffers } from '../../records/offers/closing'
-import { lockOwnOrder, otherSide, type Side } from '../../records/orders/access'
+import { loadJob, lockOwnOrder, otherSide, type Side } from '../../records/orders/access'
 import { amendmentsOf, amendmentView } from '../../records/orders/amendments'
-import {
-  heldJobs,
-  loadOrder,
-  type OrderRecord,
-  reminderFor,
-  saveOrder,
-  termsOf,
-  timingOfRow,
-} from '../../records/orders/orders'
-import { lockProfile } from '../../records/profiles'
+import { withdrawClashingOffers } from '../../records/orders/offerClosing'
+import { loadOrder, type OrderRecord, saveOrder, touchOrder } from '../../records/orders/orderRecord'
+import { heldJobs, type OrderRow, reminderFor, termsOf, timingOfRow } from '../../records/orders/orders'
+import { lockProfile } from '../../records/people/profiles'
 import { type Transaction, transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
-import { loadJob } from './jobAccess'
 
 export async function listAmendments(
   { db, clock }: Context,
@@ -90,7 +82,7 @@ async function propose(tx: Transaction, order: OrderRow, side: Side, form: Amend
       createdAt: tx.now,
     })
     .execute()
-  await saveOrder(tx, order, {})
+  await touchOrder(tx, order)
   await notify(tx, otherSide(order, side), { type: 'amendment', orderId: order.id, values: () => ({ reason }) })
   return id
 }
@@ -115,8 +107,8 @@ async function apply(tx: Transaction, order: OrderRow, { price, scheduledAt }: A
   const moved = await saveOrder(tx, order, {
     ...newPrice,
     scheduledAt,
-    isBooking: 1,
-    delayed: 0,
+    isBooking: true,
+    delayed: false,
     remindAt: reminderFor(scheduledAt, tx.now),
   })
   await withdrawClashingOffers(tx, found(order.providerId))
@@ -140,7 +132,7 @@ export function decideAmendment(
     if (amendment.status === status) return viewOf(tx, id)
     if (amendment.status !== 'pending') throw new Refusal('amendment_closed')
     await tx.db.updateTable('amendments').set({ status, decidedAt: tx.now }).where('id', '=', id).execute()
-    const saved = await (status === 'accepted' ? apply(tx, order, amendment) : saveOrder(tx, order, {}))
+    const saved = await (status === 'accepted' ? apply(tx, order, amendment) : touchOrder(tx, order))
     if (status !== 'withdrawn') {
       await notify(tx, otherSide(order, side), {
         type: status === 'accepted' ? 'amendmentAccepted' : 'amendmentRefused',

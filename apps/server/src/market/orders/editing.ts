@@ -1,20 +1,27 @@
 import { LIMITS, type Order, type OrderChanges, orderFormSchema } from '@cargo/domain'
-import type { OrderRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { found, inputRefusal, Refusal } from '../../infra/refusal'
-import { closeOrderOffers } from '../../records/offers/closing'
+import { alreadyHolds } from '../../records/codec'
+import { fileUrlOf } from '../../records/files'
 import { lockOwnOrder } from '../../records/orders/access'
-import { isOpen, loadOrder, photoIdsOf, photoUrlsOf, saveOrder } from '../../records/orders/orders'
+import { closeOrderOffers } from '../../records/orders/offerClosing'
+import { loadOrder, saveOrder } from '../../records/orders/orderRecord'
+import { isOpen, loadOrderRow, pickupOf } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
 import { transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { releaseFiles } from '../../services/files/attachments'
 import { asProviders, notify } from '../../services/notifications/notify'
-import { freeFor, matchingNearestFirst, matchingProviders, refreshFeeds } from './alerts'
+import { freeFor, locateCandidates, matchingNearestFirst, matchingProviders, refreshFeeds } from './alerts'
 import { alertProviders } from './alertWaves'
 import { attachPhotos, detailColumns, formOf } from './orderDetails'
 
 /** A new price keeps the offers. Any other change makes it a different job, so it withdraws them. */
-export function editOrder(context: Context, caller: Caller, id: string, changes: OrderChanges): Promise<Order> {
+export async function editOrder(context: Context, caller: Caller, id: string, changes: OrderChanges): Promise<Order> {
+  const fixOf = await locateCandidates(context, async () => {
+    const order = await loadOrderRow(context.db, id)
+    return order && { vehicleKind: changes.vehicleKind ?? order.vehicleKind, pickup: changes.pickup ?? pickupOf(order) }
+  })
   return transact(context, async (tx) => {
     await lockOwnOrder(tx, caller, { id, only: 'client' })
     const before = found(await loadOrder(tx.db, id))
@@ -22,16 +29,15 @@ export function editOrder(context: Context, caller: Caller, id: string, changes:
     const parsed = orderFormSchema.safeParse({ ...formOf(before), ...changes })
     if (!parsed.success) throw inputRefusal(parsed.error)
     const { photoUrls = [], clientPrice = null } = parsed.data
-    const details = detailColumns(tx, parsed.data, before)
-    const hasNewPhotos = photoUrls.join() !== photoUrlsOf(before).join()
-    const isNewJob =
-      hasNewPhotos || Object.entries(details).some(([name, value]) => before[name as keyof OrderRow] !== value)
+    const details = detailColumns(context.geography, parsed.data, tx.now, before)
+    const hasNewPhotos = photoUrls.join() !== before.photoIds.map(fileUrlOf).join()
+    const isNewJob = hasNewPhotos || !alreadyHolds(before, details)
     if (!isNewJob && clientPrice === before.clientPrice) return orderView(before, 'client', tx.now)
     if (before.revision > LIMITS.orderEdits) throw new Refusal('limit_reached')
 
     if (hasNewPhotos) {
       await tx.db.deleteFrom('orderPhotos').where('orderId', '=', id).execute()
-      await releaseFiles(tx, photoIdsOf(before))
+      await releaseFiles(tx, before.photoIds)
       await attachPhotos(tx, caller, id, photoUrls)
     }
     const bidders = isNewJob ? await closeOrderOffers(tx, id, 'withdrawn') : []
@@ -39,7 +45,7 @@ export function editOrder(context: Context, caller: Caller, id: string, changes:
 
     const after = { ...before, ...details, clientPrice }
     const matchedBefore = new Set(await matchingProviders(tx, before))
-    const matching = await matchingNearestFirst(tx, after)
+    const matching = await matchingNearestFirst(tx, after, fixOf)
     const free = await freeFor(tx, after, matching)
     const paysMore = (clientPrice ?? 0) > (before.clientPrice ?? 0)
     const told = new Set(bidders)

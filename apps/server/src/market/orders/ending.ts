@@ -1,16 +1,18 @@
 import { canCancel, type Order, weekStartOf } from '@cargo/domain'
-import type { OrderRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
-import { closeOrderOffers } from '../../records/offers/closing'
+import { announceChange } from '../../records/events'
 import { bothSides, lockOwnOrder, otherSide } from '../../records/orders/access'
 import { lapseAmendments } from '../../records/orders/amendments'
-import { loadOrder, type OrderRecord, saveOrder } from '../../records/orders/orders'
+import { closeOrderOffers } from '../../records/orders/offerClosing'
+import { loadOrder, type OrderRecord, saveOrder } from '../../records/orders/orderRecord'
+import type { OrderRow } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
+import { moderatorIds } from '../../records/people/moderators'
 import { type Transaction, transact } from '../../records/transaction'
-import { moderatorIds } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
-import { announceChange, asProviders, notify } from '../../services/notifications/notify'
+import type { Context } from '../../services/context'
+import { asProviders, notify } from '../../services/notifications/notify'
 import { priceAreaOf } from '../priceGuide/priceArea'
 import { removeFromFeeds } from './alerts'
 
@@ -35,7 +37,7 @@ export async function endOrder(tx: Transaction, order: OrderRow, ending: Ending)
     ...filing,
     endedAt: tx.now,
     remindAt: null,
-    delayed: 0,
+    delayed: false,
     shareToken: null,
   })
   if (order.providerId) await announceAvailability(tx, order.providerId)

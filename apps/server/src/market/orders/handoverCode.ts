@@ -1,13 +1,14 @@
 import { randomInt } from 'node:crypto'
 import { HANDOVER_CODE_DIGITS, isActive, LIMITS, type Order } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
-import type { OrderRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { fieldRefusal, Refusal } from '../../infra/refusal'
 import { lockOwnOrder, otherSide } from '../../records/orders/access'
-import { saveOrder } from '../../records/orders/orders'
+import { saveOrder, touchOrder } from '../../records/orders/orderRecord'
+import type { OrderRow } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
 import { type Transaction, transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
 
 const RECENT_CODES = 200
@@ -32,10 +33,8 @@ export function setHandoverCode(context: Context, caller: Caller, id: string, wa
     const { order } = await lockOwnOrder(tx, caller, { id, only: 'client' })
     if (!isActive(order.status)) throw new Refusal('wrong_status')
     const isUsable = order.handoverCode !== null && order.codeTries < LIMITS.handoverTries
-    const changes =
-      wantsCode && isUsable
-        ? {}
-        : { handoverCode: wantsCode ? await newHandoverCode(tx, caller.id) : null, codeTries: 0 }
+    if (wantsCode && isUsable) return orderView(await touchOrder(tx, order), 'client', tx.now)
+    const changes = { handoverCode: wantsCode ? await newHandoverCode(tx, caller.id) : null, codeTries: 0 }
     return orderView(await saveOrder(tx, order, changes), 'client', tx.now)
   })
 }

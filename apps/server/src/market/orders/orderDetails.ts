@@ -1,10 +1,20 @@
-import { detailsFor, expiryOf, type OrderForm, type OrderFormInput, scheduleIssue, toIso } from '@cargo/domain'
-import { flag, type OrderRow } from '../../infra/database/tables'
+import {
+  detailsFor,
+  expiryOf,
+  type OrderChanges,
+  type OrderForm,
+  type OrderFormInput,
+  scheduleIssue,
+  toIso,
+} from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import { Refusal } from '../../infra/refusal'
-import { detailsOf, dropoffOf, type OrderRecord, photoUrlsOf, pickupOf, stopsOf } from '../../records/orders/orders'
+import { fileUrlOf } from '../../records/files'
+import type { OrderRecord } from '../../records/orders/orderRecord'
+import { dropoffOf, type OrderRow, pickupOf } from '../../records/orders/orders'
 import type { Transaction } from '../../records/transaction'
-import type { Caller } from '../../services/context'
-import { claimFiles } from '../../services/files/attachments'
+import { attachFiles } from '../../services/files/attachments'
+import type { Geography } from '../../services/geo/geography'
 
 // Between the order form and its columns, for posting and editing alike.
 
@@ -19,12 +29,12 @@ function scheduleOf(form: OrderForm, now: number, before?: OrderRow): Schedule {
   const message = asked === null ? null : scheduleIssue(asked, now)
   if (message) throw new Refusal('invalid_input', { issues: [{ field: 'scheduledAt', message }] })
   const timing = { isBooking: asked !== null && asked > now, startsAt: Math.max(asked ?? now, now) }
-  return { isBooking: flag(timing.isBooking), scheduledAt: timing.startsAt, expiresAt: expiryOf(timing) }
+  return { isBooking: timing.isBooking, scheduledAt: timing.startsAt, expiresAt: expiryOf(timing) }
 }
 
 /** Every column that the form decides, but the price. */
-export function detailColumns({ now, context }: Transaction, form: OrderForm, before?: OrderRow) {
-  const { currency, timeZone } = context.geography.localityAt(form.pickup)
+export function detailColumns(geography: Geography, form: OrderForm, now: number, before?: OrderRow) {
+  const { currency, timeZone } = geography.localityAt(form.pickup)
   return {
     ...scheduleOf(form, now, before),
     vehicleKind: form.vehicleKind,
@@ -34,8 +44,8 @@ export function detailColumns({ now, context }: Transaction, form: OrderForm, be
     dropoffAddress: form.dropoff?.address ?? null,
     dropoffLat: form.dropoff?.lat ?? null,
     dropoffLng: form.dropoff?.lng ?? null,
-    stops: JSON.stringify((form.stops ?? []).map((stop) => ({ ...stop, doneAt: null }))),
-    details: JSON.stringify(detailsFor(form.vehicleKind, form.details)),
+    stops: (form.stops ?? []).map((stop) => ({ ...stop, doneAt: null })),
+    details: detailsFor(form.vehicleKind, form.details),
     description: form.description,
     weightKg: form.weightKg ?? null,
     shiftCount: form.pricingMode === 'shift' ? (form.shiftCount ?? null) : null,
@@ -44,23 +54,24 @@ export function detailColumns({ now, context }: Transaction, form: OrderForm, be
   } satisfies Partial<OrderRow>
 }
 
-export const formOf = (order: OrderRecord): OrderFormInput => ({
+/** Every field that an edit can change is required here, since the next edit would wipe one that was left out. */
+export const formOf = (order: OrderRecord): Required<Pick<OrderFormInput, keyof OrderChanges>> => ({
   vehicleKind: order.vehicleKind,
   pickup: pickupOf(order),
   dropoff: dropoffOf(order),
-  stops: stopsOf(order),
-  details: detailsOf(order),
+  stops: order.stops,
+  details: order.details,
   scheduledAt: order.isBooking ? toIso(order.scheduledAt) : null,
   description: order.description,
   weightKg: order.weightKg,
-  photoUrls: photoUrlsOf(order),
+  photoUrls: order.photoIds.map(fileUrlOf),
   pricingMode: order.shiftCount === null ? 'trip' : 'shift',
   shiftCount: order.shiftCount,
   clientPrice: order.clientPrice,
 })
 
 export async function attachPhotos(tx: Transaction, caller: Caller, orderId: string, urls: string[]): Promise<void> {
-  const fileIds = await claimFiles(tx, caller, { field: 'photoUrls', urls })
+  const fileIds = await attachFiles(tx, caller, { field: 'photoUrls', urls })
   if (fileIds.length === 0) return
   await tx.db
     .insertInto('orderPhotos')

@@ -8,19 +8,21 @@ import {
   statusWord,
   translate,
 } from '@cargo/domain'
-import type { OrderRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
-import { withdrawClashingOffers } from '../../records/offers/closing'
+import { announceChange } from '../../records/events'
 import { lockOwnOrder, otherSide } from '../../records/orders/access'
 import { lapseAmendments } from '../../records/orders/amendments'
-import { dropoffOf, heldJobs, loadOrder, type OrderRecord, saveOrder, stopsOf } from '../../records/orders/orders'
+import { withdrawClashingOffers } from '../../records/orders/offerClosing'
+import { loadOrder, type OrderRecord, saveOrder } from '../../records/orders/orderRecord'
+import { dropoffOf, heldJobs, type OrderRow } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
-import { lockProfile } from '../../records/profiles'
+import { moderatorIds } from '../../records/people/moderators'
+import { lockProfile } from '../../records/people/profiles'
 import { type Transaction, transact } from '../../records/transaction'
-import { moderatorIds } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
-import { announceChange, asModerators, notify, type Recipient } from '../../services/notifications/notify'
+import type { Context } from '../../services/context'
+import { asModerators, notify, type Recipient } from '../../services/notifications/notify'
 import { endOrder } from './ending'
 import { checkHandoverCode } from './handoverCode'
 
@@ -37,7 +39,7 @@ export const notifyStatus = (tx: Transaction, order: OrderRow, recipients: Recip
 /** Tells the client, once, that the provider is still on another job. */
 export async function markDelayed(tx: Transaction, order: OrderRow): Promise<void> {
   if (order.delayed) return
-  await saveOrder(tx, order, { delayed: 1 })
+  await saveOrder(tx, order, { delayed: true })
   await notify(tx, otherSide(order, 'provider'), { type: 'delayed', orderId: order.id, vehicleKind: order.vehicleKind })
 }
 
@@ -49,7 +51,7 @@ async function setOff(tx: Transaction, order: OrderRow, providerId: string): Pro
     return new Refusal('job_under_way')
   }
   await lapseAmendments(tx, order.id, 'newTime')
-  const started = await saveOrder(tx, order, { status: 'enRoute', delayed: 0, remindAt: null })
+  const started = await saveOrder(tx, order, { status: 'enRoute', delayed: false, remindAt: null })
   await withdrawClashingOffers(tx, providerId)
   await announceAvailability(tx, providerId)
   return started
@@ -69,7 +71,7 @@ async function moveOn(
 ): Promise<OrderRecord | Refusal> {
   if (status === 'enRoute') return setOff(tx, order, providerId)
   if (status !== 'completed') return saveOrder(tx, order, { status })
-  if (nextStopIndex(stopsOf(order)) !== -1) throw new Refusal('stops_remaining')
+  if (nextStopIndex(order.stops) !== -1) throw new Refusal('stops_remaining')
   return (await checkHandoverCode(tx, order, code)) ?? endOrder(tx, order, { status })
 }
 

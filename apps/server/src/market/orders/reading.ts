@@ -1,18 +1,18 @@
 import { ACTIVE_STATUSES, type HistoryQuery, type Order, type Page, type Ping } from '@cargo/domain'
-import { recordView } from '../../crossCutting/moderation/audit'
+import type { Caller } from '../../infra/caller'
+import { literals } from '../../infra/database/literals'
 import { idCursor, toPage } from '../../infra/paging'
 import { found } from '../../infra/refusal'
-import { loadViewer, mayTrack, type Side, sideOf, standingOf } from '../../records/orders/access'
-import { loadOrder, loadOrderRow, loadOrders } from '../../records/orders/orders'
+import { mayTrack, requireStanding, type Side, sideOf } from '../../records/orders/access'
+import { loadOrder, loadOrders } from '../../records/orders/orderRecord'
+import { loadOrderRow } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { pingOf } from '../../services/presence/presence'
 
 export async function getOrder({ db, clock }: Context, caller: Caller, id: string): Promise<Order> {
   const order = found(await loadOrder(db, id))
-  const standing = sideOf(order, caller.id) ?? found(standingOf(order, await loadViewer(db, caller)))
-  if (standing === 'moderator') await recordView({ db, clock }, caller, 'viewedOrder', { orderId: id })
-  return orderView(order, standing, clock.now())
+  return orderView(order, await requireStanding({ db, clock }, caller, order), clock.now())
 }
 
 export async function listOrders({ db, clock }: Context, caller: Caller, query: HistoryQuery): Promise<Page<Order>> {
@@ -20,7 +20,7 @@ export async function listOrders({ db, clock }: Context, caller: Caller, query: 
   // A query for each side lets each walk its own index in order, however long the history.
   function asSide(side: Side): Promise<{ id: string }[]> {
     const mine = db.selectFrom('orders').select('id').where(`${side}Id`, '=', caller.id)
-    const active = mine.where('status', 'in', ACTIVE_STATUSES)
+    const active = mine.where('status', 'in', literals(ACTIVE_STATUSES))
     const fromCursor = (orders: typeof mine) => (cursor ? orders.where('id', '<', cursor) : orders)
     // Unsorted, or the database might walk a long history in order for a few rows.
     if (state === 'active') return fromCursor(active).execute()
@@ -36,7 +36,6 @@ export async function listOrders({ db, clock }: Context, caller: Caller, query: 
     newest.sort((a, b) => (a.id < b.id ? 1 : -1)),
     limit,
     idCursor,
-    (order) => order,
   )
   const orders = await loadOrders(db, page.items)
   return { ...page, items: orders.map((order) => orderView(order, found(sideOf(order, caller.id)), clock.now())) }

@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto'
 import { isHeld, type Order } from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import { Refusal } from '../../infra/refusal'
 import { lockOwnOrder } from '../../records/orders/access'
-import { saveOrder } from '../../records/orders/orders'
+import { saveOrder } from '../../records/orders/orderRecord'
 import { orderView } from '../../records/orders/orderView'
 import { transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 
 /** Sharing again gives the same link. After revoking, it gives another. */
 export function setSharing(context: Context, caller: Caller, id: string, isShared: boolean): Promise<Order> {

@@ -9,16 +9,16 @@ import {
   TIMES,
   toIso,
 } from '@cargo/domain'
-import type { ShiftRow } from '../../infra/database/agreementTables'
-import type { OrderRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
-import { lockOwnOrder, otherSide } from '../../records/orders/access'
-import { loadOrder, saveOrder, termsOf } from '../../records/orders/orders'
-import { overtimeOf, shiftsOf, shiftView } from '../../records/orders/shifts'
+import { alreadyHolds } from '../../records/codec'
+import { loadJob, lockOwnOrder, otherSide } from '../../records/orders/access'
+import { loadOrder, saveOrder, touchOrder } from '../../records/orders/orderRecord'
+import { type OrderRow, termsOf } from '../../records/orders/orders'
+import { overtimeOf, type ShiftRow, shiftsOf, shiftView, upsertShift } from '../../records/orders/shifts'
 import { type Transaction, transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
-import { loadJob } from './jobAccess'
 
 interface Day {
   id: string
@@ -27,25 +27,15 @@ interface Day {
 
 export async function listShifts({ db, clock }: Context, caller: Caller, orderId: string): Promise<Page<Shift>> {
   const order = await loadJob({ db, clock }, caller, orderId)
-  return { items: (await shiftsOf(db, orderId)).map((shift) => shiftView(shift, order)) }
+  return { items: (await shiftsOf(db, [orderId])).map((shift) => shiftView(shift, order)) }
 }
 
 const unchanged = async ({ db }: Transaction, shift: ShiftRow): Promise<Shift> =>
   shiftView(shift, found(await loadOrder(db, shift.orderId)))
 
-async function store({ db }: Transaction, shift: ShiftRow): Promise<void> {
-  await db
-    .insertInto('shifts')
-    .values(shift)
-    .onConflict((conflict) => conflict.columns(['orderId', 'day']).doUpdateSet(shift))
-    .execute()
-}
-
 const columnsOf = ({ startedAt, breaks, endedAt }: ShiftTimes): Pick<ShiftRow, 'startedAt' | 'breaks' | 'endedAt'> => ({
   startedAt: Date.parse(startedAt),
-  breaks: JSON.stringify(
-    breaks.map(({ from, to }) => ({ from: toIso(Date.parse(from)), to: to && toIso(Date.parse(to)) })),
-  ),
+  breaks: breaks.map(({ from, to }) => ({ from: toIso(Date.parse(from)), to: to && toIso(Date.parse(to)) })),
   endedAt: endedAt === null ? null : Date.parse(endedAt),
 })
 
@@ -68,15 +58,11 @@ export function saveShift(context: Context, caller: Caller, { id, day }: Day, ti
   return transact(context, async (tx) => {
     const { order } = await lockOwnOrder(tx, caller, { id, only: 'provider' })
     if (day > (order.shiftCount ?? 0)) throw new Refusal('not_found')
-    const sheet = await shiftsOf(tx.db, id)
+    const sheet = await shiftsOf(tx.db, [id])
     const earlier = sheet[day - 1]
     const columns = columnsOf(times)
-    const isSame =
-      earlier?.startedAt === columns.startedAt &&
-      earlier.breaks === columns.breaks &&
-      earlier.endedAt === columns.endedAt
     // The same times after a dispute mean that the provider stands by them.
-    if (isSame && earlier.status !== 'disputed') return unchanged(tx, earlier)
+    if (earlier && alreadyHolds(earlier, columns) && earlier.status !== 'disputed') return unchanged(tx, earlier)
     if (!isSheetOpen(order, tx.now) || earlier?.status === 'confirmed') throw new Refusal('shift_closed')
     checkTimes(order, sheet, { day, times, now: tx.now })
     const status = times.endedAt ? 'submitted' : 'running'
@@ -88,11 +74,11 @@ export function saveShift(context: Context, caller: Caller, { id, day }: Day, ti
       revision: (earlier?.revision ?? 0) + 1,
       disputeReason: null,
     }
-    await store(tx, shift)
+    await upsertShift(tx, shift)
     if (status === 'submitted' && earlier?.status !== 'submitted') {
       await notify(tx, otherSide(order, 'provider'), { type: 'shift', orderId: id, values: () => ({ day }) })
     }
-    return shiftView(shift, await saveOrder(tx, order, {}))
+    return shiftView(shift, await touchOrder(tx, order))
   })
 }
 
@@ -105,14 +91,14 @@ export function answerShift(
 ): Promise<Shift> {
   return transact(context, async (tx) => {
     const { order } = await lockOwnOrder(tx, caller, { id, only: 'client' })
-    const earlier = found((await shiftsOf(tx.db, id))[day - 1])
+    const earlier = found((await shiftsOf(tx.db, [id]))[day - 1])
     const status = reason === undefined ? 'confirmed' : 'disputed'
     if (earlier.revision !== revision) throw new Refusal('shift_changed')
     if (earlier.status === status) return unchanged(tx, earlier)
     if (earlier.status === 'running') throw new Refusal('wrong_status')
     if (!isSheetOpen(order, tx.now) || earlier.status === 'confirmed') throw new Refusal('shift_closed')
     const shift: ShiftRow = { ...earlier, status, disputeReason: reason ?? null }
-    await store(tx, shift)
+    await upsertShift(tx, shift)
     const overtimeMinutes = order.overtimeMinutes + (status === 'confirmed' ? overtimeOf(shift) : 0)
     const { total } = billOf({ ...termsOf(order), overtimeMinutes })
     await notify(tx, otherSide(order, 'client'), {

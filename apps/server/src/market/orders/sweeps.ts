@@ -1,9 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { UNDER_WAY_STATUSES } from '@cargo/domain'
+import { sql } from 'kysely'
 import { DateTime } from 'luxon'
-import type { OrderRow } from '../../infra/database/tables'
+import { literals } from '../../infra/database/literals'
+import { FALSE } from '../../records/codec'
 import { bothSides, otherSide } from '../../records/orders/access'
-import { lockOrder } from '../../records/orders/orders'
+import { lockOrder, type OrderRow } from '../../records/orders/orders'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
@@ -30,7 +32,7 @@ export function expireOrders(context: Context): Promise<void> {
   const due = context.db
     .selectFrom('orders')
     .select('id')
-    .where('status', '=', 'open')
+    .where('status', '=', sql.lit('open'))
     .where('expiresAt', '<=', context.clock.now())
   return forEachOrder(context, due, async (tx, order) => {
     if (order.status !== 'open' || order.expiresAt > tx.now) return
@@ -65,10 +67,10 @@ export function warnOfOverruns(context: Context): Promise<void> {
     .selectFrom('orders as next')
     .innerJoin('orders as current', 'current.providerId', 'next.providerId')
     .select('next.id')
-    .where('next.status', '=', 'assigned')
-    .where('next.delayed', '=', 0)
+    .where('next.status', '=', sql.lit('assigned'))
+    .where('next.delayed', '=', FALSE)
     .where('next.scheduledAt', '<=', context.clock.now())
-    .where('current.status', 'in', UNDER_WAY_STATUSES)
+    .where('current.status', 'in', literals(UNDER_WAY_STATUSES))
   return forEachOrder(context, due, async (tx, order) => {
     if (order.status === 'assigned') await markDelayed(tx, order)
   })

@@ -1,6 +1,5 @@
 import { type PriceGuideQuery, tripBand, tripKmOf } from '@cargo/domain'
-import type { OrderRow } from '../../infra/database/tables'
-import { detailsOf, dropoffOf, pickupOf, stopsOf } from '../../records/orders/orders'
+import { dropoffOf, type OrderRow, pickupOf } from '../../records/orders/orders'
 
 // Deals are filed under fixed squares of about 28 km. With a circle around the asker's own point,
 // moving it a little at a time would show each deal coming in and out.
@@ -22,8 +21,8 @@ export function priceAreaOf(order: OrderRow): string {
     ...pickup,
     vehicleKind: order.vehicleKind,
     pricingMode: order.shiftCount === null ? 'trip' : 'shift',
-    tripKm: tripKmOf([pickup, ...stopsOf(order), dropoffOf(order) ?? pickup]),
-    loaders: detailsOf(order).loaders ?? 0,
+    tripKm: tripKmOf([pickup, ...order.stops, dropoffOf(order) ?? pickup]),
+    loaders: order.details.loaders ?? 0,
   }
   return areaKey(job, order.currency)
 }

@@ -8,8 +8,9 @@ import {
   rangeOfRates,
   tripBand,
 } from '@cargo/domain'
+import { sql } from 'kysely'
 import { withinBox } from '../../infra/database/withinBox'
-import { supplyOf } from '../../records/profiles'
+import { findProfiles, supplyOf } from '../../records/people/profiles'
 import type { Context } from '../../services/context'
 import { areasAround } from './priceArea'
 
@@ -38,13 +39,12 @@ async function recentDeals({ db, clock }: Context, areas: string[]) {
 
 async function postedRates({ db, geography }: Context, job: PriceGuideQuery, currency: string): Promise<number[]> {
   if (job.pricingMode === 'trip' && tripBand(job.tripKm) > LONGEST_BAND_FOR_RATES) return []
-  const profiles = await db
-    .selectFrom('profiles')
-    .selectAll()
-    .where('status', '=', 'approved')
-    .where('vehicleKind', '=', job.vehicleKind)
-    .where(withinBox('region', job, LIMITS.regionRadiusKm.max))
-    .execute()
+  const profiles = await findProfiles(db, (all) =>
+    all
+      .where('status', '=', sql.lit('approved'))
+      .where('vehicleKind', '=', job.vehicleKind)
+      .where(withinBox('region', job, LIMITS.regionRadiusKm.max)),
+  )
   return profiles.flatMap((profile) => {
     const { regionCenter, regionRadiusKm } = supplyOf(profile)
     const rate = job.pricingMode === 'shift' ? profile.shiftRate : profile.tripRateFrom

@@ -1,14 +1,15 @@
 import { type DocumentForm, LIMITS, missingDocuments, type ProviderDocument, type ProviderProfile } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
-import type { ProfileRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { fileIdOf } from '../../records/files'
-import { updateProfile } from '../../records/profiles'
+import { refreshModerationQueue } from '../../records/people/moderators'
+import { type ProfileRow, updateProfile } from '../../records/people/profiles'
 import { type Transaction, transact } from '../../records/transaction'
-import type { Caller, Context } from '../../services/context'
-import { claimFiles, releaseFiles } from '../../services/files/attachments'
+import type { Context } from '../../services/context'
+import { attachFiles, releaseFiles } from '../../services/files/attachments'
 import { loadDocuments, profileView } from './profileView'
-import { lockOwnProfile, refreshModerationQueue } from './verification'
+import { lockOwnProfile } from './verification'
 
 /** An application that loses a required document leaves the queue. */
 async function noteChange(tx: Transaction, profile: ProfileRow, documents: ProviderDocument[]): Promise<ProfileRow> {
@@ -26,7 +27,7 @@ export function addDocument(
 ): Promise<ProviderDocument> {
   return transact(context, async (tx) => {
     const profile = await lockOwnProfile(tx, caller)
-    await claimFiles(tx, caller, { field: 'fileUrl', urls: [fileUrl], allowPdf: type !== 'vehiclePhoto' })
+    await attachFiles(tx, caller, { field: 'fileUrl', urls: [fileUrl], allowPdf: type !== 'vehiclePhoto' })
     const added = await tx.db
       .insertInto('documents')
       .values({ id: uuid(), providerId: caller.id, type, fileId: fileIdOf(fileUrl), uploadedAt: tx.now })

@@ -10,11 +10,14 @@ import {
   weekStartOf,
   weeksUpTo,
 } from '@cargo/domain'
+import { sql } from 'kysely'
+import type { Caller } from '../../infra/caller'
 import type { Database } from '../../infra/database/tables'
 import { inPages, readTimeCursor, timeCursor, toPage } from '../../infra/paging'
 import { Refusal } from '../../infra/refusal'
 import { termsOf } from '../../records/orders/orders'
-import type { Caller, Context } from '../../services/context'
+import { isDeleted, loadUser } from '../../records/people/users'
+import type { Context } from '../../services/context'
 
 const JOBS_PER_TURN = 250
 
@@ -39,7 +42,7 @@ function weekTotals(db: Database, providerId: string, weeks: string[]): Promise<
 }
 
 async function requireProvider(db: Database, caller: Caller): Promise<void> {
-  const user = await db.selectFrom('users').select('isProvider').where('id', '=', caller.id).executeTakeFirst()
+  const user = await loadUser(db, caller.id)
   if (!user?.isProvider) throw new Refusal('role_required')
 }
 
@@ -61,9 +64,9 @@ async function loadEarnings(
     .selectFrom('orders')
     .innerJoin('users as client', 'client.id', 'orders.clientId')
     .select(['orders.id', 'vehicleKind', 'pickupAddress', 'endedAt', 'timeZone', 'weekStart', 'currency'])
-    .select(['agreedPrice', 'agreedTotal', 'shiftCount', 'hourlyRate', 'overtimeMinutes', 'deletionRequestedAt'])
+    .select(['agreedPrice', 'agreedTotal', 'shiftCount', 'hourlyRate', 'overtimeMinutes', 'client.phone'])
     .where('providerId', '=', providerId)
-    .where('status', '=', 'completed')
+    .where('status', '=', sql.lit('completed'))
   if (before)
     jobs = jobs.where(({ eb, refTuple, tuple }) => eb(refTuple('endedAt', 'orders.id'), '<', tuple(...before)))
   const rows = await jobs
@@ -75,7 +78,7 @@ async function loadEarnings(
   return rows.map((job) => ({
     orderId: job.id,
     vehicleKind: job.vehicleKind,
-    address: job.deletionRequestedAt === null ? job.pickupAddress : '',
+    address: isDeleted(job) ? '' : job.pickupAddress,
     completedAt: toIso(job.endedAt),
     timeZone: job.timeZone,
     weekStart: job.weekStart,
@@ -87,7 +90,7 @@ async function loadEarnings(
   }))
 }
 
-const placeOf = ({ completedAt, orderId }: Earning): [number, string] => [Date.parse(completedAt), orderId]
+const cursorOf = ({ completedAt, orderId }: Earning): [number, string] => [Date.parse(completedAt), orderId]
 
 export async function getEarnings(
   { db }: Context,
@@ -96,17 +99,12 @@ export async function getEarnings(
 ): Promise<Page<Earning> & { weeks: WeekTotal[] }> {
   await requireProvider(db, caller)
   const earnings = await loadEarnings(db, caller.id, limit + 1, cursor ? readTimeCursor(cursor) : undefined)
-  const page = toPage(
-    earnings,
-    limit,
-    (earning) => timeCursor(...placeOf(earning)),
-    (earning) => earning,
-  )
+  const page = toPage(earnings, limit, (earning) => timeCursor(...cursorOf(earning)))
   const weeks = [...new Set(page.items.map(({ weekStart }) => weekStart))]
   return { ...page, weeks: weeks.length > 0 ? await weekTotals(db, caller.id, weeks) : [] }
 }
 
 export async function* allEarnings({ db }: Context, caller: Caller): AsyncGenerator<Earning[]> {
   await requireProvider(db, caller)
-  yield* inPages<Earning>(JOBS_PER_TURN, (after, limit) => loadEarnings(db, caller.id, limit, after && placeOf(after)))
+  yield* inPages<Earning>(JOBS_PER_TURN, (after, limit) => loadEarnings(db, caller.id, limit, after && cursorOf(after)))
 }

@@ -1,15 +1,16 @@
-import { clashes, distanceKm, type FeedOrder, type FeedQuery, matches, type Page, type Supply } from '@cargo/domain'
-import type { Database, OrderRow } from '../../infra/database/tables'
-import { withinBox } from '../../infra/database/withinBox'
+import { clashes, distanceKm, type FeedOrder, type FeedQuery, type Page, type Supply } from '@cargo/domain'
+import { sql } from 'kysely'
+import type { Caller } from '../../infra/caller'
+import type { Database } from '../../infra/database/tables'
 import { idCursor, inPages, toPage } from '../../infra/paging'
-import { blockedWith } from '../../records/blocks'
-import { offersWithProviders, offerView } from '../../records/offers/offers'
-import { DEMAND_COLUMNS, demandOf, heldJobs, loadOrders, pickupOf, timingOfRow } from '../../records/orders/orders'
+import { suits } from '../../records/orders/access'
+import { findOffers, offerView } from '../../records/orders/offers'
+import { loadOrders } from '../../records/orders/orderRecord'
+import { findOpenOrdersNear, heldJobs, type OpenOrder, pickupOf, timingOfRow } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
-import { loadProfile, supplyOf, working } from '../../records/profiles'
-import type { Caller, Context } from '../../services/context'
-
-type Candidate = Pick<OrderRow, 'id' | 'expiresAt' | (typeof DEMAND_COLUMNS)[number]>
+import { blockedWith } from '../../records/people/blocks'
+import { loadProfile, supplyOf, working } from '../../records/people/profiles'
+import type { Context } from '../../services/context'
 
 const CANDIDATES_PER_QUERY = 250
 
@@ -19,25 +20,15 @@ async function findMatches(
   supply: Supply,
   { cursor, limit, orderId }: FeedQuery,
   now: number,
-): Promise<Candidate[]> {
+): Promise<OpenOrder[]> {
   const blocked = await blockedWith(db, supply.userId)
-  let open = db
-    .selectFrom('orders')
-    .select(['id', 'expiresAt', ...DEMAND_COLUMNS])
-    .where('status', '=', 'open')
-    .where('vehicleKind', '=', supply.vehicleKind)
-    .where(withinBox('pickup', supply.regionCenter, supply.regionRadiusKm))
-    .orderBy('id', 'desc')
-  if (orderId) open = open.where('id', '=', orderId)
-  const batches = inPages<Candidate>(CANDIDATES_PER_QUERY, (after, size) => {
-    const before = after?.id ?? cursor
-    return (before ? open.where('id', '<', before) : open).limit(size).execute()
-  })
-  const matching: Candidate[] = []
+  const batches = inPages<OpenOrder>(CANDIDATES_PER_QUERY, (after, size) =>
+    findOpenOrdersNear(db, supply, { before: after?.id ?? cursor, onlyId: orderId, limit: size }),
+  )
+  const matching: OpenOrder[] = []
   for await (const batch of batches) {
     // Expiry is checked here: in the query, it would draw PostgreSQL to the index of all open orders.
-    const offered = batch.filter((order) => order.expiresAt > now && !blocked.has(order.clientId))
-    matching.push(...offered.filter((order) => matches(demandOf(order), supply)))
+    matching.push(...batch.filter(({ expiresAt, demand }) => expiresAt > now && suits(demand, { supply, blocked })))
     if (matching.length > limit) break
   }
   return matching
@@ -49,13 +40,12 @@ export async function getFeed(
   query: FeedQuery,
 ): Promise<Page<FeedOrder>> {
   const supply = supplyOf(working(await loadProfile(db, caller.id)))
-  const found = toPage(await findMatches(db, supply, query, clock.now()), query.limit, idCursor, (order) => order)
+  const found = toPage(await findMatches(db, supply, query, clock.now()), query.limit, idCursor)
   if (found.items.length === 0) return { items: [] }
   const orders = await loadOrders(db, found.items)
-  const pending = await offersWithProviders(db)
-    .where('offers.providerId', '=', caller.id)
-    .where('offers.status', '=', 'pending')
-    .execute()
+  const pending = await findOffers(db, (all) =>
+    all.where('offers.providerId', '=', caller.id).where('offers.status', '=', sql.lit('pending')),
+  )
   const myOffers = new Map(pending.map((offer) => [offer.orderId, offerView(offer)]))
   const jobs = (await heldJobs(db, [caller.id])).map(timingOfRow)
   const position = (await presence.fixOf(caller.id)) ?? supply.regionCenter

@@ -1,17 +1,17 @@
 import type { ProviderProfile } from '@cargo/domain'
-import type { ProfileRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
-import { withdrawProviderOffers } from '../../records/offers/closing'
-import { approved, lockProfile, updateProfile } from '../../records/profiles'
+import { withdrawProviderOffers } from '../../records/orders/offerClosing'
+import { approved, lockProfile, type ProfileRow, updateProfile } from '../../records/people/profiles'
+import { lockCaller } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
-import { lockCaller } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { profileView } from './profileView'
 
 /** Offers on bookings stand: the provider does not have to be online until the day. */
 export async function takeOffline(tx: Transaction, providerId: string): Promise<ProfileRow> {
-  const profile = await updateProfile(tx, providerId, { online: 0 })
+  const profile = await updateProfile(tx, providerId, { online: false })
   await withdrawProviderOffers(tx, providerId, (order) => !order.isBooking)
   await announceAvailability(tx, providerId)
   return profile
@@ -23,7 +23,7 @@ export async function setOnline(context: Context, caller: Caller, online: boolea
     const profile = await lockProfile(tx, caller.id)
     if (!profile) throw new Refusal('not_approved')
     if (!online) return takeOffline(tx, caller.id)
-    const updated = await updateProfile(tx, approved(profile).userId, { online: 1 })
+    const updated = await updateProfile(tx, approved(profile).userId, { online: true })
     await announceAvailability(tx, caller.id)
     return updated
   })

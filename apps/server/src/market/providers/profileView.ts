@@ -1,8 +1,8 @@
 import { type ProviderDocument, type ProviderProfile, toIso, toIsoOrNull } from '@cargo/domain'
-import type { Database, ProfileRow } from '../../infra/database/tables'
+import type { Database } from '../../infra/database/tables'
 import { found } from '../../infra/refusal'
 import { fileUrlOf } from '../../records/files'
-import { supplyOf } from '../../records/profiles'
+import { type ProfileRow, supplyOf } from '../../records/people/profiles'
 import type { Context } from '../../services/context'
 
 export async function loadDocuments(db: Database, providerIds: string[]): Promise<ProviderDocument[]> {
@@ -53,7 +53,7 @@ export async function profileViews(
       revision: profile.revision,
       rejectReason: profile.rejectReason,
       submittedAt: toIsoOrNull(profile.submittedAt),
-      online: profile.online === 1,
+      online: profile.online,
       lastLocation: fix && { lat: fix.lat, lng: fix.lng },
       lastLocationAt: toIsoOrNull(fix?.at ?? null),
       ratingAvg: profile.ratingAvg,

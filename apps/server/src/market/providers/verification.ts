@@ -7,35 +7,47 @@ import {
   type ProviderProfile,
   plateKey,
 } from '@cargo/domain'
-import type { ProfileRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
-import { withdrawProviderOffers } from '../../records/offers/closing'
+import { alreadyHolds } from '../../records/codec'
+import { announceChange } from '../../records/events'
+import { withdrawProviderOffers } from '../../records/orders/offerClosing'
 import { demandOf, heldJobs } from '../../records/orders/orders'
-import { loadProfile, lockProfile, supplyOf, updateProfile } from '../../records/profiles'
-import { indexPeople } from '../../records/search/indexing'
+import { moderatorIds, refreshModerationQueue } from '../../records/people/moderators'
+import {
+  insertProfile,
+  loadProfile,
+  lockProfile,
+  type ProfileRow,
+  supplyOf,
+  updateProfile,
+} from '../../records/people/profiles'
+import { indexPeople } from '../../records/people/searchIndex'
+import { lockCaller } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
-import { lockCaller, moderatorIds } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
-import { announceChange, asModerators, notify } from '../../services/notifications/notify'
+import type { Context } from '../../services/context'
+import { asModerators, notify } from '../../services/notifications/notify'
 import { loadDocuments, profileView } from './profileView'
 
 export async function getProfile(context: Context, caller: Caller): Promise<ProviderProfile> {
   return profileView(context, found(await loadProfile(context.db, caller.id)), caller.id)
 }
 
-export const refreshModerationQueue = async (tx: Transaction): Promise<void> =>
-  announceChange(tx, await moderatorIds(tx), null)
-
 async function sendToModerators(tx: Transaction, profile: ProfileRow): Promise<ProfileRow> {
   const others = (await moderatorIds(tx)).filter((id) => id !== profile.userId)
   await notify(tx, asModerators(others), { type: 'application', orderId: null, vehicleKind: profile.vehicleKind })
-  return updateProfile(tx, profile.userId, { status: 'pending', online: 0, rejectReason: null, submittedAt: tx.now })
+  return updateProfile(tx, profile.userId, {
+    status: 'pending',
+    online: false,
+    rejectReason: null,
+    submittedAt: tx.now,
+  })
 }
 
 async function changeProfile(tx: Transaction, before: ProfileRow, details: Partial<ProfileRow>): Promise<ProfileRow> {
   const { userId } = before
-  if (Object.entries(details).every(([name, value]) => before[name as keyof ProfileRow] === value)) return before
+  if (alreadyHolds(before, details)) return before
   let profile = await updateProfile(tx, userId, { ...details, revision: before.revision + 1 })
   if (profile.plate !== before.plate) await indexPeople(tx, [userId])
   const isNewVehicle = profile.vehicleKind !== before.vehicleKind || plateKey(profile.plate) !== plateKey(before.plate)
@@ -56,24 +68,21 @@ export async function saveProfile(context: Context, caller: Caller, form: Profil
   const profile = await transact(context, async (tx) => {
     await lockCaller(tx, caller, 'provider')
     const before = await lockProfile(tx, caller.id)
-    const limits = JSON.stringify(limitsFor(form.vehicleKind, form.limits ?? (before && supplyOf(before).limits)))
+    const limits = limitsFor(form.vehicleKind, form.limits ?? before?.limits)
     const details = { ...rest, limits, tripRateFrom, regionLat: regionCenter.lat, regionLng: regionCenter.lng }
     if (before) return changeProfile(tx, before, details)
-    const created = await tx.db
-      .insertInto('profiles')
-      .values({
-        ...details,
-        userId: caller.id,
-        status: 'draft',
-        revision: 1,
-        online: 0,
-        ratingAvg: 0,
-        ratingCount: 0,
-        priceAnswers: 0,
-        priceKept: 0,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow()
+    const created = await insertProfile(tx, {
+      ...details,
+      userId: caller.id,
+      status: 'draft',
+      revision: 1,
+      online: false,
+      ratingAvg: 0,
+      ratingCount: 0,
+      priceAnswers: 0,
+      priceKept: 0,
+    })
+
     await indexPeople(tx, [caller.id])
     return created
   })

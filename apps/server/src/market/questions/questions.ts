@@ -1,41 +1,19 @@
-import { LIMITS, type Page, type PageQuery, type Question, toIso, toIsoOrNull } from '@cargo/domain'
+import { LIMITS, type Page, type PageQuery, type Question } from '@cargo/domain'
+import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
-import { recordView } from '../../crossCutting/moderation/audit'
-import type { QuestionRow } from '../../infra/database/agreementTables'
-import type { Database, OrderRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { idCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
-import { loadViewer, lockOwnOrder, otherSide, standingOf } from '../../records/orders/access'
-import { isOpen, loadOrderRow, lockOrder, saveOrder } from '../../records/orders/orders'
-import { loadProfile, working } from '../../records/profiles'
+import { loadViewer, lockOwnOrder, otherSide, requireStanding, standingOf } from '../../records/orders/access'
+import { touchOrder } from '../../records/orders/orderRecord'
+import { isOpen, loadOrderRow, lockOrder } from '../../records/orders/orders'
+import { questionView, visibleQuestions } from '../../records/orders/questions'
+import { loadProfile, working } from '../../records/people/profiles'
+import { lockCaller } from '../../records/people/users'
 import { transact } from '../../records/transaction'
-import { lockCaller } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { asProviders, notify } from '../../services/notifications/notify'
 import { matchingProviders, refreshFeeds } from '../orders/alerts'
-
-/** Without those whose asker or answerer has deleted their account. */
-export const visibleQuestions = (db: Database) =>
-  db
-    .selectFrom('questions')
-    .innerJoin('orders', 'orders.id', 'questions.orderId')
-    .innerJoin('users as asker', 'asker.id', 'questions.providerId')
-    .innerJoin('users as client', 'client.id', 'orders.clientId')
-    .selectAll('questions')
-    .select('orders.clientId')
-    .where('asker.deletionRequestedAt', 'is', null)
-    .where('client.deletionRequestedAt', 'is', null)
-    .orderBy('questions.id')
-
-export const questionView = (question: QuestionRow & Pick<OrderRow, 'clientId'>, readerId: string): Question => ({
-  id: question.id,
-  orderId: question.orderId,
-  providerId: readerId === question.clientId || readerId === question.providerId ? question.providerId : null,
-  text: question.text,
-  answer: question.answer,
-  askedAt: toIso(question.askedAt),
-  answeredAt: toIsoOrNull(question.answeredAt),
-})
 
 export async function listQuestions(
   { db, clock }: Context,
@@ -43,9 +21,7 @@ export async function listQuestions(
   orderId: string,
   { cursor = '', limit }: PageQuery,
 ): Promise<Page<Question>> {
-  const order = found(await loadOrderRow(db, orderId))
-  const standing = found(standingOf(order, await loadViewer(db, caller)))
-  if (standing === 'moderator') await recordView({ db, clock }, caller, 'viewedOrder', { orderId })
+  await requireStanding({ db, clock }, caller, found(await loadOrderRow(db, orderId)))
   const questions = await visibleQuestions(db)
     .where('questions.orderId', '=', orderId)
     .where('questions.id', '>', cursor)
@@ -78,7 +54,7 @@ export function askQuestion(context: Context, caller: Caller, orderId: string, t
       answeredAt: null,
     }
     await tx.db.insertInto('questions').values(question).execute()
-    await saveOrder(tx, order, {})
+    await touchOrder(tx, order)
     await notify(tx, otherSide(order, 'provider'), { type: 'question', orderId, values: () => ({ text }) })
     refreshFeeds(tx, order, await matchingProviders(tx, order))
     return questionView({ ...question, clientId: order.clientId }, caller.id)
@@ -96,13 +72,13 @@ export function answerQuestion(context: Context, caller: Caller, id: string, ans
     if (question.answer !== null) throw new Refusal('already_answered')
     if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
     await tx.db.updateTable('questions').set({ answer, answeredAt: tx.now }).where('id', '=', id).execute()
-    await saveOrder(tx, order, {})
+    await touchOrder(tx, order)
     const matching = await matchingProviders(tx, order)
     const bidders = await tx.db
       .selectFrom('offers')
       .select('providerId')
       .where('orderId', '=', orderId)
-      .where('status', '=', 'pending')
+      .where('status', '=', sql.lit('pending'))
       .execute()
     // The asker hears only while the order is still theirs to see.
     const told = new Set([

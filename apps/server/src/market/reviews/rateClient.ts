@@ -1,11 +1,12 @@
 import { canEditReview, type Order } from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import { Refusal } from '../../infra/refusal'
 import { lockOwnOrder } from '../../records/orders/access'
-import { saveOrder } from '../../records/orders/orders'
+import { saveOrder } from '../../records/orders/orderRecord'
 import { orderView } from '../../records/orders/orderView'
+import { isNotDeleted, lockCaller } from '../../records/people/users'
 import { transact } from '../../records/transaction'
-import { lockCaller } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 
 export function rateClient(context: Context, caller: Caller, id: string, stars: number): Promise<Order> {
   return transact(context, async (tx) => {
@@ -16,7 +17,7 @@ export function rateClient(context: Context, caller: Caller, id: string, stars: 
       .where('id', '=', id)
       .where('providerId', '=', caller.id)
     await lockCaller(tx, caller)
-    await context.engine.lockRows(tx.db.selectFrom('users').select('id').where('id', 'in', clientId)).execute()
+    await tx.engine.lockRows(tx.db.selectFrom('users').select('id').where('id', 'in', clientId)).execute()
     const { order } = await lockOwnOrder(tx, caller, { id, only: 'provider' })
     if (order.status !== 'completed') throw new Refusal('wrong_status')
     const clientRatedAt = order.clientRatedAt ?? tx.now
@@ -29,7 +30,7 @@ export function rateClient(context: Context, caller: Caller, id: string, stars: 
         clientRatingCount: user('clientRatingCount', '+', order.clientStars === null ? 1 : 0),
       }))
       .where('id', '=', order.clientId)
-      .where('deletionRequestedAt', 'is', null)
+      .where(isNotDeleted())
       .execute()
     return orderView(await saveOrder(tx, order, { clientStars: stars, clientRatedAt }), 'provider', tx.now)
   })

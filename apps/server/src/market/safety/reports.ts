@@ -1,20 +1,15 @@
-import { LIMITS, type Report, type ReportForm, toIso } from '@cargo/domain'
+import { LIMITS, type Report, type ReportForm } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
-import type { ReportRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
+import { announceChange } from '../../records/events'
+import { moderatorIds } from '../../records/people/moderators'
+import { lockCaller } from '../../records/people/users'
+import { reportView } from '../../records/reports'
 import { transact } from '../../records/transaction'
-import { lockCaller, moderatorIds } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
-import { announceChange, asModerators, notify } from '../../services/notifications/notify'
+import type { Context } from '../../services/context'
+import { asModerators, notify } from '../../services/notifications/notify'
 import { SUBJECTS } from './subjects'
-
-export const reportView = ({ id, subject, subjectId, reason, createdAt }: ReportRow): Report => ({
-  id,
-  subject,
-  subjectId,
-  reason,
-  createdAt: toIso(createdAt),
-})
 
 /** Keeps the words and photos as they stand, since their author can still change them. */
 export function createReport(context: Context, caller: Caller, form: ReportForm): Promise<Report> {

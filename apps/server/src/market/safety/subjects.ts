@@ -1,15 +1,19 @@
 import type { ReportSubject } from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import { found } from '../../infra/refusal'
-import { acquaintance } from '../../records/acquaintance'
+import { announceChange } from '../../records/events'
 import { loadViewer, sideOf, standingOf } from '../../records/orders/access'
-import { detailsOf, loadOrder, lockOrder, photoIdsOf, saveOrder, stopsOf } from '../../records/orders/orders'
-import { indexPeople } from '../../records/search/indexing'
+import { hideMessage } from '../../records/orders/messages'
+import { loadOrder, saveOrder, touchOrder } from '../../records/orders/orderRecord'
+import { lockOrder } from '../../records/orders/orders'
+import { visibleQuestions } from '../../records/orders/questions'
+import { hideReview, loadReview } from '../../records/orders/reviews'
+import { acquaintance } from '../../records/people/acquaintance'
+import { indexPeople } from '../../records/people/searchIndex'
+import { loadUser } from '../../records/people/users'
 import type { Transaction } from '../../records/transaction'
-import type { Caller } from '../../services/context'
 import { releaseFiles } from '../../services/files/attachments'
-import { announceChange } from '../../services/notifications/notify'
 import { cancelAsModerator } from '../orders/ending'
-import { visibleQuestions } from '../questions/questions'
 import { recomputeRating } from '../reviews/saveReview'
 
 export interface Evidence {
@@ -28,7 +32,7 @@ interface Subject {
 const user: Subject = {
   async evidence({ db }, reporter, id) {
     if (!(await acquaintance(db, reporter.id, id))) return null
-    const { name, photoId } = found(await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst())
+    const { name, photoId } = found(await loadUser(db, id))
     return { accusedId: id, content: name, photoIds: photoId ? [photoId] : [] }
   },
   // With no name, the app asks for one at its next start.
@@ -49,27 +53,27 @@ const order: Subject = {
     const accusedId = posted.clientId === reporter.id ? posted.providerId : posted.clientId
     const content = [
       posted.description,
-      detailsOf(posted).towedModel,
+      posted.details.towedModel,
       posted.pickupAddress,
-      ...stopsOf(posted).flatMap(({ address, note }) => [address, note]),
+      ...posted.stops.flatMap(({ address, note }) => [address, note]),
       posted.dropoffAddress,
     ]
       .filter(Boolean)
       .join('\n')
     if (accusedId === null) return null
     return accusedId === posted.clientId
-      ? { accusedId, content, photoIds: photoIdsOf(posted) }
+      ? { accusedId, content, photoIds: posted.photoIds }
       : { accusedId, content: '', photoIds: [] }
   },
   async hide(tx, moderator, id) {
     if (!(await lockOrder(tx, id))) return
     const posted = found(await loadOrder(tx.db, id))
     await tx.db.deleteFrom('orderPhotos').where('orderId', '=', id).execute()
-    await releaseFiles(tx, photoIdsOf(posted))
+    await releaseFiles(tx, posted.photoIds)
     const hidden = await saveOrder(tx, posted, {
       description: '',
-      stops: JSON.stringify(stopsOf(posted).map((stop) => ({ ...stop, note: '' }))),
-      details: JSON.stringify({ ...detailsOf(posted), towedModel: undefined }),
+      stops: posted.stops.map((stop) => ({ ...stop, note: '' })),
+      details: { ...posted.details, towedModel: undefined },
     })
     if (hidden.status === 'open') await cancelAsModerator(tx, moderator, hidden, null)
   },
@@ -86,34 +90,24 @@ const message: Subject = {
     return sent && sideOf(sent, reporter.id) ? { accusedId: sent.senderId, content: sent.text, photoIds: [] } : null
   },
   async hide(tx, _moderator, id) {
-    const sent = await tx.db
-      .updateTable('messages')
-      .set({ hidden: 1 })
-      .where('id', '=', id)
-      .returning('orderId')
-      .executeTakeFirst()
+    const sent = await hideMessage(tx, id)
     const job = sent && (await lockOrder(tx, sent.orderId))
-    if (job) await saveOrder(tx, job, {})
+    if (job) await touchOrder(tx, job)
   },
 }
 
 const review: Subject = {
   async evidence({ db }, reporter, id) {
-    const written = await db.selectFrom('reviews').selectAll().where('id', '=', id).executeTakeFirst()
+    const written = await loadReview(db, 'id', id)
     if (written?.providerId !== reporter.id) return null
     return { accusedId: written.clientId, content: `${'★'.repeat(written.stars)} ${written.text}`.trim(), photoIds: [] }
   },
   async hide(tx, _moderator, id) {
-    const written = await tx.db
-      .updateTable('reviews')
-      .set({ hidden: 1 })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirst()
+    const written = await hideReview(tx, id)
     const job = written && (await lockOrder(tx, written.orderId))
     if (!job) return
     await recomputeRating(tx, written.providerId)
-    await saveOrder(tx, job, {})
+    await touchOrder(tx, job)
   },
 }
 
@@ -133,7 +127,7 @@ const question: Subject = {
   async hide(tx, _moderator, id) {
     const asked = await tx.db.deleteFrom('questions').where('id', '=', id).returning('orderId').executeTakeFirst()
     const posted = asked && (await lockOrder(tx, asked.orderId))
-    if (posted) await saveOrder(tx, posted, {})
+    if (posted) await touchOrder(tx, posted)
   },
 }
 

@@ -1,12 +1,13 @@
 import { type Favourite, LIMITS, type Page, type PageQuery } from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import type { Database } from '../../infra/database/tables'
 import { toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
-import { offersBetween } from '../../records/acquaintance'
 import { fileUrlOrNull } from '../../records/files'
+import { offersBetween } from '../../records/people/acquaintance'
+import { isNotDeleted, lockCaller } from '../../records/people/users'
 import { transact } from '../../records/transaction'
-import { lockCaller } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 
 export async function favouritesOf(db: Database, userId: string): Promise<Favourite[]> {
   const favourites = await db
@@ -15,7 +16,7 @@ export async function favouritesOf(db: Database, userId: string): Promise<Favour
     .innerJoin('profiles', 'profiles.userId', 'favourites.providerId')
     .select(['providerId', 'name', 'photoId', 'vehicleKind', 'profiles.ratingAvg', 'profiles.ratingCount'])
     .where('favourites.userId', '=', userId)
-    .where('deletionRequestedAt', 'is', null)
+    .where(isNotDeleted())
     .orderBy('providerId')
     .execute()
   return favourites.map(({ photoId, ...provider }) => ({ photoUrl: fileUrlOrNull(photoId), ...provider }))
@@ -27,12 +28,7 @@ export async function listFavourites(
   { cursor = '', limit }: PageQuery,
 ): Promise<Page<Favourite>> {
   const later = (await favouritesOf(db, caller.id)).filter(({ providerId }) => providerId > cursor)
-  return toPage(
-    later,
-    limit,
-    ({ providerId }) => providerId,
-    (favourite) => favourite,
-  )
+  return toPage(later, limit, ({ providerId }) => providerId)
 }
 
 export function addFavourite(context: Context, caller: Caller, providerId: string): Promise<Favourite> {

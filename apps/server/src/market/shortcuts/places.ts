@@ -1,11 +1,12 @@
 import { LIMITS, type Page, type PageQuery, type SavedPlace, type SavedPlaceForm } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
+import type { Caller } from '../../infra/caller'
 import type { Database } from '../../infra/database/tables'
 import { idCursor, toPage } from '../../infra/paging'
 import { Refusal } from '../../infra/refusal'
+import { lockCaller } from '../../records/people/users'
 import { transact } from '../../records/transaction'
-import { lockCaller } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 
 export const placesOf = (db: Database, userId: string) =>
   db.selectFrom('places').select(['id', 'label', 'address', 'lat', 'lng']).where('userId', '=', userId).orderBy('id')
@@ -22,7 +23,6 @@ export async function listPlaces(
       .execute(),
     limit,
     idCursor,
-    (place) => place,
   )
 }
 

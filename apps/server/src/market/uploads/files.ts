@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import type { Readable } from 'node:stream'
 import type { ModeratorView, Upload } from '@cargo/domain'
-import { recordView, type Subject } from '../../crossCutting/moderation/audit'
-import type { FileRow, UserRow } from '../../infra/database/tables'
+import type { Caller } from '../../infra/caller'
+import type { FileRow } from '../../infra/database/tables'
 import { found, Refusal } from '../../infra/refusal'
+import { recordView, type Subject } from '../../records/audit'
 import { fileUrlOf, isPhoto, thumbnailKey } from '../../records/files'
 import { loadViewer, standingOf } from '../../records/orders/access'
-import { loadOrders } from '../../records/orders/orders'
+import { loadOrders } from '../../records/orders/orderRecord'
+import { isDeleted, lockCaller, type UserRow } from '../../records/people/users'
 import { transact } from '../../records/transaction'
-import { lockCaller } from '../../records/users'
-import type { Caller, Context } from '../../services/context'
+import type { Context } from '../../services/context'
 import { UNUSED_FILE_LIFETIME } from '../../services/files/attachments'
 import type { PreparedUpload } from '../../services/files/prepareUpload'
 import { requireRoom } from '../../services/files/storageLimits'
@@ -31,7 +32,7 @@ export async function storeFile(context: Context, caller: Caller, prepared: Prep
 async function mayRead(
   { db, clock }: Context,
   caller: Caller,
-  file: FileRow & Pick<UserRow, 'photoId' | 'deletionRequestedAt'>,
+  file: FileRow & Pick<UserRow, 'photoId' | 'phone'>,
 ): Promise<boolean> {
   const asModerator = async (view: ModeratorView, subject: Subject): Promise<true> => {
     await recordView({ db, clock }, caller, view, { userId: file.ownerId, fileId: file.id, ...subject })
@@ -39,7 +40,7 @@ async function mayRead(
   }
   const asEvidence = db.selectFrom('reportPhotos').select('fileId').where('fileId', '=', file.id)
   if (caller.isModerator && (await asEvidence.executeTakeFirst())) return asModerator('viewedEvidence', {})
-  if (file.deletionRequestedAt !== null) return false
+  if (isDeleted(file)) return false
   // A profile photo's address is given only to people who deal with its owner, and cannot be guessed.
   if (file.ownerId === caller.id || file.photoId === file.id) return true
   const asDocument = db.selectFrom('documents').select('type as detail').where('fileId', '=', file.id)
@@ -52,7 +53,7 @@ async function mayRead(
     .union(db.selectFrom('proofs').select('orderId as id').where('fileId', '=', file.id))
   const orders = await loadOrders(db, await showingIt.execute())
   const viewer = await loadViewer(db, caller)
-  const shown = orders.find((order) => order.clientPhone !== null && standingOf(order, viewer) !== null)
+  const shown = orders.find((order) => !isDeleted(order.client) && standingOf(order, viewer) !== null)
   if (shown && standingOf(shown, viewer) === 'moderator') return asModerator('viewedEvidence', { orderId: shown.id })
   return shown !== undefined
 }
@@ -67,7 +68,7 @@ export async function readFile(
       .selectFrom('files')
       .innerJoin('users', 'users.id', 'files.ownerId')
       .selectAll('files')
-      .select(['users.photoId', 'users.deletionRequestedAt'])
+      .select(['users.photoId', 'users.phone'])
       .where('files.id', '=', id)
       .executeTakeFirst(),
   )

@@ -1,34 +1,26 @@
-import {
-  billOf,
-  type Inclusion,
-  isSheetOpen,
-  LIMITS,
-  type Order,
-  type OrderViewer,
-  type Stop,
-  toIso,
-  toIsoOrNull,
-} from '@cargo/domain'
-import { detailsOf, type OrderRecord, stopsOf, termsOf } from './orders'
+import { billOf, isSheetOpen, LIMITS, type Order, type OrderViewer, type Stop, toIso, toIsoOrNull } from '@cargo/domain'
+import { isDeleted } from '../people/users'
+import type { OrderRecord } from './orderRecord'
+import { termsOf } from './orders'
 
 export const SHARE_PREFIX = '/share/'
 
 function stopsFor(order: OrderRecord, showsContacts: boolean): Stop[] {
-  if (order.clientPhone === null) return []
-  return stopsOf(order).map((stop) => (showsContacts ? stop : { ...stop, contactName: '', contactPhone: '' }))
+  if (isDeleted(order.client)) return []
+  return order.stops.map((stop) => (showsContacts ? stop : { ...stop, contactName: '', contactPhone: '' }))
 }
 
 /** The part of an order's view that says exactly what the job is, what was agreed and what has been proved. */
 export function agreementView(order: OrderRecord, viewer: OrderViewer, showsPhones: boolean, now: number) {
   const isClient = viewer === 'client'
-  const isErased = order.clientPhone === null
+  const isClientDeleted = isDeleted(order.client)
   const { clientStars: stars, clientRatedAt } = order
-  const ratingCount = isErased ? 0 : order.clientRatingCount
+  const ratingCount = isClientDeleted ? 0 : order.client.clientRatingCount
   return {
     stops: stopsFor(order, isClient || showsPhones),
-    details: isErased ? {} : detailsOf(order),
+    details: isClientDeleted ? {} : order.details,
     bill: order.agreedPrice === null ? null : billOf(termsOf(order)),
-    includes: JSON.parse(order.includes) as Inclusion[],
+    includes: order.includes,
     hourlyRate: order.hourlyRate,
     amendmentFrom: order.amendmentFrom,
     shiftsToConfirm: isSheetOpen(order, now) ? order.shiftsToConfirm : 0,
@@ -39,7 +31,7 @@ export function agreementView(order: OrderRecord, viewer: OrderViewer, showsPhon
     handoverCode: isClient ? order.handoverCode : null,
     codeTriesLeft: LIMITS.handoverTries - order.codeTries,
     sharePath: isClient && order.shareToken ? SHARE_PREFIX + order.shareToken : null,
-    clientRating: { ratingAvg: ratingCount && order.clientStarSum / ratingCount, ratingCount },
+    clientRating: { ratingAvg: ratingCount && order.client.clientStarSum / ratingCount, ratingCount },
     clientReview: viewer === 'provider' && stars && clientRatedAt ? { stars, createdAt: toIso(clientRatedAt) } : null,
   } satisfies Partial<Order>
 }

@@ -1,8 +1,9 @@
 import { type Amendment, toIso, toIsoOrNull } from '@cargo/domain'
+import { sql } from 'kysely'
 import type { AmendmentRow } from '../../infra/database/agreementTables'
 import type { Database } from '../../infra/database/tables'
 import type { Transaction } from '../transaction'
-import type { OrderRecord } from './orders'
+import { isSideDeleted, type OrderRecord } from './orderRecord'
 
 export const amendmentsOf = (db: Database, orderId: string): Promise<AmendmentRow[]> =>
   db.selectFrom('amendments').selectAll().where('orderId', '=', orderId).orderBy('id').execute()
@@ -15,13 +16,13 @@ export const amendmentView = (amendment: AmendmentRow, order: OrderRecord): Amen
   scheduledAt: toIsoOrNull(amendment.scheduledAt),
   previousPrice: amendment.previousPrice,
   previousScheduledAt: toIso(amendment.previousScheduledAt),
-  reason: order[`${amendment.proposedBy}Phone`] === null ? '' : amendment.reason,
+  reason: isSideDeleted(order, amendment.proposedBy) ? '' : amendment.reason,
   status: amendment.status,
   createdAt: toIso(amendment.createdAt),
   decidedAt: toIsoOrNull(amendment.decidedAt),
 })
 
-/** Closes a proposal that events have overtaken: any one, or only one for a new time. */
+/** Closes the order's waiting proposal. With `newTime`, only if it proposes a new start. */
 export async function lapseAmendments(
   { db, now }: Transaction,
   orderId: string,
@@ -31,6 +32,6 @@ export async function lapseAmendments(
     .updateTable('amendments')
     .set({ status: 'lapsed', decidedAt: now })
     .where('orderId', '=', orderId)
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending'))
   await (which === 'all' ? pending : pending.where('scheduledAt', 'is not', null)).execute()
 }

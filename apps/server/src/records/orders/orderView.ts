@@ -1,59 +1,32 @@
-import {
-  isContactOpen,
-  type Order,
-  type OrderViewer,
-  type Party,
-  type Place,
-  type Review,
-  toIso,
-  toIsoOrNull,
-} from '@cargo/domain'
-import { fileUrlOrNull } from '../files'
-import { reviewView } from '../reviews'
-import { DELETED_USER } from '../users'
+import { isContactOpen, type Order, type OrderViewer, type Party, type Place, toIso, toIsoOrNull } from '@cargo/domain'
+import { fileUrlOf, fileUrlOrNull } from '../files'
+import { DELETED_USER, isDeleted } from '../people/users'
 import { sideOf } from './access'
 import { agreementView } from './agreementView'
-import { dropoffOf, hasDeletedSide, type OrderRecord, photoUrlsOf, pickupOf } from './orders'
+import { hasDeletedSide, isSideDeleted, type OrderRecord, type Person } from './orderRecord'
+import { dropoffOf, pickupOf } from './orders'
+import { reviewView } from './reviews'
 
 const NOWHERE: Place = { address: '', lat: 0, lng: 0 }
 const DELETED: Party = { name: DELETED_USER, photoUrl: null, phone: null, deleted: true }
 
-function partyOf(order: OrderRecord, side: 'client' | 'provider', showsPhone: boolean): Party {
-  const phone = order[`${side}Phone`]
-  if (phone === null) return DELETED
-  const photoUrl = fileUrlOrNull(order[`${side}PhotoId`])
-  return { name: order[`${side}Name`] ?? '', photoUrl, phone: showsPhone ? phone : null, deleted: false }
+function partyOf(person: Person, showsPhone: boolean): Party {
+  if (isDeleted(person)) return DELETED
+  const { name, photoId, phone } = person
+  return { name, photoUrl: fileUrlOrNull(photoId), phone: showsPhone ? phone : null, deleted: false }
 }
 
-function providerOf(order: OrderRecord, showsPhone: boolean): Order['provider'] {
-  if (order.providerId === null) return null
-  const party = partyOf(order, 'provider', showsPhone)
-  if (party.deleted) return { plate: '', ratingAvg: 0, ratingCount: 0, ...party }
-  return { plate: order.plate ?? '', ratingAvg: order.ratingAvg ?? 0, ratingCount: order.ratingCount ?? 0, ...party }
-}
-
-function reviewOf(order: OrderRecord): Review | null {
-  const { id: orderId, clientId, providerId, reviewId: id, reviewStars: stars, reviewCreatedAt: createdAt } = order
-  if (id === null || providerId === null || stars === null || createdAt === null) return null
-  const text = order.clientPhone === null ? '' : (order.reviewText ?? '')
-  return reviewView({
-    id,
-    orderId,
-    clientId,
-    providerId,
-    stars,
-    text,
-    paidAsAgreed: order.paidAsAgreed,
-    hidden: order.reviewHidden ?? 0,
-    createdAt,
-    editedAt: order.reviewEditedAt,
-  })
+function providerOf({ provider, plate }: OrderRecord, showsPhone: boolean): Order['provider'] {
+  if (!provider) return null
+  if (isDeleted(provider)) return { plate: '', ratingAvg: 0, ratingCount: 0, ...DELETED }
+  const { ratingAvg, ratingCount } = provider
+  return { plate: plate ?? '', ratingAvg, ratingCount, ...partyOf(provider, showsPhone) }
 }
 
 /** What a deleted user wrote is hidden at once, before erasure removes it. */
 function wordsOf(order: OrderRecord, authorId: string | null, words: string | null): string | null {
   const side = authorId === null ? null : sideOf(order, authorId)
-  return side && order[`${side}Phone`] === null ? null : words
+  return side && isSideDeleted(order, side) ? null : words
 }
 
 /** A call for help may be about the other side, so they do not read it. */
@@ -69,7 +42,7 @@ export const isChatOpen = (order: OrderRecord, now: number): boolean =>
   isContactOpen(order, now) && order.blockCount === 0 && !hasDeletedSide(order)
 
 export function orderView(order: OrderRecord, viewer: OrderViewer, now: number): Order {
-  const isErased = order.clientPhone === null
+  const isClientDeleted = isDeleted(order.client)
   const isParty = viewer === 'client' || viewer === 'provider'
   // Blocked or not, two people with a load between them can still call.
   const showsPhones = isContactOpen(order, now) && (order.blockCount === 0 || order.endedAt === null)
@@ -82,13 +55,13 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
     editedAt: toIsoOrNull(order.editedAt),
     clientId: order.clientId,
     vehicleKind: order.vehicleKind,
-    pickup: isErased ? NOWHERE : pickupOf(order),
-    dropoff: dropoff && isErased ? NOWHERE : dropoff,
+    pickup: isClientDeleted ? NOWHERE : pickupOf(order),
+    dropoff: dropoff && isClientDeleted ? NOWHERE : dropoff,
     scheduledAt: toIso(order.scheduledAt),
-    isBooking: order.isBooking === 1,
-    description: isErased ? '' : order.description,
+    isBooking: order.isBooking,
+    description: isClientDeleted ? '' : order.description,
     weightKg: order.weightKg,
-    photoUrls: isErased ? [] : photoUrlsOf(order),
+    photoUrls: isClientDeleted ? [] : order.photoIds.map(fileUrlOf),
     pricingMode: order.shiftCount === null ? 'trip' : 'shift',
     shiftCount: order.shiftCount,
     clientPrice: order.clientPrice,
@@ -104,19 +77,19 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
     cancelReason: wordsOf(order, order.cancelledBy, order.cancelReason),
     helpRequestedAt: toIsoOrNull(order.helpRequestedAt),
     helpReason: helpReasonFor(order, viewer),
-    delayed: order.delayed === 1,
+    delayed: order.delayed,
     createdAt: toIso(order.createdAt),
     expiresAt: toIso(order.expiresAt),
     acceptedAt: toIsoOrNull(order.acceptedAt),
     completedAt: toIsoOrNull(order.status === 'completed' ? order.endedAt : null),
     endedAt: toIsoOrNull(order.endedAt),
-    client: viewer === 'bidder' ? null : partyOf(order, 'client', showsPhones),
+    client: viewer === 'bidder' ? null : partyOf(order.client, showsPhones),
     provider: providerOf(order, showsPhones),
     alertedCount: viewer === 'client' ? order.alertedCount : 0,
     offerCount: viewer === 'client' ? order.offerCount : 0,
     chatOpen: isParty && isChatOpen(order, now),
     unreadCount: isParty ? order[`${viewer}Unread`] : 0,
-    review: reviewOf(order),
+    review: order.review && reviewView(order.review, order.client),
     // Last: V8 is many times slower to add fields after a spread.
     ...agreementView(order, viewer, showsPhones, now),
   }

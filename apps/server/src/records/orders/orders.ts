@@ -1,134 +1,62 @@
 import {
   ACTIVE_STATUSES,
+  DAY,
   type Demand,
   HELD_STATUSES,
-  type JobDetails,
   type OrderStatus,
   type Place,
-  type Stop,
+  type Supply,
   type Terms,
   TIMES,
   type Timing,
 } from '@cargo/domain'
-import { sql, type Updateable } from 'kysely'
-import type { Database, OrderRow, Tables } from '../../infra/database/tables'
-import { fileUrlOf } from '../files'
+import { sql } from 'kysely'
+import { literals } from '../../infra/database/literals'
+import type { Database } from '../../infra/database/tables'
+import { withinBox } from '../../infra/database/withinBox'
+import { codecOf, type NewRow, type Row } from '../codec'
 import type { Transaction } from '../transaction'
 
-const ordersWithPeople = (db: Database) =>
-  db
-    .selectFrom('orders')
-    .innerJoin('users as client', 'client.id', 'orders.clientId')
-    .leftJoin('users as provider', 'provider.id', 'orders.providerId')
-    .leftJoin('profiles', 'profiles.userId', 'orders.providerId')
-    .leftJoin('reviews', 'reviews.orderId', 'orders.id')
-    .selectAll('orders')
-    .select([
-      'client.name as clientName',
-      'client.photoId as clientPhotoId',
-      'client.phone as clientPhone',
-      'client.clientStarSum',
-      'client.clientRatingCount',
-      'provider.name as providerName',
-      'provider.photoId as providerPhotoId',
-      'provider.phone as providerPhone',
-      'profiles.ratingAvg',
-      'profiles.ratingCount',
-      'reviews.id as reviewId',
-      'reviews.stars as reviewStars',
-      'reviews.text as reviewText',
-      'reviews.paidAsAgreed',
-      sql<
-        'client' | 'provider' | null
-      >`(select "proposedBy" from "amendments" where "orderId" = "orders"."id" and "status" = 'pending')`.as(
-        'amendmentFrom',
-      ),
-      sql<number>`(select count(*) from "shifts" where "orderId" = "orders"."id" and "status" = 'submitted')`.as(
-        'shiftsToConfirm',
-      ),
-      sql<number>`(select count(*) from "shifts" where "orderId" = "orders"."id" and "status" = 'disputed')`.as(
-        'shiftsToCorrect',
-      ),
-      sql<number>`(select count(*) from "questions" join "users" as "asker" on "asker"."id" = "questions"."providerId"
-        where "orderId" = "orders"."id" and "answer" is null and "asker"."deletionRequestedAt" is null)`.as(
-        'unansweredCount',
-      ),
-      'reviews.hidden as reviewHidden',
-      sql<number>`(select count(*) from "blocks" where "blockerId" in ("orders"."clientId", "orders"."providerId")
-        and "blockedId" in ("orders"."clientId", "orders"."providerId"))`.as('blockCount'),
-      'reviews.createdAt as reviewCreatedAt',
-      'reviews.editedAt as reviewEditedAt',
-      sql<number>`(select count(*) from "offers" where "orderId" = "orders"."id" and "status" = 'pending')`.as(
-        'offerCount',
-      ),
-      sql<
-        string | null
-      >`(select string_agg("fileId", ' ' order by "position") from "orderPhotos" where "orderId" = "orders"."id")`.as(
-        'photoIds',
-      ),
-    ])
+export const orders = codecOf<'orders'>({
+  isBooking: 'flag',
+  delayed: 'flag',
+  details: 'json',
+  stops: 'json',
+  includes: 'json',
+  excludedProviderIds: 'json',
+})
 
-/** An order with all that any view of it shows, from one query. A person with no phone has deleted their account. */
-export type OrderRecord = Awaited<ReturnType<ReturnType<typeof ordersWithPeople>['executeTakeFirstOrThrow']>>
+/** An order that a provider has won is called a job. It stays the same row. */
+export type OrderRow = Row<'orders'>
 
-/** In the order given. Every list finds its ids first, so that they all share this one statement and its plan. */
-export async function loadOrders(db: Database, wanted: { id: string }[]): Promise<OrderRecord[]> {
-  if (wanted.length === 0) return []
-  const ids = wanted.map(({ id }) => id)
-  const orders = await ordersWithPeople(db).where('orders.id', 'in', ids).execute()
-  const byId = new Map(orders.map((order) => [order.id, order]))
-  return ids.flatMap((id) => byId.get(id) ?? [])
-}
+export const allOrders = (db: Database) => db.selectFrom('orders').selectAll()
+export type OrderQuery = ReturnType<typeof allOrders>
 
-export const loadOrder = (db: Database, id: string): Promise<OrderRecord | undefined> =>
-  ordersWithPeople(db).where('orders.id', '=', id).executeTakeFirst()
-
-const orderRow = (db: Database, id: string) => db.selectFrom('orders').selectAll().where('id', '=', id)
+export const findOrders = async (db: Database, narrow: (all: OrderQuery) => OrderQuery): Promise<OrderRow[]> =>
+  (await narrow(allOrders(db)).execute()).map(orders.decode)
 
 /** Without the joins that a view needs. */
-export const loadOrderRow = (db: Database, id: string): Promise<OrderRow | undefined> =>
-  orderRow(db, id).executeTakeFirst()
+export const loadOrderRow = async (db: Database, id: string): Promise<OrderRow | undefined> =>
+  (await findOrders(db, (all) => all.where('id', '=', id)))[0]
 
-export const lockOrder = ({ db, context }: Transaction, id: string): Promise<OrderRow | undefined> =>
-  context.engine.lockRows(orderRow(db, id)).executeTakeFirst()
+export const lockOrder = async ({ db, engine }: Transaction, id: string): Promise<OrderRow | undefined> =>
+  (await findOrders(db, (all) => engine.lockRows(all.where('id', '=', id))))[0]
 
-/** Tells everyone who follows the order how it now stands. */
-export async function announceOrder(tx: Transaction, id: string): Promise<OrderRecord> {
-  const order = await ordersWithPeople(tx.db).where('orders.id', '=', id).executeTakeFirstOrThrow()
-  tx.publish({ type: 'order', order })
-  return order
-}
-
-export async function saveOrder(
-  tx: Transaction,
-  order: OrderRow,
-  changes: Updateable<Tables['orders']>,
-): Promise<OrderRecord> {
-  await tx.db
-    .updateTable('orders')
-    .set({ ...changes, version: order.version + 1 })
-    .where('id', '=', order.id)
-    .execute()
-  return announceOrder(tx, order.id)
-}
+export const insertOrder = async ({ db }: Transaction, order: NewRow<'orders'>): Promise<OrderRow> =>
+  orders.decode(await db.insertInto('orders').values(orders.encode(order)).returningAll().executeTakeFirstOrThrow())
 
 export const heldJobs = (db: Database, providerIds: string[]): Promise<OrderRow[]> =>
-  db
-    .selectFrom('orders')
-    .selectAll()
-    .where('providerId', 'in', providerIds)
-    .where('status', 'in', HELD_STATUSES)
-    .execute()
+  findOrders(db, (all) => all.where('providerId', 'in', providerIds).where('status', 'in', literals(HELD_STATUSES)))
 
-/** As client or as provider. */
+/** The user's open orders and unfinished jobs, as client or as provider. */
 export async function activeOrderIds(db: Database, userId: string): Promise<string[]> {
-  const orders = await db
+  const active = await db
     .selectFrom('orders')
     .select('id')
     .where((order) => order('clientId', '=', userId).or('providerId', '=', userId))
-    .where('status', 'in', ACTIVE_STATUSES)
+    .where('status', 'in', literals(ACTIVE_STATUSES))
     .execute()
-  return orders.map(({ id }) => id)
+  return active.map(({ id }) => id)
 }
 
 /** An order past its time is closed, whether or not the sweep has reached it. */
@@ -142,12 +70,6 @@ export const pickupOf = (order: Pick<OrderRow, 'pickupAddress' | 'pickupLat' | '
 
 export const dropoffOf = ({ dropoffAddress, dropoffLat, dropoffLng }: OrderRow): Place | null =>
   dropoffAddress === null ? null : { address: dropoffAddress, lat: dropoffLat ?? 0, lng: dropoffLng ?? 0 }
-
-export const stopsOf = (order: OrderRow): Stop[] => JSON.parse(order.stops) as Stop[]
-export const detailsOf = (order: Pick<OrderRow, 'details'>): JobDetails => JSON.parse(order.details) as JobDetails
-
-export const hasDeletedSide = (order: OrderRecord): boolean =>
-  order.clientPhone === null || (order.providerId !== null && order.providerPhone === null)
 
 /** What `billOf` needs of a job. */
 export const termsOf = ({
@@ -166,10 +88,7 @@ export const termsOf = ({
 export const reminderFor = (startsAt: number, now: number): number | null =>
   startsAt - TIMES.reminder > now ? startsAt - TIMES.reminder : null
 
-export const photoIdsOf = ({ photoIds }: OrderRecord): string[] => photoIds?.split(' ') ?? []
-export const photoUrlsOf = (order: OrderRecord): string[] => photoIdsOf(order).map(fileUrlOf)
-
-export const DEMAND_COLUMNS = [
+const DEMAND_COLUMNS = [
   'clientId',
   'vehicleKind',
   'pickupAddress',
@@ -185,13 +104,45 @@ export const demandOf = (order: Pick<OrderRow, (typeof DEMAND_COLUMNS)[number]>)
   vehicleKind: order.vehicleKind,
   pickup: pickupOf(order),
   weightKg: order.weightKg,
-  details: detailsOf(order),
-  excludedProviderIds: JSON.parse(order.excludedProviderIds) as string[],
+  details: order.details,
+  excludedProviderIds: order.excludedProviderIds,
 })
 
 export const timingOfRow = (order: OrderRow): Timing & { status: OrderStatus } => ({
   status: order.status,
-  isBooking: order.isBooking === 1,
+  isBooking: order.isBooking,
   shiftCount: order.shiftCount,
   startsAt: order.isBooking ? order.scheduledAt : (order.acceptedAt ?? order.scheduledAt),
 })
+
+export interface OpenOrder {
+  id: string
+  expiresAt: number
+  demand: Demand
+}
+
+/** Open orders of a provider's kind in a box around their region, newest first. `matches` makes the exact test. */
+export async function findOpenOrdersNear(
+  db: Database,
+  supply: Supply,
+  { before, onlyId, limit }: { before?: string; onlyId?: string; limit: number },
+): Promise<OpenOrder[]> {
+  let open = db
+    .selectFrom('orders')
+    .select(['id', 'expiresAt', ...DEMAND_COLUMNS])
+    .where('status', '=', sql.lit('open'))
+    .where('vehicleKind', '=', supply.vehicleKind)
+    .where(withinBox('pickup', supply.regionCenter, supply.regionRadiusKm))
+  if (onlyId) open = open.where('id', '=', onlyId)
+  if (before) open = open.where('id', '<', before)
+  const rows = await open.orderBy('id', 'desc').limit(limit).execute()
+  return rows.map((row) => ({ id: row.id, expiresAt: row.expiresAt, demand: demandOf(orders.decode(row)) }))
+}
+
+/** The domain's `overdueAt` in SQL, so that the database can sort and count jobs by it. */
+export const overdueAtSql = sql<number>`(
+  case when "isBooking" = 1 then "scheduledAt" else coalesce("acceptedAt", "scheduledAt") end
+  + case when "status" = 'assigned' then ${sql.lit(TIMES.lateStart)}
+      when "shiftCount" is null then ${sql.lit(TIMES.trip + TIMES.lateEnd)}
+      else ("shiftCount" - 1) * ${sql.lit(DAY)} + ${sql.lit(TIMES.shift + TIMES.lateEnd)} end
+)`

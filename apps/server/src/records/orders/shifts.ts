@@ -1,14 +1,39 @@
 import { overtimeMinutes, type Shift, type ShiftTimes, toIso, toIsoOrNull, workedMinutes } from '@cargo/domain'
-import type { ShiftRow } from '../../infra/database/agreementTables'
-import type { Database } from '../../infra/database/tables'
-import type { OrderRecord } from './orders'
 
-export const shiftsOf = (db: Database, orderId: string): Promise<ShiftRow[]> =>
-  db.selectFrom('shifts').selectAll().where('orderId', '=', orderId).orderBy('day').execute()
+import type { Database } from '../../infra/database/tables'
+import { codecOf, type Row } from '../codec'
+import { isDeleted } from '../people/users'
+import type { Transaction } from '../transaction'
+import type { OrderRecord } from './orderRecord'
+
+const shifts = codecOf<'shifts'>({ breaks: 'json' })
+
+export type ShiftRow = Row<'shifts'>
+
+/** Order by order, and day by day. */
+export async function shiftsOf(db: Database, orderIds: string[]): Promise<ShiftRow[]> {
+  const rows = await db
+    .selectFrom('shifts')
+    .selectAll()
+    .where('orderId', 'in', orderIds)
+    .orderBy('orderId')
+    .orderBy('day')
+    .execute()
+  return rows.map(shifts.decode)
+}
+
+export async function upsertShift({ db }: Transaction, shift: ShiftRow): Promise<void> {
+  const row = shifts.encode(shift)
+  await db
+    .insertInto('shifts')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['orderId', 'day']).doUpdateSet(row))
+    .execute()
+}
 
 const timesOf = (shift: ShiftRow): ShiftTimes => ({
   startedAt: toIso(shift.startedAt),
-  breaks: JSON.parse(shift.breaks) as ShiftTimes['breaks'],
+  breaks: shift.breaks,
   endedAt: toIsoOrNull(shift.endedAt),
 })
 
@@ -23,7 +48,7 @@ export const shiftView = (shift: ShiftRow, order: OrderRecord): Shift => ({
   day: shift.day,
   revision: shift.revision,
   status: shift.status,
-  disputeReason: order.clientPhone === null ? null : shift.disputeReason,
+  disputeReason: isDeleted(order.client) ? null : shift.disputeReason,
   workedMinutes: minutesOf(shift),
   overtimeMinutes: overtimeOf(shift),
 })

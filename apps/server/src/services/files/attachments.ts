@@ -1,21 +1,26 @@
 import { DAY } from '@cargo/domain'
+import type { Caller } from '../../infra/caller'
 import { fieldRefusal } from '../../infra/refusal'
 import { fileIdOf, isPhoto, thumbnailKey } from '../../records/files'
 import type { Transaction } from '../../records/transaction'
-import type { Caller, Context } from '../context'
+import type { Context } from '../context'
 
 /** How long an upload waits, in a draft for instance, before it counts as abandoned. */
 export const UNUSED_FILE_LIFETIME = 7 * DAY
 const FILES_PER_SWEEP = 1000
 
-interface Claim {
+interface Attachment {
   field: string
   urls: string[]
   allowPdf?: boolean
 }
 
 /** Gives the ids of uploads that the caller may attach: only their own. */
-export async function claimFiles(tx: Transaction, caller: Caller, { field, urls, allowPdf }: Claim): Promise<string[]> {
+export async function attachFiles(
+  tx: Transaction,
+  caller: Caller,
+  { field, urls, allowPdf }: Attachment,
+): Promise<string[]> {
   const ids = [...new Set(urls.map(fileIdOf))]
   if (ids.length === 0) return []
   const files = await tx.db

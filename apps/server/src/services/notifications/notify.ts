@@ -12,9 +12,9 @@ import {
 } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import { inBatches } from '../../infra/batches'
-import { flag, type PushRow } from '../../infra/database/tables'
+import { type PushRow, queuePushes } from '../../records/outbox'
+import { loadAddressees, notificationSettingsOf } from '../../records/people/users'
 import type { Transaction } from '../../records/transaction'
-import { notificationSettingsOf } from '../../records/users'
 
 export interface Recipient {
   userId: string
@@ -47,20 +47,14 @@ function wordsFor({ type, vehicleKind, values }: Notice, language: Language): Pi
 async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Notice): Promise<void> {
   const { type, orderId } = notice
   const ids = recipients.map(({ userId }) => userId)
-  // A row for each device, or one for a person who has none.
-  const people = await tx.db
-    .selectFrom('users')
-    .leftJoin('sessions', (join) => join.onRef('sessions.userId', '=', 'users.id').on('pushToken', 'is not', null))
-    .select(['users.id', 'language', 'notifications', 'sessions.id as sessionId', 'webPushKeys'])
-    .where('users.id', 'in', ids)
-    .execute()
+  const people = await loadAddressees(tx.db, ids)
   const languages = new Map(
     people.filter((user) => isWanted(type, notificationSettingsOf(user))).map((user) => [user.id, user.language]),
   )
   const words = new Map([...new Set(languages.values())].map((language) => [language, wordsFor(notice, language)]))
   const devices = new Map<string, Pick<PushRow, 'sessionId' | 'forBrowser'>[]>()
-  for (const { id, sessionId, webPushKeys } of people) {
-    if (sessionId) devices.set(id, [...(devices.get(id) ?? []), { sessionId, forBrowser: flag(webPushKeys !== null) }])
+  for (const { id, sessionId, isBrowser } of people) {
+    if (sessionId) devices.set(id, [...(devices.get(id) ?? []), { sessionId, forBrowser: isBrowser }])
   }
 
   // New orders yield to news of running jobs, and go stale sooner.
@@ -88,20 +82,14 @@ async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Not
     }
     notified.push({ userId, notification })
     for (const { sessionId, forBrowser } of devices.get(userId) ?? []) {
-      pushes.push({ id: uuid(), sessionId, forBrowser, payload: JSON.stringify(notification), ...delivery })
+      pushes.push({ id: uuid(), sessionId, forBrowser, payload: notification, ...delivery })
     }
   }
   if (notified.length > 0) tx.publish({ type: 'notified', recipients: notified })
-  for (const rows of inBatches(pushes)) await tx.db.insertInto('pushOutbox').values(rows).execute()
-  if (pushes.length > 0) tx.publish({ type: 'pushQueued' })
+  await queuePushes(tx, pushes)
 }
 
 /** Alerts people in the given order, on their sockets and devices. The pushes commit with the change that caused them. */
 export async function notify(tx: Transaction, recipients: Recipient[], notice: Notice): Promise<void> {
   for (const batch of inBatches(recipients)) await notifyBatch(tx, batch, notice)
-}
-
-/** Silently has open apps refresh an order, or with null, the account. */
-export function announceChange(tx: Transaction, userIds: string[], orderId: string | null, onlyFeed?: true): void {
-  if (userIds.length > 0) tx.publish({ type: 'changed', userIds: [...new Set(userIds)], orderId, onlyFeed })
 }

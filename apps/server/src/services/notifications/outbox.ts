@@ -1,14 +1,14 @@
 import { MINUTE, SECOND } from '@cargo/domain'
 import type { ExpoPushReceipt, ExpoPushTicket } from 'expo-server-sdk'
 import { sql } from 'kysely'
-import type { PushRow } from '../../infra/database/tables'
+import type { PushRow } from '../../records/outbox'
 import type { Context } from '../context'
 
 /** What becomes of a push. With a ticket, its row stays until the receipt is in. */
 export type Outcome = 'done' | 'retry' | 'deadToken' | { ticketId: string }
 
 export interface Attempt {
-  push: PushRow
+  push: Pick<PushRow, 'id' | 'sessionId' | 'attempts'>
   /** The token that it was sent to. */
   pushToken: string | null
   outcome: Outcome
@@ -19,25 +19,28 @@ const RECEIPT_DELAY = 15 * MINUTE
 const FIRST_RETRY = 5 * SECOND
 const LONGEST_RETRY = 5 * MINUTE
 /** Longer than a push host may take to answer. */
-const CLAIM = 15 * SECOND
+const LEASE = 15 * SECOND
 
 export const isDeadToken = (answer: ExpoPushTicket | ExpoPushReceipt): boolean =>
   answer.status === 'error' && answer.details?.error === 'DeviceNotRegistered'
 
 /** Gives those that no other server took first. If this one dies holding them, they fall due again. */
-export async function claimPushes<Row extends PushRow>({ db, clock }: Context, pushes: Row[]): Promise<Row[]> {
+export async function leasePushes<Row extends Pick<PushRow, 'id'>>(
+  { db, clock }: Context,
+  pushes: Row[],
+): Promise<Row[]> {
   const now = clock.now()
   const ids = pushes.map(({ id }) => id)
-  const claim = db
+  const lease = db
     .updateTable('pushOutbox')
-    .set({ dueAt: now + CLAIM })
+    .set({ dueAt: now + LEASE })
     .where('id', 'in', ids)
     .where('dueAt', '<=', now)
-  const claimed = new Set((await claim.returning('id').execute()).map(({ id }) => id))
-  return pushes.filter(({ id }) => claimed.has(id))
+  const leased = new Set((await lease.returning('id').execute()).map(({ id }) => id))
+  return pushes.filter(({ id }) => leased.has(id))
 }
 
-async function retryLater({ db, clock }: Context, pushes: PushRow[]): Promise<void> {
+async function retryLater({ db, clock }: Context, pushes: Attempt['push'][]): Promise<void> {
   for (const attempts of new Set(pushes.map((push) => push.attempts))) {
     const ids = pushes.filter((push) => push.attempts === attempts).map(({ id }) => id)
     const dueAt = clock.now() + Math.min(LONGEST_RETRY, FIRST_RETRY * 2 ** attempts)

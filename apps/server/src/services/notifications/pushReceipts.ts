@@ -24,7 +24,7 @@ export async function checkPushReceipts(context: Context): Promise<void> {
   for (;;) {
     const due = await db
       .selectFrom('pushOutbox')
-      .selectAll()
+      .select(['id', 'sessionId', 'attempts', 'ticketId', 'sentTo'])
       .where('ticketId', 'is not', null)
       .where('dueAt', '<=', clock.now())
       .limit(RECEIPT_BATCH)

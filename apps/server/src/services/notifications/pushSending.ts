@@ -1,10 +1,11 @@
-import { type Notification, SECOND, type WebPushSubscription } from '@cargo/domain'
+import { SECOND, type WebPushSubscription } from '@cargo/domain'
 import type { ExpoPushMessage, ExpoPushTicket } from 'expo-server-sdk'
-import type { PushRow } from '../../infra/database/tables'
+import type { PushRow } from '../../records/outbox'
+import type { Device } from '../../records/people/devices'
 import type { Context } from '../context'
 import { type Attempt, isDeadToken, type Outcome } from './outbox'
 
-export type Push = PushRow & { pushToken: string; webPushKeys: string | null }
+export type Push = PushRow & Device
 
 const secondsLeft = (push: Push, { clock }: Context): number =>
   Math.max(1, Math.ceil((push.expiresAt - clock.now()) / SECOND))
@@ -16,7 +17,7 @@ const messageOf = (push: Push, context: Context): ExpoPushMessage => ({
   priority: 'high',
   channelId: push.type === 'newOrder' ? 'orders' : 'default',
   ttl: secondsLeft(push, context),
-  ...(JSON.parse(push.payload) as Notification),
+  ...push.payload,
 })
 
 function outcomeOf(ticket: ExpoPushTicket | undefined): Outcome {
@@ -44,9 +45,9 @@ async function sendToPhones(context: Context, pushes: Push[]): Promise<Attempt[]
 }
 
 async function sendToBrowser(context: Context, push: Push): Promise<Attempt> {
-  const keys = JSON.parse(push.webPushKeys ?? '') as WebPushSubscription['keys']
+  const keys = push.webPushKeys as WebPushSubscription['keys']
   const status = await context.webPush
-    .send({ endpoint: push.pushToken, keys }, push.payload, secondsLeft(push, context))
+    .send({ endpoint: push.pushToken, keys }, JSON.stringify(push.payload), secondsLeft(push, context))
     .catch(() => 0)
   if (status >= 200 && status < 300) return attempt(push, 'done')
   if (status === 404 || status === 410) return attempt(push, 'deadToken')

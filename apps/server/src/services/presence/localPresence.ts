@@ -5,7 +5,7 @@ import { type Availability, loadAvailabilities } from '../../records/availabilit
 import type { Context } from '../context'
 import { MarkerMap } from './markerMap'
 import { loadPositions } from './persistence'
-import { type FixListener, isFresh, newMarkerId, type Presence, type UnsavedPositions } from './presence'
+import { type FixListener, isFresh, type Locator, newMarkerId, type Presence, type UnsavedPositions } from './presence'
 
 interface Provider extends Availability {
   id: string
@@ -36,23 +36,24 @@ const newProvider = (id: string, fix: Fix | null): Provider => ({
 export class LocalPresence implements Presence {
   readonly markers = new MarkerMap()
   private readonly providers = new Map<string, Provider>()
+  private readonly locator: Locator = (providerId) => this.providers.get(providerId)?.track.fix ?? null
   private readonly followers = new MultiMap<string, FixListener>()
-  /** Whose saved position is to be deleted. */
+  /** The providers whose saved position is to be deleted. */
   private gone = new Set<string>()
-  /** Whose availability changed after `catchUp` began to read. */
-  private readonly overtaken = new Set<Set<string>>()
+  /** While `catchUp` reads: the providers whose availability has changed since it began. */
+  private overtaken: Set<string> | null = null
 
   constructor(private readonly context: Pick<Context, 'db' | 'bus' | 'clock'>) {
     context.bus.subscribe((event) => {
       if (event.type !== 'availability') return
-      for (const ids of this.overtaken) ids.add(event.providerId)
+      this.overtaken?.add(event.providerId)
       this.setAvailability(event.providerId, event.availability)
     })
   }
 
-  cover(): void {}
+  async cover(): Promise<void> {}
 
-  report(providerId: string, batch: PingBatch): boolean {
+  async report(providerId: string, batch: PingBatch): Promise<boolean> {
     const provider = this.providers.get(providerId)
     if (!provider) return false
     const before = provider.track.fix
@@ -66,12 +67,12 @@ export class LocalPresence implements Presence {
     return true
   }
 
-  fixOf(providerId: string): Fix | null {
-    return this.providers.get(providerId)?.track.fix ?? null
+  async fixOf(providerId: string): Promise<Fix | null> {
+    return this.locator(providerId)
   }
 
-  fixesOf(providerIds: string[]): (Fix | null)[] {
-    return providerIds.map((id) => this.fixOf(id))
+  async locate(): Promise<Locator> {
+    return this.locator
   }
 
   follow(providerId: string, listener: FixListener): () => void {
@@ -86,7 +87,7 @@ export class LocalPresence implements Presence {
     })
   }
 
-  forgetPositions(providerIds: string[], since: number): void {
+  async forgetPositions(providerIds: string[], since: number): Promise<void> {
     for (const id of providerIds) {
       const provider = this.providers.get(id)
       if (provider?.track.fix && provider.track.fix.at < since) provider.track = EMPTY_TRACK
@@ -108,7 +109,7 @@ export class LocalPresence implements Presence {
     return unsaved
   }
 
-  markUnsaved(providerIds: string[]): void {
+  async markUnsaved(providerIds: string[]): Promise<void> {
     for (const id of providerIds) {
       const provider = this.providers.get(id)
       if (provider?.track.fix) Object.assign(provider, { isUnsaved: true, saveAt: 0 })
@@ -119,7 +120,7 @@ export class LocalPresence implements Presence {
   async catchUp(): Promise<void> {
     const { db } = this.context
     const overtaken = new Set<string>()
-    this.overtaken.add(overtaken)
+    this.overtaken = overtaken
     try {
       const fixes = await loadPositions(db)
       const availabilities = await loadAvailabilities(db)
@@ -127,7 +128,7 @@ export class LocalPresence implements Presence {
         if (!overtaken.has(id)) this.setAvailability(id, availabilities.get(id) ?? null, fixes.get(id))
       }
     } finally {
-      this.overtaken.delete(overtaken)
+      this.overtaken = null
     }
   }
 

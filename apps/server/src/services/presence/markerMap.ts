@@ -1,5 +1,5 @@
 import { type KindFilter, type Marker, type Point, toSteps, VEHICLE_KINDS } from '@cargo/domain'
-import { MarkerTexts } from './map/markerTexts'
+
 import { EAST, FIELDS, KEY, NORTH, REVISION, SLOT } from './map/record'
 import type { Shortlist } from './map/shortlist'
 import { StripIndex } from './map/stripIndex'
@@ -18,12 +18,13 @@ const isSameListing = (a: Marker, b: Marker): boolean =>
 export class MarkerMap {
   /** Changes whenever any marker does. */
   version = 0
-  /** By slot. */
+  /** A marker's index here is its slot. */
   readonly markers: (Marker | null)[] = []
   private readonly revisions: number[] = []
   private readonly slots = new Map<string, number>()
   private readonly freeSlots: number[] = []
-  private readonly texts = new MarkerTexts()
+  /** Each marker's JSON by slot, kept until the marker changes. */
+  private readonly texts: (string | null)[] = []
   private readonly indexes = Object.fromEntries(FILTERS.map((filter) => [filter, new StripIndex()])) as Record<
     KindFilter,
     StripIndex
@@ -66,11 +67,16 @@ export class MarkerMap {
     return found
   }
 
-  /** Writes the same markers as the JSON of a list, nearest first. Gives its length. */
-  writeNearest(center: Point, filter: KindFilter, page: Buffer): number {
+  /** The same markers, nearest first, as the JSON of a list. */
+  nearestAsJson(center: Point, filter: KindFilter): string {
     const found = this.indexes[filter].around(center)
     found.cut(true)
-    return this.texts.writePage(found, this.markers, page)
+    const items = Array.from(found.order.subarray(0, found.size), (number) => {
+      const slot = found.records[number * FIELDS + SLOT] as number
+      this.texts[slot] ??= JSON.stringify(this.markers[slot])
+      return this.texts[slot]
+    })
+    return `{"items":[${items.join()}]}`
   }
 
   private show(marker: Marker): void {
@@ -85,7 +91,7 @@ export class MarkerMap {
   /** Also fills `record`. */
   private store(slot: number, marker: Marker): void {
     this.markers[slot] = marker
-    this.texts.forget(slot)
+    this.texts[slot] = null
     this.version++
     record[EAST] = toSteps(marker.lng)
     record[NORTH] = toSteps(marker.lat)

@@ -1,12 +1,15 @@
 import { randomInt } from 'node:crypto'
 import { type Fix, type Ping, type PingBatch, type Point, TIMES, toIso } from '@cargo/domain'
 import type { Tables } from '../../infra/database/tables'
-import type { Soon } from '../../infra/soon'
+
 import type { MarkerMap } from './markerMap'
 
 export type FixListener = (fix: Fix) => void
 
-/** What the database lacks. */
+/** Gives a position from memory, without waiting. */
+export type Locator = (providerId: string) => Fix | null
+
+/** Changes that have not been saved yet: new positions, and the providers whose saved one is to be deleted. */
 export interface UnsavedPositions {
   moved: Tables['locationPings'][]
   gone: string[]
@@ -14,24 +17,24 @@ export interface UnsavedPositions {
 
 /** Where each provider is, for as long as they are online or on a job. */
 export interface Presence {
-  /** Current only around points that are covered. */
+  /** Up to date only around the points that `cover` was called for. */
   readonly markers: MarkerMap
   /** Makes the markers near a point current, and keeps them so for `COVER_MS`. */
-  cover(center: Point): Soon<void>
-  /** False when this provider's positions do not count just now. */
-  report(providerId: string, batch: PingBatch): Soon<boolean>
-  fixOf(providerId: string): Soon<Fix | null>
-  /** In the order of the ids. */
-  fixesOf(providerIds: string[]): Soon<(Fix | null)[]>
+  cover(center: Point): Promise<void>
+  /** Gives false if the provider is neither online nor on a job, and the positions were ignored. */
+  report(providerId: string, batch: PingBatch): Promise<boolean>
+  fixOf(providerId: string): Promise<Fix | null>
+  /** Fetches many positions ahead of a transaction. A lone server already holds them all, so it never calls `findIds`. */
+  locate(findIds: () => Promise<string[]>): Promise<Locator>
   /** Hears each move until the function that it gives is called. */
   follow(providerId: string, listener: FixListener): () => void
-  hideStaleMarkers(): Soon<void>
+  hideStaleMarkers(): Promise<void>
   /** Drops the positions of these providers, unless they have one from `since` on. */
-  forgetPositions(providerIds: string[], since: number): Soon<void>
+  forgetPositions(providerIds: string[], since: number): Promise<void>
   /** Some may be left for a later call, unless the server is stopping. */
-  drainUnsaved(isLastChance: boolean): Soon<UnsavedPositions>
-  /** Takes back what was drained but could not be written. */
-  markUnsaved(providerIds: string[]): Soon<void>
+  drainUnsaved(isLastChance: boolean): Promise<UnsavedPositions>
+  /** Undoes `drainUnsaved` for positions that could not be written. */
+  markUnsaved(providerIds: string[]): Promise<void>
   /** Takes from the database who is available, and a last position for those who lack one. */
   catchUp(): Promise<void>
 }

@@ -1,6 +1,7 @@
 import { DAY, type Figures, type FiguresQuery, type MarketFigures, PERIOD_DAYS, toIso } from '@cargo/domain'
+import { findDailyOrders } from '../../../records/dailyOrders'
 import type { Context } from '../../../services/context'
-import { medianSeconds, noWaits, sumWaits, type Waits } from './waits'
+import { medianSeconds, noWaits, sumWaits } from './waits'
 
 const dateOf = (day: number): string => toIso(day * DAY).slice(0, 10)
 
@@ -8,13 +9,10 @@ export async function getMarketFigures({ db, clock }: Context, query: FiguresQue
   const { days, step } = PERIOD_DAYS[query.period]
   const last = Math.floor((query.today ? Date.parse(query.today) : clock.now()) / DAY)
   const first = last - days + 1
-  const stored = await db
-    .selectFrom('dailyOrders')
-    .selectAll()
-    .where('kind', '=', query.kind ?? 'all')
-    .where((row) => row.between('day', first - days, last))
-    .execute()
-  const orders = new Map(stored.map((row) => [row.day, { ...row, waits: JSON.parse(row.waits) as Waits }]))
+  const stored = await findDailyOrders(db, (all) =>
+    all.where('kind', '=', query.kind ?? 'all').where((row) => row.between('day', first - days, last)),
+  )
+  const orders = new Map(stored.map((row) => [row.day, row]))
   const sent = await db
     .selectFrom('dailyTexts')
     .selectAll()

@@ -1,17 +1,20 @@
 import { DAY } from '@cargo/domain'
 import { sql } from 'kysely'
-import { TO_TALLY } from '../../../infra/database/migrations/0003-oversight'
-import type { DailyOrdersRow } from '../../../infra/database/oversightTables'
 import type { Database } from '../../../infra/database/tables'
 import { offsetOf } from '../../../infra/zoneOffset'
+import { FALSE, TRUE } from '../../../records/codec'
+import { addDailyOrders, type DailyOrdersRow, findDailyOrders } from '../../../records/dailyOrders'
 import type { Transaction } from '../../../records/transaction'
 import { addUnmetOrders } from './unmetDemand'
-import { addWait, noWaits, sumWaits, type Waits } from './waits'
+import { addWait, noWaits, sumWaits } from './waits'
 
 // Counting happens in a sweep, so that posting an order never waits for a shared row.
-// An order is counted twice over: when it is posted, and when it stops being open. `tally` says how far it has come.
+// An order is counted in two steps: when it is posted, and when it stops being open. `tally` is the number of steps done.
 
 const ROWS_PER_BATCH = 200
+
+/** Spelled as in the index `ordersToTally`, which a query can use only then. */
+const needsTally = sql<boolean>`("tally" + case when "status" = 'open' then 1 else 0 end < 2)`
 
 function localDayOf(time: number, zone: string): { day: number; dayStart: number } {
   const offset = offsetOf(zone, time)
@@ -28,7 +31,7 @@ async function ordersToTally(db: Database) {
         'firstOfferAt',
       ),
     )
-    .where(sql.raw<boolean>(TO_TALLY))
+    .where(needsTally)
     .orderBy('id')
     .limit(ROWS_PER_BATCH)
     .execute()
@@ -36,10 +39,8 @@ async function ordersToTally(db: Database) {
 }
 
 type Counted = Awaited<ReturnType<typeof ordersToTally>>[number]
-type Day = Omit<DailyOrdersRow, 'waits'> & { waits: Waits }
-
-function countByDay(orders: Counted[]): Day[] {
-  const days = new Map<string, Day>()
+function countByDay(orders: Counted[]): DailyOrdersRow[] {
+  const days = new Map<string, DailyOrdersRow>()
   for (const order of orders) {
     for (const kind of [order.vehicleKind, 'all'] as const) {
       const key = `${kind} ${order.day}`
@@ -54,32 +55,20 @@ function countByDay(orders: Counted[]): Day[] {
   return [...days.values()]
 }
 
-async function addToDays(db: Database, days: Day[]): Promise<void> {
-  const stored = await db
-    .selectFrom('dailyOrders')
-    .selectAll()
-    .where('kind', 'in', [...new Set(days.map(({ kind }) => kind))])
-    .where('day', 'in', [...new Set(days.map(({ day }) => day))])
-    .execute()
+async function addToDays(db: Database, days: DailyOrdersRow[]): Promise<void> {
+  const stored = await findDailyOrders(db, (all) =>
+    all
+      .where('kind', 'in', [...new Set(days.map(({ kind }) => kind))])
+      .where('day', 'in', [...new Set(days.map(({ day }) => day))]),
+  )
   const rows = days.map((added) => {
     const before = stored.find(({ kind, day }) => kind === added.kind && day === added.day)
-    return { ...added, waits: JSON.stringify(sumWaits(added.waits, JSON.parse(before?.waits ?? '[]') as Waits)) }
+    return { ...added, waits: sumWaits(added.waits, before?.waits ?? []) }
   })
-  await db
-    .insertInto('dailyOrders')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(['kind', 'day']).doUpdateSet((eb) => ({
-        posted: eb('dailyOrders.posted', '+', eb.ref('excluded.posted')),
-        filled: eb('dailyOrders.filled', '+', eb.ref('excluded.filled')),
-        unfilled: eb('dailyOrders.unfilled', '+', eb.ref('excluded.unfilled')),
-        waits: eb.ref('excluded.waits'),
-      })),
-    )
-    .execute()
+  await addDailyOrders(db, rows)
 }
 
-/** Says whether more may wait. */
+/** Does one batch, and gives true if more may be waiting. */
 export async function tallyOrders(tx: Transaction): Promise<boolean> {
   const orders = await ordersToTally(tx.db)
   if (orders.length === 0) return false
@@ -95,12 +84,12 @@ export async function tallyOrders(tx: Transaction): Promise<boolean> {
   return orders.length === ROWS_PER_BATCH
 }
 
-/** Says whether more may wait. */
+/** Does one batch, and gives true if more may be waiting. */
 export async function tallyTexts({ db }: Transaction): Promise<boolean> {
-  const waiting = db.selectFrom('signInEvents').select('id').where('tallied', '=', sql.lit(0)).orderBy('id')
+  const waiting = db.selectFrom('signInEvents').select('id').where('tallied', '=', FALSE).orderBy('id')
   const events = await db
     .updateTable('signInEvents')
-    .set({ tallied: 1 })
+    .set({ tallied: TRUE })
     .where('id', 'in', waiting.limit(ROWS_PER_BATCH))
     .returning(['kind', 'phoneHash', 'at'])
     .execute()

@@ -2,7 +2,8 @@ import { DAY, type DemandQuery, PERIOD_DAYS, PERIODS, type Point, type UnmetArea
 import { v7 as uuid } from 'uuid'
 import { inBatches } from '../../../infra/batches'
 import type { UnmetPlace } from '../../../infra/database/oversightTables'
-import type { Database, OrderRow } from '../../../infra/database/tables'
+import type { Database } from '../../../infra/database/tables'
+import type { OrderRow } from '../../../records/orders/orders'
 import type { Transaction } from '../../../records/transaction'
 import type { Context } from '../../../services/context'
 
@@ -61,7 +62,7 @@ export async function addUnmetOrders({ db, now }: Transaction, orders: UnmetOrde
   await changeTotals(db, expiries, 1)
 }
 
-/** Says whether more may wait. */
+/** Does one batch, and gives true if more may be waiting. */
 export async function dropOldDemand({ db, now }: Transaction): Promise<boolean> {
   const due = db.selectFrom('unmetExpiries').select('id').where('leavesAt', '<=', now).limit(EXPIRIES_PER_BATCH)
   const expired = await db.deleteFrom('unmetExpiries').where('id', 'in', due).returningAll().execute()

@@ -10,9 +10,8 @@ import {
   toIso,
   translate,
 } from '@cargo/domain'
-import type { OrderRow } from '../../../infra/database/tables'
-import { dropoffOf, pickupOf, stopsOf, timingOfRow } from '../../../records/orders/orders'
-import { writeDuration, writeMoment } from '../../receipts/wording'
+import { dropoffOf, type OrderRow, pickupOf, timingOfRow } from '../../../records/orders/orders'
+import { writeDuration, writeMoment } from '../../wording'
 import type { RouteKeeper } from './routeKeeper'
 
 const ARRIVING_KM = 0.1
@@ -32,7 +31,7 @@ export async function headlineOf(
   language: Language,
   routeFor: RouteKeeper,
 ): Promise<[title: string, detail?: string]> {
-  const journey = { status: order.status, pickup: pickupOf(order), stops: stopsOf(order), dropoff: dropoffOf(order) }
+  const journey = { status: order.status, pickup: pickupOf(order), stops: order.stops, dropoff: dropoffOf(order) }
   const status = translate(language, `status.${statusWord(journey)}`)
   if (!isTrackable(timingOfRow(order))) {
     return [writeMoment(language, toIso(order.scheduledAt), order.timeZone), translate(language, 'trackingPage.booked')]

@@ -1,9 +1,9 @@
 import { isHeld, jobSteps, type Language, statusWord, translate } from '@cargo/domain'
 import type { FastifyInstance } from 'fastify'
-import type { OrderRow } from '../../../infra/database/tables'
+
 import { mayTrack } from '../../../records/orders/access'
 import { SHARE_PREFIX } from '../../../records/orders/agreementView'
-import { dropoffOf } from '../../../records/orders/orders'
+import { dropoffOf, findOrders, type OrderRow } from '../../../records/orders/orders'
 import type { Context } from '../../../services/context'
 import { type Html, html, sendPage } from '../html'
 import { pageLanguage } from '../pageLanguage'
@@ -17,7 +17,7 @@ const UNLISTED = { 'x-robots-tag': 'noindex, nofollow' }
 
 async function findSighting({ db, presence, clock }: Context, token: string): Promise<Sighting | null> {
   if (!/^[\w-]+$/.test(token)) return null
-  const order = await db.selectFrom('orders').selectAll().where('shareToken', '=', token).executeTakeFirst()
+  const [order] = await findOrders(db, (all) => all.where('shareToken', '=', token))
   if (!order?.providerId || !isHeld(order.status)) return null
   return {
     order,

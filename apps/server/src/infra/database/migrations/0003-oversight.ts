@@ -1,7 +1,4 @@
-// A query uses an index on an expression only if it spells the expression the same way, so these are shared.
-
-/** Null unless a provider holds the job. The same as `urgencyOf` in moderation/jobs.ts. */
-export const URGENCY = `(case when "status" in ('assigned', 'enRoute', 'loading', 'inTransit') then coalesce(
+const URGENCY = `(case when "status" in ('assigned', 'enRoute', 'loading', 'inTransit') then coalesce(
   "helpRequestedAt",
   10000000000000
     + case when "isBooking" = 1 then "scheduledAt" else coalesce("acceptedAt", "scheduledAt") end
@@ -9,9 +6,9 @@ export const URGENCY = `(case when "status" in ('assigned', 'enRoute', 'loading'
         when "shiftCount" is null then 14400000
         else ("shiftCount" - 1) * 86400000 + 32400000 end
 ) end)`
-export const ORDER_NUMBER = 'substr("id", 29)'
-export const PHONE_END = 'substr("phone", length("phone") - 3)'
-export const TO_TALLY = `("tally" + case when "status" = 'open' then 1 else 0 end < 2)`
+const ORDER_NUMBER = 'substr("id", 29)'
+const PHONE_END = 'substr("phone", length("phone") - 3)'
+const TO_TALLY = `("tally" + case when "status" = 'open' then 1 else 0 end < 2)`
 
 export const oversight = `
 create table "auditLog" (

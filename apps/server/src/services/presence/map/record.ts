@@ -1,6 +1,7 @@
-// Searches read markers as runs of integers. As objects, each would be a wait for memory.
+// The index stores each marker as a record of five integers, side by side in one array, which a search reads
+// far faster than scattered objects. These constants are the fields' offsets in a record.
 
-/** In steps of the markers' lattice. */
+/** Longitude and latitude, in steps of the 100 m grid that markers are rounded to. */
 export const EAST = 0
 export const NORTH = 1
 /** Where `MarkerMap` keeps the whole marker. Another may take the slot once it is hidden. */

@@ -3,10 +3,10 @@ import { copyRecord, EAST, FIELDS, SLOT, withRoomFor } from './record'
 /** The records of one band of latitude, from west to east. */
 export class Strip {
   records = new Int32Array(0)
-  /** In numbers, as are all places here. */
+  /** How much of `records` is in use. Like every offset here, it counts integers, of which a record has `FIELDS`. */
   length = 0
 
-  /** The place of the first record at or east of a longitude. */
+  /** The offset of the first record at or east of a longitude. */
   firstFrom(east: number): number {
     let low = 0
     let high = (this.length / FIELDS) | 0
@@ -27,14 +27,14 @@ export class Strip {
   }
 
   remove(slot: number, east: number): void {
-    const at = this.placeOf(slot, east)
+    const at = this.offsetOf(slot, east)
     this.records.copyWithin(at, at + FIELDS, this.length)
     this.length -= FIELDS
   }
 
-  /** Shifts only the records between the old place and the new. */
+  /** Shifts only the records between the old offset and the new. */
   replace(record: Int32Array, eastBefore: number): void {
-    const from = this.placeOf(record[SLOT] as number, eastBefore)
+    const from = this.offsetOf(record[SLOT] as number, eastBefore)
     const next = this.firstFrom(record[EAST] as number)
     const to = next > from ? next - FIELDS : next
     if (to > from) this.records.copyWithin(from, from + FIELDS, next)
@@ -42,7 +42,7 @@ export class Strip {
     copyRecord(record, 0, this.records, to)
   }
 
-  private placeOf(slot: number, east: number): number {
+  private offsetOf(slot: number, east: number): number {
     let at = this.firstFrom(east)
     while (at < this.length && this.records[at + SLOT] !== slot) at += FIELDS
     return at

@@ -6,7 +6,7 @@ import { type Availability, loadAvailabilities } from '../../../records/availabi
 import type { Context } from '../../context'
 import { MarkerMap } from '../markerMap'
 import { loadPositions } from '../persistence'
-import { type FixListener, isFresh, newMarkerId, type Presence, type UnsavedPositions } from '../presence'
+import { type FixListener, isFresh, type Locator, newMarkerId, type Presence, type UnsavedPositions } from '../presence'
 import { AreaMirror } from './areaMirror'
 import { areaOf } from './areas'
 import { type ProviderState, ProviderStore, type StoredProvider } from './providerStore'
@@ -19,7 +19,7 @@ export class SharedPresence implements Presence {
   readonly markers = new MarkerMap()
   private readonly store: ProviderStore
   private readonly mirror: AreaMirror
-  /** Whose change of availability has yet to reach Valkey. */
+  /** The providers whose change of availability has yet to reach Valkey. */
   private readonly unshared = new Set<string>()
 
   constructor(
@@ -48,15 +48,14 @@ export class SharedPresence implements Presence {
   }
 
   async fixOf(providerId: string): Promise<Fix | null> {
-    return (await this.fixesOf([providerId]))[0] ?? null
+    return (await this.locate(async () => [providerId]))(providerId)
   }
 
   /** Without Valkey no position is known, and trade goes on from the centres of regions. */
-  fixesOf(providerIds: string[]): Promise<(Fix | null)[]> {
-    return this.store.read(providerIds).then(
-      (providers) => providers.map(({ state }) => state?.track.fix ?? null),
-      () => providerIds.map(() => null),
-    )
+  async locate(findIds: () => Promise<string[]>): Promise<Locator> {
+    const providers = await this.store.read(await findIds()).catch(() => [])
+    const fixes = new Map(providers.map(({ id, state }) => [id, state?.track.fix]))
+    return (providerId) => fixes.get(providerId) ?? null
   }
 
   follow(providerId: string, listener: FixListener): () => void {

@@ -1,7 +1,8 @@
-import { sql } from 'kysely'
 import { inBatches } from '../../infra/batches'
+import { FALSE } from '../codec'
 import type { Transaction } from '../transaction'
-import { keysOfPerson } from './keys'
+import { keysOfPerson } from './searchKeys'
+import { isNotDeleted } from './users'
 
 const PEOPLE_PER_BATCH = 100
 
@@ -12,7 +13,7 @@ export async function indexPeople({ db }: Transaction, userIds: string[]): Promi
     .leftJoin('profiles', 'profiles.userId', 'users.id')
     .select(['id', 'name', 'plate'])
     .where('id', 'in', userIds)
-    .where('deletionRequestedAt', 'is', null)
+    .where(isNotDeleted())
     .execute()
   await db.deleteFrom('searchKeys').where('userId', 'in', userIds).execute()
   const rows = people.flatMap(({ id, name, plate }) => keysOfPerson(name, plate).map((key) => ({ key, userId: id })))
@@ -20,10 +21,10 @@ export async function indexPeople({ db }: Transaction, userIds: string[]): Promi
   await db.updateTable('users').set({ searchable: 1 }).where('id', 'in', userIds).execute()
 }
 
-/** Files people from before there was an index. Says whether more may wait. */
+/** Indexes a batch of people who signed up before there was an index. Gives true if more may be waiting. */
 export async function indexMissedPeople(tx: Transaction): Promise<boolean> {
-  const missed = tx.db.selectFrom('users').select('id').where('searchable', '=', sql.lit(0)).orderBy('id')
-  const ids = (await tx.context.engine.lockRows(missed.limit(PEOPLE_PER_BATCH)).execute()).map(({ id }) => id)
+  const missed = tx.db.selectFrom('users').select('id').where('searchable', '=', FALSE).orderBy('id')
+  const ids = (await tx.engine.lockRows(missed.limit(PEOPLE_PER_BATCH)).execute()).map(({ id }) => id)
   if (ids.length > 0) await indexPeople(tx, ids)
   return ids.length === PEOPLE_PER_BATCH
 }

@@ -1,9 +1,9 @@
 import { contract } from '@cargo/domain'
 import type { FastifyInstance } from 'fastify'
 import { routerFor } from '../../infra/http/router'
-import type { Context } from '../context'
-import { mapRoutes } from './map/mapRoutes'
-import { sendCityFile } from './search'
+import type { Context } from '../../services/context'
+import { mapRoutes } from '../../services/geo/map/mapRoutes'
+import { sendCityFile } from '../../services/geo/search'
 
 export function geoRoutes(app: FastifyInstance, { geography, settings }: Context): void {
   const route = routerFor(app)

@@ -1,4 +1,5 @@
-import type { Database } from '../infra/database/tables'
+import { sql } from 'kysely'
+import type { Database } from '../../infra/database/tables'
 
 export const offersBetween = (db: Database, clientId: string, providerId: string) =>
   db
@@ -13,7 +14,7 @@ export const offersBetween = (db: Database, clientId: string, providerId: string
 export async function acquaintance(db: Database, userId: string, otherId: string): Promise<'named' | 'unnamed' | null> {
   if (userId === otherId) return null
   if (await offersBetween(db, userId, otherId).executeTakeFirst()) return 'named'
-  if (await offersBetween(db, otherId, userId).where('offers.status', '=', 'accepted').executeTakeFirst())
+  if (await offersBetween(db, otherId, userId).where('offers.status', '=', sql.lit('accepted')).executeTakeFirst())
     return 'named'
   const asked = db
     .selectFrom('questions')

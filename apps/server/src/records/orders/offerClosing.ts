@@ -1,9 +1,9 @@
 import { clashes } from '@cargo/domain'
+import { sql } from 'kysely'
 import { inBatches } from '../../infra/batches'
-import type { OrderRow } from '../../infra/database/tables'
-import { heldJobs, timingOfRow } from '../orders/orders'
 import type { Transaction } from '../transaction'
 import { announceOffers } from './offers'
+import { heldJobs, type OrderRow, orders, timingOfRow } from './orders'
 
 /** Closes a locked order's pending offers, and gives their providers' ids. */
 export async function closeOrderOffers(
@@ -15,7 +15,7 @@ export async function closeOrderOffers(
     .updateTable('offers')
     .set({ status })
     .where('orderId', '=', orderId)
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending'))
     .returning(['id', 'providerId'])
     .execute()
   await announceOffers(tx, closed)
@@ -28,20 +28,25 @@ export async function withdrawProviderOffers(
   providerId: string,
   isAffected: (order: OrderRow) => boolean,
 ): Promise<void> {
-  const orders = await tx.db
+  const pending = await tx.db
     .selectFrom('offers')
     .innerJoin('orders', 'orders.id', 'offers.orderId')
     .selectAll('orders')
     .select('offers.id as offerId')
     .where('offers.providerId', '=', providerId)
-    .where('offers.status', '=', 'pending')
+    .where('offers.status', '=', sql.lit('pending'))
     .execute()
-  for (const ids of inBatches(orders.filter(isAffected).map(({ offerId }) => offerId))) {
+  for (const ids of inBatches(
+    pending
+      .map(orders.decode)
+      .filter(isAffected)
+      .map(({ offerId }) => offerId),
+  )) {
     const withdrawal = tx.db
       .updateTable('offers')
       .set({ status: 'withdrawn' })
       .where('id', 'in', ids)
-      .where('status', '=', 'pending')
+      .where('status', '=', sql.lit('pending'))
     await announceOffers(tx, await withdrawal.returning('id').execute())
   }
 }

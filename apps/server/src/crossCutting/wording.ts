@@ -1,6 +1,8 @@
 import { type Language, translate } from '@cargo/domain'
 import { DateTime } from 'luxon'
 
+export const APP_NAME = 'Cargo Booking'
+
 export function writeDuration(language: Language, total: number): string {
   const parts = { hours: Math.floor(total / 60), minutes: total % 60 }
   if (parts.hours === 0) return translate(language, 'duration.minutes', parts)

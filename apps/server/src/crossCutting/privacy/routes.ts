@@ -1,0 +1,13 @@
+import { contract } from '@cargo/domain'
+import { FairQueue } from '../../infra/fairQueue'
+import { DONE, type Router } from '../../infra/http/router'
+import type { Context } from '../../services/context'
+import { exportData } from './dataExport'
+import { deleteMe } from './deletion'
+
+export function privacyRoutes(route: Router, context: Context): void {
+  // Each holds a person's whole history in memory.
+  const exports = new FairQueue({ atOnce: 2, mostPerUser: 3 })
+  route(contract.deleteMe, ({ caller }) => deleteMe(context, caller).then(DONE))
+  route(contract.exportData, ({ caller }) => exports.run(caller.id, () => exportData(context, caller)))
+}

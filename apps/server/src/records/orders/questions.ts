@@ -1,0 +1,28 @@
+import { type Question, toIso, toIsoOrNull } from '@cargo/domain'
+import type { QuestionRow } from '../../infra/database/agreementTables'
+import type { Database } from '../../infra/database/tables'
+import { isNotDeleted } from '../people/users'
+import type { OrderRow } from './orders'
+
+/** Without those whose asker or answerer has deleted their account. */
+export const visibleQuestions = (db: Database) =>
+  db
+    .selectFrom('questions')
+    .innerJoin('orders', 'orders.id', 'questions.orderId')
+    .innerJoin('users as asker', 'asker.id', 'questions.providerId')
+    .innerJoin('users as client', 'client.id', 'orders.clientId')
+    .selectAll('questions')
+    .select('orders.clientId')
+    .where(isNotDeleted('asker'))
+    .where(isNotDeleted('client'))
+    .orderBy('questions.id')
+
+export const questionView = (question: QuestionRow & Pick<OrderRow, 'clientId'>, readerId: string): Question => ({
+  id: question.id,
+  orderId: question.orderId,
+  providerId: readerId === question.clientId || readerId === question.providerId ? question.providerId : null,
+  text: question.text,
+  answer: question.answer,
+  askedAt: toIso(question.askedAt),
+  answeredAt: toIsoOrNull(question.answeredAt),
+})
