@@ -15,7 +15,7 @@ function readText(path: string): string {
   }
 }
 
-/** Unnoticed, `DATABSE_URL` would start an empty market. Other names may be meant for other programs. */
+/** Catches a mistyped setting: with `DATABSE_URL`, an empty market would start. Other names may be for other programs. */
 function refuseMisspellings(names: string[]): void {
   const complaints = names
     .filter((name) => !SETTING_NAMES.includes(name))
@@ -26,7 +26,7 @@ function refuseMisspellings(names: string[]): void {
   if (complaints.length > 0) throw new SetupError(complaints.join('\n'))
 }
 
-/** What `.env` in a folder sets. */
+/** Reads the settings in a folder's `.env` file. */
 export function readEnvFile(folder: string): Record<string, string | undefined> {
   const path = resolve(folder, '.env')
   if (!existsSync(path)) {

@@ -67,7 +67,7 @@ program
 
 geoCommand(program.command('geo'), () => settings().DATA_DIR)
 
-/** What an operator can mend gets a line. Anything else is a bug, and keeps its stack. */
+/** An error that an operator can fix is printed as one line. Any other is a bug, and is printed with its stack. */
 function explain(error: unknown): unknown {
   if (!(error instanceof Error)) return error
   if (error.name === 'AbortError') return 'Stopped. Nothing was changed.'

@@ -1,4 +1,4 @@
-/** What has been opened, to be closed in the reverse order: at a stop, or when a start fails half-way. */
+/** Closes what was opened, in the reverse order: at a stop, or when a start fails half-way. */
 export class Closers {
   private readonly closers: (() => unknown)[] = []
 

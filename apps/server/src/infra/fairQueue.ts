@@ -4,9 +4,9 @@ import { Refusal } from './refusal'
 
 interface Shares {
   atOnce: number
-  /** 1 unless given. */
+  /** The default is 1. */
   atOncePerUser?: number
-  /** Running and waiting together. */
+  /** The most tasks that one user may have, running and waiting together. */
   mostPerUser: number
 }
 

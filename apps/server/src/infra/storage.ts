@@ -10,7 +10,7 @@ export interface Storage {
   get(key: string): Promise<Readable>
   /** Succeeds when the key is already gone. */
   remove(key: string): Promise<void>
-  /** Of every uploaded file. A key that starts with a dot is the server's own, and is left out. */
+  /** Lists the key of every uploaded file. A key that starts with a dot is the server's own, and is left out. */
   keys(): AsyncIterable<string>
 }
 

@@ -28,7 +28,7 @@ export async function recordAction(
     .execute()
 }
 
-/** Await it before replying: what cannot be logged is not shown. */
+/** Await it before replying, so that a moderator sees nothing unless it has been logged. */
 export async function recordView(
   { db, clock }: Pick<RecordsContext, 'db' | 'clock'>,
   moderator: Pick<Caller, 'id'>,

@@ -43,7 +43,7 @@ export interface AppOptions {
 }
 
 const BODY_BYTES = 256 * 1024
-/** Checking a value costs far more than its bytes. Well above the largest batch of pings. */
+/** Validating a value costs far more than reading it, so their number has a limit, well above a batch of pings. */
 const BODY_VALUES = 10_000
 
 const hasTooManyValues = (json: string): boolean =>

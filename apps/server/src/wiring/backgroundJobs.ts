@@ -21,7 +21,7 @@ export interface BackgroundJobs {
   stop(): Promise<void>
 }
 
-/** Each works on whatever rows are due, so a restart misses nothing. Positions are saved before erasure looks for them. */
+/** Each handles the rows that are due, so a restart misses nothing. Positions are saved before erasure runs. */
 const SWEEPS = [
   expireOrders,
   remindOfBookings,

@@ -31,7 +31,7 @@ const othersJobs = (db: Database, caller: Caller) =>
     .where('clientId', '!=', caller.id)
     .where('providerId', '!=', caller.id)
 
-/** Calls for help, and overdue jobs. */
+/** The jobs that have a call for help or are overdue. */
 export const urgentJobIds = (db: Database, caller: Caller, now: number) =>
   othersJobs(db, caller).where(urgency, '<=', NO_CALL + now)
 

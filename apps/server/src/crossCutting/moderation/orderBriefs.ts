@@ -11,7 +11,7 @@ const briefs = (db: Database) =>
 
 type BriefQuery = ReturnType<typeof briefs>
 
-/** Without places or words: those are on the order's own page, whose opening is logged. */
+/** A brief has no address or description. Those are on the order's own page, and opening that is logged. */
 export async function loadOrderBriefs(db: Database, narrow: (all: BriefQuery) => BriefQuery): Promise<OrderBrief[]> {
   return (await narrow(briefs(db)).execute()).map(({ dropoffAddress, createdAt, ...order }) => ({
     ...order,

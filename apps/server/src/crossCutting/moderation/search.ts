@@ -9,7 +9,7 @@ import { accountView } from './accountView'
 import { loadOrderBriefs } from './orderBriefs'
 
 const MOST_PEOPLE = 20
-/** Counting a name's bearers stops here. */
+/** A key that this many people share is common, and counting them stops. */
 const COMMON = 500
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/
 
@@ -41,7 +41,7 @@ function byPhone({ db, settings, hash }: Context, typed: string): Lookup[] {
     ...beginnings.map((start) =>
       users.where('phone', '>=', start).where('phone', '<=', start.padEnd(17, '9')).orderBy('phone'),
     ),
-    // All that is left of someone who deleted a suspended account.
+    // Someone who deleted a suspended account can be found only by the hash of their number.
     db.selectFrom('suspensions').select('userId as id').where('phoneHash', 'in', hashes),
   ]
 }

@@ -52,7 +52,7 @@ export async function suspend(
 }
 
 export async function listSuspensions({ db }: Context, { cursor = '', limit }: PageQuery): Promise<Page<Suspension>> {
-  // Cut to a page first, or the join may walk through every user.
+  // The page is selected before the join, which might otherwise read every user.
   const page = db
     .selectFrom('suspensions')
     .selectAll()

@@ -24,7 +24,7 @@ export class FileLoader {
 
   async add(key: string, bytes: Buffer): Promise<void> {
     const storing = this.store(key, bytes)
-    // Its failure is thrown when its turn comes.
+    // A failure is thrown later, when this promise is awaited.
     storing.catch(() => {})
     if (this.underWay.push(storing) >= FILES_AT_ONCE) await this.underWay.shift()
   }

@@ -34,7 +34,7 @@ export class RowLoader {
     const { db, engine } = this.store
     await applyMigrations(db, engine, migrations)
     for (const table of await tablesAfter(migrations)) {
-      // Rows that a migration adds are among those to come.
+      // Rows that a migration inserts are in the backup too, so they are removed first.
       await untyped(db).deleteFrom(table.name).execute()
       this.expected.set(table.name, { table, sum: 0n })
     }

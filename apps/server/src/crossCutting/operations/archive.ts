@@ -16,7 +16,7 @@ import { headerSchema, type Part, PLAIN_NAME } from './parts'
 const LAYOUT = 1
 const HEADER = 'cargo-booking.json'
 const CHECKSUM = 'SHA256'
-/** Far above any upload or page of rows. An entry is held in memory whole. */
+/** An entry is held in memory whole, so it has a limit, which is far above any upload or page of rows. */
 const LARGEST_ENTRY = 128 * 1024 * 1024
 
 interface Entry {
@@ -55,7 +55,7 @@ export async function writeArchive(parts: AsyncIterable<Part>, path: string): Pr
     tar.finalize()
   }
   const filling = fill().catch((error: Error) => tar.destroy(error))
-  // Most of a market's bytes are photos, which no level shrinks.
+  // The fastest compression will do: most of a market's bytes are photos, which do not compress.
   const gzip = createGzip({ level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 })
   const file = createWriteStream(path, { flags: 'wx', mode: 0o600, flush: true })
   await pipeline(Readable.from(tar as AsyncIterable<Buffer>, { objectMode: false }), gzip, file).finally(() => filling)

@@ -14,7 +14,7 @@ export async function readLegalTexts(dataDir: string): Promise<Record<string, st
   return texts
 }
 
-/** A text that is already there stays. */
+/** An existing file is not overwritten. */
 export async function addLegalTexts(dataDir: string, texts: Record<string, string>): Promise<void> {
   const folder = folderIn(dataDir)
   for (const [name, text] of Object.entries(texts)) {

@@ -13,7 +13,7 @@ import { snapshot } from './snapshot'
 import { formatOf, silentLog, withStore } from './store'
 
 export interface Move extends Copy {
-  /** The folder that now holds what was moved, as it was. */
+  /** The folder where the original data is kept, unchanged. */
   setAside: string
 }
 

@@ -19,7 +19,7 @@ export async function verifyArchive(file: string, signal?: AbortSignal): Promise
   return contents()
 }
 
-/** Into an empty database and an empty storage, of either kind, whichever the backup came from. */
+/** Loads a backup into an empty database and an empty storage. They need not be of the kind that it came from. */
 export async function restore(settings: Settings, file: string, signal?: AbortSignal): Promise<Contents> {
   refuseStrandedData(settings)
   if ((await formatOf(settings)).length > 0) throw occupied(settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR')

@@ -20,7 +20,7 @@ export const FILES_AT_ONCE = 8
 
 export interface Source extends Store {
   dataDir: string
-  /** Without it, files are left out. */
+  /** Without a storage, the snapshot holds no files. */
   storage?: Storage
   /** Hears of a file that the rows name and the storage lacks. `wasErased` if its owner left after they were read. */
   onMissing(wasErased: boolean): void

@@ -18,7 +18,7 @@ import { pageLanguage } from './pageLanguage'
 
 interface Form {
   phone?: string
-  /** Present from the second step on. */
+  /** The form has this field from its second step on. */
   code?: string
 }
 

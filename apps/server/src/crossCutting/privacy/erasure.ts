@@ -95,7 +95,7 @@ export async function eraseDeletedUsers(context: Context): Promise<void> {
   }
   await removeUnusedFiles(context)
   if (!(await engine.scrub(db))) return
-  // Last, so that an interrupted erasure runs again.
+  // `eraseAt` is cleared last, so that an interrupted erasure runs again.
   for (const ids of inBatches(due.map(({ id }) => id)))
     await db.updateTable('users').set({ eraseAt: null }).where('id', 'in', ids).execute()
 }

@@ -6,7 +6,7 @@ import { exportData } from './dataExport'
 import { deleteMe } from './deletion'
 
 export function privacyRoutes(route: Router, context: Context): void {
-  // Each holds a person's whole history in memory.
+  // Few exports run at once, because each holds a person's whole history in memory.
   const exports = new FairQueue({ atOnce: 2, mostPerUser: 3 })
   route(contract.deleteMe, ({ caller }) => deleteMe(context, caller).then(DONE))
   route(contract.exportData, ({ caller }) => exports.run(caller.id, () => exportData(context, caller)))

@@ -8,7 +8,7 @@ import type { Line, Receipt } from './receipt'
 type Pdf = PDFKit.PDFDocument
 
 const [INK, MUTED, RULE, SIGNAL] = ['#141511', '#565850', '#CFD1C9', '#FFCC00']
-// Points, on A4.
+// Sizes are in points, on an A4 page.
 const MARGIN = 48
 const WIDTH = 499
 const MASTHEAD = 96

@@ -21,7 +21,7 @@ const csvQuery = z.object({
 const attach = (reply: FastifyReply, name: string, type: string, content: string | Buffer): FastifyReply =>
   reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(content)
 
-/** These give files, so they are not in the contract. */
+/** These routes reply with files and not JSON, so they are not in the contract. */
 export function receiptRoutes(app: FastifyInstance, context: Context): void {
   const uses = Math.ceil(context.settings.REQUESTS_PER_MINUTE / CALLS_PER_DOWNLOAD)
   const waitFor = context.rateLimiter({ name: 'papers', uses, perSeconds: 60 })

@@ -7,7 +7,7 @@ import type { MarkerMap } from '../../services/presence/markerMap'
 const MARGIN = 1.05
 
 const writer = new MarkerFrameWriter(2 * LIMITS.nearbyMarkers)
-/** By slot: 1 + the number of the record that the search found there. All 0 between frames. */
+/** For each marker's slot: its index in the search's result plus 1, or 0 if it was not found. All 0 between frames. */
 let numbersBySlot = new Int32Array(0)
 
 /**
@@ -15,7 +15,7 @@ let numbersBySlot = new Int32Array(0)
  * so its size has a bound however dense the city, and a watcher who was skipped loses nothing.
  */
 export class MapView {
-  /** Records, as the watcher last heard of them. */
+  /** The records of the markers that the watcher holds, as they were last sent. */
   private readonly held = new Int32Array(FIELDS * LIMITS.nearbyMarkers)
   private size = 0
   private version: number | null = null
@@ -45,7 +45,7 @@ export class MapView {
     return isSnapshot || !writer.isEmpty ? writer.bytes : null
   }
 
-  /** Strikes from `numbersBySlot` each marker that the watcher keeps. */
+  /** Writes a move or a removal for each held marker, and clears from `numbersBySlot` those that the watcher keeps. */
   private moveOrHideHeld({ records }: Shortlist): void {
     const { held } = this
     const numbers = numbersBySlot

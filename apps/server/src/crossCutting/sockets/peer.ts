@@ -27,7 +27,7 @@ function holdWrites(stream: Writable): Writable {
 
 /** One signed-in socket. */
 export class Peer {
-  /** When the last map frame is paid for. Kept here, so that subscribing again buys no more bytes. */
+  /** No map frame is sent before this time, which caps the data rate. Subscribing again does not reset it. */
   mapQuietUntil = 0
 
   constructor(
@@ -54,7 +54,7 @@ export class Peer {
 
   /**
    * Sends a copy of up to 64 KB, and gives its size on the wire.
-   * Framed here, it is one plain write, where `ws` would gather two.
+   * The WebSocket header is added here so that the frame takes one write. `ws` would make two.
    */
   sendBytes(bytes: Uint8Array): number {
     const { length } = bytes

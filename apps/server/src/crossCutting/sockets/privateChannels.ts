@@ -14,9 +14,9 @@ interface Subscription extends PrivateChannel {
   channel: string
   /** Null while access is being checked: nothing is delivered then. */
   grant: Grant | null
-  /** Counts checks, so that one overtaken by a change is thrown away. */
+  /** Numbers the access checks, so that the result of an older one is ignored. */
   checks: number
-  /** The order's, when last heard of. Events from two servers can cross. */
+  /** The latest version of the order that was delivered. Events from two servers can arrive out of order. */
   version?: number
   unfollow?: () => void
 }
@@ -50,7 +50,7 @@ export class PrivateChannels {
     await this.check(subscription)
   }
 
-  /** From one channel, or from all. */
+  /** Without `channel`, it unsubscribes from all. */
   unsubscribe(peer: Peer, channel?: string): void {
     for (const subscription of this.byPeer.get(peer)) {
       if (channel !== undefined && subscription.channel !== channel) continue
@@ -117,7 +117,7 @@ export class PrivateChannels {
       if (grant) await this.confirm(subscription)
       else this.refuse(subscription)
     } catch (error) {
-      // Not a refusal: the app reconnects and asks again.
+      // A failed check is not a refusal. Dropping the socket makes the app reconnect and ask again.
       this.context.log.error({ err: error }, 'could not check a subscription')
       subscription.peer.socket.terminate()
     }

@@ -15,10 +15,10 @@ interface Stores {
 }
 
 const MARK = '.market'
-/** Names of rows among the secrets. */
+/** The names of two rows in the `secrets` table. */
 const MARKET_ID = 'marketId'
 const HAS_BUCKET = 'hasBucket'
-/** More than one, so that a lost file does not stop a restored market. */
+/** Several documents are tried, so that one lost file does not stop a restored market. */
 const DOCUMENTS_TRIED = 10
 /** Long enough for a server that has just lost Valkey to come back to it. */
 const PATIENCE_MS = 5 * SECOND
@@ -27,7 +27,7 @@ const ASK_EVERY_MS = 200
 /** Names the market in Valkey and in its bucket. */
 export const marketIdOf = (db: Database): Promise<string> => storedSecret(db, MARKET_ID, randomUUID)
 
-/** For a restored copy, which has neither the original's keys in Valkey nor its bucket. */
+/** Detaches a restored copy from the original's keys in Valkey and from its bucket. */
 export async function forgetServices(db: Database): Promise<void> {
   await db.deleteFrom('secrets').where('name', 'in', [MARKET_ID, HAS_BUCKET]).execute()
 }
@@ -58,7 +58,7 @@ async function requireOwnFiles({ db, storage }: Stores): Promise<void> {
   }
 }
 
-/** Tries the keys, and leaves a mark by which later servers know the bucket. */
+/** Writes a mark by which later servers recognise the bucket. That also tests the credentials. */
 export async function markBucket(stores: Stores, marketId: string): Promise<void> {
   if ((await markOf(stores.storage)) !== marketId) await requireOwnFiles(stores)
   await stores.storage.put(MARK, Buffer.from(marketId)).catch(blameStore)

@@ -13,7 +13,7 @@ type Mode = 'sole' | 'shared'
 /** Advisory locks are named by two numbers. The first keeps ours apart from the migrator's and the use cases'. */
 const SERVING = 1
 const JOBS = 2
-/** A server holds one of these, shared, to show the others how it stands. */
+/** A server holds these as shared locks, to show the others that it has joined and that it reaches Valkey. */
 const FLAGS = { joined: 3, hearing: 4 }
 type Flag = keyof typeof FLAGS
 /** Time for PostgreSQL to notice that the last holder has gone. */

@@ -43,7 +43,7 @@ export class ValkeyBus<Event> extends InProcessBus<Event> {
 
   async start(): Promise<void> {
     await this.link.listen(this.channel, (message) => this.receive(JSON.parse(message) as Envelope<Event>))
-    // Told to all, since they may have missed this server's events too.
+    // Every server is told of the gap, since they may have missed this server's events too.
     this.link.onRestored(() => void this.publish(GAP))
     this.timer = setInterval(() => this.beat(), BEAT_MS)
     await this.send([])
@@ -57,7 +57,7 @@ export class ValkeyBus<Event> extends InProcessBus<Event> {
     return this.link.isUp
   }
 
-  /** This server included. */
+  /** Counts the servers that listen, including this one. */
   async countListeners(): Promise<number> {
     const [, count] = await this.link.commands.pubsub('NUMSUB', this.channel)
     return Number(count)

@@ -66,7 +66,7 @@ export class ValkeyLink {
     if (this.listeners.get(channel).size === 0) this.subscriber.unsubscribe(channel).catch(() => {})
   }
 
-  /** For connections that seem open but cannot be trusted. */
+  /** Drops connections that seem open but have stopped answering. */
   reconnect(): void {
     for (const valkey of [this.commands, this.subscriber]) if (valkey.status === 'ready') valkey.stream.destroy()
   }

@@ -22,11 +22,11 @@ export interface Engine {
   /** The setting that chose this database, for messages. */
   setting: 'DATA_DIR' | 'DATABASE_URL'
   hasTable(db: Database, name: string): Promise<boolean>
-  /** Holds the selected rows until the transaction ends. */
+  /** Locks the selected rows until the transaction ends. */
   lockRows<Tables, Name extends keyof Tables, Row>(
     query: SelectQueryBuilder<Tables, Name, Row>,
   ): SelectQueryBuilder<Tables, Name, Row>
-  /** Holds a name until the transaction ends, where there is no row to lock. */
+  /** Locks a name until the transaction ends, for when there is no row to lock. */
   lockName(db: Database, name: string): Promise<void>
   /** Whether a transaction failed through no fault of its own, as in a deadlock. */
   deservesRetry(error: unknown): boolean
@@ -149,7 +149,7 @@ function postgresEngine(connectionString: string, log: Logger): Engine {
     ...PROBING,
     onConnect,
   })
-  // Unheard, a dropped connection would end the process. The pool replaces it.
+  // Without a listener, a dropped connection would end the process. The pool replaces the connection.
   pool.on('error', (error) => log.warn({ reason: error.message }, 'lost a database connection'))
   return {
     dialect: new ReusingPostgresDialect({ pool: preparingPool(pool) }),

@@ -4,7 +4,7 @@ import type { Json } from './tables'
 /** Each count is kept for its own kind and for all kinds together. */
 export type KindOrAll = VehicleKind | 'all'
 
-/** Ids and codes alone, so that erasure has nothing to remove. */
+/** An entry holds only ids and codes, so that erasure has nothing to remove. */
 export interface AuditRow {
   id: string
   at: number

@@ -44,7 +44,7 @@ interface UsersTable {
   createdAt: number
   deletionRequestedAt: number | null
   eraseAt: number | null
-  /** From providers, of this user as a client. */
+  /** The ratings that providers have given this user as a client. */
   clientStarSum: Generated<number>
   clientRatingCount: Generated<number>
   /** Whether `searchKeys` has been filled for them. */
@@ -115,7 +115,7 @@ interface OrdersTable {
   alertedCount: Generated<number>
   acceptedOfferId: string | null
   providerId: string | null
-  /** As it was at acceptance. */
+  /** The provider's plate when the offer was accepted. */
   plate: string | null
   agreedPrice: number | null
   agreedTotal: number | null
@@ -134,15 +134,15 @@ interface OrdersTable {
   createdAt: number
   acceptedAt: number | null
   endedAt: number | null
-  /** Set on completion alone: the week that the job's earnings count in. */
+  /** Set only on completion: the week that the job's earnings count in. */
   weekStart: string | null
-  /** Set on completion alone: which jobs this one is like, for the price guide. */
+  /** Set only on completion: the key under which the price guide groups similar jobs. */
   priceArea: string | null
   details: Json<JobDetails>
   stops: Json<Stop[]>
   includes: Generated<Json<Inclusion[]>>
   hourlyRate: number | null
-  /** On confirmed days. */
+  /** The overtime of the shifts that the client has confirmed. */
   overtimeMinutes: Generated<number>
   arrivedAt: number | null
   handoverCode: string | null

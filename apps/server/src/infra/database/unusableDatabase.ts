@@ -4,14 +4,14 @@ import { type Engine, openEngine, sqliteFileIn } from './engines'
 
 type Place = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>
 
-/** Without the password that the address may hold. */
+/** Names the database without the password that its address may hold. */
 export function describeDatabase({ DATABASE_URL, DATA_DIR }: Place): string {
   if (!DATABASE_URL) return `SQLite in ${sqliteFileIn(DATA_DIR)}`
   const [, hostAndName] = /^\w+:\/\/(?:[^/?#]*@)?([^?#]*)/.exec(DATABASE_URL) ?? []
   return `PostgreSQL at ${hostAndName}`
 }
 
-/** Words a driver's error as a fault of the setting that led to it. */
+/** Turns a database driver's error into a message that names the setting to fix. */
 export function unusableDatabase(place: Place, error: unknown): SetupError {
   if (error instanceof SetupError) return error
   const { message, code } = error as NodeJS.ErrnoException

@@ -17,7 +17,7 @@ declare module 'fastify' {
   }
 }
 
-/** A mobile carrier puts many people behind one address. */
+/** An address gets this many times a user's limit, since a mobile carrier puts many people behind one. */
 const NETWORK_ALLOWANCE = 10
 
 const byVersion = new Intl.Collator('en', { numeric: true }).compare

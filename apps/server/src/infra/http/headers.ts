@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Called so often that a success carries no header that it can do without, and is not logged. */
+    /** Marks a very frequent route. Its successful replies have no optional headers and are not logged. */
     isBare?: boolean
   }
 }
@@ -48,7 +48,7 @@ const DOCUMENT_HEADERS = {
 export const addCommonHeaders = (request: FastifyRequest, reply: FastifyReply): FastifyReply =>
   reply.headers(DATA_HEADERS).header('x-request-id', request.id)
 
-/** For what a browser shows or runs. */
+/** Adds the headers for a page or a script. */
 export function addDocumentHeaders(reply: FastifyReply, policy: string): FastifyReply {
   if (reply.request.protocol === 'https') reply.header('strict-transport-security', 'max-age=31536000')
   return reply.headers(DOCUMENT_HEADERS).header('content-security-policy', policy)

@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js'
 
-/** What limits count by. One subscriber gets a whole IPv6 /64, so it counts as one address. */
+/** The key by which rate limits count an address. One subscriber gets a whole IPv6 /64, so that is one key. */
 export function networkOf(address: string): string {
   if (!ipaddr.isValid(address)) return 'unknown'
   const parsed = ipaddr.process(address)

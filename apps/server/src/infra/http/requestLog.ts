@@ -5,7 +5,7 @@ import type { Metrics } from '../monitoring/metrics'
 
 const SLOW_MS = SECOND
 
-/** The pattern, never the address, which holds positions, search text and share links. */
+/** Gives the route's pattern. The URL itself is never logged: it holds positions, search text and share links. */
 function routeOf(request: FastifyRequest): string {
   const { url } = request.routeOptions.config
   return url ? `${request.method} ${url}` : 'unmatched'
@@ -18,7 +18,7 @@ export const aboutRequest = (request: FastifyRequest): object => ({
   userId: request.caller?.id,
 })
 
-/** Reads, pings and floods would drown the rest. */
+/** Reads, pings and rate-limited requests are too many for the `info` level. */
 function levelOf(
   { method, routeOptions }: FastifyRequest,
   { statusCode, elapsedTime }: FastifyReply,

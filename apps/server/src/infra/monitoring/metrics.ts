@@ -36,7 +36,7 @@ export class Metrics {
     registers: [this.registry],
   })
 
-  /** Without a listener nobody can read them, and requests need not pay. */
+  /** `isRead` is false when no metrics port is set, and requests are then not timed. */
   constructor(private readonly isRead: boolean) {}
 
   countRequest(route: string, status: number, ms: number): void {

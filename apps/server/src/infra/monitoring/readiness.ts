@@ -16,7 +16,7 @@ export class Readiness {
     this.isDraining = true
   }
 
-  /** The names of what stands in the way. Callers who arrive together share one round of checks. */
+  /** Names each check that fails. Callers who arrive together share one round of checks. */
   async obstacles(): Promise<string[]> {
     if (this.isDraining) return ['draining']
     this.underWay ??= this.runChecks().finally(() => {

@@ -10,7 +10,7 @@ import { loadProfile } from '../../records/people/profiles'
 import { isDeleted } from '../../records/people/users'
 import type { Context } from '../../services/context'
 
-/** An offer that stands is what lets a client look its provider over. Gives the provider's id. */
+/** A client may see a provider's details only through a pending or accepted offer. Gives the provider's id. */
 async function bidderBehind(db: Database, caller: Caller, offerId: string): Promise<string> {
   const offer = found(await loadOffer(db, offerId))
   const { clientId, providerId, status } = offer

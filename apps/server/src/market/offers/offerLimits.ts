@@ -3,7 +3,7 @@ import { sql } from 'kysely'
 import type { Database } from '../../infra/database/tables'
 import { Refusal } from '../../infra/refusal'
 
-/** Before a provider's first waiting offer on an order. Needs the order and the provider locked. */
+/** Checks the limits on pending offers, before a new one. The order and the provider's profile must be locked. */
 export async function requireRoomForOffer(db: Database, providerId: string, orderId: string): Promise<void> {
   const waiting = db
     .selectFrom('offers')

@@ -54,6 +54,6 @@ export async function freeFor({ db, now }: Transaction, order: OrderRow, provide
 export const refreshFeeds = (tx: Transaction, order: OrderRow, providerIds: string[]): void =>
   announceChange(tx, providerIds, order.id, true)
 
-/** For an order that is no longer open. */
+/** Has providers' apps drop an order that is no longer open. */
 export const removeFromFeeds = async (tx: Transaction, order: OrderRow): Promise<void> =>
   refreshFeeds(tx, order, await matchingProviders(tx, order))

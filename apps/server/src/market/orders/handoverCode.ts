@@ -13,7 +13,7 @@ import { notify } from '../../services/notifications/notify'
 
 const RECENT_CODES = 200
 
-/** Never one of the client's recent codes, which a provider may have heard. */
+/** Avoids the client's recent codes, which a provider may have heard. */
 export async function newHandoverCode({ db }: Transaction, clientId: string): Promise<string> {
   const recent = await db
     .selectFrom('orders')

@@ -16,7 +16,7 @@ import type { Transaction } from '../../records/transaction'
 import { attachFiles } from '../../services/files/attachments'
 import type { Geography } from '../../services/geo/geography'
 
-// Between the order form and its columns, for posting and editing alike.
+// Converts between the order form and the order's columns, for both posting and editing.
 
 type Schedule = Pick<OrderRow, 'isBooking' | 'scheduledAt' | 'expiresAt'>
 

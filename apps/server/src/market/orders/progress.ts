@@ -46,7 +46,7 @@ export async function markDelayed(tx: Transaction, order: OrderRow): Promise<voi
 async function setOff(tx: Transaction, order: OrderRow, providerId: string): Promise<OrderRecord | Refusal> {
   await lockProfile(tx, providerId)
   if ((await heldJobs(tx.db, [providerId])).some(({ status }) => isUnderWay(status))) {
-    // A tap on next week's booking is a slip, and no reason to worry its client.
+    // Starting a booking that is still far off is a mistaken tap, so its client is not told of a delay.
     if (order.remindAt === null || order.remindAt <= tx.now) await markDelayed(tx, order)
     return new Refusal('job_under_way')
   }

@@ -22,7 +22,7 @@ export async function listOrders({ db, clock }: Context, caller: Caller, query: 
     const mine = db.selectFrom('orders').select('id').where(`${side}Id`, '=', caller.id)
     const active = mine.where('status', 'in', literals(ACTIVE_STATUSES))
     const fromCursor = (orders: typeof mine) => (cursor ? orders.where('id', '<', cursor) : orders)
-    // Unsorted, or the database might walk a long history in order for a few rows.
+    // Active orders are sorted below. With `order by`, the database might read a long history to find a few rows.
     if (state === 'active') return fromCursor(active).execute()
     const listed = state === 'past' ? mine.where('id', 'not in', active) : mine
     return fromCursor(listed)

@@ -39,7 +39,7 @@ const columnsOf = ({ startedAt, breaks, endedAt }: ShiftTimes): Pick<ShiftRow, '
   endedAt: endedAt === null ? null : Date.parse(endedAt),
 })
 
-/** Days follow one another, inside the job. */
+/** Shifts must follow one another, between the job's acceptance and its end. */
 function checkTimes(
   order: OrderRow,
   sheet: ShiftRow[],

@@ -5,7 +5,7 @@ import { dropoffOf, type OrderRow, pickupOf } from '../../records/orders/orders'
 // moving it a little at a time would show each deal coming in and out.
 const SQUARE_DEGREES = 0.25
 
-/** What makes two jobs alike, with the square that is `north` and `east` squares from this one's. */
+/** The key that similar jobs share. `north` and `east` choose a neighbouring square instead of the job's own. */
 function areaKey(job: PriceGuideQuery, currency: string, north = 0, east = 0): string {
   const size = job.pricingMode === 'shift' ? 'shift' : tripBand(job.tripKm)
   const square = [Math.floor(job.lat / SQUARE_DEGREES) + north, Math.floor(job.lng / SQUARE_DEGREES) + east]

@@ -16,10 +16,10 @@ import { areasAround } from './priceArea'
 
 const RECENT = 180 * DAY
 const DEALS_PER_AREA = 100
-/** "Trips from" says nothing of a trip longer than a town. */
+/** A provider's lowest trip rate is a useful guide only for trips within a town. */
 const LONGEST_BAND_FOR_RATES = 1
 
-/** The latest in each area, in one query. */
+/** Loads the latest deals of each area, in one query. */
 async function recentDeals({ db, clock }: Context, areas: string[]) {
   const inArea = (area: string) =>
     db

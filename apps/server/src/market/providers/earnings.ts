@@ -48,12 +48,12 @@ async function requireProvider(db: Database, caller: Caller): Promise<void> {
 
 export async function getRecentWeeks({ db, clock }: Context, caller: Caller): Promise<Page<WeekTotal>> {
   await requireProvider(db, caller)
-  // One more, since the week turns at another moment in each zone.
+  // One extra week is loaded, since a week starts at a different moment in each time zone.
   const weeks = weeksUpTo(weekStartOf(clock.now() + DAY, 'utc'), CHART_WEEKS + 1)
   return { items: await weekTotals(db, caller.id, weeks) }
 }
 
-/** Newest first, and before the given end and id. */
+/** Gives the newest first. `before` is the end time and the id of the last job on the previous page. */
 async function loadEarnings(
   db: Database,
   providerId: string,

@@ -49,7 +49,7 @@ export async function getFeed(
   const myOffers = new Map(pending.map((offer) => [offer.orderId, offerView(offer)]))
   const jobs = (await heldJobs(db, [caller.id])).map(timingOfRow)
   const position = (await presence.fixOf(caller.id)) ?? supply.regionCenter
-  // One that was taken since it was found is no longer for a bidder to see.
+  // An order that was taken between the two queries must not be shown to a bidder.
   const items = orders
     .filter(({ status }) => status === 'open')
     .map((order) => ({

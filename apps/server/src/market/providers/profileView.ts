@@ -25,7 +25,7 @@ export async function loadDocuments(db: Database, providerIds: string[]): Promis
 
 type Sources = Pick<Context, 'db' | 'geography' | 'presence'>
 
-/** For their owner or a moderator. Only the owner sees the position. */
+/** Shows profiles to their owner or to a moderator. Only the owner sees the position. */
 export async function profileViews(
   sources: Sources,
   profiles: ProfileRow[],

@@ -49,7 +49,7 @@ const order: Subject = {
   async evidence({ db }, reporter, id) {
     const posted = await loadOrder(db, id)
     if (!posted || !standingOf(posted, await loadViewer(db, reporter))) return null
-    // From its client, a report on a job is about how the provider did it.
+    // When a client reports their own job, the report is about the provider's conduct.
     const accusedId = posted.clientId === reporter.id ? posted.providerId : posted.clientId
     const content = [
       posted.description,

@@ -18,7 +18,7 @@ export const messageView = (message: MessageRow, readerId: string): Message => (
   key: message.senderId === readerId ? message.key : null,
 })
 
-/** Without those whose sender has deleted their account. */
+/** Leaves out messages whose sender has deleted their account. */
 const visibleMessages = (db: Database) =>
   db
     .selectFrom('messages')

@@ -35,7 +35,7 @@ export type OrderQuery = ReturnType<typeof allOrders>
 export const findOrders = async (db: Database, narrow: (all: OrderQuery) => OrderQuery): Promise<OrderRow[]> =>
   (await narrow(allOrders(db)).execute()).map(orders.decode)
 
-/** Without the joins that a view needs. */
+/** Loads the row alone. `loadOrder` adds the joins that a view needs. */
 export const loadOrderRow = async (db: Database, id: string): Promise<OrderRow | undefined> =>
   (await findOrders(db, (all) => all.where('id', '=', id)))[0]
 
@@ -84,7 +84,7 @@ export const termsOf = ({
   overtimeMinutes,
 })
 
-/** Null for a job that starts too soon to need one. */
+/** When to remind both sides of a job, or null if it starts too soon for that. */
 export const reminderFor = (startsAt: number, now: number): number | null =>
   startsAt - TIMES.reminder > now ? startsAt - TIMES.reminder : null
 

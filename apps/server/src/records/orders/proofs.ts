@@ -7,7 +7,7 @@ import { hasDeletedSide, type OrderRecord } from './orderRecord'
 export const proofsOf = (db: Database, orderId: string): Promise<ProofRow[]> =>
   db.selectFrom('proofs').selectAll().where('orderId', '=', orderId).orderBy('id').execute()
 
-/** The photos are the provider's, and show the client's things, so they go with either account. */
+/** The provider took the photos and they show the client's things, so deleting either account hides them. */
 export const proofView = (proof: ProofRow, order: OrderRecord): Proof => ({
   id: proof.id,
   orderId: proof.orderId,

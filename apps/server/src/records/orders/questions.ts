@@ -4,7 +4,7 @@ import type { Database } from '../../infra/database/tables'
 import { isNotDeleted } from '../people/users'
 import type { OrderRow } from './orders'
 
-/** Without those whose asker or answerer has deleted their account. */
+/** Leaves out questions whose asker or answerer has deleted their account. */
 export const visibleQuestions = (db: Database) =>
   db
     .selectFrom('questions')

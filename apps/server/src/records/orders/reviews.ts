@@ -35,7 +35,7 @@ export async function loadReview(
   return review && reviews.decode(review)
 }
 
-/** Those that a moderator has not hidden, newest first. */
+/** Lists the reviews that no moderator has hidden, newest first. */
 export async function listReviewsOf(
   db: Database,
   providerId: string,

@@ -10,7 +10,7 @@ const shifts = codecOf<'shifts'>({ breaks: 'json' })
 
 export type ShiftRow = Row<'shifts'>
 
-/** Order by order, and day by day. */
+/** Sorted by order, then by day. */
 export async function shiftsOf(db: Database, orderIds: string[]): Promise<ShiftRow[]> {
   const rows = await db
     .selectFrom('shifts')

@@ -21,7 +21,7 @@ export const findProfiles = async (db: Database, narrow: (all: ProfileQuery) => 
 export const loadProfile = async (db: Database, userId: string): Promise<ProfileRow | undefined> =>
   (await findProfiles(db, (all) => all.where('userId', '=', userId)))[0]
 
-/** Held by everything that changes which jobs and offers a provider has. */
+/** Everything that changes a provider's jobs or offers takes this lock. */
 export const lockProfile = async ({ db, engine }: Transaction, userId: string): Promise<ProfileRow | undefined> =>
   (await findProfiles(db, (all) => engine.lockRows(all.where('userId', '=', userId))))[0]
 

@@ -23,7 +23,8 @@ const readingsOf = (name: string): string[] => [...new Set([name, name.replace(/
 const nameKey = (plain: string): string => `n${[...soundOf(plain)].slice(0, NAME_KEY.max).join('')}`
 
 export function keysOfPerson(name: string, plate: string | null): string[] {
-  // Both, since a word cut short can sound different: "Sas" of "Sasha", and "Алек" of "Alex".
+  // Prefixes are taken of both the word and its sound, since a word that is cut short can sound different:
+  // "Sas" of "Sasha", and "Алек" of "Alex".
   const names = readingsOf(name)
     .flatMap(wordsOf)
     .flatMap((word) => [

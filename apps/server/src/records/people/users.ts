@@ -13,7 +13,7 @@ const users = codecOf<'users'>({ isClient: 'flag', isProvider: 'flag', notificat
 
 export type UserRow = Row<'users'>
 
-/** For programs that show names as they come. The app words it from `deleted`. */
+/** The name that the API gives a deleted user. The app uses the `deleted` field, and translates the words. */
 export const DELETED_USER = 'Deleted user'
 
 /** A deleted account loses its number at once. From then on no view shows what it wrote, though erasure comes later. */

@@ -47,7 +47,7 @@ export async function releaseFiles({ db, now }: Transaction, ids: string[]): Pro
 
 export async function removeUnusedFiles({ db, clock, storage }: Context): Promise<void> {
   const now = clock.now()
-  // Losing its owner first means that nobody can attach or read a file while its bytes go.
+  // The owner is cleared first, so that nobody can attach or read a file while it is being deleted.
   await db
     .updateTable('files')
     .set({ ownerId: null })

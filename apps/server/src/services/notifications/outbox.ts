@@ -24,7 +24,7 @@ const LEASE = 15 * SECOND
 export const isDeadToken = (answer: ExpoPushTicket | ExpoPushReceipt): boolean =>
   answer.status === 'error' && answer.details?.error === 'DeviceNotRegistered'
 
-/** Gives those that no other server took first. If this one dies holding them, they fall due again. */
+/** Gives the pushes that no other server leased first. If this server dies, they fall due when the lease ends. */
 export async function leasePushes<Row extends Pick<PushRow, 'id'>>(
   { db, clock }: Context,
   pushes: Row[],

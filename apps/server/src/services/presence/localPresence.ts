@@ -94,7 +94,7 @@ export class LocalPresence implements Presence {
     }
   }
 
-  /** In the order of coming online, which is also the table's: each batch then writes few of its pages. */
+  /** Gives providers in the order of coming online. The table is in that order too, so a batch touches few pages. */
   async drainUnsaved(isLastChance: boolean): Promise<UnsavedPositions> {
     const now = this.context.clock.now()
     const unsaved: UnsavedPositions = { moved: [], gone: [...this.gone] }

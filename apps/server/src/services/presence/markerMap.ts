@@ -88,7 +88,7 @@ export class MarkerMap {
     this.indexes[marker.vehicleKind].add(record)
   }
 
-  /** Also fills `record`. */
+  /** Stores the marker, and writes its fields into `record` for the indexes to copy. */
   private store(slot: number, marker: Marker): void {
     this.markers[slot] = marker
     this.texts[slot] = null

@@ -93,7 +93,7 @@ export async function tallyTexts({ db }: Transaction): Promise<boolean> {
     .where('id', 'in', waiting.limit(ROWS_PER_BATCH))
     .returning(['kind', 'phoneHash', 'at'])
     .execute()
-  // A text that the relay refused has lost its number.
+  // When the relay refuses a text, its event's `phoneHash` is cleared, so it is not counted.
   const days = events
     .filter(({ kind, phoneHash }) => kind === 'code' && phoneHash)
     .map(({ at }) => Math.floor(at / DAY))

@@ -18,7 +18,7 @@ async function checkSettings({ MODERATOR_PHONES, SMS_RELAY_URL, TRUSTED_PROXIES 
   return findings
 }
 
-/** Each with what to do when it fails outright. */
+/** Each check comes with the advice to give if it throws. */
 const CHECKS: [subject: string, check: Check, advice?: string][] = [
   ['Settings', checkSettings],
   ['Data folder', checkFolder],
@@ -32,7 +32,7 @@ const CHECKS: [subject: string, check: Check, advice?: string][] = [
 
 function asFault(error: unknown, advice?: string): Finding {
   const text = error instanceof SetupError ? error.message : reasonOf(error)
-  // A message in whole sentences has its own advice.
+  // A message that is written in whole sentences already says what to do.
   return fault(text, text.endsWith('.') ? undefined : advice)
 }
 

@@ -11,7 +11,7 @@ import { type Finding, fault, note, ok, reasonOf } from './finding'
 
 const ANSWER_MS = 10 * SECOND
 
-/** Only connects: to some relays, any request is a text. */
+/** It only opens a connection, because some relays send a text for any request. */
 async function reach({ protocol, hostname, port }: URL): Promise<void> {
   const host = hostname.replace(/^\[|\]$/g, '')
   const isSecure = protocol === 'https:'

@@ -64,7 +64,7 @@ export async function checkValkey({ VALKEY_URL }: Settings): Promise<Finding> {
   }
 }
 
-/** An upload that the database knows of, if it can be asked. */
+/** Finds one upload that the database lists, if the database can be reached. */
 async function someUpload(settings: Settings): Promise<string | undefined> {
   if ((await formatOf(settings).catch(() => [])).length === 0) return undefined
   return withStore(settings, async ({ db }) => {

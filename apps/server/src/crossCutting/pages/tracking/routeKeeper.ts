@@ -15,7 +15,7 @@ interface Kept {
   asked: Promise<Route>
   at: number
   route?: Route
-  /** Off the line, the last figures are closer to the truth than the whole route's. */
+  /** What was last left of the route. While the vehicle is off the route, this is a better guess than the whole of it. */
   left?: Route
 }
 

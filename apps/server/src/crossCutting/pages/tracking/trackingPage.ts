@@ -12,7 +12,7 @@ import { HEAD, SCRIPT } from './pageParts'
 import { createRouteKeeper } from './routeKeeper'
 import { vehicleMap } from './vehicleMap'
 
-/** The address is the secret. */
+/** Anyone with the address can open the page, so search engines must not list it. */
 const UNLISTED = { 'x-robots-tag': 'noindex, nofollow' }
 
 async function findSighting({ db, presence, clock }: Context, token: string): Promise<Sighting | null> {

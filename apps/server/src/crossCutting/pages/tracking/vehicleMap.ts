@@ -14,7 +14,7 @@ const ZOOM = REGION_ZOOMS.max
 /** Pixels around the vehicle: a little over half of the page's column. */
 const REACH = 270
 
-/** The vehicle alone. A route or a pin would give away the client's addresses. */
+/** Draws only the vehicle. A route or a pin would give away the client's addresses. */
 export async function vehicleMap(geography: Geography, at: Point, language: Language, isStale: boolean): Promise<Html> {
   const { map } = geography
   const around = [...tilesIn(tilesTouching([at.lng, at.lat, at.lng, at.lat], ZOOM, REACH / SKETCH_PIXELS))]

@@ -5,7 +5,7 @@ import { boundsOf, type Position } from '../bounds'
 import type { MapFeature, MapGeometry } from './mapFeatures'
 import { boundsOfTiles, type Tile, type TileRange, tilesIn, tilesTouching } from './tileGrid'
 
-/** In buckets: wider than the buffer of any tile cut from one. */
+/** A share of a bucket's width. It is wider than the buffer of any tile that is cut from the bucket. */
 const MARGIN = 1 / 32
 const MAX_PENDING_CHARACTERS = 16_000_000
 

@@ -4,7 +4,7 @@ import { byKind, byZoom, type Expression, kindIs, regionLayer, type StyleLayer }
 const MAIN_ROADS = ['motorway', 'primary', 'secondary']
 const SIDE_ROADS = ['tertiary', 'street', 'service']
 
-/** Pixels, by zoom. */
+/** Widths in pixels, by zoom. */
 const WIDTHS = {
   6: { motorway: 0.8, primary: 0.4, secondary: 0.3, tertiary: 0, street: 0, service: 0 },
   11: { motorway: 2.4, primary: 1.8, secondary: 1.4, tertiary: 0.8, street: 0.3, service: 0 },

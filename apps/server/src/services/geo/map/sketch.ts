@@ -16,7 +16,7 @@ interface Shape {
   lines: Pixel[][]
 }
 
-/** Pixels, narrowest first, which is the order of drawing. */
+/** Widths in pixels. The narrowest come first, and are drawn first. */
 const ROAD_WIDTHS = { service: 1.5, street: 4, tertiary: 6, secondary: 7, primary: 8, motorway: 9 }
 const LETTER_PIXELS = 7
 const LABEL_GAP = 14

@@ -20,7 +20,7 @@ const INDEX_WAIT_MS = 5000
 export class LiveRegions {
   /** By folder. A region that could not be opened is `undefined`, so that it is reported once. */
   private readonly opened = new Map<string, OpenRegion | undefined>()
-  /** By name, so that the old index answers until its replacement has loaded. */
+  /** Keyed by the region's name, so that the old index answers until its replacement has loaded. */
   private readonly indexes = new Map<string, Gazetteer>()
   private readonly timer = setInterval(() => this.refresh(), REFRESH_MS).unref()
   private indexesReady: Promise<unknown> = Promise.resolve()

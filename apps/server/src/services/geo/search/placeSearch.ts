@@ -18,7 +18,7 @@ export interface PlaceSearch {
   reverse(point: Point): Promise<FoundPlace>
   /** The streets and places around a point, for the app to search offline. */
   cityGazetteer(point: Point): Promise<GazetteerData>
-  /** The same, ready to send. */
+  /** The same streets and places, compressed for sending. */
   cityFile(point: Point): Promise<CityFile>
 }
 
@@ -41,7 +41,7 @@ async function compress(data: GazetteerData): Promise<CityFile> {
 export function createPlaceSearch(regions: () => Gazetteer[]): PlaceSearch {
   const geocoder = createLocalGeocoder(async () => [...regions(), await worldGazetteer()])
   const files = new LRUCache<string, Promise<CityFile>>({ max: CACHED_CITY_FILES })
-  // Weak, so that a replaced region can be freed.
+  // The references are weak, so that a replaced region can be freed.
   let filesCutFrom: WeakRef<Gazetteer>[] = []
   return {
     suggest: geocoder.suggest,

@@ -8,7 +8,7 @@ export const NORTH = 1
 export const SLOT = 2
 /** The 32 bits of the marker's id. */
 export const KEY = 3
-/** Changes with everything but a move. */
+/** Rises when the marker changes in any way other than moving. */
 export const REVISION = 4
 export const FIELDS = 5
 
@@ -20,7 +20,7 @@ export function copyRecord(from: Int32Array, at: number, to: Int32Array, toAt: n
   to[toAt + REVISION] = from[at + REVISION] as number
 }
 
-/** The same array, or a longer copy. */
+/** Gives the array itself if it is long enough, or else a longer copy. */
 export function withRoomFor<Numbers extends Int32Array | Float64Array | Uint8Array>(
   numbers: Numbers,
   length: number,

@@ -9,7 +9,7 @@ export class Shortlist {
   records = new Int32Array(0)
   /** The square of each record's distance, in steps. */
   squares = new Float64Array(0)
-  /** The number of each record, by rank. */
+  /** The records' indexes, from the nearest to the farthest. */
   order = new Int32Array(0)
   /** How far the search had to look, for the next one from this point to start with. */
   reach = 0

@@ -8,7 +8,7 @@ import type { AreaNews, ProviderStore } from './providerStore'
 interface MirroredArea {
   name: string
   markerIds: Set<string>
-  /** News that came while the area was being read. Null once it has been. */
+  /** Changes that arrived while the area was being read. Null once the read is done. */
   backlog: AreaNews[] | null
   hear: Hear
   coveredAt: number

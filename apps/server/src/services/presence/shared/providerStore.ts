@@ -12,9 +12,9 @@ export interface ProviderState extends Availability {
 
 export interface StoredProvider {
   id: string
-  /** Empty when Valkey knows nothing of them. */
+  /** The stored text, which is empty if Valkey holds nothing for this provider. */
   text: string
-  /** Null too when they are known to be off duty. */
+  /** Null if Valkey holds nothing, or if the provider is off duty. */
   state: ProviderState | null
 }
 
@@ -94,7 +94,7 @@ export class ProviderStore {
     return texts.map((text) => JSON.parse(text) as Marker)
   }
 
-  /** Those on the map whose last position is older than this. */
+  /** Lists the providers on the map whose last position is older than this. */
   shownSince(time: number): Promise<string[]> {
     return this.link.run((valkey) => valkey.zrangebyscore(this.shownKey, '-inf', `(${time}`))
   }

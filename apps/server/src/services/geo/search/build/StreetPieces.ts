@@ -15,7 +15,7 @@ interface HouseRow {
   names: string[]
   city: string | undefined
   numbers: string[]
-  /** Each house's packed point, on its own. */
+  /** The packed point of each house. */
   points: number[]
 }
 
