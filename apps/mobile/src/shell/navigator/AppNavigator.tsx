@@ -7,8 +7,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useWantedRoute } from '../../navigation/open'
 import { navigationRef, ROLE_TABS, type Routes, type TabRoutes } from '../../navigation/routes'
+import { useUser } from '../../session'
 import { CoveredEdges, useIsWide, useTheme } from '../../ui'
 import { CrashBoundary } from '../CrashBoundary'
+import { useScreenPrefetch } from '../screens/lazyScreens'
 import { stackScreens, tabScreens } from '../screens/screens'
 import { forgetAddress, linking } from './linking'
 import { OrderRoute } from './OrderRoute'
@@ -46,6 +48,7 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
   const [isReady, setReady] = useState(false)
   const hasSideNav = useIsWide() && activeRole === 'moderator'
   useWantedRoute(isReady)
+  useScreenPrefetch(useUser().roles)
   useEffect(() => forgetAddress, [])
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { navigationRef, ROLE_TABS, type TabName } from '../../navigation/routes'
-import { TAB_ICONS } from '../../navigation/tabIcons'
-import { HazardStripe, Icon, makeStyles, Stack, space, Tappable, Text } from '../../ui'
-import { TabCount, useTabs } from './tabs'
+import { HazardStripe, makeStyles, Stack, space, Text } from '../../ui'
+import { TabButton, useTabs } from './tabs'
 
 /** Below this, a list and its detail need the room more than the labels do. */
 const ROOMY_WIDTH = 1100
@@ -38,26 +37,17 @@ export function SideNav(): ReactElement {
       <HazardStripe height={4} />
       <ScrollView contentContainerStyle={styles.tabs}>
         <View role="tablist" aria-orientation="vertical">
-          {tabs.map(({ name, title, label, count }) => {
-            const selected = name === current
-            const color = selected ? 'signal' : 'onBarMuted'
-            return (
-              <Tappable
-                key={name}
-                role="tab"
-                aria-selected={selected}
-                label={label}
-                style={[styles.tab, isRoomy && styles.inRow, selected && styles.selected]}
-                onPress={() => open(name)}
-              >
-                <Icon as={TAB_ICONS[name]} color={color} />
-                <Text variant="label" color={color} maxFontSizeMultiplier={1.2} style={isRoomy && styles.title}>
-                  {title}
-                </Text>
-                <TabCount name={name} count={count} onIcon={!isRoomy} />
-              </Tappable>
-            )
-          })}
+          {tabs.map((tab) => (
+            <TabButton
+              key={tab.name}
+              tab={tab}
+              selected={tab.name === current}
+              countOnIcon={!isRoomy}
+              style={[styles.tab, isRoomy && styles.inRow, tab.name === current && styles.selected]}
+              titleProps={{ maxFontSizeMultiplier: 1.2, style: isRoomy && styles.title }}
+              onPress={() => open(tab.name)}
+            />
+          ))}
         </View>
       </ScrollView>
     </View>

@@ -3,38 +3,29 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { HEADER_TABS } from '../../navigation/routes'
-import { TAB_ICONS } from '../../navigation/tabIcons'
-import { Column, Icon, makeStyles, space, Tappable, Text, useKeyboardShown } from '../../ui'
-import { TabCount, useTabs } from './tabs'
+import { Column, makeStyles, space, useKeyboardShown } from '../../ui'
+import { TabButton, useTabs } from './tabs'
 
 export function TabBar({ state, navigation, insets, role }: BottomTabBarProps & { role: Role }): ReactElement | null {
   const styles = useStyles()
   const tabs = useTabs(role).filter(({ name }) => !HEADER_TABS.includes(name))
   const largestScale = tabs.length > 4 ? 1 : 1.3
+  const current = state.routes[state.index]?.name
   if (useKeyboardShown()) return null
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Column row role="tablist">
-        {tabs.map(({ name, title, label, count }) => {
-          const selected = name === state.routes[state.index]?.name
-          const color = selected ? 'signal' : 'onBarMuted'
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-selected={selected}
-              label={label}
-              style={[styles.tab, selected && styles.selected]}
-              onPress={() => navigation.navigate(name)}
-            >
-              <Icon as={TAB_ICONS[name]} color={color} />
-              <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={largestScale}>
-                {title}
-              </Text>
-              <TabCount onIcon name={name} count={count} />
-            </Tappable>
-          )
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            selected={tab.name === current}
+            countOnIcon
+            style={[styles.tab, tab.name === current && styles.selected]}
+            titleProps={{ numberOfLines: 1, maxFontSizeMultiplier: largestScale }}
+            onPress={() => navigation.navigate(tab.name)}
+          />
+        ))}
       </Column>
     </View>
   )

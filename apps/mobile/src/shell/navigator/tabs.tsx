@@ -1,12 +1,13 @@
 import type { QueueCounts } from '@cargo/domain'
 import { MINUTE, QUEUE_COUNT_CAP, type Role } from '@cargo/domain'
-import type { ReactElement } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { type Resource, useCached } from '../../data'
 import { ROLE_TABS, type TabName } from '../../navigation/routes'
+import { TAB_ICONS } from '../../navigation/tabIcons'
 import { api } from '../../session'
-import { radius, space, Text, themes } from '../../ui'
+import { Icon, radius, space, Tappable, type TappableProps, Text, themes } from '../../ui'
 
 interface Tab {
   name: TabName
@@ -46,11 +47,7 @@ export function useTabs(role: Role): Tab[] {
   })
 }
 
-export function TabCount({
-  name,
-  count,
-  onIcon,
-}: Pick<Tab, 'name' | 'count'> & { onIcon: boolean }): ReactElement | null {
+function TabCount({ name, count, onIcon }: Pick<Tab, 'name' | 'count'> & { onIcon: boolean }): ReactElement | null {
   if (count === 0) return null
   return (
     <View style={[styles.count, name === 'Jobs' && styles.urgent, onIcon && styles.onIcon]}>
@@ -58,6 +55,29 @@ export function TabCount({
         {countText(count)}
       </Text>
     </View>
+  )
+}
+
+interface TabButtonProps {
+  tab: Tab
+  selected: boolean
+  /** The count sits on the icon, where the tab has no room for it after the title. */
+  countOnIcon: boolean
+  style: TappableProps['style']
+  titleProps: Pick<ComponentProps<typeof Text>, 'style' | 'numberOfLines' | 'maxFontSizeMultiplier'>
+  onPress(): void
+}
+
+export function TabButton({ tab, selected, countOnIcon, titleProps, ...rest }: TabButtonProps): ReactElement {
+  const color = selected ? 'signal' : 'onBarMuted'
+  return (
+    <Tappable role="tab" aria-selected={selected} label={tab.label} {...rest}>
+      <Icon as={TAB_ICONS[tab.name]} color={color} />
+      <Text variant="label" color={color} {...titleProps}>
+        {tab.title}
+      </Text>
+      <TabCount name={tab.name} count={tab.count} onIcon={countOnIcon} />
+    </Tappable>
   )
 }
 

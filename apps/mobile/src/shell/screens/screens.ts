@@ -1,65 +1,47 @@
-import { ProfileScreen } from '../../features/account/profile/ProfileScreen'
-import { ActiveOrderScreen } from '../../features/client/activeOrder/ActiveOrderScreen'
-import { FavouritesScreen } from '../../features/client/favourites/FavouritesScreen'
+// Only Home is in the web app's main script. Every other screen is listed in one of the chunks/ and named here.
 import { HomeScreen } from '../../features/client/home/HomeScreen'
-import { NewOrderScreen } from '../../features/client/newOrder/NewOrderScreen'
-import { OffersScreen } from '../../features/client/offers/OffersScreen'
-import { ProviderProfileScreen } from '../../features/client/offers/ProviderProfileScreen'
-import { SavedPlacesScreen } from '../../features/client/savedPlaces/SavedPlacesScreen'
-import { ChatScreen } from '../../features/job/chat/ChatScreen'
-import { HistoryScreen, PastOrderScreen } from '../../features/job/history'
-import { ReviewScreen } from '../../features/job/review/ReviewScreen'
-import { BlockedScreen } from '../../features/job/safety/BlockedScreen'
-import { ShiftSheetScreen } from '../../features/job/shifts/ShiftSheetScreen'
-import { ActiveJobScreen } from '../../features/provider/activeJob/ActiveJobScreen'
-import { JobDoneScreen } from '../../features/provider/activeJob/JobDoneScreen'
-import { BidderScreen } from '../../features/provider/bidder/BidderScreen'
-import { CalendarScreen } from '../../features/provider/calendar/CalendarScreen'
-import { EarningsScreen } from '../../features/provider/earnings/EarningsScreen'
-import { FeedScreen } from '../../features/provider/feed/FeedScreen'
-import { VerificationScreen } from '../../features/provider/verification/VerificationScreen'
-import { moderatorScreen } from './moderatorScreen'
+import { lazyScreen } from './lazyScreens'
 
 export const tabScreens = {
   Home: HomeScreen,
-  Orders: HistoryScreen,
-  Work: FeedScreen,
-  Earnings: EarningsScreen,
-  Queue: moderatorScreen('QueueScreen'),
-  Jobs: moderatorScreen('JobsScreen'),
-  Reports: moderatorScreen('ReportsScreen'),
-  Search: moderatorScreen('SearchScreen'),
-  Figures: moderatorScreen('FiguresScreen'),
-  Log: moderatorScreen('LogScreen'),
-  Profile: ProfileScreen,
+  Orders: lazyScreen('shared', 'HistoryScreen'),
+  Work: lazyScreen('provider', 'FeedScreen'),
+  Earnings: lazyScreen('provider', 'EarningsScreen'),
+  Queue: lazyScreen('moderator', 'QueueScreen'),
+  Jobs: lazyScreen('moderator', 'JobsScreen'),
+  Reports: lazyScreen('moderator', 'ReportsScreen'),
+  Search: lazyScreen('moderator', 'SearchScreen'),
+  Figures: lazyScreen('moderator', 'FiguresScreen'),
+  Log: lazyScreen('moderator', 'LogScreen'),
+  Profile: lazyScreen('shared', 'ProfileScreen'),
 }
 
 export const stackScreens = {
-  Chat: ChatScreen,
-  Shifts: ShiftSheetScreen,
-  History: HistoryScreen,
-  Review: ReviewScreen,
-  NewOrder: NewOrderScreen,
-  Verification: VerificationScreen,
-  Application: moderatorScreen('ApplicationScreen'),
-  Report: moderatorScreen('ReportScreen'),
-  Person: moderatorScreen('PersonScreen'),
-  OrderDossier: moderatorScreen('OrderDossierScreen'),
-  Trail: moderatorScreen('TrailScreen'),
-  Blocked: BlockedScreen,
-  Calendar: CalendarScreen,
-  ProviderProfile: ProviderProfileScreen,
-  Favourites: FavouritesScreen,
-  SavedPlaces: SavedPlacesScreen,
+  Chat: lazyScreen('shared', 'ChatScreen'),
+  Shifts: lazyScreen('shared', 'ShiftSheetScreen'),
+  History: lazyScreen('shared', 'HistoryScreen'),
+  Review: lazyScreen('shared', 'ReviewScreen'),
+  NewOrder: lazyScreen('client', 'NewOrderScreen'),
+  Verification: lazyScreen('provider', 'VerificationScreen'),
+  Application: lazyScreen('moderator', 'ApplicationScreen'),
+  Report: lazyScreen('moderator', 'ReportScreen'),
+  Person: lazyScreen('moderator', 'PersonScreen'),
+  OrderDossier: lazyScreen('moderator', 'OrderDossierScreen'),
+  Trail: lazyScreen('moderator', 'TrailScreen'),
+  Blocked: lazyScreen('shared', 'BlockedScreen'),
+  Calendar: lazyScreen('provider', 'CalendarScreen'),
+  ProviderProfile: lazyScreen('client', 'ProviderProfileScreen'),
+  Favourites: lazyScreen('client', 'FavouritesScreen'),
+  SavedPlaces: lazyScreen('client', 'SavedPlacesScreen'),
 }
 
 /** What the Order route can show. */
 export const orderScreens = {
-  offers: OffersScreen,
-  activeOrder: ActiveOrderScreen,
-  bidder: BidderScreen,
-  activeJob: ActiveJobScreen,
-  jobDone: JobDoneScreen,
-  moderatedJob: moderatorScreen('JobScreen'),
-  pastOrder: PastOrderScreen,
+  offers: lazyScreen('client', 'OffersScreen'),
+  activeOrder: lazyScreen('client', 'ActiveOrderScreen'),
+  bidder: lazyScreen('provider', 'BidderScreen'),
+  activeJob: lazyScreen('provider', 'ActiveJobScreen'),
+  jobDone: lazyScreen('provider', 'JobDoneScreen'),
+  moderatedJob: lazyScreen('moderator', 'JobScreen'),
+  pastOrder: lazyScreen('shared', 'PastOrderScreen'),
 }

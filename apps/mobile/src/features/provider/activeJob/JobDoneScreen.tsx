@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useAppNavigation } from '../../../navigation/routes'
 import { Button, makeStyles, Plate, Screen, Text } from '../../../ui'
 import { useBillText } from '../../job/bill/useBillText'
-import { PastOrderDetails } from '../../job/history'
+import { PastOrderDetails } from '../../job/history/PastOrderDetails'
 import { MoreButton, targetOn } from '../../job/safety'
 
 /** A completed job while its client can still be reached: what is owed, and by whom. */

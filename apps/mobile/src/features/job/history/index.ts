@@ -1,3 +1,0 @@
-export * from './HistoryScreen'
-export * from './PastOrderDetails'
-export * from './PastOrderScreen'
