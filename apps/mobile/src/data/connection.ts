@@ -27,7 +27,7 @@ function whileInFront(everyMs: number, action: () => void): () => void {
 
 let probing = false
 
-/** Its outcome reaches `reachable`, as every call's does. */
+/** Checks the connection. Like every call, it updates `reachable`. */
 async function probe(): Promise<void> {
   if (probing) return
   probing = true

@@ -2,12 +2,12 @@ import { useState } from 'react'
 
 export interface SeenRevision {
   revision: number
-  /** It changed under the reader's eyes, and they have not said that they noticed. */
+  /** The data changed while it was on screen, and the user has not acknowledged that. */
   isStale: boolean
   acknowledge(): void
 }
 
-/** The revision that a decision rests on. A live update never moves it, or it would vouch for what nobody read. */
+/** The revision that the user has seen, to send with a decision. A live update never advances it. */
 export function useSeenRevision(latest: number): SeenRevision {
   const [revision, setRevision] = useState(latest)
   return { revision, isStale: revision !== latest, acknowledge: () => setRevision(latest) }

@@ -7,11 +7,11 @@ import { i18n, localeOf, useLanguage } from './instance'
 /** An ISO time, or milliseconds. */
 type Moment = string | number
 
-/** These moved from UTC+6 to UTC+5 on 1 March 2024. A phone that was never updated has not heard. */
+/** These moved from UTC+6 to UTC+5 on 1 March 2024. A phone that was never updated has the old rules. */
 const MOVED_ZONES = ['Asia/Almaty', 'Asia/Qostanay']
 const SINCE_THE_MOVE = Date.UTC(2024, 2, 2)
 
-/** An old phone may also lack a zone altogether, and then its own stands in. */
+/** An old phone may not know a zone at all. Its own zone is then used. */
 export function knownZone(name: string | undefined): string {
   if (!name) return 'system'
   const zone = Info.normalizeZone(name)
@@ -71,7 +71,7 @@ function createFormat(language: Language): Format {
       km < 0.975
         ? t('unit.m', { value: number(Math.max(50, Math.round(km * 20) * 50)) })
         : t('unit.km', { value: number(km < 10 ? km : Math.round(km)) }),
-    // Tonnes only where they lose nothing, since a capacity is a limit.
+    // Use tonnes only when no rounding is needed, since a capacity is a limit.
     weight: (kg) =>
       kg >= 1000 && kg % 100 === 0
         ? t('unit.tonnes', { value: number(kg / 1000) })

@@ -43,7 +43,7 @@ async function show(language: Language): Promise<void> {
   languages?.announce?.(language)
 }
 
-/** Call it once Expo has started, which brings the web's loader. If the text cannot be fetched, English stands in. */
+/** Call it after Expo has set up the web's chunk loader. If the text cannot be fetched, English is used. */
 export const loadText = (): Promise<void> => show(wanted).catch(() => {})
 
 /** Rejects, and changes nothing, when the language's text cannot be fetched. */

@@ -17,9 +17,9 @@ interface ClustersProps<Item> {
   weightOf?(item: Item): number
 }
 
-/** From here in, zooming further would part nothing, so every marker is drawn. */
+/** From this zoom on, zooming in separates no more markers, so all are drawn. */
 const CLOSEST_CLUSTER_ZOOM = 15
-/** Small enough to pass that zoom in the strip of map above a raised sheet. */
+/** Framing this radius exceeds that zoom, even in the strip of map above a raised sheet. */
 const OPENED_RADIUS_KM = 0.04
 
 interface LoneProps<Item> extends Point {

@@ -8,7 +8,7 @@ import { toLatLng } from './latLng'
 import type { Bounds, MapViewProps } from './types'
 
 const edgePadding = { top: FRAME_MARGIN, right: FRAME_MARGIN, bottom: FRAME_MARGIN, left: FRAME_MARGIN }
-/** The map reports its centre to the nearest pixel, which is no move. */
+/** The map rounds its centre to a pixel, so a shift this small is not a move. */
 const NOTICEABLE_DP = 3
 
 export function MapView({ label, center, inset = {}, children, ...props }: MapViewProps): ReactElement {

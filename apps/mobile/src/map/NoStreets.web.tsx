@@ -17,7 +17,7 @@ function isBlank(map: MapLibre.Map): boolean {
     [middle.x + SAMPLE_PIXELS, middle.y + SAMPLE_PIXELS],
   ]
   const isStreet = ({ source }: MapLibre.MapGeoJSONFeature): boolean => source === STREETS.source
-  // In a mapped town the sample answers, which spares listing all that is drawn.
+  // Check a small sample first. In a mapped town that avoids listing every drawn feature.
   return !map.queryRenderedFeatures(sample).some(isStreet) && !map.queryRenderedFeatures().some(isStreet)
 }
 

@@ -15,7 +15,7 @@ interface MapFrameProps {
   /** The camera moves when this changes, not when the points do, so that it never fights the user's hand. */
   id: string
   points: Point[]
-  /** The least that is shown around the middle. */
+  /** The smallest radius to show around the centre. */
   radiusKm?: number
 }
 

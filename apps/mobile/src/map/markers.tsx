@@ -58,7 +58,7 @@ interface PlacePinProps {
   point: Point
   kind: PinKind
   label: string
-  /** A stop's. */
+  /** A stop's number. */
   number?: number
 }
 

@@ -4,7 +4,7 @@ import { endingTokens, tokens } from '../platform/tokens/tokens'
 import { api, serverUrl } from './api'
 import { getUser, setUser } from './state'
 
-/** Counts what this device did to the account, so that a reply to an earlier read cannot undo it. */
+/** Counts this device's changes to the account, so that a slow reply to an earlier read cannot undo one. */
 let changeCount = 0
 
 function adopt(user: User | null): void {

@@ -1,4 +1,4 @@
-// On the web a module runs when it is first used. These start or clean up something whichever screen is open.
+// On the web a module runs only when first used. These must run at start, whichever screen opens.
 import './text/setUpText'
 import '../features/job/chat/outbox'
 import '../features/account/notifications/Notifications'

@@ -1,7 +1,7 @@
 import { SECOND } from '@cargo/domain'
 import { createStore } from './store'
 
-/** A smaller difference may be only a slow reply. */
+/** A smaller difference is ignored, since a slow reply could explain it. */
 const NOTICEABLE_MS = 20 * SECOND
 
 /** How far the server's clock is ahead of the phone's. Phones with old time zone rules run a whole hour off. */

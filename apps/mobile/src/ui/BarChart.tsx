@@ -24,7 +24,7 @@ interface BarChartProps {
   onSelect?(key: string | undefined): void
 }
 
-/** So that a small value never looks like none. */
+/** The least height of a bar, so that a small value never looks like zero. */
 const SHORTEST_BAR = 3
 const AXIS_LINE = 16
 

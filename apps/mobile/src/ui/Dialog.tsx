@@ -14,7 +14,7 @@ import { makeStyles, radius, space, useIsWide } from './theme'
 
 interface DialogProps {
   title: string
-  /** It holds typing that closing would lose, so closing asks first. */
+  /** The dialog has unsaved input, so closing it asks first. */
   unsaved?: boolean
   onClose(): void
   footer?: ReactNode

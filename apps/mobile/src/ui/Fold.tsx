@@ -6,7 +6,7 @@ import { Tappable } from './Tappable'
 import { Text } from './Text'
 import { makeStyles, radius, space } from './theme'
 
-/** Stands in for optional fields or actions until they are asked for. */
+/** Hides optional fields or actions until the user expands it. */
 export function Fold({ label, hint, onOpen }: { label: string; hint: string; onOpen(): void }): ReactElement {
   return (
     <Tappable label={label} accessibilityHint={hint} style={useStyles().fold} onPress={() => onOpen()}>

@@ -20,7 +20,7 @@ export function CoveredEdges({ top, bottom, children }: CoveredEdgesProps): Reac
 
 const WindowInsets = createContext<EdgeInsets | null>(null)
 
-/** For a modal, which lies over whatever covers an edge for the screen that opened it. */
+/** Resets the covered edges inside a modal, which lies over the banner and the tab bar. */
 export function useWindowInsets(): EdgeInsets {
   const nearest = useSafeAreaInsets()
   return use(WindowInsets) ?? nearest

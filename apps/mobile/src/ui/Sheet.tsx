@@ -23,7 +23,7 @@ export interface SheetCover {
 }
 
 interface SheetProps {
-  /** The place to drag by. Always in view, unless text is large. */
+  /** The drag handle's content. It stays in view unless text is large. */
   header?: ReactNode
   footer?: ReactNode
   initial?: Stop

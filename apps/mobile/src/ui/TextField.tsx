@@ -13,7 +13,7 @@ const KEYPADS = {
   code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
 } satisfies Record<string, TextInputProps>
 
-/** Figures start large, and a whole phone number has to fit. */
+/** Limits the scaling of figures: they start large, and a whole phone number has to fit. */
 const LARGEST_FIGURE_SCALE = 1.4
 
 export interface TextFieldProps extends TextInputProps {

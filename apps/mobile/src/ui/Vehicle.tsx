@@ -23,7 +23,7 @@ export function VehicleIcon({ kind, size = 40, color = 'ink' }: VehicleProps & {
   )
 }
 
-/** The silhouette on a square sign: yellow, or grey for what is over. */
+/** The silhouette on a square sign: yellow, or grey for an order that has ended. */
 export function VehiclePlate({ kind, size = 56, muted }: VehicleProps & { muted?: boolean }): ReactElement {
   const { colors } = useTheme()
   return (

@@ -23,13 +23,13 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   return useForm<Input, unknown, Output>({ resolver: zodResolver(schema), ...options })
 }
 
-/** A field's error in words. The schema's come as issues; the server's are worded already. */
+/** A field's error as text. Schema errors are codes to translate; server errors are already translated. */
 export function fieldMessage(error: { message?: string } | undefined): string | undefined {
   if (!error?.message) return undefined
   return isIssue(error.message) ? describeIssue(currentLanguage(), error.message) : error.message
 }
 
-/** Puts the server's complaints beside their fields. False means that something is left to tell in another way. */
+/** Shows the server's errors beside their fields. Returns false if the caller still has an error to show. */
 export function showFormErrors<Input extends FieldValues, Output>(
   form: Pick<UseFormReturn<Input, unknown, Output>, 'getValues' | 'setError'>,
   error: unknown,

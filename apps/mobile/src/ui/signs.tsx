@@ -69,7 +69,7 @@ export function Banner({ tone = 'notice', title, message, icon, action }: Banner
   )
 }
 
-/** Marks what is live. At most one to a screen. */
+/** Marks a job that is under way. Use at most one on a screen. */
 export function HazardStripe({ height = 6 }: { height?: number }): ReactElement {
   const { colors } = useTheme()
   const { width } = useWindowDimensions()

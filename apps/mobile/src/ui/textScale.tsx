@@ -10,7 +10,7 @@ export const useLargeText = (): boolean => useFontScale() >= 1.4
 const Ceiling = createContext(Number.POSITIVE_INFINITY)
 const PINNED_SCALE = 1.4
 
-/** Text that never scrolls away grows less, or bars would fill the screen. A modal opened from a bar turns this `off`. */
+/** Limits the text size in fixed bars, which would otherwise fill the screen. A modal opened from a bar turns this `off`. */
 export function PinnedText({ off, children }: { off?: boolean; children: ReactNode }): ReactElement {
   return <Ceiling value={off ? Number.POSITIVE_INFINITY : PINNED_SCALE}>{children}</Ceiling>
 }

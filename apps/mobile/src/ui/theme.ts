@@ -59,9 +59,9 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const
 export type Space = keyof typeof space
 
 export const radius = 4
-/** The smallest thing that a gloved thumb can hit. */
+/** The smallest touch target, sized for a gloved thumb. */
 export const TARGET = 48
-/** A main button that is pressed in a cab. */
+/** The height of a main button that a driver presses in the cab. */
 export const GLOVE_TARGET = 68
 export const COLUMN_WIDTH = 560
 export const SIGN_FONT = 'FiraSansCondensed-Bold'

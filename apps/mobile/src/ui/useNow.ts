@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { clockError, serverNow } from '../state/clock'
 
-/** The server's time, read anew at each tick and on waking, so that what counts from it is right after a sleep. */
+/** The server's time. It updates at each tick and when the app wakes, so timers are right after a sleep. */
 export function useNow(everyMs: number = MINUTE): number {
   const [now, setNow] = useState(serverNow)
   useEffect(() => {

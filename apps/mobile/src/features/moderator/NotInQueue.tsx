@@ -10,7 +10,7 @@ interface NotInQueueProps {
   queue: PagedItems<unknown>
 }
 
-/** Reads on through the queue in search of an item, and at its end says that the item has left. */
+/** Loads more of the queue to find an item. At the queue's end, it says that the item is gone. */
 export function NotInQueue({ kind, queue }: NotInQueueProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()

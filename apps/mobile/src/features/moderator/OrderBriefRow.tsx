@@ -7,7 +7,7 @@ import { StatusBadge } from '../job/orders'
 
 interface OrderBriefRowProps {
   order: OrderBrief
-  /** The part that the page's person had in it. */
+  /** The role that the page's person had in this order. */
   side?: 'client' | 'provider'
   selected?: boolean
   onPress(): void

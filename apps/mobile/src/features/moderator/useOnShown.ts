@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
 import { useAppNavigation } from '../../navigation/routes'
 
-/** For what changes with no event to say so, on a tab that stays mounted while another is shown. */
+/** Refreshes a tab when it is shown again. Tabs stay mounted, and some data changes with no event. */
 export function useOnShown(refresh: () => unknown): void {
   const navigation = useAppNavigation()
   const onShown = useEffectEvent(refresh)

@@ -17,7 +17,7 @@ interface ReasonDialogProps<Body extends Reasoned> {
   onClose(): void
 }
 
-/** Stays mounted while it is closed, so that the reason survives another look at what it is about. */
+/** It stays mounted while closed, so that a typed reason is still there when it opens again. */
 export function ReasonDialog<Body extends Reasoned>(props: ReasonDialogProps<Body>): ReactElement | null {
   const { visible, text, schema, presets = [], onSend, onClose } = props
   const form = useSchemaForm(schema, { defaultValues: { reason: '' } })

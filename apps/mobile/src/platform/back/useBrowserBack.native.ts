@@ -1,2 +1,2 @@
-/** A modal on a phone hears of Back by itself. */
+/** On a phone, a modal receives Back without help. */
 export function useBrowserBack(_onBack: () => void): void {}

@@ -8,14 +8,14 @@ export function useBrowserBack(onBack: () => void): void {
   useEffect(() => {
     if (navigation) {
       return navigation.addListener('beforeRemove', (event) => {
-        // A screen's own moves name it as their source, and are let through.
+        // Navigation that the screen itself starts has a source, and is allowed.
         const { type, source } = event.data.action
         if (source || (type !== 'GO_BACK' && type !== 'RESET')) return
         event.preventDefault()
         goBack()
       })
     }
-    // A dialog that belongs to no screen cannot hold one, but must not outlive it.
+    // A dialog outside the navigator cannot block Back, so it closes when the screen changes.
     const close = (): void => goBack()
     window.addEventListener('popstate', close)
     return () => window.removeEventListener('popstate', close)

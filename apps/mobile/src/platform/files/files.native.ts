@@ -68,7 +68,7 @@ export const files: Files = {
     try {
       return toLocalFile((await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri)
     } finally {
-      // Bitmaps this large cannot wait for the garbage collector.
+      // Free these large bitmaps now, without waiting for the garbage collector.
       for (const held of [context, original, resized]) held.release()
     }
   },

@@ -26,7 +26,7 @@ async function getAccess(): Promise<LocationAccess> {
 export const deviceLocation: LocationSource = {
   getAccess,
 
-  // Updates that start in front continue behind on both systems, so "always" is never asked for.
+  // Updates started in the foreground continue in the background, so "always" is never requested.
   requestAccess: () => Location.requestForegroundPermissionsAsync().then(getAccess),
 
   openSettings: (access) =>

@@ -14,7 +14,7 @@ const toReading = ({ coords, timestamp }: GeolocationPosition): Reading => ({
   speed: coords.speed,
 })
 
-// Everything shares one watch: while it runs, a browser at rest gives any other caller nothing.
+// All callers share one watch. While one runs on a device at rest, the browser answers no other request.
 const listeners = new Set<(reading: Reading) => void>()
 let watchId = 0
 let latest: Reading | null = null

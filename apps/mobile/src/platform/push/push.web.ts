@@ -3,7 +3,7 @@ import type { Push, PushListener, PushMessage, PushPermission } from './types'
 import { worker } from './worker.web'
 import { OPENED_MARK, type WorkerMessage } from './workerMessage'
 
-/** Takes the click that opened this page out of its address, so that a reload does not repeat it. */
+/** Reads the clicked push from this page's address and removes it, so that a reload does not open it again. */
 function takeOpeningClick(): PushMessage | null {
   const { hash, pathname } = location
   if (!hash.startsWith(OPENED_MARK)) return null

@@ -28,7 +28,7 @@ export type PushPermission = 'unsupported' | 'notAsked' | 'denied' | 'granted'
 export interface Push {
   /** The token to give the server, or null without permission. Rejects when the push service cannot be reached. */
   getToken(setup: PushSetup): Promise<string | WebPushSubscription | null>
-  /** Only in a browser, which asks from a tap and never from `getToken`. */
+  /** Only in a browser, which may ask for permission only after a tap, never from `getToken`. */
   browser?: { readPermission(): Promise<PushPermission>; ask(): Promise<unknown> }
   listen(listener: PushListener): () => void
   /** Takes this app's notifications off the screen, and ends a browser's subscription. */

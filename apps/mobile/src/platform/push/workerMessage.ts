@@ -4,5 +4,5 @@ export interface WorkerMessage {
   push: { title: string; body: string; data: unknown }
 }
 
-/** With no page open, a clicked push's data follows this in the address of a new one. */
+/** When a push is clicked with no page open, the new page's address has this mark and then the push's data. */
 export const OPENED_MARK = '#opened='

@@ -8,7 +8,7 @@ const RETRY_MS = 15 * SECOND
 
 /**
  * Gives the server this device's language, in which it words pushes. A change made without signal goes up later.
- * It never answers a change of the account, or two devices would overrule each other for ever.
+ * It ignores changes to the account, or two devices would keep overwriting each other's language.
  */
 export function AccountLanguage(): null {
   const language = useLanguage()

@@ -42,19 +42,19 @@ const SHOWN_BY_ORDER: NotificationType[] = [
   'shiftDisputed',
 ]
 
-/** A chat and an order show their own news, and a driver on a job needs the screen. */
+/** A toast is needless when the open screen shows the same event, or when it would distract a driver on a job. */
 function isNeedless({ type, orderId }: Notification['data']): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
   const shownId = (route?.params as { orderId?: string } | undefined)?.orderId
   if (route?.name === 'Chat' || route?.name === 'Shifts') return screenOf(type) === route.name && shownId === orderId
-  // Review opens on the same news, and may get there before the notification.
+  // The same event opens Review, possibly before the notification arrives.
   if (route?.name !== 'Order' && route?.name !== 'Review') return false
   if (SHOWN_BY_ORDER.includes(type)) return shownId === orderId
   const shown = shownId ? readCached(orderResource(shownId)) : undefined
   return type === 'newOrder' && shown?.viewer === 'provider' && isUnderWay(shown.status)
 }
 
-// The next person to hold the phone must not read them.
+// Clear notifications at sign-out, so that the next user cannot read them.
 whileSignedIn(() => () => void push.leave().catch(() => {}))
 
 /** Turns pushes and socket events into toasts, and taps on pushes into screens. */
@@ -77,7 +77,7 @@ export function Notifications(): null {
       onOpened: (message) => inbox.open(message),
     })
     const stopEvents = realtime.onUserEvent((event) => {
-      // Behind another app the socket may still be open, but the system is showing the push.
+      // In the background the socket may still be open, but the system shows the push.
       if (event.name === 'notification' && AppState.currentState !== 'background') inbox.receive(event.data)
     })
     return () => {

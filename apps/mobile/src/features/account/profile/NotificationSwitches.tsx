@@ -8,7 +8,7 @@ import { BrowserPushRow } from '../notifications/BrowserPush'
 
 type Setting = keyof NotificationSettings
 
-/** Moves at the tap, and moves back if the server did not take it. */
+/** The switch moves at once, and moves back if the save fails. */
 function SettingSwitch({ setting, saved }: { setting: Setting; saved: boolean }): ReactElement {
   const { t } = useTranslation()
   const [wanted, setWanted] = useState(saved)

@@ -9,7 +9,7 @@ export interface SentCode {
   resendAt: number
 }
 
-/** Being told to wait means that a code is already on its way, as after going back or a lost reply. */
+/** A "wait" refusal counts as success: a code was already sent, as after going back or a lost reply. */
 export async function requestCode(phone: string): Promise<SentCode> {
   try {
     const reply = await api.requestCode({ body: { phone } })

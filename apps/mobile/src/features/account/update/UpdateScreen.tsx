@@ -7,7 +7,7 @@ import { api, appVersion, outdated } from '../../../session'
 import { Button, EmptyState, Screen, Text } from '../../../ui'
 import { visit } from '../publicPages'
 
-/** An operator who raised the minimum too early can lower it again. */
+/** Asks the server again, since an operator who raised the minimum version too early may lower it. */
 async function checkAgain(): Promise<void> {
   await api.getConfig()
   outdated.set(false)

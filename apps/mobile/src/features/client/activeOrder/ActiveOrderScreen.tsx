@@ -17,7 +17,7 @@ import { TrackingLink } from '../trackingLink/TrackingLink'
 import { Headline } from './Headline'
 import { StopProgress } from './StopProgress'
 
-/** What few jobs need, folded so that it does not compete with Call. */
+/** Rarely used actions, folded so that they do not compete with Call. */
 function Extras({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const [isOpen, setOpen] = useState(false)
@@ -35,7 +35,7 @@ function Extras({ order }: { order: Order }): ReactElement {
 function Details({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const code = order.handoverCode ? <HandoverCode order={order} /> : null
-  // The provider is about to ask for it.
+  // Show the hand-over code first when the provider is about to ask for it.
   const isCodeDue = nextStatus(order) === 'completed' && order.stops.every(({ doneAt }) => doneAt)
   return (
     <Stack gap="lg" style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>

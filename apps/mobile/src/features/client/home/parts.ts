@@ -2,7 +2,7 @@ import type { Point, VehicleKind } from '@cargo/domain'
 import type { ReactNode } from 'react'
 import type { Nearby } from './useNearby'
 
-/** What the map and the list both lay out. */
+/** The parts of Home that its map and its list share. */
 export interface HomeParts {
   center: Point | null
   nearby: Nearby

@@ -11,7 +11,7 @@ export type Nearby = Store<Marker[] | null>
 /** The free vehicles around a point, as a store: only the parts that read it re-render when one moves. */
 export function useNearby(center: Point | null, kind: KindFilter): Nearby {
   const [nearby] = useState(() => createStore<Marker[] | null>(null))
-  // Positions that nobody sees would only spend data.
+  // Stop watching while Home is out of view, to save mobile data.
   const isFocused = useIsFocused()
   useEffect(() => {
     if (!center || !isFocused) return

@@ -24,7 +24,7 @@ export function LoadSize({ form: { control }, kind }: OrderFormProps & { kind: V
   const flexBasis = useLargeText() ? '45%' : '30%'
   const chosen = Number(field.value)
   const presets = LOAD_SIZES.filter(({ m3 }) => m3 <= largestLoadM3 || m3 === chosen)
-  // The API takes any volume, and an order is never posted with one unseen.
+  // The API takes any volume, so a value outside the presets is shown too.
   const isOther = chosen > 0 && !presets.some(({ m3 }) => m3 === chosen)
   const sizes = isOther ? [...presets, { name: 'other', m3: chosen } as const] : presets
   return (

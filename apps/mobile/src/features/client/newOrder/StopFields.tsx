@@ -25,7 +25,7 @@ export function StopFields({ form, dropoffField }: OrderFormProps & { dropoffFie
   ]
   function change(index: number, stop: StopValues): void {
     field.onChange(splice(stops, index, 1, stop))
-    // One that opened for its error stays open while it is corrected.
+    // A stop that opened to show an error stays open while it is corrected.
     setOpened(index)
   }
   function rearrange(arranged: StopValues[]): void {

@@ -32,7 +32,7 @@ export const shownOrderSchema = z
 /** Why the form is open: the order that it starts from, if any. */
 export type Purpose = { type: 'new' } | { type: 'edit' | 'repeat' | 'alongside'; source: Order }
 
-/** The kind and the pickup are named though empty, so that the server's complaints about them find their fields. */
+/** The kind and the pickup are listed even when empty, so that server errors can be matched to their fields. */
 const EMPTY_ORDER: OrderValues = {
   vehicleKind: undefined,
   pickup: undefined,
@@ -69,7 +69,7 @@ export function startingValues(purpose: Purpose, now: number): OrderValues {
   return { ...EMPTY_ORDER, pickup: values.pickup, scheduledAt }
 }
 
-/** Only what differs is sent, since any change but the price costs the order its offers. */
+/** Only changed fields are sent, since changing anything but the price closes the order's offers. */
 export function changesTo(order: Order, { wantsCode, ...edited }: OrderForm): OrderChanges {
   const comparable = ({ scheduledAt, ...rest }: OrderForm): Record<string, unknown> => ({
     ...rest,

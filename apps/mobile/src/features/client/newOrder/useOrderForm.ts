@@ -53,7 +53,7 @@ export interface OrderFormControls {
 const draftName = (purpose: Purpose): string =>
   purpose.type === 'new' ? 'order' : `order.${purpose.type}.${purpose.source.id}.${purpose.source.revision}`
 
-/** The code has a call of its own, since it can change during the job too. It goes first, so that the new revision has it. */
+/** The hand-over code has its own call, since it can change during the job. It is sent first, so the new revision has it. */
 async function saveEdit(order: Order, changes: OrderChanges, wantsCode: boolean): Promise<Order> {
   const params = { id: order.id }
   if (order.wantsCode !== wantsCode) await api.setHandoverCode({ params, body: { wantsCode } })

@@ -18,7 +18,7 @@ interface CounterDialogProps {
 export function CounterDialog({ offer, order, onClose }: CounterDialogProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  // What was turned down, or less, is not worth suggesting.
+  // Suggest only prices above the one that was turned down.
   const floor = offer.counter?.price ?? 0
 
   async function send(price: number): Promise<void> {

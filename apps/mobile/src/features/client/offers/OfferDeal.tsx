@@ -18,7 +18,7 @@ interface DealProps {
   order: Order
 }
 
-/** The total, and all that says whether it will hold. */
+/** The total, with the terms and the record that show whether the price will hold. */
 export function OfferPrice({ offer, order, badges }: DealProps & { badges?: ReactNode }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
@@ -58,7 +58,7 @@ export function OfferButtons({ offer, order, accepting, position, compact }: Off
   const { t } = useTranslation()
   const total = useFormat().money(offer.total, offer.currency)
   const [isCountering, setCountering] = useState(false)
-  // A row that slid into another's place, or changed its price, is not what the thumb was aiming at.
+  // Ignore taps for a moment after the row moves or its price changes, since they were meant for the old one.
   const isSettled = useSettled(`${offer.id} ${position}`)
   const name = nameOf(offer.provider)
   return (

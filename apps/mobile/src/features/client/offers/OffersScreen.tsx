@@ -36,7 +36,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
   const list = useRef<FlatList<Offer>>(null)
   const cheapest = soleBest(pending, 'price')
   const nearest = order.isBooking ? undefined : soleBest(pending, 'etaMin')
-  // New terms get their own half hour.
+  // The half hour of waiting starts again when the order's terms change.
   const waited = now - Date.parse(order.editedAt ?? order.createdAt)
   const isOverdue = offers && pending.length === 0 && waited >= TIMES.noOfferPrompt
 

@@ -13,7 +13,7 @@ interface SortBarProps {
 export function SortBar({ order, value, onChange }: SortBarProps): ReactElement {
   const { t } = useTranslation()
   const isLarge = useLargeText()
-  // Where a vehicle is now says nothing about a booked day.
+  // A booking cannot be sorted by distance, since the vehicles will be elsewhere by then.
   const sorts = OFFER_ORDERS.filter((by) => by !== 'arrival' || !order.isBooking)
   return (
     <Stack row gap="md">

@@ -3,7 +3,7 @@ import { useState } from 'react'
 
 interface Arrangement {
   pending: Offer[]
-  /** Null once a later offer has spoilt the order, so that the same tap sorts again. */
+  /** Null once a later offer has broken the sort order, so that the same tap sorts again. */
   sortedBy: OfferOrder | null
   /** Changes with each sort. */
   round: number

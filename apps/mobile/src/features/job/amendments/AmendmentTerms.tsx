@@ -5,7 +5,7 @@ import { useFormat } from '../../../i18n'
 import { Text } from '../../../ui'
 import { Change } from './Change'
 
-/** What a proposal changes, and why. While it waits, the total leads, since that is what an answer decides. */
+/** What a proposal changes, and why. While it is pending, the total comes first, since the answer decides it. */
 export function AmendmentTerms({ order, amendment }: { order: Order; amendment: Amendment }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()

@@ -51,7 +51,7 @@ function NewStart({ order, start, onChange }: NewStartProps): ReactElement {
   )
 }
 
-/** The form outlives its dialog, so that what was typed survives another look at the job. */
+/** The form lives outside its dialog, so that typed values are still there when the dialog opens again. */
 export function ProposeChange({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()

@@ -6,7 +6,7 @@ interface BillText {
   total: string
   /** The price, times the shifts if there are any. */
   base: string
-  /** The total in one line: as a sum, for as long as that sum is all of it. */
+  /** The total in one line. It is written as price × shifts while nothing else adds to it. */
   line: string
 }
 

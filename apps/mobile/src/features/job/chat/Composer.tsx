@@ -8,7 +8,7 @@ import { drafts } from '../../../data'
 import { Chip, FormField, IconButton, Stack, space, useSchemaForm } from '../../../ui'
 import { enqueue } from './outbox'
 
-/** One tap each, for a hand in a glove. */
+/** Ready-made replies, which take one tap in a glove. */
 const QUICK_MESSAGES = {
   client: ['whereAreYou', 'comingOut', 'callMe'],
   provider: ['onMyWay', 'arrived', 'late'],

@@ -11,7 +11,7 @@ export interface QueuedMessage {
   key: string
   orderId: string
   text: string
-  /** Why the server would not take it. It then waits for its author. */
+  /** Why the server would not take it. It then stays until the author resends or deletes it. */
   refusal?: string
 }
 

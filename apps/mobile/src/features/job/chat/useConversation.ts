@@ -33,7 +33,7 @@ function useMarkRead(orderId: string, latestIncomingId: string | undefined): voi
     api
       .markMessagesRead({ params: { id: orderId } })
       .then(() => revalidateChanged({ orderId }))
-      // The count stays, and clears at the next look.
+      // On failure the unread count stays until the chat is next opened.
       .catch(() => {})
   }, [orderId, latestIncomingId, watching])
 }

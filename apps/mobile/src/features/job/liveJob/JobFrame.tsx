@@ -29,7 +29,7 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
     subtitle: bill?.line,
     actions: <MoreButton inHeader target={targetOn(order)} />,
   }
-  // The map gives way to a question, and has little to show while a hired machine works.
+  // The sheet opens fully when a proposal needs an answer, and while a hired machine works on site.
   const needsRoom =
     order.amendmentFrom === otherSide(order) || (order.shiftCount !== null && order.status === 'loading')
   const news = [

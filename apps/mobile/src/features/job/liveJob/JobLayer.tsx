@@ -30,7 +30,7 @@ export function JobLayer({ order, recentrings }: { order: Order; recentrings: nu
   const vehicle = t(`vehicle.${order.vehicleKind}`)
   const target = headingOf(order)?.place
   const places = position && target ? [target] : [pickup, ...order.stops, dropoff ?? pickup]
-  // The view closes in each time the way left has halved.
+  // The map zooms in each time the remaining distance halves.
   const closeness = route ? Math.floor(Math.log2(Math.max(0.5, route.distanceKm))) : 'no route'
   return (
     <>

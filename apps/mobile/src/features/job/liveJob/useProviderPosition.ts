@@ -17,7 +17,7 @@ export function useProviderPosition(order: Order): Ping | null {
       if (isFollowing && ping) setPosition((held) => (held && Date.parse(held.at) >= Date.parse(ping.at) ? held : ping))
     }
     function fetchPosition(): void {
-      // A failure shows as a position that grows old.
+      // On failure the last position stays, and is soon shown as stale.
       api.getOrderLocation({ params: { id } }).then(
         ({ location }) => take(location),
         () => {},

@@ -10,7 +10,7 @@ interface OrderLoaderProps {
   children(order: Order): ReactElement
 }
 
-/** Gives a screen its live order, and stands in for the screen while there is none. */
+/** Gives a screen its live order, and shows the loading, error or closed state while there is none. */
 export function OrderLoader({ orderId, children }: OrderLoaderProps): ReactElement {
   const { t } = useTranslation()
   const { order, isGone, error, refresh } = useOrder(orderId)

@@ -78,7 +78,7 @@ interface ContactButtonsProps {
   primary?: boolean
 }
 
-/** Both work without data: a call needs none, and the chat queues. */
+/** Call and Chat. Both work offline: a call needs no data, and the chat queues messages. */
 export function ContactButtons({ order, side = otherSide(order), primary }: ContactButtonsProps): ReactElement | null {
   const { t } = useTranslation()
   const navigation = useAppNavigation()

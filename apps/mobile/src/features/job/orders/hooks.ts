@@ -26,7 +26,7 @@ export function useOrder(orderId: string | null | undefined): LiveOrder {
   const order = data === null ? undefined : inList && inList.version > (data?.version ?? -1) ? inList : data
   const viewer = order?.viewer
 
-  // A new viewer, as when a bidder wins, has new rights to the channel.
+  // Subscribe again when the viewer changes, as when a bidder wins, since their access changes too.
   useEffect(() => {
     if (!orderId || !viewer) return
     const catchUp = (): void =>
@@ -51,7 +51,7 @@ export interface LiveOffers {
   refresh(): Promise<unknown>
 }
 
-/** Live under the Order route, whose `useOrder` follows the channel. */
+/** It stays current only while `useOrder` follows the same order, as it does under the Order route. */
 export function useOffers(orderId: string): LiveOffers {
   const { data, error, mutate } = useCached(offersResource(orderId))
   return { offers: data, error, refresh: () => mutate() }

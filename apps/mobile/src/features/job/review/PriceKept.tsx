@@ -20,7 +20,7 @@ export function PriceVerdict({ isKept, text }: { isKept: boolean; text: string }
   )
 }
 
-/** Counts, since a percentage would make one answer look like a record. */
+/** Shows counts, since a percentage would make a single answer look like a track record. */
 export function PriceKept({ score }: { score: Offer['provider']['priceKept'] }): ReactElement | null {
   const { t } = useTranslation()
   if (score.answers === 0) return null

@@ -7,7 +7,7 @@ import { openTarget, type SafetyTarget } from './target'
 interface MoreButtonProps {
   target: SafetyTarget | null
   inHeader?: boolean
-  /** Tells it from the others in a list. */
+  /** Tells this button from the others in a list, for a screen reader. */
   label?: string
 }
 

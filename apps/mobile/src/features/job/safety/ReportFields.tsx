@@ -13,7 +13,7 @@ const USUAL_REASONS: Record<ReportSubject, (keyof typeof en.reasons)[]> = {
   question: ['abuse', 'fraud', 'personal', 'spam'],
 }
 
-/** A usual reason opens the text, and anything typed follows it. */
+/** The report's text is the chosen preset reason, followed by anything typed. */
 export function ReportFields({ form }: { form: UseFormReturn<ReportForm> }): ReactElement {
   const { t } = useTranslation()
   const [subject, typed] = useWatch({ control: form.control, name: ['subject', 'reason'] })

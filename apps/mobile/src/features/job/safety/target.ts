@@ -8,10 +8,10 @@ export type Reportable = Pick<ReportForm, 'subject' | 'subjectId'>
 
 /** Someone who can be reported or blocked, where they were met. */
 export interface SafetyTarget {
-  /** Null for an author who is not named, whose words alone can be reported. */
+  /** Null for an anonymous author. Then only their text can be reported. */
   userId: string | null
   name: string
-  /** What of theirs can be reported here, besides the person. */
+  /** The person's content that can be reported here. */
   content?: Reportable
   /** A chat that holds messages of theirs. */
   chatOrderId?: string
@@ -30,7 +30,7 @@ export function personOn(order: Order): (SafetyTarget & { userId: string }) | nu
   return { userId, name: party ? nameOf(party) : i18n.t('common.role.client') }
 }
 
-/** The other side, with all of theirs that an order's screen leads to. */
+/** The other side of an order, with all their content that can be reported from its screen. */
 export function targetOn(order: Order): SafetyTarget | null {
   const person = personOn(order)
   return (

@@ -11,7 +11,7 @@ import { putShift } from './useShifts'
 
 const reasonSchema = disputeFormSchema.pick({ reason: true })
 
-/** Each answer carries the revision that was on screen at the tap, so that a later correction cannot ride on it. */
+/** Each answer sends the revision that was on screen, so that it never applies to a later correction. */
 export function ShiftAnswers({ order, shift }: { order: Order; shift: Shift }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()

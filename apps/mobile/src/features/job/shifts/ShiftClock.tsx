@@ -16,7 +16,7 @@ interface ShiftClockProps {
   shift: Shift | undefined
 }
 
-/** The operator's punch clock. It rests after each press, since other buttons take the same place. */
+/** The operator's punch clock. It is disabled briefly after each press, since another button takes the same place. */
 export function ShiftClock({ order, day, shift }: ShiftClockProps): ReactElement {
   const { t } = useTranslation()
   const actions: Punch[] = shift ? [isOnBreak(shift) ? 'resume' : 'break', 'end'] : ['start']

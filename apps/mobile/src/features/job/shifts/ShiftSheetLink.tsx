@@ -19,7 +19,7 @@ function Latest({ order, shift }: { order: Order; shift: Shift }): ReactElement 
   )
 }
 
-/** The way to the sheet, with the day that waits for the viewer, or else the latest. */
+/** A link to the shift sheet. It shows the day that needs the viewer's answer, or else the latest. */
 export function ShiftSheetLink({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation()
   const styles = useStyles()

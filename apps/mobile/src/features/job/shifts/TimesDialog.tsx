@@ -94,7 +94,7 @@ interface TimesDialogProps {
   onClose(): void
 }
 
-/** For a button that was forgotten, or could not be pressed without signal, and for a disputed day. */
+/** Enters a day's times by hand, after a forgotten punch, a lack of signal or a dispute. */
 export function TimesDialog({ order, day, shift, onClose }: TimesDialogProps): ReactElement {
   const { t } = useTranslation()
   const zone = knownZone(order.timeZone)

@@ -12,7 +12,7 @@ interface ApplicantProps {
   vehicleOnly?: boolean
 }
 
-/** What the provider claims, to hold against their documents. */
+/** The details that the provider entered, to compare with their documents. */
 export function Applicant({ application, vehicleOnly }: ApplicantProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()

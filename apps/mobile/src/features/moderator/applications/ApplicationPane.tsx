@@ -13,7 +13,7 @@ interface ApplicationPaneProps {
   disabled: boolean
 }
 
-/** The desk layout: the claims stay in view above each document. */
+/** The wide layout: the applicant's details stay in view above each document. */
 export function ApplicationPane({ application, disabled }: ApplicationPaneProps): ReactElement {
   const { t } = useTranslation()
   // Loading a document is logged as viewing it, so a tab behind another loads none.

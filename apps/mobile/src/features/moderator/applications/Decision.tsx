@@ -15,7 +15,7 @@ const USUAL_REASONS = ['unreadable', 'expired', 'plate', 'name'] as const
 
 interface DecisionProps {
   application: ProviderProfile
-  /** Holds the buttons back, while the application is too new on the screen to have been read. */
+  /** Disables the buttons for a moment after a new application appears. */
   disabled?: boolean
   onDecided?(): void
 }

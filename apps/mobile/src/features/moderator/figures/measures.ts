@@ -30,7 +30,7 @@ export function useMeasures(): Measure[] {
       parts: [
         { name: 'filled', color: 'ink', valueOf: ({ filled }) => filled },
         { name: 'unfilled', color: 'stop', valueOf: ({ unfilled }) => unfilled },
-        // An order can change its kind while open, and then ends under another than it was posted.
+        // An open order can change its kind, so it may be counted as posted under one kind and ended under another.
         {
           name: 'open',
           color: 'outline',

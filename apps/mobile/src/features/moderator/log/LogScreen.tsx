@@ -40,7 +40,7 @@ function AuditLog({ initial = {} }: { initial?: Filter }): ReactElement {
   const list = usePaged(auditLogResource(query))
   useOnShown(list.refresh)
 
-  // From the entries, since reading the person's page would itself be logged.
+  // Take the name from the entries, since fetching the person's page would itself be logged.
   const person = list.items
     .flatMap((entry) => [entry.person, entry.moderator])
     .find((account) => account?.id === userId)
@@ -118,7 +118,7 @@ export function LogScreen(): ReactElement {
   )
 }
 
-/** The log as a person's or an order's page opens it. */
+/** The audit log of one person or order, opened from their page. */
 export function TrailScreen({ route }: ScreenProps<'Trail'>): ReactElement {
   const { t } = useTranslation()
   return (

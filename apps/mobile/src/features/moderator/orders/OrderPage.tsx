@@ -116,5 +116,5 @@ export const OrderDossierScreen = ({ route }: ScreenProps<'OrderDossier'>): Reac
   <OrderPage orderId={route.params.orderId} />
 )
 
-/** For a job's own address, which a call for help leads to. */
+/** The same page under the Order route, which a call for help opens. */
 export const JobScreen = ({ order }: { order: Order }): ReactElement => <OrderPage orderId={order.id} />

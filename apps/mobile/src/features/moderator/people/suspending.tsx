@@ -8,7 +8,7 @@ import { api } from '../../../session'
 import { Button, type ButtonProps, confirm, Dialog, Section, Segmented, Text } from '../../../ui'
 import { accountName } from '../accountName'
 
-/** A report gives its own ground. */
+/** The grounds to choose from. A suspension that follows a report takes its ground from the report. */
 const GROUNDS = SUSPENSION_GROUNDS.filter((ground) => ground !== 'report')
 
 interface AccountButtonProps extends Pick<ButtonProps, 'style'> {

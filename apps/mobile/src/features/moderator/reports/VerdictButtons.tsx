@@ -56,7 +56,7 @@ function VerdictDialog(props: VerdictProps & { outcome: Outcome; onClose(): void
   )
 }
 
-/** Give it the report's id as `key`: an open question belongs to one report. */
+/** Give it the report's id as `key`, so that an open dialog never carries over to another report. */
 export function VerdictButtons({ report, onDecided }: VerdictProps): ReactElement {
   const { t } = useTranslation()
   const [asked, setAsked] = useState<Outcome | null>(null)

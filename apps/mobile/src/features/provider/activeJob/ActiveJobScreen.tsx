@@ -17,7 +17,7 @@ import { Destination } from './Destination'
 import { JobActions } from './JobActions'
 import { NextStop } from './NextStop'
 
-/** The phone reports only when it moves, so its last position holds for now. */
+/** The phone reports only when it moves, so its last position counts as current. */
 function FromOwnPosition({ order, children }: { order: Order; children: ReactNode }): ReactElement {
   const { position } = useLocation()
   const now = useNow(TIMES.pingInterval)

@@ -16,7 +16,7 @@ export function Destination({ order }: { order: Order }): ReactElement {
   const format = useFormat()
   const routeText = useRouteText()
   const { route } = useLiveJob()
-  // While the load goes on, the driver already wants to know where it goes.
+  // During loading, already show where the load goes next.
   const heading = headingOf(order.status === 'loading' ? { ...order, status: 'inTransit' } : order)
   const place = heading?.place ?? order.pickup
   const placeName =

@@ -16,11 +16,11 @@ import type { en } from './text/en'
 interface NextStatusButtonProps {
   order: Order
   isMain: boolean
-  /** A photo counts only during its own stage, so the job waits for it. */
+  /** A photo is accepted only during its own stage, so the next step waits for the upload. */
   isUploading: boolean
 }
 
-/** No status or stop can be taken back, so the button rests after each, and the two costly ones ask first. */
+/** No step can be undone, so the button is disabled briefly after each, and the two costly ones ask first. */
 export function NextStatusButton({ order, isMain, isUploading }: NextStatusButtonProps): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()

@@ -31,7 +31,7 @@ function Leg({ label, route }: { label: string; route: Route | null }): ReactEle
   )
 }
 
-/** What the job is worth against how far it is: the way to the pickup, then the trip itself. */
+/** The distances that a provider weighs against the price: the way to the pickup, then the trip itself. */
 function Journey({ order, lastKnown }: { order: Order; lastKnown: Point | null }): ReactElement {
   const { t } = useTranslation()
   const map = useMapAvailability()
@@ -43,7 +43,7 @@ function Journey({ order, lastKnown }: { order: Order; lastKnown: Point | null }
   return (
     <>
       {map.available && (
-        // A picture, so that a drag across it scrolls the page.
+        // The map ignores touches, so that a drag across it scrolls the page.
         <View style={{ height: order.stops.length > 0 ? MAP_HEIGHT_WITH_STOPS : MAP_HEIGHT, pointerEvents: 'none' }}>
           <MapView label={t('bidder.map')} center={pickup} onUnavailable={map.onUnavailable}>
             <MapFrame id={`${order.revision} ${points.length}`} points={points} />

@@ -12,7 +12,7 @@ import type { Offering } from './useOffering'
 
 interface OfferDialogProps {
   form: OwnOfferForm
-  /** What the provider came to change. */
+  /** The part of the offer that the provider opened the dialog to change. */
   about: 'price' | 'terms'
   order: Order
   profile: ProviderProfile

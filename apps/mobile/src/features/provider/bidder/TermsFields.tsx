@@ -15,7 +15,7 @@ interface TermsSummaryProps {
   onEdit(): void
 }
 
-/** What will go out with the price, and the way to change it. */
+/** The terms that will be sent with the price, and a control to change them. */
 export function TermsSummary({ terms, order, onEdit }: TermsSummaryProps): ReactElement {
   const { t } = useTranslation()
   const priced = { ...terms, currency: order.currency }

@@ -9,7 +9,7 @@ export const ownOfferSchema = z.object({ price: wholeNumber(PRICE_RANGE), includ
 
 export type OwnOfferForm = UseFormReturn<z.input<typeof ownOfferSchema>, unknown, z.output<typeof ownOfferSchema>>
 
-/** It outlives its dialog, so that a typed price survives another look at the order. */
+/** The form lives outside its dialog, so that a typed price is still there when the dialog opens again. */
 export const useOfferForm = (latest: Offer | undefined, terms: PriceTerms): OwnOfferForm =>
   useSchemaForm(ownOfferSchema, {
     values: {

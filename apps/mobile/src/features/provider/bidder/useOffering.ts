@@ -10,7 +10,7 @@ import { usualTerms } from './usualTerms'
 export interface Offering {
   /** The provider's latest offer on this order, whatever became of it. */
   latest: Offer | undefined
-  /** What goes out with a price unless the provider changes it. */
+  /** The terms that are sent with a price unless the provider changes them. */
   terms: PriceTerms
   seen: SeenRevision
   offer: WriteAction<[terms: Omit<OfferForm, 'revision'>]>

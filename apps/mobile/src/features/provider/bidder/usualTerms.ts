@@ -2,7 +2,7 @@ import type { Order } from '@cargo/domain'
 import { drafts } from '../../../data'
 import type { PriceTerms } from '../../job/bill/OfferTerms'
 
-/** Inclusions differ by kind, and a rate means nothing in another currency. */
+/** Terms are kept for each kind and currency, since inclusions differ by kind and rates by currency. */
 const nameFor = ({ vehicleKind, currency }: Order): string => `offerTerms.${vehicleKind}.${currency}`
 
 /** The inclusions and hourly rate of the provider's last offer from this device. */

@@ -89,7 +89,7 @@ const useStyles = makeStyles((colors) => ({
   grid: { padding: space.xs, backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.rule },
   months: { padding: space.md },
   weekday: { flex: 1 },
-  // Seven must fit the narrowest phone.
+  // Seven days must fit across the narrowest phone.
   cell: { flex: 1, minWidth: 0, height: TARGET, alignItems: 'center', justifyContent: 'center' },
   busy: {
     width: 40,

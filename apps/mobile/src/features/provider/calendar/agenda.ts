@@ -37,5 +37,5 @@ export function weeksShown(entries: Entry[], now: number): string[][] {
   )
 }
 
-/** A date as a moment that the phone's own zone writes as that date. */
+/** Turns a date into a time that falls on that date in the phone's zone. */
 export const startOfDay = (day: string): number => DateTime.fromISO(day).toMillis()

@@ -51,7 +51,7 @@ function OwnVehicle({ profile }: { profile: ProviderProfile }): ReactElement {
   )
 }
 
-/** Stands where the orders would be, and says why there are none. */
+/** The empty state, which says why there are no orders. */
 function NoOrders({ profile: { status, online } }: { profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()

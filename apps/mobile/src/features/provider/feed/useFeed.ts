@@ -12,7 +12,7 @@ const feedResource: PagedResource<Page<FeedOrder>> = {
   keep: true,
 }
 
-/** The server gives the feed only to a provider who is approved and online. News of an order costs only its row. */
+/** The server gives the feed only to a provider who is approved and online. A change refetches only its row. */
 export function useFeed(isOnline: boolean): PagedItems<FeedOrder> {
   const feed = usePaged(isOnline ? feedResource : null)
   const put = useEffectEvent((id: string, order?: FeedOrder) => feed.amend((pages) => withOrder(pages, id, order)))

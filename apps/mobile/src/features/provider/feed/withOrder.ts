@@ -2,7 +2,7 @@ import type { Page } from '@cargo/domain'
 
 /** Puts an order in its place in pages that run newest first, or without `order`, takes it out. Ids sort by age. */
 export function withOrder<Item extends { id: string }>(pages: Page<Item>[], id: string, order?: Item): Page<Item>[] {
-  // One that is older than every page read so far comes with its own page.
+  // An order older than all loaded pages will arrive with a later page.
   const home = pages.findIndex(({ items, next }) => !next || items.some((item) => item.id <= id))
   return pages.map((page, index) => {
     const others = page.items.filter((item) => item.id !== id)

@@ -2,14 +2,14 @@ import { ApiError } from '@cargo/client'
 import { LIMITS, type Ping, type PingBatch, SECOND, TIMES, toIso } from '@cargo/domain'
 import type { Reading } from '../../../platform/location/types'
 
-/** Readings and timers jitter, and one that is slightly early must not cost a whole interval. */
+/** Allows for jitter, so that a slightly early reading does not delay the ping by a whole interval. */
 const JITTER_MS = SECOND / 2
 const WALKING_PACE = 1.5
 
 const willNeverBeAccepted = (error: unknown): boolean =>
   error instanceof ApiError && error.status < 500 && error.status !== 429
 
-/** Where unsent pings outlast a killed app. */
+/** Storage for unsent pings, so that they survive when the app is killed. */
 export interface PingShelf {
   read(): Ping[]
   write(pings: Ping[]): void
@@ -79,7 +79,7 @@ export class PositionReporter {
     this.sampledAt = Number.NEGATIVE_INFINITY
   }
 
-  /** With good signal nothing waits, and the disk is left alone. */
+  /** With good signal the queue stays empty, so nothing is written to disk. */
   private shelve(): void {
     if (this.isShelved || this.waiting.length > 0) this.shelf.write(this.waiting)
     this.isShelved = this.waiting.length > 0

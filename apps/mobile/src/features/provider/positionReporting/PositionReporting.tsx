@@ -19,12 +19,12 @@ export function PositionReporting(): null {
   useAccessChecks()
   useDemoDrive(duty?.job)
 
-  // Starting again also rewords Android's notice.
+  // Starting again also puts Android's notification into the new language.
   useEffect(() => {
     if (!isKnown) return
     if (!isWanted) return void stopReporting()
     void startReporting()
-    // Android refuses a start from behind another app, and may have ended the service since.
+    // Android refuses a start in the background, and may have ended the service meanwhile.
     const returns = AppState.addEventListener('change', (state) => state === 'active' && void startReporting())
     const stopListening = realtime.onConnectionChange((isConnected) => isConnected && void sendWaitingPings())
     return () => {

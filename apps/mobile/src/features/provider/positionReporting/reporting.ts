@@ -16,14 +16,14 @@ const reporter = new PositionReporter(send, {
   write: (pings) => drafts.write(UNSENT, pings),
 })
 let heartbeat: ReturnType<typeof setInterval> | undefined
-/** False at first, because a start with no screen comes from a task that is already running. */
+/** False at first: when the system starts the app in the background, the location task is already running. */
 let isStopped = false
 let dutyCheckedAt = Number.NEGATIVE_INFINITY
 let lastSwitch: Promise<void> = Promise.resolve()
 
 async function send(body: PingBatch): Promise<void> {
   try {
-    // The wait for a socket's receipt needs timers, which may not run behind another app.
+    // Waiting for the socket's acknowledgement needs timers, which may not run in the background.
     const { onDuty } = await (isInFront() ? realtime.sendLocation(body) : api.sendLocation({ body }))
     if (!onDuty) await stopIfOffDuty()
   } catch (error) {
@@ -41,11 +41,11 @@ async function stopIfOffDuty(): Promise<void> {
   const askedAt = Date.now()
   dutyCheckedAt = askedAt
   const duty = await fetchDuty().catch(() => null)
-  // A start in the meantime knows better than this answer.
+  // If reporting was started in the meantime, this answer is out of date.
   if (duty?.isOn === false && dutyCheckedAt === askedAt) await stopReporting()
 }
 
-/** Switches in the order of asking, so that a slow start cannot outlive a stop. A failed start is tried again later. */
+/** Runs starts and stops in order, so that a slow start cannot finish after a stop. A failed start is retried later. */
 function switchSource(change: (source: LocationSource) => Promise<void>): Promise<void> {
   const source = locationSource()
   lastSwitch = lastSwitch.then(() => change(source)).catch(() => {})

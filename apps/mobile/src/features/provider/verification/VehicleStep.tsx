@@ -8,7 +8,7 @@ import { LimitFields } from './LimitFields'
 
 interface VehicleStepProps {
   form: ApplicationForm
-  /** Follows the kind and the plate, which it is about. */
+  /** Shown under the kind and the plate, which it is about. */
   warning: ReactNode
 }
 

@@ -9,7 +9,7 @@ import { demoLocation } from './demo/demoLocation'
 
 export type LocationPurpose = 'client' | 'provider'
 
-/** Location can be switched off from the shade, with no event and without leaving the app. */
+/** Access is polled, since location can be switched off in the quick settings with no event. */
 const RECHECK_MS = 5 * SECOND
 
 const accessStore = createStore<LocationAccess>('checking')

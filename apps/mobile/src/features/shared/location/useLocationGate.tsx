@@ -42,7 +42,7 @@ function findPosition(): Promise<Point | null> {
   })
 }
 
-/** Stands before an action that needs the position. */
+/** Obtains location access before an action that needs the position. */
 export function useLocationGate(purpose: LocationPurpose): LocationGate {
   const isAllowed = isUsable(useLocationAccess(), purpose)
   const [question, setQuestion] = useState<Question | null>(null)

@@ -15,7 +15,7 @@ interface PlacePickerProps {
   near: Point | null
   initial?: Place | null
   pin?: PinKind
-  /** Shown on the map, to aim a drop-off by. */
+  /** Shown on the map as a reference while the user chooses a drop-off. */
   pickup?: Point | null
   onPick(place: Place): void
   onClose(): void
@@ -61,7 +61,7 @@ function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }
   )
 }
 
-/** Search first; whatever is not an exact address goes on to the pin. Closes itself after a choice. */
+/** Starts with a search. Anything but an exact address is then confirmed with a pin. It closes after a choice. */
 export function PlacePicker(props: PlacePickerProps): ReactElement | null {
   return props.visible ? <Steps {...props} /> : null
 }

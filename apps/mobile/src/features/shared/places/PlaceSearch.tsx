@@ -43,12 +43,12 @@ export function PlaceSearch({
   const [isLocating, setLocating] = useState(false)
   const { places, state } = useSuggestions(page.text, (text) => geocoder.suggest(text, near ?? undefined))
   const isUnmatched = state === 'failed' || (state === 'found' && places.length === 0)
-  // Someone who wrote an address and took no suggestion needs only the point. A first few letters are no address.
+  // Keep a typed address and ask only for its point, unless it is just the first few letters.
   const typed = page.text.trim()
   const ownWording = isUnmatched || /\s/.test(typed) ? typed : ''
   const mapStart = current ?? near
   const markOnMap = hasMap && mapStart && (() => refineAt(mapStart, current ? 'street' : 'elsewhere'))
-  // Where no streets are imported, towns of a like name are all that an address finds.
+  // Without imported streets, a search for an address finds only towns with similar names.
   const findsOnlyTowns = /\d/.test(ownWording) && state === 'found' && places.every(({ kind }) => kind === 'city')
   const markTyped = findsOnlyTowns && markOnMap
 

@@ -7,7 +7,7 @@ interface SearchPageProps {
   label: string
   placeholder?: string
   text: string
-  /** Said above the rows, when they do not speak for themselves. */
+  /** A note shown above the rows. */
   note: string | null
   /** Other ways to choose, kept above the rows so that the keyboard never hides them. */
   shortcuts?: ReactNode

@@ -52,7 +52,7 @@ export function SpotPage({ title, start, pin, pickup, map, onPick, onBack }: Spo
   }
 
   const confirm = form.handleSubmit((place) => {
-    // Neither the middle of a city nor wherever the map opened is anybody's address.
+    // A city's centre or the map's starting point is not a real address.
     const isSettled =
       start.precision === 'exact' || start.precision === 'street' || (map.available ? hasMoved : isOwnWording())
     if (isSettled) onPick(place)

@@ -3,9 +3,9 @@ import { isOnline } from '../../../data'
 import { api } from '../../../session'
 import { localGeocoder } from './localGeocoder'
 
-/** On a weak signal, the phone's own answer now is worth more than a better one later. */
+/** How long to wait for the server before using the phone's offline answer. */
 const PATIENCE_MS = 3 * SECOND
-/** Unless the phone knows only the city, which is no address to send a driver to. */
+/** Wait longer when the offline answer is only a city, which is too vague for a driver. */
 const EXTRA_PATIENCE_MS = 10 * SECOND
 
 const serverGeocoder: Geocoder = {

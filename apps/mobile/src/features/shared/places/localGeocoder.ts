@@ -21,7 +21,7 @@ interface SavedCity {
 }
 
 const REFRESH_AFTER_MS = 7 * DAY
-/** The map and the orders get the connection first. */
+/** Delays the download, so that the map and the orders load first. */
 const DOWNLOAD_DELAY_MS = 3 * SECOND
 
 // The matching code and its data stay out of the app's start.
@@ -74,12 +74,12 @@ export async function suggestWorldCities(text: string): Promise<FoundPlace[]> {
 }
 
 async function saveCityAround(point: Point): Promise<void> {
-  // A browser has to fetch these too while it still can.
+  // On the web these are separate files, so fetch them while there is signal.
   await Promise.all([loadSearch(), loadBundled(), loadCities()])
   const saved = await readSavedCity()
   if (saved && gazetteerCovers(saved.data, point) && Date.now() - saved.savedAt < REFRESH_AFTER_MS) return
   const data = await api.getGazetteer({ query: blur(point) })
-  // A trip outside the mapped regions must not cost the user their city.
+  // Keep the saved city when the user is outside the mapped regions.
   if (data.entries.length === 0) return
   const city = { data, savedAt: Date.now() }
   savedCity = Promise.resolve(city)

@@ -1,6 +1,6 @@
 import type { FoundPlace, Place } from '@cargo/domain'
 
-/** A place on its way to being confirmed. */
+/** A place that the user has not confirmed yet. */
 export interface Spot extends Place {
   /** How far from the real spot the point may be. `elsewhere` is only where the map opens. */
   precision: 'exact' | 'street' | 'elsewhere' | 'city'
@@ -9,7 +9,7 @@ export interface Spot extends Place {
 }
 
 export function spotOf({ formatted, lat, lng, kind, approximate }: FoundPlace, typed: string): Spot {
-  // A house that the map does not know: the number that was typed is the best there is.
+  // The map does not know this house, so keep the number that the user typed.
   const numbers = typed.match(/\d+/g) ?? []
   const isOwnWording = (approximate || kind === 'city') && numbers.some((number) => !formatted.includes(number))
   const precision = kind === 'city' ? 'city' : approximate ? 'street' : 'exact'

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
 import { geocoder } from './geocoder'
 
-/** A vehicle in a yard is off every road, and must not cost a route with each ping. */
+/** Limits rerouting: a vehicle in a yard is off every road, and would ask for a route at each ping. */
 const REROUTE_GAP_MS = 20 * SECOND
-/** An estimate may only mean that the signal was bad, or that the vehicle was still outside the mapped area. */
+/** An estimate is retried, since the signal may have been bad or the vehicle outside the mapped area. */
 const ESTIMATE_RETRY_MS = 2 * MINUTE
 
 interface Trip {
@@ -21,7 +21,7 @@ interface Answer {
   at: number
 }
 
-/** What is left of the way. One route is fetched and counted down; another only when the vehicle leaves it. */
+/** The remaining route. It is fetched once and counted down, and fetched again only when the vehicle leaves it. */
 export function useLiveRoute({ from, to, vehicleKind }: Trip): Route | null {
   const destination = to && from ? `${to.lat} ${to.lng} ${vehicleKind}` : null
   const [latest, setLatest] = useState<Answer | null>(null)

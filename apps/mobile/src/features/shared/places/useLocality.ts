@@ -10,7 +10,7 @@ const localityResource = ({ lat, lng }: Point): Resource<Locality> => ({
 
 /** The currency and time zone that an order picked up here would have. Undefined until the server has said. */
 export function useLocality(point: Point | null | undefined): Locality | undefined {
-  // Without a key while offline, the question is asked again on reconnect.
+  // Passing null while offline makes it fetch again on reconnect.
   const { data } = useCached(useOnline() && point ? localityResource(point) : null, {
     keepPreviousData: true,
     shouldRetryOnError: true,

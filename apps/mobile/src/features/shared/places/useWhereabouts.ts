@@ -6,7 +6,7 @@ import { createStore, useStore } from '../../../state/store'
 import { useLocation } from '../location/useLocation'
 
 const CITY_KEY = 'city'
-/** A walk around a site changes nothing about who is nearby. */
+/** A smaller move, such as a walk around a site, does not change which vehicles are near. */
 const NOTICEABLE_KM = 0.5
 
 const cityChoices = createStore(0)
@@ -21,7 +21,7 @@ export function chooseCity(city: FoundPlace): void {
 export interface Whereabouts {
   /** The phone's position, else the chosen city. The same object until it moves noticeably. */
   center: Point | null
-  /** Null also when the user shares only a rough position, which is nobody's address. */
+  /** Also null when the user shares only an approximate position, which cannot serve as an address. */
   exactPosition: Point | null
   hasPosition: boolean
   isLocating: boolean

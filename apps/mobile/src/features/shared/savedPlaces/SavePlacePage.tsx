@@ -11,7 +11,7 @@ import { savedPlacesResource, useSavedPlaces } from './useSavedPlaces'
 const USUAL_LABELS = ['home', 'warehouse', 'site'] as const
 
 interface SavePlacePageProps {
-  /** One that is saved already gets a new name. */
+  /** A place that is already saved is renamed. */
   place: Place & Partial<SavedPlace>
   onClose(): void
 }

@@ -26,7 +26,7 @@ export interface UploadTarget {
 const isFileAtFault = (error: unknown): boolean =>
   hasCode(error, 'file_too_large', 'too_large', 'image_too_large', 'unsupported_file', 'damaged_file')
 
-/** Takes files one at a time, since a cheap phone has the memory for one photo and a weak signal the room for one. */
+/** Uploads files one at a time, to fit a cheap phone's memory and a weak signal. */
 export class UploadQueue {
   readonly pending = createStore<PendingUpload[]>([])
   private lastId = 0
@@ -36,7 +36,7 @@ export class UploadQueue {
 
   add(picked: LocalFile): void {
     const id = ++this.lastId
-    // A refusal has been read by the time that the user picks again.
+    // Clear earlier refusals, which the user has seen by now.
     const kept = this.pending.get().filter(({ failure }) => failure?.canRetry !== false)
     this.pending.set([...kept, { id, picked, step: 'queued', failure: null }])
     this.schedule(id)
@@ -48,7 +48,7 @@ export class UploadQueue {
     this.schedule(id)
   }
 
-  /** A file that is on its way is not attached when it arrives. */
+  /** Removes a file from the queue. If it is being uploaded, it will not be attached. */
   discard(id: number): void {
     this.pending.set(this.pending.get().filter((upload) => upload.id !== id))
   }

@@ -1,6 +1,6 @@
 export interface ShownFile {
   url: string
-  /** A file without one is a photo. */
+  /** A file with no content type is a photo. */
   contentType?: string
   label?: string
 }

@@ -6,7 +6,7 @@ import { Chip, Stack, space, TARGET, useIsWide, VehicleIcon } from '../../../ui'
 
 export function KindChips({ value, onChange }: { value: KindFilter; onChange(kind: KindFilter): void }): ReactElement {
   const { t } = useTranslation()
-  // A mouse cannot swipe.
+  // The chips wrap on a wide window, since a mouse cannot swipe.
   const wraps = useIsWide()
   const scroller = useRef<ScrollView>(null)
   // Map and list each have their own row, which must open on the filter that is in force.
