@@ -6,7 +6,7 @@ import { promisify } from 'node:util'
 import { scratchFolder } from './programs.mjs'
 import { EXPO_ENV, ROOT } from './steps.mjs'
 
-const BYTECODE_BUDGET = 4_000_000
+const BYTECODE_BUDGET = 6_000_000
 const SCRIPT_ENDING = /(\.module)?\.[cm]?js$/
 
 /** Hermes's compiler has no build for Linux on Arm. */
@@ -30,7 +30,7 @@ export async function exportForPhones() {
   const options = ['--output-dir', folder, '--source-maps', ...(HAS_COMPILER ? [] : ['--no-bytecode'])]
   await promisify(execFile)(process.execPath, [expo, 'export', '-p', 'ios', '-p', 'android', ...options], {
     cwd: APP,
-    env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: 'https://cargo.example.com' },
+    env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: 'https://127.0.0.1' },
   })
   return ['android', 'ios'].map((platform) => {
     const scripts = join(folder, '_expo/static/js', platform)

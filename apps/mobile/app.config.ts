@@ -87,7 +87,8 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY), eas: { projectId: EAS_PROJECT_ID } },
 }
 
-// With a source map to write, Hermes leaves 0.8 MB of debug information out of the app. Gradle asks for one by itself.
+// Hermes puts debug information in the app unless it writes a source map. Gradle asks for a map by default. Xcode is
+// made to ask too, so that both stores get the bytecode whose size scripts/phoneBundles.mjs checks.
 const withSourceMap = withXcodeProject(config, (ios) => {
   ios.modResults.addBuildProperty('SOURCEMAP_FILE', '"$(PROJECT_DIR)/main.jsbundle.map"', 'Release')
   return ios

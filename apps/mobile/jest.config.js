@@ -13,7 +13,6 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
-  resolver: '<rootDir>/test/support/resolver.js',
   testEnvironment: '<rootDir>/test/support/environment.mjs',
   setupFilesAfterEnv: ['<rootDir>/test/support/network.ts', '<rootDir>/test/support/safeArea.ts'],
   moduleNameMapper: { ...Object.fromEntries(standIns), '^lucide-react-native/icons/(.*)$': `${ICONS}/$1.js` },

@@ -16,7 +16,7 @@ const APP = join(__dirname, '..')
 const MODULES = join(APP, '../../node_modules')
 const RELEASE = {
   EAS_BUILD_PROFILE: 'production',
-  EXPO_PUBLIC_SERVER_URL: 'https://cargo.example.com/',
+  EXPO_PUBLIC_SERVER_URL: 'https://localhost/',
   APP_ID: 'kz.example.cargo',
   GOOGLE_MAPS_KEY: 'the-map-key',
 }
@@ -106,11 +106,11 @@ test('both apps claim the scheme, and the web app’s links on the server’s ho
   const filters = manifest.application[0].activity[0]['intent-filter'].filter(({ data }) => data)
   expect(filters.map(({ $, data }) => [$?.['android:autoVerify'], data[0].$])).toEqual([
     [undefined, { 'android:scheme': 'cargobooking' }],
-    ['true', { 'android:scheme': 'https', 'android:host': 'cargo.example.com', 'android:pathPrefix': '/app/' }],
+    ['true', { 'android:scheme': 'https', 'android:host': 'localhost', 'android:pathPrefix': '/app/' }],
   ])
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('cargobooking')
   expect(plist.parse(read('ios/CargoBooking/CargoBooking.entitlements'))).toMatchObject({
-    'com.apple.developer.associated-domains': ['applinks:cargo.example.com'],
+    'com.apple.developer.associated-domains': ['applinks:localhost'],
     'aps-environment': expect.any(String),
   })
 })
@@ -141,7 +141,7 @@ test('a cloud build without the server’s address stops at once, and says what 
   )
 })
 
-test.each(['', 'cargo.example.com', 'http://192.168.1.20:3000', 'https://cargo.example.com/app/'])(
+test.each(['', 'localhost', 'http://127.0.0.1:3000', 'https://localhost/app/'])(
   'Metro makes no release for a phone with the address "%s", but makes other bundles',
   (address) => {
     vi.stubEnv('EXPO_PUBLIC_SERVER_URL', address)
