@@ -1,6 +1,28 @@
 import { defineConfig } from '@playwright/test'
 import { findChromium } from './scripts/programs.mjs'
 
+/** For each new window Chromium loads its address bar's pop-ups as web pages, which costs about a second of CPU. */
+const ADDRESS_BAR_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup']
+
+/** Chromium reads only the last --disable-features, so this repeats the list that Playwright passes. */
+const OFF_IN_PLAYWRIGHT = [
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  'LensOverlay',
+  'MediaRouter',
+  'PaintHolding',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'TcpPortRandomizationWin',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'AimEnabled',
+  'PreconnectToSearch',
+]
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results',
@@ -18,8 +40,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // The map needs WebGL, and a test machine may have no graphics card.
-      args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+      args: [
+        // The map needs WebGL, and a test machine may have no graphics card.
+        '--enable-unsafe-swiftshader',
+        '--disable-quic',
+        `--disable-features=${[...OFF_IN_PLAYWRIGHT, ...ADDRESS_BAR_FEATURES]}`,
+      ],
     },
   },
 })

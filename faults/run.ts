@@ -1,4 +1,5 @@
 import { Command, InvalidArgumentError, Option } from 'commander'
+import { onInterrupt } from '../scripts/processGroup.mjs'
 import { table } from '../testkit/figures'
 import { RULES, type RuleName } from './checks/rules'
 import { SHAPES, type Shape } from './stage/stage'
@@ -44,7 +45,7 @@ function report(shapes: readonly Shape[], outcomes: Outcome[]): void {
 }
 
 // Leaving by `exit` ends the servers and services, and unmounts the volumes.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1))
+onInterrupt(() => process.exit(1))
 
 const shapes = options.shape ? [options.shape] : SHAPES
 const kills = Math.ceil(options.kills / shapes.length)

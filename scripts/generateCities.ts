@@ -1,4 +1,5 @@
 // Writes the two tables of GeoNames places. Run it with `npx tsx scripts/generateCities.ts`.
+// With --check it writes nothing, and fails unless the committed tables are what it would write.
 import { readFileSync, writeFileSync } from 'node:fs'
 import tzLookup from '@photostructure/tz-lookup'
 import { around } from 'geokdbush'
@@ -100,7 +101,15 @@ function tableOf(kept: Place[]): CityTable {
 }
 
 function write(path: string, table: CityTable): void {
-  writeFileSync(new URL(`../${path}`, import.meta.url), `${JSON.stringify(table).replaceAll('","', '",\n"')}\n`)
+  const file = new URL(`../${path}`, import.meta.url)
+  const text = `${JSON.stringify(table).replaceAll('","', '",\n"')}\n`
+  if (!process.argv.includes('--check')) writeFileSync(file, text)
+  else if (readFileSync(file, 'utf8') !== text) {
+    console.error(
+      `${path} is out of date. It follows the search's spelling rules: run npx tsx scripts/generateCities.ts`,
+    )
+    process.exitCode = 1
+  }
   console.log(`${path}: ${table.rows.length} places`)
 }
 

@@ -6,7 +6,6 @@ import { promisify } from 'node:util'
 import { scratchFolder } from './programs.mjs'
 import { EXPO_ENV, ROOT } from './steps.mjs'
 
-const BYTECODE_BUDGET = 6_000_000
 const SCRIPT_ENDING = /(\.module)?\.[cm]?js$/
 
 /** Hermes's compiler has no build for Linux on Arm. */
@@ -41,16 +40,4 @@ export async function exportForPhones() {
       doubled: doubledPackages(JSON.parse(readFileSync(map, 'utf8')).sources),
     }
   })
-}
-
-export async function checkPhoneBundles() {
-  for (const { platform, bytes, doubled } of await exportForPhones()) {
-    console.log(
-      `${platform}: ${bytes === null ? 'size not checked: no Hermes compiler' : `${bytes} bytes of bytecode`}`,
-    )
-    if (doubled.length > 0) throw new Error(`The ${platform} bundle holds two copies of ${doubled.join(', ')}.`)
-    if (bytes !== null && bytes > BYTECODE_BUDGET) {
-      throw new Error(`The ${platform} bytecode is over its budget of ${BYTECODE_BUDGET} bytes. See docs/speed.md.`)
-    }
-  }
 }

@@ -56,7 +56,7 @@ export async function freePort() {
  * A folder that goes when this process ends.
  * @param {() => void} [beforeRemoval]
  */
-export function scratchFolder(beforeRemoval = () => {}, parent = tmpdir()) {
+export function scratchFolder(beforeRemoval = () => {}, parent = process.env.SCRATCH_DIR ?? tmpdir()) {
   const folder = mkdtempSync(join(parent, 'cargo-'))
   process.setMaxListeners(process.getMaxListeners() + 1)
   process.on('exit', () => {

@@ -10,6 +10,9 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url))
 /** Expo's tools need no network or account for what this project asks of them. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 
+/** The start of a command line that runs npm. On Windows, only a shell could start it by its name. */
+export const NPM = process.env.npm_execpath ? [process.execPath, process.env.npm_execpath] : ['npm']
+
 /**
  * Runs npm, and ends this process if it fails. A quiet run shows its output only then.
  * @param {string[]} args
@@ -17,8 +20,7 @@ export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
  * @returns {string}
  */
 export function npm(args, { cwd = ROOT, env = {}, quiet = false } = {}) {
-  const script = process.env.npm_execpath
-  const [command, ...before] = script ? [process.execPath, script] : ['npm']
+  const [command = '', ...before] = NPM
   const result = spawnSync(command, [...before, ...args], {
     cwd,
     env: { ...process.env, ...env },

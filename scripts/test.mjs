@@ -1,42 +1,35 @@
-// `npm test` needs only Node. With --full it goes on to what needs other programs.
-import { delimiter } from 'node:path'
-import { checkPhoneBundles } from './phoneBundles.mjs'
+// Runs the quick checks, which need only Node; with --full, every check; or else the checks that the arguments name.
+import { availableParallelism } from 'node:os'
+import { listChecks } from './checks/checkList.mjs'
+import { runChecks } from './checks/runChecks.mjs'
+import { onInterrupt } from './processGroup.mjs'
 import { findChromium, findPostgres, findSeaweed, findValkey } from './programs.mjs'
-import { EXPO_ENV, install, npm } from './steps.mjs'
+import { install } from './steps.mjs'
 
-/** @type {(title: string, ...call: Parameters<typeof npm>) => void} */
-function step(title, args, options) {
-  console.log(`\n== ${title}`)
-  npm(args, options)
+/** @param {string} complaint */
+function refuse(complaint) {
+  console.error(complaint)
+  process.exit(2)
 }
 
+// A container may be allowed fewer cores than it can see.
+const cores = Number(process.env.TEST_CORES || availableParallelism())
+if (!Number.isInteger(cores) || cores < 1) refuse('TEST_CORES must be a whole number from 1.')
+
+const all = listChecks(cores)
 const isFull = process.argv.includes('--full')
+const names = process.argv.slice(2).filter((word) => word !== '--full')
+const known = all.map(({ name }) => name)
+const unknown = names.find((name) => !known.includes(name))
+if (unknown) refuse(`There is no check named "${unknown}". The checks are: ${known.join(', ')}.`)
+
+const asked = all.filter(({ name, isQuick }) => (names.length > 0 ? names.includes(name) : isFull || isQuick))
+const checks = all.filter((check) => asked.includes(check) || asked.some(({ after }) => after === check.name))
+
 // Looked for first, so that nobody waits minutes to hear what is missing.
-const chromium = isFull ? findChromium() : ''
-if (isFull) for (const find of [findPostgres, findValkey, findSeaweed]) find()
-
+if (isFull) for (const find of [findChromium, findPostgres, findValkey, findSeaweed]) find()
 await install()
-step('Lint', ['run', 'lint'])
-step('Types', ['run', 'types'])
-step('Domain, client, demo, and the server on SQLite', ['exec', '--', 'vitest', 'run'], { env: { DATABASE_URL: '' } })
-step('The app under the iOS and Android presets', ['test', '-w', '@cargo/mobile'], {
-  env: { ...EXPO_ENV, DATABASE_URL: '' },
-})
 
-if (isFull) {
-  // It needs the packages that have just been installed.
-  const { startPostgres } = await import('./services.mjs')
-  const DATABASE_URL = process.env.DATABASE_URL || (await startPostgres()).url
-  step('The server on PostgreSQL', ['exec', '--', 'vitest', 'run', 'apps/server'], { env: { DATABASE_URL } })
-  step('Several servers, with Valkey and S3', ['run', 'test:cluster'], { env: { TEST_DATABASE_URL: DATABASE_URL } })
-  step('A short fault run', ['run', 'faults'])
-  step('Build', ['run', 'build'])
-  step('The app in Chromium', ['exec', '--', 'playwright', 'test'], {
-    env: { CHROMIUM_PATH: chromium, DATABASE_URL: '' },
-  })
-  console.log('\n== iOS and Android bundles')
-  await checkPhoneBundles()
-  const otherNodes = process.env.OTHER_NODES?.split(delimiter) ?? []
-  step('The packed file', ['exec', '--', 'node', 'scripts/checkPackage.mjs', ...otherNodes])
-}
-console.log('\nEverything passed.')
+const stopper = new AbortController()
+onInterrupt(() => stopper.abort())
+process.exitCode = (await runChecks(checks, { cores, signal: stopper.signal, print: console.log })) ? 0 : 1

@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config'
 export default defineConfig({
   test: {
     include: ['apps/server/test/cluster/**/*.test.ts'],
-    globalSetup: 'apps/server/test/cluster/startServices.ts',
+    globalSetup: ['scripts/vitestSetup.mjs', 'apps/server/test/cluster/startServices.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
     isolate: false,

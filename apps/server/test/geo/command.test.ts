@@ -2,18 +2,18 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { readdir, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { fileURLToPath } from 'node:url'
 import { gazetteerDataSchema } from '@cargo/domain'
 import { expect } from 'vitest'
+import { builtCommand } from '../../../../testkit/serverProcess'
 import { importRegion } from '../../src/services/geo'
 import { test } from '../fixtures'
 import { until } from '../support'
 import { downloadSite, fileOf, streetsFound, village } from './extracts'
 
-const CLI = fileURLToPath(new URL('../../../cli/src/main.ts', import.meta.url))
+const CLI = await builtCommand()
 
 function geo({ dataDir }, ...args) {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, 'geo', ...args], {
+  const child = spawn(process.execPath, [CLI, 'geo', ...args], {
     env: { ...process.env, DATA_DIR: dataDir },
   })
   const printed = { out: '', err: '' }

@@ -5,14 +5,11 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { text } from 'node:stream/consumers'
-import { fileURLToPath } from 'node:url'
 import { onTestFinished } from 'vitest'
+import { builtCommand } from '../../../../testkit/serverProcess'
 import { readSettings } from '../../src'
 import { examine } from '../../src/crossCutting/operations/doctor/examine'
 import { createDatabase } from '../support/database'
-
-const CLI = fileURLToPath(new URL('../../../cli/src/main.ts', import.meta.url))
-const TSX = new URL('../../../../node_modules/tsx/dist/loader.mjs', import.meta.url).href
 
 export async function newFolder() {
   const folder = await mkdtemp(join(tmpdir(), 'cargo-test-'))
@@ -31,7 +28,7 @@ export const namesIn = (folder) => (existsSync(folder) ? readdirSync(folder).sor
 
 /** Runs `cargo-booking` in a folder, with only these settings. */
 export async function command(args, { cwd, ...env }) {
-  const child = spawn(process.execPath, ['--import', TSX, CLI, ...args], { cwd, env })
+  const child = spawn(process.execPath, [await builtCommand(), ...args], { cwd, env })
   onTestFinished(() => void child.kill())
   const [out, err, [code]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'close')])
   return { code, out, err }

@@ -8,11 +8,11 @@ async function administer(statement) {
 }
 
 /** With DATABASE_URL set, each server gets a new database beside the one named, which is left alone. */
-export async function createDatabase() {
+export async function createDatabase(template = 'template1') {
   if (!process.env.DATABASE_URL) return { url: undefined, drop: async () => {} }
   const name = `cargo_test_${randomUUID().replaceAll('-', '')}`
-  await administer(`create database ${name}`)
+  await administer(`create database ${name} template ${template}`)
   const url = new URL(process.env.DATABASE_URL)
   url.pathname = name
-  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) }
+  return { name, url: url.href, drop: () => administer(`drop database ${name} with (force)`) }
 }

@@ -32,7 +32,7 @@ export class Market {
     if (startAt) market.moveClock(startAt - Date.now())
     market.outside = await new OutsideServices().start()
     market.dataDir = await mkdtemp(join(tmpdir(), 'cargo-test-'))
-    market.#database = await createDatabase()
+    market.#database = await createDatabase(process.env.TEST_DATABASE_TEMPLATE)
     market.#options = options
     market.settings = {
       PORT: '0',
