@@ -9,8 +9,8 @@ import { geoCommand } from './geoCommand'
 const FAILED = 1
 const MISUSED = 2
 
-/** The build puts the web export beside the bundle. */
-const webDir = fileURLToPath(new URL('web', import.meta.url))
+/** The build puts the web export beside the bundle. From the sources, `npm run dev` has Metro serve the app. */
+const webDir = import.meta.url.endsWith('.ts') ? undefined : fileURLToPath(new URL('web', import.meta.url))
 
 const environment = (): NodeJS.ProcessEnv => ({ ...readEnvFile('.'), ...process.env })
 const settings = (): Settings => readSettings(environment())

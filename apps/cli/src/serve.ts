@@ -28,7 +28,7 @@ Cargo Transport Booking is ready.
 `
 }
 
-export async function serve(settings: Settings, webDir: string): Promise<void> {
+export async function serve(settings: Settings, webDir?: string): Promise<void> {
   const server = await startServer(settings, { webDir })
   stopOnSignal(server.stop)
   console.log(welcome(server.url, settings))

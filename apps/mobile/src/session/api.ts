@@ -8,9 +8,9 @@ import { setUser } from './state'
 
 const LOCAL_SERVER = 'http://localhost:3000'
 
-/** The web app belongs to the server that serves it. A phone, or Expo's development server, has to be told. */
+/** The web app belongs to the server that serves it. A phone has to be told. */
 const configuredUrl = process.env.EXPO_PUBLIC_SERVER_URL || LOCAL_SERVER
-export const serverUrl = Platform.OS === 'web' && !__DEV__ ? location.origin : configuredUrl.replace(/\/$/, '')
+export const serverUrl = Platform.OS === 'web' ? location.origin : configuredUrl.replace(/\/$/, '')
 
 /** Whether the server answered the last time that it was asked. */
 export const reachable = createStore(true)
