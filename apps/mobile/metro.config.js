@@ -1,4 +1,4 @@
-const { copyFileSync } = require('node:fs')
+const { existsSync, readFileSync, writeFileSync } = require('node:fs')
 const { join } = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 const { requireReleaseServer } = require('./buildSettings')
@@ -35,6 +35,9 @@ config.transformer.minifierConfig.output.ascii_only = false
 
 // The web map's worker is loaded by its address, so it is served as it is, beside the app.
 const MAP_WORKER = 'maplibre-gl-worker.mjs'
-copyFileSync(require.resolve(`maplibre-gl/dist/${MAP_WORKER}`), join(__dirname, 'public', MAP_WORKER))
+const worker = readFileSync(require.resolve(`maplibre-gl/dist/${MAP_WORKER}`))
+const copy = join(__dirname, 'public', MAP_WORKER)
+// It is written only when it differs, since another export may be reading it.
+if (!existsSync(copy) || !worker.equals(readFileSync(copy))) writeFileSync(copy, worker)
 
 module.exports = config
