@@ -29,7 +29,7 @@ export class Auditor {
     private readonly leastJobs: number,
   ) {}
 
-  /** Done during the run too: later trade would mend a stale screen, or end a second job, and so hide it. */
+  /** Also runs between faults, since later trade could refresh a stale screen or end a second job and hide a breach. */
   async audit(): Promise<Evidence> {
     const { stage, history } = this.world
     await this.crowd.comeToRest()

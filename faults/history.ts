@@ -57,7 +57,7 @@ export class History {
     if (entry.outcome === 'acknowledged') this.acknowledged++
   }
 
-  /** Every attempt carries the same key. Gives null for a refusal. */
+  /** Every attempt carries the same key. Returns null for a refusal. */
   async perform<Reply extends object>(
     userId: string,
     write: Write,

@@ -1,4 +1,4 @@
-/** By nearest rank: `percentile(times, 99)`. */
+/** The nearest-rank percentile, as in `percentile(times, 99)`. */
 export function percentile(samples: readonly number[], rank: number): number {
   const sorted = Float64Array.from(samples).sort()
   return sorted[Math.max(0, Math.ceil((sorted.length * rank) / 100) - 1)] ?? Number.NaN

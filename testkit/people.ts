@@ -46,7 +46,7 @@ async function seedAccounts(db: Database, people: (Person & Spot)[], role: Role,
       language: 'en' as const,
       notifications: '{}',
       createdAt: now,
-      // Or the server would spend its first minutes filing them for the moderators' search.
+      // Without this, the server would spend its first minutes indexing these people for the moderators' search.
       searchable: 1 as const,
     }
   })

@@ -33,7 +33,7 @@ abstract class StandIn<Body> {
     this.held = []
   }
 
-  /** What it held is dropped, undelivered. */
+  /** Answers again. The requests that it was holding are dropped. */
   recover(): void {
     for (const response of this.held ?? []) response.destroy()
     this.held = null

@@ -19,7 +19,7 @@ export class DemoClock implements Clock {
     this.behindMs = Math.min(this.behindMs, behindMs)
   }
 
-  /** How far this clock moves while a visitor, who does not live at its pace, is given this long. */
+  /** Converts a visitor's real time into this clock's time, which may run faster. */
   forVisitor(ms: number): number {
     return ms * this.pace
   }

@@ -29,7 +29,7 @@ export const sandboxSettings = (
     HOST,
     DATA_DIR: dataDir,
     MODERATOR_PHONES: moderatorPhones.join(),
-    // Any country may sign in, and the first reads local spellings.
+    // A number of any country may sign in. One without a country code is read as the first country's.
     PHONE_COUNTRIES: ['KZ', ...getCountries()].join(),
     CODES_PER_IP_HOUR: NO_LIMIT,
     CODES_PER_NUMBER_DAY: NO_LIMIT,

@@ -58,7 +58,7 @@ export class PoorNetwork {
     this.server.closeAllConnections()
   }
 
-  /** Counts one more call of this name, and gives dice for it. */
+  /** Counts one more call of this name, and returns a seeded random function for that call. */
   private next(name: string): { count: number; roll(purpose: string): number } {
     const count = (this.counts.get(name) ?? 0) + 1
     this.counts.set(name, count)

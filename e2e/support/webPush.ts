@@ -34,7 +34,7 @@ export async function withPushHost(market, phone: Phone, answer: 'granted' | 'de
   await phone.context.addInitScript(standInForPushHost, { json: subscription, answer })
   await phone.page.evaluate(() => navigator.serviceWorker.ready)
   await phone.page.reload()
-  // For the worker. It comes after the reload, since a page without the stand-in would subscribe for real.
+  // The worker needs this permission. It comes after the reload, or a page without the stand-in would really subscribe.
   await phone.context.grantPermissions(['notifications', 'geolocation'])
 
   const devTools = await phone.context.newCDPSession(phone.page)

@@ -6,7 +6,7 @@ interface Due {
   type: NotificationType
   orderId: string
   count: number
-  /** Without one, any recipient counts. */
+  /** Who should get the push. If this is left out, any recipient counts. */
   userId?: string
   body?: string
 }

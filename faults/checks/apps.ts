@@ -3,7 +3,7 @@ import type { Crowd } from '../people/Crowd'
 import type { Comparison } from '../people/View'
 import { isOccupying, type Stored } from './evidence'
 
-/** Looks, without disturbing the app. */
+/** Compares what an app shows with the truth, without changing the app's state. */
 export type Probe = () => Comparison | Promise<Comparison>
 
 const place = ({ lat, lng }: Point): string => `${lat.toFixed(4)} ${lng.toFixed(4)}`
@@ -11,7 +11,7 @@ const place = ({ lat, lng }: Point): string => `${lat.toFixed(4)} ${lng.toFixed(
 const marker = (shiftRate: number, point: Point, ratingCount: number): string =>
   `${shiftRate} at ${place(blur(point))} with ${ratingCount} reviews`
 
-/** From the database and the providers' own phones, since a server's memory may be as wrong as the app's. */
+/** What the map should show, by the database and the providers' phones. A server's memory could be wrong too. */
 function trueMap({ providers }: Crowd, stored: Stored): string[] {
   const busy = new Set(stored.orders.filter(isOccupying).map(({ providerId }) => providerId))
   return providers.flatMap(({ id, shiftRate, position }) => {

@@ -26,7 +26,7 @@ export interface Evidence {
   leastJobs: number
 }
 
-/** Gives a line for each breach. */
+/** Returns a line for each breach. */
 export type Rule = (evidence: Evidence) => string[]
 
 export function groupBy<Row, Key>(rows: Row[], keyOf: (row: Row) => Key): (key: Key) => Row[] {
@@ -46,6 +46,6 @@ export const stepsOf = ({ dropoffAddress }: Stored['orders'][number]): string[] 
 export const isUnderWay = ({ status }: Stored['orders'][number]): boolean =>
   ['enRoute', 'loading', 'inTransit'].includes(status)
 
-/** It keeps its provider off the map and from other jobs for "now". */
+/** Whether the job keeps its provider off the map and from taking other jobs for "now". */
 export const isOccupying = (order: Stored['orders'][number]): boolean =>
   isUnderWay(order) || (order.status === 'assigned' && !order.isBooking)

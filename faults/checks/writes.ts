@@ -35,7 +35,7 @@ export const acknowledgedWritesAreThere: Rule = (evidence) => {
     const order = 'orderId' in entry ? orders.get(entry.orderId) : undefined
     switch (entry.kind) {
       case 'signOut':
-        // Each server is asked about these when the apps are compared.
+        // This write is checked elsewhere, by asking each server when the apps are compared.
         return true
       case 'upload':
         return files.get(entry.answer) === entry.content

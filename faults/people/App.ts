@@ -13,7 +13,7 @@ export class App {
   readonly realtime: Realtime
   readonly screens = new Map<string, OrderScreen>()
   private readonly activeOrders: View<Order[]>
-  /** A provider's. */
+  /** Only a provider has a feed. */
   feed?: AnyView
 
   constructor(private readonly api: Api) {
@@ -45,7 +45,7 @@ export class App {
     return [...this.lists, ...[...this.screens.values()].flatMap(({ views }) => views)]
   }
 
-  /** On the server's word, or after this person's own write. */
+  /** Refreshes the views after an event from the server, or after this person's own write. */
   changed(orderId: string | null): void {
     for (const list of this.lists) void list.refresh()
     if (orderId) this.screens.get(orderId)?.refresh()

@@ -33,7 +33,7 @@ async function visit(world: World): Promise<void> {
   const { id, api, tokens } = account
   for (const _server of world.stage.servers) await insist(() => api.getMe())
   await world.history.perform(id, { kind: 'signOut', sessionToken: tokens.sessionToken }, () =>
-    // After a lost reply, the refusal says that it worked.
+    // If the first reply was lost, `not_signed_in` shows that the sign-out worked.
     api.signOut().catch((error: unknown) => (hasCode(error, 'not_signed_in') ? {} : Promise.reject(error))),
   )
 }

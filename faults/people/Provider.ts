@@ -15,12 +15,12 @@ import { isInconclusive } from '../history'
 import { TOWN, Trader } from './Trader'
 import { View } from './View'
 
-/** Near enough to each other that no move is an impossible jump, and apart on the blurred map. */
+/** Offsets in degrees: too small to count as an impossible jump, but large enough to show on the blurred map. */
 const STEPS = [-0.001, 0, 0.001]
 
 export class Provider extends Trader {
   position: Point = TOWN
-  /** Nobody else's, so it tells whose an anonymous marker is. */
+  /** Each provider has a unique rate, by which the checker recognises their anonymous marker. */
   readonly shiftRate = 10_000 + this.world.history.unique()
   private readonly home = { lat: TOWN.lat + this.random.below(40) / 1000, lng: TOWN.lng + this.random.below(40) / 1000 }
   private isOnline = false

@@ -16,7 +16,7 @@ export interface QueryKind {
   isFromAnywhere?: true
   /** The house does not exist, so the right answer is its street. */
   isUnknownHouse?: true
-  /** Gives nothing if this kind does not apply to the target. */
+  /** Returns nothing if this kind does not apply to the target. */
   write(target: Target, random: Random): string | undefined | false
 }
 

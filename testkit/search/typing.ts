@@ -30,7 +30,7 @@ function rewriter(table: string): (text: string) => string {
 
 const COMMON =
   'а=a б=b в=v г=g д=d е=e з=z и=i к=k л=l м=m н=n о=o п=p р=r с=s т=t у=u ф=f ч=ch ш=sh ы=y э=e ъ= ә=a ғ=g ң=n ө=o ұ=u ү=u і=i'
-/** As in passports, as in English-language maps, and as in chats. */
+/** Three ways to write Cyrillic in Latin letters: that of passports, of English-language maps and of chats. */
 export const ROMANISATIONS = [
   rewriter(`${COMMON} ё=e ж=zh й=i х=kh ц=ts щ=shch ь= ю=iu я=ia қ=k`),
   rewriter(`${COMMON} ае=aye ое=oye ё=yo ж=zh й=y х=kh ц=ts щ=shch ь=' ю=yu я=ya қ=q`),

@@ -39,7 +39,7 @@ export class Bidder {
     if (habit === 'asks' && text) await api.askQuestion({ params, body: { text } })
   }
 
-  /** Comes down once, and not far. */
+  /** Answers a client's counter-offer. The provider lowers the price only once, and only a little. */
   private async answerCounter(offer: Offer, revision: number): Promise<void> {
     const { id, orderId, counter, price, isCounterPrice, includes, hourlyRate } = offer
     const { api } = this.provider

@@ -16,7 +16,7 @@ const COUNTER_STANDS = 45 * SECOND
 export class Customer extends Party {
   private orders: Order[] = []
   private offers: Offer[] = []
-  /** Until then, the open order is kept for a visitor. */
+  /** Until this time, the client waits for a visitor's offer and accepts no simulated one. */
   private patientUntil = 0
   /** When the open order's one counter-offer was made. */
   private counteredAt: number | undefined
@@ -89,7 +89,7 @@ export class Customer extends Party {
     }
   }
 
-  /** At the job's last stage. A code whose tries are spent is replaced, and one that cannot be told is dropped. */
+  /** Sends the hand-over code at the last stage. A spent code is renewed, and one that cannot be sent is dropped. */
   private async giveCode(order: Order): Promise<void> {
     if (!order.wantsCode || nextStatus(order) !== 'completed') return
     const { api } = this.person

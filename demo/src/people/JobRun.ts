@@ -13,7 +13,7 @@ const WORK = 60 * SECOND
 const PATIENCE = { forAnswer: 45 * SECOND, forCode: 5 * MINUTE }
 const CHAT_CHECK = 2 * SECOND
 
-/** How long a driver stays at a stage, at the least. Stops share the time of one leg and a half. */
+/** The least time that a driver stays at a stage. All the stops together take as long as one and a half legs. */
 function timeAt({ status, isBooking, dropoff, stops }: Order): number {
   if (status === 'assigned') return (isBooking ? 12 : 4) * SECOND
   if (status === 'loading') return dropoff ? 20 * SECOND : WORK
@@ -36,7 +36,7 @@ export class JobRun {
   private daysRecorded = 0
   private codeAskedAt: number | undefined
   private chatCheckAt = 0
-  /** What is tried only once, whatever comes of it. */
+  /** The actions that have been tried. None is repeated, even if it failed. */
   private readonly done = new Set<string>()
 
   constructor(
@@ -91,7 +91,7 @@ export class JobRun {
     if (price !== job.agreedPrice) await provider.api.proposeAmendment({ params: { id: job.id }, body })
   }
 
-  /** Only where a visitor will see it. */
+  /** Adds a proof photo, but only to a job that a visitor will see. */
   private async photograph(job: Order, type: 'loading' | 'handover'): Promise<void> {
     const { provider, world } = this.crew
     if (!canProve(type, job) || !world.isVisitor(job.clientId) || !this.isFirst(type)) return

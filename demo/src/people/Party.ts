@@ -21,7 +21,7 @@ export abstract class Party extends Talker {
     this.followed.add(orderId)
   }
 
-  /** Gives the active orders, newest first. */
+  /** Returns the active orders, newest first. */
   protected async readOrders(role: 'client' | 'provider'): Promise<Order[]> {
     const { api } = this.person
     const { items: active } = await api.listOrders({ query: { role, state: 'active' } })

@@ -13,12 +13,12 @@ const SCARCE_KINDS: VehicleKind[] = ['crane', 'crane', 'crane', 'excavator', 'ex
 
 interface PastJob {
   provider: Provider
-  /** Among the providers of their kind. */
+  /** The provider's index among those with the same kind of vehicle. */
   number: number
   review?: ReviewForm
 }
 
-/** One each, since the demo is not ready until they are done. Those who haggle have a complaint too. */
+/** A provider gets only one past job, since these delay the demo's start. Those who haggle also get a complaint. */
 const jobsFor = (fleet: Provider[]): PastJob[] =>
   fleet
     .map((provider) => ({ provider, number: fleet.filter(({ kind }) => kind === provider.kind).indexOf(provider) }))
@@ -40,7 +40,7 @@ export class PastTrade {
     this.buildingSite = world.town.anyAddress()
   }
 
-  /** Plays the days that began before then, and leaves the clock there. */
+  /** Plays each day that began more than `ago` before the present, and moves the clock to that moment. */
   async playUntil(ago: number): Promise<void> {
     for (; this.daysLeft * DAY > ago; this.daysLeft--) await this.playDay()
     this.world.clock.catchUp(ago)

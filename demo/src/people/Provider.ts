@@ -3,7 +3,7 @@ import type { Person } from './Switchboard'
 
 export interface Provider extends Person {
   kind: VehicleKind
-  /** Their prices, where the going rate is 1. */
+  /** The ratio of this provider's prices to the going rate. */
   markup: number
   /** One of each kind asks a question with each offer, and the cheapest asks for more once the job has begun. */
   habit?: 'asks' | 'haggles'

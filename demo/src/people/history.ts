@@ -50,7 +50,7 @@ async function playHire({ clock, town }: World, trade: PastTrade, client: Person
   return order
 }
 
-/** Brings the clock forward day by day, and ends with a booking each. Gives the hire whose sheet is still open. */
+/** Brings the clock forward day by day, and ends with a booking each. Returns the hire whose sheet is still open. */
 export async function giveHistory(
   world: World,
   readyMade: ReadyMade,

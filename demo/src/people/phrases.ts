@@ -73,7 +73,7 @@ const TOPICS: [RegExp, (order: Order) => Lines][] = [
 export function answerTo(question: string, order: Order): string | undefined {
   if (!isActive(order.status)) return 'Thank you. Until next time!'
   const side = order.viewer === 'client' ? 'client' : 'provider'
-  // A code is answered by trying it.
+  // A provider who is sent a hand-over code enters it, and writes no reply.
   if (side === 'provider' && order.wantsCode && codeIn(question)) return undefined
   const lines = TOPICS.find(([words]) => words.test(question))?.[1](order)
   return lines?.[side] ?? oneOf(['Understood.', 'All right, noted.', 'Fine by me.'])

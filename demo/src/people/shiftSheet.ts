@@ -12,7 +12,7 @@ export async function recordDay(api: Api, { id, acceptedAt, shiftCount }: Order,
   await api.saveShift({ params: { id, day }, body: { startedAt: at(day - 1), breaks, endedAt: at(day) } })
 }
 
-/** Gives way on each day that was sent back, by half of the time after its last break. */
+/** Shortens each disputed day by half of the time after its last break. */
 export async function correctDisputedDays(api: Api, { id, shiftCount }: Order): Promise<void> {
   if (shiftCount === null) return
   for (const { day, status, startedAt, breaks, endedAt } of (await api.listShifts({ params: { id } })).items) {

@@ -7,7 +7,7 @@ import { strike } from './deals'
 import type { Person } from './Switchboard'
 import type { World } from './World'
 
-/** Past those of the fleet, so that no plate is used twice. */
+/** Higher than any vehicle number in the fleet, so that no plate is used twice. */
 const VEHICLE_NUMBER = 20
 
 /** Neither of its two people acts again, so the job stays as it is until a moderator settles it. */

@@ -17,9 +17,9 @@ import { isKeptOpen } from './landscape'
 import type { Street } from './streetPlan'
 
 export interface Building {
-  /** On the plan. */
+  /** The building's centre on the straight plan, before `bend`. */
   middle: Xy
-  /** Already bent, so that its corners stay square. */
+  /** The outline on the bent plan. It is drawn after bending, so that its corners stay square. */
   outline: Xy[]
   street: string
   number: number
@@ -48,7 +48,7 @@ const FIRST_BUILDING = {
   plot: { middle: [0, 0] as Xy, heading: 0, width: 56, depth: 32 },
 }
 
-/** Each takes over the building nearest to its spot. */
+/** Each landmark replaces the building nearest to its position. */
 const LANDMARKS: [name: string, tags: Tags, near: Xy][] = [
   ['Town Hall', { amenity: 'townhall' }, fromHub(95, 190)],
   ['Central Market', { amenity: 'marketplace' }, fromHub(200, 200)],

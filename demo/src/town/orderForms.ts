@@ -25,7 +25,7 @@ export function inventOrder(town: Town, vehicleKind: VehicleKind, number: number
   })
 }
 
-/** A short trip with no extras. All of one kind are like jobs to the price guide. */
+/** A short trip with no extras, so that the price guide counts all of one vehicle kind as similar jobs. */
 export function inventPlainOrder(town: Town, vehicleKind: VehicleKind, number: number): OrderFormInput {
   const trips = TRADES[vehicleKind].tasks.filter(({ shiftCount }) => !shiftCount)
   const { description, weightKg, carries } = cycle(trips, number)

@@ -19,11 +19,11 @@ interface Trade {
   /** Its price for an hour, where a van's is 1. */
   dearness: number
   capacitiesKg: number[]
-  /** In step with `capacitiesKg`. */
+  /** The limits of the vehicle at the same index in `capacitiesKg`. */
   limits?: VehicleLimits[]
   /** What a provider asks with an offer, and what a client answers. */
   question?: [question: string, answer: string]
-  /** None asks more than the smallest vehicle of the kind can do. */
+  /** The smallest vehicle of this kind can do every one of these tasks. */
   tasks: Task[]
 }
 

@@ -55,7 +55,7 @@ export class Filler {
       await this.run(`insert into ${name} values ${batch}`)
   }
 
-  /** Gives a function that adds one copy of the row that `where` finds for each row of `source`. */
+  /** Returns a function that adds one copy of the row that `where` finds for each row of `source`. */
   async copierOf<Name extends keyof Tables>(
     table: Name,
     where = 'true',

@@ -1,8 +1,8 @@
 export interface Size {
-  /** Ended, over the last two years. */
+  /** Orders that ended during the last two years. */
   pastOrders: number
   clients: number
-  /** Approved and online. */
+  /** Providers who are approved and online. */
   providers: number
   cities: number
   openOrders: number
@@ -11,9 +11,9 @@ export interface Size {
   listed: number
   /** Of the past orders, those between the cast's client and provider. */
   ownJobs: number
-  /** On each crowded order. */
+  /** The offers on each crowded order. */
   offers: number
-  /** In the long chat. */
+  /** The messages in the long chat. */
   messages: number
   /** Each round uses up crowded orders, applications, reports and running jobs. */
   rounds: number
@@ -34,5 +34,5 @@ export const countryOf = (pastOrders: number, cities: number, rounds: number): S
   rounds,
 })
 
-/** A round accepts an offer on one, cancels one and edits one. */
+/** A round uses three crowded orders: it accepts an offer on one, cancels another and edits the third. */
 export const CROWDED_PER_ROUND = 3

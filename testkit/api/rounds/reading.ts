@@ -7,7 +7,7 @@ import { tokenOf } from '../fill/people'
 import { CROWDED_PER_ROUND } from '../fill/sizes'
 import { many, pageOf, type Round } from './round'
 
-/** Untimed, since their lists fill up as the history grows. They keep cached plans from suiting the cast alone. */
+/** Keeps cached query plans from suiting only the cast. It is not timed, since these lists grow with the history. */
 export async function readAsOrdinaryPeople({ visitor, number }: Round): Promise<void> {
   const as = (kind: Kind): Caller => visitor.as(tokenOf(kind, number * CROWDED_PER_ROUND)).untimed()
   await as('provider').call('GET /provider/earnings')

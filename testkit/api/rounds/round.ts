@@ -3,7 +3,7 @@ import type { Size } from '../fill/sizes'
 
 export interface Round extends Cast {
   size: Size
-  /** From 0. */
+  /** Rounds are numbered from 0. */
   number: number
 }
 
