@@ -1,4 +1,5 @@
-import { type ProfileForm, translate, type VehicleKind } from '@cargo/domain'
+import type { ProfileForm, VehicleKind } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import sharp from 'sharp'
 import type { Papers } from '../enrolment'
 import { drawPdf, type Field } from './pdf'

@@ -1,4 +1,5 @@
-import { translate, VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
+import { VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import { cycle } from '../chance'
 import { applyAsProvider, type Papers } from '../enrolment'
 import { drawTokenPapers } from '../papers/papers'

@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { characterCount, describeIssue, orderFormSchema, plateKey, readWholeNumber, text } from '../src'
+import { characterCount, orderFormSchema, plateKey, readWholeNumber, text } from '../src'
+import { describeIssue } from '../src/translate'
 
 test.for([
   '20000',

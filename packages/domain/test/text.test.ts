@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest'
-import { formatPhone, LANGUAGES, translate } from '../src'
+import { formatPhone, LANGUAGES } from '../src'
+import { translate } from '../src/translate'
 
 const PLURAL_FORM = /_(zero|one|two|few|many|other)$/
 

@@ -1,4 +1,4 @@
-import { DAY, describePrice, formatMoney, HOUR, type Language, MINUTE } from '@cargo/domain'
+import { DAY, formatMoney, formatPrice, HOUR, type Language, MINUTE } from '@cargo/domain'
 import { DateTime, Duration, Info } from 'luxon'
 import { serverNow } from '../state/clock'
 import { type DateStyle, writeDate } from './calendar'
@@ -66,7 +66,7 @@ function createFormat(language: Language): Format {
     rating: (average) => tenths.format(average),
     money: (amount, currency) => formatMoney(amount, currency, locale),
     currencySign: (currency) => formatMoney(0, currency, locale).replace(/[\d\s]/g, ''),
-    price: (price, order) => describePrice(price, order, language, locale),
+    price: (price, order) => formatPrice(price, order, locale, (values) => t('price.perShift', values)),
     distance: (km) =>
       km < 0.975
         ? t('unit.m', { value: number(Math.max(50, Math.round(km * 20) * 50)) })

@@ -1,5 +1,5 @@
 import { ApiError } from '@cargo/client'
-import { describeIssue, isIssue } from '@cargo/domain'
+import { isIssue, readIssue } from '@cargo/domain'
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
 import {
@@ -12,7 +12,7 @@ import {
   useForm,
 } from 'react-hook-form'
 import type { z } from 'zod'
-import { currentLanguage } from '../i18n'
+import { i18n } from '../i18n'
 import { TextField, type TextFieldProps } from './TextField'
 
 /** A form that checks its values with one of the domain's schemas. */
@@ -26,7 +26,9 @@ export function useSchemaForm<Input extends FieldValues, Output>(
 /** A field's error as text. Schema errors are codes to translate; server errors are already translated. */
 export function fieldMessage(error: { message?: string } | undefined): string | undefined {
   if (!error?.message) return undefined
-  return isIssue(error.message) ? describeIssue(currentLanguage(), error.message) : error.message
+  if (!isIssue(error.message)) return error.message
+  const [key, values] = readIssue(error.message)
+  return i18n.t(key, i18n.t('field.invalid'), values)
 }
 
 /** Shows the server's errors beside their fields. Returns false if the caller still has an error to show. */

@@ -1,4 +1,5 @@
-import { type Language, translate } from '@cargo/domain'
+import type { Language } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import { DateTime } from 'luxon'
 
 export const APP_NAME = 'Cargo Booking'

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { choice, fileUrl, isoTime } from '../input/common'
 import { text } from '../input/text'
-import { LANGUAGES } from '../text/translate'
+import { LANGUAGES } from '../text/languages'
 
 export const ROLES = ['client', 'provider', 'moderator'] as const
 export type Role = (typeof ROLES)[number]

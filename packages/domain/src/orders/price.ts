@@ -1,6 +1,5 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits'
-import { type Language, translate } from '../text/translate'
 
 export const PRICE_RANGE = { min: 1, max: LIMITS.price, unit: 'money' } as const
 
@@ -64,15 +63,19 @@ export function formatMoney(amount: number, currency: string, locale: string): s
   return format.format(amount)
 }
 
-/** "₸20,000" for a trip, and "₸20,000 × 3 = ₸60,000" for shifts. */
-export function describePrice(
+export interface PricedOrder {
+  shiftCount: number | null
+  currency: string
+}
+
+/** "₸20,000" for a trip, and "₸20,000 × 3 = ₸60,000" for shifts. `perShift` fills in the text `price.perShift`. */
+export function formatPrice(
   price: number,
-  order: { shiftCount: number | null; currency: string },
-  language: Language,
-  locale: string = language,
+  order: PricedOrder,
+  locale: string,
+  perShift: (values: { price: string; shifts: number; total: string }) => string,
 ): string {
   const money = (amount: number): string => formatMoney(amount, order.currency, locale)
   if (order.shiftCount === null) return money(price)
-  const values = { price: money(price), shifts: order.shiftCount, total: money(totalPrice(price, order)) }
-  return translate(language, 'price.perShift', values)
+  return perShift({ price: money(price), shifts: order.shiftCount, total: money(totalPrice(price, order)) })
 }

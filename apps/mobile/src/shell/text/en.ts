@@ -1,4 +1,4 @@
-import { sharedText } from '@cargo/domain'
+import { en as shared } from '@cargo/domain/text/en'
 import { en as notifications } from '../../features/account/notifications/text/en'
 import { en as profile } from '../../features/account/profile/text/en'
 import { en as signIn } from '../../features/account/signIn/text/en'
@@ -37,7 +37,7 @@ import { en as map } from '../../map/text/en'
 
 /** Each feature's text, under the feature's name. */
 export const en = {
-  ...sharedText.en,
+  ...shared,
   ...general,
   history,
   profile,

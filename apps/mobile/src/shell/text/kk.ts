@@ -1,4 +1,4 @@
-import { sharedText } from '@cargo/domain'
+import { kk as shared } from '@cargo/domain/text/kk'
 import { kk as notifications } from '../../features/account/notifications/text/kk'
 import { kk as profile } from '../../features/account/profile/text/kk'
 import { kk as signIn } from '../../features/account/signIn/text/kk'
@@ -36,7 +36,7 @@ import { kk as general } from '../../i18n/text/kk'
 import { kk as map } from '../../map/text/kk'
 
 export const kk = {
-  ...sharedText.kk,
+  ...shared,
   ...general,
   history,
   profile,

@@ -1,4 +1,4 @@
-import { sharedText } from '@cargo/domain'
+import { ru as shared } from '@cargo/domain/text/ru'
 import { ru as notifications } from '../../features/account/notifications/text/ru'
 import { ru as profile } from '../../features/account/profile/text/ru'
 import { ru as signIn } from '../../features/account/signIn/text/ru'
@@ -36,7 +36,7 @@ import { ru as general } from '../../i18n/text/ru'
 import { ru as map } from '../../map/text/ru'
 
 export const ru = {
-  ...sharedText.ru,
+  ...shared,
   ...general,
   history,
   profile,

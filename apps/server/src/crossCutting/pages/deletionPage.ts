@@ -1,11 +1,5 @@
-import {
-  codeEntrySchema,
-  codeRequestSchema,
-  describeIssue,
-  type Language,
-  PROBLEM_STATUS,
-  translate,
-} from '@cargo/domain'
+import { codeEntrySchema, codeRequestSchema, type Language, PROBLEM_STATUS } from '@cargo/domain'
+import { describeIssue, translate } from '@cargo/domain/translate'
 import type { FastifyInstance } from 'fastify'
 import type { z } from 'zod'
 import { networkOf } from '../../infra/http/network'

@@ -1,4 +1,5 @@
-import { type Language, translate } from '@cargo/domain'
+import type { Language } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import escapeHtml from 'escape-html'
 import type { FastifyReply } from 'fastify'
 import { addDocumentHeaders, contentPolicy, scriptHash } from '../../infra/http/headers'

@@ -1,4 +1,5 @@
-import { type Earning, type Language, toIso, translate, VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
+import { type Earning, type Language, toIso, VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import { type Options, stringify } from 'csv-stringify/sync'
 import type { Caller } from '../../infra/caller'
 import { offsetOf } from '../../infra/zoneOffset'

@@ -6,12 +6,11 @@ import {
   type Order,
   type Party,
   receiptNumber,
-  type SharedTextKey,
   type Shift,
   type TextValues,
-  translate,
   workedMinutes,
 } from '@cargo/domain'
+import { type SharedTextKey, translate } from '@cargo/domain/translate'
 import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { listProof } from '../../market/orders/proof'

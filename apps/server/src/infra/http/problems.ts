@@ -1,4 +1,5 @@
-import { describeIssue, PROBLEM_STATUS, type Problem, pickLanguage, SECOND, translate } from '@cargo/domain'
+import { PROBLEM_STATUS, type Problem, pickLanguage, SECOND } from '@cargo/domain'
+import { describeIssue, translate } from '@cargo/domain/translate'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { isOutage } from '../outage'
 import { Refusal } from '../refusal'

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto'
-import { type Language, SECOND, type SignedIn, TIMES, translate } from '@cargo/domain'
+import { type Language, SECOND, type SignedIn, TIMES } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import { v7 as uuid } from 'uuid'
 
 import { fieldRefusal, Refusal } from '../../infra/refusal'

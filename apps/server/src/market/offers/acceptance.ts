@@ -1,4 +1,5 @@
-import { clashes, describePrice, type Offer } from '@cargo/domain'
+import { clashes, type Offer } from '@cargo/domain'
+import { describePrice } from '@cargo/domain/translate'
 import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'

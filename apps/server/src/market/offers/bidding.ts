@@ -1,14 +1,5 @@
-import {
-  blur,
-  describePrice,
-  INCLUSIONS,
-  LIMITS,
-  matches,
-  type Offer,
-  type OfferForm,
-  type Route,
-  totalPrice,
-} from '@cargo/domain'
+import { blur, INCLUSIONS, LIMITS, matches, type Offer, type OfferForm, type Route, totalPrice } from '@cargo/domain'
+import { describePrice } from '@cargo/domain/translate'
 import { v7 as uuid } from 'uuid'
 import type { Caller } from '../../infra/caller'
 import { fieldRefusal, found, Refusal } from '../../infra/refusal'

@@ -1,4 +1,5 @@
-import { describePrice, LIMITS, type Offer } from '@cargo/domain'
+import { LIMITS, type Offer } from '@cargo/domain'
+import { describePrice } from '@cargo/domain/translate'
 import type { Caller } from '../../infra/caller'
 import { fieldRefusal, found, Refusal } from '../../infra/refusal'
 import type { Side } from '../../records/orders/access'

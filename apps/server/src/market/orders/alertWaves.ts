@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { describePrice } from '@cargo/domain'
+import { describePrice } from '@cargo/domain/translate'
 import { inBatches } from '../../infra/batches'
 import { queueAlertWaves, takeAlertWave } from '../../records/orders/alertWaves'
 import { isOpen, loadOrderRow, type OrderRow } from '../../records/orders/orders'

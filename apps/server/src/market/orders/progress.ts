@@ -6,8 +6,8 @@ import {
   type Order,
   type OrderStatus,
   statusWord,
-  translate,
 } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'

@@ -7,9 +7,9 @@ import {
   type NotificationType,
   type Role,
   type TextValues,
-  translate,
   type VehicleKind,
 } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import { v7 as uuid } from 'uuid'
 import { inBatches } from '../../infra/batches'
 import { type PushRow, queuePushes } from '../../records/outbox'

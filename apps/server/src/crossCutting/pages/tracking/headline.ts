@@ -8,8 +8,8 @@ import {
   statusWord,
   TIMES,
   toIso,
-  translate,
 } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import { dropoffOf, type OrderRow, pickupOf, timingOfRow } from '../../../records/orders/orders'
 import { writeDuration, writeMoment } from '../../wording'
 import type { RouteKeeper } from './routeKeeper'

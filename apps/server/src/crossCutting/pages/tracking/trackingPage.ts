@@ -1,4 +1,5 @@
-import { isHeld, jobSteps, type Language, statusWord, translate } from '@cargo/domain'
+import { isHeld, jobSteps, type Language, statusWord } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import type { FastifyInstance } from 'fastify'
 
 import { mayTrack } from '../../../records/orders/access'

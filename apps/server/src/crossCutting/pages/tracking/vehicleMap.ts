@@ -1,4 +1,5 @@
-import { type Language, type Point, translate } from '@cargo/domain'
+import type { Language, Point } from '@cargo/domain'
+import { translate } from '@cargo/domain/translate'
 import type { Geography } from '../../../services/geo'
 import {
   columnAt,

@@ -1,20 +1,20 @@
+// The shared text in every language, for the server. It is left out of the package's index, because the web app
+// fetches one language at a time.
 import { createInstance } from 'i18next'
-import { en } from './en'
-import { kk } from './kk'
-import { ru } from './ru'
+import { readIssue } from './input/issue'
+import { formatPrice, type PricedOrder } from './orders/price'
+import { en } from './text/en'
+import { kk } from './text/kk'
+import { DEFAULT_LANGUAGE, LANGUAGES, type Language, type TextValues } from './text/languages'
+import { ru } from './text/ru'
 
-export const sharedText = { en, kk, ru }
-export type Language = keyof typeof sharedText
-export const LANGUAGES = Object.keys(sharedText) as [Language, ...Language[]]
-export const DEFAULT_LANGUAGE: Language = 'en'
-export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', kk: 'Қазақша', ru: 'Русский' }
+const sharedText = { en, kk, ru }
 
 type Leaves<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string ? Key : `${Key}.${Leaves<Tree[Key]>}`
 }[keyof Tree & string]
 
 export type SharedTextKey = Leaves<typeof en>
-export type TextValues = Record<string, string | number>
 
 const i18n = createInstance({
   resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: sharedText[language] }])),
@@ -31,11 +31,7 @@ const lookUp = i18n.t as unknown as (key: string, options: { lng: string; replac
 export const translate = (language: Language, key: SharedTextKey, values: TextValues = {}): string =>
   lookUp(key, { lng: language, replace: values })
 
-/** The first supported language among tags such as `ru-KZ`, or in an `Accept-Language` header. */
-export function pickLanguage(tags = ''): Language {
-  const wanted = tags
-    .toLowerCase()
-    .split(',')
-    .map((tag) => tag.trim().split(/[-_;]/)[0])
-  return wanted.find((code): code is Language => LANGUAGES.includes(code as Language)) ?? DEFAULT_LANGUAGE
-}
+export const describeIssue = (language: Language, message: string): string => translate(language, ...readIssue(message))
+
+export const describePrice = (price: number, order: PricedOrder, language: Language): string =>
+  formatPrice(price, order, language, (values) => translate(language, 'price.perShift', values))
