@@ -32,7 +32,8 @@ export class Market {
     if (startAt) market.moveClock(startAt - Date.now())
     market.outside = await new OutsideServices().start()
     market.dataDir = await mkdtemp(join(tmpdir(), 'cargo-test-'))
-    market.#database = await createDatabase(process.env.TEST_DATABASE_TEMPLATE)
+    // A test's own `launch` may restore a backup, which needs a database with no tables.
+    market.#database = await createDatabase(options.launch ? undefined : process.env.TEST_DATABASE_TEMPLATE)
     market.#options = options
     market.settings = {
       PORT: '0',
