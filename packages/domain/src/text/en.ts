@@ -1,3 +1,5 @@
+import type { VehicleKind } from '../vehicles/kinds'
+
 /** Text that the server and the app share. The app's own text lives beside its screens. */
 export const en = {
   vehicle: {
@@ -8,7 +10,7 @@ export const en = {
     loader: 'Loader',
     tractor: 'Tractor',
     towTruck: 'Tow truck',
-  },
+  } satisfies Record<VehicleKind, string>,
   status: {
     open: 'Open',
     assigned: 'Assigned',

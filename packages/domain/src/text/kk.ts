@@ -1,3 +1,5 @@
+import type { VehicleKind } from '../vehicles/kinds'
+
 export const kk = {
   vehicle: {
     lightVan: 'Шағын фургон',
@@ -7,7 +9,7 @@ export const kk = {
     loader: 'Тиегіш',
     tractor: 'Трактор',
     towTruck: 'Эвакуатор',
-  },
+  } satisfies Record<VehicleKind, string>,
   status: {
     open: 'Ашық',
     assigned: 'Бекітілді',

@@ -1,3 +1,5 @@
+import type { VehicleKind } from '../vehicles/kinds'
+
 export const ru = {
   vehicle: {
     lightVan: 'Мини-фургон',
@@ -7,7 +9,7 @@ export const ru = {
     loader: 'Погрузчик',
     tractor: 'Трактор',
     towTruck: 'Эвакуатор',
-  },
+  } satisfies Record<VehicleKind, string>,
   status: {
     open: 'Открыт',
     assigned: 'Назначен',

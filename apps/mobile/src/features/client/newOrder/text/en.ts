@@ -1,3 +1,5 @@
+import type { KindWithQuestions, VehicleKind } from '@cargo/domain'
+
 export const en = {
   title: { new: 'New order', edit: 'Edit order', repeat: 'Post again', alongside: 'Another vehicle' },
   alongside: 'Another vehicle here',
@@ -22,7 +24,7 @@ export const en = {
     loader: 'For example: load rubble into two lorries',
     tractor: 'For example: level a yard of 600 m²',
     towTruck: 'For example: a car with locked front wheels',
-  },
+  } satisfies Record<VehicleKind, string>,
   when: 'When',
   now: 'Now',
   later: 'Later',
@@ -47,7 +49,7 @@ export const en = {
     crane: 'Load, height, reach',
     excavator: 'Depth and attachment',
     towTruck: 'Vehicle to tow',
-  },
+  } satisfies Record<KindWithQuestions, string>,
   topicHint: 'Optional. It makes offers exact.',
   ask: {
     size: 'Load size',

@@ -1,3 +1,5 @@
+import type { KindWithQuestions, VehicleKind } from '@cargo/domain'
+
 export const kk = {
   title: { new: 'Жаңа тапсырыс', edit: 'Тапсырысты өзгерту', repeat: 'Қайта тапсырыс беру', alongside: 'Тағы техника' },
   alongside: 'Осында тағы техника',
@@ -22,7 +24,7 @@ export const kk = {
     loader: 'Мысалы: қоқысты екі самосвалға тиеу',
     tractor: 'Мысалы: 6 сотық жерді тегістеу',
     towTruck: 'Мысалы: алдыңғы дөңгелегі айналмайтын жеңіл көлік',
-  },
+  } satisfies Record<VehicleKind, string>,
   when: 'Қашан',
   now: 'Қазір',
   later: 'Кейін',
@@ -47,7 +49,7 @@ export const kk = {
     crane: 'Салмақ, биіктік, қашықтық',
     excavator: 'Тереңдік пен жабдық',
     towTruck: 'Қандай көлік',
-  },
+  } satisfies Record<KindWithQuestions, string>,
   topicHint: 'Міндетті емес, бірақ баға дәлірек болады.',
   ask: {
     size: 'Жүк көлемі',

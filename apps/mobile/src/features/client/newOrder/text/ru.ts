@@ -1,3 +1,5 @@
+import type { KindWithQuestions, VehicleKind } from '@cargo/domain'
+
 export const ru = {
   title: { new: 'Новый заказ', edit: 'Изменить заказ', repeat: 'Повторить заказ', alongside: 'Ещё техника' },
   alongside: 'Ещё техника сюда',
@@ -24,7 +26,7 @@ export const ru = {
     loader: 'Например: загрузить мусор в два самосвала',
     tractor: 'Например: выровнять участок в 6 соток',
     towTruck: 'Например: легковая, передние колёса заблокированы',
-  },
+  } satisfies Record<VehicleKind, string>,
   when: 'Когда',
   now: 'Сейчас',
   later: 'Ко времени',
@@ -49,7 +51,7 @@ export const ru = {
     crane: 'Вес, высота, вылет',
     excavator: 'Глубина и навесное',
     towTruck: 'Что эвакуировать',
-  },
+  } satisfies Record<KindWithQuestions, string>,
   topicHint: 'Необязательно, но цены будут точнее.',
   ask: {
     size: 'Объём груза',
