@@ -19,10 +19,15 @@ const MARKUPS = [1, 1.14, 0.9, 1.25, 0.95, 1.07]
 const HABITS: Provider['habit'][] = [undefined, 'asks', 'haggles']
 /** The number of a client's first task, where it is not 0. */
 const FIRST_TASK: Partial<Record<VehicleKind, number>> = { van: 1, excavator: 1 }
-/** A client for each kind. Three more show the ready-made provider a code, a shift and a move with a stop. */
+/**
+ * A client for each kind. Three more show the ready-made provider a code, a shift and a move with a stop. A hasty
+ * client's first order goes to the first bidder, so that moderators soon have jobs to look at.
+ */
 const CLIENTS = [
-  ...VEHICLE_KINDS.map((kind) => ({ kind, task: FIRST_TASK[kind] ?? 0 })),
-  ...[5, 2, 0].map((task) => ({ kind: VISITORS_KIND, task })),
+  ...VEHICLE_KINDS.map((kind, index) => ({ kind, task: FIRST_TASK[kind] ?? 0, isHasty: index % 3 === 2 })),
+  { kind: VISITORS_KIND, task: 5, isHasty: false },
+  { kind: VISITORS_KIND, task: 2, isHasty: true },
+  { kind: VISITORS_KIND, task: 0, isHasty: false },
 ]
 
 async function hire(world: World, kind: VehicleKind, index: number, papers: Papers): Promise<Provider> {
@@ -53,10 +58,9 @@ export async function populate(world: World, readyMade: ReadyMade): Promise<Acto
     const { kind, task } = cycle(CLIENTS, index)
     return new Customer(client, world, kind, task)
   })
-  // Some first orders go to the first bidder, so that moderators soon have jobs to look at.
   await Promise.all([
     ...drivers.map((driver) => driver.appear()),
-    ...customers.map((customer, index) => customer.post(index % 3 === 2 ? 0 : undefined)),
+    ...customers.map((customer, index) => customer.post(cycle(CLIENTS, index).isHasty ? 0 : undefined)),
   ])
   return [...drivers, ...customers, new Recruiter(world)]
 }
