@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs'
 import { HOUR, MINUTE, receiptNumber } from '@cargo/domain'
 import { expect, test } from './support'
 
@@ -106,4 +107,25 @@ test('the charts, their table and the map follow the vehicle kind', async ({ mar
   await expect(desk.text('No unfilled orders')).toBeVisible()
   await desk.button('Show as a table').click()
   await expect(desk.page.getByRole('row').filter({ hasText: '100%' })).toHaveText([/1100%2\smin/])
+})
+
+test('what an earlier release kept of other people is cleared when the app starts', async ({ market, phoneOf }) => {
+  const { stored, ofOthers } = JSON.parse(readFileSync('apps/mobile/test/support/releasedStore.json', 'utf8'))
+  const phone = await phoneOf(await market.moderator())
+  await expect(phone.text('Nobody is waiting')).toBeVisible()
+  const leftOfOthers = async () => {
+    const text = await phone.page.evaluate(() => JSON.stringify(localStorage))
+    return ofOthers.filter((secret) => text.includes(secret))
+  }
+  await phone.page.evaluate(
+    (entries) => {
+      for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify(value))
+    },
+    Object.entries(stored).filter(([key]) => key.startsWith('personal/replies/')),
+  )
+  expect(await leftOfOthers()).toContain('Waiting Driver')
+
+  await phone.page.reload()
+  await expect(phone.text('Nobody is waiting')).toBeVisible()
+  expect(await leftOfOthers()).toEqual([])
 })
