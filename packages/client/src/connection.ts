@@ -40,6 +40,11 @@ export class Connection {
     private readonly events: ConnectionEvents,
   ) {}
 
+  /** The socket is on its way, and no attempt has failed yet. */
+  get connecting(): boolean {
+    return this.wanted && !this.connected && this.failures === 0
+  }
+
   /** Connects at once, without waiting out a back-off; checks a socket that is already open. */
   start(): void {
     this.wanted = true

@@ -60,6 +60,11 @@ export class Realtime {
     return this.connection.connected
   }
 
+  /** The socket is on its way, and no attempt has failed yet. */
+  get connecting(): boolean {
+    return this.connection.connecting
+  }
+
   /** Call it again when the network returns or the app wakes, to skip the back-off. */
   start(): void {
     this.connection.start()

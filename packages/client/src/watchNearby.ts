@@ -5,6 +5,7 @@ import {
   type Marker,
   type MarkerFrame,
   type Point,
+  SECOND,
   TIMES,
 } from '@cargo/domain'
 import type { Api } from './api'
@@ -18,6 +19,9 @@ interface NearbyWatch {
   /** Nearest first. A marker that did not change is the same object as before. */
   onMarkers(markers: Marker[]): void
 }
+
+/** A poll's answer is five times the size of the socket's snapshot, so a socket that is connecting gets a head start. */
+const SOCKET_HEAD_START = SECOND
 
 /** Keeps the free providers around a point current: from the socket, and by polling while it is down. */
 export function watchNearby({ api, realtime, kind, center, onMarkers }: NearbyWatch): Unsubscribe {
@@ -54,9 +58,10 @@ export function watchNearby({ api, realtime, kind, center, onMarkers }: NearbyWa
 
   const unfollow = realtime.followRegion(kind, center, apply)
   const timer = setInterval(poll, TIMES.pollInterval)
-  void poll()
+  const firstPoll = setTimeout(poll, realtime.connecting ? SOCKET_HEAD_START : 0)
   return () => {
     watching = false
+    clearTimeout(firstPoll)
     clearInterval(timer)
     unfollow()
   }

@@ -93,6 +93,21 @@ test('watchNearby polls every 15 s while the socket is down, and only then', asy
   expect(api.getNearby).not.toHaveBeenCalled()
 })
 
+test.each([
+  [true, 0],
+  [false, 1],
+])('watchNearby gives a connecting socket one second before it polls (network up: %s)', async (isUp, polls) => {
+  const { network, api, realtime } = setUp()
+  network.isUp = isUp
+  const stop = watchNearby({ api, realtime, kind: 'all', center: HERE, onMarkers() {} })
+  await pass(SECOND - 1)
+  expect(api.getNearby).not.toHaveBeenCalled()
+  await pass(1)
+  expect(api.getNearby).toHaveBeenCalledTimes(polls)
+  stop()
+  realtime.stop()
+})
+
 test('receipts stand in for heartbeats, and a ping without one goes over HTTP with its true age', async () => {
   const { network, api, realtime } = setUp()
   api.sendLocation = vi.fn(async () => ({ ok: true, onDuty: true }))
