@@ -43,14 +43,14 @@ test('Home, with 200 vehicles and in Russian, fits its budget before the map lib
   expect(total).toBeLessThanOrEqual(HOME_BUDGET)
 })
 
-test('each role fetches its own screens in the background, and they then open without signal', async ({
+test('clients and providers fetch their screens, but not a moderator’s, and open them without signal', async ({
   market,
   phoneOf,
 }) => {
   const { client, provider, order } = await market.job()
   const [customer, driver] = [await phoneOf(client), await phoneOf(provider)]
-  await expect.poll(() => fetchedChunks(customer)).toEqual(['client', 'shared'])
-  await expect.poll(() => fetchedChunks(driver)).toEqual(['provider', 'shared'])
+  await expect.poll(() => fetchedChunks(customer)).toEqual(['market'])
+  await expect.poll(() => fetchedChunks(driver)).toEqual(['market'])
   const row = customer.button(/12 Industrial Street/)
   await expect(row).toBeVisible()
 

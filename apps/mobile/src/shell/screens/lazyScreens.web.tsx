@@ -28,12 +28,10 @@ function createLoader(importChunk: () => Promise<Chunks[keyof Chunks]>): Loader 
   return { state, load: () => (attempt ??= fetchChunk()) }
 }
 
-// Expo puts any module that two chunks import into the first load, so more chunks would make Home heavier.
+// Expo puts any module that two chunks import into the first load, so clients and providers share a chunk.
 const loaders: Record<keyof Chunks, Loader> = {
-  client: createLoader(() => import('./chunks/clientScreens')),
+  market: createLoader(() => import('./chunks/marketScreens')),
   moderator: createLoader(() => import('./chunks/moderatorScreens')),
-  provider: createLoader(() => import('./chunks/providerScreens')),
-  shared: createLoader(() => import('./chunks/sharedScreens')),
 }
 
 /** If the server answers but the chunk still fails, a newer release has probably replaced its file. */
@@ -65,6 +63,7 @@ export const lazyScreen = ((chunk, name) =>
 export const useScreenPrefetch: UseScreenPrefetch = (roles) => {
   const online = useOnline()
   useEffect(() => {
-    for (const chunk of [...roles, 'shared'] as const) void loaders[chunk].load()
+    void loaders.market.load()
+    if (roles.includes('moderator')) void loaders.moderator.load()
   }, [roles, online])
 }

@@ -1,15 +1,11 @@
 import type { Role } from '@cargo/domain'
-import type * as client from './chunks/clientScreens'
+import type * as market from './chunks/marketScreens'
 import type * as moderator from './chunks/moderatorScreens'
-import type * as provider from './chunks/providerScreens'
-import type * as shared from './chunks/sharedScreens'
 
-/** One chunk for each role, and one for the screens that roles share. */
+/** One chunk for the screens that clients and providers use, and one for those that only moderators use. */
 export interface Chunks {
-  client: typeof client
+  market: typeof market
   moderator: typeof moderator
-  provider: typeof provider
-  shared: typeof shared
 }
 
 /** A screen that the web app fetches with its chunk. A phone has them all in its one bundle. */

@@ -1,6 +1,0 @@
-export { ActiveOrderScreen } from '../../../features/client/activeOrder/ActiveOrderScreen'
-export { FavouritesScreen } from '../../../features/client/favourites/FavouritesScreen'
-export { NewOrderScreen } from '../../../features/client/newOrder/NewOrderScreen'
-export { OffersScreen } from '../../../features/client/offers/OffersScreen'
-export { ProviderProfileScreen } from '../../../features/client/offers/ProviderProfileScreen'
-export { SavedPlacesScreen } from '../../../features/client/savedPlaces/SavedPlacesScreen'

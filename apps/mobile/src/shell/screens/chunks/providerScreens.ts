@@ -1,7 +1,0 @@
-export { ActiveJobScreen } from '../../../features/provider/activeJob/ActiveJobScreen'
-export { JobDoneScreen } from '../../../features/provider/activeJob/JobDoneScreen'
-export { BidderScreen } from '../../../features/provider/bidder/BidderScreen'
-export { CalendarScreen } from '../../../features/provider/calendar/CalendarScreen'
-export { EarningsScreen } from '../../../features/provider/earnings/EarningsScreen'
-export { FeedScreen } from '../../../features/provider/feed/FeedScreen'
-export { VerificationScreen } from '../../../features/provider/verification/VerificationScreen'

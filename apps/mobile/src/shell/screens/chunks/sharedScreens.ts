@@ -1,7 +1,0 @@
-export { ProfileScreen } from '../../../features/account/profile/ProfileScreen'
-export { ChatScreen } from '../../../features/job/chat/ChatScreen'
-export { HistoryScreen } from '../../../features/job/history/HistoryScreen'
-export { PastOrderScreen } from '../../../features/job/history/PastOrderScreen'
-export { ReviewScreen } from '../../../features/job/review/ReviewScreen'
-export { BlockedScreen } from '../../../features/job/safety/BlockedScreen'
-export { ShiftSheetScreen } from '../../../features/job/shifts/ShiftSheetScreen'
