@@ -1,7 +1,8 @@
-import { Image, type ImageContentFit } from 'expo-image'
 import ImageOff from 'lucide-react-native/icons/image-off'
 import type { ReactElement } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { Image } from '../../../platform/image/Image'
+import type { ImageProps } from '../../../platform/image/types'
 import { Icon, makeStyles } from '../../../ui'
 import { useFileSource } from './useFileSource'
 
@@ -11,7 +12,7 @@ interface Props {
   /** Empty for decoration. */
   label: string
   style: StyleProp<ViewStyle>
-  contentFit?: ImageContentFit
+  contentFit?: ImageProps['contentFit']
 }
 
 export function PrivateImage({ url, thumb, label, style, contentFit = 'cover' }: Props): ReactElement {
@@ -23,7 +24,6 @@ export function PrivateImage({ url, thumb, label, style, contentFit = 'cover' }:
         <Image
           source={source}
           alt={label}
-          accessibilityLabel={label}
           contentFit={contentFit}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import ZoomOut from 'lucide-react-native/icons/zoom-out'
 import { type ReactElement, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type GestureResponderEvent, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
+import { Image } from '../../../platform/image/Image'
 import { IconButton, space } from '../../../ui'
 import { adjust, FITTED, follow, type Grip, gripOf, type Size } from './zoom'
 
@@ -53,7 +53,7 @@ export function ZoomablePhoto({ source, label }: { source: { uri: string }; labe
           <Image
             source={source}
             accessible
-            accessibilityLabel={label}
+            alt={label}
             contentFit="contain"
             cachePolicy="none"
             allowDownscaling={false}
