@@ -20,8 +20,11 @@ interface NearbyWatch {
   onMarkers(markers: Marker[]): void
 }
 
-/** A poll's answer is five times the size of the socket's snapshot, so a socket that is connecting gets a head start. */
-const SOCKET_HEAD_START = SECOND
+/**
+ * A poll's answer is five times the size of the socket's snapshot, so a socket that is connecting gets a head start.
+ * It covers the handshake and the sign-in, which take several round trips on a slow network.
+ */
+const SOCKET_HEAD_START = 3 * SECOND
 
 /** Keeps the free providers around a point current: from the socket, and by polling while it is down. */
 export function watchNearby({ api, realtime, kind, center, onMarkers }: NearbyWatch): Unsubscribe {

@@ -96,11 +96,11 @@ test('watchNearby polls every 15 s while the socket is down, and only then', asy
 test.each([
   [true, 0],
   [false, 1],
-])('watchNearby gives a connecting socket one second before it polls (network up: %s)', async (isUp, polls) => {
+])('watchNearby gives a connecting socket three seconds before it polls (network up: %s)', async (isUp, polls) => {
   const { network, api, realtime } = setUp()
   network.isUp = isUp
   const stop = watchNearby({ api, realtime, kind: 'all', center: HERE, onMarkers() {} })
-  await pass(SECOND - 1)
+  await pass(3 * SECOND - 1)
   expect(api.getNearby).not.toHaveBeenCalled()
   await pass(1)
   expect(api.getNearby).toHaveBeenCalledTimes(polls)
