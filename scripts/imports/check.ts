@@ -7,9 +7,7 @@ import { findCycles, findUpwardImports } from './rules'
 /** Each source folder, with its floors from the highest down where it has them. */
 const SOURCES: Record<string, string[] | null> = {
   'apps/server/src': ['index', 'wiring', 'crossCutting', 'market', 'services', 'records', 'infra'],
-
   'apps/mobile/src': ['shell', 'features', 'navigation', 'map', 'ui', 'data', 'session', 'i18n', 'state', 'platform'],
-
   'apps/cli/src': null,
   'packages/domain/src': null,
   'packages/client/src': null,
