@@ -18,4 +18,7 @@ const project = (platform) => ({
   moduleNameMapper: { ...Object.fromEntries(standIns), '^lucide-react-native/icons/(.*)$': `${ICONS}/$1.js` },
 })
 
+// Jest's workers inherit this, and test/support/environment.mjs uses it.
+process.env.NODE_OPTIONS = `--expose-gc ${process.env.NODE_OPTIONS ?? ''}`
+
 module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 }

@@ -57,5 +57,8 @@ export default class PhoneEnvironment extends NativeEnvironment {
     rmSync(this.host.cacheDir, { recursive: true, force: true })
     await super.teardown()
     await this.host.market?.stop()
+    // V8 would let finished sandboxes pile up past 1 GB. On a busy machine, freeing that much at exit also takes a
+    // worker more than its half second.
+    globalThis.gc?.()
   }
 }
