@@ -64,19 +64,37 @@ test('clients and providers fetch their screens, but not a moderator’s, and op
   await expect(customer.text(order.provider.plate)).toBeVisible()
 })
 
-test('screens that could not be fetched are tried again, and then with a reload', async ({ market, phoneOf }) => {
+test('screens that could not be fetched are tried again unasked, at a tap, and then with a reload', async ({
+  market,
+  phoneOf,
+}) => {
   await market.pendingProvider({ name: 'Waiting Driver' })
   const moderator = await phoneOf(await market.moderator())
+  const { page, context } = moderator
   moderator.expectPoorSignal()
   let loads = 0
-  moderator.page.on('load', () => loads++)
-  for (const failures of [1, 2]) {
-    await moderator.context.route(MODERATOR_SCRIPT, (route) => route.abort(), { times: failures })
+  let isBack = () => false
+  page.on('load', () => loads++)
+  await context.addInitScript(() => addEventListener('click', () => Object.assign(window, { wasTapped: true }), true))
+  await context.route(MODERATOR_SCRIPT, async (route) => ((await isBack()) ? route.continue() : route.abort()))
+
+  for (const { backWhen, taps, reloads } of [
+    { backWhen: () => true, taps: false, reloads: 0 },
+    { backWhen: () => page.evaluate('window.wasTapped'), taps: true, reloads: 0 },
+    {
+      backWhen: () => page.evaluate('performance.getEntriesByType("navigation")[0].type === "reload"'),
+      taps: true,
+      reloads: 1,
+    },
+  ]) {
+    isBack = () => false
     await moderator.open('queue')
+    await expect(moderator.button('Try again')).toBeVisible()
     loads = 0
-    await moderator.button('Try again').click()
+    isBack = backWhen
+    if (taps) await moderator.button('Try again').click()
     await expect(moderator.text('Waiting Driver')).toBeVisible()
-    expect(loads).toBe(failures - 1)
+    expect(loads).toBe(reloads)
   }
 })
 

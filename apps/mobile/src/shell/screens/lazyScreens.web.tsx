@@ -1,4 +1,5 @@
 import { NetworkError } from '@cargo/client'
+import { SECOND } from '@cargo/domain'
 import { useNavigationState } from '@react-navigation/native'
 import { type ComponentType, type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,6 +7,8 @@ import { isOnline, useOnline } from '../../data'
 import { createStore, type Store, useStore } from '../../state/store'
 import { ErrorState, LoadingState, Screen } from '../../ui'
 import type { Chunks, LazyScreen, UseScreenPrefetch } from './types'
+
+const RETRY_MS = 5 * SECOND
 
 interface Loader {
   /** The chunk's screens, why they could not be fetched, or null while neither is known. */
@@ -44,6 +47,11 @@ function Waiting({ loader, error }: { loader: Loader; error: NetworkError | null
   const isInStack = useNavigationState(({ type }) => type === 'stack')
   const online = useOnline()
   useEffect(() => void loader.load(), [loader, online])
+  useEffect(() => {
+    // One request can be lost on a poor signal without the app ever counting as offline.
+    const timer = error ? setTimeout(loader.load, RETRY_MS) : undefined
+    return () => clearTimeout(timer)
+  }, [loader, error])
   return (
     <Screen title={t('common.appName')} back={isInStack}>
       {error ? <ErrorState error={error} onRetry={() => retry(loader)} /> : <LoadingState />}

@@ -35,9 +35,9 @@ export async function move(settings: Settings, signal?: AbortSignal): Promise<Mo
   if (!(wanted.rows || wanted.files) || (await formatOf(from)).length === 0) {
     throw new SetupError(`DATA_DIR: ${DATA_DIR} holds nothing to move.`)
   }
-  const claims: ServerLock[] = []
+  const locks: ServerLock[] = []
   try {
-    for (const place of new Set([from, settings])) claims.push(await lockData(place, silentLog))
+    for (const place of new Set([from, settings])) locks.push(await lockData(place, silentLog))
     const copy = await withStore(from, async (store) => {
       let missing = 0
       const storage = wanted.files ? openStorage({ DATA_DIR }) : undefined
@@ -50,6 +50,6 @@ export async function move(settings: Settings, signal?: AbortSignal): Promise<Mo
     const moved = [...(wanted.files ? files : []), ...(wanted.rows ? rows : [])]
     return { ...copy, setAside: await setAside(DATA_DIR, moved) }
   } finally {
-    for (const serverLock of claims) await serverLock.release()
+    for (const serverLock of locks) await serverLock.release()
   }
 }

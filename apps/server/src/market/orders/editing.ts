@@ -20,7 +20,8 @@ import { attachPhotos, detailColumns, formOf } from './orderDetails'
 export async function editOrder(context: Context, caller: Caller, id: string, changes: OrderChanges): Promise<Order> {
   const fixOf = await locateCandidates(context, async () => {
     const order = await loadOrderRow(context.db, id)
-    return order && { vehicleKind: changes.vehicleKind ?? order.vehicleKind, pickup: changes.pickup ?? pickupOf(order) }
+    if (order?.clientId !== caller.id) return undefined
+    return { vehicleKind: changes.vehicleKind ?? order.vehicleKind, pickup: changes.pickup ?? pickupOf(order) }
   })
   return transact(context, async (tx) => {
     await lockOwnOrder(tx, caller, { id, only: 'client' })
