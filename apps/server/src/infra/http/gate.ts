@@ -4,6 +4,7 @@ import type { Authenticator, Caller } from '../caller'
 import type { RateLimiterFactory } from '../rateLimit'
 import { Refusal } from '../refusal'
 import type { Settings } from '../settings'
+import { prioritiseConnections } from './connectionPriority'
 import { isProbe } from './health'
 import { networkOf } from './network'
 
@@ -35,12 +36,14 @@ export function installGate(
     perSeconds: 60,
   })
 
+  const yieldToConnections = prioritiseConnections(app.server)
   app.decorateRequest('caller')
   app.addHook('onRequest', async (request, reply) => {
     const version = request.headers['app-version']
     if (version && byVersion(String(version), settings.MIN_APP_VERSION) < 0) throw new Refusal('app_outdated')
-    const { access, url } = request.routeOptions.config
+    const { access, url, isBare } = request.routeOptions.config
     if (isProbe(url)) return
+    if (isBare) await yieldToConnections()
 
     const isPublic = access === 'public' || request.is404
     const token = isPublic ? undefined : /^Bearer +(\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1]

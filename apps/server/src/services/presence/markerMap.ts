@@ -71,11 +71,12 @@ export class MarkerMap {
   nearestAsJson(center: Point, filter: KindFilter): string {
     const found = this.indexes[filter].around(center)
     found.cut(true)
-    const items = Array.from(found.order.subarray(0, found.size), (number) => {
-      const slot = found.records[number * FIELDS + SLOT] as number
+    const items: string[] = []
+    for (let rank = 0; rank < found.size; rank++) {
+      const slot = found.records[(found.order[rank] as number) * FIELDS + SLOT] as number
       this.texts[slot] ??= JSON.stringify(this.markers[slot])
-      return this.texts[slot]
-    })
+      items.push(this.texts[slot])
+    }
     return `{"items":[${items.join()}]}`
   }
 
