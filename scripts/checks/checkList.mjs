@@ -24,7 +24,9 @@ export function listChecks(machineCores) {
   // Each of Jest's workers transforms the app for itself while the cache is cold, so more of them gain nothing.
   const jestWorkers = Math.min(half, 4)
   const { DATABASE_URL, TEST_DATABASE_URL = DATABASE_URL, OTHER_NODES } = process.env
-  const onSqlite = { DATABASE_URL: '' }
+  // Node 20 collects its young garbage every 16 MB, which is too often for Babel and for a server started in each test.
+  const roomyHeap = { NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}` }
+  const onSqlite = { ...roomyHeap, DATABASE_URL: '' }
   /** @param {string} source */
   const checkPackage = (source) => [NODE, 'scripts/checkPackage.mjs', source, ...(OTHER_NODES?.split(delimiter) ?? [])]
 
@@ -38,7 +40,7 @@ export function listChecks(machineCores) {
       after: 'build',
     },
     { name: 'vitest', command: npx('vitest', 'run', vitestWorkers), env: onSqlite, cores: half, isQuick: true },
-    { name: 'postgres', command: npmRun('test:postgres', vitestWorkers), cores: half },
+    { name: 'postgres', command: npmRun('test:postgres', vitestWorkers), env: roomyHeap, cores: half },
     {
       name: 'jest',
       command: [...NPM, 'test', '--silent', '-w', '@cargo/mobile', '--', `--maxWorkers=${jestWorkers}`],
@@ -46,7 +48,7 @@ export function listChecks(machineCores) {
       cores: jestWorkers,
       isQuick: true,
     },
-    { name: 'phone-bundles', command: [NODE, 'scripts/checkPhoneBundles.mjs'], cores: half },
+    { name: 'phone-bundles', command: [NODE, 'scripts/checkPhoneBundles.mjs'], env: roomyHeap, cores: half },
     { name: 'faults', command: npmRun('faults'), cores: Math.min(half, 2) },
     // The first of these reuses the build's cache, and the second packs the build itself.
     { name: 'git-install', command: checkPackage('git'), cores: 1, after: 'build' },

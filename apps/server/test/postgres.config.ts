@@ -2,7 +2,11 @@ import { defineConfig } from 'vitest/config'
 import { testsOf } from '../../../vitest.config'
 
 /** These open no database, so a second run would show nothing new. */
-const WITHOUT_DATABASE = ['search/**', 'live/{areas,liveMap}.test.ts', 'system/{hotPaths,stopping}.test.ts']
+const WITHOUT_DATABASE = [
+  'search/**',
+  'live/{areas,liveMap}.test.ts',
+  'system/{connectionPriority,rateLimit,stopping}.test.ts',
+]
 
 /** The server's tests again, on PostgreSQL. */
 export default defineConfig({

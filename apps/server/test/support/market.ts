@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { applyAsProvider } from '@cargo/demo/enrolment'
+import { sql } from 'kysely'
 import { pino } from 'pino'
 import { plainPapers } from '../../../../testkit/papers'
 import { readSettings, startServer } from '../../src'
@@ -65,6 +66,9 @@ export class Market {
       log: createLog(this.settings.LOG_LEVEL ?? 'warn', { write: (line) => this.logs.push(JSON.parse(line)) }),
       onRoute: (route) => this.routes.push(route),
     })
+    // Waiting for the disk guards only against a power cut, and slows every test.
+    const { db, engine } = this.server.context
+    if (engine?.setting === 'DATA_DIR') await sql`pragma synchronous = off`.execute(db)
   }
 
   /** For checks of what is stored. */
