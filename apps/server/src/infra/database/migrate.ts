@@ -7,6 +7,7 @@ import { oversight } from './migrations/0003-oversight'
 import { lookups } from './migrations/0004-lookups'
 import { alertWaves } from './migrations/0005-alert-waves'
 import { overdue } from './migrations/0006-overdue'
+import { looseEnds } from './migrations/0007-loose-ends'
 import type { Database } from './tables'
 
 const fromSql = (statements: string): Migration => ({
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '0004-lookups': fromSql(lookups),
   '0005-alert-waves': fromSql(alertWaves),
   '0006-overdue': fromSql(overdue),
+  '0007-loose-ends': fromSql(looseEnds),
 }
 
 /** The formats that data has had, oldest first. */

@@ -1,0 +1,3 @@
+import { places } from './0007/places'
+
+export const looseEnds = [places].join(';')

@@ -1,0 +1,3 @@
+export const places = `
+alter table "places" add column "note" text not null default ''
+`
