@@ -71,15 +71,19 @@ test('a resend waits a minute, and no reply or table holds the code', async ({ m
   expect(await outcome(enter(market))).toBe('ok')
 })
 
-test('five wrong tries lock a number for 15 minutes, through a resend and a restart', async ({ market }) => {
+test('five wrong tries lock a number for 15 minutes, through a restart, and it is sent no text meanwhile', async ({
+  market,
+}) => {
   await ask(market)
   for (let tries = 0; tries < 5; tries++) expect(await outcome(enter(market, wrongCode(market)))).toBe('code_incorrect')
   market.moveClock(12 * MINUTE)
   await market.restart()
-  await ask(market)
+  expect(await outcome(ask(market))).toBe('too_many_tries')
+  expect(market.outside.texts).toHaveLength(1)
   expect(await outcome(enter(market))).toBe('too_many_tries')
   await market.signIn()
   market.moveClock(3 * MINUTE)
+  await ask(market)
   expect(await outcome(enter(market))).toBe('ok')
 })
 

@@ -11,7 +11,7 @@ import { readPhone } from './phone'
 import { startSession } from './sessions'
 import { countSignInEvent, enforceCodeLimits, enforceTryLimit, type SignInSource } from './signInLimits'
 
-interface SignInRequest {
+export interface SignInRequest {
   phone: string
   network: string
   language: Language
@@ -35,6 +35,8 @@ export async function requestCode(
   const codeHash = context.hash('code', phone + code)
   const { eventId, earlier } = await transact(context, async (tx) => {
     await tx.engine.lockName(tx.db, 'sign-in codes')
+    // A locked number's code would be refused, so none is sent.
+    await enforceTryLimit(tx, source)
     const earlier = await findCode(tx, phoneHash)
     const retryAfterMs = (earlier?.sentAt ?? 0) + TIMES.codeResend - tx.now
     if (retryAfterMs > 0) throw new Refusal('resend_too_soon', { retryAfterMs })
