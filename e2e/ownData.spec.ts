@@ -55,5 +55,7 @@ test('the public page deletes an account with a code, and the app signs out', as
   await expect(page.getByRole('alert')).toHaveText('Code incorrect')
   await enter(code)
   await expect(page.getByRole('status')).toContainText('no longer has an account')
+  await page.reload()
+  await expect(page.getByRole('status')).toContainText('no longer has an account')
   await expect(phone.button('Get code')).toBeVisible()
 })

@@ -27,7 +27,10 @@ export async function joinAndLeave(round: Round): Promise<void> {
 
   const phone = phoneOf(round, 2)
   await visitor.download('POST /delete-account', { body: new URLSearchParams({ phone }) })
-  await visitor.download('POST /delete-account', { body: new URLSearchParams({ phone, code: codeFor(phone) ?? '' }) })
+  await visitor.download('POST /delete-account', {
+    body: new URLSearchParams({ phone, code: codeFor(phone) ?? '' }),
+    status: 303,
+  })
 }
 
 export async function changeOwnThings({ client, provider, number }: Round): Promise<void> {

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify'
 import type { z } from 'zod'
 import { networkOf } from '../../infra/http/network'
 import { inputRefusal, Refusal } from '../../infra/refusal'
-import { requestCode } from '../../market/accounts/signIn'
+import { requestCode, type SignInRequest } from '../../market/accounts/signIn'
 import type { Context } from '../../services/context'
 import { deleteByCode } from '../privacy/deletion'
 import { type Html, html, sendPage } from './html'
@@ -34,13 +34,14 @@ function parse<Schema extends z.ZodType>(schema: Schema, form: Form): z.output<S
   return parsed.data
 }
 
-async function takeStep(context: Context, form: Form, origin: { language: Language; network: string }): Promise<Html> {
-  if (form.code === undefined) {
-    const { phone } = await requestCode(context, { ...parse(codeRequestSchema, form), ...origin })
-    return formPage(origin.language, { phone, code: '' })
+/** Answers with the number that was texted. After a reload, the code that has just gone out serves. */
+async function sendCode(context: Context, request: SignInRequest): Promise<string> {
+  try {
+    return (await requestCode(context, request)).phone
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'resend_too_soon') return request.phone
+    throw error
   }
-  await deleteByCode(context, { ...parse(codeEntrySchema, form), ...origin })
-  return html`<p role="status">${translate(origin.language, 'page.deleted')}</p>`
 }
 
 /** The stores require a way to delete an account without the app. */
@@ -49,7 +50,7 @@ export function deletionPage(app: FastifyInstance, context: Context): void {
   app.addContentTypeParser<string>('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, body, done) =>
     done(null, Object.fromEntries(new URLSearchParams(body))),
   )
-  app.route<{ Body: Form | undefined }>({
+  app.route<{ Body: Form | undefined; Querystring: { done?: string } }>({
     method: ['GET', 'POST'],
     url: '/delete-account',
     schema: { hide: true },
@@ -57,10 +58,19 @@ export function deletionPage(app: FastifyInstance, context: Context): void {
       const language = pageLanguage(request)
       const show = (content: Html) => sendPage(reply, language, translate(language, 'page.deleteTitle'), content)
       const form = request.body
+      if (request.query.done !== undefined)
+        return show(html`<p role="status">${translate(language, 'page.deleted')}</p>`)
       // Otherwise any site could have its visitors' browsers order texts.
       if (!form || request.headers['sec-fetch-site'] === 'cross-site') return show(formPage(language, {}))
+      const origin = { language, network: networkOf(request.ip) }
       try {
-        return show(await takeStep(context, form, { language, network: networkOf(request.ip) }))
+        if (form.code === undefined) {
+          const phone = await sendCode(context, { ...parse(codeRequestSchema, form), ...origin })
+          return show(formPage(language, { phone, code: '' }))
+        }
+        await deleteByCode(context, { ...parse(codeEntrySchema, form), ...origin })
+        // A reload must not send the spent code again.
+        return reply.redirect(`?done&lang=${language}`, 303)
       } catch (error) {
         if (!(error instanceof Refusal)) throw error
         const [issue] = error.details.issues ?? []
