@@ -41,6 +41,12 @@ export async function skipDiskWaits({ context }: RunningServer): Promise<void> {
   await sql`pragma synchronous = off`.execute(context.db)
 }
 
+/** Lifts whatever a visitor has done to bar a number: a suspension, or five wrong codes. */
+export async function readmit({ context: { db, hash } }: RunningServer, phone: string): Promise<void> {
+  for (const table of ['suspensions', 'signInEvents'] as const)
+    await db.deleteFrom(table).where('phoneHash', '=', hash('phone', phone)).execute()
+}
+
 /** Pushes stop here. An open app still gets each notification on its socket. */
 export const noPushes: NonNullable<ServerOptions['push']> = {
   send: async (messages) => messages.map(() => ({ status: 'ok', id: '' })),

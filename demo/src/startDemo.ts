@@ -3,12 +3,13 @@ import { demoEndpoints, type Place, type Role } from '@cargo/domain'
 import { type RunningServer, type Sms, startServer } from '@cargo/server'
 import { type ImportOptions, importRegion } from '@cargo/server/geo'
 import { DemoClock } from './DemoClock'
+import { BackOffice } from './people/BackOffice'
 import { HISTORY_STARTS } from './people/history'
 import { populate } from './people/populate'
 import { ReadyMade } from './people/ReadyMade'
 import { type Person, Switchboard } from './people/Switchboard'
 import type { World } from './people/World'
-import { noPushes, sandboxSettings, skipDiskWaits, throwAwayFolder } from './sandbox'
+import { noPushes, readmit, sandboxSettings, skipDiskWaits, throwAwayFolder } from './sandbox'
 import { installSpringfield, SPRINGFIELD_CENTRE } from './springfield'
 import { Town } from './town/Town'
 
@@ -52,7 +53,8 @@ async function openWorld(
     simulated.add(person.user.id)
     return person
   }
-  const backOffice = await enrol('Demo Back Office', 'moderator')
+  const openOffice = (): Promise<Person> => enrol('Demo Back Office', 'moderator')
+  const backOffice = new BackOffice(await openOffice(), openOffice)
   const town = await Town.explore(backOffice.api, centre)
   return { clock, town, backOffice, enrol, winners: new Set(), isVisitor: (userId) => !simulated.has(userId) }
 }
@@ -96,13 +98,16 @@ export async function startDemo({ environment, webDir, osm, onText, onFault, pac
       },
     })
     await skipDiskWaits(server)
-    const { url } = server
+    const running = server
+    const { url } = running
+    const signInAnyway = async (phone: string, name: string, role: Role): Promise<Person> => {
+      await readmit(running, phone)
+      return switchboard.signIn(url, { phone, name, role })
+    }
     const world = await openWorld(clock, centre, (name, role) =>
-      switchboard.signIn(url, { phone: role === 'moderator' ? backOfficePhone : newPhone(), name, role }),
+      signInAnyway(role === 'moderator' ? backOfficePhone : newPhone(), name, role),
     )
-    const readyMade = new ReadyMade(world, (name, role) =>
-      switchboard.signIn(url, { phone: visitorPhones[role], name, role }),
-    )
+    const readyMade = new ReadyMade(world, (name, role) => signInAnyway(visitorPhones[role], name, role))
     lives = (await populate(world, readyMade)).map((actor) => actor.live(ending.signal, onFault))
     // Only a warm-up: the server indexes the world's towns at its first search, which should not be a visitor's.
     lives.push(world.backOffice.api.suggestPlaces({ query: { text: world.town.name } }).catch(() => {}))

@@ -278,6 +278,31 @@ describe('the demo', { timeout: 180_000 }, () => {
     expect((await signIn('client')).user.id).toBe(client.user.id)
   })
 
+  test('the town carries on when its back office is suspended', async () => {
+    const moderator = await signIn('moderator')
+    await (await signIn('provider')).deleteMe()
+    const { people } = await moderator.searchMarket({ body: { text: 'Back Office' } })
+    await moderator.suspendUser({ params: { userId: people[0].id }, body: { ground: 'other' } })
+    const [, provider] = await Promise.all(['client', 'provider', 'moderator'].map(signIn))
+    expect((await provider.getProfile()).status).toBe('approved')
+
+    const waiting = async () => (await moderator.listApplications()).items
+    await until(async () => (await waiting()).length === 4, 'a full queue')
+    const [{ userId }] = await waiting()
+    await moderator.approveProvider({ params: { userId } })
+    await until(async () => (await waiting()).length === 4, 'the next applicant')
+  })
+
+  test('one tap works after five wrong codes for its number', async () => {
+    const { phone } = (await signIn('client')).user
+    const api = connect(demo.url)
+    await api.requestCode({ body: { phone } })
+    const code = texts.pop().text.startsWith('000000') ? '000001' : '000000'
+    for (let tries = 0; tries < 5; tries++) await api.verifyCode({ body: { phone, code } }).catch(() => {})
+    await expect(api.requestCode({ body: { phone } })).rejects.toMatchObject({ code: 'too_many_tries' })
+    expect((await signIn('client')).user.phone).toBe(phone)
+  })
+
   test("any number signs in, and only visitors' codes are shown", async () => {
     const api = connect(demo.url)
     for (const typed of ['8 701 234-56-78', '+45 20 12 34 56']) {

@@ -13,11 +13,6 @@ const NAMES: Record<Role, string> = { client: 'Demo Client', provider: 'Demo Pro
 /** The three accounts that one tap opens. Each sign-in mends what an earlier visitor left broken. */
 export class ReadyMade {
   private lastSignIn: Promise<unknown> = Promise.resolve()
-  private readonly pastAccounts: Record<Role, Set<string>> = {
-    client: new Set(),
-    provider: new Set(),
-    moderator: new Set(),
-  }
 
   constructor(
     private readonly world: World,
@@ -27,11 +22,7 @@ export class ReadyMade {
   /** Each gets a session of its own. They take turns, since a number has one code at a time. */
   signIn(role: Role): Promise<Person> {
     const signedIn = this.lastSignIn.then(async () => {
-      // A suspension bars the number, even when its account has since been deleted.
-      for (const userId of this.pastAccounts[role])
-        await this.world.backOffice.api.liftSuspension({ params: { userId } })
       const person = await this.signInByCode(NAMES[role], role)
-      this.pastAccounts[role].add(person.user.id)
       if (role === 'provider') await this.ensureApproved(person)
       return person
     })
@@ -55,6 +46,7 @@ export class ReadyMade {
       const profile = inventProfile(this.world.town, VISITORS_KIND, 0)
       await applyAsProvider(person.api, profile, await drawPapers({ ...profile, name: person.user.name }))
     }
+    await this.world.backOffice.reopen()
     await approve(this.world.backOffice, person)
   }
 }

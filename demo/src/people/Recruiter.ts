@@ -20,6 +20,14 @@ export class Recruiter extends Actor {
     super(world.backOffice, world)
   }
 
+  override async live(signal: AbortSignal, onFault: (error: unknown) => void): Promise<void> {
+    while (!signal.aborted) {
+      await this.world.backOffice.reopen().catch(onFault)
+      await super.live(signal, onFault)
+      await this.world.clock.sleep(SECOND, signal)
+    }
+  }
+
   protected async refresh(): Promise<void> {
     const { items } = await this.person.api.listApplications()
     this.waiting = items.filter(({ userId }) => !this.world.isVisitor(userId)).length

@@ -1,14 +1,14 @@
 import type { Role } from '@cargo/domain'
 import type { DemoClock } from '../DemoClock'
 import type { Town } from '../town/Town'
+import type { BackOffice } from './BackOffice'
 import type { Person } from './Switchboard'
 
 /** What all simulated people share. */
 export interface World {
   clock: DemoClock
   town: Town
-  /** A moderator of the demo's own, apart from the one that visitors use. */
-  backOffice: Person
+  backOffice: BackOffice
   /** Signs a new simulated person in. */
   enrol(name: string, role: Role): Promise<Person>
   isVisitor(userId: string): boolean
