@@ -1,16 +1,97 @@
-import { useEffect } from 'react'
-import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import type { DefaultValues, FieldValues, KeepStateOptions, UseFormProps, UseFormReturn } from 'react-hook-form'
 import type { z } from 'zod'
-import { drafts } from '../data/drafts'
+import {
+  type Fields,
+  type FormDraft,
+  formDrafts,
+  hasChanges,
+  isOutdated,
+  NO_DRAFT,
+  rebased,
+  withValues,
+} from '../data/formDrafts'
 import { useSchemaForm } from './form'
 
-/** A form whose changes outlive its dialog, and the app, until `drafts.remove(name)`. */
+export interface Draft {
+  /** The form holds something that is not sent. */
+  hasChanges: boolean
+  /** A changed field has been saved with another value since, such as from another device. */
+  isOutdated: boolean
+  /** What `keep` was given, on this visit or an earlier one. */
+  extras(): Fields
+  /** Stores the form as it stands, with something that is not a field, such as its step. */
+  keep(extras?: Fields): void
+  /** Ends the draft once it is sent. The fields stay as they are. */
+  forget(): void
+  /** Ends the draft, and puts the fields back. */
+  discard(): void
+}
+
+export type DraftForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & { draft: Draft }
+
+interface DraftOptions<Input extends FieldValues> extends Pick<UseFormProps<Input>, 'shouldFocusError'> {
+  /** Fields that the app fills in, here or later by `setValue`. They start no draft, and never override one. */
+  suggested?: Partial<Input>
+}
+
+/**
+ * A form whose changes outlive its screen, and the app. Show a `DraftNotice` with it.
+ * `subject` names what is edited, such as `review.<order id>`. `base` is what is saved, or the empty form:
+ * when it changes, the fields that the person has not changed follow it.
+ */
 export function useDraftForm<Input extends FieldValues, Output>(
-  name: string,
+  subject: string,
   schema: z.ZodType<Output, Input>,
-  initial: DefaultValues<Input>,
-): UseFormReturn<Input, unknown, Output> {
-  const form = useSchemaForm(schema, { defaultValues: { ...initial, ...drafts.read<Partial<Input>>(name) } })
-  useEffect(() => form.watch((values, changed) => changed.name && drafts.write(name, values)).unsubscribe, [form, name])
-  return form
+  base: DefaultValues<Input>,
+  { suggested = {}, ...options }: DraftOptions<NoInfer<Input>> = {},
+): DraftForm<Input, Output> {
+  const valuesWith = ({ values }: FormDraft): DefaultValues<Input> => ({ ...base, ...suggested, ...values })
+  const [restored] = useState(() => formDrafts.read(subject, base))
+  const form = useSchemaForm(schema, { ...options, defaultValues: valuesWith(restored) })
+  // Not state: a keystroke should redraw its field, not the whole form.
+  const latest = useRef(restored)
+  const [isChanged, setChanged] = useState(hasChanges(restored))
+  const [isBehind, setBehind] = useState(isOutdated(restored, base))
+
+  function store(next: FormDraft): void {
+    latest.current = next
+    formDrafts.write(subject, next)
+    setChanged(hasChanges(next))
+    setBehind(isOutdated(next, base))
+  }
+  function show(next: FormDraft, kept?: KeepStateOptions): void {
+    form.reset(valuesWith(next), kept)
+    store(next)
+  }
+  function keep(extras?: Fields): void {
+    store({ ...withValues(latest.current, base, form.getValues()), extras: { ...latest.current.extras, ...extras } })
+  }
+
+  const onChange = useEffectEvent((name: string, type?: string) => {
+    if (type === 'change' || !(name in suggested) || hasChanges(latest.current)) keep()
+  })
+  useEffect(() => form.watch((_, { name, type }) => name && onChange(name, type)).unsubscribe, [form])
+
+  const baseText = JSON.stringify(base)
+  const shown = useRef({ subject, baseText })
+  useEffect(() => {
+    const before = shown.current
+    shown.current = { subject, baseText }
+    if (before.subject !== subject) show(formDrafts.read(subject, base))
+    else if (before.baseText !== baseText) {
+      show(rebased(latest.current, base), { keepErrors: true, keepIsSubmitted: true })
+    }
+  })
+
+  const draft: Draft = {
+    hasChanges: isChanged,
+    isOutdated: isBehind,
+    extras: () => latest.current.extras,
+    keep,
+    forget: () => store(NO_DRAFT),
+    discard: () => show(NO_DRAFT),
+  }
+  // Effects depend on the form, so it must stay the same object.
+  return Object.assign(form, { draft })
 }
