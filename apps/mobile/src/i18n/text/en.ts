@@ -29,6 +29,7 @@ export const en = {
     notLoaded: 'This did not load',
     failed: 'Something went wrong. Try again.',
     unsaved: { title: 'Close without saving?', confirm: 'Do not save' },
+    draft: { title: 'Draft, not sent yet', outdated: 'The saved version has changed since.', discard: 'Discard' },
     crashed: { title: 'This screen stopped', message: 'Your orders are safe. Try again, or open another screen.' },
     role: { client: 'Client', provider: 'Provider', moderator: 'Moderator' },
     tabWaiting: '{{title}}, {{waiting}} waiting',
