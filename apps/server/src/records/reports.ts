@@ -1,4 +1,5 @@
 import { type Report, toIso } from '@cargo/domain'
+import { sql } from 'kysely'
 import type { Database } from '../infra/database/tables'
 import { codecOf, type Row } from './codec'
 import type { UserRow } from './people/users'
@@ -7,6 +8,11 @@ import type { Transaction } from './transaction'
 const reports = codecOf<'reports'>({ verdict: 'json' })
 
 export type ReportRow = Row<'reports'>
+
+/** For a query on `reports`: the ids of the report's photos, between spaces. */
+export const reportPhotoIds = sql<string | null>`(
+  select string_agg("fileId", ' ') from "reportPhotos" where "reportId" = "reports"."id"
+)`
 
 export const reportView = ({ id, subject, subjectId, reason, createdAt }: Omit<ReportRow, 'verdict'>): Report => ({
   id,

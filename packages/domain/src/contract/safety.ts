@@ -43,7 +43,7 @@ export const safetyEndpoints = {
   resolveReport: {
     method: 'POST',
     path: '/moderation/reports/:id/resolve',
-    summary: 'Close a report, and optionally hide its content or suspend its author',
+    summary: 'Dismiss or uphold a report, and optionally hide its content or suspend its author',
     access: 'moderator',
     params: idParams,
     body: verdictSchema,

@@ -7,6 +7,7 @@ export const MODERATOR_ACTIONS = [
   'approved',
   'rejected',
   'dismissedReport',
+  'upheldReport',
   'hidContent',
   'suspended',
   'restored',

@@ -9,6 +9,7 @@ export type ReportSubject = (typeof REPORT_SUBJECTS)[number]
 export const reportFormSchema = z.object({
   subject: choice(REPORT_SUBJECTS),
   subjectId: z.uuid(),
+  orderId: z.uuid().optional().describe('For a person: the order on which you met them.'),
   reason: text({ min: 1, ...LIMITS.reason }),
 })
 export type ReportForm = z.output<typeof reportFormSchema>
@@ -34,15 +35,29 @@ export type Account = z.infer<typeof accountSchema>
 export const reportCaseSchema = reportSchema.extend({
   content: z.string().describe('The words as they stood when they were reported.'),
   photoUrls: z.array(z.string()),
+  orderId: z.string().nullable().describe('The order on which it happened.'),
   reporter: accountSchema,
   accused: accountSchema.extend({ suspended: z.boolean(), reportCount: z.int() }),
   resolvedAt: isoTime.nullable(),
 })
 export type ReportCase = z.infer<typeof reportCaseSchema>
 
-/** A verdict that neither hides the content nor suspends the account dismisses the report. */
-export const verdictSchema = z.object({ hideContent: z.boolean().default(false), suspend: z.boolean().default(false) })
+/** A verdict with none of these dismisses the report. */
+export const verdictSchema = z.object({
+  hideContent: z.boolean().default(false),
+  suspend: z.boolean().default(false),
+  uphold: z.boolean().optional().describe('Records the report as true, where nothing more has to be done.'),
+})
 export type Verdict = z.output<typeof verdictSchema>
+
+export type ReportOutcome = 'suspend' | 'hide' | 'uphold' | 'dismiss'
+
+/** The gravest thing that a verdict does. */
+export function reportOutcome({ suspend, hideContent, uphold }: Verdict): ReportOutcome {
+  if (suspend) return 'suspend'
+  if (hideContent) return 'hide'
+  return uphold ? 'uphold' : 'dismiss'
+}
 
 export const SUSPENSION_GROUNDS = ['fraud', 'abuse', 'safety', 'report', 'other'] as const
 export type SuspensionGround = (typeof SUSPENSION_GROUNDS)[number]

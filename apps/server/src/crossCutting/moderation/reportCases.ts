@@ -1,4 +1,4 @@
-import { type Page, type PageQuery, type ReportCase, toIsoOrNull, type Verdict } from '@cargo/domain'
+import { type Page, type PageQuery, type ReportCase, reportOutcome, toIsoOrNull, type Verdict } from '@cargo/domain'
 import { sql } from 'kysely'
 import type { Caller } from '../../infra/caller'
 import type { Database } from '../../infra/database/tables'
@@ -9,8 +9,8 @@ import { recordAction } from '../../records/audit'
 import { alreadyHolds } from '../../records/codec'
 import { fileUrlOf } from '../../records/files'
 import { refreshModerationQueue } from '../../records/people/moderators'
-import { lockReport, reportView, updateReport } from '../../records/reports'
-import { transact } from '../../records/transaction'
+import { lockReport, type ReportRow, reportPhotoIds, reportView, updateReport } from '../../records/reports'
+import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { releaseFiles } from '../../services/files/attachments'
 import { suspend } from './suspensions'
@@ -20,7 +20,7 @@ const cases = (db: Database) =>
     .selectFrom('reports')
     .innerJoin('users as reporter', 'reporter.id', 'reports.reporterId')
     .innerJoin('users as accused', 'accused.id', 'reports.accusedId')
-    .leftJoin('suspensions', 'suspensions.userId', 'reports.accusedId')
+    .leftJoin('suspensions', 'suspensions.phoneHash', 'reports.accusedPhoneHash')
     .selectAll('reports')
     .select([
       'reporter.name as reporterName',
@@ -31,9 +31,7 @@ const cases = (db: Database) =>
       sql<number>`(select count(*) from "reports" as "others" where "others"."accusedId" = "reports"."accusedId")`.as(
         'reportCount',
       ),
-      sql<string | null>`(select string_agg("fileId", ' ') from "reportPhotos" where "reportId" = "reports"."id")`.as(
-        'photoIds',
-      ),
+      reportPhotoIds.as('photoIds'),
     ])
 
 type CaseRecord = Awaited<ReturnType<ReturnType<typeof cases>['executeTakeFirstOrThrow']>>
@@ -41,6 +39,7 @@ type CaseRecord = Awaited<ReturnType<ReturnType<typeof cases>['executeTakeFirstO
 const caseView = (report: CaseRecord): ReportCase => ({
   content: report.content,
   photoUrls: report.photoIds?.split(' ').map(fileUrlOf) ?? [],
+  orderId: report.orderId,
   reporter: { id: report.reporterId, name: report.reporterName, phone: report.reporterPhone },
   accused: {
     id: report.accusedId,
@@ -74,6 +73,22 @@ export async function listReports(
   )
 }
 
+/** Logs what was really done: a person who is suspended already is not suspended twice. */
+async function carryOut(tx: Transaction, moderator: Caller, report: ReportRow, verdict: Verdict): Promise<void> {
+  const subject = { userId: report.accusedId, orderId: report.subject === 'order' ? report.subjectId : null }
+  if (verdict.hideContent) await recordAction(tx, moderator, 'hidContent', subject)
+  const hasSuspended =
+    verdict.suspend && (await suspend(tx, moderator, report.accusedPhoneHash, { ...subject, detail: 'report' }))
+  if (verdict.hideContent) {
+    // A client's report on their own job holds nothing of the provider's to hide.
+    const isAboutConduct = report.subject === 'order' && report.content === ''
+    if (!isAboutConduct) await SUBJECTS[report.subject].hide(tx, moderator, report.subjectId)
+  } else if (!hasSuspended) {
+    const action = reportOutcome(verdict) === 'dismiss' ? 'dismissedReport' : 'upheldReport'
+    await recordAction(tx, moderator, action, subject)
+  }
+}
+
 export function resolveReport(context: Context, caller: Caller, id: string, verdict: Verdict): Promise<ReportCase> {
   return transact(context, async (tx) => {
     const { db } = tx
@@ -82,16 +97,7 @@ export function resolveReport(context: Context, caller: Caller, id: string, verd
 
     if (report.verdict !== null && !alreadyHolds(report, { verdict })) throw new Refusal('already_resolved')
     if (report.verdict === null) {
-      const subject = { userId: report.accusedId, orderId: report.subject === 'order' ? report.subjectId : null }
-      if (verdict.hideContent) await recordAction(tx, caller, 'hidContent', subject)
-      else if (!verdict.suspend) await recordAction(tx, caller, 'dismissedReport', subject)
-      if (verdict.suspend) {
-        await recordAction(tx, caller, 'suspended', { ...subject, detail: 'report' })
-        await suspend(tx, caller, { userId: report.accusedId, phoneHash: report.accusedPhoneHash })
-      }
-      // A client's report on their own job holds nothing of the provider's to hide.
-      const isAboutConduct = report.subject === 'order' && report.content === ''
-      if (verdict.hideContent && !isAboutConduct) await SUBJECTS[report.subject].hide(tx, caller, report.subjectId)
+      await carryOut(tx, caller, report, verdict)
       const photos = await db.deleteFrom('reportPhotos').where('reportId', '=', id).returning('fileId').execute()
       await releaseFiles(
         tx,

@@ -13,7 +13,7 @@ import { idCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
 import { withdrawFromMarket } from '../../market/accounts/leaving'
 import { cancelAsModerator } from '../../market/orders/ending'
-import { recordAction } from '../../records/audit'
+import { recordAction, type Subject } from '../../records/audit'
 import { saveOrder } from '../../records/orders/orderRecord'
 import { activeOrderIds, lockOrder } from '../../records/orders/orders'
 import { refreshModerationQueue } from '../../records/people/moderators'
@@ -31,24 +31,29 @@ async function stopOrders(tx: Transaction, moderator: Caller, userId: string): P
   }
 }
 
-/** Bars the number and not only the account, so that deleting it is no way back in. */
+/** Bars the number and not only the account, so that deleting it is no way back in. False if it was barred already. */
 export async function suspend(
   tx: Transaction,
   moderator: Caller,
-  { userId, phoneHash }: { userId: string; phoneHash: string },
-): Promise<void> {
+  phoneHash: string,
+  subject: Subject & { userId: string },
+): Promise<boolean> {
   await tx.engine.lockName(tx.db, phoneHash)
-  await tx.db
+  const added = await tx.db
     .insertInto('suspensions')
-    .values({ phoneHash, userId, suspendedAt: tx.now })
+    .values({ phoneHash, userId: subject.userId, suspendedAt: tx.now })
     .onConflict((conflict) => conflict.doNothing())
-    .execute()
+    .returning('userId')
+    .executeTakeFirst()
+  if (!added) return false
+  await recordAction(tx, moderator, 'suspended', subject)
   // The person may have deleted the reported account and started another on the same number.
   const accounts = tx.db.selectFrom('users').select('id').where('phoneHash', '=', phoneHash)
   for (const { id } of await tx.engine.lockRows(accounts).execute()) {
     await withdrawFromMarket(tx, id)
     await stopOrders(tx, moderator, id)
   }
+  return true
 }
 
 export async function listSuspensions({ db }: Context, { cursor = '', limit }: PageQuery): Promise<Page<Suspension>> {
@@ -86,12 +91,7 @@ export function suspendUser(context: Context, caller: Caller, userId: string, gr
   return transact(context, async (tx) => {
     if (userId === caller.id) throw new Refusal('own_account')
     const user = await tx.db.selectFrom('users').select('phoneHash').where('id', '=', userId).executeTakeFirst()
-    const phoneHash = found(user?.phoneHash)
-    await tx.engine.lockName(tx.db, phoneHash)
-    if (await suspensionOf(tx.db, userId)) return
-    await recordAction(tx, caller, 'suspended', { userId, detail: ground })
-    await suspend(tx, caller, { userId, phoneHash })
-    await refreshModerationQueue(tx)
+    if (await suspend(tx, caller, found(user?.phoneHash), { userId, detail: ground })) await refreshModerationQueue(tx)
   })
 }
 

@@ -1,6 +1,6 @@
-import type { User, UserChanges } from '@cargo/domain'
+import { isRemovedName, type User, type UserChanges } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
-import { found, Refusal } from '../../infra/refusal'
+import { fieldRefusal, found, Refusal } from '../../infra/refusal'
 import { announceChange } from '../../records/events'
 import { indexPeople } from '../../records/people/searchIndex'
 import { loadUser, lockCaller, notificationSettingsOf, updateUser, userView } from '../../records/people/users'
@@ -17,6 +17,7 @@ export function updateMe(context: Context, caller: Caller, changes: UserChanges)
     const user = await lockCaller(tx, caller)
     const { photoUrl, notifications, ...plain } = changes
     if (changes.activeRole === 'moderator' && !caller.isModerator) throw new Refusal('role_required')
+    if (changes.name && isRemovedName(changes.name, user.removedName)) throw fieldRefusal('name', 'nameRemoved')
     let { photoId } = user
     if (photoUrl !== undefined) {
       await releaseFiles(tx, photoId ? [photoId] : [])

@@ -10,7 +10,7 @@ import { visibleQuestions } from '../../records/orders/questions'
 import { hideReview, loadReview } from '../../records/orders/reviews'
 import { acquaintance } from '../../records/people/acquaintance'
 import { indexPeople } from '../../records/people/searchIndex'
-import { loadUser } from '../../records/people/users'
+import { loadUser, lockUser, updateUser } from '../../records/people/users'
 import type { Transaction } from '../../records/transaction'
 import { releaseFiles } from '../../services/files/attachments'
 import { cancelAsModerator } from '../orders/ending'
@@ -20,6 +20,8 @@ export interface Evidence {
   accusedId: string
   content: string
   photoIds: string[]
+  /** Null for a person, who belongs to no one order. */
+  orderId: string | null
 }
 
 /** What each kind of thing means to a report: who answers for it, and how it is taken down. */
@@ -33,13 +35,13 @@ const user: Subject = {
   async evidence({ db }, reporter, id) {
     if (!(await acquaintance(db, reporter.id, id))) return null
     const { name, photoId } = found(await loadUser(db, id))
-    return { accusedId: id, content: name, photoIds: photoId ? [photoId] : [] }
+    return { accusedId: id, content: name, photoIds: photoId ? [photoId] : [], orderId: null }
   },
   // With no name, the app asks for one at its next start.
   async hide(tx, _moderator, id) {
-    const { photoId } = found(await tx.db.selectFrom('users').select('photoId').where('id', '=', id).executeTakeFirst())
+    const { name, removedName, photoId } = found(await lockUser(tx, 'id', id))
     await releaseFiles(tx, photoId ? [photoId] : [])
-    await tx.db.updateTable('users').set({ name: '', photoId: null }).where('id', '=', id).execute()
+    await updateUser(tx, id, { name: '', removedName: name || removedName, photoId: null })
     await indexPeople(tx, [id])
     announceChange(tx, [id], null)
   },
@@ -62,8 +64,8 @@ const order: Subject = {
       .join('\n')
     if (accusedId === null) return null
     return accusedId === posted.clientId
-      ? { accusedId, content, photoIds: posted.photoIds }
-      : { accusedId, content: '', photoIds: [] }
+      ? { accusedId, content, photoIds: posted.photoIds, orderId: id }
+      : { accusedId, content: '', photoIds: [], orderId: id }
   },
   async hide(tx, moderator, id) {
     if (!(await lockOrder(tx, id))) return
@@ -84,10 +86,11 @@ const message: Subject = {
     const sent = await db
       .selectFrom('messages')
       .innerJoin('orders', 'orders.id', 'messages.orderId')
-      .select(['senderId', 'text', 'clientId', 'providerId'])
+      .select(['senderId', 'text', 'orderId', 'clientId', 'providerId'])
       .where('messages.id', '=', id)
       .executeTakeFirst()
-    return sent && sideOf(sent, reporter.id) ? { accusedId: sent.senderId, content: sent.text, photoIds: [] } : null
+    if (!sent || !sideOf(sent, reporter.id)) return null
+    return { accusedId: sent.senderId, content: sent.text, photoIds: [], orderId: sent.orderId }
   },
   async hide(tx, _moderator, id) {
     const sent = await hideMessage(tx, id)
@@ -100,7 +103,8 @@ const review: Subject = {
   async evidence({ db }, reporter, id) {
     const written = await loadReview(db, 'id', id)
     if (written?.providerId !== reporter.id) return null
-    return { accusedId: written.clientId, content: `${'★'.repeat(written.stars)} ${written.text}`.trim(), photoIds: [] }
+    const content = `${'★'.repeat(written.stars)} ${written.text}`.trim()
+    return { accusedId: written.clientId, content, photoIds: [], orderId: written.orderId }
   },
   async hide(tx, _moderator, id) {
     const written = await hideReview(tx, id)
@@ -122,6 +126,7 @@ const question: Subject = {
       accusedId: isAnswer ? asked.clientId : asked.providerId,
       content: (isAnswer && asked.answer) || asked.text,
       photoIds: [],
+      orderId: asked.orderId,
     }
   },
   async hide(tx, _moderator, id) {

@@ -5,6 +5,7 @@ import { toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
 import { fileUrlOrNull } from '../../records/files'
 import { offersBetween } from '../../records/people/acquaintance'
+import { findBlocks } from '../../records/people/blocks'
 import { isNotDeleted, lockCaller } from '../../records/people/users'
 import { transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
@@ -22,12 +23,18 @@ export async function favouritesOf(db: Database, userId: string): Promise<Favour
   return favourites.map(({ photoId, ...provider }) => ({ photoUrl: fileUrlOrNull(photoId), ...provider }))
 }
 
+const blockedBy = async (db: Database, userId: string): Promise<Set<string>> =>
+  new Set((await findBlocks(db, userId)).map((block) => block.userId))
+
+/** A favourite is left out while the caller blocks them. A block from the other side is never revealed. */
 export async function listFavourites(
   { db }: Context,
   caller: Caller,
   { cursor = '', limit }: PageQuery,
 ): Promise<Page<Favourite>> {
-  const later = (await favouritesOf(db, caller.id)).filter(({ providerId }) => providerId > cursor)
+  const blocked = await blockedBy(db, caller.id)
+  const favourites = await favouritesOf(db, caller.id)
+  const later = favourites.filter(({ providerId }) => providerId > cursor && !blocked.has(providerId))
   return toPage(later, limit, ({ providerId }) => providerId)
 }
 
@@ -35,6 +42,7 @@ export function addFavourite(context: Context, caller: Caller, providerId: strin
   return transact(context, async (tx) => {
     await lockCaller(tx, caller)
     found(await offersBetween(tx.db, caller.id, providerId).executeTakeFirst())
+    if ((await blockedBy(tx.db, caller.id)).has(providerId)) throw new Refusal('not_found')
     await tx.db
       .insertInto('favourites')
       .values({ userId: caller.id, providerId })

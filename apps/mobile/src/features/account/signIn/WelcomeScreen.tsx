@@ -69,7 +69,7 @@ export function WelcomeScreen({ user }: { user: User }): ReactElement {
       onBack={signOut}
       footer={<Button label={t('signIn.continue')} busy={save.busy} disabled={save.disabled} onPress={submit} />}
     >
-      {user.activeRole && !user.name && <Banner message={t('safety.hidden.name')} />}
+      {!user.name && user.removedName && <Banner message={t('safety.hidden.name')} />}
       <FormField
         control={form.control}
         name="name"

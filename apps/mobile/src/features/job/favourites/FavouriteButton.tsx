@@ -4,12 +4,14 @@ import HeartOff from 'lucide-react-native/icons/heart-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../../ui'
+import { useHasBlocked } from '../safety/useBlocks'
 import { useFavouriteIds, useSetFavourite } from './useFavourites'
 
-export function FavouriteButton({ providerId }: { providerId: string }): ReactElement {
+export function FavouriteButton({ providerId }: { providerId: string }): ReactElement | null {
   const { t } = useTranslation()
   const isFavourite = useFavouriteIds().has(providerId)
   const set = useSetFavourite(providerId)
+  if (useHasBlocked(providerId)) return null
   return (
     <Button
       compact

@@ -20,7 +20,7 @@ interface SafetyMenuProps {
 export function SafetyMenu({ target, isBlocked, onReport, onBlock, onClose }: SafetyMenuProps): ReactElement {
   const { t } = useTranslation()
   const unblock = useUnblock()
-  const { userId, content, chatOrderId } = target
+  const { userId, orderId, content, chatOrderId } = target
 
   function openChat(orderId: string): void {
     onClose()
@@ -42,7 +42,7 @@ export function SafetyMenu({ target, isBlocked, onReport, onBlock, onClose }: Sa
           <Row
             title={t('safety.report.action.user')}
             leading={<Icon as={content ? UserRound : Flag} />}
-            onPress={() => onReport({ subject: 'user', subjectId: userId })}
+            onPress={() => onReport({ subject: 'user', subjectId: userId, orderId })}
           />
           {chatOrderId && (
             <Row

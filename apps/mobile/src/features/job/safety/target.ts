@@ -4,13 +4,15 @@ import { whileSignedIn } from '../../../session'
 import { createStore } from '../../../state/store'
 import { nameOf, otherSide } from '../orders'
 
-export type Reportable = Pick<ReportForm, 'subject' | 'subjectId'>
+export type Reportable = Pick<ReportForm, 'subject' | 'subjectId' | 'orderId'>
 
 /** Someone who can be reported or blocked, where they were met. */
 export interface SafetyTarget {
   /** Null for an anonymous author. Then only their text can be reported. */
   userId: string | null
   name: string
+  /** The order on which they were met. */
+  orderId?: string
   /** The person's content that can be reported here. */
   content?: Reportable
   /** A chat that holds messages of theirs. */
@@ -27,7 +29,7 @@ export function personOn(order: Order): (SafetyTarget & { userId: string }) | nu
   const userId = order[`${side}Id`]
   const party = order[side]
   if (userId === null || party?.deleted || order.viewer === 'moderator') return null
-  return { userId, name: party ? nameOf(party) : i18n.t('common.role.client') }
+  return { userId, orderId: order.id, name: party ? nameOf(party) : i18n.t('common.role.client') }
 }
 
 /** The other side of an order, with all their content that can be reported from its screen. */

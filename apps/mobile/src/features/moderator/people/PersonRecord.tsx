@@ -1,9 +1,10 @@
-import type { PersonDossier, Verdict } from '@cargo/domain'
+import { type PersonDossier, reportOutcome } from '@cargo/domain'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
+import { useUser } from '../../../session'
 import { Badge, Button, ErrorState, LoadingState, Plate, Row, Section, Text } from '../../../ui'
 import { accountName } from '../accountName'
 import { OrderBriefRow } from '../OrderBriefRow'
@@ -20,29 +21,35 @@ function Rows({ none, children }: { none: string; children: ReactNode[] }): Reac
   )
 }
 
-const outcomeOf = ({ suspend, hideContent }: Verdict): 'suspend' | 'hide' | 'dismiss' =>
-  suspend ? 'suspend' : hideContent ? 'hide' : 'dismiss'
-
-export function PersonReports({ reports }: Pick<PersonDossier, 'reports'>): ReactElement {
+function ReportLine({ report }: { report: PersonDossier['reports'][number] }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
+  const { id, reason, reporter, createdAt, verdict } = report
+  const isOwn = useUser().id === reporter.id
+  return (
+    <Row
+      title={reason}
+      subtitle={`${accountName(reporter)} · ${format.date(createdAt)}`}
+      onPress={verdict || isOwn ? undefined : () => navigation.push('Report', { reportId: id })}
+    >
+      {verdict ? (
+        <Badge label={t(`moderation.verdict.${reportOutcome(verdict)}.done`)} />
+      ) : (
+        <Badge tone="notice" label={t('moderation.person.undecided')} />
+      )}
+      {isOwn && !verdict && <Text variant="caption">{t('moderation.report.own')}</Text>}
+    </Row>
+  )
+}
+
+export function PersonReports({ reports }: Pick<PersonDossier, 'reports'>): ReactElement {
+  const { t } = useTranslation()
   return (
     <Section title={t('moderation.person.reports')}>
       <Rows none={t('moderation.person.noReports')}>
-        {reports.map(({ id, reason, reporter, createdAt, verdict }) => (
-          <Row
-            key={id}
-            title={reason}
-            subtitle={`${accountName(reporter)} · ${format.date(createdAt)}`}
-            onPress={verdict ? undefined : () => navigation.push('Report', { reportId: id })}
-          >
-            {verdict ? (
-              <Badge label={t(`moderation.verdict.${outcomeOf(verdict)}.done`)} />
-            ) : (
-              <Badge tone="notice" label={t('moderation.person.undecided')} />
-            )}
-          </Row>
+        {reports.map((report) => (
+          <ReportLine key={report.id} report={report} />
         ))}
       </Rows>
     </Section>

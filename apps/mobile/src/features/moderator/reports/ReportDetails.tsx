@@ -1,8 +1,10 @@
-import type { ReportCase } from '@cargo/domain'
+import { type ReportCase, receiptNumber } from '@cargo/domain'
+import Package from 'lucide-react-native/icons/package'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
-import { Badge, Plate, Section, Stack, Text } from '../../../ui'
+import { useAppNavigation } from '../../../navigation/routes'
+import { Badge, Button, Plate, Section, Stack, Text } from '../../../ui'
 import { FileStrip } from '../../shared/uploads/FileStrip'
 import { AccountCard } from '../people/AccountCard'
 
@@ -10,7 +12,8 @@ import { AccountCard } from '../people/AccountCard'
 export function ReportDetails({ report }: { report: ReportCase }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const { content, photoUrls, accused } = report
+  const navigation = useAppNavigation()
+  const { content, photoUrls, accused, orderId } = report
   return (
     <>
       <Stack row wrap spread gap="sm">
@@ -33,6 +36,15 @@ export function ReportDetails({ report }: { report: ReportCase }): ReactElement 
           <FileStrip files={photoUrls.map((url) => ({ url }))} />
         </Plate>
       </Section>
+      {orderId && (
+        <Button
+          compact
+          variant="secondary"
+          icon={Package}
+          label={t('moderation.order.title', { number: receiptNumber(orderId) })}
+          onPress={() => navigation.push('OrderDossier', { orderId })}
+        />
+      )}
       <Section title={t('moderation.report.accused')}>
         <AccountCard person={accused}>
           <Stack row wrap gap="xs">

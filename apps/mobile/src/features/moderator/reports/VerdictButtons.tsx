@@ -1,4 +1,4 @@
-import type { ReportCase } from '@cargo/domain'
+import type { ReportCase, ReportOutcome } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { revalidate, useAction } from '../../../data'
@@ -8,19 +8,20 @@ import { Button, Dialog, Stack, SwitchRow, space, Text } from '../../../ui'
 import { accountName } from '../accountName'
 import { reportsResource } from '../resources'
 
-type Outcome = 'dismiss' | 'hide' | 'suspend'
-
 interface VerdictProps {
   report: ReportCase
   onDecided?(): void
 }
 
-function VerdictDialog(props: VerdictProps & { outcome: Outcome; onClose(): void }): ReactElement {
+const hasContent = ({ content, photoUrls }: ReportCase): boolean => content !== '' || photoUrls.length > 0
+
+function VerdictDialog(props: VerdictProps & { outcome: ReportOutcome; onClose(): void }): ReactElement {
   const { report, outcome, onDecided, onClose } = props
   const { t } = useTranslation()
   const [hideContent, setHideContent] = useState(outcome === 'hide')
   const resolve = useAction(async () => {
-    await api.resolveReport({ params: { id: report.id }, body: { hideContent, suspend: outcome === 'suspend' } })
+    const body = { hideContent, suspend: outcome === 'suspend', uphold: outcome === 'uphold' }
+    await api.resolveReport({ params: { id: report.id }, body })
     showToast({ kind: 'done', title: t(`moderation.verdict.${outcome}.done`) })
     onDecided?.()
     await revalidate(reportsResource)
@@ -42,7 +43,7 @@ function VerdictDialog(props: VerdictProps & { outcome: Outcome; onClose(): void
     <Dialog title={t(`moderation.verdict.${outcome}.title`)} footer={footer} onClose={onClose}>
       <Text variant="strong">{accountName(report.accused)}</Text>
       <Text>{outcome === 'hide' ? hiding : t(`moderation.verdict.${outcome}.message`)}</Text>
-      {outcome === 'suspend' && report.content !== '' && (
+      {outcome === 'suspend' && hasContent(report) && (
         <Stack style={{ marginHorizontal: -space.lg }}>
           <SwitchRow
             label={t('moderation.verdict.suspend.alsoHide')}
@@ -59,15 +60,16 @@ function VerdictDialog(props: VerdictProps & { outcome: Outcome; onClose(): void
 /** Give it the report's id as `key`, so that an open dialog never carries over to another report. */
 export function VerdictButtons({ report, onDecided }: VerdictProps): ReactElement {
   const { t } = useTranslation()
-  const [asked, setAsked] = useState<Outcome | null>(null)
-  const offered: Record<Outcome, boolean> = {
+  const [asked, setAsked] = useState<ReportOutcome | null>(null)
+  const offered: Record<ReportOutcome, boolean> = {
     dismiss: true,
-    hide: report.content !== '',
+    hide: hasContent(report),
+    uphold: report.accused.suspended,
     suspend: !report.accused.suspended,
   }
   return (
     <Stack row wrap gap="sm">
-      {(['dismiss', 'hide', 'suspend'] as const)
+      {(['dismiss', 'hide', 'uphold', 'suspend'] as const)
         .filter((outcome) => offered[outcome])
         .map((outcome) => (
           <Button
