@@ -18,6 +18,7 @@ export const userSchema = z.object({
   id: z.string(),
   phone: z.string(),
   name: z.string().describe('Empty until the first sign-in has asked for it.'),
+  removedName: z.string().nullable().describe('The name that a moderator last removed. It cannot be set again.'),
   photoUrl: z.string().nullable(),
   roles: z.array(z.enum(ROLES)),
   activeRole: z.enum(ROLES).nullable(),

@@ -56,6 +56,7 @@ export const en = {
     documentMissing: 'Add this document',
     notMeasure: 'Enter a number such as 2.5',
     dropoffAfterStops: 'Say where the trip ends after its stops',
+    nameRemoved: 'A moderator removed this name. Enter another',
     nothingChanged: 'Change the price or the time',
     counterNotLower: 'Name a price below the offer',
     shiftTooEarly: 'This is before the job or the previous day’s end',

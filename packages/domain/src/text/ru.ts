@@ -55,6 +55,7 @@ export const ru = {
     documentMissing: 'Добавьте этот документ',
     notMeasure: 'Введите число, например 2,5',
     dropoffAfterStops: 'Укажите, куда ехать после остановок',
+    nameRemoved: 'Это имя удалил модератор. Введите другое',
     nothingChanged: 'Измените цену или время',
     counterNotLower: 'Назовите цену ниже предложенной',
     shiftTooEarly: 'Это раньше начала заказа или конца прошлой смены',

@@ -68,6 +68,7 @@ async function eraseUser(tx: Transaction, userId: string): Promise<void> {
   await db.updateTable('files').set({ checkAt: tx.now }).where('ownerId', '=', userId).execute()
   await updateUser(tx, userId, {
     name: '',
+    removedName: null,
     photoId: null,
     city: '',
     isClient: false,

@@ -33,6 +33,8 @@ interface UsersTable {
   phone: string | null
   phoneHash: string | null
   name: string
+  /** The last name that a moderator took away. */
+  removedName: string | null
   photoId: string | null
   isClient: Flag
   isProvider: Flag
@@ -234,6 +236,8 @@ interface ReportsTable {
   accusedPhoneHash: string
   subject: ReportSubject
   subjectId: string
+  /** The order on which it happened. */
+  orderId: string | null
   reason: string
   content: string
   createdAt: number

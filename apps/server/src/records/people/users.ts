@@ -86,6 +86,7 @@ export function userView(user: UserRow, settings: Settings): User {
     id: user.id,
     phone: user.phone ?? '',
     name: user.name,
+    removedName: user.removedName,
     photoUrl: fileUrlOrNull(user.photoId),
     roles,
     activeRole: roles.find((role) => role === user.activeRole) ?? roles[0] ?? null,

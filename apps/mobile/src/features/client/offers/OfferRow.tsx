@@ -72,7 +72,10 @@ export function OfferRow(props: OfferRowProps): ReactElement {
           </Stack>
         </Tappable>
         <Stack style={styles.more}>
-          <MoreButton target={{ userId: providerId, name }} label={t('safety.moreAbout', { name })} />
+          <MoreButton
+            target={{ userId: providerId, name, orderId: order.id }}
+            label={t('safety.moreAbout', { name })}
+          />
         </Stack>
       </Stack>
       <OfferPrice offer={offer} order={order} badges={badges} />

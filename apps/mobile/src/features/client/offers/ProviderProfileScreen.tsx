@@ -85,7 +85,7 @@ function Profile({ offer, order }: ProfileProps): ReactElement {
       back
       scroll={false}
       title={t('common.role.provider')}
-      actions={<MoreButton inHeader target={{ userId: providerId, name }} />}
+      actions={<MoreButton inHeader target={{ userId: providerId, name, orderId: order.id }} />}
       footer={<OfferButtons offer={offer} order={order} accepting={accepting} />}
     >
       <PagedList

@@ -1,3 +1,4 @@
+import { moderation } from './0007/moderation'
 import { places } from './0007/places'
 
-export const looseEnds = [places].join(';')
+export const looseEnds = [places, moderation].join(';')
