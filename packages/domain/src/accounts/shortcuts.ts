@@ -1,12 +1,20 @@
 import { z } from 'zod'
-import { placeSchema, pointSchema } from '../geo/point'
+import { notedPlaceSchema, pointSchema } from '../geo/point'
 import { text } from '../input/text'
 import { VEHICLE_KINDS } from '../vehicles/kinds'
 
-export const savedPlaceFormSchema = placeSchema.extend({ label: text({ min: 1, max: 40 }) })
+export const savedPlaceFormSchema = notedPlaceSchema.extend({
+  label: text({ min: 1, max: 40 }),
+  replaces: z.uuid().optional().describe('The id of a saved place to rename.'),
+})
 export type SavedPlaceForm = z.output<typeof savedPlaceFormSchema>
 
-export const savedPlaceSchema = pointSchema.extend({ id: z.string(), label: z.string(), address: z.string() })
+export const savedPlaceSchema = pointSchema.extend({
+  id: z.string(),
+  label: z.string(),
+  address: z.string(),
+  note: z.string(),
+})
 export type SavedPlace = z.infer<typeof savedPlaceSchema>
 
 export const favouriteSchema = z.object({

@@ -22,9 +22,21 @@ export const placeSchema = z.object(
 )
 export type Place = z.infer<typeof placeSchema>
 
+/** The flat, entrance or gate. It is kept apart from the address, which every bidder sees. */
+export const placeNote = text({ max: 200 }).default('')
+export const notedPlaceSchema = placeSchema.extend({ note: placeNote })
+export type NotedPlace = z.input<typeof notedPlaceSchema>
+
 export const KM_PER_DEGREE = 111.195
 
 export const distanceKm = (from: Point, to: Point): number => distance([from.lng, from.lat], [to.lng, to.lat])
+
+const SAME_SPOT_KM = 0.02
+/** How far apart the gates and entrances of one address can be. */
+export const SAME_ADDRESS_KM = 0.15
+
+export const isSamePlace = (a: Place, b: Place): boolean =>
+  distanceKm(a, b) < (a.address.toLowerCase() === b.address.toLowerCase() ? SAME_ADDRESS_KM : SAME_SPOT_KM)
 
 /** Rounds a position to about 100 m. Only a job's client may see a provider's position more exactly. */
 export const blur = ({ lat, lng }: Point): Point => ({

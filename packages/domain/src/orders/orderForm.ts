@@ -1,5 +1,4 @@
 import { z } from 'zod'
-import { placeSchema } from '../geo/point'
 import { alongsideOtherIssues, choice, fileUrl, isoTime } from '../input/common'
 import { issue } from '../input/issue'
 import { text } from '../input/text'
@@ -7,18 +6,18 @@ import { optionalWholeNumber } from '../input/wholeNumber'
 import { LIMITS } from '../limits'
 import { detailsFormSchema } from '../vehicles/details'
 import { needsDropoff, VEHICLE_KINDS } from '../vehicles/kinds'
+import { orderPlaceFormSchema } from './orderPlace'
 import { PRICE_RANGE } from './price'
-import { stopFormSchema } from './stop'
 
 export const PRICING_MODES = ['trip', 'shift'] as const
 export type PricingMode = (typeof PRICING_MODES)[number]
 
 const orderFields = z.object({
   vehicleKind: choice(VEHICLE_KINDS),
-  pickup: placeSchema,
-  dropoff: placeSchema.nullish(),
+  pickup: orderPlaceFormSchema,
+  dropoff: orderPlaceFormSchema.nullish(),
   stops: z
-    .array(stopFormSchema)
+    .array(orderPlaceFormSchema)
     .max(LIMITS.stops, { error: issue('tooMany', { max: LIMITS.stops }) })
     .optional(),
   details: detailsFormSchema.optional().describe('Answers that do not belong to the kind are dropped.'),

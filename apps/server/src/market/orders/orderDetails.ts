@@ -1,6 +1,8 @@
 import {
+  type Directions,
   detailsFor,
   expiryOf,
+  NO_DIRECTIONS,
   type OrderChanges,
   type OrderForm,
   type OrderFormInput,
@@ -11,7 +13,8 @@ import type { Caller } from '../../infra/caller'
 import { Refusal } from '../../infra/refusal'
 import { fileUrlOf } from '../../records/files'
 import type { OrderRecord } from '../../records/orders/orderRecord'
-import { dropoffOf, type OrderRow, pickupOf } from '../../records/orders/orders'
+import type { OrderRow } from '../../records/orders/orders'
+import { placesView } from '../../records/orders/placesView'
 import type { Transaction } from '../../records/transaction'
 import { attachFiles } from '../../services/files/attachments'
 import type { Geography } from '../../services/geo/geography'
@@ -32,6 +35,10 @@ function scheduleOf(form: OrderForm, now: number, before?: OrderRow): Schedule {
   return { isBooking: timing.isBooking, scheduledAt: timing.startsAt, expiresAt: expiryOf(timing) }
 }
 
+/** Only what is filled in, so that a place with no directions equals the column's default. */
+const storedDirections = ({ contactName, contactPhone, note }: Directions): Partial<Directions> =>
+  Object.fromEntries(Object.entries({ contactName, contactPhone, note }).filter(([, value]) => value !== ''))
+
 /** Every column that the form decides, but the price. */
 export function detailColumns(geography: Geography, form: OrderForm, now: number, before?: OrderRow) {
   const { currency, timeZone } = geography.localityAt(form.pickup)
@@ -41,9 +48,11 @@ export function detailColumns(geography: Geography, form: OrderForm, now: number
     pickupAddress: form.pickup.address,
     pickupLat: form.pickup.lat,
     pickupLng: form.pickup.lng,
+    pickupDirections: storedDirections(form.pickup),
     dropoffAddress: form.dropoff?.address ?? null,
     dropoffLat: form.dropoff?.lat ?? null,
     dropoffLng: form.dropoff?.lng ?? null,
+    dropoffDirections: storedDirections(form.dropoff ?? NO_DIRECTIONS),
     stops: (form.stops ?? []).map((stop) => ({ ...stop, doneAt: null })),
     details: detailsFor(form.vehicleKind, form.details),
     description: form.description,
@@ -57,9 +66,7 @@ export function detailColumns(geography: Geography, form: OrderForm, now: number
 /** Every field that an edit can change is required here, since the next edit would wipe one that was left out. */
 export const formOf = (order: OrderRecord): Required<Pick<OrderFormInput, keyof OrderChanges>> => ({
   vehicleKind: order.vehicleKind,
-  pickup: pickupOf(order),
-  dropoff: dropoffOf(order),
-  stops: order.stops,
+  ...placesView(order, true),
   details: order.details,
   scheduledAt: order.isBooking ? toIso(order.scheduledAt) : null,
   description: order.description,

@@ -9,7 +9,11 @@ import { transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 
 export const placesOf = (db: Database, userId: string) =>
-  db.selectFrom('places').select(['id', 'label', 'address', 'lat', 'lng']).where('userId', '=', userId).orderBy('id')
+  db
+    .selectFrom('places')
+    .select(['id', 'label', 'address', 'lat', 'lng', 'note'])
+    .where('userId', '=', userId)
+    .orderBy('id')
 
 export async function listPlaces(
   { db }: Context,
@@ -26,11 +30,17 @@ export async function listPlaces(
   )
 }
 
-export function savePlace(context: Context, caller: Caller, form: SavedPlaceForm): Promise<SavedPlace> {
+export function savePlace(
+  context: Context,
+  caller: Caller,
+  { replaces, ...form }: SavedPlaceForm,
+): Promise<SavedPlace> {
   return transact(context, async (tx) => {
     await lockCaller(tx, caller)
     const saved = await placesOf(tx.db, caller.id).execute()
-    const earlier = saved.find(({ label }) => label.toLowerCase() === form.label.toLowerCase())
+    const namesake = saved.find(({ label }) => label.toLowerCase() === form.label.toLowerCase())
+    const earlier = saved.find(({ id }) => id === replaces) ?? namesake
+    if (namesake && namesake !== earlier) await tx.db.deleteFrom('places').where('id', '=', namesake.id).execute()
     if (!earlier && saved.length >= LIMITS.savedPlaces) throw new Refusal('limit_reached')
     const place = { ...form, id: earlier?.id ?? uuid() }
     await tx.db
