@@ -62,7 +62,7 @@ const stops = [1, 2, 3].map((km) => ({
 test('stop contacts open on acceptance, and stops are ticked off in order before the end', async ({ market }) => {
   const [client, provider] = [await market.client(), await market.provider()]
   const order = await client.order({ dropoff: DROPOFF, stops })
-  expect((await provider.read(order)).stops[0]).toMatchObject({ contactName: '', contactPhone: '', note: 'Ring' })
+  expect((await provider.read(order)).stops[0]).toMatchObject({ contactName: '', contactPhone: '', note: '' })
   await client.accept(await provider.offer(order))
   expect((await provider.read(order)).stops[0]).toMatchObject({ contactName: 'Gatehouse', contactPhone: '87172550011' })
 

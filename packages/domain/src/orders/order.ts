@@ -1,18 +1,16 @@
 import { z } from 'zod'
-import { pointSchema } from '../geo/point'
 import { isoTime } from '../input/common'
 import { jobDetailsSchema } from '../vehicles/details'
 import { INCLUSIONS } from '../vehicles/inclusions'
 import { VEHICLE_KINDS } from '../vehicles/kinds'
 import { offerSchema } from './offer'
 import { PRICING_MODES } from './orderForm'
+import { orderPlaceSchema } from './orderPlace'
 import { billSchema } from './price'
 import { reviewSchema } from './review'
 import type { Timing } from './schedule'
 import { ORDER_STATUSES, type OrderStatus } from './status'
 import { stopSchema } from './stop'
-
-const shownPlace = pointSchema.extend({ address: z.string() })
 
 const partySchema = z.object({
   name: z.string(),
@@ -33,8 +31,8 @@ export const orderSchema = z.object({
   revision: z.int().describe('Grows when the client edits the order.'),
   clientId: z.string(),
   vehicleKind: z.enum(VEHICLE_KINDS),
-  pickup: shownPlace,
-  dropoff: shownPlace.nullable(),
+  pickup: orderPlaceSchema,
+  dropoff: orderPlaceSchema.nullable(),
   stops: z.array(stopSchema),
   details: jobDetailsSchema,
   scheduledAt: isoTime.describe('For an order for "now", the time of posting.'),

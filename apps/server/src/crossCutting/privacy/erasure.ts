@@ -34,7 +34,7 @@ async function eraseFromOrders({ db }: Transaction, userId: string): Promise<voi
       description: '',
       priceArea: null,
       clientHelpReason: null,
-      ...orders.encode({ stops: [], details: {} }),
+      ...orders.encode({ stops: [], pickupDirections: {}, dropoffDirections: {}, details: {} }),
     })
     .where('clientId', '=', userId)
     .execute()

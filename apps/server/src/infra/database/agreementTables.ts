@@ -50,6 +50,6 @@ export interface AgreementTables {
   amendments: AmendmentRow
   shifts: ShiftsTable
   proofs: ProofRow
-  places: { id: string; userId: string; label: string; address: string; lat: number; lng: number }
+  places: { id: string; userId: string; label: string; address: string; lat: number; lng: number; note: string }
   favourites: { userId: string; providerId: string }
 }

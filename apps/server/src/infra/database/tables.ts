@@ -1,4 +1,5 @@
 import type {
+  Directions,
   DocumentType,
   Inclusion,
   JobDetails,
@@ -100,9 +101,11 @@ interface OrdersTable {
   pickupAddress: string
   pickupLat: number
   pickupLng: number
+  pickupDirections: Generated<Json<Partial<Directions>>>
   dropoffAddress: string | null
   dropoffLat: number | null
   dropoffLng: number | null
+  dropoffDirections: Generated<Json<Partial<Directions>>>
   isBooking: Flag
   scheduledAt: number
   expiresAt: number

@@ -6,6 +6,7 @@ import { loadViewer, sideOf, standingOf } from '../../records/orders/access'
 import { hideMessage } from '../../records/orders/messages'
 import { loadOrder, saveOrder, touchOrder } from '../../records/orders/orderRecord'
 import { lockOrder } from '../../records/orders/orders'
+import { orderView } from '../../records/orders/orderView'
 import { visibleQuestions } from '../../records/orders/questions'
 import { hideReview, loadReview } from '../../records/orders/reviews'
 import { acquaintance } from '../../records/people/acquaintance'
@@ -48,17 +49,17 @@ const user: Subject = {
 }
 
 const order: Subject = {
-  async evidence({ db }, reporter, id) {
+  async evidence({ db, now }, reporter, id) {
     const posted = await loadOrder(db, id)
-    if (!posted || !standingOf(posted, await loadViewer(db, reporter))) return null
+    const standing = posted && standingOf(posted, await loadViewer(db, reporter))
+    if (!posted || !standing) return null
     // When a client reports their own job, the report is about the provider's conduct.
     const accusedId = posted.clientId === reporter.id ? posted.providerId : posted.clientId
+    const { pickup, stops, dropoff } = orderView(posted, standing, now)
     const content = [
       posted.description,
       posted.details.towedModel,
-      posted.pickupAddress,
-      ...posted.stops.flatMap(({ address, note }) => [address, note]),
-      posted.dropoffAddress,
+      ...[pickup, ...stops, dropoff].flatMap((place) => [place?.address, place?.note]),
     ]
       .filter(Boolean)
       .join('\n')
@@ -74,6 +75,8 @@ const order: Subject = {
     await releaseFiles(tx, posted.photoIds)
     const hidden = await saveOrder(tx, posted, {
       description: '',
+      pickupDirections: { ...posted.pickupDirections, note: '' },
+      dropoffDirections: { ...posted.dropoffDirections, note: '' },
       stops: posted.stops.map((stop) => ({ ...stop, note: '' })),
       details: { ...posted.details, towedModel: undefined },
     })

@@ -1,23 +1,17 @@
-import { billOf, isSheetOpen, LIMITS, type Order, type OrderViewer, type Stop, toIso, toIsoOrNull } from '@cargo/domain'
+import { billOf, isSheetOpen, LIMITS, type Order, type OrderViewer, toIso, toIsoOrNull } from '@cargo/domain'
 import { isDeleted } from '../people/users'
 import type { OrderRecord } from './orderRecord'
 import { termsOf } from './orders'
 
 export const SHARE_PREFIX = '/share/'
 
-function stopsFor(order: OrderRecord, showsContacts: boolean): Stop[] {
-  if (isDeleted(order.client)) return []
-  return order.stops.map((stop) => (showsContacts ? stop : { ...stop, contactName: '', contactPhone: '' }))
-}
-
 /** The part of an order's view that says exactly what the job is, what was agreed and what has been proved. */
-export function agreementView(order: OrderRecord, viewer: OrderViewer, showsPhones: boolean, now: number) {
+export function agreementView(order: OrderRecord, viewer: OrderViewer, now: number) {
   const isClient = viewer === 'client'
   const isClientDeleted = isDeleted(order.client)
   const { clientStars: stars, clientRatedAt } = order
   const ratingCount = isClientDeleted ? 0 : order.client.clientRatingCount
   return {
-    stops: stopsFor(order, isClient || showsPhones),
     details: isClientDeleted ? {} : order.details,
     bill: order.agreedPrice === null ? null : billOf(termsOf(order)),
     includes: order.includes,

@@ -1,13 +1,12 @@
-import { isContactOpen, type Order, type OrderViewer, type Party, type Place, toIso, toIsoOrNull } from '@cargo/domain'
+import { isContactOpen, type Order, type OrderViewer, type Party, toIso, toIsoOrNull } from '@cargo/domain'
 import { fileUrlOf, fileUrlOrNull } from '../files'
 import { DELETED_USER, isDeleted } from '../people/users'
 import { sideOf } from './access'
 import { agreementView } from './agreementView'
 import { hasDeletedSide, isSideDeleted, type OrderRecord, type Person } from './orderRecord'
-import { dropoffOf, pickupOf } from './orders'
+import { placesView } from './placesView'
 import { reviewView } from './reviews'
 
-const NOWHERE: Place = { address: '', lat: 0, lng: 0 }
 const DELETED: Party = { name: DELETED_USER, photoUrl: null, phone: null, deleted: true }
 
 function partyOf(person: Person, showsPhone: boolean): Party {
@@ -46,7 +45,7 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
   const isParty = viewer === 'client' || viewer === 'provider'
   // Blocked or not, two people with a load between them can still call.
   const showsPhones = isContactOpen(order, now) && (order.blockCount === 0 || order.endedAt === null)
-  const dropoff = dropoffOf(order)
+  const { pickup, stops, dropoff } = placesView(order, viewer === 'client' || showsPhones)
   return {
     id: order.id,
     viewer,
@@ -55,8 +54,9 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
     editedAt: toIsoOrNull(order.editedAt),
     clientId: order.clientId,
     vehicleKind: order.vehicleKind,
-    pickup: isClientDeleted ? NOWHERE : pickupOf(order),
-    dropoff: dropoff && isClientDeleted ? NOWHERE : dropoff,
+    pickup,
+    stops,
+    dropoff,
     scheduledAt: toIso(order.scheduledAt),
     isBooking: order.isBooking,
     description: isClientDeleted ? '' : order.description,
@@ -91,6 +91,6 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
     unreadCount: isParty ? order[`${viewer}Unread`] : 0,
     review: order.review && reviewView(order.review, order.client),
     // Last: V8 is many times slower to add fields after a spread.
-    ...agreementView(order, viewer, showsPhones, now),
+    ...agreementView(order, viewer, now),
   }
 }

@@ -22,6 +22,8 @@ export const orders = codecOf<'orders'>({
   delayed: 'flag',
   details: 'json',
   stops: 'json',
+  pickupDirections: 'json',
+  dropoffDirections: 'json',
   includes: 'json',
   excludedProviderIds: 'json',
 })
