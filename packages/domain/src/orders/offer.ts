@@ -25,9 +25,9 @@ export const offerSchema = z.object({
   countersLeft: z.int(),
   includes: z.array(z.enum(INCLUSIONS)),
   hourlyRate: z.int().nullable().describe('For overtime and waiting. Null means that neither costs extra.'),
-  etaMin: z.int(),
-  distanceKm: z.number(),
-  etaSource: z.enum(['road', 'estimate']),
+  etaMin: z.int().nullable().describe("Null, like the next two, if the provider's position was unknown."),
+  distanceKm: z.number().nullable(),
+  etaSource: z.enum(['road', 'estimate']).nullable(),
   status: z.enum(OFFER_STATUSES),
   createdAt: isoTime,
   provider: z.object({

@@ -1,5 +1,15 @@
-import { blur, INCLUSIONS, LIMITS, matches, type Offer, type OfferForm, type Route, totalPrice } from '@cargo/domain'
-import { describePrice } from '@cargo/domain/translate'
+import {
+  blur,
+  INCLUSIONS,
+  type Language,
+  LIMITS,
+  matches,
+  type Offer,
+  type OfferForm,
+  type Route,
+  totalPrice,
+} from '@cargo/domain'
+import { describePrice, translate } from '@cargo/domain/translate'
 import { v7 as uuid } from 'uuid'
 import type { Caller } from '../../infra/caller'
 import { fieldRefusal, found, Refusal } from '../../infra/refusal'
@@ -15,6 +25,7 @@ import { lockCaller } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
+import { isFresh } from '../../services/presence/presence'
 import { requireRoomForOffer } from './offerLimits'
 
 interface Bid {
@@ -23,15 +34,27 @@ interface Bid {
   key: string | undefined
 }
 
-/** Routing is slow, so it comes before the transaction. It starts from the blurred position, like all that a client sees. */
-async function approachTo({ db, presence, geography }: Context, caller: Caller, orderId: string): Promise<Route> {
+/**
+ * Null while the provider's position is unknown. Routing is slow, so it comes before the transaction. It starts from
+ * the blurred position, like all that a client sees.
+ */
+async function approachTo(
+  { db, clock, presence, geography }: Context,
+  caller: Caller,
+  orderId: string,
+): Promise<Route | null> {
   const supply = supplyOf(approved(await loadProfile(db, caller.id)))
   const order = found(await loadOrderRow(db, orderId))
   if (!matches(demandOf(order), supply) && (await offersBy(db, caller.id, orderId)).length === 0)
     throw new Refusal('not_found')
-  const position = (await presence.fixOf(caller.id)) ?? supply.regionCenter
-  return geography.eta(blur(position), pickupOf(order), supply.vehicleKind, caller.id)
+  const fix = await presence.fixOf(caller.id)
+  return isFresh(fix, clock.now()) ? geography.eta(blur(fix), pickupOf(order), supply.vehicleKind, caller.id) : null
 }
+
+const describeArrival = (etaMin: number | null, language: Language): string =>
+  etaMin === null
+    ? translate(language, 'notification.newOffer.noEta')
+    : translate(language, 'notification.newOffer.eta', { etaMin })
 
 /** The client's price on poorer terms is a new offer, and must not look like their own proposal. */
 const takesCounter = (countered: OfferRow, price: number, { includes = [], hourlyRate }: OfferForm): boolean =>
@@ -43,7 +66,7 @@ async function placeOffer(
   tx: Transaction,
   { order, profile }: { order: OrderRow; profile: ProfileRow },
   form: OfferForm,
-  approach: Route,
+  approach: Route | null,
 ): Promise<string> {
   if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
   if (form.revision !== undefined && form.revision !== order.revision) throw new Refusal('order_changed')
@@ -67,7 +90,7 @@ async function placeOffer(
   else await requireRoomForOffer(tx.db, profile.userId, order.id)
 
   const id = uuid()
-  const { etaMin, distanceKm, source: etaSource } = approach
+  const { etaMin = null, distanceKm = null, source: etaSource = null } = approach ?? {}
   await insertOffer(tx, {
     ...terms,
     id,
@@ -89,7 +112,10 @@ async function placeOffer(
     type: 'newOffer',
     orderId: order.id,
     vehicleKind: order.vehicleKind,
-    values: (language) => ({ price: describePrice(price, order, language), etaMin }),
+    values: (language) => ({
+      price: describePrice(price, order, language),
+      arrival: describeArrival(etaMin, language),
+    }),
   })
   return id
 }

@@ -1,4 +1,12 @@
-import { clashes, distanceKm, type FeedOrder, type FeedQuery, type Page, type Supply } from '@cargo/domain'
+import {
+  clashes,
+  distanceKm,
+  type FeedOrder,
+  type FeedQuery,
+  type Page,
+  type PageQuery,
+  type Supply,
+} from '@cargo/domain'
 import { sql } from 'kysely'
 import type { Caller } from '../../infra/caller'
 import type { Database } from '../../infra/database/tables'
@@ -11,6 +19,7 @@ import { orderView } from '../../records/orders/orderView'
 import { blockedWith } from '../../records/people/blocks'
 import { loadProfile, supplyOf, working } from '../../records/people/profiles'
 import type { Context } from '../../services/context'
+import { isFresh } from '../../services/presence/presence'
 
 const CANDIDATES_PER_QUERY = 250
 
@@ -34,29 +43,52 @@ async function findMatches(
   return matching
 }
 
-export async function getFeed(
+/** These orders as one of their bidders sees them. */
+async function feedRows(
   { db, clock, presence }: Context,
   caller: Caller,
-  query: FeedQuery,
-): Promise<Page<FeedOrder>> {
-  const supply = supplyOf(working(await loadProfile(db, caller.id)))
-  const found = toPage(await findMatches(db, supply, query, clock.now()), query.limit, idCursor)
-  if (found.items.length === 0) return { items: [] }
-  const orders = await loadOrders(db, found.items)
+  wanted: { id: string }[],
+): Promise<FeedOrder[]> {
+  if (wanted.length === 0) return []
+  const orders = await loadOrders(db, wanted)
   const pending = await findOffers(db, (all) =>
     all.where('offers.providerId', '=', caller.id).where('offers.status', '=', sql.lit('pending')),
   )
   const myOffers = new Map(pending.map((offer) => [offer.orderId, offerView(offer)]))
   const jobs = (await heldJobs(db, [caller.id])).map(timingOfRow)
-  const position = (await presence.fixOf(caller.id)) ?? supply.regionCenter
+  const fix = await presence.fixOf(caller.id)
+  const now = clock.now()
   // An order that was taken between the two queries must not be shown to a bidder.
-  const items = orders
+  return orders
     .filter(({ status }) => status === 'open')
     .map((order) => ({
-      distanceKm: Math.round(distanceKm(position, pickupOf(order)) * 10) / 10,
-      clashes: clashes(timingOfRow(order), jobs, clock.now()),
+      distanceKm: isFresh(fix, now) ? Math.round(distanceKm(fix, pickupOf(order)) * 10) / 10 : null,
+      clashes: clashes(timingOfRow(order), jobs, now),
       myOffer: myOffers.get(order.id) ?? null,
-      ...orderView(order, 'bidder', clock.now()),
+      ...orderView(order, 'bidder', now),
     }))
-  return { ...found, items }
+}
+
+export async function getFeed(context: Context, caller: Caller, query: FeedQuery): Promise<Page<FeedOrder>> {
+  const { db, clock } = context
+  const supply = supplyOf(working(await loadProfile(db, caller.id)))
+  const page = toPage(await findMatches(db, supply, query, clock.now()), query.limit, idCursor)
+  return { ...page, items: await feedRows(context, caller, page.items) }
+}
+
+export async function listStandingOffers(
+  context: Context,
+  caller: Caller,
+  { cursor, limit }: PageQuery,
+): Promise<Page<FeedOrder>> {
+  const standing = await context.db
+    .selectFrom('offers')
+    .select('orderId as id')
+    .where('providerId', '=', caller.id)
+    .where('status', '=', sql.lit('pending'))
+    .execute()
+  // These few are sorted here: in the query, it would draw the database to the index of all the provider's offers.
+  const later = standing.filter(({ id }) => !cursor || id < cursor).sort((a, b) => (a.id < b.id ? 1 : -1))
+  const page = toPage(later, limit, idCursor)
+  return { ...page, items: await feedRows(context, caller, page.items) }
 }

@@ -1,4 +1,4 @@
-import type { ProviderProfile } from '@cargo/domain'
+import { lapsesOffline, type ProviderProfile } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
 import { Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
@@ -9,10 +9,9 @@ import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { profileView } from './profileView'
 
-/** Offers on bookings stand: the provider does not have to be online until the day. */
 export async function takeOffline(tx: Transaction, providerId: string): Promise<ProfileRow> {
   const profile = await updateProfile(tx, providerId, { online: false })
-  await withdrawProviderOffers(tx, providerId, (order) => !order.isBooking)
+  await withdrawProviderOffers(tx, providerId, lapsesOffline)
   await announceAvailability(tx, providerId)
   return profile
 }

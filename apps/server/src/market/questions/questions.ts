@@ -1,16 +1,17 @@
-import { LIMITS, type Page, type PageQuery, type Question } from '@cargo/domain'
-import { sql } from 'kysely'
+import { type AnswerForm, LIMITS, type Page, type PageQuery, type Question } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import type { Caller } from '../../infra/caller'
 import { idCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
 import { loadViewer, lockOwnOrder, otherSide, requireStanding, standingOf } from '../../records/orders/access'
-import { touchOrder } from '../../records/orders/orderRecord'
-import { isOpen, loadOrderRow, lockOrder } from '../../records/orders/orders'
+import { closeOrderOffers } from '../../records/orders/offerClosing'
+import { biddersOn } from '../../records/orders/offers'
+import { saveOrder, touchOrder } from '../../records/orders/orderRecord'
+import { isOpen, loadOrderRow, lockOrder, type OrderRow } from '../../records/orders/orders'
 import { questionView, visibleQuestions } from '../../records/orders/questions'
 import { loadProfile, working } from '../../records/people/profiles'
 import { lockCaller } from '../../records/people/users'
-import { transact } from '../../records/transaction'
+import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { asProviders, notify } from '../../services/notifications/notify'
 import { matchingProviders, refreshFeeds } from '../orders/alerts'
@@ -50,6 +51,7 @@ export function askQuestion(context: Context, caller: Caller, orderId: string, t
       providerId: caller.id,
       text,
       answer: null,
+      earlierAnswer: null,
       askedAt: tx.now,
       answeredAt: null,
     }
@@ -61,32 +63,41 @@ export function askQuestion(context: Context, caller: Caller, orderId: string, t
   })
 }
 
-/** An answer is final, since offers rest on it. */
-export function answerQuestion(context: Context, caller: Caller, id: string, answer: string): Promise<Question> {
+/** Offers rest on the answers, so a correction counts as an edit of the order. */
+async function reviseOrder(tx: Transaction, order: OrderRow): Promise<void> {
+  if (order.revision > LIMITS.orderEdits) throw new Refusal('limit_reached')
+  const bidders = await closeOrderOffers(tx, order.id, 'withdrawn')
+  await notify(tx, asProviders(bidders), { type: 'orderEdited', orderId: order.id })
+  await saveOrder(tx, order, { revision: order.revision + 1, editedAt: tx.now })
+}
+
+export function answerQuestion(
+  context: Context,
+  caller: Caller,
+  id: string,
+  { text, replaces }: AnswerForm,
+): Promise<Question> {
   return transact(context, async (tx) => {
     const stored = visibleQuestions(tx.db).where('questions.id', '=', id)
     const { orderId } = found(await stored.executeTakeFirst())
     const { order } = await lockOwnOrder(tx, caller, { id: orderId, only: 'client' })
     const question = found(await stored.executeTakeFirst())
-    if (question.answer === answer) return questionView(question, caller.id)
-    if (question.answer !== null) throw new Refusal('already_answered')
+    if (question.answer === text) return questionView(question, caller.id)
+    const isCorrection = question.answer !== null
+    // An answer from a second device, or one that arrives late, must not withdraw offers unasked.
+    if (isCorrection && question.answer !== replaces) throw new Refusal('already_answered')
     if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
-    await tx.db.updateTable('questions').set({ answer, answeredAt: tx.now }).where('id', '=', id).execute()
-    await touchOrder(tx, order)
+    const answered = { answer: text, earlierAnswer: null, answeredAt: tx.now }
+    await tx.db.updateTable('questions').set(answered).where('id', '=', id).execute()
+    await (isCorrection ? reviseOrder(tx, order) : touchOrder(tx, order))
     const matching = await matchingProviders(tx, order)
-    const bidders = await tx.db
-      .selectFrom('offers')
-      .select('providerId')
-      .where('orderId', '=', orderId)
-      .where('status', '=', sql.lit('pending'))
-      .execute()
     // The asker hears only while the order is still theirs to see.
     const told = new Set([
       ...matching.filter((userId) => userId === question.providerId),
-      ...bidders.map(({ providerId }) => providerId),
+      ...(await biddersOn(tx.db, orderId)),
     ])
-    await notify(tx, asProviders([...told]), { type: 'answer', orderId, values: () => ({ text: answer }) })
+    await notify(tx, asProviders([...told]), { type: 'answer', orderId, values: () => ({ text }) })
     refreshFeeds(tx, order, [...matching, ...told])
-    return questionView({ ...question, answer, answeredAt: tx.now }, caller.id)
+    return questionView({ ...question, ...answered }, caller.id)
   })
 }

@@ -1,4 +1,5 @@
 import { LIMITS, type Offer, toIso } from '@cargo/domain'
+import { sql } from 'kysely'
 import { inBatches } from '../../infra/batches'
 import type { Database } from '../../infra/database/tables'
 import { codecOf, type Decoded, type NewRow, type Row } from '../codec'
@@ -46,6 +47,16 @@ export const loadOffer = async (db: Database, id: string): Promise<OfferRecord |
 export async function offersBy(db: Database, providerId: string, orderId: string): Promise<OfferRow[]> {
   const made = db.selectFrom('offers').selectAll().where('orderId', '=', orderId).where('providerId', '=', providerId)
   return (await made.execute()).map(offers.decode)
+}
+
+/** The providers whose offers stand on this order. */
+export async function biddersOn(db: Database, orderId: string): Promise<string[]> {
+  const standing = db
+    .selectFrom('offers')
+    .select('providerId')
+    .where('orderId', '=', orderId)
+    .where('status', '=', sql.lit('pending'))
+  return (await standing.execute()).map(({ providerId }) => providerId)
 }
 
 export async function insertOffer(tx: Transaction, offer: NewRow<'offers'>): Promise<void> {

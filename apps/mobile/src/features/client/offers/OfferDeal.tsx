@@ -1,4 +1,4 @@
-import type { Offer, Order } from '@cargo/domain'
+import { type Offer, type Order, offerMoves, waitingCounter } from '@cargo/domain'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
@@ -24,6 +24,7 @@ export function OfferPrice({ offer, order, badges }: DealProps & { badges?: Reac
   const format = useFormat()
   const fontScale = useFontScale()
   const { counter } = offer
+  const isWaiting = waitingCounter(offer) !== null
   return (
     <Stack style={{ gap: 2 }}>
       <Stack row wrap style={{ columnGap: space.sm }}>
@@ -37,8 +38,8 @@ export function OfferPrice({ offer, order, badges }: DealProps & { badges?: Reac
       <PriceKept score={offer.provider.priceKept} />
       {counter && (
         <Banner
-          tone={counter.declined ? 'neutral' : 'notice'}
-          message={t(counter.declined ? 'offers.counter.declined' : 'offers.counter.waiting', {
+          tone={isWaiting ? 'notice' : 'neutral'}
+          message={t(isWaiting ? 'offers.counter.waiting' : 'offers.counter.declined', {
             price: format.price(counter.price, order),
           })}
         />
@@ -63,7 +64,7 @@ export function OfferButtons({ offer, order, accepting, position, compact }: Off
   const name = nameOf(offer.provider)
   return (
     <Stack row wrap gap="sm" style={{ alignItems: 'stretch', marginTop: compact ? space.xs : 0 }}>
-      {offer.countersLeft > 0 && (
+      {offerMoves(offer).includes('counter') && (
         <Button
           compact
           variant="secondary"

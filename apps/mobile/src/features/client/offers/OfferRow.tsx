@@ -30,7 +30,8 @@ export function OfferRow(props: OfferRowProps): ReactElement {
   const format = useFormat()
   const routeText = useRouteText()
   const navigation = useAppNavigation()
-  const { provider, providerId } = offer
+  const { provider, providerId, etaMin, distanceKm, etaSource: source } = offer
+  const route = etaMin !== null && distanceKm !== null && source !== null && { etaMin, distanceKm, source }
   const name = nameOf(provider)
   const isAsAsked = offer.isCounterPrice || offer.price === order.clientPrice
   const badges = (
@@ -64,7 +65,7 @@ export function OfferRow(props: OfferRowProps): ReactElement {
               </Text>
             </Stack>
             <Stack row wrap style={styles.facts}>
-              <Text variant="caption">{routeText({ ...offer, source: offer.etaSource })}</Text>
+              <Text variant="caption">{route ? routeText(route) : t('offers.noEta')}</Text>
               <Text variant="caption" color="inkMuted">
                 {format.ago(offer.createdAt, now)}
               </Text>

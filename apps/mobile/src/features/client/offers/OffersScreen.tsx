@@ -1,4 +1,4 @@
-import { type Offer, type OfferOrder, type Order, type Question, TIMES } from '@cargo/domain'
+import { type Offer, type OfferOrder, type Order, type Question, soleBest, TIMES } from '@cargo/domain'
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useRef, useState } from 'react'
@@ -21,12 +21,6 @@ import { useAccepting } from './useAccepting'
 import { useArrangement } from './useArrangement'
 import { WaitingSign } from './WaitingSign'
 
-/** The one offer that beats all the others on a figure. */
-function soleBest(offers: Offer[], figure: 'price' | 'etaMin'): string | undefined {
-  const [best, second] = [...offers].sort((a, b) => a[figure] - b[figure])
-  return best && second && best[figure] < second[figure] ? best.id : undefined
-}
-
 export function OffersScreen({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
@@ -35,7 +29,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
   const { pending, sortedBy, round, sort } = useArrangement(offers ?? [])
   const list = useRef<FlatList<Offer>>(null)
   const cheapest = soleBest(pending, 'price')
-  const nearest = order.isBooking ? undefined : soleBest(pending, 'etaMin')
+  const nearest = order.isBooking ? undefined : soleBest(pending, 'arrival')
   // The half hour of waiting starts again when the order's terms change.
   const waited = now - Date.parse(order.editedAt ?? order.createdAt)
   const isOverdue = offers && pending.length === 0 && waited >= TIMES.noOfferPrompt
@@ -109,8 +103,8 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
             offer={item}
             order={order}
             now={now}
-            isCheapest={item.id === cheapest}
-            isNearest={item.id === nearest}
+            isCheapest={item === cheapest}
+            isNearest={item === nearest}
             isFavourite={favourites.has(item.providerId)}
             position={index}
             accepting={accepting}

@@ -1,4 +1,4 @@
-import type { Order, Point, Route } from '@cargo/domain'
+import type { Order, Route } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,8 +10,9 @@ import { OrderPrice, OrderSummary } from '../../job/orders'
 import { Questions } from '../../job/questions/Questions'
 import { ClientRating } from '../../job/review/ClientRating'
 import { MoreButton, targetOn } from '../../job/safety'
-import { useLocation } from '../../shared/location/useLocation'
 import { useLiveRoute, useRouteText, useTripRoute } from '../../shared/places'
+import { PositionNotice } from '../feed/PositionNotice'
+import { useVehiclePosition } from '../feed/useVehiclePosition'
 import { useProviderProfile } from '../useProviderProfile'
 import { OfferPanel } from './OfferPanel'
 
@@ -19,23 +20,23 @@ const MAP_HEIGHT = 168
 /** More pins need more room between them. */
 const MAP_HEIGHT_WITH_STOPS = 248
 
-function Leg({ label, route }: { label: string; route: Route | null }): ReactElement {
+function Leg({ label, route, blank = '—' }: { label: string; route: Route | null; blank?: string }): ReactElement {
   const routeText = useRouteText()
   return (
     <Stack style={{ flexGrow: 1, flexBasis: 140 }}>
       <Text variant="label" color="inkMuted">
         {label}
       </Text>
-      <Text variant="strong">{route ? routeText(route) : '—'}</Text>
+      <Text variant="strong">{route ? routeText(route) : blank}</Text>
     </Stack>
   )
 }
 
 /** The distances that a provider weighs against the price: the way to the pickup, then the trip itself. */
-function Journey({ order, lastKnown }: { order: Order; lastKnown: Point | null }): ReactElement {
+function Journey({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const map = useMapAvailability()
-  const from = useLocation().position ?? lastKnown
+  const { position: from, isLocating } = useVehiclePosition()
   const { pickup, dropoff, vehicleKind } = order
   const approach = useLiveRoute({ from, to: pickup, vehicleKind })
   const trip = useTripRoute(order)
@@ -58,7 +59,11 @@ function Journey({ order, lastKnown }: { order: Order; lastKnown: Point | null }
         <OrderPrice order={order} />
         <ClientRating order={order} />
         <Stack row wrap gap="sm" style={{ alignItems: 'flex-start' }}>
-          <Leg label={t('bidder.toPickup')} route={approach} />
+          <Leg
+            label={t('bidder.toPickup')}
+            route={approach}
+            blank={from || isLocating ? undefined : t('bidder.unknown')}
+          />
           {dropoff && <Leg label={t('bidder.trip')} route={trip} />}
         </Stack>
         <Rule />
@@ -81,8 +86,9 @@ export function BidderScreen({ order }: { order: Order }): ReactElement {
       actions={<MoreButton inHeader target={targetOn(order)} />}
       footer={profile && <OfferPanel order={order} profile={profile} />}
     >
-      <Journey order={order} lastKnown={profile?.lastLocation ?? profile?.regionCenter ?? null} />
+      <Journey order={order} />
       <Stack pad gap="lg" style={{ paddingTop: 0 }}>
+        {profile?.online && <PositionNotice />}
         <OrderSummary order={order} hidePrice />
         <Questions order={order} />
       </Stack>

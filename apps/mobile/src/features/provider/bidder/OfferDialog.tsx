@@ -16,12 +16,12 @@ interface OfferDialogProps {
   about: 'price' | 'terms'
   order: Order
   profile: ProviderProfile
-  pending: Offer | undefined
+  standing: Offer | null
   offer: Offering['offer']
   onClose(): void
 }
 
-export function OfferDialog({ form, about, order, profile, pending, offer, onClose }: OfferDialogProps): ReactElement {
+export function OfferDialog({ form, about, order, profile, standing, offer, onClose }: OfferDialogProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const typed = useWatch({ control: form.control })
@@ -79,7 +79,7 @@ export function OfferDialog({ form, about, order, profile, pending, offer, onClo
         />
       )}
       <Text variant="caption" color="inkMuted">
-        {pending ? t('bidder.form.replaces', { price: money(pending.price) }) : t('bidder.form.noFee')}
+        {standing ? t('bidder.form.replaces', { price: money(standing.price) }) : t('bidder.form.noFee')}
       </Text>
     </Dialog>
   )

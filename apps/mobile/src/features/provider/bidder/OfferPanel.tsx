@@ -1,45 +1,21 @@
-import type { Offer, Order, ProviderProfile } from '@cargo/domain'
+import { bidderMoves, type Order, type ProviderProfile } from '@cargo/domain'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
-import HandCoins from 'lucide-react-native/icons/hand-coins'
-import Hourglass from 'lucide-react-native/icons/hourglass'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
-import { Banner, Button, Stack, useNow } from '../../../ui'
+import { Banner, Button, Stack, useFontScale, useNow } from '../../../ui'
 import { useSettled } from '../../../ui/useSettled'
 import { OnlineSwitch } from '../feed/OnlineSwitch'
 import { clashingJob, useHeldJobs } from '../useHeldJobs'
 import { OfferDialog } from './OfferDialog'
+import { OfferNotice } from './OfferNotice'
 import { TermsSummary } from './TermsFields'
 import { useOfferForm } from './useOfferForm'
 import { useOffering } from './useOffering'
 
-interface OfferNoticeProps {
-  offer: Offer
-  order: Order
-  /** What the client offers instead, while it waits for an answer. */
-  counterPrice: number | undefined
-}
-
-function OfferNotice({ offer, order, counterPrice }: OfferNoticeProps): ReactElement | null {
-  const { t } = useTranslation()
-  const format = useFormat()
-  const price = format.price(offer.price, order)
-  if (offer.status === 'accepted') return null
-  if (counterPrice !== undefined) {
-    const title = t('bidder.counter.title', { price: format.price(counterPrice, order) })
-    return <Banner icon={HandCoins} title={title} message={t('bidder.counter.message', { price })} />
-  }
-  const look = offer.status === 'pending' ? ({ tone: 'go', icon: Hourglass } as const) : ({ tone: 'neutral' } as const)
-  return (
-    <Banner
-      {...look}
-      title={t(`bidder.${offer.status}.title`, { price })}
-      message={t(`bidder.${offer.status}.message`, { price })}
-    />
-  )
-}
+/** Three buttons share a row on a small phone, and wrap under large text. */
+const BUTTON_WIDTH = 100
 
 function ClashNotice({ job }: { job: Order }): ReactElement {
   const { t } = useTranslation()
@@ -61,81 +37,86 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
   const { t } = useTranslation()
   const format = useFormat()
   const [editing, setEditing] = useState<'price' | 'terms' | null>(null)
-  const { latest, terms, seen, offer, withdraw, declineCounter } = useOffering(order, () => setEditing(null))
+  const { offers, latest, terms, seen, offer, withdraw, declineCounter } = useOffering(order, () => setEditing(null))
   const form = useOfferForm(latest, terms)
   const clash = clashingJob(order, useHeldJobs(), useNow())
-  const pending = latest?.status === 'pending' ? latest : undefined
+  const { standing, counterPrice, obstacle, take } = bidderMoves(order, {
+    offers,
+    isOnline: profile.online,
+    clashes: Boolean(clash),
+    seenRevision: seen.revision,
+  })
   const isBusy = offer.disabled || offer.busy || withdraw.busy || declineCounter.busy
-  const { clientPrice } = order
-
-  const obstacle = clash ? (
-    <ClashNotice job={clash} />
-  ) : seen.isStale ? (
-    <Banner
-      title={t('bidder.changed.title')}
-      message={t('bidder.changed.message')}
-      action={{ label: t('bidder.changed.action'), onPress: seen.acknowledge }}
-    />
-  ) : (
-    !profile.online && <OnlineSwitch profile={profile} />
-  )
-
-  const canAccept = clientPrice !== null && (!pending || clientPrice > pending.price)
-  const counter = !obstacle && !canAccept && pending?.counter?.declined === false ? pending.counter : undefined
   // "Withdraw" appears where "Accept" was, and a counter-offer can come or change under the thumb.
-  const isSettled = useSettled(`${pending?.id} ${counter?.price}`)
-  const oneTap = { busy: offer.busy && !editing, disabled: isBusy || !isSettled }
-  const refusal = counter ? declineCounter : withdraw
+  const isLocked = !useSettled(`${standing?.id} ${counterPrice}`) || isBusy
+  const inRow = {
+    grow: true,
+    compact: true,
+    variant: 'secondary',
+    style: { flexBasis: BUTTON_WIDTH * useFontScale() },
+  } as const
+  const shown = standing ?? (obstacle ? undefined : latest)
 
   function editTerms(): void {
-    form.setValue('price', String(clientPrice))
+    if (!standing && take) form.setValue('price', String(take.price))
     setEditing('terms')
   }
 
   return (
     <>
-      {latest && !clash && !(seen.isStale && !pending) && (
-        <OfferNotice offer={latest} order={order} counterPrice={counter?.price} />
-      )}
-      {obstacle}
-      {!obstacle && canAccept && (
-        <>
-          <TermsSummary terms={terms} order={order} onEdit={editTerms} />
-          <Button
-            {...oneTap}
-            label={t('bidder.accept', { price: format.price(clientPrice, order) })}
-            onPress={() => offer.run({ ...terms, isClientPrice: true })}
-          />
-        </>
-      )}
-      {counter && (
-        <Button
-          {...oneTap}
-          label={t('bidder.counter.take', { price: format.price(counter.price, order) })}
-          onPress={() => offer.run({ ...terms, price: counter.price })}
+      {shown && <OfferNotice offer={shown} order={order} />}
+      {(standing || take) && <TermsSummary terms={terms} order={order} onEdit={obstacle ? undefined : editTerms} />}
+      {clash && <ClashNotice job={clash} />}
+      {obstacle === 'limit' && <Banner tone="neutral" message={t('bidder.limit')} />}
+      {obstacle === 'changed' && (
+        <Banner
+          title={t('bidder.changed.title')}
+          message={t('bidder.changed.message')}
+          action={{ label: t('bidder.changed.action'), onPress: seen.acknowledge }}
         />
       )}
-      {(pending || !obstacle) && (
-        <Stack row gap="sm" style={{ alignItems: 'stretch' }}>
+      {obstacle === 'offline' && <OnlineSwitch profile={profile} />}
+      {take && (
+        <Button
+          label={t(take.from === 'order' ? 'bidder.accept' : 'bidder.counter.take', {
+            price: format.price(take.price, order),
+          })}
+          busy={offer.busy && !editing}
+          disabled={isLocked}
+          onPress={() =>
+            offer.run(take.from === 'order' ? { ...terms, isClientPrice: true } : { ...terms, price: take.price })
+          }
+        />
+      )}
+      {(standing || !obstacle) && (
+        <Stack row wrap gap="sm" style={{ alignItems: 'stretch' }}>
+          {standing && counterPrice !== null && (
+            <Button
+              {...inRow}
+              label={t('bidder.counter.decline')}
+              busy={declineCounter.busy}
+              disabled={isLocked}
+              onPress={() => declineCounter.run(standing)}
+            />
+          )}
           {!obstacle && (
             <Button
-              grow
-              variant={pending || canAccept ? 'secondary' : 'primary'}
-              compact={Boolean(pending)}
-              label={t(pending ? 'bidder.change' : 'bidder.offer')}
+              {...inRow}
+              variant={standing || take ? 'secondary' : 'primary'}
+              compact={Boolean(standing)}
+              label={t(standing ? 'bidder.change' : 'bidder.offer')}
               disabled={isBusy}
               onPress={() => setEditing('price')}
             />
           )}
-          {pending && (
+          {standing && (
             <Button
-              grow
-              compact
-              variant={counter ? 'secondary' : 'danger'}
-              label={t(counter ? 'bidder.counter.decline' : 'bidder.withdraw')}
-              busy={refusal.busy}
-              disabled={isBusy || !isSettled}
-              onPress={() => refusal.run(pending)}
+              {...inRow}
+              variant="danger"
+              label={t('bidder.withdraw')}
+              busy={withdraw.busy}
+              disabled={isLocked}
+              onPress={() => withdraw.run(standing)}
             />
           )}
         </Stack>
@@ -146,7 +127,7 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
           about={editing}
           order={order}
           profile={profile}
-          pending={pending}
+          standing={standing}
           offer={offer}
           onClose={() => setEditing(null)}
         />

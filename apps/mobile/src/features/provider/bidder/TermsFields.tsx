@@ -12,14 +12,15 @@ import type { OwnOfferForm } from './useOfferForm'
 interface TermsSummaryProps {
   terms: PriceTerms
   order: Order
-  onEdit(): void
+  onEdit?(): void
 }
 
-/** The terms that will be sent with the price, and a control to change them. */
+/** The terms that go with the price, and a control to change them where that is possible. */
 export function TermsSummary({ terms, order, onEdit }: TermsSummaryProps): ReactElement {
   const { t } = useTranslation()
   const priced = { ...terms, currency: order.currency }
   const { included, extraTime } = useTermsText()(priced)
+  if (!onEdit) return <OfferTerms terms={priced} />
   const label = [t('bidder.form.includes'), included, extraTime].filter(Boolean).join('. ')
   return (
     <Tappable label={label} style={styles.line} onPress={onEdit}>

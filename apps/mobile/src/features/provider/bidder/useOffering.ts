@@ -8,6 +8,8 @@ import { useOffers } from '../../job/orders'
 import { usualTerms } from './usualTerms'
 
 export interface Offering {
+  /** The provider's offers on this order, oldest first. */
+  offers: Offer[]
   /** The provider's latest offer on this order, whatever became of it. */
   latest: Offer | undefined
   /** The terms that are sent with a price unless the provider changes them. */
@@ -19,7 +21,7 @@ export interface Offering {
 }
 
 export function useOffering(order: Order, onAnswered: () => void): Offering {
-  const { offers, refresh } = useOffers(order.id)
+  const { offers = [], refresh } = useOffers(order.id)
   const seen = useSeenRevision(order.revision)
 
   const offer = useAction(async (terms: Omit<OfferForm, 'revision'>) => {
@@ -40,7 +42,7 @@ export function useOffering(order: Order, onAnswered: () => void): Offering {
   const declineCounter = useAction(async ({ id }: Offer) => {
     await api.declineCounter({ params: { id } }).finally(refresh)
   })
-  const latest = offers?.at(-1)
+  const latest = offers.at(-1)
   const { includes, hourlyRate } = latest ?? usualTerms.read(order)
-  return { latest, terms: { includes, hourlyRate }, seen, offer, withdraw, declineCounter }
+  return { offers, latest, terms: { includes, hourlyRate }, seen, offer, withdraw, declineCounter }
 }

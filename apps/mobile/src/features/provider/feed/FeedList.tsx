@@ -89,7 +89,19 @@ function NoOrders({ profile: { status, online } }: { profile: ProviderProfile })
 export function FeedList({ profile, feed, jobs }: FeedListProps): ReactElement {
   const { t } = useTranslation()
   const now = useNow()
-  const list = profile.online ? feed : { ...feed, items: [], isLoading: false, hasMore: false, error: undefined }
+  function sectionAt(index: number): string | undefined {
+    const order = feed.items[index]
+    return order && t(order.myOffer ? 'feed.offers' : 'feed.orders')
+  }
+  function renderRow(order: FeedOrder, index: number): ReactElement {
+    const section = sectionAt(index)
+    return (
+      <>
+        {section && section !== sectionAt(index - 1) && <Section rows title={section} />}
+        <FeedRow order={order} now={now} showsDistance={profile.online} />
+      </>
+    )
+  }
   const header = (
     <>
       <OwnVehicle profile={profile} />
@@ -105,15 +117,7 @@ export function FeedList({ profile, feed, jobs }: FeedListProps): ReactElement {
           ))}
         </Section>
       )}
-      {list.items.length > 0 && <Section rows title={t('feed.orders')} />}
     </>
   )
-  return (
-    <PagedList
-      list={list}
-      header={header}
-      empty={<NoOrders profile={profile} />}
-      renderItem={(order) => <FeedRow order={order} now={now} />}
-    />
-  )
+  return <PagedList list={feed} header={header} empty={<NoOrders profile={profile} />} renderItem={renderRow} />
 }

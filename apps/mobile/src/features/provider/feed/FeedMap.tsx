@@ -13,7 +13,7 @@ interface FeedMapProps {
   onUnavailable(): void
 }
 
-/** Open orders as price tags. The chosen one, at first the newest, is spelled out under the map. */
+/** Open orders as price tags. The chosen one, at first the top of the list, is spelled out under the map. */
 export function FeedMap({ profile, feed, onUnavailable }: FeedMapProps): ReactElement {
   const { t } = useTranslation()
   const now = useNow()
@@ -48,7 +48,7 @@ export function FeedMap({ profile, feed, onUnavailable }: FeedMapProps): ReactEl
       </Stack>
       {chosen && (
         <Column>
-          <FeedRow order={chosen} now={now} />
+          <FeedRow showsDistance order={chosen} now={now} />
         </Column>
       )}
     </Stack>

@@ -1,4 +1,12 @@
-import { type FeedOrder, type Order, totalPrice } from '@cargo/domain'
+import {
+  distanceKm,
+  type FeedOrder,
+  type Offer,
+  type Order,
+  type Point,
+  totalPrice,
+  waitingCounter,
+} from '@cargo/domain'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
 import HandCoins from 'lucide-react-native/icons/hand-coins'
@@ -8,8 +16,10 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
 import { Badge, Row, Stack, Text } from '../../../ui'
+import { OfferTerms } from '../../job/bill/OfferTerms'
 import { ClientRating } from '../../job/review/ClientRating'
 import { DetailsLine } from '../../shared/vehicleDetails/DetailsLine'
+import { useVehiclePosition } from './useVehiclePosition'
 
 /** The client's total, or an invitation to name one. */
 export function useAskingPrice(): (order: Order) => string {
@@ -21,12 +31,42 @@ export function useAskingPrice(): (order: Order) => string {
       : format.money(totalPrice(order.clientPrice, order), order.currency)
 }
 
+/** Follows the phone by itself, so that a move draws no whole row again. */
+function Distance({ to }: { to: Point }): ReactElement | null {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { position } = useVehiclePosition()
+  return (
+    position && <Text variant="strong">{t('feed.away', { distance: format.distance(distanceKm(position, to)) })}</Text>
+  )
+}
+
+function OwnOffer({ offer, order }: { offer: Offer; order: Order }): ReactElement {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const counterPrice = waitingCounter(offer)
+  const total = (price: number): string => format.money(totalPrice(price, order), order.currency)
+  return (
+    <Stack gap="xs" style={{ marginTop: 6 }}>
+      <Stack row wrap gap="xs">
+        <Badge tone="go" icon={Hourglass} label={t('feed.ownOffer', { price: total(offer.price) })} />
+        {counterPrice !== null && (
+          <Badge tone="signal" icon={HandCoins} label={t('feed.counter', { price: total(counterPrice) })} />
+        )}
+      </Stack>
+      <OfferTerms terms={offer} />
+    </Stack>
+  )
+}
+
 interface FeedRowProps {
   order: FeedOrder
   now: number
+  /** Off while the provider is offline, when the receiver should rest. */
+  showsDistance: boolean
 }
 
-export function FeedRow({ order, now }: FeedRowProps): ReactElement {
+export function FeedRow({ order, now, showsDistance }: FeedRowProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const askingPrice = useAskingPrice()
@@ -38,7 +78,7 @@ export function FeedRow({ order, now }: FeedRowProps): ReactElement {
         <Text variant="figure" color={clientPrice === null ? 'inkMuted' : 'ink'}>
           {askingPrice(order)}
         </Text>
-        <Text variant="strong">{t('feed.away', { distance: format.distance(order.distanceKm) })}</Text>
+        {showsDistance && <Distance to={order.pickup} />}
       </Stack>
       {shiftCount !== null && clientPrice !== null && <Text variant="caption">{format.price(clientPrice, order)}</Text>}
       <Text variant="strong" numberOfLines={2}>
@@ -58,25 +98,12 @@ export function FeedRow({ order, now }: FeedRowProps): ReactElement {
         )}
         {shiftCount !== null && <Badge label={t('orders.shifts', { count: shiftCount })} />}
         {weightKg !== null && <Badge label={format.weight(weightKg)} />}
-        {myOffer && (
-          <Badge
-            tone="go"
-            icon={Hourglass}
-            label={t('feed.ownOffer', { price: format.money(myOffer.total, myOffer.currency) })}
-          />
-        )}
-        {myOffer?.counter?.declined === false && (
-          <Badge
-            tone="signal"
-            icon={HandCoins}
-            label={t('feed.counter', { price: format.money(totalPrice(myOffer.counter.price, order), order.currency) })}
-          />
-        )}
         {order.clashes && <Badge tone="stop" icon={CalendarX} label={t('feed.clash')} />}
         <Text variant="caption" color="inkMuted" style={{ marginLeft: 'auto' }}>
           {format.ago(order.createdAt, now)}
         </Text>
       </Stack>
+      {myOffer && <OwnOffer offer={myOffer} order={order} />}
     </Row>
   )
 }

@@ -10,13 +10,13 @@ import { useAppNavigation } from '../../../navigation/routes'
 import { showToast } from '../../../platform/toast/toast'
 import { Column, ErrorState, IconButton, LoadingState, Row, Screen, Stack, Text } from '../../../ui'
 import { StatusBadge } from '../../job/orders'
-import { LocationNotice } from '../../shared/location/LocationNotice'
 import { useHeldJobs } from '../useHeldJobs'
 import { useProviderProfile } from '../useProviderProfile'
 import { Verification } from '../verification/VerificationScreen'
 import { FeedList } from './FeedList'
 import { FeedMap } from './FeedMap'
 import { OnlineSwitch } from './OnlineSwitch'
+import { PositionNotice } from './PositionNotice'
 import { useFeed } from './useFeed'
 
 /** Keeps the next job one tap away without taking the map's room. */
@@ -82,8 +82,8 @@ function Feed({ profile }: { profile: ProviderProfile }): ReactElement {
       }
       footer={
         <>
-          {profile.online && <LocationNotice purpose="provider" />}
-          <OnlineSwitch profile={profile} orders={feed.items} />
+          {profile.online && <PositionNotice />}
+          <OnlineSwitch profile={profile} />
         </>
       }
     >

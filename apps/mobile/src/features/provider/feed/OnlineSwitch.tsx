@@ -1,4 +1,4 @@
-import type { FeedOrder, ProviderProfile } from '@cargo/domain'
+import type { ProviderProfile } from '@cargo/domain'
 import Lock from 'lucide-react-native/icons/lock'
 import Power from 'lucide-react-native/icons/power'
 import type { ReactElement } from 'react'
@@ -6,33 +6,22 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 import { useAction } from '../../../data'
 import { api } from '../../../session'
-import { confirm, HazardStripe, Icon, makeStyles, radius, Stack, space, Tappable, Text, useTheme } from '../../../ui'
+import { HazardStripe, Icon, makeStyles, radius, Stack, space, Tappable, Text, useTheme } from '../../../ui'
 import { useLocationGate } from '../../shared/location/useLocationGate'
 import { useProviderProfile } from '../useProviderProfile'
+import { useMayGoOffline } from './standingOffers'
 
 const INK = { on: 'onBar', off: 'onSignal', locked: 'inkMuted' } as const
 
-interface OnlineSwitchProps {
-  profile: ProviderProfile
-  /** The feed, to warn of the offers that going offline would withdraw. */
-  orders?: FeedOrder[]
-}
-
-export function OnlineSwitch({ profile: { online, status }, orders = [] }: OnlineSwitchProps): ReactElement {
+export function OnlineSwitch({ profile: { online, status } }: { profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const { colors } = useTheme()
   const { put } = useProviderProfile()
   const gate = useLocationGate('provider')
-
-  async function mayLeave(): Promise<boolean> {
-    const count = orders.filter(({ myOffer, isBooking }) => myOffer && !isBooking).length
-    if (count === 0) return true
-    const message = t('feed.leave.message', { count })
-    return confirm({ title: t('feed.leave.title'), message, confirmLabel: t('feed.leave.confirm'), danger: true })
-  }
+  const mayGoOffline = useMayGoOffline()
   const flip = useAction(async () => {
-    if (await (online ? mayLeave() : gate.ensure())) put(await api.setOnline({ body: { online: !online } }))
+    if (await (online ? mayGoOffline() : gate.ensure())) put(await api.setOnline({ body: { online: !online } }))
   })
 
   const isApproved = status === 'approved'

@@ -1,8 +1,9 @@
 import type { FeedOrder, Page } from '@cargo/domain'
-import { useEffect, useEffectEvent } from 'react'
-import { isInFront, type PagedResource, revalidate, usePaged } from '../../../data'
+import { useEffect, useEffectEvent, useMemo } from 'react'
+import { isInFront, type PagedResource, revalidate, useCached, usePaged } from '../../../data'
 import { api, realtime } from '../../../session'
 import type { PagedItems } from '../../../ui'
+import { standingOffersResource } from './standingOffers'
 import { withOrder } from './withOrder'
 
 const feedResource: PagedResource<Page<FeedOrder>> = {
@@ -13,7 +14,7 @@ const feedResource: PagedResource<Page<FeedOrder>> = {
 }
 
 /** The server gives the feed only to a provider who is approved and online. A change refetches only its row. */
-export function useFeed(isOnline: boolean): PagedItems<FeedOrder> {
+function useOpenOrders(isOnline: boolean): PagedItems<FeedOrder> {
   const feed = usePaged(isOnline ? feedResource : null)
   const put = useEffectEvent((id: string, order?: FeedOrder) => feed.amend((pages) => withOrder(pages, id, order)))
 
@@ -33,4 +34,17 @@ export function useFeed(isOnline: boolean): PagedItems<FeedOrder> {
   }, [isOnline])
 
   return feed
+}
+
+/** The orders on Work: first those with the provider's standing offer, then, while online, the other open ones. */
+export function useFeed(isOnline: boolean): PagedItems<FeedOrder> {
+  const open = useOpenOrders(isOnline)
+  const { data: standing, mutate } = useCached(standingOffersResource)
+  const items = useMemo(() => {
+    const all = [...new Map([...(standing ?? []), ...open.items].map((order) => [order.id, order])).values()]
+    return [...all.filter(({ myOffer }) => myOffer), ...all.filter(({ myOffer }) => !myOffer)]
+  }, [standing, open.items])
+  // Below the offers, the rest may still be loading, or have failed to.
+  const hasMore = open.hasMore || (open.isLoading && items.length > 0)
+  return { ...open, items, hasMore, refresh: () => Promise.all([open.refresh(), mutate()]) }
 }

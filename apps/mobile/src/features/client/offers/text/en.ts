@@ -13,6 +13,7 @@ export const en = {
   yourPrice: 'Your price',
   cheapest: 'Cheapest',
   nearest: 'Nearest',
+  noEta: 'Arrival time unknown',
   accept: 'Accept',
   acceptFrom: 'Accept {{total}} from {{name}}',
   confirm: '{{name}} gets the job, and any other offers are declined. You pay the provider directly, with no fee.',

@@ -17,6 +17,7 @@ export const ru = {
   yourPrice: 'Ваша цена',
   cheapest: 'Дешевле всех',
   nearest: 'Ближе всех',
+  noEta: 'Время подачи неизвестно',
   accept: 'Принять',
   acceptFrom: 'Принять: {{total}}, {{name}}',
   confirm:

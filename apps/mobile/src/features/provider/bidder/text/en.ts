@@ -3,6 +3,7 @@ export const en = {
   map: 'Map of the order',
   toPickup: 'From you',
   trip: 'The trip',
+  unknown: 'Unknown',
   accept: 'Accept {{price}}',
   offer: 'Offer your price',
   change: 'Change price',
@@ -31,6 +32,7 @@ export const en = {
     message: 'Read the price, place and time again before you offer.',
     action: 'I have read it',
   },
+  limit: 'You have made all the offers that one order allows.',
   clash: {
     title: 'This clashes with your job',
     now: 'Finish your job at {{address}} before you take another for that time.',
@@ -39,7 +41,7 @@ export const en = {
   },
   counter: {
     title: 'Counter-offer: {{price}}',
-    message: 'You asked {{price}}. Taking it keeps your inclusions and hourly rate.',
+    message: 'You asked {{price}}. The client waits for your answer.',
     take: 'Take {{price}}',
     decline: 'Keep my price',
   },

@@ -9,6 +9,7 @@ export const en = {
   cluster_one: '{{count}} order',
   cluster_other: '{{count}} orders',
   jobs: 'Your jobs',
+  offers: 'Your offers',
   orders: 'Open orders',
   switch: {
     label: 'Online',
@@ -45,6 +46,7 @@ export const en = {
     message: 'Stay online: new orders appear here at once, with an alert. A wider region brings more.',
     action: 'Change region',
   },
+  noFix: 'Clients cannot see you, and your offers have no arrival time.',
   away: '{{distance}} away',
   to: 'To {{address}}',
   ownOffer: 'Your offer: {{price}}',
