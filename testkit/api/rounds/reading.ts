@@ -21,6 +21,7 @@ export async function readLists({ client, provider, job, auction, size, number }
   await client.call('GET /me')
   await provider.call('GET /provider')
   await provider.list('GET /provider/feed', size.listed)
+  await provider.call('GET /provider/offers')
   await provider.list('GET /provider/earnings', page, jobs)
   await provider.list('GET /provider/earnings/weeks', 1, jobs)
   await provider.list('GET /orders', page, { query: { role: 'provider', state: 'past' }, ...jobs })

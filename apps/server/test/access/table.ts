@@ -142,6 +142,7 @@ export const ROUTES = [
   ['PUT /provider/online', PROVIDERS, { body: { online: true } }],
   ['POST /provider/location', PROVIDERS, { body: (scene) => ({ pings: [], sentAt: now(scene) }) }],
   ['GET /provider/feed', PROVIDERS],
+  ['GET /provider/offers', SIGNED_IN],
   ['GET /provider/earnings', PROVIDERS],
   ['GET /provider/earnings/weeks', PROVIDERS],
   ['GET /provider/earnings.csv', PROVIDERS],

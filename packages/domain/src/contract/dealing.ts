@@ -4,9 +4,10 @@ import { latInQuery, lngInQuery } from '../geo/point'
 import { choice } from '../input/common'
 import { wholeNumber } from '../input/wholeNumber'
 import { counterFormSchema, offerSchema, offerVehicleSchema } from '../orders/offer'
+import { feedOrderSchema } from '../orders/order'
 import { PRICING_MODES } from '../orders/orderForm'
 import { priceGuideSchema } from '../orders/priceGuide'
-import { questionFormSchema, questionSchema } from '../orders/question'
+import { answerFormSchema, questionFormSchema, questionSchema } from '../orders/question'
 import { publicReviewSchema } from '../orders/review'
 import { MOST_LOADERS } from '../vehicles/details'
 import { VEHICLE_KINDS } from '../vehicles/kinds'
@@ -50,10 +51,17 @@ export const dealingEndpoints = {
   answerQuestion: {
     method: 'PUT',
     path: '/questions/:id/answer',
-    summary: 'Answer a question, once, for all bidders',
+    summary: 'Answer a question for all bidders; a correction withdraws their offers',
     params: idParams,
-    body: questionFormSchema,
+    body: answerFormSchema,
     reply: questionSchema,
+  },
+  listStandingOffers: {
+    method: 'GET',
+    path: '/provider/offers',
+    summary: 'List the open orders on which your offer stands, newest first; works offline',
+    query: pageQuery,
+    reply: pageOf(feedOrderSchema),
   },
   counterOffer: {
     method: 'POST',

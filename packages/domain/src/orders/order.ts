@@ -89,7 +89,10 @@ export const orderSchema = z.object({
 export type Order = z.infer<typeof orderSchema>
 
 export const feedOrderSchema = orderSchema.extend({
-  distanceKm: z.number().describe('Straight-line distance from the provider to the pickup.'),
+  distanceKm: z
+    .number()
+    .nullable()
+    .describe("To the pickup in a straight line. Null if the caller's position is unknown."),
   clashes: z.boolean().describe('The provider holds another job at that time.'),
   myOffer: offerSchema.nullable().describe("The caller's pending offer."),
 })

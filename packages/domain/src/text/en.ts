@@ -238,7 +238,12 @@ export const en = {
   },
   notification: {
     newOrder: { title: 'New order: {{vehicle}}', body: '{{summary}}' },
-    newOffer: { title: 'New offer: {{price}}', body: '{{vehicle}}, about {{etaMin}} min away' },
+    newOffer: {
+      title: 'New offer: {{price}}',
+      body: '{{vehicle}}, {{arrival}}',
+      eta: 'about {{etaMin}} min away',
+      noEta: 'arrival time unknown',
+    },
     offerAccepted: { title: 'You got the job', body: '{{vehicle}} for {{price}}' },
     offerDeclined: { title: 'Offer declined', body: 'The client chose another provider.' },
     orderEdited: { title: 'The order changed', body: 'Your offer was withdrawn. Check the order and offer again.' },

@@ -237,7 +237,12 @@ export const kk = {
   },
   notification: {
     newOrder: { title: 'Жаңа тапсырыс: {{vehicle}}', body: '{{summary}}' },
-    newOffer: { title: 'Жаңа ұсыныс: {{price}}', body: '{{vehicle}}, шамамен {{etaMin}} минутта жетеді' },
+    newOffer: {
+      title: 'Жаңа ұсыныс: {{price}}',
+      body: '{{vehicle}}, {{arrival}}',
+      eta: 'шамамен {{etaMin}} минутта жетеді',
+      noEta: 'келу уақыты белгісіз',
+    },
     offerAccepted: { title: 'Тапсырыс сіздікі', body: '{{vehicle}}, бағасы {{price}}' },
     offerDeclined: { title: 'Ұсыныс қабылданбады', body: 'Клиент басқа орындаушыны таңдады.' },
     orderEdited: {

@@ -238,7 +238,12 @@ export const ru = {
   },
   notification: {
     newOrder: { title: 'Новый заказ: {{vehicle}}', body: '{{summary}}' },
-    newOffer: { title: 'Новое предложение: {{price}}', body: '{{vehicle}}, подача примерно через {{etaMin}} мин' },
+    newOffer: {
+      title: 'Новое предложение: {{price}}',
+      body: '{{vehicle}}, {{arrival}}',
+      eta: 'подача примерно через {{etaMin}} мин',
+      noEta: 'время подачи неизвестно',
+    },
     offerAccepted: { title: 'Заказ ваш', body: '{{vehicle}} за {{price}}' },
     offerDeclined: { title: 'Предложение отклонено', body: 'Выбран другой исполнитель.' },
     orderEdited: {

@@ -7,6 +7,7 @@ export interface QuestionRow {
   providerId: string
   text: string
   answer: string | null
+  earlierAnswer: string | null
   askedAt: number
   answeredAt: number | null
 }

@@ -173,9 +173,9 @@ interface OffersTable {
   counterCount: number
   includes: Json<Inclusion[]>
   hourlyRate: number | null
-  etaMin: number
-  distanceKm: number
-  etaSource: Route['source']
+  etaMin: number | null
+  distanceKm: number | null
+  etaSource: Route['source'] | null
   status: OfferStatus
   createdAt: number
 }

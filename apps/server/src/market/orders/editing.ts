@@ -2,12 +2,15 @@ import { LIMITS, type Order, type OrderChanges, orderFormSchema } from '@cargo/d
 import type { Caller } from '../../infra/caller'
 import { found, inputRefusal, Refusal } from '../../infra/refusal'
 import { alreadyHolds } from '../../records/codec'
+import { announceChange } from '../../records/events'
 import { fileUrlOf } from '../../records/files'
 import { lockOwnOrder } from '../../records/orders/access'
 import { closeOrderOffers } from '../../records/orders/offerClosing'
+import { biddersOn } from '../../records/orders/offers'
 import { loadOrder, saveOrder } from '../../records/orders/orderRecord'
 import { isOpen, loadOrderRow, pickupOf } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
+import { setAnswersAside } from '../../records/orders/questions'
 import { transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { releaseFiles } from '../../services/files/attachments'
@@ -43,6 +46,8 @@ export async function editOrder(context: Context, caller: Caller, id: string, ch
     }
     const bidders = isNewJob ? await closeOrderOffers(tx, id, 'withdrawn') : []
     await notify(tx, asProviders(bidders), { type: 'orderEdited', orderId: id })
+    if (isNewJob) await setAnswersAside(tx, id)
+    else announceChange(tx, await biddersOn(tx.db, id), id)
 
     const after = { ...before, ...details, clientPrice }
     const matchedBefore = new Set(await matchingProviders(tx, before))

@@ -3,7 +3,7 @@ import type { Router } from '../../infra/http/router'
 import type { Context } from '../../services/context'
 import { addDocument, removeDocument } from './documents'
 import { getEarnings, getRecentWeeks } from './earnings'
-import { getFeed } from './feed'
+import { getFeed, listStandingOffers } from './feed'
 import { setOnline } from './online'
 import { getProfile, saveProfile, submitProfile } from './verification'
 
@@ -15,6 +15,7 @@ export function providerRoutes(route: Router, context: Context): void {
   route(contract.submitProfile, ({ caller }) => submitProfile(context, caller))
   route(contract.setOnline, ({ caller, body }) => setOnline(context, caller, body.online))
   route(contract.getFeed, ({ caller, query }) => getFeed(context, caller, query))
+  route(contract.listStandingOffers, ({ caller, query }) => listStandingOffers(context, caller, query))
   route(contract.getRecentWeeks, ({ caller }) => getRecentWeeks(context, caller))
   route(contract.getEarnings, ({ caller, query }) => getEarnings(context, caller, query))
 }
