@@ -78,6 +78,13 @@ export const jobEndpoints = {
     body: shiftTimesSchema,
     reply: shiftSchema,
   },
+  removeShift: {
+    method: 'DELETE',
+    path: '/orders/:id/shifts/:day',
+    summary: 'Remove the latest day, until it is confirmed, and get the sheet that remains',
+    params: dayParams,
+    reply: pageOf(shiftSchema),
+  },
   confirmShift: {
     method: 'POST',
     path: '/orders/:id/shifts/:day/confirm',

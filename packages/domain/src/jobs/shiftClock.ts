@@ -1,4 +1,5 @@
-import { MINUTE, toIso } from '../time'
+import { TIMES } from '../limits'
+import { DAY, MINUTE, toIso } from '../time'
 import type { ShiftTimes } from './shift'
 
 export type Punch = 'start' | 'break' | 'resume' | 'end'
@@ -22,3 +23,10 @@ export function punch(times: ShiftTimes | undefined, action: Punch, now: number)
   if (action === 'break') breaks.push({ from: at, to: null })
   return { startedAt: times.startedAt, breaks, endedAt: action === 'end' ? at : null }
 }
+
+/** No shift lasts over a day, so the clock of one that still runs then says nothing about its end. */
+export const isForgotten = ({ startedAt }: ShiftTimes, now: number): boolean => now - Date.parse(startedAt) > DAY
+
+/** A running day's times once it is ended. A forgotten one gets the usual length, until the provider corrects it. */
+export const endShift = (times: ShiftTimes, now: number): ShiftTimes =>
+  punch(times, 'end', isForgotten(times, now) ? Date.parse(times.startedAt) + TIMES.shift : now)

@@ -3,7 +3,25 @@ import { LIMITS } from '../limits'
 
 export const PRICE_RANGE = { min: 1, max: LIMITS.price, unit: 'money' } as const
 
-export const billSchema = z.object({
+/** Overtime that is recorded but not agreed. It is no part of a total, and is shown beside each. */
+export const unsettledSchema = z.object({
+  toConfirm: z.int().describe('Overtime that waits for the client. Not in the total, and 0 once the sheet closes.'),
+  disputed: z.int().describe('Overtime that the client disputes. Not in the total, and 0 once the sheet closes.'),
+})
+export type Unsettled = z.infer<typeof unsettledSchema>
+
+export const sumUnsettled = (all: Unsettled[]): Unsettled => ({
+  toConfirm: all.reduce((sum, { toConfirm }) => sum + toConfirm, 0),
+  disputed: all.reduce((sum, { disputed }) => sum + disputed, 0),
+})
+
+/** The amounts that are worth a word. Each state is a key under `price.`. */
+export const unsettledParts = (amounts: Unsettled): { state: keyof Unsettled; amount: number }[] =>
+  (['toConfirm', 'disputed'] as const)
+    .map((state) => ({ state, amount: amounts[state] }))
+    .filter(({ amount }) => amount > 0)
+
+export const billSchema = unsettledSchema.extend({
   base: z.int().describe('The price times the shifts.'),
   overtimeMinutes: z.int(),
   overtime: z.int(),
@@ -20,13 +38,26 @@ export interface Terms {
   hourlyRate?: number | null
   /** Counts only the days that the client has confirmed. */
   overtimeMinutes?: number
+  /** The overtime of the other days that have ended. */
+  unsettledMinutes?: Unsettled
 }
 
 /** Every total that anyone sees comes from here: offers, both sides of a job, the receipt and the earnings. */
-export function billOf({ price, shiftCount, hourlyRate, overtimeMinutes = 0 }: Terms): Bill {
+export function billOf({ price, shiftCount, hourlyRate, overtimeMinutes = 0, unsettledMinutes }: Terms): Bill {
+  const { toConfirm = 0, disputed = 0 } = unsettledMinutes ?? {}
+  // Rounding the running sum makes the parts add up to the total that confirming them all would give.
+  const overtimeWith = (more: number): number => Math.round(((hourlyRate ?? 0) * (overtimeMinutes + more)) / 60)
   const base = price * (shiftCount ?? 1)
-  const overtime = Math.round(((hourlyRate ?? 0) * overtimeMinutes) / 60)
-  return { base, overtimeMinutes, overtime, fee: 0, total: base + overtime }
+  const overtime = overtimeWith(0)
+  return {
+    base,
+    overtimeMinutes,
+    overtime,
+    fee: 0,
+    total: base + overtime,
+    toConfirm: overtimeWith(toConfirm) - overtime,
+    disputed: overtimeWith(toConfirm + disputed) - overtimeWith(toConfirm),
+  }
 }
 
 /** What a price comes to before any overtime. */

@@ -1,4 +1,4 @@
-import { type Earning, type Language, toIso, VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
+import { type Earning, type Language, receiptNumber, toIso, VEHICLE_KINDS, type VehicleKind } from '@cargo/domain'
 import { translate } from '@cargo/domain/translate'
 import { type Options, stringify } from 'csv-stringify/sync'
 import type { Caller } from '../../infra/caller'
@@ -6,6 +6,7 @@ import { offsetOf } from '../../infra/zoneOffset'
 import { allEarnings } from '../../market/providers/earnings'
 import type { Context } from '../../services/context'
 
+/** Programs read these by position too, so a new one goes at the end. */
 const HEADINGS = [
   'completed',
   'vehicle',
@@ -18,6 +19,9 @@ const HEADINGS = [
   'currency',
   'zone',
   'order',
+  'number',
+  'toConfirm',
+  'disputed',
 ] as const
 
 interface Words {
@@ -42,6 +46,10 @@ function rowOf(earning: Earning, words: Words): Record<(typeof HEADINGS)[number]
     currency: earning.currency,
     zone: earning.timeZone,
     order: earning.orderId,
+    // Without the sign, a spreadsheet would read 00123456 or 1234E567 as a quantity.
+    number: `№ ${receiptNumber(earning.orderId)}`,
+    toConfirm: earning.toConfirm,
+    disputed: earning.disputed,
   }
 }
 

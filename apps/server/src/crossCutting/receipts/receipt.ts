@@ -8,6 +8,7 @@ import {
   receiptNumber,
   type Shift,
   type TextValues,
+  unsettledParts,
   workedMinutes,
 } from '@cargo/domain'
 import { type SharedTextKey, translate } from '@cargo/domain/translate'
@@ -79,6 +80,9 @@ function billLines(order: Order, bill: Bill, amendments: Amendment[], { t, money
     { label: t('paper.fee'), text: '', value: money(bill.fee) },
   ]
 }
+
+const unsettledLines = (bill: Bill, { t, money }: Words): Line[] =>
+  unsettledParts(bill).map(({ state, amount }) => ({ label: t(`paper.${state}`), text: '', value: money(amount) }))
 
 function jobLines(order: Order, codeAt: string | undefined, { t, moment }: Words): Line[] {
   const nameOf = (party: Party | null): string => (party?.deleted ? t('paper.deletedUser') : (party?.name ?? ''))
@@ -157,6 +161,7 @@ export async function loadReceipt(context: Context, caller: Caller, id: string, 
       total: { label: t('paper.total'), value: money(bill.total) },
     },
     sections: [
+      { title: t('paper.notInTotal'), lines: unsettledLines(bill, words) },
       { title: t('paper.job'), lines: jobLines(order, codeAt, words) },
       { title: t('paper.changes'), lines: amendments.map((change) => changeLine(change, words)) },
       { title: t('paper.hours'), lines: shifts.map((shift) => shiftLine(shift, words)) },

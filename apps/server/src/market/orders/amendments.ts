@@ -3,7 +3,6 @@ import {
   type AmendmentForm,
   billOf,
   clashes,
-  formatMoney,
   isHeld,
   LIMITS,
   type Page,
@@ -24,6 +23,7 @@ import { lockProfile } from '../../records/people/profiles'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
+import { billNotice } from './billNotice'
 
 export async function listAmendments(
   { db, clock }: Context,
@@ -134,11 +134,8 @@ export function decideAmendment(
     await tx.db.updateTable('amendments').set({ status, decidedAt: tx.now }).where('id', '=', id).execute()
     const saved = await (status === 'accepted' ? apply(tx, order, amendment) : touchOrder(tx, order))
     if (status !== 'withdrawn') {
-      await notify(tx, otherSide(order, side), {
-        type: status === 'accepted' ? 'amendmentAccepted' : 'amendmentRefused',
-        orderId,
-        values: (language) => ({ total: formatMoney(billOf(termsOf(saved)).total, order.currency, language) }),
-      })
+      const type = status === 'accepted' ? 'amendmentAccepted' : 'amendmentRefused'
+      await notify(tx, otherSide(order, side), billNotice(type, saved, tx.now))
     }
     return viewOf(tx, id)
   })

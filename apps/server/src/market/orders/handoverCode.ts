@@ -34,9 +34,23 @@ export function setHandoverCode(context: Context, caller: Caller, id: string, wa
     if (!isActive(order.status)) throw new Refusal('wrong_status')
     const isUsable = order.handoverCode !== null && order.codeTries < LIMITS.handoverTries
     if (wantsCode && isUsable) return orderView(await touchOrder(tx, order), 'client', tx.now)
-    const changes = { handoverCode: wantsCode ? await newHandoverCode(tx, caller.id) : null, codeTries: 0 }
+    const changes = {
+      handoverCode: wantsCode ? await newHandoverCode(tx, caller.id) : null,
+      codeTries: 0,
+      wrongCodes: [],
+    }
     return orderView(await saveOrder(tx, order, changes), 'client', tx.now)
   })
+}
+
+/** A code that was already refused tells the sender nothing new, so a repeat is free. */
+async function countWrongTry(tx: Transaction, order: OrderRow, code: string): Promise<void> {
+  if (order.wrongCodes.includes(code)) return
+  const codeTries = order.codeTries + 1
+  await saveOrder(tx, order, { codeTries, wrongCodes: [...order.wrongCodes, code] })
+  // Only the client can now let the job end.
+  if (codeTries === LIMITS.handoverTries)
+    await notify(tx, otherSide(order, 'provider'), { type: 'codeSpent', orderId: order.id })
 }
 
 /** Gives the refusal without throwing it, so that a wrong try is committed. */
@@ -49,11 +63,7 @@ export async function checkHandoverCode(
   if (order.codeTries >= LIMITS.handoverTries) return new Refusal('handover_locked')
   if (code === undefined) return fieldRefusal('code', 'required')
   if (code !== order.handoverCode) {
-    const codeTries = order.codeTries + 1
-    await saveOrder(tx, order, { codeTries })
-    // Only the client can now let the job end.
-    if (codeTries === LIMITS.handoverTries)
-      await notify(tx, otherSide(order, 'provider'), { type: 'codeSpent', orderId: order.id })
+    await countWrongTry(tx, order, code)
     return fieldRefusal('code', 'codeIncorrect', 'code_incorrect')
   }
   await tx.db.insertInto('proofs').values({ id: uuid(), orderId: order.id, type: 'code', at: tx.now }).execute()

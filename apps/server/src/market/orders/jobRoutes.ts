@@ -5,7 +5,7 @@ import { decideAmendment, listAmendments, proposeAmendment } from './amendments'
 import { setHandoverCode } from './handoverCode'
 import { addProof, listProof } from './proof'
 import { setSharing } from './sharing'
-import { answerShift, listShifts, saveShift } from './shifts'
+import { answerShift, listShifts, removeShift, saveShift } from './shifts'
 import { finishStop } from './stops'
 
 export function jobRoutes(route: Router, context: Context): void {
@@ -19,6 +19,7 @@ export function jobRoutes(route: Router, context: Context): void {
   route(contract.withdrawAmendment, ({ caller, params }) => decideAmendment(context, caller, params.id, 'withdrawn'))
   route(contract.listShifts, ({ caller, params }) => listShifts(context, caller, params.id))
   route(contract.saveShift, ({ caller, params, body }) => saveShift(context, caller, params, body))
+  route(contract.removeShift, ({ caller, params }) => removeShift(context, caller, params))
   route(contract.confirmShift, ({ caller, params, body }) => answerShift(context, caller, params, body))
   route(contract.disputeShift, ({ caller, params, body }) => answerShift(context, caller, params, body))
   route(contract.listProof, ({ caller, params }) => listProof(context, caller, params.id))

@@ -1,43 +1,29 @@
-import {
-  billOf,
-  formatMoney,
-  isSheetOpen,
-  type Page,
-  type Shift,
-  type ShiftTimes,
-  shiftIssue,
-  TIMES,
-  toIso,
-} from '@cargo/domain'
+import { billOf, isSheetOpen, type Page, type Shift, type ShiftTimes, shiftIssue, TIMES } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
-import { found, Refusal } from '../../infra/refusal'
+import { fieldRefusal, found, Refusal } from '../../infra/refusal'
 import { alreadyHolds } from '../../records/codec'
 import { loadJob, lockOwnOrder, otherSide } from '../../records/orders/access'
-import { loadOrder, saveOrder, touchOrder } from '../../records/orders/orderRecord'
+import { loadOrder, type OrderRecord, saveOrder, touchOrder } from '../../records/orders/orderRecord'
 import { type OrderRow, termsOf } from '../../records/orders/orders'
-import { overtimeOf, type ShiftRow, shiftsOf, shiftView, upsertShift } from '../../records/orders/shifts'
+import { columnsOf, overtimeOf, type ShiftRow, shiftsOf, shiftView, upsertShift } from '../../records/orders/shifts'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
+import { billNotice } from './billNotice'
 
 interface Day {
   id: string
   day: number
 }
 
+const sheetView = (job: OrderRecord): Page<Shift> => ({ items: job.sheet.map((shift) => shiftView(shift, job)) })
+
 export async function listShifts({ db, clock }: Context, caller: Caller, orderId: string): Promise<Page<Shift>> {
-  const order = await loadJob({ db, clock }, caller, orderId)
-  return { items: (await shiftsOf(db, [orderId])).map((shift) => shiftView(shift, order)) }
+  return sheetView(await loadJob({ db, clock }, caller, orderId))
 }
 
 const unchanged = async ({ db }: Transaction, shift: ShiftRow): Promise<Shift> =>
   shiftView(shift, found(await loadOrder(db, shift.orderId)))
-
-const columnsOf = ({ startedAt, breaks, endedAt }: ShiftTimes): Pick<ShiftRow, 'startedAt' | 'breaks' | 'endedAt'> => ({
-  startedAt: Date.parse(startedAt),
-  breaks: breaks.map(({ from, to }) => ({ from: toIso(Date.parse(from)), to: to && toIso(Date.parse(to)) })),
-  endedAt: endedAt === null ? null : Date.parse(endedAt),
-})
 
 /** Shifts must follow one another, between the job's acceptance and its end. */
 function checkTimes(
@@ -47,6 +33,7 @@ function checkTimes(
 ): void {
   const [before, after] = [sheet[day - 2], sheet[day]]
   if ((day > 1 && !before?.endedAt) || (after && !times.endedAt)) throw new Refusal('wrong_status')
+  if (order.endedAt !== null && !times.endedAt) throw fieldRefusal('endedAt', 'required')
   const problem = shiftIssue(times, {
     earliest: before?.endedAt ?? found(order.acceptedAt) - TIMES.scheduleGrace,
     latest: after?.startedAt ?? (order.endedAt ?? now) + TIMES.scheduleGrace,
@@ -71,14 +58,36 @@ export function saveShift(context: Context, caller: Caller, { id, day }: Day, ti
       orderId: id,
       day,
       status,
-      revision: (earlier?.revision ?? 0) + 1,
+      revision: (earlier?.revision ?? order.removedShiftRevision) + 1,
       disputeReason: null,
     }
     await upsertShift(tx, shift)
-    if (status === 'submitted' && earlier?.status !== 'submitted') {
-      await notify(tx, otherSide(order, 'provider'), { type: 'shift', orderId: id, values: () => ({ day }) })
-    }
-    return shiftView(shift, await touchOrder(tx, order))
+    const saved = await touchOrder(tx, order)
+    // A correction is news only if it changes the amount that the client was told of.
+    const wasTold = earlier?.status === 'submitted' && overtimeOf(earlier) === overtimeOf(shift)
+    if (status === 'submitted' && !wasTold)
+      await notify(tx, otherSide(order, 'provider'), billNotice('shift', saved, tx.now, { day }))
+    return shiftView(shift, saved)
+  })
+}
+
+/** Days follow one another, so only the latest can go. */
+export function removeShift(context: Context, caller: Caller, { id, day }: Day): Promise<Page<Shift>> {
+  return transact(context, async (tx) => {
+    const { order } = await lockOwnOrder(tx, caller, { id, only: 'provider' })
+    if (day > (order.shiftCount ?? 0)) throw new Refusal('not_found')
+    const job = found(await loadOrder(tx.db, id))
+    const shift = job.sheet[day - 1]
+    if (!shift) return sheetView(job)
+    if (!isSheetOpen(order, tx.now) || shift.status === 'confirmed') throw new Refusal('shift_closed')
+    if (day < job.sheet.length) throw new Refusal('wrong_status')
+    await tx.db.deleteFrom('shifts').where('orderId', '=', id).where('day', '=', day).execute()
+    const saved = await saveOrder(tx, order, {
+      removedShiftRevision: Math.max(order.removedShiftRevision, shift.revision),
+    })
+    if (shift.status !== 'running')
+      await notify(tx, otherSide(order, 'provider'), billNotice('shiftRemoved', saved, tx.now, { day }))
+    return sheetView(saved)
   })
 }
 
@@ -101,11 +110,9 @@ export function answerShift(
     await upsertShift(tx, shift)
     const overtimeMinutes = order.overtimeMinutes + (status === 'confirmed' ? overtimeOf(shift) : 0)
     const { total } = billOf({ ...termsOf(order), overtimeMinutes })
-    await notify(tx, otherSide(order, 'client'), {
-      type: status === 'confirmed' ? 'shiftConfirmed' : 'shiftDisputed',
-      orderId: id,
-      values: (language) => ({ day, reason: reason ?? '', total: formatMoney(total, order.currency, language) }),
-    })
-    return shiftView(shift, await saveOrder(tx, order, { overtimeMinutes, agreedTotal: total }))
+    const saved = await saveOrder(tx, order, { overtimeMinutes, agreedTotal: total })
+    const type = status === 'confirmed' ? 'shiftConfirmed' : 'shiftDisputed'
+    await notify(tx, otherSide(order, 'client'), billNotice(type, saved, tx.now, { day, reason: reason ?? '' }))
+    return shiftView(shift, saved)
   })
 }

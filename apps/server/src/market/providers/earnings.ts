@@ -5,7 +5,10 @@ import {
   type Earning,
   type Page,
   type PageQuery,
+  sumUnsettled,
+  TIMES,
   toIso,
+  type Unsettled,
   type WeekTotal,
   weekStartOf,
   weeksUpTo,
@@ -15,7 +18,9 @@ import type { Caller } from '../../infra/caller'
 import type { Database } from '../../infra/database/tables'
 import { inPages, readTimeCursor, timeCursor, toPage } from '../../infra/paging'
 import { Refusal } from '../../infra/refusal'
-import { termsOf } from '../../records/orders/orders'
+import { billOfJob } from '../../records/orders/bill'
+import { loadOrders } from '../../records/orders/orderRecord'
+import { type OrderRow, termsOf } from '../../records/orders/orders'
 import { isDeleted, loadUser } from '../../records/people/users'
 import type { Context } from '../../services/context'
 
@@ -23,8 +28,35 @@ const JOBS_PER_TURN = 250
 
 type Completed = { endedAt: number; weekStart: string; agreedPrice: number; agreedTotal: number }
 
-function weekTotals(db: Database, providerId: string, weeks: string[]): Promise<WeekTotal[]> {
-  return db
+/** Whose earnings are read, with the hires whose overtime may still change. */
+interface Ledger {
+  db: Database
+  providerId: string
+  openHires: (Unsettled & Pick<OrderRow, 'id' | 'weekStart' | 'currency'>)[]
+}
+
+async function openLedger({ db, clock }: Context, caller: Caller): Promise<Ledger> {
+  const user = await loadUser(db, caller.id)
+  if (!user?.isProvider) throw new Refusal('role_required')
+  const now = clock.now()
+  const recent = await db
+    .selectFrom('orders')
+    .select('id')
+    .where('providerId', '=', caller.id)
+    .where('status', '=', sql.lit('completed'))
+    .where('endedAt', '>=', now - TIMES.sheetAfterEnd)
+    .where('shiftCount', 'is not', null)
+    .where('hourlyRate', 'is not', null)
+    .execute()
+  const openHires = (await loadOrders(db, recent)).map((job) => {
+    const { toConfirm, disputed } = billOfJob(job, now)
+    return { id: job.id, weekStart: job.weekStart, currency: job.currency, toConfirm, disputed }
+  })
+  return { db, providerId: caller.id, openHires }
+}
+
+async function weekTotals({ db, providerId, openHires }: Ledger, weeks: string[]): Promise<WeekTotal[]> {
+  const totals = await db
     .selectFrom('orders')
     .select(({ fn }) => [
       'weekStart',
@@ -39,24 +71,22 @@ function weekTotals(db: Database, providerId: string, weeks: string[]): Promise<
     .orderBy('currency')
     .$narrowType<{ weekStart: string }>()
     .execute()
+  return totals.map((week) => ({
+    ...week,
+    ...sumUnsettled(openHires.filter((hire) => hire.weekStart === week.weekStart && hire.currency === week.currency)),
+  }))
 }
 
-async function requireProvider(db: Database, caller: Caller): Promise<void> {
-  const user = await loadUser(db, caller.id)
-  if (!user?.isProvider) throw new Refusal('role_required')
-}
-
-export async function getRecentWeeks({ db, clock }: Context, caller: Caller): Promise<Page<WeekTotal>> {
-  await requireProvider(db, caller)
+export async function getRecentWeeks(context: Context, caller: Caller): Promise<Page<WeekTotal>> {
+  const ledger = await openLedger(context, caller)
   // One extra week is loaded, since a week starts at a different moment in each time zone.
-  const weeks = weeksUpTo(weekStartOf(clock.now() + DAY, 'utc'), CHART_WEEKS + 1)
-  return { items: await weekTotals(db, caller.id, weeks) }
+  const weeks = weeksUpTo(weekStartOf(context.clock.now() + DAY, 'utc'), CHART_WEEKS + 1)
+  return { items: await weekTotals(ledger, weeks) }
 }
 
 /** Gives the newest first. `before` is the end time and the id of the last job on the previous page. */
 async function loadEarnings(
-  db: Database,
-  providerId: string,
+  { db, providerId, openHires }: Ledger,
   limit: number,
   before?: [number, string],
 ): Promise<Earning[]> {
@@ -86,6 +116,7 @@ async function loadEarnings(
     shiftCount: job.shiftCount,
     overtime: billOf(termsOf(job)).overtime,
     total: job.agreedTotal,
+    ...sumUnsettled(openHires.filter(({ id }) => id === job.id)),
     currency: job.currency,
   }))
 }
@@ -93,18 +124,18 @@ async function loadEarnings(
 const cursorOf = ({ completedAt, orderId }: Earning): [number, string] => [Date.parse(completedAt), orderId]
 
 export async function getEarnings(
-  { db }: Context,
+  context: Context,
   caller: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Earning> & { weeks: WeekTotal[] }> {
-  await requireProvider(db, caller)
-  const earnings = await loadEarnings(db, caller.id, limit + 1, cursor ? readTimeCursor(cursor) : undefined)
+  const ledger = await openLedger(context, caller)
+  const earnings = await loadEarnings(ledger, limit + 1, cursor ? readTimeCursor(cursor) : undefined)
   const page = toPage(earnings, limit, (earning) => timeCursor(...cursorOf(earning)))
   const weeks = [...new Set(page.items.map(({ weekStart }) => weekStart))]
-  return { ...page, weeks: weeks.length > 0 ? await weekTotals(db, caller.id, weeks) : [] }
+  return { ...page, weeks: weeks.length > 0 ? await weekTotals(ledger, weeks) : [] }
 }
 
-export async function* allEarnings({ db }: Context, caller: Caller): AsyncGenerator<Earning[]> {
-  await requireProvider(db, caller)
-  yield* inPages<Earning>(JOBS_PER_TURN, (after, limit) => loadEarnings(db, caller.id, limit, after && cursorOf(after)))
+export async function* allEarnings(context: Context, caller: Caller): AsyncGenerator<Earning[]> {
+  const ledger = await openLedger(context, caller)
+  yield* inPages<Earning>(JOBS_PER_TURN, (after, limit) => loadEarnings(ledger, limit, after && cursorOf(after)))
 }

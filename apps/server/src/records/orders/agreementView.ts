@@ -1,7 +1,7 @@
-import { billOf, isSheetOpen, LIMITS, type Order, type OrderViewer, toIso, toIsoOrNull } from '@cargo/domain'
+import { LIMITS, type Order, type OrderViewer, toIso, toIsoOrNull } from '@cargo/domain'
 import { isDeleted } from '../people/users'
+import { billOfJob, openSheetOf } from './bill'
 import type { OrderRecord } from './orderRecord'
-import { termsOf } from './orders'
 
 export const SHARE_PREFIX = '/share/'
 
@@ -11,14 +11,15 @@ export function agreementView(order: OrderRecord, viewer: OrderViewer, now: numb
   const isClientDeleted = isDeleted(order.client)
   const { clientStars: stars, clientRatedAt } = order
   const ratingCount = isClientDeleted ? 0 : order.client.clientRatingCount
+  const sheet = openSheetOf(order, now)
   return {
     details: isClientDeleted ? {} : order.details,
-    bill: order.agreedPrice === null ? null : billOf(termsOf(order)),
+    bill: order.agreedPrice === null ? null : billOfJob(order, now),
     includes: order.includes,
     hourlyRate: order.hourlyRate,
     amendmentFrom: order.amendmentFrom,
-    shiftsToConfirm: isSheetOpen(order, now) ? order.shiftsToConfirm : 0,
-    shiftsToCorrect: isSheetOpen(order, now) ? order.shiftsToCorrect : 0,
+    shiftsToConfirm: sheet.filter(({ status }) => status === 'submitted').length,
+    shiftsToCorrect: sheet.filter(({ status }) => status === 'disputed').length,
     unansweredCount: order.status === 'open' ? order.unansweredCount : 0,
     arrivedAt: toIsoOrNull(order.arrivedAt),
     wantsCode: order.handoverCode !== null,

@@ -5,6 +5,7 @@ import { codecOf, type Row } from '../codec'
 import { isDeleted } from '../people/users'
 import type { Transaction } from '../transaction'
 import type { OrderRecord } from './orderRecord'
+import type { OrderRow } from './orders'
 
 const shifts = codecOf<'shifts'>({ breaks: 'json' })
 
@@ -22,6 +23,15 @@ export async function shiftsOf(db: Database, orderIds: string[]): Promise<ShiftR
   return rows.map(shifts.decode)
 }
 
+/** The shifts of those orders that can have any. Trips and open orders cost no query. */
+export async function sheetsOf(
+  db: Database,
+  orders: Pick<OrderRow, 'id' | 'shiftCount' | 'providerId'>[],
+): Promise<ShiftRow[]> {
+  const hireIds = orders.filter(({ shiftCount, providerId }) => shiftCount && providerId).map(({ id }) => id)
+  return hireIds.length > 0 ? shiftsOf(db, hireIds) : []
+}
+
 export async function upsertShift({ db }: Transaction, shift: ShiftRow): Promise<void> {
   const row = shifts.encode(shift)
   await db
@@ -31,13 +41,24 @@ export async function upsertShift({ db }: Transaction, shift: ShiftRow): Promise
     .execute()
 }
 
-const timesOf = (shift: ShiftRow): ShiftTimes => ({
-  startedAt: toIso(shift.startedAt),
-  breaks: shift.breaks,
-  endedAt: toIsoOrNull(shift.endedAt),
+export function timesOf(shift: ShiftRow): ShiftTimes {
+  const endedAt = toIsoOrNull(shift.endedAt)
+  // A day that an upgrade ended may hold a break that was never closed.
+  const breaks = shift.breaks.map(({ from, to }) => ({ from, to: to ?? endedAt }))
+  return { startedAt: toIso(shift.startedAt), breaks, endedAt }
+}
+
+export const columnsOf = ({
+  startedAt,
+  breaks,
+  endedAt,
+}: ShiftTimes): Pick<ShiftRow, 'startedAt' | 'breaks' | 'endedAt'> => ({
+  startedAt: Date.parse(startedAt),
+  breaks: breaks.map(({ from, to }) => ({ from: toIso(Date.parse(from)), to: to && toIso(Date.parse(to)) })),
+  endedAt: endedAt === null ? null : Date.parse(endedAt),
 })
 
-const minutesOf = (shift: ShiftRow): number =>
+export const minutesOf = (shift: ShiftRow): number =>
   shift.endedAt === null ? 0 : workedMinutes(timesOf(shift), shift.endedAt)
 
 export const overtimeOf = (shift: ShiftRow): number => overtimeMinutes(minutesOf(shift))

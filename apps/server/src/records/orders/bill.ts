@@ -1,0 +1,12 @@
+import { type Bill, billOf, isSheetOpen, unsettledMinutes } from '@cargo/domain'
+import type { OrderRecord } from './orderRecord'
+import { termsOf } from './orders'
+import { overtimeOf, type ShiftRow } from './shifts'
+
+/** The days that can still be answered or corrected. There are none once the sheet has closed. */
+export const openSheetOf = (order: OrderRecord, now: number): ShiftRow[] => (isSheetOpen(order, now) ? order.sheet : [])
+
+export function billOfJob(order: OrderRecord, now: number): Bill {
+  const days = openSheetOf(order, now).map((shift) => ({ status: shift.status, overtimeMinutes: overtimeOf(shift) }))
+  return billOf({ ...termsOf(order), unsettledMinutes: unsettledMinutes(days) })
+}
