@@ -55,6 +55,9 @@ async function workShift({ client, provider }: Round, { id }: Order): Promise<vo
   await provider.call('PUT /orders/:id/shifts/:day', { params, body })
   await client.call('POST /orders/:id/shifts/:day/dispute', { params, body: { revision: 1, reason: 'Too long' } })
   await client.call('POST /orders/:id/shifts/:day/confirm', { params, body: { revision: 1 } })
+  const mistake = { params: { id, day: 2 }, body: { startedAt: body.endedAt, breaks: [], endedAt: null } }
+  await provider.call('PUT /orders/:id/shifts/:day', mistake)
+  await provider.call('DELETE /orders/:id/shifts/:day', { params: mistake.params })
   await client.list('GET /orders/:id/shifts', 1, { params })
 }
 

@@ -206,6 +206,7 @@ export const ROUTES = [
   ['POST /amendments/:id/withdraw', PROVIDER_ONLY, { params: proposal }],
   ['GET /orders/:id/shifts', ON_THE_JOB, { stage: 'onShift' }],
   ['PUT /orders/:id/shifts/:day', PROVIDER_ONLY, { stage: 'onShift', params: { day: 1 }, body: shortDay }],
+  ['DELETE /orders/:id/shifts/:day', PROVIDER_ONLY, { stage: 'onShift', params: endedDay }],
   ['POST /orders/:id/shifts/:day/confirm', CLIENT_ONLY, { stage: 'onShift', params: endedDay, body: { revision: 1 } }],
   [
     'POST /orders/:id/shifts/:day/dispute',

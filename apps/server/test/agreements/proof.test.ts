@@ -34,7 +34,7 @@ test('a hand-over code is known to the client alone, and allows five tries', asy
   const inbox = await client.connect()
   await provider.advance(order, 'enRoute', 'loading')
   const complete = (code) => outcome(provider.api.setStatus({ params: order, body: { status: 'completed', code } }))
-  const wrong = order.handoverCode === '0000' ? '0001' : '0000'
+  const wrong = [...'012345678'].map((digit) => digit.repeat(4)).filter((code) => code !== order.handoverCode)
   const seen = [
     await provider.read(order),
     await (await market.moderator()).read(order),
@@ -43,7 +43,7 @@ test('a hand-over code is known to the client alone, and allows five tries', asy
   expect(new Set(seen.map(({ handoverCode }) => handoverCode))).toEqual(new Set([null]))
 
   expect(await complete(undefined)).toBe('invalid_input')
-  const guesses = await Promise.all(Array.from({ length: 8 }, () => complete(wrong)))
+  const guesses = await Promise.all(wrong.map(complete))
   expect(guesses.filter((answer) => answer === 'code_incorrect')).toHaveLength(5)
   expect(await complete(order.handoverCode)).toBe('handover_locked')
   expect((await inbox.events('notification')).filter(({ data }) => data.type === 'codeSpent')).toHaveLength(1)

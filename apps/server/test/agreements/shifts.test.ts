@@ -42,6 +42,8 @@ test('overtime joins the total only when the client confirms the very times that
     overtime: 9000,
     fee: 0,
     total: 49_000,
+    toConfirm: 0,
+    disputed: 0,
   })
   expect(await outcome(save(1, 0, 12))).toBe('shift_closed')
 })

@@ -25,8 +25,15 @@ test("a week starts on Monday in the pickup's zone, and counts completed jobs at
   await market.job(people)
 
   const weeks = [
-    { weekStart: monday.toISODate(), currency: 'KZT', total: 100_000_500, jobCount: 2 },
-    { weekStart: monday.minus({ weeks: 1 }).toISODate(), currency: 'KZT', total: 1000, jobCount: 1 },
+    { weekStart: monday.toISODate(), currency: 'KZT', total: 100_000_500, jobCount: 2, toConfirm: 0, disputed: 0 },
+    {
+      weekStart: monday.minus({ weeks: 1 }).toISODate(),
+      currency: 'KZT',
+      total: 1000,
+      jobCount: 1,
+      toConfirm: 0,
+      disputed: 0,
+    },
   ]
   const earnings = await people.provider.api.getEarnings()
   expect(earnings.weeks).toEqual(weeks)

@@ -1,9 +1,10 @@
 import { DateTime } from 'luxon'
 import { z } from 'zod'
 import { isoTime } from '../input/common'
+import { unsettledSchema } from '../orders/price'
 import { VEHICLE_KINDS } from '../vehicles/kinds'
 
-export const earningSchema = z.object({
+export const earningSchema = unsettledSchema.extend({
   orderId: z.string(),
   vehicleKind: z.enum(VEHICLE_KINDS),
   address: z.string(),
@@ -18,7 +19,7 @@ export const earningSchema = z.object({
 })
 export type Earning = z.infer<typeof earningSchema>
 
-export const weekTotalSchema = z.object({
+export const weekTotalSchema = unsettledSchema.extend({
   weekStart: z.iso.date(),
   currency: z.string(),
   total: z.int(),
@@ -62,6 +63,8 @@ export function weeklySeries(totals: WeekTotal[], thisWeek: string): WeeklySerie
           weekStart,
           currency,
           total: 0,
+          toConfirm: 0,
+          disputed: 0,
           jobCount: 0,
         },
     ),

@@ -152,6 +152,10 @@ interface OrdersTable {
   arrivedAt: number | null
   handoverCode: string | null
   codeTries: Generated<number>
+  /** The wrong tries at the current code. Sending one again costs no further try. */
+  wrongCodes: Generated<Json<string[]>>
+  /** A new day's revisions start above this, so that an answer to a removed day never fits it. */
+  removedShiftRevision: Generated<number>
   shareToken: string | null
   clientStars: number | null
   clientRatedAt: number | null

@@ -4,7 +4,6 @@ import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
 import { announceChange } from '../../records/events'
 import { bothSides, lockOwnOrder, otherSide } from '../../records/orders/access'
-import { lapseAmendments } from '../../records/orders/amendments'
 import { closeOrderOffers } from '../../records/orders/offerClosing'
 import { loadOrder, type OrderRecord, saveOrder } from '../../records/orders/orderRecord'
 import type { OrderRow } from '../../records/orders/orders'
@@ -15,6 +14,7 @@ import type { Context } from '../../services/context'
 import { asProviders, notify } from '../../services/notifications/notify'
 import { priceAreaOf } from '../priceGuide/priceArea'
 import { removeFromFeeds } from './alerts'
+import { closeOutstanding } from './settling'
 
 export type Ending =
   { status: 'completed' | 'expired' } | { status: 'cancelled'; cancelledBy: string; cancelReason: string | null }
@@ -27,7 +27,7 @@ export async function endOrder(tx: Transaction, order: OrderRow, ending: Ending)
     await notify(tx, asProviders(bidders), { type, orderId: order.id, vehicleKind: order.vehicleKind })
     await removeFromFeeds(tx, order)
   }
-  await lapseAmendments(tx, order.id, 'all')
+  await closeOutstanding(tx, order, ending)
   const filing = ending.status === 'completed' && {
     weekStart: weekStartOf(tx.now, order.timeZone),
     priceArea: priceAreaOf(order),

@@ -22,16 +22,17 @@ export const amendmentView = (amendment: AmendmentRow, order: OrderRecord): Amen
   decidedAt: toIsoOrNull(amendment.decidedAt),
 })
 
-/** Closes the order's waiting proposal. With `newTime`, only if it proposes a new start. */
+/** Closes the order's waiting proposal, and says whether it did. With `newTime`, only if it proposes a new start. */
 export async function lapseAmendments(
   { db, now }: Transaction,
   orderId: string,
   which: 'all' | 'newTime',
-): Promise<void> {
+): Promise<boolean> {
   const pending = db
     .updateTable('amendments')
     .set({ status: 'lapsed', decidedAt: now })
     .where('orderId', '=', orderId)
     .where('status', '=', sql.lit('pending'))
-  await (which === 'all' ? pending : pending.where('scheduledAt', 'is not', null)).execute()
+  const lapsing = which === 'all' ? pending : pending.where('scheduledAt', 'is not', null)
+  return (await lapsing.returning('id').execute()).length > 0
 }

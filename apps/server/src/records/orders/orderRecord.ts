@@ -5,6 +5,7 @@ import { isDeleted, isNotDeleted, type UserRow } from '../people/users'
 import type { Transaction } from '../transaction'
 import { type OrderRow, orders } from './orders'
 import { type ReviewRow, reviews } from './reviews'
+import { type ShiftRow, sheetsOf } from './shifts'
 
 const ordersWithPeople = (db: Database) =>
   db
@@ -34,12 +35,6 @@ const ordersWithPeople = (db: Database) =>
       >`(select "proposedBy" from "amendments" where "orderId" = "orders"."id" and "status" = 'pending')`.as(
         'amendmentFrom',
       ),
-      sql<number>`(select count(*) from "shifts" where "orderId" = "orders"."id" and "status" = 'submitted')`.as(
-        'shiftsToConfirm',
-      ),
-      sql<number>`(select count(*) from "shifts" where "orderId" = "orders"."id" and "status" = 'disputed')`.as(
-        'shiftsToCorrect',
-      ),
       sql<number>`(select count(*) from "questions" join "users" as "asker" on "asker"."id" = "questions"."providerId"
         where "orderId" = "orders"."id" and "answer" is null and ${isNotDeleted('asker')})`.as('unansweredCount'),
       'reviews.hidden as reviewHidden',
@@ -65,7 +60,7 @@ export interface Person {
   phone: string | null
 }
 
-/** An order with all that any view of it shows, from one query. */
+/** An order with all that any view of it shows, from one query and a second for the shifts of a hire. */
 export interface OrderRecord extends OrderRow {
   client: Person & Pick<UserRow, 'clientStarSum' | 'clientRatingCount'>
   provider: (Person & Pick<ProfileRow, 'ratingAvg' | 'ratingCount'>) | null
@@ -73,8 +68,7 @@ export interface OrderRecord extends OrderRow {
   photoIds: string[]
   /** Who proposed the change that is waiting for an answer. */
   amendmentFrom: 'client' | 'provider' | null
-  shiftsToConfirm: number
-  shiftsToCorrect: number
+  sheet: ShiftRow[]
   unansweredCount: number
   offerCount: number
   blockCount: number
@@ -89,7 +83,7 @@ function reviewOf(row: StoredRecord): ReviewRow | null {
   return reviews.decode({ id, orderId, clientId, providerId, stars, text, hidden, paidAsAgreed, createdAt, editedAt })
 }
 
-function decodeRecord(row: StoredRecord): OrderRecord {
+function decodeRecord(row: StoredRecord, shifts: ShiftRow[]): OrderRecord {
   const { clientStarSum, clientRatingCount } = row
   return Object.assign(orders.decode(row), {
     client: {
@@ -110,6 +104,7 @@ function decodeRecord(row: StoredRecord): OrderRecord {
             ratingCount: row.ratingCount ?? 0,
           },
     review: reviewOf(row),
+    sheet: shifts.filter(({ orderId }) => orderId === row.id),
     photoIds: row.photoIds?.split(' ') ?? [],
   })
 }
@@ -119,18 +114,20 @@ export async function loadOrders(db: Database, wanted: { id: string }[]): Promis
   if (wanted.length === 0) return []
   const ids = wanted.map(({ id }) => id)
   const rows = await ordersWithPeople(db).where('orders.id', 'in', ids).execute()
-  const byId = new Map(rows.map((row) => [row.id, decodeRecord(row)]))
+  const shifts = await sheetsOf(db, rows)
+  const byId = new Map(rows.map((row) => [row.id, decodeRecord(row, shifts)]))
   return ids.flatMap((id) => byId.get(id) ?? [])
 }
 
 export async function loadOrder(db: Database, id: string): Promise<OrderRecord | undefined> {
   const row = await ordersWithPeople(db).where('orders.id', '=', id).executeTakeFirst()
-  return row && decodeRecord(row)
+  return row && decodeRecord(row, await sheetsOf(db, [row]))
 }
 
 /** Tells everyone who follows the order how it now stands. */
 export async function announceOrder(tx: Transaction, id: string): Promise<OrderRecord> {
-  const order = decodeRecord(await ordersWithPeople(tx.db).where('orders.id', '=', id).executeTakeFirstOrThrow())
+  const row = await ordersWithPeople(tx.db).where('orders.id', '=', id).executeTakeFirstOrThrow()
+  const order = decodeRecord(row, await sheetsOf(tx.db, [row]))
   tx.publish({ type: 'order', order })
   return order
 }

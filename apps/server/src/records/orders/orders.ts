@@ -25,6 +25,7 @@ export const orders = codecOf<'orders'>({
   pickupDirections: 'json',
   dropoffDirections: 'json',
   includes: 'json',
+  wrongCodes: 'json',
   excludedProviderIds: 'json',
 })
 
