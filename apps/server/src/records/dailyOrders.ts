@@ -18,7 +18,6 @@ export async function addDailyOrders(db: Database, days: DailyOrdersRow[]): Prom
     .values(days.map(dailyOrders.encode))
     .onConflict((conflict) =>
       conflict.columns(['kind', 'day']).doUpdateSet((eb) => ({
-        posted: eb('dailyOrders.posted', '+', eb.ref('excluded.posted')),
         filled: eb('dailyOrders.filled', '+', eb.ref('excluded.filled')),
         unfilled: eb('dailyOrders.unfilled', '+', eb.ref('excluded.unfilled')),
         waits: eb.ref('excluded.waits'),

@@ -5,6 +5,7 @@ import { feedOrderSchema } from '../orders/order'
 import { earningSchema, weekTotalSchema } from '../providers/earnings'
 import { pingBatchSchema } from '../providers/position'
 import {
+  applicationFormSchema,
   documentFormSchema,
   documentSchema,
   markerSchema,
@@ -51,6 +52,13 @@ export const providerEndpoints = {
     method: 'POST',
     path: '/provider/submit',
     summary: 'Ask for moderation; needs all four types of document',
+    reply: providerProfileSchema,
+  },
+  saveApplication: {
+    method: 'PUT',
+    path: '/provider/application',
+    summary: 'Save your profile and documents, all or nothing, and ask for moderation if they need it',
+    body: applicationFormSchema,
     reply: providerProfileSchema,
   },
   setOnline: {

@@ -19,7 +19,7 @@ const figuresSchema = z.object({
   posted: z.int(),
   filled: z.int().describe('The client accepted an offer.'),
   unfilled: z.int().describe('Expired or cancelled with no provider.'),
-  firstOfferSeconds: z.int().nullable().describe('The median, to within an eighth.'),
+  firstOfferSeconds: z.int().nullable().describe('The median, to within 1.5%.'),
   texts: z.int().describe('SMS sent, by UTC day, whatever the vehicle kind.'),
 })
 export type Figures = z.infer<typeof figuresSchema>

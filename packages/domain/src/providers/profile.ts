@@ -1,13 +1,14 @@
 import { z } from 'zod'
 import { pointSchema } from '../geo/point'
 import { choice, fileUrl, isoTime } from '../input/common'
+import { issue } from '../input/issue'
 import { optionalWholeNumber, wholeNumber } from '../input/wholeNumber'
 import { LIMITS } from '../limits'
 import { priceKeptSchema } from '../orders/offer'
 import { PRICE_RANGE } from '../orders/price'
 import { limitsFormSchema, vehicleLimitsSchema } from '../vehicles/details'
-import { VEHICLE_KINDS } from '../vehicles/kinds'
-import { plateSchema } from './plate'
+import { VEHICLE_KINDS, type VehicleKind } from '../vehicles/kinds'
+import { plateKey, plateSchema } from './plate'
 
 export const DOCUMENT_TYPES = ['id', 'licence', 'registration', 'vehiclePhoto'] as const
 export type DocumentType = (typeof DOCUMENT_TYPES)[number]
@@ -22,6 +23,7 @@ export const documentSchema = z.object({
   fileUrl: z.string(),
   contentType: z.string(),
   uploadedAt: isoTime,
+  sentFor: z.enum(VEHICLE_KINDS).nullable().describe('The kind of vehicle that it went to the moderators with.'),
 })
 export type ProviderDocument = z.infer<typeof documentSchema>
 
@@ -30,6 +32,18 @@ export type DocumentForm = z.output<typeof documentFormSchema>
 
 export const missingDocuments = (documents: { type: DocumentType }[]): DocumentType[] =>
   DOCUMENT_TYPES.filter((type) => !documents.some((document) => document.type === type))
+
+/** These describe the vehicle, and the rest its driver. */
+export const VEHICLE_PAPERS: readonly DocumentType[] = ['registration', 'vehiclePhoto']
+
+/** The papers that were sent for another kind of vehicle, and so cannot stand for this one. */
+export const outdatedDocuments = (documents: ProviderDocument[], kind: VehicleKind): ProviderDocument[] =>
+  documents.filter(({ type, sentFor }) => VEHICLE_PAPERS.includes(type) && (sentFor ?? kind) !== kind)
+
+type Vehicle = Pick<ProfileForm, 'vehicleKind' | 'plate'>
+
+export const isSameVehicle = (a: Vehicle, b: Vehicle): boolean =>
+  a.vehicleKind === b.vehicleKind && plateKey(a.plate) === plateKey(b.plate)
 
 export const profileFormSchema = z.object({
   vehicleKind: choice(VEHICLE_KINDS),
@@ -42,6 +56,24 @@ export const profileFormSchema = z.object({
   regionRadiusKm: wholeNumber({ ...LIMITS.regionRadiusKm, unit: 'km' }),
 })
 export type ProfileForm = z.output<typeof profileFormSchema>
+
+/** What a change can cost a provider. */
+export const LOSSES = ['approval', 'offers'] as const
+export type Loss = (typeof LOSSES)[number]
+
+export const applicationFormSchema = profileFormSchema.extend({
+  currency: z.string().max(3).optional().describe('The one that the rates are meant in. It must be the region’s.'),
+  documents: z
+    .array(documentFormSchema)
+    .max(LIMITS.documents, { error: issue('tooMany', { max: LIMITS.documents }) })
+    .describe('All of them: one that is left out is removed.'),
+  givesUp: z
+    .array(choice(LOSSES))
+    .max(LOSSES.length)
+    .default([])
+    .describe('Any other loss gets 409 `needs_consent`, whose `errors` name and describe each.'),
+})
+export type ApplicationForm = z.output<typeof applicationFormSchema>
 
 export const providerProfileSchema = z.object({
   userId: z.string(),
@@ -60,6 +92,7 @@ export const providerProfileSchema = z.object({
   status: z.enum(PROVIDER_STATUSES),
   revision: z.int().describe('Grows with each change that a moderator has to see.'),
   rejectReason: z.string().nullable(),
+  earlierRejectReason: z.string().nullable().describe('Why the try before this one was rejected.'),
   submittedAt: isoTime.nullable(),
   online: z.boolean(),
   lastLocation: pointSchema.nullable().describe('For the provider alone.'),

@@ -1,5 +1,5 @@
 import type { Page, PageQuery, ProviderProfile } from '@cargo/domain'
-import { sql } from 'kysely'
+import { type SqlBool, sql } from 'kysely'
 import type { Caller } from '../../infra/caller'
 import { readTimeCursor, timeCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
@@ -12,6 +12,10 @@ import { transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { asProviders, notify } from '../../services/notifications/notify'
 
+/** A suspended person's application leaves the queue, and has its place again if they are restored. */
+export const awaitsDecision = sql<SqlBool>`"profiles"."status" = 'pending' and not exists (
+  select 1 from "suspensions" where "phoneHash" = (select "phoneHash" from "users" where "id" = "profiles"."userId"))`
+
 export async function listApplications(
   context: Context,
   caller: Caller,
@@ -19,7 +23,7 @@ export async function listApplications(
 ): Promise<Page<ProviderProfile>> {
   const after = query.cursor ? readTimeCursor(query.cursor) : null
   const rows = await findProfiles(context.db, (all) => {
-    let pending = all.where('status', '=', sql.lit('pending')).where('userId', '!=', caller.id)
+    let pending = all.where(awaitsDecision).where('userId', '!=', caller.id)
     if (after)
       pending = pending.where(({ eb, refTuple, tuple }) => eb(refTuple('submittedAt', 'userId'), '>', tuple(...after)))
     return pending
@@ -48,12 +52,21 @@ export async function decideApplication(
   const decided = await transact(context, async (tx) => {
     const profile = found(await lockProfile(tx, userId))
     if (profile.status === status) return profile
-    if (profile.status !== 'pending') throw new Refusal('not_pending')
+    const waiting = await findProfiles(tx.db, (all) => all.where('userId', '=', userId).where(awaitsDecision))
+    if (waiting.length === 0) throw new Refusal('not_pending')
     if (revision !== undefined && revision !== profile.revision) throw new Refusal('application_changed')
     await recordAction(tx, caller, status, { userId })
     await notify(tx, asProviders([userId]), { type: status, orderId: null, values: () => ({ reason: reason ?? '' }) })
     announceChange(tx, [userId], null)
     await refreshModerationQueue(tx)
+    if (status === 'approved') {
+      // The moderator has accepted every paper as this vehicle's, whichever it was first sent for.
+      await tx.db
+        .updateTable('documents')
+        .set({ sentFor: profile.vehicleKind })
+        .where('providerId', '=', userId)
+        .execute()
+    }
     return updateProfile(tx, userId, { status, rejectReason: reason ?? null })
   })
   return profileView(context, decided, caller.id)

@@ -9,15 +9,12 @@ export async function loadDocuments(db: Database, providerIds: string[]): Promis
   const documents = await db
     .selectFrom('documents')
     .innerJoin('files', 'files.id', 'documents.fileId')
-    .select(['documents.id', 'providerId', 'type', 'fileId', 'contentType', 'uploadedAt'])
+    .select(['documents.id', 'providerId', 'type', 'fileId', 'contentType', 'uploadedAt', 'sentFor'])
     .where('providerId', 'in', providerIds)
     .orderBy('documents.id')
     .execute()
-  return documents.map(({ id, providerId, type, fileId, contentType, uploadedAt }) => ({
-    id,
-    providerId,
-    type,
-    contentType,
+  return documents.map(({ fileId, uploadedAt, ...document }) => ({
+    ...document,
     fileUrl: fileUrlOf(fileId),
     uploadedAt: toIso(uploadedAt),
   }))
@@ -41,6 +38,7 @@ export async function profileViews(
     const user = users.find(({ id }) => id === profile.userId)
     const { currency, city } = sources.geography.localityAt(supply.regionCenter)
     const fix = profile.userId === readerId ? ownFix : null
+    const isRejected = profile.status === 'rejected'
     return {
       name: user?.name ?? '',
       phone: user?.phone ?? '',
@@ -51,7 +49,8 @@ export async function profileViews(
       regionCity: city,
       status: profile.status,
       revision: profile.revision,
-      rejectReason: profile.rejectReason,
+      rejectReason: isRejected ? profile.rejectReason : null,
+      earlierRejectReason: isRejected ? null : profile.rejectReason,
       submittedAt: toIsoOrNull(profile.submittedAt),
       online: profile.online,
       lastLocation: fix && { lat: fix.lat, lng: fix.lng },

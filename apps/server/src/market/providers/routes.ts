@@ -1,6 +1,7 @@
 import { contract } from '@cargo/domain'
 import type { Router } from '../../infra/http/router'
 import type { Context } from '../../services/context'
+import { saveApplication } from './application'
 import { addDocument, removeDocument } from './documents'
 import { getEarnings, getRecentWeeks } from './earnings'
 import { getFeed, listStandingOffers } from './feed'
@@ -13,6 +14,7 @@ export function providerRoutes(route: Router, context: Context): void {
   route(contract.addDocument, ({ caller, body }) => addDocument(context, caller, body))
   route(contract.removeDocument, ({ caller, params }) => removeDocument(context, caller, params.id))
   route(contract.submitProfile, ({ caller }) => submitProfile(context, caller))
+  route(contract.saveApplication, ({ caller, body }) => saveApplication(context, caller, body))
   route(contract.setOnline, ({ caller, body }) => setOnline(context, caller, body.online))
   route(contract.getFeed, ({ caller, query }) => getFeed(context, caller, query))
   route(contract.listStandingOffers, ({ caller, query }) => listStandingOffers(context, caller, query))

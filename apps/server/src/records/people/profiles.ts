@@ -5,6 +5,7 @@ import { regionMayHold } from '../../infra/database/withinBox'
 import { Refusal } from '../../infra/refusal'
 import { codecOf, type NewRow, type Row } from '../codec'
 import type { Transaction } from '../transaction'
+import { refreshModerationQueue } from './moderators'
 
 export const profiles = codecOf<'profiles'>({ limits: 'json', online: 'flag' })
 
@@ -37,6 +38,23 @@ export async function updateProfile(
 ): Promise<ProfileRow> {
   const update = db.updateTable('profiles').set(profiles.encode(changes)).where('userId', '=', userId)
   return profiles.decode(await update.returningAll().executeTakeFirstOrThrow())
+}
+
+/** For a change that a moderator has to see: a decision on what they saw before it is refused. */
+export async function reviseProfile(
+  tx: Transaction,
+  before: ProfileRow,
+  changes: Partial<ProfileRow> = {},
+): Promise<ProfileRow> {
+  const profile = await updateProfile(tx, before.userId, { ...changes, revision: before.revision + 1 })
+  if (before.status === 'pending' || profile.status === 'pending') await refreshModerationQueue(tx)
+  return profile
+}
+
+/** The name is part of an application, since a moderator compares it with the ID. */
+export async function noteNewName(tx: Transaction, userId: string): Promise<void> {
+  const profile = await lockProfile(tx, userId)
+  if (profile) await reviseProfile(tx, profile)
 }
 
 export function approved(profile: ProfileRow | undefined): ProfileRow {

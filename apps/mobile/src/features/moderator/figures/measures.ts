@@ -30,12 +30,7 @@ export function useMeasures(): Measure[] {
       parts: [
         { name: 'filled', color: 'ink', valueOf: ({ filled }) => filled },
         { name: 'unfilled', color: 'stop', valueOf: ({ unfilled }) => unfilled },
-        // An open order can change its kind, so it may be counted as posted under one kind and ended under another.
-        {
-          name: 'open',
-          color: 'outline',
-          valueOf: ({ posted, filled, unfilled }) => Math.max(0, posted - filled - unfilled),
-        },
+        { name: 'open', color: 'outline', valueOf: ({ posted, filled, unfilled }) => posted - filled - unfilled },
       ],
     },
     { name: 'filled', valueOf: shareFilled, write: (share) => `${Math.round(share * 100)}%`, steps: [0.25], top: 1 },

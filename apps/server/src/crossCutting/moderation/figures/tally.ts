@@ -1,4 +1,4 @@
-import { DAY } from '@cargo/domain'
+import { DAY, MINUTE, type VehicleKind } from '@cargo/domain'
 import { sql } from 'kysely'
 import type { Database } from '../../../infra/database/tables'
 import { offsetOf } from '../../../infra/zoneOffset'
@@ -9,12 +9,12 @@ import { addUnmetOrders } from './unmetDemand'
 import { addWait, noWaits, sumWaits } from './waits'
 
 // Counting happens in a sweep, so that posting an order never waits for a shared row.
-// An order is counted in two steps: when it is posted, and when it stops being open. `tally` is the number of steps done.
+// An open order can still change its kind, so it joins the totals only when it stops being open.
 
 const ROWS_PER_BATCH = 200
 
-/** Spelled as in the index `ordersToTally`, which a query can use only then. */
-const needsTally = sql<boolean>`("tally" + case when "status" = 'open' then 1 else 0 end < 2)`
+/** Every zone's day starts on a quarter of an hour. */
+const QUARTER_HOUR = 15 * MINUTE
 
 function localDayOf(time: number, zone: string): { day: number; dayStart: number } {
   const offset = offsetOf(zone, time)
@@ -25,14 +25,15 @@ function localDayOf(time: number, zone: string): { day: number; dayStart: number
 async function ordersToTally(db: Database) {
   const orders = await db
     .selectFrom('orders')
-    .select(['id', 'tally', 'status', 'providerId', 'vehicleKind', 'pickupLat', 'pickupLng', 'createdAt', 'timeZone'])
+    .select(['id', 'status', 'providerId', 'vehicleKind', 'pickupLat', 'pickupLng', 'createdAt', 'timeZone'])
     .select(
       sql<number | null>`(select "createdAt" from "offers" where "orderId" = "orders"."id" order by "id" limit 1)`.as(
         'firstOfferAt',
       ),
     )
-    .where(needsTally)
-    .orderBy('id')
+    .where('tallied', '=', FALSE)
+    .where('status', '!=', sql.lit('open'))
+    .orderBy('createdAt')
     .limit(ROWS_PER_BATCH)
     .execute()
   return orders.map((order) => ({ ...order, ...localDayOf(order.createdAt, order.timeZone) }))
@@ -44,10 +45,8 @@ function countByDay(orders: Counted[]): DailyOrdersRow[] {
   for (const order of orders) {
     for (const kind of [order.vehicleKind, 'all'] as const) {
       const key = `${kind} ${order.day}`
-      const day = days.get(key) ?? { kind, day: order.day, posted: 0, filled: 0, unfilled: 0, waits: noWaits() }
+      const day = days.get(key) ?? { kind, day: order.day, filled: 0, unfilled: 0, waits: noWaits() }
       days.set(key, day)
-      if (order.tally === 0) day.posted++
-      if (order.status === 'open') continue
       day[order.providerId === null ? 'unfilled' : 'filled']++
       if (order.firstOfferAt !== null) addWait(day.waits, order.firstOfferAt - order.createdAt)
     }
@@ -75,13 +74,27 @@ export async function tallyOrders(tx: Transaction): Promise<boolean> {
   await addToDays(tx.db, countByDay(orders))
   await addUnmetOrders(
     tx,
-    orders.filter(({ status, providerId }) => status !== 'open' && providerId === null),
+    orders.filter(({ providerId }) => providerId === null),
   )
-  for (const tally of [1, 2]) {
-    const ids = orders.filter(({ status }) => (status === 'open' ? 1 : 2) === tally).map(({ id }) => id)
-    if (ids.length > 0) await tx.db.updateTable('orders').set({ tally }).where('id', 'in', ids).execute()
-  }
+  const ids = orders.map(({ id }) => id)
+  await tx.db.updateTable('orders').set({ tallied: TRUE }).where('id', 'in', ids).execute()
   return orders.length === ROWS_PER_BATCH
+}
+
+/** The orders that the totals do not hold yet, by the day of posting. */
+export async function countUntallied(db: Database, kind: VehicleKind | undefined): Promise<Map<number, number>> {
+  const untallied = db.selectFrom('orders').where('tallied', '=', FALSE)
+  const groups = await (kind ? untallied.where('vehicleKind', '=', kind) : untallied)
+    .select(['timeZone', sql<number>`"createdAt" / ${sql.lit(QUARTER_HOUR)}`.as('quarter')])
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .groupBy(['timeZone', 'quarter'])
+    .execute()
+  const days = new Map<number, number>()
+  for (const { timeZone, quarter, count } of groups) {
+    const { day } = localDayOf(quarter * QUARTER_HOUR, timeZone)
+    days.set(day, (days.get(day) ?? 0) + count)
+  }
+  return days
 }
 
 /** Does one batch, and gives true if more may be waiting. */

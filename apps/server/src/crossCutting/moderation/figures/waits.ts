@@ -1,8 +1,8 @@
 import { SECOND } from '@cargo/domain'
 
-// Medians cannot be added up across days, but histograms can. Each band is a quarter wider than the last.
-const GROWTH = 1.25
-const BANDS = 58
+// Medians cannot be added up across days, but histograms can. Each band is 2.8% wider than the last.
+const GROWTH = 1.25 ** (1 / 8)
+const BANDS = 457
 
 export type Waits = number[]
 
@@ -15,12 +15,19 @@ export function addWait(waits: Waits, ms: number): void {
 
 export const sumWaits = (a: Waits, b: Waits): Waits => a.map((count, band) => count + (b[band] ?? 0))
 
-export function medianSeconds(waits: Waits): number | null {
-  let left = waits.reduce((sum, count) => sum + count, 0) / 2
-  if (left === 0) return null
+/** The wait that stands at this place, from 1, when they are in order. */
+function secondsAt(waits: Waits, place: number): number {
+  let passed = 0
   const band = waits.findIndex((count) => {
-    left -= count
-    return left <= 0
+    passed += count
+    return passed >= place
   })
-  return Math.round(GROWTH ** band)
+  return GROWTH ** band
+}
+
+export function medianSeconds(waits: Waits): number | null {
+  const total = waits.reduce((sum, count) => sum + count, 0)
+  if (total === 0) return null
+  const middle = (total + 1) / 2
+  return Math.round((secondsAt(waits, Math.floor(middle)) + secondsAt(waits, Math.ceil(middle))) / 2)
 }
