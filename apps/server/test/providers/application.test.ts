@@ -104,7 +104,7 @@ test('a rate in tenge is not published in som', async ({ market }) => {
 })
 
 test.for(['pending', 'rejected', 'approved'])(
-  'a %s van needs new papers as an excavator',
+  'a van that is %s needs new papers as an excavator',
   async (status, { market }) => {
     const provider = await market.pendingProvider({ vehicleKind: 'van' })
     if (status === 'approved') await approve(market, provider)

@@ -22,7 +22,6 @@ import {
   type ProfileRow,
   reviseProfile,
   supplyOf,
-  updateProfile,
 } from '../../records/people/profiles'
 import { indexPeople } from '../../records/people/searchIndex'
 import { lockCaller } from '../../records/people/users'
