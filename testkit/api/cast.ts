@@ -67,6 +67,8 @@ export async function apply(provider: Caller, photo: Buffer): Promise<void> {
   await provider.call('DELETE /provider/documents/:id', { params: spare })
   for (const type of DOCUMENT_TYPES) await provider.call('POST /provider/documents', { body: { type, fileUrl } })
   await provider.call('POST /provider/submit')
+  const documents = DOCUMENT_TYPES.map((type) => ({ type, fileUrl }))
+  await provider.call('PUT /provider/application', { body: { ...PROFILE, documents } })
 }
 
 /** Makes one of everything through the API, for the fill to copy. */

@@ -59,7 +59,7 @@ export async function addHistory(filler: Filler, cast: Cast, size: Size, now: nu
     agreedTotal: ifDone('price'),
     weekStart: ifDone('monday'),
     priceArea: ifDone('area'),
-    tally: 2,
+    tallied: 1,
   })
   const copyOffer = await filler.copierOf('offers', ofJob)
   const rival = person('provider', `(driver + rank.n * ${tradesOf(size)}) % ${size.providers}`)

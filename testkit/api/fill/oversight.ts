@@ -14,7 +14,6 @@ export async function addOversight(filler: Filler, _cast: Cast, _size: Size, now
     await filler.insert('dailyOrders', 'past group by 1, 2', {
       kind,
       day: `at / ${DAY}`,
-      posted: 'count(*)',
       filled: count("outcome = 'completed'"),
       unfilled: count("outcome != 'completed'"),
       waits: quoted(JSON.stringify(waits)),

@@ -24,7 +24,7 @@ export async function addToday(filler: Filler, cast: Cast, size: Size, now: numb
       pickupLat: 'lat',
       pickupLng: 'lng',
       createdAt: `${now - hour * HOUR} + ${n}`,
-      tally: 1,
+      tallied: 0,
       ...changes,
     })
     posted += count
@@ -59,7 +59,7 @@ export async function addToday(filler: Filler, cast: Cast, size: Size, now: numb
     acceptedAt: now - HOUR,
     agreedPrice: 20_000,
     agreedTotal: 20_000,
-    tally: 2,
+    tallied: 1,
     helpRequestedAt: `case when ${n} % 60 in (2, 5) then ${now} end`,
   })
   await copyOffer(filler.numbers(running), {

@@ -16,6 +16,11 @@ const now = ({ market }) => market.in(0)
 const applicant = async ({ market }) => ({ userId: (await market.pendingProvider()).id })
 const fileId = (url) => ({ id: url.split('/').at(-1) })
 
+function ownApplication({ provider }, caller) {
+  const { profile, documents } = caller?.profile ? caller : provider
+  return { ...profile, documents }
+}
+
 async function suspended({ market }) {
   const params = { userId: (await market.client()).id }
   await (await market.moderator()).api.suspendUser({ params })
@@ -139,6 +144,7 @@ export const ROUTES = [
     { params: ({ provider }) => provider.documents[0] },
   ],
   ['POST /provider/submit', PROVIDERS],
+  ['PUT /provider/application', PROVIDERS, { body: ownApplication }],
   ['PUT /provider/online', PROVIDERS, { body: { online: true } }],
   ['POST /provider/location', PROVIDERS, { body: (scene) => ({ pings: [], sentAt: now(scene) }) }],
   ['GET /provider/feed', PROVIDERS],

@@ -82,7 +82,7 @@ test('a history from before the charts is counted once, though several servers s
   const { id } = await client.cancel(await client.order())
   const row = await market.db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst()
   for (let index = 0; index < 450; index++) {
-    const old = { id: crypto.randomUUID(), tally: 0, createdAt: row.createdAt - (index % 5) * DAY }
+    const old = { id: crypto.randomUUID(), tallied: 0, createdAt: row.createdAt - (index % 5) * DAY }
     await market.db
       .insertInto('orders')
       .values({ ...row, ...old })
@@ -93,14 +93,15 @@ test('a history from before the charts is counted once, though several servers s
   expect(await unmet(market, { period: 'week' })).toMatchObject([{ count: 451 }])
 })
 
-test('the median wait is within an eighth of the true one', () => {
+test('the median wait is within 1.5% of the true one', () => {
   const seconds = fc.array(fc.integer({ min: 60, max: DAY / 1000 }), { minLength: 1 })
   fc.assert(
     fc.property(seconds, (all) => {
       const waits = noWaits()
       for (const wait of all) addWait(waits, wait * 1000)
-      const median = all.toSorted((a, b) => a - b)[Math.ceil(all.length / 2) - 1]
-      expect(Math.abs(medianSeconds(waits) / median - 1)).toBeLessThan(0.125)
+      const sorted = all.toSorted((a, b) => a - b)
+      const median = (sorted[Math.ceil(all.length / 2) - 1] + sorted[Math.floor(all.length / 2)]) / 2
+      expect(Math.abs(medianSeconds(waits) - median)).toBeLessThan(0.015 * median + 0.5)
     }),
     { seed: 1 },
   )

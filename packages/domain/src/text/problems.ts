@@ -27,6 +27,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   not_pending: 409,
   application_changed: 409,
   profile_locked: 409,
+  needs_consent: 409,
   profile_missing: 409,
   already_answered: 409,
   amendment_pending: 409,

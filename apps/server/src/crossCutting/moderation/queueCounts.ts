@@ -3,17 +3,14 @@ import { type RawBuilder, sql } from 'kysely'
 import type { Caller } from '../../infra/caller'
 import { found } from '../../infra/refusal'
 import type { Context } from '../../services/context'
+import { awaitsDecision } from './applications'
 import { urgentJobIds } from './jobs'
 
 const sizeOf = (queue: { limit(most: number): unknown }): RawBuilder<number> =>
   sql`(select count(*) from ${queue.limit(QUEUE_COUNT_CAP)} as "queue")`
 
 export async function getQueueCounts({ db, clock }: Context, caller: Caller): Promise<QueueCounts> {
-  const applications = db
-    .selectFrom('profiles')
-    .select('userId')
-    .where('status', '=', sql.lit('pending'))
-    .where('userId', '!=', caller.id)
+  const applications = db.selectFrom('profiles').select('userId').where(awaitsDecision).where('userId', '!=', caller.id)
   const reports = db
     .selectFrom('reports')
     .select('id')

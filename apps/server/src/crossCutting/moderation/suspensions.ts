@@ -104,5 +104,6 @@ export function liftSuspension(context: Context, caller: Caller, userId: string)
       .where('phoneHash', '=', suspension.phoneHash)
       .executeTakeFirst()
     if (lifted.numDeletedRows > 0) await recordAction(tx, caller, 'restored', { userId })
+    await refreshModerationQueue(tx)
   })
 }

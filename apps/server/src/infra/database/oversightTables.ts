@@ -21,7 +21,6 @@ interface DailyOrdersTable {
   kind: KindOrAll
   /** Days since 1970, by the pickup's calendar, on which the orders were posted. */
   day: number
-  posted: number
   filled: number
   unfilled: number
   /** A histogram of the waits for a first offer. */

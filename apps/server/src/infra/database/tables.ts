@@ -82,6 +82,7 @@ interface ProfilesTable {
   regionRadiusKm: number
   status: ProviderStatus
   revision: number
+  /** The latest, which is kept until an approval. */
   rejectReason: string | null
   submittedAt: number | null
   online: Flag
@@ -89,6 +90,16 @@ interface ProfilesTable {
   ratingCount: number
   priceAnswers: number
   priceKept: number
+}
+
+interface DocumentsTable {
+  id: string
+  providerId: string
+  type: DocumentType
+  fileId: string
+  uploadedAt: number
+  /** Null until it goes to the moderators. */
+  sentFor: VehicleKind | null
 }
 
 interface OrdersTable {
@@ -159,8 +170,8 @@ interface OrdersTable {
   shareToken: string | null
   clientStars: number | null
   clientRatedAt: number | null
-  /** What the charts have counted: 0 nothing, 1 its posting, 2 its outcome too. */
-  tally: Generated<number>
+  /** Whether the charts' totals hold it, which they do only once it is no longer open. */
+  tallied: Generated<Flag>
 }
 
 interface OffersTable {
@@ -268,7 +279,7 @@ export interface Tables extends AgreementTables, OversightTables {
   }
   files: FileRow
   profiles: ProfilesTable
-  documents: { id: string; providerId: string; type: DocumentType; fileId: string; uploadedAt: number }
+  documents: DocumentsTable
   locationPings: { providerId: string; orderId: string | null; lat: number; lng: number; at: number }
   orders: OrdersTable
   orderPhotos: { orderId: string; fileId: string; position: number }

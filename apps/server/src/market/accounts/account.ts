@@ -2,6 +2,7 @@ import { isRemovedName, type User, type UserChanges } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
 import { fieldRefusal, found, Refusal } from '../../infra/refusal'
 import { announceChange } from '../../records/events'
+import { noteNewName } from '../../records/people/profiles'
 import { indexPeople } from '../../records/people/searchIndex'
 import { loadUser, lockCaller, notificationSettingsOf, updateUser, userView } from '../../records/people/users'
 import { transact } from '../../records/transaction'
@@ -31,7 +32,10 @@ export function updateMe(context: Context, caller: Caller, changes: UserChanges)
       notifications: { ...notificationSettingsOf(user), ...notifications },
     })
 
-    if (updated.name !== user.name) await indexPeople(tx, [caller.id])
+    if (updated.name !== user.name) {
+      await indexPeople(tx, [caller.id])
+      await noteNewName(tx, caller.id)
+    }
     announceChange(tx, [caller.id], null)
     return userView(updated, context.settings)
   })

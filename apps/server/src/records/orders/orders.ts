@@ -27,6 +27,7 @@ export const orders = codecOf<'orders'>({
   includes: 'json',
   wrongCodes: 'json',
   excludedProviderIds: 'json',
+  tallied: 'flag',
 })
 
 /** An order that a provider has won is called a job. It stays the same row. */

@@ -1,6 +1,8 @@
+import { applications } from './0007/applications'
 import { bidding } from './0007/bidding'
+import { figures } from './0007/figures'
 import { moderation } from './0007/moderation'
 import { places } from './0007/places'
 import { settling } from './0007/settling'
 
-export const looseEnds = [places, moderation, bidding, settling].join(';')
+export const looseEnds = [places, moderation, bidding, settling, applications, figures].join(';')
