@@ -10,4 +10,10 @@ export const drafts = {
     if (getUser()) saved.write(keyOf(name), value)
   },
   remove: (name: string): void => saved.remove(keyOf(name)),
+  rename(from: string, to: string): void {
+    const value = drafts.read(from)
+    if (value === undefined) return
+    drafts.write(to, value)
+    drafts.remove(from)
+  },
 }

@@ -18,6 +18,11 @@ export interface Draft {
   hasChanges: boolean
   /** A changed field has been saved with another value since, such as from another device. */
   isOutdated: boolean
+  /**
+   * The `key` for a view around fields that `base` leaves undefined. It changes on `discard`,
+   * since react-hook-form shows a mounted field's first value in place of `undefined`.
+   */
+  fieldsKey: number
   /** What `keep` was given, on this visit or an earlier one. */
   extras(): Fields
   /** Stores the form as it stands, with something that is not a field, such as its step. */
@@ -31,7 +36,7 @@ export interface Draft {
 export type DraftForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & { draft: Draft }
 
 interface DraftOptions<Input extends FieldValues> extends Pick<UseFormProps<Input>, 'shouldFocusError'> {
-  /** Fields that the app fills in, here or later by `setValue`. They start no draft, and never override one. */
+  /** What the app fills in when there is no draft. Neither that nor a `setValue` of these fields starts one. */
   suggested?: Partial<Input>
 }
 
@@ -46,13 +51,17 @@ export function useDraftForm<Input extends FieldValues, Output>(
   base: DefaultValues<Input>,
   { suggested = {}, ...options }: DraftOptions<NoInfer<Input>> = {},
 ): DraftForm<Input, Output> {
-  const valuesWith = ({ values }: FormDraft): DefaultValues<Input> => ({ ...base, ...suggested, ...values })
+  const valuesWith = (draft: FormDraft): DefaultValues<Input> => ({
+    ...base,
+    ...(hasChanges(draft) ? draft.values : suggested),
+  })
   const [restored] = useState(() => formDrafts.read(subject, base))
   const form = useSchemaForm(schema, { ...options, defaultValues: valuesWith(restored) })
   // Not state: a keystroke should redraw its field, not the whole form.
   const latest = useRef(restored)
   const [isChanged, setChanged] = useState(hasChanges(restored))
   const [isBehind, setBehind] = useState(isOutdated(restored, base))
+  const [fieldsKey, setFieldsKey] = useState(0)
 
   function store(next: FormDraft): void {
     latest.current = next
@@ -87,10 +96,14 @@ export function useDraftForm<Input extends FieldValues, Output>(
   const draft: Draft = {
     hasChanges: isChanged,
     isOutdated: isBehind,
+    fieldsKey,
     extras: () => latest.current.extras,
     keep,
     forget: () => store(NO_DRAFT),
-    discard: () => show(NO_DRAFT),
+    discard() {
+      show(NO_DRAFT)
+      setFieldsKey((key) => key + 1)
+    },
   }
   // Effects depend on the form, so it must stay the same object.
   return Object.assign(form, { draft })

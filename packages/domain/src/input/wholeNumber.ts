@@ -6,10 +6,12 @@ const UNITS = {
   money: /^[$€£₸₽₴₹¥]|(?:[$€£₸₽₴₹¥]|тг|тенге|теңге|tenge|kzt|руб|rub|usd|eur)\.?$/i,
   kg: /(?:kg|кг)\.?$/i,
   km: /(?:km|км)\.?$/i,
+  floor: /^(?:floor|этаж|қабат)|-?(?:st|nd|rd|th|[ыои]?й|о?м|[іы]?н?ш[іы])?[ -]?(?:floor|эт(?:аже?)?|қабат)?\.?$/gi,
 }
 type Unit = keyof typeof UNITS
 
 const LONGEST_TYPED = 40
+const EXAMPLE = 20_000
 /** One separator throughout, with the last group of three; Indian grouping has twos before it. */
 const GROUPED = /^[1-9]\d{0,2}([ ,.'’٬])(?:\d{2,3}\1)*\d{3}$/
 const FRACTION = /[.,٫](\d{1,2})$/
@@ -34,7 +36,9 @@ interface Range {
 
 function readInRange(value: string | number, { min, max, unit }: Range, context: z.RefinementCtx): number {
   const read = typeof value === 'string' ? readWholeNumber(value, unit) : value
-  if (typeof read === 'string') context.addIssue(issue(read))
+  // The usual hint gives 20 000 as an example, which is no help for a floor or a radius.
+  if (read === 'notNumber' && max < EXAMPLE) context.addIssue(issue('outOfRange', { min, max }))
+  else if (typeof read === 'string') context.addIssue(issue(read))
   else if (!Number.isInteger(read)) context.addIssue(issue('notWhole'))
   else if (read < min || read > max) context.addIssue(issue('outOfRange', { min, max }))
   else return read

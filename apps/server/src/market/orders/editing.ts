@@ -17,9 +17,10 @@ import { releaseFiles } from '../../services/files/attachments'
 import { asProviders, notify } from '../../services/notifications/notify'
 import { freeFor, locateCandidates, matchingNearestFirst, matchingProviders, refreshFeeds } from './alerts'
 import { alertProviders } from './alertWaves'
+import { newHandoverCode } from './handoverCode'
 import { attachPhotos, detailColumns, formOf } from './orderDetails'
 
-/** A new price keeps the offers. Any other change makes it a different job, so it withdraws them. */
+/** A new price or hand-over code keeps the offers. Any other change makes it a different job, so it withdraws them. */
 export async function editOrder(context: Context, caller: Caller, id: string, changes: OrderChanges): Promise<Order> {
   const fixOf = await locateCandidates(context, async () => {
     const order = await loadOrderRow(context.db, id)
@@ -32,11 +33,16 @@ export async function editOrder(context: Context, caller: Caller, id: string, ch
     if (!isOpen(before, tx.now)) throw new Refusal('order_closed')
     const parsed = orderFormSchema.safeParse({ ...formOf(before), ...changes })
     if (!parsed.success) throw inputRefusal(parsed.error)
-    const { photoUrls = [], clientPrice = null } = parsed.data
+    const { photoUrls = [], clientPrice = null, wantsCode } = parsed.data
     const details = detailColumns(context.geography, parsed.data, tx.now, before)
     const hasNewPhotos = photoUrls.join() !== before.photoIds.map(fileUrlOf).join()
     const isNewJob = hasNewPhotos || !alreadyHolds(before, details)
-    if (!isNewJob && clientPrice === before.clientPrice) return orderView(before, 'client', tx.now)
+    const handoverCode = wantsCode ? (before.handoverCode ?? (await newHandoverCode(tx, caller.id))) : null
+    if (!isNewJob && clientPrice === before.clientPrice) {
+      // The code is no part of what providers bid on, so it makes no new revision.
+      const saved = handoverCode === before.handoverCode ? before : await saveOrder(tx, before, { handoverCode })
+      return orderView(saved, 'client', tx.now)
+    }
     if (before.revision > LIMITS.orderEdits) throw new Refusal('limit_reached')
 
     if (hasNewPhotos) {
@@ -64,6 +70,7 @@ export async function editOrder(context: Context, caller: Caller, id: string, ch
     const saved = await saveOrder(tx, before, {
       ...details,
       clientPrice,
+      handoverCode,
       revision: before.revision + 1,
       editedAt: tx.now,
       alertedCount: free.length,

@@ -9,8 +9,7 @@ function FromOrder({ type, id }: { type: 'edit' | 'repeat' | 'alongside'; id: st
   const { t } = useTranslation()
   const { order, isGone, error, refresh } = useOrder(id)
   if (isGone) return <ClosedOrderScreen orderId={id} />
-  // The saved copy may predate an edit made on another device.
-  if (order) return <OrderFormPage key={order.revision} purpose={{ type, source: order }} />
+  if (order) return <OrderFormPage key={`${type} ${id}`} purpose={{ type, source: order }} />
   return (
     <Screen back title={t(`newOrder.title.${type}`)}>
       {error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />}
@@ -23,5 +22,5 @@ export function NewOrderScreen({ route }: ScreenProps<'NewOrder'>): ReactElement
   if (editId) return <FromOrder type="edit" id={editId} />
   if (repeatId) return <FromOrder type="repeat" id={repeatId} />
   if (besideId) return <FromOrder type="alongside" id={besideId} />
-  return <OrderFormPage purpose={{ type: 'new' }} vehicleKind={vehicleKind} />
+  return <OrderFormPage purpose={{ type: 'new', vehicleKind }} />
 }

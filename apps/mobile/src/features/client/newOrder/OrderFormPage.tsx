@@ -12,7 +12,7 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { type ScrollView, View } from 'react-native'
 import { useAppNavigation } from '../../../navigation/routes'
-import { Banner, Button, FormField, Screen, space } from '../../../ui'
+import { Banner, Button, DraftNotice, FormField, Screen, space } from '../../../ui'
 import { useLocality } from '../../shared/places'
 import { ExtraFields } from './ExtraFields'
 import { KindField } from './KindField'
@@ -25,7 +25,7 @@ import { useOrderForm } from './useOrderForm'
 
 type FieldName = keyof OrderFormInput
 
-export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehicleKind?: VehicleKind }): ReactElement {
+export function OrderFormPage({ purpose }: { purpose: Purpose }): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const scroller = useRef<ScrollView>(null)
@@ -40,9 +40,8 @@ export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehi
     if (isEdit) navigation.goBack()
     else navigation.dispatch(StackActions.replace('Order', { orderId: id }))
   }
-  const { form, isRestored, isFindingPickup, startOver, submit, busy, disabled, failure } = useOrderForm({
+  const { form, draft, isFindingPickup, submit, busy, disabled, failure } = useOrderForm({
     purpose,
-    vehicleKind,
     onSaved,
     onInvalid: () => setRefusals((count) => count + 1),
   })
@@ -85,14 +84,8 @@ export function OrderFormPage({ purpose, vehicleKind }: { purpose: Purpose; vehi
   )
   return (
     <Screen back title={t(`newOrder.title.${purpose.type}`)} footer={footer} scrollRef={scroller}>
-      <View ref={top} collapsable={false} style={{ gap: space.lg }}>
-        {isRestored && (
-          <Banner
-            tone="neutral"
-            message={t('newOrder.restored')}
-            action={{ label: t('newOrder.startOver'), onPress: startOver }}
-          />
-        )}
+      <View key={draft.fieldsKey} ref={top} collapsable={false} style={{ gap: space.lg }}>
+        <DraftNotice draft={draft} />
         {isEdit && source && source.offerCount > 0 && (
           <Banner message={t('newOrder.offersAtRisk', { count: source.offerCount })} />
         )}

@@ -6,6 +6,7 @@ import {
   type OrderForm,
   type OrderFormInput,
   orderFormSchema,
+  type VehicleKind,
 } from '@cargo/domain'
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
@@ -30,7 +31,8 @@ export const shownOrderSchema = z
   .pipe(orderFormSchema)
 
 /** Why the form is open: the order that it starts from, if any. */
-export type Purpose = { type: 'new' } | { type: 'edit' | 'repeat' | 'alongside'; source: Order }
+export type Purpose =
+  { type: 'new'; vehicleKind?: VehicleKind } | { type: 'edit' | 'repeat' | 'alongside'; source: Order }
 
 /** The kind and the pickup are listed even when empty, so that server errors can be matched to their fields. */
 const EMPTY_ORDER: OrderValues = {
@@ -60,17 +62,21 @@ function valuesOf(order: Order): OrderValues {
   }
 }
 
-export function startingValues(purpose: Purpose, now: number): OrderValues {
-  if (purpose.type === 'new') return EMPTY_ORDER
+export const savedValues = (purpose: Purpose): OrderValues =>
+  purpose.type === 'edit' ? valuesOf(purpose.source) : EMPTY_ORDER
+
+/** What a new order starts with, unless it has a draft. */
+export function suggestedValues(purpose: Purpose, now: number): OrderValues {
+  if (purpose.type === 'new') return { ...EMPTY_ORDER, vehicleKind: purpose.vehicleKind }
+  if (purpose.type === 'edit') return {}
   const values = valuesOf(purpose.source)
-  if (purpose.type === 'edit') return values
   const scheduledAt = Date.parse(purpose.source.scheduledAt) > now ? values.scheduledAt : null
   if (purpose.type === 'repeat') return { ...values, scheduledAt, repeatOf: purpose.source.id }
   return { ...EMPTY_ORDER, pickup: values.pickup, scheduledAt }
 }
 
-/** Only changed fields are sent, since changing anything but the price closes the order's offers. */
-export function changesTo(order: Order, { wantsCode, ...edited }: OrderForm): OrderChanges {
+/** Only changed fields are sent, since changing anything but the price or the code closes the order's offers. */
+export function changesTo(order: Order, edited: OrderForm): OrderChanges {
   const comparable = ({ scheduledAt, ...rest }: OrderForm): Record<string, unknown> => ({
     ...rest,
     scheduledAt: scheduledAt && Date.parse(scheduledAt),

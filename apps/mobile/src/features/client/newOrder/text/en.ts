@@ -3,8 +3,6 @@ import type { KindWithQuestions, VehicleKind } from '@cargo/domain'
 export const en = {
   title: { new: 'New order', edit: 'Edit order', repeat: 'Post again', alongside: 'Another vehicle' },
   alongside: 'Another vehicle here',
-  restored: 'This is the draft that you left unfinished.',
-  startOver: 'Start over',
   offersAtRisk_one: 'Changing anything but the price withdraws your {{count}} offer.',
   offersAtRisk_other: 'Changing anything but the price withdraws your {{count}} offers.',
   vehicle: 'Vehicle',

@@ -3,8 +3,6 @@ import type { KindWithQuestions, VehicleKind } from '@cargo/domain'
 export const kk = {
   title: { new: 'Жаңа тапсырыс', edit: 'Тапсырысты өзгерту', repeat: 'Қайта тапсырыс беру', alongside: 'Тағы техника' },
   alongside: 'Осында тағы техника',
-  restored: 'Бұл аяқталмай қалған тапсырысыңыз.',
-  startOver: 'Басынан бастау',
   offersAtRisk_one: 'Бағадан басқаны өзгертсеңіз, {{count}} ұсыныс алынып тасталады.',
   offersAtRisk_other: 'Бағадан басқаны өзгертсеңіз, {{count}} ұсыныс алынып тасталады.',
   vehicle: 'Техника',

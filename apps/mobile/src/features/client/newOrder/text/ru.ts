@@ -3,8 +3,6 @@ import type { KindWithQuestions, VehicleKind } from '@cargo/domain'
 export const ru = {
   title: { new: 'Новый заказ', edit: 'Изменить заказ', repeat: 'Повторить заказ', alongside: 'Ещё техника' },
   alongside: 'Ещё техника сюда',
-  restored: 'Это ваш незаконченный черновик.',
-  startOver: 'Начать заново',
   offersAtRisk_one: 'Если изменить что-то кроме цены, будет снято {{count}} предложение.',
   offersAtRisk_few: 'Если изменить что-то кроме цены, будет снято {{count}} предложения.',
   offersAtRisk_many: 'Если изменить что-то кроме цены, будет снято {{count}} предложений.',
