@@ -39,7 +39,7 @@ export const orderEndpoints = {
   editOrder: {
     method: 'PATCH',
     path: '/orders/:id',
-    summary: 'Change an open order; any change but the price withdraws its offers',
+    summary: 'Change an open order; any change but the price or the hand-over code withdraws its offers',
     params: idParams,
     body: orderChangesSchema,
     reply: orderSchema,

@@ -31,12 +31,12 @@ const orderFields = z.object({
   pricingMode: choice(PRICING_MODES),
   shiftCount: optionalWholeNumber({ min: 1, max: LIMITS.shifts }),
   clientPrice: optionalWholeNumber(PRICE_RANGE),
+  wantsCode: z.boolean().optional().describe('The provider needs a code from the client to complete the job.'),
 })
 
 /** The start time also has to pass `scheduleIssue`, which needs a clock. */
 export const orderFormSchema = orderFields
   .extend({
-    wantsCode: z.boolean().optional().describe('The provider needs a code from the client to complete the job.'),
     repeatOf: z.uuid().optional().describe('"Post again": leaves out a provider who cancelled that order.'),
   })
   .refine((order) => Boolean(order.dropoff) || !needsDropoff(order.vehicleKind), {

@@ -17,7 +17,7 @@ const measures = {
   reachM: optionalMeasure(150),
   depthM: optionalMeasure(30),
 }
-const floor = optionalWholeNumber({ min: -5, max: 120 })
+const floor = optionalWholeNumber({ min: -5, max: 120, unit: 'floor' })
 
 export const detailsFormSchema = z.object({
   ...measures,

@@ -75,6 +75,7 @@ export const formOf = (order: OrderRecord): Required<Pick<OrderFormInput, keyof 
   pricingMode: order.shiftCount === null ? 'trip' : 'shift',
   shiftCount: order.shiftCount,
   clientPrice: order.clientPrice,
+  wantsCode: order.handoverCode !== null,
 })
 
 export async function attachPhotos(tx: Transaction, caller: Caller, orderId: string, urls: string[]): Promise<void> {

@@ -1,6 +1,6 @@
 import { contract } from '@cargo/domain'
-import { dailyLimit } from '../../infra/dailyLimit'
 import type { Router } from '../../infra/http/router'
+import { dailyLimit } from '../../records/dailyLimit'
 import type { Context } from '../../services/context'
 import { editOrder } from './editing'
 import { cancelOrder } from './ending'
@@ -11,7 +11,7 @@ import { getOrder, getOrderLocation, listOrders } from './reading'
 export function orderRoutes(route: Router, context: Context): void {
   const countOrder = dailyLimit(context, 'too_many_orders', context.settings.ORDERS_PER_DAY)
   route(contract.createOrder, async ({ caller, body, idempotencyKey }) => {
-    await countOrder(caller)
+    await countOrder(caller, idempotencyKey)
     return createOrder(context, caller, body, idempotencyKey)
   })
   route(contract.listOrders, ({ caller, query }) => listOrders(context, caller, query))
