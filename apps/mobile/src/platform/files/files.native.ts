@@ -18,7 +18,7 @@ const DOWNLOADS = 'downloads'
 const LIBRARY_FOLDERS = ['ImagePicker', 'ImageManipulator']
 
 /** Expo's `fetch` takes this `File` in a form, and throws on React Native's `{ uri, name, type }`. */
-function toLocalFile(uri: string): LocalFile {
+export function toLocalFile(uri: string): LocalFile {
   const file = new File(uri)
   return { uri, size: file.size, blob: file }
 }

@@ -5,7 +5,7 @@ import type { Files, LocalFile } from './types'
 const downloads = new Map<string, string>()
 const pickedUris = new Set<string>()
 
-function toLocalFile(blob: Blob, uri = URL.createObjectURL(blob)): LocalFile {
+export function toLocalFile(blob: Blob, uri = URL.createObjectURL(blob)): LocalFile {
   pickedUris.add(uri)
   return { uri, size: blob.size, blob }
 }

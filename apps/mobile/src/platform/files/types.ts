@@ -49,3 +49,12 @@ export interface InlinePdfProps {
   /** Shown where a PDF cannot be drawn inside the app. */
   fallback: ReactNode
 }
+
+/** Picked files that the server does not have yet. They outlive a restart. */
+export interface UnsentFiles {
+  /** Takes the file over, in place of any other of that name. */
+  put(name: string, file: LocalFile): void
+  get(name: string): Promise<LocalFile | null>
+  remove(name: string): void
+  clear(): void
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Readable } from 'node:stream'
-import type { ModeratorView, Upload } from '@cargo/domain'
+import { type ModeratorView, TIMES, type Upload } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
 import type { FileRow } from '../../infra/database/tables'
 import { found, Refusal } from '../../infra/refusal'
@@ -11,7 +11,6 @@ import { loadOrders } from '../../records/orders/orderRecord'
 import { isDeleted, lockCaller, type UserRow } from '../../records/people/users'
 import { transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
-import { UNUSED_FILE_LIFETIME } from '../../services/files/attachments'
 import type { PreparedUpload } from '../../services/files/prepareUpload'
 import { requireRoom } from '../../services/files/storageLimits'
 
@@ -22,7 +21,7 @@ export async function storeFile(context: Context, caller: Caller, prepared: Prep
   await transact(context, async (tx) => {
     await lockCaller(tx, caller)
     await requireRoom(tx.db, caller.id, bytes.length)
-    const file = { id, ownerId: caller.id, contentType, bytes: bytes.length, checkAt: tx.now + UNUSED_FILE_LIFETIME }
+    const file = { id, ownerId: caller.id, contentType, bytes: bytes.length, checkAt: tx.now + TIMES.unusedUpload }
     await tx.db.insertInto('files').values(file).execute()
   })
   await Promise.all([context.storage.put(id, bytes), thumbnail && context.storage.put(thumbnailKey(id), thumbnail)])

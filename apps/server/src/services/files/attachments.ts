@@ -1,12 +1,10 @@
-import { DAY } from '@cargo/domain'
+import { DAY, TIMES } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
 import { fieldRefusal } from '../../infra/refusal'
 import { fileIdOf, isPhoto, thumbnailKey } from '../../records/files'
 import type { Transaction } from '../../records/transaction'
 import type { Context } from '../context'
 
-/** How long an upload waits, in a draft for instance, before it counts as abandoned. */
-export const UNUSED_FILE_LIFETIME = 7 * DAY
 const FILES_PER_SWEEP = 1000
 
 interface Attachment {
@@ -25,7 +23,7 @@ export async function attachFiles(
   if (ids.length === 0) return []
   const files = await tx.db
     .updateTable('files')
-    .set({ checkAt: tx.now + UNUSED_FILE_LIFETIME })
+    .set({ checkAt: tx.now + TIMES.unusedUpload })
     .where('id', 'in', ids)
     .where('ownerId', '=', caller.id)
     .returning('contentType')

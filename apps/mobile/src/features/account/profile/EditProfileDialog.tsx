@@ -1,55 +1,49 @@
 import { type User, userChangesSchema } from '@cargo/domain'
-import Camera from 'lucide-react-native/icons/camera'
 import type { ReactElement } from 'react'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
 import { useAction } from '../../../data'
 import { updateUser } from '../../../session'
-import { Button, Dialog, FormField, Stack, showFormErrors, useSchemaForm } from '../../../ui'
-import { PersonAvatar } from '../../job/orders'
-import { usePhotoUpload } from '../../shared/uploads/usePhotoUpload'
+import { Button, Dialog, FormField, fieldMessage, showFormErrors, useSchemaForm } from '../../../ui'
+import { sentUrl } from '../../shared/uploads/attachments'
+import { useAttachments } from '../../shared/uploads/useAttachments'
+import { AvatarField } from './AvatarField'
 
-const nameSchema = userChangesSchema.required().pick({ name: true })
+const profileSchema = userChangesSchema.required().pick({ name: true }).extend({ photoUrl: z.string().nullable() })
 
 export function EditProfileDialog({ user, onClose }: { user: User; onClose(): void }): ReactElement {
   const { t } = useTranslation()
-  const form = useSchemaForm(nameSchema, { defaultValues: { name: user.name } })
+  const form = useSchemaForm(profileSchema, { defaultValues: { name: user.name, photoUrl: user.photoUrl } })
+  const { field: photo, fieldState } = useController({ control: form.control, name: 'photoUrl' })
+  const uploads = useAttachments(() => [form.getValues('photoUrl') ?? []].flat())
   const save = useAction(updateUser, { onError: (error) => showFormErrors(form, error) })
-  const removePhoto = useAction(() => updateUser({ photoUrl: null }))
-  const photo = usePhotoUpload(({ url }) => updateUser({ photoUrl: url }))
-  const submit = form.handleSubmit(async (changes) => (await save.run(changes)) && onClose())
+
+  const send = form.handleSubmit(async ({ name, photoUrl }) => {
+    if (!(await uploads.confirmComplete())) return
+    const isChanged = photoUrl !== form.formState.defaultValues?.photoUrl
+    // Going on without a new photo keeps the old one.
+    const sent = photoUrl && (sentUrl(photoUrl) ?? undefined)
+    if (await save.run({ name, photoUrl: isChanged ? sent : undefined })) onClose()
+  })
+  const submit = form.handleSubmit(async () => (await uploads.finish()) && send())
+
+  const footer = (
+    <Button
+      label={t(uploads.isWaiting ? 'uploads.finishing' : 'common.save')}
+      busy={save.busy || uploads.isWaiting}
+      disabled={save.disabled}
+      onPress={submit}
+    />
+  )
   return (
-    <Dialog
-      title={t('profile.edit')}
-      unsaved={form.formState.isDirty}
-      onClose={onClose}
-      footer={
-        <Button label={t('common.save')} busy={save.busy} disabled={save.disabled || photo.isBusy} onPress={submit} />
-      }
-    >
-      <Stack row gap="lg">
-        <PersonAvatar person={user} size={96} />
-        <Stack grow>
-          <Button
-            compact
-            variant="secondary"
-            icon={Camera}
-            label={t(user.photoUrl ? 'profile.changePhoto' : 'profile.addPhoto')}
-            busy={photo.isBusy}
-            disabled={save.disabled}
-            onPress={photo.choose}
-          />
-          {user.photoUrl ? (
-            <Button
-              variant="quiet"
-              label={t('profile.removePhoto')}
-              busy={removePhoto.busy}
-              disabled={removePhoto.disabled}
-              onPress={removePhoto.run}
-            />
-          ) : null}
-        </Stack>
-      </Stack>
-      {photo.menu}
+    <Dialog title={t('profile.edit')} unsaved={form.formState.isDirty} onClose={onClose} footer={footer}>
+      <AvatarField
+        name={user.name}
+        url={photo.value}
+        error={fieldMessage(fieldState.error)}
+        onChange={photo.onChange}
+      />
       <FormField
         control={form.control}
         name="name"

@@ -10,7 +10,7 @@ import { useUser } from '../../../session'
 import { serverNow } from '../../../state/clock'
 import { Button, FieldError, Icon, makeStyles, radius, Stack, space, Text } from '../../../ui'
 import { MoreButton, type SafetyTarget } from '../safety'
-import { discard, type QueuedMessage, sendAgain } from './outbox'
+import { chatOutbox, type QueuedMessage } from './outbox'
 
 interface BubbleProps {
   message: Message
@@ -70,8 +70,8 @@ export function UnsentBubble({ unsent: { key, text, refusal } }: { unsent: Queue
         <Stack gap="sm">
           <FieldError message={refusal} />
           <Stack row wrap gap="sm">
-            <Button compact variant="secondary" label={t('chat.sendAgain')} onPress={() => sendAgain(key)} />
-            <Button compact variant="danger" label={t('chat.discard')} onPress={() => discard(key)} />
+            <Button compact variant="secondary" label={t('chat.sendAgain')} onPress={() => chatOutbox.retry(key)} />
+            <Button compact variant="danger" label={t('chat.discard')} onPress={() => chatOutbox.discard(key)} />
           </Stack>
         </Stack>
       ) : (

@@ -1,7 +1,7 @@
 import { type Order, statusWord } from '@cargo/domain'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import Phone from 'lucide-react-native/icons/phone'
-import type { ReactElement } from 'react'
+import { type ReactElement, type Ref, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 import type { ScreenProps } from '../../../navigation/routes'
@@ -11,9 +11,15 @@ import { MoreButton, personOn } from '../safety'
 import { Bubble, UnsentBubble } from './Bubble'
 import { ClosedNotice } from './ClosedNotice'
 import { Composer } from './Composer'
-import { useConversation } from './useConversation'
+import { type Line, useConversation } from './useConversation'
 
-function Messages({ order, otherName }: { order: Order; otherName: string }): ReactElement {
+interface MessagesProps {
+  order: Order
+  otherName: string
+  listRef: Ref<FlatList<Line>>
+}
+
+function Messages({ order, otherName, listRef }: MessagesProps): ReactElement {
   const { t } = useTranslation()
   const { lines, list } = useConversation(order)
   const pending = list.error ? <ErrorState error={list.error} onRetry={list.refresh} /> : <LoadingState />
@@ -24,6 +30,7 @@ function Messages({ order, otherName }: { order: Order; otherName: string }): Re
   }
   return (
     <FlatList
+      ref={listRef}
       inverted
       role="log"
       aria-label={t('chat.title')}
@@ -49,6 +56,8 @@ function Chat({ order }: { order: Order }): ReactElement {
   const other = order[otherSide(order)]
   const name = other ? nameOf(other) : t('chat.title')
   const phone = other?.phone
+  const list = useRef<FlatList<Line>>(null)
+  const showNewest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false })
   return (
     <Screen
       title={name}
@@ -63,9 +72,9 @@ function Chat({ order }: { order: Order }): ReactElement {
           <MoreButton inHeader target={personOn(order)} />
         </>
       }
-      footer={order.chatOpen ? <Composer order={order} /> : <ClosedNotice order={order} />}
+      footer={order.chatOpen ? <Composer order={order} onSend={showNewest} /> : <ClosedNotice order={order} />}
     >
-      <Messages order={order} otherName={name} />
+      <Messages order={order} otherName={name} listRef={list} />
     </Screen>
   )
 }

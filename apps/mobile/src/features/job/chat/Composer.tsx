@@ -1,6 +1,6 @@
-import { isHeld, messageFormSchema, type Order } from '@cargo/domain'
+import { isHeld, messageFormSchema, type Order, SECOND } from '@cargo/domain'
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
-import type { ReactElement } from 'react'
+import { type ReactElement, useRef } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Platform, ScrollView } from 'react-native'
@@ -14,11 +14,22 @@ const QUICK_MESSAGES = {
   provider: ['onMyWay', 'arrived', 'late'],
 } as const
 
-export function Composer({ order }: { order: Order }): ReactElement {
+const DOUBLE_TAP_MS = 2 * SECOND
+
+export function Composer({ order, onSend }: { order: Order; onSend(): void }): ReactElement {
   const { t } = useTranslation()
   const draftName = `chat/typing/${order.id}`
   const form = useSchemaForm(messageFormSchema, { defaultValues: { text: drafts.read<string>(draftName) ?? '' } })
   const isEmpty = useWatch({ control: form.control, name: 'text' }).trim() === ''
+  const lastQuick = useRef({ text: '', at: 0 })
+
+  function sendQuick(text: string): void {
+    const last = lastQuick.current
+    if (last.text === text && Date.now() - last.at < DOUBLE_TAP_MS) return
+    lastQuick.current = { text, at: Date.now() }
+    enqueue(order.id, text)
+    onSend()
+  }
 
   // Checked here without awaiting the form, so that a double tap finds the field already empty.
   function send(): void {
@@ -28,6 +39,7 @@ export function Composer({ order }: { order: Order }): ReactElement {
       enqueue(order.id, data.text)
       drafts.remove(draftName)
       form.reset({ text: '' })
+      onSend()
     } else if (typed.text.trim()) {
       void form.trigger()
     }
@@ -45,7 +57,7 @@ export function Composer({ order }: { order: Order }): ReactElement {
         >
           {QUICK_MESSAGES[order.viewer === 'client' ? 'client' : 'provider'].map((key) => {
             const text = t(`chat.quick.${key}`)
-            return <Chip key={key} label={text} onPress={() => enqueue(order.id, text)} />
+            return <Chip key={key} label={text} onPress={() => sendQuick(text)} />
           })}
         </ScrollView>
       )}

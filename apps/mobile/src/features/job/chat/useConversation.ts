@@ -7,7 +7,7 @@ import { api, useUser } from '../../../session'
 import { useStore } from '../../../state/store'
 import { useNow } from '../../../ui'
 import { messagesResource } from '../orders'
-import { delivered, type QueuedMessage, queued } from './outbox'
+import { chatOutbox, delivered, type QueuedMessage } from './outbox'
 
 export type Line = { id: string; message: Message } | { id: string; unsent: QueuedMessage }
 
@@ -22,26 +22,26 @@ function linesOf(messages: Message[], waiting: QueuedMessage[]): Line[] {
 }
 
 /** Tells the server that the chat was seen, but only while someone can be looking at it. */
-function useMarkRead(orderId: string, latestIncomingId: string | undefined): void {
+function useMarkRead(orderId: string, latestIncomingId: string | undefined, hasUnread: boolean): void {
   const focused = useIsFocused()
   const online = useOnline()
   // Renders again on waking.
   useNow(DAY)
   const watching = focused && online && AppState.currentState !== 'background'
   useEffect(() => {
-    if (!watching || !latestIncomingId) return
+    if (!watching || !(latestIncomingId || hasUnread)) return
     api
       .markMessagesRead({ params: { id: orderId } })
       .then(() => revalidateChanged({ orderId }))
       // On failure the unread count stays until the chat is next opened.
       .catch(() => {})
-  }, [orderId, latestIncomingId, watching])
+  }, [orderId, latestIncomingId, hasUnread, watching])
 }
 
-export function useConversation({ id }: Order): { lines: Line[]; list: Paged<{ items: Message[] }> } {
+export function useConversation({ id, unreadCount }: Order): { lines: Line[]; list: Paged<{ items: Message[] }> } {
   const user = useUser()
   const list = usePaged(messagesResource(id))
-  const waiting = useStore(queued)
+  const waiting = useStore(chatOutbox.entries)
   const confirmed = useStore(delivered)
   const lines = useMemo(() => {
     const here = ({ orderId }: { orderId: string }): boolean => orderId === id
@@ -49,6 +49,8 @@ export function useConversation({ id }: Order): { lines: Line[]; list: Paged<{ i
     const recent = confirmed.filter((message) => here(message) && message.id > oldestListed)
     return linesOf([...recent, ...list.items], waiting.filter(here))
   }, [id, list.items, list.pages, list.hasMore, confirmed, waiting])
-  useMarkRead(id, lines.find((line) => 'message' in line && line.message.senderId !== user.id)?.id)
+  const latestIncoming = lines.find((line) => 'message' in line && line.message.senderId !== user.id)
+  // The messages of a deleted account are gone, though they still count as unread.
+  useMarkRead(id, latestIncoming?.id, !latestIncoming && !list.isLoading && unreadCount > 0)
   return { lines, list }
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon, makeStyles, radius, space, Tappable, Text } from '../../../ui'
+import { PinnedText } from '../../../ui/textScale'
 import { FileViewer } from './FileViewer'
 import { PrivateImage } from './PrivateImage'
 import { isPdf, type ShownFile } from './shownFile'
@@ -15,12 +16,15 @@ interface Props<File> {
   /** Names the files that have no label of their own. */
   label?: string
   onRemove?(file: File): void
+  /** By default, every file can be removed. */
+  canRemove?(file: File): boolean
   /** Follows the last thumbnail. */
   children?: ReactNode
 }
 
 /** Thumbnails that open the viewer. */
-export function FileStrip<File extends ShownFile>({ files, label, onRemove, children }: Props<File>): ReactNode {
+export function FileStrip<File extends ShownFile>(props: Props<File>): ReactNode {
+  const { files, label, onRemove, canRemove = () => true, children } = props
   const { t } = useTranslation()
   const styles = useStyles()
   const [viewed, setViewed] = useState<number | null>(null)
@@ -49,7 +53,16 @@ export function FileStrip<File extends ShownFile>({ files, label, onRemove, chil
               <PrivateImage url={file.url} thumb label="" style={StyleSheet.absoluteFill} />
             )}
           </Tappable>
-          {onRemove && (
+          {file.progress && (
+            <View style={[styles.progress, file.progress === 'failed' && styles.failed]}>
+              <PinnedText>
+                <Text variant="label" center color={file.progress === 'failed' ? 'surface' : 'onBar'}>
+                  {t(`uploads.state.${file.progress}`)}
+                </Text>
+              </PinnedText>
+            </View>
+          )}
+          {onRemove && canRemove(file) && (
             <Tappable
               label={t('uploads.remove', { label: file.label })}
               onPress={() => onRemove(file)}
@@ -86,6 +99,18 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.sunken,
   },
+  progress: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingVertical: 2,
+    pointerEvents: 'none',
+    borderBottomLeftRadius: radius,
+    borderBottomRightRadius: radius,
+    backgroundColor: colors.bar,
+  },
+  failed: { backgroundColor: colors.stop },
   corner: { position: 'absolute', top: -4, right: -4, width: 48, height: 48, padding: 4, alignItems: 'flex-end' },
   cross: { padding: 5, borderRadius: radius, backgroundColor: colors.bar },
 }))

@@ -1,5 +1,6 @@
 import { MINUTE } from '@cargo/domain'
 import { files } from '../../../platform/files/files'
+import { unsentFiles } from '../../../platform/files/unsentFiles'
 import { api, whileSignedIn } from '../../../session'
 
 export interface Variant {
@@ -9,9 +10,11 @@ export interface Variant {
 
 const underWay = new Map<string, Promise<string>>()
 
+// No private file outlasts a sign-out.
 whileSignedIn(() => () => {
   underWay.clear()
   files.forgetAll()
+  unsentFiles.clear()
 })
 
 /** iOS's reader tells a PDF by its ending. */

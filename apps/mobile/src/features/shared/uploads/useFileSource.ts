@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react'
 import { useOnline } from '../../../data'
 import { downloadFile, findDownload, type Variant } from './downloads'
+import { heldFile, keyIn } from './queuedFile'
 
 export interface FileSource {
   /** Undefined until the file is on the device. */
@@ -15,7 +16,12 @@ interface Outcome {
   error?: unknown
 }
 
-/** A private file, as an image takes it. A failed download is tried again when the connection returns. */
+async function localUri(url: string, variant: Variant): Promise<string> {
+  const key = keyIn(url)
+  return key ? (await heldFile(key)).uri : downloadFile(url, variant)
+}
+
+/** A private or queued file, as an image takes it. A failed download is tried again when the connection returns. */
 export function useFileSource(url: string | null | undefined, { thumb, isPdf }: Variant = {}): FileSource {
   const isOnline = useOnline()
   const [attempt, setAttempt] = useState(0)
@@ -28,7 +34,7 @@ export function useFileSource(url: string | null | undefined, { thumb, isPdf }: 
   useEffect(() => {
     if (!request.url || request.kept) return
     let isWanted = true
-    downloadFile(request.url, request).then(
+    localUri(request.url, request).then(
       (uri) => isWanted && setOutcome({ request, uri }),
       (error) => isWanted && setOutcome({ request, error }),
     )

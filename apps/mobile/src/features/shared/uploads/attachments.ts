@@ -1,0 +1,68 @@
+import { MINUTE, type Upload } from '@cargo/domain'
+import { drafts } from '../../../data'
+import { Outbox } from '../../../data/Outbox'
+import { unsentFiles } from '../../../platform/files/unsentFiles'
+import { reachable, whileSignedIn } from '../../../session'
+import type { CheckedFile } from './checkFile'
+import { holdFile, keyIn, type QueuedFile, referenceTo, uploadedUrl, uploadOnce } from './queuedFile'
+
+/** The files of forms. Each stays after its upload until its form is sent, since a draft may outlast the upload. */
+export const attachments = new Outbox<QueuedFile>({
+  name: 'uploads/outbox',
+  retryEveryMs: MINUTE,
+  send: uploadOnce,
+  isSent: (entry) => uploadedUrl(entry) !== null,
+  onGone: unsentFiles.remove,
+})
+
+/** Queues a file, and gives the value that a form holds in its place. */
+export function attach(picked: CheckedFile): Upload {
+  const entry = holdFile(picked)
+  attachments.add(entry)
+  return { url: referenceTo(entry), contentType: picked.isPdf ? 'application/pdf' : 'image/jpeg' }
+}
+
+export function detach(url: string): void {
+  const key = keyIn(url)
+  if (key) attachments.discard(key)
+}
+
+function entryOf(url: string): QueuedFile | undefined {
+  const key = keyIn(url)
+  return key ? attachments.find(key) : undefined
+}
+
+/** What to send for a form's value, or null while the server lacks the file. */
+export function sentUrl(url: string): string | null {
+  if (!keyIn(url)) return url
+  const entry = entryOf(url)
+  return entry ? uploadedUrl(entry) : null
+}
+
+function isUploading(url: string): boolean {
+  const entry = entryOf(url)
+  return entry !== undefined && !uploadedUrl(entry) && !entry.refusal && !entry.setback
+}
+
+/** Gives each file one more try, and waits until all have been uploaded or have failed, or the signal is lost. */
+export function finishUploads(urls: () => string[]): Promise<void> {
+  for (const key of urls().map(keyIn)) if (key) attachments.retry(key)
+  return new Promise((resolve) => {
+    const stops = [attachments.entries.subscribe(check), reachable.subscribe(check)]
+    function check(): void {
+      if (reachable.get() && urls().some(isUploading)) return
+      for (const stop of stops) stop()
+      resolve()
+    }
+    check()
+  })
+}
+
+/** Discards the files that no draft names, since their forms were sent or abandoned. */
+export function discardUnused(): void {
+  for (const entry of attachments.entries.get()) {
+    if (!drafts.mention(referenceTo(entry))) attachments.discard(entry.key)
+  }
+}
+
+whileSignedIn(() => void discardUnused())

@@ -1,0 +1,84 @@
+import Camera from 'lucide-react-native/icons/camera'
+import FileText from 'lucide-react-native/icons/file-text'
+import Images from 'lucide-react-native/icons/images'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
+import { files } from '../../../platform/files/files'
+import type { FileOrigin } from '../../../platform/files/types'
+import { Banner, Button, FieldError, Stack } from '../../../ui'
+import { type CheckedFile, checkFile, type Refusal } from './checkFile'
+
+const ORIGIN_ICONS = { camera: Camera, gallery: Images, documents: FileText }
+
+interface Options {
+  allowPdf: boolean
+  max: number
+  /** How many more files fit. */
+  room: number
+  onPick(file: CheckedFile): void
+}
+
+export interface Picker {
+  choose(): void
+  /** Render it under the button: the choice of camera or gallery, or why a file was not taken. */
+  panel: ReactNode
+}
+
+type Mishap = Refusal | 'uploads.cameraRefused' | 'uploads.tooMany'
+
+export function usePicker({ allowPdf, max, room, onPick }: Options): Picker {
+  const { t } = useTranslation()
+  const [isChoosing, setIsChoosing] = useState(false)
+  const [mishap, setMishap] = useState<Mishap | null>(null)
+  const origins = files.origins(allowPdf)
+
+  async function takeFrom(origin: FileOrigin): Promise<void> {
+    const picked = await files.pick({ origin, allowPdf, limit: room })
+    if (picked === 'cameraRefused') return setMishap('uploads.cameraRefused')
+    if (picked.length > room) setMishap('uploads.tooMany')
+    for (const file of picked.slice(0, room)) {
+      const checked = await checkFile(file, allowPdf)
+      if (typeof checked === 'string') setMishap(checked)
+      else onPick(checked)
+    }
+  }
+
+  function pick(origin: FileOrigin): void {
+    setIsChoosing(false)
+    setMishap(null)
+    takeFrom(origin).catch(() => setMishap('uploads.unreadable'))
+  }
+
+  function choose(): void {
+    const [only, other] = origins
+    if (only && !other) pick(only)
+    else setIsChoosing(!isChoosing)
+  }
+
+  // The choice is drawn in place: iOS cannot open a picker while a dialog is closing.
+  const choices = isChoosing && room > 0 ? origins : []
+  const panel = (choices.length > 0 || mishap !== null) && (
+    <Stack gap="sm">
+      {choices.map((origin) => (
+        <Button
+          key={origin}
+          variant="secondary"
+          icon={ORIGIN_ICONS[origin]}
+          label={t(`uploads.origin.${origin}`)}
+          onPress={() => pick(origin)}
+        />
+      ))}
+      {mishap === 'uploads.cameraRefused' ? (
+        <Banner
+          tone="notice"
+          message={t(mishap)}
+          action={{ label: t('uploads.openSettings'), onPress: () => void Linking.openSettings() }}
+        />
+      ) : (
+        mishap && <FieldError message={t(mishap, { count: max })} />
+      )}
+    </Stack>
+  )
+  return { choose, panel }
+}
