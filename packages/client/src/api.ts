@@ -77,7 +77,14 @@ export function createApi(options: TransportOptions): Api {
     upload(file, name = 'upload') {
       const body = new FormData()
       body.append('file', file, name)
-      return transport.send({ ...transfer, method: 'POST', path: '/files', body, read: readJson<Upload> })
+      return transport.send({
+        ...transfer,
+        isBulky: true,
+        method: 'POST',
+        path: '/files',
+        body,
+        read: readJson<Upload>,
+      })
     },
     download: (path) => transport.send({ ...transfer, method: 'GET', path, read: (response) => response.blob() }),
   }

@@ -39,6 +39,8 @@ export interface HttpRequest<Reply> {
   isPublic?: boolean
   /** Whether to try again when no answer comes, or the server is briefly unavailable. */
   isRepeatable: boolean
+  /** It can fail on a signal that still carries other calls, so its failure is not reported to `onReachability`. */
+  isBulky?: boolean
   timeoutMs?: number
   read: (response: Response) => Promise<Reply>
 }
@@ -114,7 +116,7 @@ export class Transport {
           if (error.code === 'app_outdated') this.options.onOutdated?.()
           if (isLast || error.code !== 'unavailable') throw error
         } else if (isLast) {
-          this.options.onReachability?.(false)
+          if (!request.isBulky) this.options.onReachability?.(false)
           throw new NetworkError(error)
         }
         const askedMs =

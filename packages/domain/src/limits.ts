@@ -56,6 +56,9 @@ export const TIMES = {
   lateEnd: HOUR,
   contactAfterEnd: DAY,
   sheetAfterEnd: 7 * DAY,
+  proofAfterEnd: 7 * DAY,
+  /** How long an upload waits, in a draft for instance, before it counts as abandoned. */
+  unusedUpload: 7 * DAY,
   reviewEdit: 7 * DAY,
   pingInterval: 10 * SECOND,
   markerLifetime: 2 * MINUTE,

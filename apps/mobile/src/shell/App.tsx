@@ -6,6 +6,7 @@ import { DataProvider, stayConnected, useOnline } from '../data'
 import { SignInScreen } from '../features/account/signIn/SignInScreen'
 import { WelcomeScreen } from '../features/account/signIn/WelcomeScreen'
 import { UpdateScreen } from '../features/account/update/UpdateScreen'
+import { UnsentProof } from '../features/job/proof/UnsentProof'
 import { loadText } from '../i18n'
 import { outdated, useSession } from '../session'
 import { useStore } from '../state/store'
@@ -26,6 +27,7 @@ function Session(): ReactElement | null {
   if (!user.name || !user.activeRole) return <WelcomeScreen user={user} />
   return (
     <DataProvider key={user.id} userId={user.id}>
+      <UnsentProof />
       <AppNavigator activeRole={user.activeRole} />
       <SignedInServices />
     </DataProvider>

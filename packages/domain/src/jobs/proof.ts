@@ -16,19 +16,25 @@ export const proofSchema = z.object({
     .number()
     .nullable()
     .describe('For `arrived`: how far from the pickup the vehicle was, if that is known.'),
-  at: isoTime,
+  at: isoTime.describe('When the server received it.'),
+  late: z.boolean().describe('A photo that the server received after its stage.'),
+  addedAt: isoTime.nullable().describe("When a photo was added, by the provider's clock, if that is plausible."),
 })
 export type Proof = z.infer<typeof proofSchema>
 
 export const proofFormSchema = z
-  .object({ type: choice(['arrived', 'loading', 'handover']), photoUrl: fileUrl.optional() })
+  .object({
+    type: choice(['arrived', 'loading', 'handover']),
+    photoUrl: fileUrl.optional(),
+    addedAt: isoTime.optional().describe('When the photo was added, since it may have waited for signal.'),
+  })
   .refine(({ type, photoUrl }) => (type === 'arrived') === !photoUrl, {
     path: ['photoUrl'],
     error: issue('photoRequired'),
   })
 export type ProofForm = z.output<typeof proofFormSchema>
 
-/** A proof can be added only at its own stage of the job, so that its time shows when that stage happened. */
+/** Whether the job is at this proof's own stage. See also `canProveLate`. */
 export function canProve(
   type: ProofForm['type'],
   { status, dropoff }: { status: OrderStatus; dropoff: object | null },

@@ -3,7 +3,7 @@ import type { Database } from '../../infra/database/tables'
 import { found } from '../../infra/refusal'
 import { amendmentView } from '../../records/orders/amendments'
 import type { OrderRecord } from '../../records/orders/orderRecord'
-import { proofView } from '../../records/orders/proofs'
+import { proofsOf, proofView } from '../../records/orders/proofs'
 import { shiftsOf, shiftView } from '../../records/orders/shifts'
 
 /** What was recorded on these orders. */
@@ -26,9 +26,6 @@ export async function exportJobRecords(
       (await shiftsOf(db, ids)).sort((a, b) => a.startedAt - b.startedAt),
       shiftView,
     ),
-    proof: views(
-      await db.selectFrom('proofs').selectAll().where('orderId', 'in', ids).orderBy('id').execute(),
-      proofView,
-    ),
+    proof: views(await proofsOf(db, ids), proofView),
   }
 }

@@ -1,5 +1,6 @@
 import type { AmendmentStatus, ProofType, ShiftStatus, ShiftTimes } from '@cargo/domain'
-import type { Json } from './tables'
+import type { Generated } from 'kysely'
+import type { Flag, Json } from './tables'
 
 export interface QuestionRow {
   id: string
@@ -37,20 +38,24 @@ interface ShiftsTable {
   disputeReason: string | null
 }
 
-export interface ProofRow {
+interface ProofsTable {
   id: string
   orderId: string
   type: ProofType
   fileId: string | null
   distanceKm: number | null
   at: number
+  /** A photo that arrived after its stage. */
+  late: Generated<Flag>
+  /** By the provider's clock. */
+  addedAt: number | null
 }
 
 export interface AgreementTables {
   questions: QuestionRow
   amendments: AmendmentRow
   shifts: ShiftsTable
-  proofs: ProofRow
+  proofs: ProofsTable
   places: { id: string; userId: string; label: string; address: string; lat: number; lng: number; note: string }
   favourites: { userId: string; providerId: string }
 }

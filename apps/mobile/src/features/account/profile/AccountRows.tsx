@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../../data'
+import { countUnsent } from '../../../data/Outbox'
 import { showToast } from '../../../platform/toast/toast'
 import { deleteAccount, signOut } from '../../../session'
 import { confirm, Dialog, Icon, Row, Section, Text } from '../../../ui'
@@ -21,7 +22,13 @@ export function AccountRows(): ReactElement {
 
   async function askToSignOut(): Promise<void> {
     const { title, message, action } = t('profile.signOut', { returnObjects: true })
-    if (await confirm({ title, message, confirmLabel: action })) await signOut()
+    const total = countUnsent()
+    const warning = total > 0 && {
+      message: t('uploads.signOut.message', { total }),
+      confirmLabel: t('uploads.signOut.confirm'),
+      danger: true,
+    }
+    if (await confirm({ title, message, confirmLabel: action, ...warning })) await signOut()
   }
 
   async function askToDelete(): Promise<void> {

@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../../navigation/routes'
 import { Badge, Row, Stack, space, Text, VehiclePlate } from '../../../ui'
 import { otherSide } from './PartyCard'
 import { StatusBadge } from './StatusBadge'
+import { useKeptMessages } from './useKeptMessages'
 
 interface OrderRowProps {
   order: Order
@@ -23,6 +24,7 @@ export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElem
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
+  useKeptMessages(order)
   const total = order.bill?.total ?? (order.clientPrice === null ? null : totalPrice(order.clientPrice, order))
   const awaitsReview = order.viewer === 'client' && order.status === 'completed' && !order.review
   return (

@@ -11,6 +11,7 @@ import { showToast } from '../../../platform/toast/toast'
 import { Avatar, Button, NumberPlate, Rating, Stack, Text, useFontScale } from '../../../ui'
 import { useFileSource } from '../../shared/uploads/useFileSource'
 import { nameOf } from './nameOf'
+import { useKeptMessages } from './useKeptMessages'
 
 type Side = 'client' | 'provider'
 
@@ -83,8 +84,9 @@ export function ContactButtons({ order, side = otherSide(order), primary }: Cont
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const phone = order[side]?.phone
-  // A chat that a block closed can still be read while the job runs.
-  const canChat = (order.chatOpen || Boolean(phone)) && order.viewer !== 'moderator'
+  // A closed chat can still be read.
+  const canChat = order.providerId !== null && (order.viewer === 'client' || order.viewer === 'provider')
+  useKeptMessages(order, { evenIfRead: order.chatOpen })
   if (!phone && !canChat) return null
   return (
     <Stack row gap="sm">

@@ -1,5 +1,5 @@
 import { type Order, TIMES, toIso } from '@cargo/domain'
-import { type ReactElement, type ReactNode, useState } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { Stack, space, useNow } from '../../../ui'
 import { ChangeHistory } from '../../job/amendments/ChangeHistory'
 import { PendingChange } from '../../job/amendments/PendingChange'
@@ -8,7 +8,7 @@ import { JobFrame } from '../../job/liveJob/JobFrame'
 import { LiveJobAt } from '../../job/liveJob/LiveJob'
 import { ContactButtons, OrderExit, OrderSummary, PartyCard, StatusStepper } from '../../job/orders'
 import { ArrivalButton } from '../../job/proof/ArrivalButton'
-import { type PhotoStage, ProofRecord } from '../../job/proof/ProofRecord'
+import { ProofRecord } from '../../job/proof/ProofRecord'
 import { Questions } from '../../job/questions/Questions'
 import { ShiftSheetLink } from '../../job/shifts/ShiftSheetLink'
 import { LocationNotice } from '../../shared/location/LocationNotice'
@@ -29,8 +29,7 @@ function FromOwnPosition({ order, children }: { order: Order; children: ReactNod
 }
 
 export function ActiveJobScreen({ order }: { order: Order }): ReactElement {
-  const [uploading, setUploading] = useState<Partial<Record<PhotoStage, boolean>>>({})
-  const footer = <JobActions order={order} isUploading={Object.values(uploading).includes(true)} />
+  const footer = <JobActions order={order} />
   return (
     <FromOwnPosition order={order}>
       <JobFrame order={order} headline={<Destination order={order} />} footer={footer}>
@@ -41,10 +40,7 @@ export function ActiveJobScreen({ order }: { order: Order }): ReactElement {
           <ShiftSheetLink order={order} />
           <ArrivalButton order={order} />
           <ContactButtons order={order} />
-          <ProofRecord
-            order={order}
-            onUploading={(stage, isBusy) => setUploading((held) => ({ ...held, [stage]: isBusy }))}
-          />
+          <ProofRecord order={order} />
           <StatusStepper order={order} />
           <PartyCard order={order} />
           <OrderSummary order={order} />

@@ -16,12 +16,10 @@ import type { en } from './text/en'
 interface NextStatusButtonProps {
   order: Order
   isMain: boolean
-  /** A photo is accepted only during its own stage, so the next step waits for the upload. */
-  isUploading: boolean
 }
 
 /** No step can be undone, so the button is disabled briefly after each, and the two costly ones ask first. */
-export function NextStatusButton({ order, isMain, isUploading }: NextStatusButtonProps): ReactElement | null {
+export function NextStatusButton({ order, isMain }: NextStatusButtonProps): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
@@ -67,8 +65,8 @@ export function NextStatusButton({ order, isMain, isUploading }: NextStatusButto
       <Button
         variant={isMain ? 'primary' : 'secondary'}
         compact={!isMain}
-        label={isUploading ? t('activeJob.uploading') : label}
-        busy={advance.busy || isUploading}
+        label={label}
+        busy={advance.busy}
         disabled={advance.disabled || !isSettled}
         style={isMain && { minHeight: GLOVE_TARGET }}
         onPress={() => advance.run(status)}

@@ -3,6 +3,7 @@ import { bidding } from './0007/bidding'
 import { figures } from './0007/figures'
 import { moderation } from './0007/moderation'
 import { places } from './0007/places'
+import { proofs } from './0007/proofs'
 import { settling } from './0007/settling'
 
-export const looseEnds = [places, moderation, bidding, settling, applications, figures].join(';')
+export const looseEnds = [places, moderation, bidding, settling, applications, figures, proofs].join(';')

@@ -15,7 +15,6 @@ export const en = {
     call: 'Call {{contact}}',
     done: 'Stop {{number}} done',
   },
-  uploading: 'Sending photos…',
   early: {
     title: 'Set off already?',
     message:

@@ -15,7 +15,6 @@ export const kk = {
     call: 'Қоңырау шалу: {{contact}}',
     done: '{{number}}-аялдама бітті',
   },
-  uploading: 'Фото жіберілуде…',
   early: {
     title: 'Қазір шығасыз ба?',
     message:

@@ -15,7 +15,6 @@ export const ru = {
     call: 'Позвонить: {{contact}}',
     done: 'Остановка {{number}}: готово',
   },
-  uploading: 'Отправляем фото…',
   early: {
     title: 'Уже выезжаете?',
     message:
