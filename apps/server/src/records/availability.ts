@@ -1,4 +1,4 @@
-import { HELD_STATUSES, type Marker, occupiesNow } from '@cargo/domain'
+import { HELD_STATUSES, isHireUnderWay, type Marker, occupiesNow } from '@cargo/domain'
 import { literals } from '../infra/database/literals'
 import type { Database } from '../infra/database/tables'
 import { announceChange } from './events'
@@ -8,7 +8,10 @@ import type { Transaction } from './transaction'
 
 export type Listing = Omit<Marker, 'id' | 'lat' | 'lng'>
 
-/** A provider is either on a job, or free and listed on the map. One who is offline with no job has no availability. */
+/**
+ * A provider is either on a job, or free and listed on the map.
+ * One who is offline, with no job or between shifts, has no availability.
+ */
 export interface Availability {
   orderId: string | null
   listing: Listing | null
@@ -17,6 +20,7 @@ export interface Availability {
 const isOccupying = (job: OrderRow): boolean => occupiesNow(timingOfRow(job))
 
 function availabilityOf(profile: Listing & Pick<ProfileRow, 'online'>, job: OrderRow | undefined): Availability | null {
+  if (job && !profile.online && isHireUnderWay(job) && job.sharedUntil === null) return null
   if (job) return { orderId: job.id, listing: null }
   const { vehicleKind, ratingAvg, ratingCount, shiftRate } = profile
   return profile.online ? { orderId: null, listing: { vehicleKind, ratingAvg, ratingCount, shiftRate } } : null

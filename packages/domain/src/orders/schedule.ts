@@ -20,7 +20,7 @@ export function scheduleIssue(startsAt: number, now: number): string | null {
 export const expiryOf = ({ isBooking, startsAt }: Pick<Timing, 'isBooking' | 'startsAt'>): number =>
   startsAt + (isBooking ? TIMES.bookingLifetimeAfterStart : TIMES.immediateOrderLifetime)
 
-/** The hours that a job takes from its provider's calendar. */
+/** The hours of work that a job plans: its trip, or each of its shifts. */
 export function spansOf({ startsAt, shiftCount }: Timing): [start: number, end: number][] {
   if (shiftCount === null) return [[startsAt, startsAt + TIMES.trip]]
   return Array.from({ length: shiftCount }, (_, day) => [startsAt + day * DAY, startsAt + day * DAY + TIMES.shift])
@@ -32,15 +32,21 @@ export const plannedEnd = (job: Timing): number => Math.max(...spansOf(job).map(
 export const overdueAt = (job: Timing & { status: OrderStatus }): number =>
   job.status === 'assigned' ? job.startsAt + TIMES.lateStart : plannedEnd(job) + TIMES.lateEnd
 
-/** Whether an open order clashes in time with the jobs that a provider holds. */
-export function clashes(order: Timing, jobs: (Timing & { status: OrderStatus })[], now: number): boolean {
-  const wanted = spansOf({ ...order, startsAt: order.isBooking ? order.startsAt : now })
-  return jobs.some((job) => {
-    if (!isHeld(job.status)) return false
-    if (!order.isBooking && (isUnderWay(job.status) || !job.isBooking)) return true
-    return spansOf(job).some(([start, end]) => wanted.some(([from, to]) => from < end && start < to))
-  })
+/**
+ * The first moment at which an open order and a held job both need the vehicle, or null if there is none.
+ * A hire holds its vehicle from its first start to its last end, nights included.
+ */
+export function clashAt(order: Timing, job: Timing & { status: OrderStatus }, now: number): number | null {
+  if (!isHeld(job.status)) return null
+  if (!order.isBooking && occupiesNow(job)) return now
+  const wanted = order.isBooking ? order : { ...order, startsAt: now }
+  const from = Math.max(wanted.startsAt, job.startsAt)
+  return from < Math.min(plannedEnd(wanted), plannedEnd(job)) ? from : null
 }
+
+/** Whether an open order clashes in time with the jobs that a provider holds. */
+export const clashes = (order: Timing, jobs: (Timing & { status: OrderStatus })[], now: number): boolean =>
+  jobs.some((job) => clashAt(order, job, now) !== null)
 
 /** Whether a job keeps its provider off the home map. */
 export const occupiesNow = (job: { status: OrderStatus; isBooking: boolean }): boolean =>

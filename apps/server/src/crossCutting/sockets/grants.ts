@@ -1,12 +1,14 @@
-import type { OrderViewer } from '@cargo/domain'
+import { type OrderViewer, sharesPosition } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
-import { admitViewer, loadViewer, mayTrack, type Viewer } from '../../records/orders/access'
-import { heldJobs, loadOrderRow } from '../../records/orders/orders'
+import { admitViewer, loadViewer, sideOf, type Viewer } from '../../records/orders/access'
+import { heldJobs, loadOrderRow, type OrderRow } from '../../records/orders/orders'
 import type { Context } from '../../services/context'
 
 /** Why a socket may hear a private channel, with what it takes to check that again when the order changes. */
 export type Grant =
-  { type: 'order'; viewer: Viewer; standing: OrderViewer } | { type: 'location'; orderId: string | null }
+  | { type: 'order'; viewer: Viewer; standing: OrderViewer }
+  /** `job` is null for a provider's own position. */
+  | { type: 'location'; job: OrderRow | null }
 
 export interface PrivateChannel {
   type: 'order' | 'location'
@@ -19,9 +21,9 @@ export async function grantFor(
   { type, id }: PrivateChannel,
 ): Promise<Grant | null> {
   if (type === 'location') {
-    if (id === caller.id) return { type, orderId: null }
-    const job = (await heldJobs(db, [id])).find((held) => mayTrack(held, caller.id))
-    return job ? { type, orderId: job.id } : null
+    if (id === caller.id) return { type, job: null }
+    const job = (await heldJobs(db, [id])).find((held) => sideOf(held, caller.id) && sharesPosition(held, clock.now()))
+    return job ? { type, job } : null
   }
   const viewer = await loadViewer(db, caller)
   const order = await loadOrderRow(db, id)

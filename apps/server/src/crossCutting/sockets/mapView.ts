@@ -25,6 +25,7 @@ export class MapView {
     private readonly map: MarkerMap,
     private readonly filter: KindFilter,
     readonly center: Point,
+    private readonly viewerId: string,
   ) {}
 
   /** A snapshot at first, then changes, or null if there are none. Send or copy it before any view makes another. */
@@ -66,13 +67,17 @@ export class MapView {
 
   private showTheRest({ records, order, size }: Shortlist): void {
     const numbers = numbersBySlot
+    const ownSlot = this.map.slotOwnedBy(this.viewerId)
+    let kept = 0
     for (let rank = 0; rank < size; rank++) {
       const at = (order[rank] as number) * FIELDS
       const slot = records[at + SLOT] as number
-      if (numbers[slot] !== 0) writer.show(this.map.markers[slot] as Marker)
+      const isNew = numbers[slot] !== 0
       numbers[slot] = 0
-      copyRecord(records, at, this.held, rank * FIELDS)
+      if (slot === ownSlot) continue
+      if (isNew) writer.show(this.map.markers[slot] as Marker)
+      copyRecord(records, at, this.held, kept++ * FIELDS)
     }
-    this.size = size
+    this.size = kept
   }
 }

@@ -1,6 +1,6 @@
-import { type ChannelEvent, channels, type Fix, type Offer } from '@cargo/domain'
+import { type ChannelEvent, channels, type Fix, type Offer, sharesPosition } from '@cargo/domain'
 import { MultiMap } from '../../infra/multiMap'
-import { mayTrack, standingOf } from '../../records/orders/access'
+import { standingOf } from '../../records/orders/access'
 import { type MessageRow, messageView } from '../../records/orders/messages'
 import type { OrderRecord } from '../../records/orders/orderRecord'
 import { orderView } from '../../records/orders/orderView'
@@ -26,10 +26,6 @@ const MOST_PER_SOCKET = 100
 const deliver = ({ peer, channel }: Subscription, event: ChannelEvent): void =>
   peer.send({ type: 'event', channel, ...event })
 
-function deliverFix(subscription: Subscription, fix: Fix | null): void {
-  if (fix && subscription.grant) deliver(subscription, { name: 'location', data: pingOf(fix) })
-}
-
 /** The `order` and `provider.loc` channels. Access is checked on subscribing, and again whenever it could have lapsed. */
 export class PrivateChannels {
   private readonly byChannel = new MultiMap<string, Subscription>()
@@ -43,7 +39,7 @@ export class PrivateChannels {
     if (!known && this.byPeer.get(peer).size >= MOST_PER_SOCKET) return peer.send({ type: 'refused', channel })
     const subscription: Subscription = known ?? { ...target, peer, channel, grant: null, checks: 0 }
     if (target.type === 'location') {
-      subscription.unfollow ??= this.context.presence.follow(target.id, (fix) => deliverFix(subscription, fix))
+      subscription.unfollow ??= this.context.presence.follow(target.id, (fix) => this.deliverFix(subscription, fix))
     }
     this.byChannel.add(channel, subscription)
     this.byPeer.add(peer, subscription)
@@ -85,9 +81,12 @@ export class PrivateChannels {
     }
     if (!order.providerId) return
     for (const subscription of this.byChannel.get(channels.location(order.providerId))) {
-      const { grant, peer } = subscription
-      const hasLapsed = grant?.type === 'location' && grant.orderId === order.id && !mayTrack(order, peer.caller.id)
-      if (!grant || hasLapsed) void this.check(subscription)
+      const { grant } = subscription
+      const job = grant?.type === 'location' ? grant.job : null
+      const isOutdated =
+        job?.id === order.id &&
+        (job.sharedUntil !== order.sharedUntil || !sharesPosition(order, this.context.clock.now()))
+      if (!grant || isOutdated) void this.check(subscription)
     }
   }
 
@@ -125,7 +124,16 @@ export class PrivateChannels {
 
   private async confirm(subscription: Subscription): Promise<void> {
     subscription.peer.send({ type: 'subscribed', channel: subscription.channel })
-    if (subscription.type === 'location') deliverFix(subscription, await this.context.presence.fixOf(subscription.id))
+    if (subscription.type === 'location')
+      this.deliverFix(subscription, await this.context.presence.fixOf(subscription.id))
+  }
+
+  /** A hire's window can run out with no event, so each position is checked. */
+  private deliverFix(subscription: Subscription, fix: Fix | null): void {
+    const { grant } = subscription
+    if (!fix || grant?.type !== 'location') return
+    if (!grant.job || sharesPosition(grant.job, this.context.clock.now(), fix.at))
+      deliver(subscription, { name: 'location', data: pingOf(fix) })
   }
 
   private refuse({ peer, channel }: Subscription): void {

@@ -41,7 +41,7 @@ export class RegionWatchers {
     const group =
       this.groups.find(({ size }) => size < GROUP_SIZE) ??
       this.groups.reduce((smallest, other) => (other.size < smallest.size ? other : smallest))
-    const view = new MapView(this.context.presence.markers, filter, center)
+    const view = new MapView(this.context.presence.markers, filter, center, peer.caller.id)
     const watch = { peer, channel, group, view, coveredAt: performance.now() }
     this.byPeer.set(peer, watch)
     group.add(watch)

@@ -15,9 +15,9 @@ async function reportPosition({ presence, db }: Context, caller: Caller, batch: 
 
 export function liveMapRoutes(route: Router, context: Context): void {
   route(contract.sendLocation, ({ caller, body }) => reportPosition(context, caller, body))
-  route(contract.getNearby, async ({ query }, reply) => {
+  route(contract.getNearby, async ({ caller, query }, reply) => {
     await context.presence.cover(query)
-    const json = context.presence.markers.nearestAsJson(query, query.kind)
+    const json = context.presence.markers.nearestAsJson(query, query.kind, caller.id)
     return reply.type('application/json; charset=utf-8').send(json)
   })
 }

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { UNDER_WAY_STATUSES } from '@cargo/domain'
+import { isOffShift, UNDER_WAY_STATUSES, windowUntil } from '@cargo/domain'
 import { sql } from 'kysely'
 import { DateTime } from 'luxon'
 import { literals } from '../../infra/database/literals'
@@ -10,6 +10,7 @@ import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
 import { endOrder } from './ending'
+import { saveWindow } from './positionSharing'
 import { markDelayed } from './progress'
 
 /** Each order gets its own transaction, and `handle` checks it again under the lock. */
@@ -36,7 +37,7 @@ export function expireOrders(context: Context): Promise<void> {
     .where('expiresAt', '<=', context.clock.now())
   return forEachOrder(context, due, async (tx, order) => {
     if (order.status !== 'open' || order.expiresAt > tx.now) return
-    await endOrder(tx, order, { status: 'expired' })
+    await endOrder(tx, order, { status: 'expired' }, null)
     await notify(tx, otherSide(order, 'provider'), {
       type: 'expired',
       orderId: order.id,
@@ -58,6 +59,14 @@ export function remindOfBookings(context: Context): Promise<void> {
       vehicleKind: order.vehicleKind,
       values: (locale) => ({ time: start.toLocaleString(DateTime.TIME_SIMPLE, { locale }) }),
     })
+  })
+}
+
+/** The position is hidden on time without this. It tells both sides' apps, and lets the phone stop reporting. */
+export function closeLapsedWindows(context: Context): Promise<void> {
+  const due = context.db.selectFrom('orders').select('id').where('sharedUntil', '<=', context.clock.now())
+  return forEachOrder(context, due, async (tx, order) => {
+    if (isOffShift(order, tx.now)) await saveWindow(tx, order, windowUntil(order, null, tx.now))
   })
 }
 

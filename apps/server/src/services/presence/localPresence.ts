@@ -153,7 +153,7 @@ export class LocalPresence implements Presence {
       // Field by field: spreading two objects is slow enough to show in a profile.
       const { vehicleKind, ratingAvg, ratingCount, shiftRate } = listing
       const { lat, lng } = blur(track.fix)
-      this.markers.put({ id: provider.markerId, vehicleKind, lat, lng, ratingAvg, ratingCount, shiftRate })
+      this.markers.put({ id: provider.markerId, vehicleKind, lat, lng, ratingAvg, ratingCount, shiftRate }, provider.id)
     } else if (markerId) {
       this.markers.hide(markerId)
       provider.markerId = null

@@ -22,6 +22,9 @@ export class MarkerMap {
   readonly markers: (Marker | null)[] = []
   private readonly revisions: number[] = []
   private readonly slots = new Map<string, number>()
+  /** Whose vehicle is in each slot, and the reverse, so that nobody is shown their own. */
+  private readonly owners: string[] = []
+  private readonly slotsByOwner = new Map<string, number>()
   private readonly freeSlots: number[] = []
   /** Each marker's JSON by slot, kept until the marker changes. */
   private readonly texts: (string | null)[] = []
@@ -34,13 +37,18 @@ export class MarkerMap {
     return this.slots.has(id)
   }
 
+  /** -1 for someone whose vehicle is not on the map. */
+  slotOwnedBy(userId: string): number {
+    return this.slotsByOwner.get(userId) ?? -1
+  }
+
   /** Shows a marker, or changes the one with its id. Its position is already blurred. */
-  put(marker: Marker): void {
+  put(marker: Marker, ownerId: string): void {
     const slot = this.slots.get(marker.id)
     const before = slot === undefined ? null : this.markers[slot]
     if (slot === undefined || !before || !isSameListing(before, marker)) {
       this.hide(marker.id)
-      this.show(marker)
+      this.show(marker, ownerId)
     } else if (before.lat !== marker.lat || before.lng !== marker.lng) {
       this.store(slot, marker)
       this.indexes.all.replace(record, toSteps(before.lat), toSteps(before.lng))
@@ -56,6 +64,9 @@ export class MarkerMap {
     this.indexes[vehicleKind].remove(slot, toSteps(lat), toSteps(lng))
     this.markers[slot] = null
     this.slots.delete(id)
+    // A vehicle that crosses into another area may be shown there before it is hidden here.
+    const ownerId = this.owners[slot] as string
+    if (this.slotsByOwner.get(ownerId) === slot) this.slotsByOwner.delete(ownerId)
     this.freeSlots.push(slot)
     this.version++
   }
@@ -67,22 +78,26 @@ export class MarkerMap {
     return found
   }
 
-  /** The same markers, nearest first, as the JSON of a list. */
-  nearestAsJson(center: Point, filter: KindFilter): string {
+  /** The same markers but the viewer's own, nearest first, as the JSON of a list. */
+  nearestAsJson(center: Point, filter: KindFilter, viewerId: string): string {
+    const ownSlot = this.slotOwnedBy(viewerId)
     const found = this.indexes[filter].around(center)
     found.cut(true)
     const items: string[] = []
     for (let rank = 0; rank < found.size; rank++) {
       const slot = found.records[(found.order[rank] as number) * FIELDS + SLOT] as number
+      if (slot === ownSlot) continue
       this.texts[slot] ??= JSON.stringify(this.markers[slot])
       items.push(this.texts[slot])
     }
     return `{"items":[${items.join()}]}`
   }
 
-  private show(marker: Marker): void {
+  private show(marker: Marker, ownerId: string): void {
     const slot = this.freeSlots.pop() ?? this.markers.length
     this.slots.set(marker.id, slot)
+    this.owners[slot] = ownerId
+    this.slotsByOwner.set(ownerId, slot)
     this.revisions[slot] = (this.revisions[slot] ?? 0) + 1
     this.store(slot, marker)
     this.indexes.all.add(record)

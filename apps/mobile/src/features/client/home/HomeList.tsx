@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 import { useStore } from '../../../state/store'
 import { Banner, Column, columnStyle, IconButton, Screen, Stack, space } from '../../../ui'
-import { JustFinished } from './JustFinished'
+import { UnseenEndings } from '../../job/history/UnseenEndings'
+import { StillOnDuty } from '../../provider/positionReporting/StillOnDuty'
 import { NearbyCount } from './NearbyCount'
 import { OwnOrders } from './OwnOrders'
 import type { HomeParts } from './parts'
@@ -34,8 +35,9 @@ export function HomeList({ onShowMap, ...parts }: HomeParts & { onShowMap?(): vo
           <Banner tone="neutral" message={t('home.noMap')} />
         </Stack>
       )}
+      <StillOnDuty />
+      <UnseenEndings side="client" />
       <OwnOrders />
-      <JustFinished />
       {parts.locationHelp}
       <Column row style={{ paddingHorizontal: space.lg, paddingTop: space.lg }}>
         <NearbyCount nearby={parts.nearby} center={parts.center} />

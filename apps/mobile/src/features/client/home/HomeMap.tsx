@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MapView, RecentreButton } from '../../../map'
 import { IconButton, Sheet, type SheetCover, Stack, space, TARGET } from '../../../ui'
+import { UnseenEndings } from '../../job/history/UnseenEndings'
+import { StillOnDuty } from '../../provider/positionReporting/StillOnDuty'
 import { OwnMarker } from '../../shared/location/OwnMarker'
-import { JustFinished } from './JustFinished'
 import { NearbyCount } from './NearbyCount'
 import { NearbyFrame, NearbyMarkers } from './NearbyMarkers'
 import { OwnOrders } from './OwnOrders'
@@ -53,8 +54,9 @@ export function HomeMap(props: HomeParts & { onUnavailable(): void; onShowList()
         footer={props.mainButton}
       >
         <View style={selectedId ? styles.hidden : null}>
+          <StillOnDuty />
+          <UnseenEndings side="client" />
           <OwnOrders />
-          <JustFinished />
           {props.locationHelp}
         </View>
       </Sheet>

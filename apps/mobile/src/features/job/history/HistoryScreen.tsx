@@ -8,7 +8,7 @@ import { useUser } from '../../../session'
 import { EmptyState, PagedList, Screen, Section, VehicleIcon } from '../../../ui'
 import { OrderRow, useOrders } from '../orders'
 
-/** A client's orders or a provider's jobs, by the month in which they were posted. */
+/** A client's orders or a provider's jobs, by the month of the date that each shows. */
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
@@ -16,7 +16,8 @@ export function HistoryScreen(): ReactElement {
   const isTab = useRoute().name !== 'History'
   const role = useUser().activeRole === 'provider' ? 'provider' : 'client'
   const list = useOrders({ role })
-  const monthOf = (order: Order | undefined): string | undefined => order && format.calendar(order.createdAt, 'month')
+  const monthOf = (order: Order | undefined): string | undefined =>
+    order && format.calendar(order.scheduledAt, 'month', order.timeZone)
   const newOrder = { label: t('history.newOrder'), onPress: () => navigation.navigate('NewOrder') }
   return (
     <Screen title={t(`history.${role}.title`)} back={!isTab} scroll={false}>

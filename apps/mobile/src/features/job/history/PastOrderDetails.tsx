@@ -14,6 +14,7 @@ import { RateClient } from '../review/RateClient'
 import { ReviewContent } from '../review/ReviewContent'
 import { MoreButton, personOn } from '../safety'
 import { ShiftSheetLink } from '../shifts/ShiftSheetLink'
+import { useMarkSeen } from './seen'
 
 function Outcome({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
@@ -65,6 +66,7 @@ function ReviewPlate({ order, review }: { order: Order; review: Review }): React
 /** The record of an order that is over. */
 export function PastOrderDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
+  useMarkSeen(order)
   return (
     <>
       <Outcome order={order} />

@@ -39,6 +39,7 @@ export function useProviderPosition(order: Order): Ping | null {
       isFollowing = false
       clearInterval(timer)
       unfollow()
+      setPosition(null)
     }
   }, [id, providerId])
 

@@ -6,10 +6,10 @@ import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
 import { EmptyState, PagedList, Row, Screen, Section, Stack, space, Text, useNow, VehiclePlate } from '../../../ui'
 import { StatusBadge, useOrders } from '../../job/orders'
-import { agendaOf, type Entry, startOfDay } from './agenda'
+import { agendaOf, dayOf, type Entry, startOfDay } from './agenda'
 import { DayGrid } from './DayGrid'
 
-function EntryRow({ entry: { job, start, end, shift } }: { entry: Entry }): ReactElement {
+function EntryRow({ entry: { job, start, end, shift, day } }: { entry: Entry }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
@@ -19,7 +19,7 @@ function EntryRow({ entry: { job, start, end, shift } }: { entry: Entry }): Reac
       leading={<VehiclePlate kind={job.vehicleKind} />}
       onPress={() => navigation.navigate('Order', { orderId: job.id })}
     >
-      <Text variant="button">{t('calendar.hours', hours)}</Text>
+      <Text variant="button">{t(day === dayOf(start, job.timeZone) ? 'calendar.hours' : 'calendar.until', hours)}</Text>
       <Text variant="caption" numberOfLines={2}>
         {job.pickup.address}
       </Text>

@@ -8,7 +8,7 @@ export interface Entry {
   end: number
   /** From 1. */
   shift: number
-  /** The date at the pickup, as `2030-01-31`. */
+  /** The date at the pickup, as `2030-01-31`. Work that runs past midnight has an entry for each date. */
   day: string
 }
 
@@ -17,16 +17,19 @@ const LEAST_WEEKS = 2
 export const dayOf = (time: number, zone?: string): string =>
   DateTime.fromMillis(time, { zone: knownZone(zone) }).toISODate() ?? ''
 
-/** The hours that jobs take, soonest first. Earlier days drop out, but an overdue job keeps its last. */
-export function agendaOf(jobs: Order[], now: number): Entry[] {
-  return jobs
-    .flatMap((job) =>
-      spansOf(timingOf(job))
-        .map(([start, end], index) => ({ job, start, end, shift: index + 1, day: dayOf(start, job.timeZone) }))
-        .filter(({ end, day, shift }, _, all) => end > now || day === dayOf(now, job.timeZone) || shift === all.length),
-    )
-    .sort((a, b) => a.day.localeCompare(b.day) || a.start - b.start)
+function entriesOf(job: Order, now: number): Entry[] {
+  const spans = spansOf(timingOf(job))
+  const today = dayOf(now, job.timeZone)
+  return spans.flatMap(([start, end], index) => {
+    const days = new Set([dayOf(start, job.timeZone), dayOf(end - 1, job.timeZone)])
+    const isKept = index === spans.length - 1 || [...days].some((day) => day >= today)
+    return isKept ? [...days].map((day) => ({ job, start, end, shift: index + 1, day })) : []
+  })
 }
+
+/** The hours that jobs take, soonest first. Earlier days drop out, but an overdue job keeps its last. */
+export const agendaOf = (jobs: Order[], now: number): Entry[] =>
+  jobs.flatMap((job) => entriesOf(job, now)).sort((a, b) => a.day.localeCompare(b.day) || a.start - b.start)
 
 /** Whole weeks of dates from Monday, from this week to that of the last entry. */
 export function weeksShown(entries: Entry[], now: number): string[][] {

@@ -1,10 +1,10 @@
 import { hasCode } from '@cargo/client'
-import { isUnderWay, LIMITS, type Order, occupiesNow } from '@cargo/domain'
+import { isTrackable, isUnderWay, LIMITS, type Order, occupiesNow } from '@cargo/domain'
 import type { Resource } from '../../../data'
 import { api } from '../../../session'
 
 export interface Duty {
-  /** Online, or holding a job that is under way or for now. */
+  /** Online, or holding a job that shares the position. */
   isOn: boolean
   job: Order | null
 }
@@ -17,7 +17,7 @@ export async function fetchDuty(): Promise<Duty> {
       api.listOrders({ query: { role: 'provider', state: 'active', limit: LIMITS.pageSize } }),
     ])
     const job = items.find(({ status }) => isUnderWay(status)) ?? items.find(occupiesNow) ?? null
-    return { isOn: online || job !== null, job }
+    return { isOn: online || (job !== null && isTrackable(job)), job }
   } catch (error) {
     if (!hasCode(error, 'not_found', 'role_required', 'not_signed_in')) throw error
     return { isOn: false, job: null }

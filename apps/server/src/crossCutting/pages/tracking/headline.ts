@@ -2,15 +2,16 @@ import {
   distanceKm,
   type Fix,
   headingOf,
-  isTrackable,
+  isOffShift,
   type Language,
   MINUTE,
+  sharesPosition,
   statusWord,
   TIMES,
   toIso,
 } from '@cargo/domain'
 import { translate } from '@cargo/domain/translate'
-import { dropoffOf, type OrderRow, pickupOf, timingOfRow } from '../../../records/orders/orders'
+import { dropoffOf, type OrderRow, pickupOf } from '../../../records/orders/orders'
 import { writeDuration, writeMoment } from '../../wording'
 import type { RouteKeeper } from './routeKeeper'
 
@@ -33,7 +34,9 @@ export async function headlineOf(
 ): Promise<[title: string, detail?: string]> {
   const journey = { status: order.status, pickup: pickupOf(order), stops: order.stops, dropoff: dropoffOf(order) }
   const status = translate(language, `status.${statusWord(journey)}`)
-  if (!isTrackable(timingOfRow(order))) {
+  if (isOffShift(order, now))
+    return [translate(language, 'trackingPage.offShift'), translate(language, 'trackingPage.offShiftHint')]
+  if (!sharesPosition(order, now)) {
     return [writeMoment(language, toIso(order.scheduledAt), order.timeZone), translate(language, 'trackingPage.booked')]
   }
   if (!fix) return [status, translate(language, 'trackingPage.locating')]

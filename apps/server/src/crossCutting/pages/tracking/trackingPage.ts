@@ -1,11 +1,10 @@
 import { isHeld, jobSteps, type Language, statusWord } from '@cargo/domain'
 import { translate } from '@cargo/domain/translate'
 import type { FastifyInstance } from 'fastify'
-
-import { mayTrack } from '../../../records/orders/access'
 import { SHARE_PREFIX } from '../../../records/orders/agreementView'
 import { dropoffOf, findOrders, type OrderRow } from '../../../records/orders/orders'
 import type { Context } from '../../../services/context'
+import { sharedFixOf } from '../../../services/presence/sharedFix'
 import { type Html, html, sendPage } from '../html'
 import { pageLanguage } from '../pageLanguage'
 import { headlineOf, isStale, type Sighting } from './headline'
@@ -20,11 +19,7 @@ async function findSighting({ db, presence, clock }: Context, token: string): Pr
   if (!/^[\w-]+$/.test(token)) return null
   const [order] = await findOrders(db, (all) => all.where('shareToken', '=', token))
   if (!order?.providerId || !isHeld(order.status)) return null
-  return {
-    order,
-    fix: mayTrack(order, order.clientId) ? await presence.fixOf(order.providerId) : null,
-    now: clock.now(),
-  }
+  return { order, fix: await sharedFixOf({ presence, clock }, order), now: clock.now() }
 }
 
 function stepsOf(order: OrderRow, language: Language): Html[] {

@@ -71,8 +71,9 @@ export class AreaMirror {
       markerIds.delete(news)
       this.markers.hide(news)
     } else {
-      markerIds.add(news.id)
-      this.markers.put(news)
+      const { ownerId, ...marker } = news
+      markerIds.add(marker.id)
+      this.markers.put(marker, ownerId)
     }
   }
 

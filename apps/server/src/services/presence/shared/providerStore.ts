@@ -5,9 +5,14 @@ import type { ValkeyLink } from '../../../infra/cluster/valkeyLink'
 import type { Availability } from '../../../records/availability'
 import { areaOf } from './areas'
 
+/** Servers tell each other whose marker it is. Clients are never told. */
+export interface OwnedMarker extends Marker {
+  ownerId: string
+}
+
 export interface ProviderState extends Availability {
   track: Track
-  marker: Marker | null
+  marker: OwnedMarker | null
 }
 
 export interface StoredProvider {
@@ -19,7 +24,7 @@ export interface StoredProvider {
 }
 
 /** What an area's channel carries: a marker, or the id of one that has gone. */
-export type AreaNews = Marker | string
+export type AreaNews = OwnedMarker | string
 
 type Command = string[]
 
@@ -89,9 +94,9 @@ export class ProviderStore {
     return (await this.link.run((valkey) => valkey.eval(...script))) === 1
   }
 
-  async markersIn(area: string): Promise<Marker[]> {
+  async markersIn(area: string): Promise<OwnedMarker[]> {
     const texts = await this.link.run((valkey) => valkey.hvals(this.areaName(area)))
-    return texts.map((text) => JSON.parse(text) as Marker)
+    return texts.map((text) => JSON.parse(text) as OwnedMarker)
   }
 
   /** Lists the providers on the map whose last position is older than this. */

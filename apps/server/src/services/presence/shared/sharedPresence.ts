@@ -142,7 +142,7 @@ export class SharedPresence implements Presence {
       const shown = before.state?.marker
       // A new id in each area keeps areas independent: a server may hear of one and not of the other.
       const id = shown && areaOf(shown) === areaOf(position) ? shown.id : newMarkerId()
-      state.marker = { id, ...listing, ...position }
+      state.marker = { id, ownerId: before.id, ...listing, ...position }
     }
     return this.store.write(before, state)
   }

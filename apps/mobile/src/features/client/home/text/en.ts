@@ -31,7 +31,6 @@ export const en = {
   away: '{{distance}} away',
   perShift: 'per shift',
   yourOrders: 'Your orders',
-  justFinished: 'Just finished',
   moreOrders: 'Show more orders',
   ordersFailed: 'Your orders did not load',
 } as const

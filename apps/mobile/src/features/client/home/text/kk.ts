@@ -31,7 +31,6 @@ export const kk = {
   away: 'Сізден {{distance}}',
   perShift: 'ауысымына',
   yourOrders: 'Тапсырыстарыңыз',
-  justFinished: 'Жаңа аяқталды',
   moreOrders: 'Тағы көрсету',
   ordersFailed: 'Тапсырыстар жүктелмеді',
 } as const

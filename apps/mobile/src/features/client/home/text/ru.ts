@@ -35,7 +35,6 @@ export const ru = {
   away: '{{distance}} от вас',
   perShift: 'за смену',
   yourOrders: 'Ваши заказы',
-  justFinished: 'Только что завершён',
   moreOrders: 'Показать ещё',
   ordersFailed: 'Заказы не загрузились',
 } as const

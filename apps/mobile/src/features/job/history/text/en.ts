@@ -10,6 +10,8 @@ export const en = {
     emptyMessage: 'Go online and send an offer. The jobs that you win are listed here.',
   },
   newOrder: 'New order',
+  ended: 'Ended',
+  hide: 'Hide',
   postAgain: 'Post again',
   completed: 'Completed',
   expired: 'Expired',

@@ -1,6 +1,7 @@
 export const en = {
   title: 'Calendar',
   hours: '{{from}} – {{to}}',
+  until: 'Until {{to}}',
   trip: 'Trip',
   shift: 'Shift {{shift}} of {{shifts}}',
   busyDay_one: '{{date}}: {{count}} job',

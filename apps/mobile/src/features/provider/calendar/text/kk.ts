@@ -1,6 +1,7 @@
 export const kk = {
   title: 'Күнтізбе',
   hours: '{{from}} – {{to}}',
+  until: 'Аяқталуы: {{to}}',
   trip: 'Рейс',
   shift: 'Ауысым: {{shift}} / {{shifts}}',
   busyDay_one: '{{date}}: {{count}} жұмыс',

@@ -1,6 +1,7 @@
 export const ru = {
   title: 'Календарь',
   hours: '{{from}} – {{to}}',
+  until: 'До {{to}}',
   trip: 'Рейс',
   shift: 'Смена {{shift}} из {{shifts}}',
   busyDay_one: '{{date}}: {{count}} заказ',
