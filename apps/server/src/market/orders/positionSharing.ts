@@ -21,11 +21,16 @@ export async function saveWindow(
   return saved
 }
 
-/** Call it after the provider changes the sheet. The position is then shared only if a shift is running. */
-export async function followSheet(tx: Transaction, order: OrderRow): Promise<OrderRecord> {
+/** `saveOrder` for when the provider has changed the sheet. The position is then shared only if a shift is running. */
+export async function followSheet(
+  tx: Transaction,
+  order: OrderRow,
+  changes: Partial<OrderRow> = {},
+): Promise<OrderRecord> {
   const sheet = isHireUnderWay(order) ? await shiftsOf(tx.db, [order.id]) : []
   const running = sheet.find(({ endedAt }) => endedAt === null)
-  return saveWindow(tx, order, windowUntil(order, running ? running.startedAt + SHARED_FOR.shift : null, tx.now))
+  const until = running ? running.startedAt + SHARED_FOR.shift : null
+  return saveWindow(tx, order, { ...changes, ...windowUntil(order, until, tx.now) })
 }
 
 export function shareLocation(context: Context, caller: Caller, id: string, isShared: boolean): Promise<Order> {
