@@ -26,7 +26,7 @@ export async function readLists({ client, provider, job, auction, size, number }
   await provider.list('GET /provider/earnings/weeks', 1, jobs)
   await provider.list('GET /orders', page, { query: { role: 'provider', state: 'past' }, ...jobs })
   // Another page each round, so that it is not in the database's cache.
-  const cursor = uuid({ msecs: Date.now() - (1 + (number % 110)) * 6 * DAY })
+  const cursor = `${Date.now() - (1 + (number % 110)) * 6 * DAY}_${uuid()}`
   await provider.list('GET /orders', 1, { query: { role: 'provider', cursor }, about: `an old page of ${jobs.about}` })
   await client.list('GET /orders', page, { about: `either side of ${jobs.about}` })
   await client.list('GET /orders', 1, { query: { role: 'client', state: 'active' }, about: 'active, as client' })

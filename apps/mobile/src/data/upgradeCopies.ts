@@ -12,7 +12,7 @@ const ORDER_LISTS = ['client', 'provider'].flatMap((role): ResourceKey[] => [
   ['orders', role, 'active'],
 ])
 const OWN_LISTS = ['feed', 'earnings', 'savedPlaces', 'favourites', 'blocks']
-const OWN_REPLIES = ['provider', 'duty', 'latestOrders', 'recentWeeks']
+const OWN_REPLIES = ['provider', 'duty', 'recentWeeks']
 const ORDER_REPLIES = ['order', 'offers', 'questions', 'amendments', 'shifts', 'proof']
 
 type Copy = [key: ResourceKey, data: unknown]

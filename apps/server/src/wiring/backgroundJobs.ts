@@ -7,7 +7,7 @@ import { type Recurring, recurring } from '../infra/recurring'
 import { forgetOldSessions } from '../market/accounts/sessions'
 import { forgetOldSignIns } from '../market/accounts/signInLimits'
 import { sendAlertWaves } from '../market/orders/alertWaves'
-import { expireOrders, remindOfBookings, warnOfOverruns } from '../market/orders/sweeps'
+import { closeLapsedWindows, expireOrders, remindOfBookings, warnOfOverruns } from '../market/orders/sweeps'
 import { forgetOldKeys } from '../records/idempotency'
 import type { Context } from '../services/context'
 import { removeUnusedFiles } from '../services/files/attachments'
@@ -26,6 +26,7 @@ const SWEEPS = [
   expireOrders,
   remindOfBookings,
   warnOfOverruns,
+  closeLapsedWindows,
   savePositions,
   forgetOldPositions,
   sweepOversight,

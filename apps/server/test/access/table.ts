@@ -166,6 +166,8 @@ export const ROUTES = [
   ['POST /orders/:id/cancel', BOTH_SIDES],
   ['POST /orders/:id/help', BOTH_SIDES, { stage: 'loading' }],
   ['GET /orders/:id/location', BOTH_SIDES],
+  ['PUT /orders/:id/location', PROVIDER_ONLY, { stage: 'onShift', body: { shared: true } }],
+  ['POST /orders/:id/seen', BOTH_SIDES, { stage: 'completed' }],
   ['PUT /orders/:id/review', [401, 404, 404, 200, 403, 404], { stage: 'completed', body: { stars: 5 } }],
   ['GET /orders/:id/offers', [401, 404, 200, 200, 200, 404]],
   ['POST /orders/:id/offers', PROVIDERS, { stage: 'open', body: { price: 25_000 } }],

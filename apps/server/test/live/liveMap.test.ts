@@ -42,7 +42,8 @@ function setUp() {
       regions.serveDue()
     }
   }
-  const put = (id, point, listing) => markers.put({ id: String(id), ...LISTING, ...listing, ...blur(point) })
+  const put = (id, point, listing) =>
+    markers.put({ id: String(id), ...LISTING, ...listing, ...blur(point) }, `owner ${id}`)
 
   const polled = ({ center, filter }) => JSON.parse(markers.nearestAsJson(center, filter)).items
   return { markers, cover, regions, watcher, pass, put, polled }

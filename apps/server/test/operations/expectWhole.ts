@@ -20,6 +20,8 @@ export async function expectWhole(market, { people, webPushKey, runningJob }) {
   const as = (role) => new Person(market, people[role])
   for (const [role, { replies }] of Object.entries(people)) {
     for (const [path, reply] of Object.entries(replies)) {
+      // Earlier releases listed orders as they were posted.
+      if (path === '/orders') reply.items.sort((a, b) => b.scheduledAt.localeCompare(a.scheduledAt))
       expect({ reply: await replyTo(as(role), path) }, `${path} for the ${role}`).toMatchObject({ reply })
     }
   }

@@ -30,15 +30,9 @@ export async function readState({ db }) {
   return Object.fromEntries(names.map((name, index) => [name, tables[index]]))
 }
 
-function spans({ isBooking, scheduledAt, acceptedAt, shiftCount }) {
-  const start = isBooking ? scheduledAt : acceptedAt
-  return Array.from({ length: shiftCount ?? 1 }, (_, day) => [
-    start + day * DAY,
-    start + day * DAY + (shiftCount ? 8 : 3) * HOUR,
-  ])
-}
-
-const overlap = (a, b) => spans(a).some(([from, to]) => spans(b).some(([start, end]) => from < end && start < to))
+const startOf = ({ isBooking, scheduledAt, acceptedAt }) => (isBooking ? scheduledAt : acceptedAt)
+const endOf = (job) => startOf(job) + (job.shiftCount ? (job.shiftCount - 1) * DAY + 8 * HOUR : 3 * HOUR)
+const overlap = (a, b) => startOf(a) < endOf(b) && startOf(b) < endOf(a)
 
 function orderRules(order, state, before, byModerator) {
   const offers = state.offers.filter(({ orderId }) => orderId === order.id)

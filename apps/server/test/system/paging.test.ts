@@ -18,12 +18,12 @@ async function pagesOf(list, { params, query, between } = {}) {
 
 const inPairs = (ids) => ids.flatMap((_, index) => (index % 2 ? [] : [ids.slice(index, index + 2)]))
 
-test('history merges both roles, newest first, and a new order shifts no page', async ({ market }) => {
+test('history merges both roles, latest first, and a later order shifts no page', async ({ market }) => {
   const [person, client] = [await market.provider(), await market.client()]
   await person.api.updateMe({ body: { activeRole: 'client' } })
   const orders = await inTurn(6, async (index) =>
     index % 2
-      ? person.order()
+      ? person.order({ scheduledAt: market.in((index + 1) * DAY) })
       : (await market.job({ client, provider: person, scheduledAt: market.in((index + 1) * DAY) })).order,
   )
   const ids = idsOf(orders).reverse()
@@ -31,7 +31,8 @@ test('history merges both roles, newest first, and a new order shifts no page', 
   const { listOrders } = person.api
   expect(await pagesOf(listOrders, { query: { role: 'provider' } })).toEqual([[ids[1], ids[3]], [ids[5]]])
   expect(await pagesOf(listOrders, { query: { state: 'past' } })).toEqual([[orders[1].id]])
-  expect(await pagesOf(listOrders, { between: () => person.order() })).toEqual(inPairs(ids))
+  const between = () => person.order({ scheduledAt: market.in(7 * DAY) })
+  expect(await pagesOf(listOrders, { between })).toEqual(inPairs(ids))
 })
 
 test('the feed pages past orders that do not match', async ({ market }) => {

@@ -12,7 +12,9 @@ import { done, type Endpoints, idParams, pageOf, pageQuery } from './endpoint'
 
 const historyQuery = pageQuery.extend({
   role: choice(['client', 'provider']).optional(),
-  state: choice(['active', 'past']).optional(),
+  state: choice(['active', 'past', 'unseen'])
+    .optional()
+    .describe('`unseen` lists the endings that you have not seen, and completed hires whose hours wait for you.'),
 })
 export type HistoryQuery = z.output<typeof historyQuery>
 
@@ -31,7 +33,7 @@ export const orderEndpoints = {
   listOrders: {
     method: 'GET',
     path: '/orders',
-    summary: 'List your orders and jobs, newest first',
+    summary: 'List your orders and jobs, latest `scheduledAt` first; active ones alone come newest first',
     query: historyQuery,
     reply: pageOf(orderSchema),
   },
@@ -77,6 +79,21 @@ export const orderEndpoints = {
     summary: "Read the provider's last position; null while it is unknown or not shared",
     params: idParams,
     reply: z.object({ location: pingSchema.nullable() }),
+  },
+  shareLocation: {
+    method: 'PUT',
+    path: '/orders/:id/location',
+    summary: 'Share your position on the way to a shift of your hire, or stop; a running shift goes on sharing it',
+    params: idParams,
+    body: z.object({ shared: z.boolean() }),
+    reply: orderSchema,
+  },
+  markOrderSeen: {
+    method: 'POST',
+    path: '/orders/:id/seen',
+    summary: 'Say that you have seen how your order or job ended',
+    params: idParams,
+    reply: orderSchema,
   },
   saveReview: {
     method: 'PUT',

@@ -45,7 +45,3 @@ export const canAskForHelp = (status: OrderStatus): boolean => isHeld(status) &&
 /** The key under `status.` that names a status to people. */
 export const statusWord = ({ status, dropoff }: Progress): OrderStatus | 'working' =>
   status === 'loading' && !dropoff ? 'working' : status
-
-/** Whether the client may see the provider's exact position. */
-export const isTrackable = ({ status, isBooking }: { status: OrderStatus; isBooking: boolean }): boolean =>
-  isUnderWay(status) || (status === 'assigned' && !isBooking)

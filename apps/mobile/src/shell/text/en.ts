@@ -26,6 +26,7 @@ import { en as bidder } from '../../features/provider/bidder/text/en'
 import { en as calendar } from '../../features/provider/calendar/text/en'
 import { en as earnings } from '../../features/provider/earnings/text/en'
 import { en as feed } from '../../features/provider/feed/text/en'
+import { en as sharing } from '../../features/provider/positionReporting/text/en'
 import { en as verification } from '../../features/provider/verification/text/en'
 import { en as location } from '../../features/shared/location/text/en'
 import { en as places } from '../../features/shared/places/text/en'
@@ -70,6 +71,7 @@ export const en = {
   trackingLink,
   earnings,
   calendar,
+  sharing,
   moderation,
   safety,
   update,

@@ -26,6 +26,7 @@ import { kk as bidder } from '../../features/provider/bidder/text/kk'
 import { kk as calendar } from '../../features/provider/calendar/text/kk'
 import { kk as earnings } from '../../features/provider/earnings/text/kk'
 import { kk as feed } from '../../features/provider/feed/text/kk'
+import { kk as sharing } from '../../features/provider/positionReporting/text/kk'
 import { kk as verification } from '../../features/provider/verification/text/kk'
 import { kk as location } from '../../features/shared/location/text/kk'
 import { kk as places } from '../../features/shared/places/text/kk'
@@ -69,6 +70,7 @@ export const kk = {
   trackingLink,
   earnings,
   calendar,
+  sharing,
   moderation,
   safety,
   update,

@@ -26,6 +26,7 @@ import { ru as bidder } from '../../features/provider/bidder/text/ru'
 import { ru as calendar } from '../../features/provider/calendar/text/ru'
 import { ru as earnings } from '../../features/provider/earnings/text/ru'
 import { ru as feed } from '../../features/provider/feed/text/ru'
+import { ru as sharing } from '../../features/provider/positionReporting/text/ru'
 import { ru as verification } from '../../features/provider/verification/text/ru'
 import { ru as location } from '../../features/shared/location/text/ru'
 import { ru as places } from '../../features/shared/places/text/ru'
@@ -69,6 +70,7 @@ export const ru = {
   trackingLink,
   earnings,
   calendar,
+  sharing,
   moderation,
   safety,
   update,

@@ -144,6 +144,12 @@ interface OrdersTable {
   providerHelpReason: string | null
   delayed: Generated<Flag>
   remindAt: number | null
+  /** When a hire shares its provider's position. See `SharingWindow`. */
+  sharedFrom: Generated<number>
+  sharedUntil: number | null
+  /** Someone else ended the order, and that side has not looked at it since. */
+  clientUnseen: Generated<Flag>
+  providerUnseen: Generated<Flag>
   messageCount: Generated<number>
   clientUnread: Generated<number>
   providerUnread: Generated<number>

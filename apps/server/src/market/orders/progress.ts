@@ -6,6 +6,7 @@ import {
   type Order,
   type OrderStatus,
   statusWord,
+  windowAfterStep,
 } from '@cargo/domain'
 import { translate } from '@cargo/domain/translate'
 import type { Caller } from '../../infra/caller'
@@ -25,6 +26,7 @@ import type { Context } from '../../services/context'
 import { asModerators, notify, type Recipient } from '../../services/notifications/notify'
 import { endOrder } from './ending'
 import { checkHandoverCode } from './handoverCode'
+import { saveWindow } from './positionSharing'
 
 export const notifyStatus = (tx: Transaction, order: OrderRow, recipients: Recipient[]): Promise<void> =>
   notify(tx, recipients, {
@@ -51,7 +53,12 @@ async function setOff(tx: Transaction, order: OrderRow, providerId: string): Pro
     return new Refusal('job_under_way')
   }
   await lapseAmendments(tx, order.id, 'newTime')
-  const started = await saveOrder(tx, order, { status: 'enRoute', delayed: false, remindAt: null })
+  const started = await saveOrder(tx, order, {
+    status: 'enRoute',
+    delayed: false,
+    remindAt: null,
+    ...windowAfterStep(order, 'enRoute', tx.now),
+  })
   await withdrawClashingOffers(tx, providerId)
   await announceAvailability(tx, providerId)
   return started
@@ -70,9 +77,9 @@ async function moveOn(
   providerId: string,
 ): Promise<OrderRecord | Refusal> {
   if (status === 'enRoute') return setOff(tx, order, providerId)
-  if (status !== 'completed') return saveOrder(tx, order, { status })
+  if (status !== 'completed') return saveWindow(tx, order, { status, ...windowAfterStep(order, status, tx.now) })
   if (nextStopIndex(order.stops) !== -1) throw new Refusal('stops_remaining')
-  return (await checkHandoverCode(tx, order, code)) ?? endOrder(tx, order, { status })
+  return (await checkHandoverCode(tx, order, code)) ?? endOrder(tx, order, { status }, providerId)
 }
 
 export async function setStatus(context: Context, caller: Caller, id: string, move: Move): Promise<Order> {

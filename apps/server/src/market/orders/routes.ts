@@ -3,7 +3,8 @@ import type { Router } from '../../infra/http/router'
 import { dailyLimit } from '../../records/dailyLimit'
 import type { Context } from '../../services/context'
 import { editOrder } from './editing'
-import { cancelOrder } from './ending'
+import { cancelOrder, markOrderSeen } from './ending'
+import { shareLocation } from './positionSharing'
 import { createOrder } from './posting'
 import { askForHelp, setStatus } from './progress'
 import { getOrder, getOrderLocation, listOrders } from './reading'
@@ -25,4 +26,6 @@ export function orderRoutes(route: Router, context: Context): void {
   route(contract.getOrderLocation, async ({ caller, params }) => ({
     location: await getOrderLocation(context, caller, params.id),
   }))
+  route(contract.shareLocation, ({ caller, params, body }) => shareLocation(context, caller, params.id, body.shared))
+  route(contract.markOrderSeen, ({ caller, params }) => markOrderSeen(context, caller, params.id))
 }

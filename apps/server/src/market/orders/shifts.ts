@@ -3,13 +3,14 @@ import type { Caller } from '../../infra/caller'
 import { fieldRefusal, found, Refusal } from '../../infra/refusal'
 import { alreadyHolds } from '../../records/codec'
 import { loadJob, lockOwnOrder, otherSide } from '../../records/orders/access'
-import { loadOrder, type OrderRecord, saveOrder, touchOrder } from '../../records/orders/orderRecord'
+import { loadOrder, type OrderRecord, saveOrder } from '../../records/orders/orderRecord'
 import { type OrderRow, termsOf } from '../../records/orders/orders'
 import { columnsOf, overtimeOf, type ShiftRow, shiftsOf, shiftView, upsertShift } from '../../records/orders/shifts'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
 import { billNotice } from './billNotice'
+import { followSheet } from './positionSharing'
 
 interface Day {
   id: string
@@ -62,7 +63,7 @@ export function saveShift(context: Context, caller: Caller, { id, day }: Day, ti
       disputeReason: null,
     }
     await upsertShift(tx, shift)
-    const saved = await touchOrder(tx, order)
+    const saved = await followSheet(tx, order)
     // A correction is news only if it changes the amount that the client was told of.
     const wasTold = earlier?.status === 'submitted' && overtimeOf(earlier) === overtimeOf(shift)
     if (status === 'submitted' && !wasTold)
@@ -82,7 +83,7 @@ export function removeShift(context: Context, caller: Caller, { id, day }: Day):
     if (!isSheetOpen(order, tx.now) || shift.status === 'confirmed') throw new Refusal('shift_closed')
     if (day < job.sheet.length) throw new Refusal('wrong_status')
     await tx.db.deleteFrom('shifts').where('orderId', '=', id).where('day', '=', day).execute()
-    const saved = await saveOrder(tx, order, {
+    const saved = await followSheet(tx, order, {
       removedShiftRevision: Math.max(order.removedShiftRevision, shift.revision),
     })
     if (shift.status !== 'running')

@@ -1,4 +1,4 @@
-import { type Demand, isTrackable, matches, type OrderViewer, type Supply } from '@cargo/domain'
+import { type Demand, matches, type OrderViewer, type Supply } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
 import type { Database } from '../../infra/database/tables'
 import { found, Refusal } from '../../infra/refusal'
@@ -8,7 +8,7 @@ import { loadProfile, supplyOf } from '../people/profiles'
 import { lockCaller, type UserRow } from '../people/users'
 import type { RecordsContext, Transaction } from '../transaction'
 import { loadOrder, type OrderRecord } from './orderRecord'
-import { demandOf, lockOrder, type OrderRow, timingOfRow } from './orders'
+import { demandOf, lockOrder, type OrderRow } from './orders'
 
 // Who may see what of an order. Routes, sockets and files all ask here.
 
@@ -64,9 +64,6 @@ export async function loadJob(context: Readers, caller: Caller, id: string): Pro
   if ((await requireStanding(context, caller, order)) === 'bidder') throw new Refusal('not_found')
   return order
 }
-
-export const mayTrack = (order: OrderRow, userId: string): boolean =>
-  sideOf(order, userId) !== null && isTrackable(timingOfRow(order))
 
 /** Starts a write on one of the caller's own orders, optionally for one side only. */
 export async function lockOwnOrder(

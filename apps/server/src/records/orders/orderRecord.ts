@@ -1,4 +1,6 @@
+import { UNDER_WAY_STATUSES } from '@cargo/domain'
 import { sql } from 'kysely'
+import { literals } from '../../infra/database/literals'
 import type { Database } from '../../infra/database/tables'
 import type { ProfileRow } from '../people/profiles'
 import { isDeleted, isNotDeleted, type UserRow } from '../people/users'
@@ -40,6 +42,10 @@ const ordersWithPeople = (db: Database) =>
       'reviews.hidden as reviewHidden',
       sql<number>`(select count(*) from "blocks" where "blockerId" in ("orders"."clientId", "orders"."providerId")
         and "blockedId" in ("orders"."clientId", "orders"."providerId"))`.as('blockCount'),
+      sql<number>`case when "orders"."delayed" = 0 then 0 else (select count(*) from "orders" as "other"
+        where "other"."providerId" = "orders"."providerId" and "other"."status" in (${sql.join(literals(UNDER_WAY_STATUSES))})) end`.as(
+        'delayingCount',
+      ),
       'reviews.createdAt as reviewCreatedAt',
       'reviews.editedAt as reviewEditedAt',
       sql<number>`(select count(*) from "offers" where "orderId" = "orders"."id" and "status" = 'pending')`.as(
@@ -72,6 +78,8 @@ export interface OrderRecord extends OrderRow {
   unansweredCount: number
   offerCount: number
   blockCount: number
+  /** For a job that was delayed: how many of its provider's jobs are still under way. */
+  delayingCount: number
 }
 
 function reviewOf(row: StoredRecord): ReviewRow | null {

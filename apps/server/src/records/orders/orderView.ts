@@ -1,4 +1,4 @@
-import { isContactOpen, type Order, type OrderViewer, type Party, toIso, toIsoOrNull } from '@cargo/domain'
+import { isContactOpen, isOffShift, type Order, type OrderViewer, type Party, toIso, toIsoOrNull } from '@cargo/domain'
 import { fileUrlOf, fileUrlOrNull } from '../files'
 import { DELETED_USER, isDeleted } from '../people/users'
 import { sideOf } from './access'
@@ -77,7 +77,10 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
     cancelReason: wordsOf(order, order.cancelledBy, order.cancelReason),
     helpRequestedAt: toIsoOrNull(order.helpRequestedAt),
     helpReason: helpReasonFor(order, viewer),
-    delayed: order.delayed,
+    delayed: order.delayingCount > 0,
+    offShift: isOffShift(order, now),
+    hasLink: order.shareToken !== null,
+    unseen: isParty && order[`${viewer}Unseen`],
     createdAt: toIso(order.createdAt),
     expiresAt: toIso(order.expiresAt),
     acceptedAt: toIsoOrNull(order.acceptedAt),

@@ -20,6 +20,8 @@ import type { Transaction } from '../transaction'
 export const orders = codecOf<'orders'>({
   isBooking: 'flag',
   delayed: 'flag',
+  clientUnseen: 'flag',
+  providerUnseen: 'flag',
   details: 'json',
   stops: 'json',
   pickupDirections: 'json',

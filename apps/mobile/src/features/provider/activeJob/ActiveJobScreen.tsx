@@ -13,6 +13,7 @@ import { Questions } from '../../job/questions/Questions'
 import { ShiftSheetLink } from '../../job/shifts/ShiftSheetLink'
 import { LocationNotice } from '../../shared/location/LocationNotice'
 import { useLocation } from '../../shared/location/useLocation'
+import { SharingNotice } from '../positionReporting/SharingNotice'
 import { Destination } from './Destination'
 import { JobActions } from './JobActions'
 import { NextStop } from './NextStop'
@@ -40,6 +41,7 @@ export function ActiveJobScreen({ order }: { order: Order }): ReactElement {
           <ShiftSheetLink order={order} />
           <ArrivalButton order={order} />
           <ContactButtons order={order} />
+          <SharingNotice order={order} />
           <ProofRecord order={order} />
           <StatusStepper order={order} />
           <PartyCard order={order} />

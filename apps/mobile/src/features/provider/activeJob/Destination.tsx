@@ -1,4 +1,4 @@
-import { headingOf, isTrackable, type Order } from '@cargo/domain'
+import { headingOf, type Order } from '@cargo/domain'
 import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -37,7 +37,7 @@ export function Destination({ order }: { order: Order }): ReactElement {
         <Text variant="figure" heading numberOfLines={3}>
           {place.address}
         </Text>
-        {!isTrackable(order) && (
+        {order.status === 'assigned' && order.isBooking && (
           <Text variant="strong">
             {t('activeJob.booked', { time: format.dateTime(order.scheduledAt, order.timeZone) })}
           </Text>

@@ -20,6 +20,7 @@ import {
   VehiclePlate,
 } from '../../../ui'
 import { BrowserPushOffer } from '../../account/notifications/BrowserPush'
+import { UnseenEndings } from '../../job/history/UnseenEndings'
 import { OrderRow } from '../../job/orders'
 import { StatusNotice } from '../verification/StatusNotice'
 import { FeedRow } from './FeedRow'
@@ -110,6 +111,7 @@ export function FeedList({ profile, feed, jobs }: FeedListProps): ReactElement {
           <StatusNotice profile={profile} />
         </Stack>
       )}
+      <UnseenEndings side="provider" />
       {jobs.length > 0 && (
         <Section rows title={t('feed.jobs')}>
           {jobs.map((job) => (

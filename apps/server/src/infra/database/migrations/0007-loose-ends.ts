@@ -5,5 +5,6 @@ import { moderation } from './0007/moderation'
 import { places } from './0007/places'
 import { proofs } from './0007/proofs'
 import { settling } from './0007/settling'
+import { timeline } from './0007/timeline'
 
-export const looseEnds = [places, moderation, bidding, settling, applications, figures, proofs].join(';')
+export const looseEnds = [places, moderation, bidding, settling, applications, figures, proofs, timeline].join(';')
