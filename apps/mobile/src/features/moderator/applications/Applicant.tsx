@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
 import { NumberPlate, Stack, space, Text, VehiclePlate } from '../../../ui'
 import { VehicleLimitsText } from '../../shared/vehicleDetails/VehicleLimitsText'
+import { Cautions } from './Cautions'
 
 interface ApplicantProps {
   application: ProviderProfile
@@ -53,6 +54,7 @@ export function Applicant({ application, vehicleOnly }: ApplicantProps): ReactEl
         )}
       </Stack>
       <VehicleLimitsText limits={application.limits} />
+      <Cautions application={application} />
     </Stack>
   )
 }

@@ -23,7 +23,7 @@ interface ApplicationRowProps {
 function ApplicationRow({ application, now, selected, onPress }: ApplicationRowProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const { name, vehicleKind, plate, submittedAt } = application
+  const { name, vehicleKind, plate, submittedAt, earlierRejectReason } = application
   return (
     <Row
       title={name}
@@ -38,6 +38,7 @@ function ApplicationRow({ application, now, selected, onPress }: ApplicationRowP
       {submittedAt && (
         <Text variant="caption" color="inkMuted">
           {t('moderation.application.sent', { ago: format.ago(submittedAt, now) })}
+          {earlierRejectReason && ` · ${t('moderation.application.rejectedBefore')}`}
         </Text>
       )}
     </Row>

@@ -1,7 +1,7 @@
-import { DOCUMENT_TYPES, type DocumentType, type ProviderProfile } from '@cargo/domain'
+import { DOCUMENT_TYPES, type DocumentType, outdatedDocuments, type ProviderProfile } from '@cargo/domain'
 import Lock from 'lucide-react-native/icons/lock'
 import type { ReactElement } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Banner, fieldMessage, Text } from '../../../ui'
 import { DocumentRows } from '../../shared/documents/DocumentRows'
@@ -10,18 +10,26 @@ import { type ApplicationForm, FILES_PER_DOCUMENT } from './application'
 
 interface DocumentsStepProps {
   form: ApplicationForm
+  profile: ProviderProfile | null
   onBusyChange(isBusy: boolean): void
 }
 
-function DocumentField({ form, type, onBusyChange }: DocumentsStepProps & { type: DocumentType }): ReactElement {
+function DocumentField({
+  form,
+  profile,
+  type,
+  onBusyChange,
+}: DocumentsStepProps & { type: DocumentType }): ReactElement {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control: form.control, name: type })
+  const outdated = outdatedDocuments(profile?.documents ?? [], useWatch({ control: form.control, name: 'vehicleKind' }))
+  const isOutdated = outdated.some((old) => old.type === type && field.value.some(({ url }) => url === old.fileUrl))
   return (
     <AttachmentField
       allowPdf={type !== 'vehiclePhoto'}
       label={t(`verification.document.${type}`)}
       hint={t(`verification.documentHint.${type}`)}
-      error={fieldMessage(fieldState.error)}
+      error={isOutdated ? t('field.documentOutdated') : fieldMessage(fieldState.error)}
       files={field.value}
       max={FILES_PER_DOCUMENT}
       onAdd={(upload) => field.onChange([...form.getValues(type), upload])}

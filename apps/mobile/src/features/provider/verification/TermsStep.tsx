@@ -1,11 +1,10 @@
-import type { Locality } from '@cargo/domain'
 import { LIMITS, type Point } from '@cargo/domain'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import { type ReactElement, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { type Resource, useAction, useCached } from '../../../data'
+import { useAction } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { api } from '../../../session'
 import { Button, FieldError, FormField, fieldMessage, Rule, Segmented, Stack, Stepper, Text } from '../../../ui'
@@ -93,23 +92,14 @@ function RadiusField({ form: { control } }: StepProps): ReactElement {
   )
 }
 
-const regionResource = ({ lat, lng }: Point): Resource<Locality> => ({
-  key: ['region', lat, lng],
-  fetch: () => api.getLocality({ query: { lat, lng } }),
-  refreshOn: 'anyChange',
-  keep: true,
-})
-
 /** The region comes first, because it decides the currency of the rates. */
-export function TermsStep({ form }: StepProps): ReactElement {
+export function TermsStep({ form, currency }: StepProps & { currency: string | undefined }): ReactElement {
   const { t } = useTranslation()
-  const center: Point | undefined = useWatch({ control: form.control, name: 'regionCenter' })
-  const { data: locality } = useCached(center ? regionResource(center) : null)
   const format = useFormat()
   const rate = {
     control: form.control,
     keypad: 'number',
-    suffix: locality && format.currencySign(locality.currency),
+    suffix: currency && format.currencySign(currency),
   } as const
   return (
     <>

@@ -1,19 +1,21 @@
 import { DOCUMENT_TYPES, type ProviderProfile } from '@cargo/domain'
 import { type ReactElement, useEffect, useRef, useState } from 'react'
-import { useFormState, useWatch } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ScrollView, ViewStyle } from 'react-native'
 import type { ScreenProps } from '../../../navigation/routes'
-import { Banner, Button, ErrorState, FieldError, Header, LoadingState, Screen, Stack } from '../../../ui'
+import { Banner, Button, DraftNotice, ErrorState, FieldError, Header, LoadingState, Screen, Stack } from '../../../ui'
 import { useHeldJobs } from '../useHeldJobs'
 import { useProviderProfile } from '../useProviderProfile'
-import { keepsApproval, type Step } from './application'
+import type { Step } from './application'
 import { ApprovedDocuments, DocumentsStep } from './DocumentsStep'
+import { OtherChanges } from './OtherChanges'
 import { StatusNotice } from './StatusNotice'
 import { StepTabs } from './StepTabs'
 import { TermsStep } from './TermsStep'
 import { useApplicationForm } from './useApplicationForm'
 import { useBackStep } from './useBackStep'
+import { useReviewCause } from './useReviewCause'
 import { VehicleStep } from './VehicleStep'
 
 interface VerificationProps {
@@ -25,37 +27,40 @@ interface VerificationProps {
 
 export function Verification({ profile, back, firstStep, onSent }: VerificationProps): ReactElement {
   const { t } = useTranslation()
-  const { form, step, hasDraft, sending, goTo, next, send, discard } = useApplicationForm(profile, onSent, firstStep)
+  const { form, step, currency, sending, goTo, next, send } = useApplicationForm(profile, onSent, firstStep)
+  const { draft } = form
   useBackStep(step, goTo)
   const [uploads, setUploads] = useState(0)
-  const [vehicleKind, plate] = useWatch({ control: form.control, name: ['vehicleKind', 'plate'] })
   const scrollRef = useRef<ScrollView>(null)
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false })
   }, [step])
 
   const status = profile?.status ?? 'draft'
-  const isSmallEdit = keepsApproval(profile, { vehicleKind, plate })
-  const isNewVehicle = status === 'approved' && !isSmallEdit
+  const wasSent = status !== 'draft'
+  const reviewCause = useReviewCause(form, profile)
+  const isSmallEdit = status === 'approved' && !reviewCause
+  const canSend = isSmallEdit || step === 'documents'
   const sendLabel = t(status === 'rejected' || status === 'pending' ? 'verification.sendAgain' : 'verification.send')
   const showsStatus = status === 'rejected' || step === 'vehicle'
-  const hasNothingNew = !hasDraft && (status === 'approved' || status === 'pending')
+  const hasNothingNew = !draft.hasChanges && (status === 'approved' || status === 'pending')
 
-  const isRefused = useHeldJobs().length > 0 && isNewVehicle
+  const isRefused = useHeldJobs().length > 0 && reviewCause !== null
   const { errors } = useFormState({ control: form.control })
   const missing = DOCUMENT_TYPES.filter((type) => errors[type]).map((type) => t(`verification.document.${type}`))
 
   const warning = isRefused ? (
     <Banner tone="stop" message={t('problem.holds_job')} />
   ) : (
-    isNewVehicle && <Banner title={t('verification.newVehicle.title')} message={t('verification.newVehicle.message')} />
+    reviewCause && <Banner title={t('verification.review.title')} message={t(`verification.review.${reviewCause}`)} />
   )
   const footer = (
     <>
       {step === 'documents' && missing.length > 0 && (
         <FieldError message={t('verification.missing', { documents: missing.join(', ') })} />
       )}
-      {isSmallEdit || step === 'documents' ? (
+      {profile && wasSent && canSend && <OtherChanges form={form} profile={profile} step={step} />}
+      {canSend ? (
         <Button
           label={isSmallEdit ? t('verification.saveChanges') : sendLabel}
           busy={sending.busy}
@@ -75,23 +80,28 @@ export function Verification({ profile, back, firstStep, onSent }: VerificationP
       <Header title={t(status === 'approved' ? 'verification.editTitle' : 'verification.title')} back={back} />
       <StepTabs step={step} onChange={goTo} />
       <Screen scrollRef={scrollRef} footer={footer}>
+        {wasSent && <DraftNotice draft={draft} always={reviewCause === 'documents'} />}
         {showsStatus && <StatusNotice profile={profile} />}
         {step === 'documents' && warning}
         <Stack gap="lg" style={only('vehicle')}>
-          <VehicleStep form={form} warning={step === 'vehicle' && warning} />
+          <VehicleStep key={draft.fieldsKey} form={form} warning={step === 'vehicle' && warning} />
         </Stack>
         <Stack gap="lg" style={only('terms')}>
-          <TermsStep form={form} />
+          <TermsStep form={form} currency={currency} />
         </Stack>
         <Stack gap="lg" style={only('documents')}>
           {profile && isSmallEdit ? (
             <ApprovedDocuments profile={profile} />
           ) : (
-            <DocumentsStep form={form} onBusyChange={(isBusy) => setUploads((count) => count + (isBusy ? 1 : -1))} />
+            <DocumentsStep
+              form={form}
+              profile={profile}
+              onBusyChange={(isBusy) => setUploads((count) => count + (isBusy ? 1 : -1))}
+            />
           )}
         </Stack>
-        {hasDraft && status !== 'draft' && (
-          <Button variant="quiet" label={t('verification.discard')} onPress={discard} />
+        {draft.hasChanges && wasSent && (
+          <Button variant="quiet" label={t('verification.discard')} onPress={draft.discard} />
         )}
       </Screen>
     </Stack>

@@ -1,16 +1,18 @@
 import {
+  type ApplicationForm as ApplicationBody,
   answered,
   DOCUMENT_TYPES,
   issue,
   LIMITS,
   type ProviderProfile,
-  plateKey,
   profileFormSchema,
   type Upload,
   VEHICLES,
 } from '@cargo/domain'
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
+import { formDrafts, NO_DRAFT, withValues } from '../../../data/formDrafts'
+import { APPLICATION_DRAFT } from '../../shared/documents/applicationDraft'
 import { filesOf } from '../../shared/documents/filesOf'
 
 export const FILES_PER_DOCUMENT = LIMITS.documents / DOCUMENT_TYPES.length
@@ -18,7 +20,6 @@ const USUAL_RADIUS_KM = 30
 
 const files = z.array(z.custom<Upload>()).min(1, { error: issue('documentMissing') })
 
-/** The profile and its documents as one form, though the server takes them one after another. */
 const applicationFields = profileFormSchema.extend({
   regionCity: z.string(),
   id: files,
@@ -68,9 +69,20 @@ export function valuesOf(profile: ProviderProfile | null): Partial<ApplicationIn
   }
 }
 
-/** Whether saving these values leaves an approved provider approved. */
-export const keepsApproval = (
-  profile: ProviderProfile | null,
-  { vehicleKind, plate }: Pick<ApplicationInput, 'vehicleKind' | 'plate'>,
-): boolean =>
-  profile?.status === 'approved' && profile.vehicleKind === vehicleKind && plateKey(profile.plate) === plateKey(plate)
+export const bodyOf = (application: Application): Omit<ApplicationBody, 'givesUp'> => ({
+  ...profileFormSchema.parse(application),
+  documents: DOCUMENT_TYPES.flatMap((type) => application[type].map(({ url }) => ({ type, fileUrl: url }))),
+})
+
+export const changedFields = (profile: ProviderProfile | null, values: Partial<ApplicationInput>): string[] =>
+  Object.keys(withValues(NO_DRAFT, valuesOf(profile), values).values)
+
+/** Judges by meaning: after a lost reply, a draft's "95 000" is the 95000 that was saved. */
+export function hasUnsentChanges(profile: ProviderProfile): boolean {
+  const saved = valuesOf(profile)
+  const [before, after] = [saved, { ...saved, ...formDrafts.read(APPLICATION_DRAFT, saved).values }].map((values) => {
+    const { data } = applicationSchema.safeParse(values)
+    return JSON.stringify(data ? bodyOf(data) : values)
+  })
+  return before !== after
+}

@@ -1,42 +1,46 @@
 import { ApiError } from '@cargo/client'
-import { issue, type ProviderProfile } from '@cargo/domain'
+import type { DocumentForm, Locality, Point, ProviderProfile } from '@cargo/domain'
 import { useEffect, useState } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { drafts, useAction } from '../../../data'
+import { type Resource, useAction, useCached } from '../../../data'
 import { showToast } from '../../../platform/toast/toast'
-import { confirm, showFormErrors, useSchemaForm } from '../../../ui'
+import { api } from '../../../session'
+import { useAmountsCurrency } from '../../../ui/useAmountsCurrency'
+import { type DraftForm, useDraftForm } from '../../../ui/useDraftForm'
+import { APPLICATION_DRAFT } from '../../shared/documents/applicationDraft'
 import {
   type Application,
-  type ApplicationForm,
   type ApplicationInput,
   applicationSchema,
+  bodyOf,
   FIELDS_OF,
   firstStepWith,
-  keepsApproval,
+  hasUnsentChanges,
   STEPS,
   type Step,
   valuesOf,
 } from './application'
-import { LostUpload, sendApplication } from './sendApplication'
-
-const DRAFT_KEY = 'verification'
-
-interface Draft {
-  values: Partial<ApplicationInput>
-  step: Step
-}
+import { sendApplication } from './sendApplication'
 
 export interface ApplicationFlow {
-  form: ApplicationForm
+  form: DraftForm<ApplicationInput, Application>
   step: Step
-  hasDraft: boolean
+  /** The rates' currency, once a region has given one. */
+  currency: string | undefined
   sending: { busy: boolean; disabled: boolean }
   goTo(step: Step): void
   /** Moves on once this step's fields are right. */
   next(): void
   send(): void
-  discard(): void
 }
+
+const regionResource = ({ lat, lng }: Point): Resource<Locality> => ({
+  key: ['region', lat, lng],
+  fetch: () => api.getLocality({ query: { lat, lng } }),
+  refreshOn: 'anyChange',
+  keep: true,
+})
 
 /** The form in its steps. Each change is kept on the phone until it is sent. */
 export function useApplicationForm(
@@ -45,65 +49,62 @@ export function useApplicationForm(
   firstStep?: Step,
 ): ApplicationFlow {
   const { t } = useTranslation()
-  const [draft] = useState(() => drafts.read<Draft>(DRAFT_KEY))
-  const [hasDraft, setHasDraft] = useState(Boolean(draft))
+  const form = useDraftForm<ApplicationInput, Application>(APPLICATION_DRAFT, applicationSchema, valuesOf(profile))
+  const { draft } = form
+  const leftAt = STEPS.find((step) => draft.hasChanges && step === draft.extras().step)
   const [step, setStep] = useState<Step>(
-    firstStep ?? draft?.step ?? (profile?.status === 'rejected' ? 'documents' : 'vehicle'),
+    firstStep ?? leftAt ?? (profile?.status === 'rejected' ? 'documents' : 'vehicle'),
   )
-  const form = useSchemaForm<ApplicationInput, Application>(applicationSchema, {
-    defaultValues: { ...valuesOf(profile), ...draft?.values },
-  })
-
   useEffect(() => {
-    const keep = (): void => drafts.write(DRAFT_KEY, { values: form.getValues(), step } satisfies Draft)
-    if (drafts.read(DRAFT_KEY)) keep()
-    const { unsubscribe } = form.watch((_, { name }) => {
-      if (!name) return
-      keep()
-      setHasDraft(true)
-      // "Next" shows errors without submitting, so the form would not clear them by itself.
-      if (form.getFieldState(name).invalid) void form.trigger(name)
+    if (draft.hasChanges) draft.keep({ step })
+  }, [step, draft.hasChanges])
+  useEffect(() => {
+    if (profile && draft.hasChanges && !hasUnsentChanges(profile)) draft.discard()
+  }, [profile?.revision])
+
+  // "Next" shows errors without submitting, so the form would not clear them by itself.
+  useEffect(() => {
+    const watching = form.watch((_, { name, type }) => {
+      if (name && type === 'change' && form.getFieldState(name).invalid) void form.trigger(name)
     })
-    return unsubscribe
-  }, [form, step])
+    return watching.unsubscribe
+  }, [form])
 
-  // The profile on screen may have been a saved copy. A newer one replaces it, but never what was typed.
-  const savedValues = JSON.stringify(valuesOf(profile))
-  useEffect(() => {
-    if (!drafts.read(DRAFT_KEY)) form.reset(JSON.parse(savedValues))
-  }, [form, savedValues])
-
-  function startFrom(saved: ProviderProfile | null): void {
-    form.reset(valuesOf(saved))
-    drafts.remove(DRAFT_KEY)
-    setHasDraft(false)
-  }
+  const center: Point | undefined = useWatch({ control: form.control, name: 'regionCenter' })
+  const { data: region } = useCached(center ? regionResource(center) : null)
+  const currency = useAmountsCurrency(form, ['shiftRate', 'tripRateFrom'], region?.currency, profile)
 
   const showFirstOf = (fields: string[]): void => setStep(firstStepWith(fields) ?? step)
 
-  function explain(error: unknown): void {
-    if (error instanceof LostUpload) {
-      const { type, fileUrl } = error.attachment
-      const left = form.getValues(type).filter(({ url }) => url !== fileUrl)
-      form.setValue(type, left)
-      form.setError(type, { message: issue('fileNotYours') })
-      showFirstOf([type])
-    } else if (error instanceof ApiError && showFormErrors(form, error)) {
-      showFirstOf(error.errors.map(({ field }) => field))
-    } else throw error
+  /** The server names a type of document, or by its place in `sent` an upload that it no longer takes. */
+  function explain(error: unknown, sent: DocumentForm[]): null {
+    const wrong = (error instanceof ApiError ? error.errors : []).flatMap(({ field, message }) => {
+      const [first, second] = field.split('.')
+      const lost = first === 'documents' ? sent[Number(second)] : undefined
+      const meant = lost?.type ?? (first === 'documents' ? second : first)
+      const name = Object.values(FIELDS_OF)
+        .flat()
+        .find((known) => known === meant)
+      if (lost)
+        form.setValue(
+          lost.type,
+          form.getValues(lost.type).filter(({ url }) => url !== lost.fileUrl),
+        )
+      if (name) form.setError(name, { message })
+      return name ?? []
+    })
+    if (wrong.length === 0) throw error
+    showFirstOf(wrong)
+    return null
   }
 
   const sending = useAction(async (application: Application) => {
-    const losesApproval = profile?.status === 'approved' && !keepsApproval(profile, application)
-    const warning = {
-      title: t('verification.newVehicle.title'),
-      message: t('verification.newVehicle.confirm'),
-      confirmLabel: t('verification.send'),
-    }
-    if (losesApproval && !(await confirm(warning))) return
-    const sent = await sendApplication(application).catch(explain)
+    const body = { ...bodyOf(application), currency, givesUp: [] }
+    const sent = await sendApplication(body, profile?.status === 'approved').catch((error: unknown) =>
+      explain(error, body.documents),
+    )
     if (!sent) return
-    startFrom(sent)
+    draft.forget()
     showToast({ title: t(sent.status === 'approved' ? 'verification.saved' : 'verification.sent'), kind: 'done' })
     onSent(sent)
   })
@@ -111,7 +112,7 @@ export function useApplicationForm(
   return {
     form,
     step,
-    hasDraft,
+    currency,
     sending,
     goTo: setStep,
     async next() {
@@ -121,6 +122,5 @@ export function useApplicationForm(
       (application) => sending.run(application),
       (errors) => showFirstOf(Object.keys(errors)),
     ),
-    discard: () => startFrom(profile),
   }
 }

@@ -22,6 +22,7 @@ export const en = {
   capacity: 'Capacity',
   capacityHint: 'The most that you can carry or lift. You get no heavier orders.',
   kg: 'kg',
+  limits: 'Limits',
   limitsNote:
     'Optional: state your limits, and orders beyond them will not reach you. Clients see them with your offers.',
   limit: {
@@ -35,12 +36,16 @@ export const en = {
     hasWinch: 'Winch for locked wheels',
   },
   loadersHint: 'Enter 0 if you only drive.',
-  newVehicle: {
+  review: {
     title: 'This needs moderation again',
-    message:
+    vehicle:
       'With a new kind or plate you go offline until a moderator approves it. Replace the registration and photos.',
-    confirm: 'You go offline now, and get no orders until a moderator approves the new vehicle.',
+    documents: 'Your earlier documents are approved. New ones need another check.',
+    justApproved: 'You have just been approved',
   },
+  withdrawsOffers: 'This withdraws offers',
+  unsent: { title: 'Your changes are not sent', action: 'Check them' },
+  alsoChanged: 'Also changed: {{fields}}',
   city: 'City',
   chooseCity: 'Choose your city',
   cityIs: 'City: {{city}}',
@@ -50,6 +55,7 @@ export const en = {
   shiftRate: 'Shift rate',
   shiftRateHint: 'For 8 hours. Clients see it on the map; you still name a price for each order.',
   tripRate: 'Trip rate from (optional)',
+  tripRateShort: 'Trip rate',
   documentsNote: 'Only you and the moderators see your papers. Use photos or PDFs of up to 10 MB.',
   missing: 'Still needed: {{documents}}',
   documentsLocked: 'Approved documents change only with a new vehicle kind or plate.',
