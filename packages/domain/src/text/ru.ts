@@ -58,7 +58,7 @@ export const ru = {
     unknownPushHost: 'Уведомления в этом браузере не поддерживаются',
     documentMissing: 'Добавьте этот документ',
     documentOutdated: 'Это от прежней техники. Замените файл',
-    otherCurrency: 'Укажите цену в {{currency}}',
+    otherCurrency: 'Валюта изменилась. Укажите цену в {{currency}}',
     losesApproval: 'Вы уйдёте с линии и не получите заказов, пока модератор не одобрит изменения.',
     losesOffers: 'Будет отозвано ваших предложений: {{number}}.',
     notMeasure: 'Введите число, например 2,5',

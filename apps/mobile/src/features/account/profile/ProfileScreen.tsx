@@ -3,7 +3,6 @@ import Bookmark from 'lucide-react-native/icons/bookmark'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Heart from 'lucide-react-native/icons/heart'
 import Pencil from 'lucide-react-native/icons/pencil'
-import Truck from 'lucide-react-native/icons/truck'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../../data'
@@ -18,6 +17,7 @@ import { AccountRows } from './AccountRows'
 import { EditProfileDialog } from './EditProfileDialog'
 import { NotificationSwitches } from './NotificationSwitches'
 import { SafetyRows } from './SafetyRows'
+import { VehicleRow } from './VehicleRow'
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation()
@@ -73,11 +73,7 @@ export function ProfileScreen(): ReactElement {
       )}
       {user.activeRole === 'provider' && (
         <Section rows title={t('profile.work')}>
-          <Row
-            title={t('profile.vehicle')}
-            leading={<Icon as={Truck} />}
-            onPress={() => navigation.navigate('Verification')}
-          />
+          <VehicleRow />
           <Row
             title={t('profile.jobs')}
             leading={<Icon as={ClipboardList} />}

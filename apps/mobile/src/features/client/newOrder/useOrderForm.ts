@@ -1,13 +1,16 @@
 import { hasCode, newIdempotencyKey } from '@cargo/client'
 import { type Order, type OrderForm, type OrderFormInput, scheduleIssue } from '@cargo/domain'
 import { useEffect, useEffectEvent, useState } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { drafts, useAction } from '../../../data'
 import { errorMessage } from '../../../i18n'
 import { api } from '../../../session'
 import { serverNow } from '../../../state/clock'
 import { type Draft, showFormErrors, useDraftForm } from '../../../ui'
+import { useAmountsCurrency } from '../../../ui/useAmountsCurrency'
 import { putOrder } from '../../job/orders'
+import { useLocality } from '../../shared/places'
 import {
   changesTo,
   type OrderFormState,
@@ -60,6 +63,9 @@ export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions):
     shouldFocusError: false,
   })
   const { draft } = form
+  const source = purpose.type === 'edit' || purpose.type === 'repeat' ? purpose.source : undefined
+  const locality = useLocality(useWatch({ control: form.control, name: 'pickup' }))
+  useAmountsCurrency(form, ['clientPrice'], locality?.currency, source)
 
   async function save(values: OrderForm): Promise<void> {
     const changes = purpose.type === 'edit' ? changesTo(purpose.source, values) : values

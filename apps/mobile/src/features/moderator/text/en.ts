@@ -14,11 +14,13 @@ export const en = {
     region: 'Region',
     shiftRate: 'Shift rate',
     tripRate: 'Trip rate from',
+    rejectedBefore: 'Rejected before',
+    sentFor: 'Sent for another vehicle: {{vehicle}}',
     documents: 'Documents',
     own: 'This is your own application, so another moderator has to decide.',
     gone: {
       title: 'No longer waiting',
-      message: 'A moderator has decided, or the provider is changing it.',
+      message: 'A moderator has decided, or the provider is changing it or is suspended.',
       action: 'Back to the queue',
     },
     changed: {

@@ -23,6 +23,7 @@ import { BrowserPushOffer } from '../../account/notifications/BrowserPush'
 import { UnseenEndings } from '../../job/history/UnseenEndings'
 import { OrderRow } from '../../job/orders'
 import { StatusNotice } from '../verification/StatusNotice'
+import { UnsentChanges } from '../verification/UnsentChanges'
 import { FeedRow } from './FeedRow'
 
 interface FeedListProps {
@@ -106,6 +107,7 @@ export function FeedList({ profile, feed, jobs }: FeedListProps): ReactElement {
   const header = (
     <>
       <OwnVehicle profile={profile} />
+      <UnsentChanges profile={profile} />
       {profile.status === 'rejected' && (
         <Stack pad>
           <StatusNotice profile={profile} />
