@@ -50,15 +50,16 @@ export const rebased = (draft: FormDraft, base: Fields): FormDraft =>
 
 export const formDrafts = {
   /** Earlier releases stored every field and no `basedOn`, either bare or under `values`. */
-  read(subject: string, base: Fields): FormDraft {
-    const stored = drafts.read<unknown>(subject)
+  read(subject: string | null, base: Fields): FormDraft {
+    const stored = subject && drafts.read<unknown>(subject)
     if (!isObject(stored)) return NO_DRAFT
     const { values, basedOn, ...extras } = stored
     if (!isObject(values)) return rebased({ ...NO_DRAFT, values: stored }, base)
     return rebased({ values, basedOn: isObject(basedOn) ? basedOn : {}, extras }, base)
   },
 
-  write(subject: string, draft: FormDraft): void {
+  write(subject: string | null, draft: FormDraft): void {
+    if (!subject) return
     const { values, basedOn, extras } = draft
     if (hasChanges(draft) || Object.keys(extras).length > 0) drafts.write(subject, { ...extras, values, basedOn })
     else drafts.remove(subject)

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react'
 import { Modal } from 'react-native'
 import { useBrowserBack } from '../platform/back/useBrowserBack'
 import { AboveKeyboard } from './Insets'
+import { raiseTapShield, TapShield } from './TapShield'
 import { PinnedText } from './textScale'
 
 interface OverlayProps {
@@ -15,6 +16,11 @@ interface OverlayProps {
 /** A window over the screen. Keep all the pages of a task in one: iOS drops a modal that opens while another closes. */
 export function Overlay({ title, transparent, onBack, children }: OverlayProps): ReactElement {
   useBrowserBack(onBack)
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a new title is a new page under the finger
+  useLayoutEffect(() => {
+    raiseTapShield()
+    return raiseTapShield
+  }, [title])
   return (
     <Modal
       aria-label={title}
@@ -26,6 +32,7 @@ export function Overlay({ title, transparent, onBack, children }: OverlayProps):
       <AboveKeyboard>
         <PinnedText off>{children}</PinnedText>
       </AboveKeyboard>
+      <TapShield />
     </Modal>
   )
 }

@@ -42,11 +42,11 @@ interface DraftOptions<Input extends FieldValues> extends Pick<UseFormProps<Inpu
 
 /**
  * A form whose changes outlive its screen, and the app. Show a `DraftNotice` with it.
- * `subject` names what is edited, such as `review.<order id>`. `base` is what is saved, or the empty form:
- * when it changes, the fields that the person has not changed follow it.
+ * `subject` names what is edited, such as `review.<order id>`. With null, nothing is stored on the device.
+ * `base` is what is saved, or the empty form. When it changes, the fields that the person has not changed follow it.
  */
 export function useDraftForm<Input extends FieldValues, Output>(
-  subject: string,
+  subject: string | null,
   schema: z.ZodType<Output, Input>,
   base: DefaultValues<Input>,
   { suggested = {}, ...options }: DraftOptions<NoInfer<Input>> = {},

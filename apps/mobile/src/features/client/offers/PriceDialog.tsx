@@ -1,9 +1,9 @@
 import { counterFormSchema, type Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { drafts, useAction } from '../../../data'
+import { useAction } from '../../../data'
 import { useFormat } from '../../../i18n'
-import { Button, Chip, Dialog, FormField, Stack, showFormErrors, useDraftForm } from '../../../ui'
+import { Button, Chip, Dialog, DraftNotice, FormField, Stack, showFormErrors, useDraftForm } from '../../../ui'
 import { ShiftTotal } from '../newOrder/ShiftTotal'
 
 /** Prices at these multiples of one, rounded as people round them. */
@@ -20,6 +20,7 @@ interface PriceDialogProps {
   label: string
   hint?: string
   action: string
+  schema?: typeof counterFormSchema
   /** The first is filled in. */
   suggestions: number[]
   onSave(price: number): Promise<void>
@@ -28,14 +29,25 @@ interface PriceDialogProps {
 
 /** Where a client names a price: to all providers, or to one. */
 export function PriceDialog(props: PriceDialogProps): ReactElement {
-  const { order, draftName, title, label, hint, action, suggestions, onSave, onClose } = props
+  const {
+    order,
+    draftName,
+    title,
+    label,
+    hint,
+    action,
+    schema = counterFormSchema,
+    suggestions,
+    onSave,
+    onClose,
+  } = props
   const format = useFormat()
-  const form = useDraftForm(draftName, counterFormSchema, { price: String(suggestions[0] ?? '') })
+  const form = useDraftForm(draftName, schema, { price: '' }, { suggested: { price: String(suggestions[0] ?? '') } })
   const typed = useWatch({ control: form.control, name: 'price' })
   const save = useAction(
     async (price: number) => {
       await onSave(price)
-      drafts.remove(draftName)
+      form.draft.forget()
       onClose()
     },
     { onError: (error) => showFormErrors(form, error) },
@@ -47,6 +59,7 @@ export function PriceDialog(props: PriceDialogProps): ReactElement {
       onClose={onClose}
       footer={<Button label={action} busy={save.busy} disabled={save.disabled} onPress={submit} />}
     >
+      <DraftNotice draft={form.draft} />
       <FormField
         selectTextOnFocus
         control={form.control}

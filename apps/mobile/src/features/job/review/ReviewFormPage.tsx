@@ -2,13 +2,14 @@ import { DAY, type Order, type ReviewForm, reviewFormSchema, TIMES } from '@carg
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { drafts, useAction } from '../../../data'
+import { useAction } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
 import { showToast } from '../../../platform/toast/toast'
 import { api } from '../../../session'
 import {
   Button,
+  DraftNotice,
   FieldError,
   FormField,
   Plate,
@@ -48,8 +49,7 @@ export function ReviewFormPage({ order }: { order: Order }): ReactElement {
   const format = useFormat()
   const navigation = useAppNavigation()
   const { review } = order
-  const draftName = `review.${order.id}`
-  const form = useDraftForm(draftName, reviewFormSchema, {
+  const form = useDraftForm(`review.${order.id}`, reviewFormSchema, {
     stars: review?.stars ?? 0,
     text: review?.text ?? '',
     paidAsAgreed: review?.paidAsAgreed ?? null,
@@ -60,7 +60,7 @@ export function ReviewFormPage({ order }: { order: Order }): ReactElement {
   const send = useAction(
     async (body: ReviewForm) => {
       const saved = await api.saveReview({ params: { id: order.id }, body })
-      drafts.remove(draftName)
+      form.draft.forget()
       putOrder({ ...order, review: saved })
       showToast({ title: t('review.sent'), kind: 'done' })
       navigation.goBack()
@@ -84,6 +84,7 @@ export function ReviewFormPage({ order }: { order: Order }): ReactElement {
     : t('review.editableFor', { count: TIMES.reviewEdit / DAY })
   return (
     <Screen back title={t(review ? 'review.title' : 'review.jobDone')} footer={footer}>
+      <DraftNotice draft={form.draft} />
       {!review && <AmountDue order={order} />}
       <PartyCard order={order} />
       <Stack gap="xs">

@@ -16,8 +16,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const isReviewable = order?.status === 'completed' && order.viewer === 'client'
   const review = order?.review
   if (isReviewable && (!review || (!review.hidden && canEditReview(Date.parse(review.createdAt), now)))) {
-    // The saved copy of the order may predate its review, so the form starts again when a newer one comes.
-    return <ReviewFormPage key={review?.editedAt ?? review?.createdAt} order={order} />
+    return <ReviewFormPage order={order} />
   }
 
   function content(): ReactElement {
