@@ -16,7 +16,7 @@ interface OverlayProps {
 /** A window over the screen. Keep all the pages of a task in one: iOS drops a modal that opens while another closes. */
 export function Overlay({ title, transparent, onBack, children }: OverlayProps): ReactElement {
   useBrowserBack(onBack)
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a new title is a new page under the finger
+  // A new title is a new page under the finger.
   useLayoutEffect(() => {
     raiseTapShield()
     return raiseTapShield
