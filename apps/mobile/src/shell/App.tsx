@@ -10,7 +10,7 @@ import { UnsentProof } from '../features/job/proof/UnsentProof'
 import { loadText } from '../i18n'
 import { outdated, useSession } from '../session'
 import { useStore } from '../state/store'
-import { AboveKeyboard, ConfirmHost, OfflineFrame, SIGN_FONT } from '../ui'
+import { AboveKeyboard, ConfirmHost, OfflineFrame, SIGN_FONT, TapShield } from '../ui'
 import { ToastHost } from '../ui/ToastHost'
 import { CrashBoundary } from './CrashBoundary'
 import { AppNavigator } from './navigator/AppNavigator'
@@ -49,6 +49,7 @@ export function App(): ReactElement {
           </OfflineFrame>
         </AboveKeyboard>
         <ConfirmHost />
+        <TapShield />
       </SafeAreaProvider>
       {/* Outside every view, or a browser would draw modals over it. */}
       <ToastHost />

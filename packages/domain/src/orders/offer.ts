@@ -57,6 +57,13 @@ export type OfferForm = z.output<typeof offerFormSchema>
 
 export const counterFormSchema = z.object({ price: wholeNumber(PRICE_RANGE) })
 
+/** "Raise the price". Editing the order can still lower it. */
+export const raiseFormSchema = (current: number | null): typeof counterFormSchema =>
+  counterFormSchema.refine(({ price }) => price > (current ?? 0), {
+    path: ['price'],
+    error: issue('priceNotHigher', { price: current ?? 0 }),
+  })
+
 export const offerVehicleSchema = z.object({
   photoUrls: z.array(z.string()).describe('Read them like uploads.'),
   limits: vehicleLimitsSchema,

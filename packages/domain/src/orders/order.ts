@@ -109,5 +109,9 @@ export const timingOf = (order: Order): Timing & { status: OrderStatus } => ({
   startsAt: Date.parse(order.isBooking ? order.scheduledAt : (order.acceptedAt ?? order.scheduledAt)),
 })
 
+/** Whether to ask for a review. Nobody would read one of a provider who has deleted their account. */
+export const awaitsReview = ({ viewer, status, review, provider }: Order): boolean =>
+  viewer === 'client' && status === 'completed' && !review && !provider?.deleted
+
 /** A number that is short enough to read out. An id starts with a timestamp, so its random end is used. */
 export const receiptNumber = (orderId: string): string => orderId.slice(-8).toUpperCase()

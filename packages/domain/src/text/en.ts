@@ -66,6 +66,7 @@ export const en = {
     dropoffAfterStops: 'Say where the trip ends after its stops',
     nameRemoved: 'A moderator removed this name. Enter another',
     nothingChanged: 'Change the price or the time',
+    priceNotHigher: 'Name a price above {{price, number}}',
     counterNotLower: 'Name a price below the offer',
     shiftTooEarly: 'This is before the job or the previous day’s end',
     shiftTooLate: 'This time has not come yet, or is past the next shift or the job’s end',

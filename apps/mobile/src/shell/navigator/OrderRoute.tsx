@@ -1,4 +1,4 @@
-import { isActive, isHeld, type Order } from '@cargo/domain'
+import { awaitsReview, isActive, isHeld, type Order } from '@cargo/domain'
 import { useIsFocused } from '@react-navigation/native'
 import { type ComponentType, type ReactElement, useEffect, useRef } from 'react'
 import { OrderLoader } from '../../features/job/orders'
@@ -22,7 +22,7 @@ function useReviewPrompt(order: Order): void {
   useEffect(() => {
     if (order.viewer !== 'client') return
     if (isHeld(order.status)) watched.current = true
-    if (!watched.current || !focused || order.status !== 'completed' || order.review) return
+    if (!watched.current || !focused || !awaitsReview(order)) return
     if (order.shiftsToConfirm > 0) return
     watched.current = false
     navigation.navigate('Review', { orderId: order.id })

@@ -1,12 +1,12 @@
-import { LIMITS, MINUTE, type Order, TIMES } from '@cargo/domain'
+import { LIMITS, MINUTE, type Order, raiseFormSchema, TIMES } from '@cargo/domain'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
 import { showToast } from '../../../platform/toast/toast'
 import { api } from '../../../session'
 import { Banner, Button, Stack } from '../../../ui'
-import { OrderExit, putOrder } from '../../job/orders'
+import { ExitButton, putOrder } from '../../job/orders'
 import { PriceDialog, stepsFrom } from './PriceDialog'
 
 const RAISES = [1.1, 1.25, 1.5]
@@ -20,6 +20,8 @@ const remedyFor = (order: Order): 'name' | 'raise' => (order.clientPrice === nul
 export function RaiseDialog({ order, onClose }: { order: Order; onClose(): void }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  // The price at opening, so that a raise whose reply was lost can be sent again.
+  const [price] = useState(order.clientPrice)
   async function save(clientPrice: number): Promise<void> {
     putOrder(await api.editOrder({ params: { id: order.id }, body: { clientPrice } }))
     showToast({ title: t('offers.priceSaved', { price: format.price(clientPrice, order) }), kind: 'done' })
@@ -32,14 +34,21 @@ export function RaiseDialog({ order, onClose }: { order: Order; onClose(): void 
       label={t(`offers.newPrice.${order.pricingMode}`)}
       hint={order.offerCount > 0 ? t('offers.cameMeanwhile') : undefined}
       action={t('offers.savePrice')}
-      suggestions={raisesOn(order.clientPrice)}
+      schema={raiseFormSchema(price)}
+      suggestions={raisesOn(price)}
       onSave={save}
       onClose={onClose}
     />
   )
 }
 
-export function NoOffersPrompt({ order, onRaise }: { order: Order; onRaise(): void }): ReactElement {
+interface NoOffersPromptProps {
+  order: Order
+  onRaise(): void
+  onCancel(): void
+}
+
+export function NoOffersPrompt({ order, onRaise, onCancel }: NoOffersPromptProps): ReactElement {
   const { t } = useTranslation()
   const remedy = remedyFor(order)
   return (
@@ -49,7 +58,7 @@ export function NoOffersPrompt({ order, onRaise }: { order: Order; onRaise(): vo
         message={t(`offers.${remedy}.hint`)}
       />
       <Button icon={TrendingUp} label={t(`offers.${remedy}.action`)} onPress={onRaise} />
-      <OrderExit order={order} />
+      <ExitButton order={order} onPress={onCancel} />
     </Stack>
   )
 }

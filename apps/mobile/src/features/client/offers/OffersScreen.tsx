@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../../navigation/routes'
 import { Button, columnStyle, ErrorState, LoadingState, Plate, Screen, Stack, scrolling, useNow } from '../../../ui'
 import { BrowserPushOffer } from '../../account/notifications/BrowserPush'
 import { useFavouriteIds } from '../../job/favourites/useFavourites'
-import { OrderExit, OrderSummary, useOffers } from '../../job/orders'
+import { ExitButton, ExitDialog, OrderSummary, useOffers } from '../../job/orders'
 import { AnswerDialog } from '../../job/questions/AnswerDialog'
 import { Questions } from '../../job/questions/Questions'
 import { useQuestions } from '../../job/questions/useQuestions'
@@ -40,6 +40,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
   const [answering, setAnswering] = useState<Question | null>(null)
   const [nextQuestion] = unanswered
   const [isRaising, setRaising] = useState(false)
+  const [isCancelling, setCancelling] = useState(false)
 
   function sortBy(by: OfferOrder): void {
     sort(by)
@@ -64,7 +65,9 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
   const header = (
     <>
       <WaitingSign order={order} offerCount={pending.length} />
-      {isOverdue && <NoOffersPrompt order={order} onRaise={() => setRaising(true)} />}
+      {isOverdue && (
+        <NoOffersPrompt order={order} onRaise={() => setRaising(true)} onCancel={() => setCancelling(true)} />
+      )}
       {offers && pending.length === 0 && <BrowserPushOffer awaiting="offers" />}
       {!offers && (error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />)}
     </>
@@ -84,7 +87,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
           onPress={() => navigation.navigate('NewOrder', { editId: order.id })}
         />
         <AnotherVehicleButton order={order} variant="secondary" />
-        {!isOverdue && <OrderExit order={order} />}
+        {!isOverdue && <ExitButton order={order} onPress={() => setCancelling(true)} />}
       </Stack>
     </Stack>
   )
@@ -113,6 +116,7 @@ export function OffersScreen({ order }: { order: Order }): ReactElement {
       />
       {answering && <AnswerDialog order={order} question={answering} onClose={() => setAnswering(null)} />}
       {isRaising && <RaiseDialog order={order} onClose={() => setRaising(false)} />}
+      {isCancelling && <ExitDialog order={order} onClose={() => setCancelling(false)} />}
     </Screen>
   )
 }

@@ -8,8 +8,10 @@ import { knownZone, useFormat } from '../../../i18n'
 import { api } from '../../../session'
 import { serverNow } from '../../../state/clock'
 import {
+  Banner,
   Button,
   Dialog,
+  DraftNotice,
   FieldError,
   FormField,
   fieldMessage,
@@ -17,7 +19,7 @@ import {
   Stack,
   showFormErrors,
   Text,
-  useSchemaForm,
+  useDraftForm,
 } from '../../../ui'
 import { DayAndTime } from '../startTime/DayAndTime'
 import { tomorrowMorning } from '../startTime/startTime'
@@ -51,12 +53,11 @@ function NewStart({ order, start, onChange }: NewStartProps): ReactElement {
   )
 }
 
-/** The form lives outside its dialog, so that typed values are still there when the dialog opens again. */
 export function ProposeChange({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const [isOpen, setOpen] = useState(false)
-  const form = useSchemaForm(amendmentFormSchema, { defaultValues: { price: '', scheduledAt: null, reason: '' } })
+  const form = useDraftForm(`amendment.${order.id}`, amendmentFormSchema, { price: '', scheduledAt: null, reason: '' })
   const start = useController({ control: form.control, name: 'scheduledAt' })
   const price = amendmentFormSchema.shape.price.safeParse(useWatch({ control: form.control, name: 'price' })).data
   const canMove = order.status === 'assigned'
@@ -65,15 +66,13 @@ export function ProposeChange({ order }: { order: Order }): ReactElement {
       await api.proposeAmendment({ params: { id: order.id }, body })
       await revalidate(amendmentsResource(order))
       setOpen(false)
-      form.reset()
+      form.draft.discard()
     },
     { onError: (error) => showFormErrors(form, error) },
   )
-  function send(): void {
-    // The provider may have set off while the form was open.
-    if (!canMove) form.setValue('scheduledAt', null)
-    void form.handleSubmit((body) => propose.run(body))()
-  }
+  const send = form.handleSubmit((body) => propose.run(body))
+  // The provider may have set off since the new time was chosen.
+  const isTooLate = !canMove && Boolean(start.field.value)
 
   const money = (amount: number): string => format.money(amount, order.currency)
   const footer = (
@@ -86,7 +85,12 @@ export function ProposeChange({ order }: { order: Order }): ReactElement {
           to={money(totalAfter(order, { price }))}
         />
       ) : null}
-      <Button label={t('amendments.form.send')} busy={propose.busy} disabled={propose.disabled} onPress={send} />
+      <Button
+        label={t('amendments.form.send')}
+        busy={propose.busy}
+        disabled={propose.disabled || isTooLate}
+        onPress={send}
+      />
     </>
   )
   return (
@@ -104,6 +108,7 @@ export function ProposeChange({ order }: { order: Order }): ReactElement {
       {isOpen && (
         <Dialog title={t('amendments.form.open')} footer={footer} onClose={() => setOpen(false)}>
           <Text>{t('amendments.form.intro')}</Text>
+          <DraftNotice draft={form.draft} />
           <FormField
             control={form.control}
             name="price"
@@ -113,6 +118,12 @@ export function ProposeChange({ order }: { order: Order }): ReactElement {
             suffix={format.currencySign(order.currency)}
           />
           {canMove && <NewStart order={order} start={start.field.value} onChange={start.field.onChange} />}
+          {isTooLate && (
+            <Banner
+              message={t('amendments.form.tooLate')}
+              action={{ label: t('amendments.form.sameTime'), onPress: () => start.field.onChange(null) }}
+            />
+          )}
           {start.fieldState.error && <FieldError message={fieldMessage(start.fieldState.error)} />}
           <FormField multiline control={form.control} name="reason" label={t('amendments.form.reason')} />
         </Dialog>

@@ -1,4 +1,4 @@
-import type { Order } from '@cargo/domain'
+import { awaitsReview, type Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
@@ -11,15 +11,15 @@ export function PastOrderScreen({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useAppNavigation()
-  const awaitsReview = order.status === 'completed' && !order.review && !order.provider?.deleted
+  const canRate = awaitsReview(order)
   const footer = order.viewer === 'client' && (
     <>
-      {awaitsReview && (
+      {canRate && (
         <Button label={t('history.rate')} onPress={() => navigation.navigate('Review', { orderId: order.id })} />
       )}
       <Button
-        variant={awaitsReview ? 'secondary' : 'primary'}
-        compact={awaitsReview}
+        variant={canRate ? 'secondary' : 'primary'}
+        compact={canRate}
         label={t('history.postAgain')}
         onPress={() => navigation.navigate('NewOrder', { repeatId: order.id })}
       />

@@ -1,4 +1,4 @@
-import type { Order } from '@cargo/domain'
+import { awaitsReview, type Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../../data'
@@ -15,11 +15,10 @@ function EndingRow({ order }: { order: Order }): ReactElement {
   const hide = useAction(() => api.markOrderSeen({ params: { id: order.id } }))
   const isClient = order.viewer === 'client'
   const hoursWait = (isClient ? order.shiftsToConfirm : order.shiftsToCorrect) > 0
-  const awaitsReview = isClient && order.status === 'completed' && !order.review && !order.provider?.deleted
 
   function open(): void {
     markSeen(order)
-    navigation.navigate(hoursWait ? 'Shifts' : awaitsReview ? 'Review' : 'Order', { orderId: order.id })
+    navigation.navigate(hoursWait ? 'Shifts' : awaitsReview(order) ? 'Review' : 'Order', { orderId: order.id })
   }
   function postAgain(): void {
     markSeen(order)

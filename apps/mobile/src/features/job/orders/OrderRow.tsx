@@ -1,4 +1,4 @@
-import { isActive, type Order, totalPrice } from '@cargo/domain'
+import { awaitsReview, isActive, type Order, totalPrice } from '@cargo/domain'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -26,7 +26,6 @@ export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElem
   const navigation = useAppNavigation()
   useKeptMessages(order)
   const total = order.bill?.total ?? (order.clientPrice === null ? null : totalPrice(order.clientPrice, order))
-  const awaitsReview = order.viewer === 'client' && order.status === 'completed' && !order.review
   return (
     <Row
       leading={<VehiclePlate kind={order.vehicleKind} muted={!isActive(order.status)} />}
@@ -63,7 +62,7 @@ export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElem
         {order.viewer === 'provider' && order.shiftsToCorrect > 0 && (
           <Badge tone="stop" icon={ClipboardList} label={t('shifts.toCorrect')} />
         )}
-        {awaitsReview && <Badge icon={Star} label={t('orders.notRated')} />}
+        {awaitsReview(order) && <Badge icon={Star} label={t('orders.notRated')} />}
       </Stack>
       {children}
     </Row>

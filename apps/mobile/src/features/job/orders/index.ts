@@ -1,4 +1,5 @@
 export * from './ClosedOrderScreen'
+export * from './ExitDialog'
 export * from './hooks'
 export * from './nameOf'
 export * from './OrderExit'

@@ -50,6 +50,7 @@ export function ShiftAnswers({ order, shift }: { order: Order; shift: Shift }): 
       />
       <ReasonDialog
         visible={disputedRevision !== null}
+        subject={`dispute.${order.id}.${day}`}
         schema={reasonSchema}
         text={{
           title: t('shifts.dispute.title', { day }),

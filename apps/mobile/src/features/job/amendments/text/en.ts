@@ -43,6 +43,7 @@ export const en = {
     },
     priceNow: 'Now {{price}}',
     sameTime: 'Same time',
+    tooLate: 'The job is under way, so its time cannot change.',
     newTime: 'New time',
     reason: 'Reason',
     send: 'Send proposal',

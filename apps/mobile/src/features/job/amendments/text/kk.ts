@@ -43,6 +43,7 @@ export const kk = {
     },
     priceNow: 'Қазір {{price}}',
     sameTime: 'Сол уақыт',
+    tooLate: 'Тапсырыс орындалып жатыр, уақытын өзгерту мүмкін емес.',
     newTime: 'Басқа уақыт',
     reason: 'Себебі',
     send: 'Ұсыну',

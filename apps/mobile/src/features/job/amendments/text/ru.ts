@@ -43,6 +43,7 @@ export const ru = {
     },
     priceNow: 'Сейчас {{price}}',
     sameTime: 'То же время',
+    tooLate: 'Заказ уже выполняется, время изменить нельзя.',
     newTime: 'Другое время',
     reason: 'Причина',
     send: 'Предложить',

@@ -36,6 +36,7 @@ export const en = {
     field: 'Reason (optional)',
     confirm: 'Yes, cancel order',
     dismiss: 'Keep order',
+    tooLate: 'Too late to cancel',
   },
   help: {
     open: 'Ask for help',

@@ -36,6 +36,7 @@ export const kk = {
     field: 'Себебі (міндетті емес)',
     confirm: 'Иә, тоқтату',
     dismiss: 'Қалдыру',
+    tooLate: 'Бас тартуға кеш',
   },
   help: {
     open: 'Көмек сұрау',
