@@ -28,7 +28,7 @@ export function fieldMessage(error: { message?: string } | undefined): string | 
   if (!error?.message) return undefined
   if (!isIssue(error.message)) return error.message
   const [key, values] = readIssue(error.message)
-  return i18n.t(key, i18n.t('field.invalid'), values)
+  return i18n.t(key as string, { defaultValue: i18n.t('field.invalid'), replace: values })
 }
 
 /** Shows the server's errors beside their fields. Returns false if the caller still has an error to show. */
