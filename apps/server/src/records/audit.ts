@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto'
 import { type AuditDetail, MINUTE, type ModeratorAction, type ModeratorView } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import type { Caller } from '../infra/caller'
+import type { Row } from './codec'
 import type { RecordsContext, Transaction } from './transaction'
 
 /** Screens refresh themselves, so the same view within this time is one entry. */
@@ -20,12 +21,31 @@ export async function recordAction(
   { db, now }: Transaction,
   moderator: Caller,
   action: ModeratorAction,
-  subject: Subject,
+  { otherUserId = null, ...subject }: Subject & { otherUserId?: string | null },
 ): Promise<void> {
   await db
     .insertInto('auditLog')
-    .values({ id: uuid(), at: now, moderatorId: moderator.id, action, ...columnsOf(subject), viewKey: null })
+    .values({
+      id: uuid(),
+      at: now,
+      moderatorId: moderator.id,
+      action,
+      ...columnsOf(subject),
+      otherUserId,
+      viewKey: null,
+    })
     .execute()
+}
+
+/** What is done to a job shows in the log of both its sides. The entry names `userId`. */
+export function recordJobAction(
+  tx: Transaction,
+  moderator: Caller,
+  action: ModeratorAction,
+  { job, userId }: { job: Pick<Row<'orders'>, 'id' | 'clientId' | 'providerId'>; userId: string },
+): Promise<void> {
+  const otherUserId = userId === job.clientId ? job.providerId : job.clientId
+  return recordAction(tx, moderator, action, { orderId: job.id, userId, otherUserId })
 }
 
 /** Await it before replying, so that a moderator sees nothing unless it has been logged. */

@@ -11,6 +11,7 @@ export const MODERATOR_ACTIONS = [
   'hidContent',
   'suspended',
   'restored',
+  'interruptedJob',
   'completedJob',
   'cancelledJob',
 ] as const

@@ -47,9 +47,22 @@ export const personDossierSchema = accountSchema.extend({
 export type PersonDossier = z.infer<typeof personDossierSchema>
 
 const historyStepSchema = z.object({
-  type: z.enum(['posted', 'edited', 'offered', 'accepted', 'arrived', 'help', 'completed', 'cancelled', 'expired']),
+  type: z.enum([
+    'posted',
+    'edited',
+    'offered',
+    'accepted',
+    'arrived',
+    'help',
+    'suspended',
+    'completed',
+    'cancelled',
+    'expired',
+  ]),
   at: isoTime,
   offer: z.object({ provider: accountSchema, total: z.int() }).nullable(),
+  side: z.enum(['client', 'provider']).nullable().describe('Who asked for help, or was suspended.'),
+  moderator: accountSchema.nullable().describe('Who took the step, if a moderator did.'),
 })
 export type HistoryStep = z.infer<typeof historyStepSchema>
 

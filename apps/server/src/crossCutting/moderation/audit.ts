@@ -21,6 +21,7 @@ export async function listAuditLog({ db }: Context, query: AuditQuery): Promise<
     ? [
         entries.where('userId', '=', userId),
         entries.where('moderatorId', '=', userId).where('userId', 'is distinct from', userId),
+        entries.where('otherUserId', '=', userId).where('moderatorId', '!=', userId),
       ]
     : [entries]
   const rows = (await Promise.all(queries.map((side) => side.execute()))).flat().sort((a, b) => (a.id < b.id ? 1 : -1))

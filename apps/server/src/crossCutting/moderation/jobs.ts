@@ -7,7 +7,7 @@ import { readTimeCursor, timeCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
 import { cancelAsModerator, endOrder } from '../../market/orders/ending'
 import { notifyStatus } from '../../market/orders/progress'
-import { recordAction } from '../../records/audit'
+import { recordJobAction } from '../../records/audit'
 import { bothSides, sideOf } from '../../records/orders/access'
 import { loadOrder, loadOrders } from '../../records/orders/orderRecord'
 import { lockOrder, type OrderRow, overdueAtSql, timingOfRow } from '../../records/orders/orders'
@@ -64,10 +64,10 @@ export function settleJob(context: Context, caller: Caller, id: string, ending: 
     if (job.providerId === null) throw new Refusal('not_found')
     if (job.status === ending.status) return orderView(found(await loadOrder(tx.db, id)), 'moderator', tx.now)
     if (!isHeld(job.status)) throw new Refusal('wrong_status')
-    await recordAction(tx, caller, `${ending.status}Job`, { orderId: id, userId: job.providerId })
+    await recordJobAction(tx, caller, `${ending.status}Job`, { job, userId: job.providerId })
     if (ending.status === 'cancelled')
       return orderView(await cancelAsModerator(tx, caller, job, ending.reason), 'moderator', tx.now)
-    const ended = await endOrder(tx, job, ending, caller.id)
+    const ended = await endOrder(tx, job, { ...ending, completedBy: caller.id }, caller.id)
     await notifyStatus(tx, ended, bothSides(job))
     return orderView(ended, 'moderator', tx.now)
   })

@@ -1,35 +1,18 @@
-import {
-  canCancel,
-  isHeld,
-  type Page,
-  type PageQuery,
-  type Suspension,
-  type SuspensionGround,
-  toIso,
-} from '@cargo/domain'
+import { type Page, type PageQuery, type Suspension, type SuspensionGround, toIso } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
 import type { Database, Tables } from '../../infra/database/tables'
 import { idCursor, toPage } from '../../infra/paging'
 import { found, Refusal } from '../../infra/refusal'
 import { withdrawFromMarket } from '../../market/accounts/leaving'
-import { cancelAsModerator } from '../../market/orders/ending'
 import { recordAction, type Subject } from '../../records/audit'
-import { saveOrder } from '../../records/orders/orderRecord'
-import { activeOrderIds, lockOrder } from '../../records/orders/orders'
 import { refreshModerationQueue } from '../../records/people/moderators'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
+import { resumeJobs, stopOrders } from './suspendedOrders'
 
-/** Cancels what can be cancelled. A job with a load on board goes to the moderators' calls for help instead. */
-async function stopOrders(tx: Transaction, moderator: Caller, userId: string): Promise<void> {
-  for (const id of await activeOrderIds(tx.db, userId)) {
-    const order = found(await lockOrder(tx, id))
-    if (canCancel(order.status)) {
-      await recordAction(tx, moderator, 'cancelledJob', { userId, orderId: id })
-      await cancelAsModerator(tx, moderator, order, null)
-    } else if (isHeld(order.status)) await saveOrder(tx, order, { helpRequestedAt: order.helpRequestedAt ?? tx.now })
-  }
-}
+/** The person may have deleted the reported account and started another on the same number. */
+const lockAccounts = ({ db, engine }: Transaction, phoneHash: string): Promise<{ id: string }[]> =>
+  engine.lockRows(db.selectFrom('users').select('id').where('phoneHash', '=', phoneHash)).execute()
 
 /** Bars the number and not only the account, so that deleting it is no way back in. False if it was barred already. */
 export async function suspend(
@@ -47,9 +30,7 @@ export async function suspend(
     .executeTakeFirst()
   if (!added) return false
   await recordAction(tx, moderator, 'suspended', subject)
-  // The person may have deleted the reported account and started another on the same number.
-  const accounts = tx.db.selectFrom('users').select('id').where('phoneHash', '=', phoneHash)
-  for (const { id } of await tx.engine.lockRows(accounts).execute()) {
+  for (const { id } of await lockAccounts(tx, phoneHash)) {
     await withdrawFromMarket(tx, id)
     await stopOrders(tx, moderator, id)
   }
@@ -103,7 +84,9 @@ export function liftSuspension(context: Context, caller: Caller, userId: string)
       .deleteFrom('suspensions')
       .where('phoneHash', '=', suspension.phoneHash)
       .executeTakeFirst()
-    if (lifted.numDeletedRows > 0) await recordAction(tx, caller, 'restored', { userId })
+    if (!lifted.numDeletedRows) return
+    await recordAction(tx, caller, 'restored', { userId })
+    for (const { id } of await lockAccounts(tx, suspension.phoneHash)) await resumeJobs(tx, id)
     await refreshModerationQueue(tx)
   })
 }

@@ -3,14 +3,15 @@ import UserX from 'lucide-react-native/icons/user-x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, EmptyState, Screen } from '../../../ui'
-import { openPublicPage } from '../publicPages'
+import { openPublicPage, useHasContact } from '../publicPages'
 
 /** For someone who proved that a suspended number is theirs. They can still appeal, or have their data erased. */
 export function SuspendedScreen({ phone, onBack }: { phone: string; onBack(): void }): ReactElement {
   const { t } = useTranslation()
+  const hasContact = useHasContact()
   const footer = (
     <>
-      <Button label={t('safety.suspended.contact')} onPress={() => openPublicPage('contact')} />
+      {hasContact && <Button label={t('safety.suspended.contact')} onPress={() => openPublicPage('contact')} />}
       <Button variant="quiet" label={t('profile.delete.action')} onPress={() => openPublicPage('delete-account')} />
     </>
   )

@@ -1,4 +1,5 @@
-import { type Order, receiptNumber } from '@cargo/domain'
+import { type Order, receiptNumber, TIMES } from '@cargo/domain'
+import { useIsFocused } from '@react-navigation/native'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -21,8 +22,9 @@ import {
 import { nameOf, StatusBadge } from '../../job/orders'
 import { Desk } from '../Desk'
 import { jobsResource } from '../resources'
+import { useOnShown } from '../useOnShown'
 import { OrderPage } from './OrderPage'
-import { type Trouble, troubleOf } from './trouble'
+import { helpLines, type Trouble, troubleOf } from './trouble'
 
 interface JobRowProps {
   job: Order
@@ -53,6 +55,11 @@ function JobRow({ job, trouble, selected, onPress }: JobRowProps): ReactElement 
         {t('orders.numbered', { number: receiptNumber(job.id) })} · {format.dateTime(job.scheduledAt, job.timeZone)}
       </Text>
       {trouble ? <Badge tone={trouble.tone} icon={trouble.icon} label={trouble.title} /> : <StatusBadge order={job} />}
+      {helpLines(job).map((line) => (
+        <Text key={line} variant="caption" numberOfLines={2}>
+          {line}
+        </Text>
+      ))}
     </Row>
   )
 }
@@ -64,7 +71,9 @@ export function JobsScreen(): ReactElement {
   const format = useFormat()
   const now = useNow()
   const wide = useIsWide()
-  const list = usePaged(jobsResource)
+  // No event says that a job has begun or ended. Each read is a logged view, so a hidden tab does not poll.
+  const list = usePaged({ ...jobsResource, refreshEvery: useIsFocused() ? TIMES.pollInterval : undefined })
+  useOnShown(list.refresh)
   const [chosenId, setChosenId] = useState<string>()
   // Once shown, a job stays, so that a new call for help cannot take its place under the pointer.
   const firstId = list.items.at(0)?.id

@@ -1,4 +1,5 @@
 import { DAY, HOUR, isHeld, MINUTE, type Order, overdueAt, plannedEnd, timingOf } from '@cargo/domain'
+import Ban from 'lucide-react-native/icons/ban'
 import ClockAlert from 'lucide-react-native/icons/clock-alert'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import { type Format, i18n } from '../../../i18n'
@@ -12,19 +13,31 @@ export interface Trouble {
   message: string
 }
 
+/** Each call for help, after the side that wrote it. */
+export const helpLines = ({ helpCalls }: Order): string[] =>
+  helpCalls.map(
+    ({ side, reason }) => `${i18n.t(`common.role.${side}`)}: ${reason || i18n.t('moderation.job.noReason')}`,
+  )
+
+function helpNeeded(job: Order, ago: string): Trouble {
+  const suspended = (['client', 'provider'] as const)
+    .filter((side) => job[side]?.suspended)
+    .map((side) => i18n.t(`moderation.order.steps.suspended.${side}`))
+    .join(' · ')
+  const advice = suspended ? [i18n.t('moderation.job.suspended')] : []
+  return {
+    kind: 'help',
+    tone: 'stop',
+    icon: suspended ? Ban : LifeBuoy,
+    title: suspended || i18n.t('moderation.job.helpAsked', { ago }),
+    message: [...advice, ...helpLines(job)].join('\n'),
+  }
+}
+
 /** Why a job needs a moderator, if it does. */
 export function troubleOf(job: Order, now: number, format: Format): Trouble | null {
   if (!isHeld(job.status)) return null
-  if (job.helpRequestedAt) {
-    const title = i18n.t('moderation.job.helpAsked', { ago: format.ago(job.helpRequestedAt, now) })
-    return {
-      kind: 'help',
-      tone: 'stop',
-      icon: LifeBuoy,
-      title,
-      message: job.helpReason || i18n.t('moderation.job.noReason'),
-    }
-  }
+  if (job.helpRequestedAt) return helpNeeded(job, format.ago(job.helpRequestedAt, now))
   const timing = timingOf(job)
   if (now < overdueAt(timing)) return null
   const stage = job.status === 'assigned' ? 'start' : 'end'

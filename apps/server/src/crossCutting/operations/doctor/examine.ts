@@ -1,6 +1,7 @@
 import { type Settings, SetupError } from '../../../infra/settings'
 import { type Finding, fault, note, ok, reasonOf } from './finding'
 import { checkGeography } from './geography'
+import { checkPages } from './pages'
 import { checkPush, checkRelay } from './services'
 import { checkDatabase, checkFiles, checkFolder, checkValkey } from './stores'
 
@@ -27,6 +28,7 @@ const CHECKS: [subject: string, check: Check, advice?: string][] = [
   ['Files', checkFiles],
   ['SMS relay', checkRelay],
   ['Push', checkPush],
+  ['Pages', checkPages],
   ['Geography', checkGeography],
 ]
 

@@ -60,9 +60,15 @@ export const en = {
     description: 'A moderator hid the description',
     name: 'A moderator removed your name and photo after a report. Enter a different name to continue.',
   },
+  interrupted: {
+    client: 'The client’s account is suspended',
+    provider: 'The provider’s account is suspended',
+    message: 'They cannot open the app or the chat, but you can call. A moderator will settle the job.',
+    headline: 'Waiting for a moderator',
+  },
   suspended: {
     title: 'Account suspended',
-    message: 'A moderator suspended this number after a report. If you think this is a mistake, contact us.',
+    message: 'A moderator suspended this number. It cannot sign in until a moderator restores it.',
     contact: 'Contact support',
   },
 } as const

@@ -12,5 +12,25 @@ update "users" set "removedName" = (
   select "content" from "reports"
   where "accusedId" = "users"."id" and "subject" = 'user' and "content" != '' and "verdict" like '%"hideContent":true%'
   order by "resolvedAt" desc limit 1
-) where "id" in (select "accusedId" from "reports")
+) where "id" in (select "accusedId" from "reports");
+
+alter table "auditLog" add column "otherUserId" text references "users";
+update "auditLog" set "otherUserId" = (
+  select case when "clientId" = "auditLog"."userId" then "providerId" else "clientId" end
+  from "orders" where "id" = "auditLog"."orderId"
+) where "action" in ('completedJob', 'cancelledJob');
+create index "auditByOtherUser" on "auditLog" ("otherUserId", "id") where "otherUserId" is not null;
+
+alter table "orders" add column "completedBy" text;
+update "orders" set "completedBy" = (
+  select min("moderatorId") from "auditLog" where "orderId" = "orders"."id" and "action" = 'completedJob'
+) where "id" in (select "orderId" from "auditLog" where "action" = 'completedJob');
+
+alter table "orders" add column "overdueAlertedAt" bigint;
+alter table "orders" add column "clientHelpAt" bigint;
+alter table "orders" add column "providerHelpAt" bigint;
+update "orders" set
+  "clientHelpAt" = case when "clientHelpReason" is not null then "helpRequestedAt" end,
+  "providerHelpAt" = case when "providerHelpReason" is not null then "helpRequestedAt" end
+where "helpRequestedAt" is not null
 `
