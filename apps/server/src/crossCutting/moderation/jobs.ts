@@ -67,7 +67,7 @@ export function settleJob(context: Context, caller: Caller, id: string, ending: 
     await recordJobAction(tx, caller, `${ending.status}Job`, { job, userId: job.providerId })
     if (ending.status === 'cancelled')
       return orderView(await cancelAsModerator(tx, caller, job, ending.reason), 'moderator', tx.now)
-    const ended = await endOrder(tx, job, { ...ending, completedBy: caller.id }, caller.id)
+    const ended = await endOrder(tx, job, ending, caller.id)
     await notifyStatus(tx, ended, bothSides(job))
     return orderView(ended, 'moderator', tx.now)
   })
