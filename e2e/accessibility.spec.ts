@@ -3,6 +3,8 @@ import { DROPOFF, north } from '@cargo/server/testing'
 import { test } from './support'
 import { LONG_NAME, tourOf } from './support/tour'
 
+test.use({ serverSettings: { CONTACT_PHONE: '+77011234567' } })
+
 /** Roles, labels and colours are the same in each language, so axe runs once for each theme. */
 const READERS = {
   English: { language: 'en', colorScheme: 'light', width: 320, axe: true },

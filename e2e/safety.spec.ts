@@ -1,6 +1,8 @@
 import { photo } from '@cargo/server/testing'
 import { expect, test } from './support'
 
+test.use({ serverSettings: { CONTACT_PHONE: '+77011234567' } })
+
 const DESK = { width: 1280, height: 800 }
 
 async function report(phone, action, reason, details = '') {

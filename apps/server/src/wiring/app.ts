@@ -3,6 +3,7 @@ import { type AppConfig, contract, MINUTE, toIso } from '@cargo/domain'
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
 import { validatorCompiler } from 'fastify-type-provider-zod'
 import { moderationRoutes } from '../crossCutting/moderation/routes'
+import { hasContact } from '../crossCutting/pages/legalPages'
 import { pageRoutes } from '../crossCutting/pages/routes'
 import { privacyRoutes } from '../crossCutting/privacy/routes'
 import { receiptRoutes } from '../crossCutting/receipts/routes'
@@ -95,6 +96,7 @@ export async function buildApp(
   const config: AppConfig = {
     examplePhone: examplePhone(settings.PHONE_COUNTRIES),
     codesInTerminal: !settings.SMS_RELAY_URL,
+    hasContact: hasContact(settings),
     webPushKey: context.webPush.publicKey,
     demo: options.demo?.config ?? null,
   }

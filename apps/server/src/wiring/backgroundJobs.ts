@@ -1,4 +1,5 @@
 import { SECOND } from '@cargo/domain'
+import { alertOfOverdueJobs } from '../crossCutting/moderation/overdueAlerts'
 import { sweepOversight } from '../crossCutting/moderation/upkeep'
 import { eraseDeletedUsers } from '../crossCutting/privacy/erasure'
 import type { Hub } from '../crossCutting/sockets/hub'
@@ -27,6 +28,7 @@ const SWEEPS = [
   remindOfBookings,
   warnOfOverruns,
   closeLapsedWindows,
+  alertOfOverdueJobs,
   savePositions,
   forgetOldPositions,
   sweepOversight,

@@ -4,6 +4,7 @@ import { join } from 'node:path'
 import { expect } from 'vitest'
 import { freePort } from '../../../../scripts/programs.mjs'
 import { readSettings, startServer } from '../../src'
+import { addLegalTexts } from '../../src/crossCutting/operations/legalTexts'
 import { importRegion } from '../../src/services/geo'
 import { test } from '../fixtures'
 import { fileOf, village } from '../geo/extracts'
@@ -12,10 +13,11 @@ import { findings, newFolder, newPlace } from './places'
 test('a sound market has no fault, and nobody is disturbed', async ({ market }) => {
   await market.pendingProvider()
   await importRegion({ dataDir: market.dataDir, name: 'steppe', source: await fileOf(village('Juniper Street')) })
+  await addLegalTexts(market.dataDir, { 'terms.txt': 'Terms', 'privacy.kk.txt': 'Құпиялылық' })
   const sent = market.outside.relayRequests.length
-  const found = await findings({ ...market.settings, TRUSTED_PROXIES: '127.0.0.1' })
+  const found = await findings({ ...market.settings, TRUSTED_PROXIES: '127.0.0.1', CONTACT_PHONE: '+77011234567' })
   expect(found.map(({ subject }) => subject)).toEqual([
-    ...['Settings', 'Data folder', 'Database', 'Valkey', 'Files', 'SMS relay', 'Push', 'Geography'],
+    ...['Settings', 'Data folder', 'Database', 'Valkey', 'Files', 'SMS relay', 'Push', 'Pages', 'Geography'],
   ])
   expect(found.filter(({ level }) => level === 'fault')).toEqual([])
   expect(found.at(-1).text).toMatch(/^steppe/)
@@ -29,6 +31,9 @@ test('before the first start it says what is missing, and makes nothing', async 
   expect(found.filter(({ level }) => level !== 'ok').map(({ level, advice }) => `${level}: ${advice}`)).toEqual([
     'note: Set MODERATOR_PHONES.',
     'note: Set SMS_RELAY_URL.',
+    'note: Set CONTACT_EMAIL or CONTACT_PHONE.',
+    'note: Write DATA_DIR/legal/terms.txt.',
+    'note: Write DATA_DIR/legal/privacy.txt.',
     'note: Run "geo import FILE.osm.pbf".',
   ])
   expect(existsSync(place.DATA_DIR)).toBe(false)

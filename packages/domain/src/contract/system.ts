@@ -8,6 +8,7 @@ import { done, type Endpoints } from './endpoint'
 const configSchema = z.object({
   examplePhone: z.string().describe('A number as people here would type it.'),
   codesInTerminal: z.boolean().describe("There is no relay, so sign-in codes appear on the server's terminal."),
+  hasContact: z.boolean().describe('Whether `/contact` gives a way to reach the operator.'),
   webPushKey: z.string().describe('The application server key for Web Push subscriptions.'),
   demo: z.object({ town: placeSchema }).nullable().describe('Set by the demo alone: where it pretends to be.'),
 })

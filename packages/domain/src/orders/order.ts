@@ -17,6 +17,7 @@ const partySchema = z.object({
   photoUrl: z.string().nullable(),
   phone: z.string().nullable().describe('From acceptance until a day after the end.'),
   deleted: z.boolean().describe('Show "Deleted user". A deleted client leaves no places, description or photos.'),
+  suspended: z.boolean().describe('Suspended before the order ended, and not restored since.'),
 })
 export type Party = z.infer<typeof partySchema>
 
@@ -66,11 +67,15 @@ export const orderSchema = z.object({
     .object({ ratingAvg: z.number(), ratingCount: z.int() })
     .describe('What providers think of the client.'),
   clientReview: z.object({ stars: z.int(), createdAt: isoTime }).nullable().describe("For the job's provider alone."),
+  completedByModerator: z.boolean(),
   cancelledBy: z.string().nullable().describe('A user id.'),
   cancelledByRole: z.enum(['client', 'provider', 'moderator']).nullable(),
   cancelReason: z.string().nullable(),
   helpRequestedAt: isoTime.nullable(),
   helpReason: z.string().nullable().describe('Null until you ask for help. A moderator reads both sides’ reasons.'),
+  helpCalls: z
+    .array(z.object({ side: z.enum(['client', 'provider']), reason: z.string() }))
+    .describe('The same reasons, each with its author.'),
   delayed: z.boolean().describe('The provider is still on an earlier job.'),
   offShift: z.boolean().describe("A hire is between shifts, so the provider's position is hidden."),
   hasLink: z.boolean().describe('The client has made a tracking link.'),

@@ -277,6 +277,8 @@ export const en = {
     rejected: { title: 'Your documents need another look', body: '{{reason}}' },
     application: { title: 'New application', body: '{{vehicle}}: documents are waiting for review.' },
     report: { title: 'New report', body: 'A report is waiting for a decision.' },
+    overdue: { title: 'A job is overdue', body: '{{vehicle}}: call both sides.' },
+    interrupted: { title: '{{vehicle}}: a moderator is stepping in', body: 'The other side’s account is suspended.' },
     help: { title: 'Help requested', body: '{{vehicle}}: a job needs a moderator.' },
     question: { title: 'A question about your order', body: '{{text}}' },
     answer: { title: 'The client answered', body: '{{text}}' },

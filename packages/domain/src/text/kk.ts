@@ -279,6 +279,8 @@ export const kk = {
     rejected: { title: 'Құжаттарды түзету керек', body: '{{reason}}' },
     application: { title: 'Жаңа өтінім', body: '{{vehicle}}: құжаттар тексеруді күтіп тұр.' },
     report: { title: 'Жаңа шағым', body: 'Шағым шешім күтіп тұр.' },
+    overdue: { title: 'Жұмыстың мерзімі өтті', body: '{{vehicle}}: екі тарапқа да қоңырау шалыңыз.' },
+    interrupted: { title: '{{vehicle}}: жұмысты модератор қарайды', body: 'Екінші тараптың аккаунты тоқтатылды.' },
     help: { title: 'Көмек сұралды', body: '{{vehicle}}: жұмысқа модератор керек.' },
     question: { title: 'Тапсырыс бойынша сұрақ', body: '{{text}}' },
     answer: { title: 'Клиенттің жауабы', body: '{{text}}' },

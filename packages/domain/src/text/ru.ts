@@ -280,6 +280,8 @@ export const ru = {
     rejected: { title: 'Документы нужно исправить', body: '{{reason}}' },
     application: { title: 'Новая анкета', body: '{{vehicle}}: документы ждут проверки.' },
     report: { title: 'Новая жалоба', body: 'Жалоба ждёт решения.' },
+    overdue: { title: 'Заказ просрочен', body: '{{vehicle}}: позвоните обеим сторонам.' },
+    interrupted: { title: '{{vehicle}}: заказом займётся модератор', body: 'Аккаунт другой стороны отключён.' },
     help: { title: 'Просят помощи', body: '{{vehicle}}: по заказу нужен модератор.' },
     question: { title: 'Вопрос по заказу', body: '{{text}}' },
     answer: { title: 'Ответ заказчика', body: '{{text}}' },

@@ -1,7 +1,7 @@
 import { currentLanguage, i18n } from '../../i18n'
 import { openLink } from '../../platform/links/links'
 import { showToast } from '../../platform/toast/toast'
-import { serverUrl } from '../../session'
+import { serverUrl, useConfig } from '../../session'
 
 export type PublicPage = 'terms' | 'privacy' | 'contact' | 'delete-account'
 
@@ -9,6 +9,9 @@ export type PublicPage = 'terms' | 'privacy' | 'contact' | 'delete-account'
 export async function visit(url: string): Promise<void> {
   if (!(await openLink(url))) showToast({ title: i18n.t('common.cannotOpen'), message: url })
 }
+
+/** False only once the server has said that its contact page is empty. */
+export const useHasContact = (): boolean => useConfig()?.hasContact !== false
 
 export const openPublicPage = (page: PublicPage): Promise<void> =>
   visit(`${serverUrl}/${page}?lang=${currentLanguage()}`)

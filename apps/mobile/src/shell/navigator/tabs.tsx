@@ -21,7 +21,7 @@ const queueCountsResource: Resource<QueueCounts> = {
   key: ['queueCounts'],
   fetch: () => api.getQueueCounts(),
   refreshOn: 'anyChange',
-  // No event says that a job has become overdue.
+  // No event says that an overdue job has set off.
   refreshEvery: MINUTE,
 }
 

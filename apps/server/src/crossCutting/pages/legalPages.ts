@@ -8,10 +8,17 @@ import type { Settings } from '../../infra/settings'
 import { type Html, html, sendPage } from './html'
 import { pageLanguage } from './pageLanguage'
 
+export const hasContact = ({ CONTACT_EMAIL, CONTACT_PHONE }: Settings): boolean =>
+  Boolean(CONTACT_EMAIL || CONTACT_PHONE)
+
 /** The operator's text in the reader's language if there is one, or else in whichever there is. */
-async function operatorText(settings: Settings, name: string, language: Language): Promise<Html> {
+export function legalTextPath(settings: Settings, name: string, language: Language): string | undefined {
   const files = [`${name}.${language}.txt`, `${name}.txt`, ...LANGUAGES.map((other) => `${name}.${other}.txt`)]
-  const path = files.map((file) => join(settings.DATA_DIR, 'legal', file)).find(existsSync)
+  return files.map((file) => join(settings.DATA_DIR, 'legal', file)).find(existsSync)
+}
+
+async function operatorText(settings: Settings, name: string, language: Language): Promise<Html> {
+  const path = legalTextPath(settings, name, language)
   const text = path ? await readFile(path, 'utf8') : translate(language, 'page.notPublished')
   return html`${text
     .trim()
@@ -19,8 +26,9 @@ async function operatorText(settings: Settings, name: string, language: Language
     .map((paragraph) => html`<p>${paragraph}</p>`)}`
 }
 
-function contactDetails({ CONTACT_EMAIL, CONTACT_PHONE }: Settings, language: Language): Html {
-  if (!CONTACT_EMAIL && !CONTACT_PHONE) return html`<p>${translate(language, 'page.notPublished')}</p>`
+function contactDetails(settings: Settings, language: Language): Html {
+  const { CONTACT_EMAIL, CONTACT_PHONE } = settings
+  if (!hasContact(settings)) return html`<p>${translate(language, 'page.notPublished')}</p>`
   return html`<p>${translate(language, 'page.contactIntro')}</p>
 ${CONTACT_EMAIL && html`<div><a href="mailto:${CONTACT_EMAIL}">${CONTACT_EMAIL}</a></div>`}
 ${CONTACT_PHONE && html`<div><a href="tel:${CONTACT_PHONE.replace(/[^+\d]/g, '')}">${CONTACT_PHONE}</a></div>`}`

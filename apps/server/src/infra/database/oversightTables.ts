@@ -12,6 +12,8 @@ export interface AuditRow {
   action: AuditEntry['action']
   detail: AuditDetail | null
   userId: string | null
+  /** The job's other side, in whose log the entry shows too. */
+  otherUserId: string | null
   orderId: string | null
   /** Null for an action. Repeats of one view share it. */
   viewKey: string | null

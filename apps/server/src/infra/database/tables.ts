@@ -135,14 +135,21 @@ interface OrdersTable {
   plate: string | null
   agreedPrice: number | null
   agreedTotal: number | null
+  /** The provider or a moderator. Jobs from before this column name only a moderator. */
+  completedBy: string | null
   cancelledBy: string | null
   cancelReason: string | null
   editedAt: number | null
+  /** Since when it has needed a moderator, after a call for help or a suspension. */
   helpRequestedAt: number | null
+  clientHelpAt: number | null
+  providerHelpAt: number | null
   /** Null until that side asks for help, and empty if they gave no reason. */
   clientHelpReason: string | null
   providerHelpReason: string | null
   delayed: Generated<Flag>
+  /** When the moderators were last told that it is overdue. */
+  overdueAlertedAt: number | null
   remindAt: number | null
   /** When a hire shares its provider's position. See `SharingWindow`. */
   sharedFrom: Generated<number>

@@ -46,6 +46,7 @@ export async function endOrder(
   const ended = await saveOrder(tx, order, {
     ...ending,
     ...filing,
+    completedBy: ending.status === 'completed' ? endedBy : null,
     cancelledBy: ending.status === 'cancelled' ? endedBy : null,
     endedAt: tx.now,
     remindAt: null,
@@ -56,7 +57,8 @@ export async function endOrder(
     providerUnseen: order.providerId !== null && endedBy !== order.providerId,
   })
   if (order.providerId) await releaseProvider(tx, order, order.providerId)
-  if (order.helpRequestedAt !== null) announceChange(tx, await moderatorIds(tx), order.id)
+  if (order.helpRequestedAt !== null || order.overdueAlertedAt !== null)
+    announceChange(tx, await moderatorIds(tx), order.id)
   return ended
 }
 

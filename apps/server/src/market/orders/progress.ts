@@ -1,5 +1,4 @@
 import {
-  canAskForHelp,
   isUnderWay,
   nextStatus,
   nextStopIndex,
@@ -12,18 +11,16 @@ import { translate } from '@cargo/domain/translate'
 import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
-import { announceChange } from '../../records/events'
 import { lockOwnOrder, otherSide } from '../../records/orders/access'
 import { lapseAmendments } from '../../records/orders/amendments'
 import { withdrawClashingOffers } from '../../records/orders/offerClosing'
 import { loadOrder, type OrderRecord, saveOrder } from '../../records/orders/orderRecord'
 import { dropoffOf, heldJobs, type OrderRow } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
-import { moderatorIds } from '../../records/people/moderators'
 import { lockProfile } from '../../records/people/profiles'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
-import { asModerators, notify, type Recipient } from '../../services/notifications/notify'
+import { notify, type Recipient } from '../../services/notifications/notify'
 import { endOrder } from './ending'
 import { checkHandoverCode } from './handoverCode'
 import { saveWindow } from './positionSharing'
@@ -94,20 +91,4 @@ export async function setStatus(context: Context, caller: Caller, id: string, mo
   })
   if (moved instanceof Refusal) throw moved
   return orderView(moved, 'provider', context.clock.now())
-}
-
-export function askForHelp(context: Context, caller: Caller, id: string, reason: string | null): Promise<Order> {
-  return transact(context, async (tx) => {
-    const { order, side } = await lockOwnOrder(tx, caller, { id })
-    if (!canAskForHelp(order.status)) throw new Refusal('wrong_status')
-    if (order[`${side}HelpReason`] !== null) return orderView(found(await loadOrder(tx.db, id)), side, tx.now)
-    const saved = await saveOrder(tx, order, {
-      helpRequestedAt: order.helpRequestedAt ?? tx.now,
-      [`${side}HelpReason`]: reason ?? '',
-    })
-    const moderators = await moderatorIds(tx)
-    announceChange(tx, moderators, id)
-    await notify(tx, asModerators(moderators), { type: 'help', orderId: id, vehicleKind: order.vehicleKind })
-    return orderView(saved, side, tx.now)
-  })
 }

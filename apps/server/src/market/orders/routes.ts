@@ -4,9 +4,10 @@ import { dailyLimit } from '../../records/dailyLimit'
 import type { Context } from '../../services/context'
 import { editOrder } from './editing'
 import { cancelOrder, markOrderSeen } from './ending'
+import { askForHelp } from './help'
 import { shareLocation } from './positionSharing'
 import { createOrder } from './posting'
-import { askForHelp, setStatus } from './progress'
+import { setStatus } from './progress'
 import { getOrder, getOrderLocation, listOrders } from './reading'
 
 export function orderRoutes(route: Router, context: Context): void {

@@ -14,7 +14,7 @@ import { saveWindow } from './positionSharing'
 import { markDelayed } from './progress'
 
 /** Each order gets its own transaction, and `handle` checks it again under the lock. */
-async function forEachOrder(
+export async function forEachOrder(
   context: Context,
   due: { execute(): Promise<{ id: string }[]> },
   handle: (tx: Transaction, order: OrderRow) => Promise<void>,

@@ -1,5 +1,5 @@
 import { UNDER_WAY_STATUSES } from '@cargo/domain'
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 import { literals } from '../../infra/database/literals'
 import type { Database } from '../../infra/database/tables'
 import type { ProfileRow } from '../people/profiles'
@@ -8,6 +8,11 @@ import type { Transaction } from '../transaction'
 import { type OrderRow, orders } from './orders'
 import { type ReviewRow, reviews } from './reviews'
 import { type ShiftRow, sheetsOf } from './shifts'
+
+/** A suspension that came after the order's end is no business of the other side's. */
+const suspensionCount = (side: 'client' | 'provider'): RawBuilder<number> =>
+  sql.raw(`(select count(*) from "suspensions" where "phoneHash" = "${side}"."phoneHash"
+    and ("orders"."endedAt" is null or "suspendedAt" <= "orders"."endedAt"))`)
 
 const ordersWithPeople = (db: Database) =>
   db
@@ -26,6 +31,8 @@ const ordersWithPeople = (db: Database) =>
       'provider.name as providerName',
       'provider.photoId as providerPhotoId',
       'provider.phone as providerPhone',
+      suspensionCount('client').as('clientSuspensions'),
+      suspensionCount('provider').as('providerSuspensions'),
       'profiles.ratingAvg',
       'profiles.ratingCount',
       'reviews.id as reviewId',
@@ -64,6 +71,7 @@ export interface Person {
   name: string
   photoId: string | null
   phone: string | null
+  suspended: boolean
 }
 
 /** An order with all that any view of it shows, from one query and a second for the shifts of a hire. */
@@ -98,6 +106,7 @@ function decodeRecord(row: StoredRecord, shifts: ShiftRow[]): OrderRecord {
       name: row.clientName,
       photoId: row.clientPhotoId,
       phone: row.clientPhone,
+      suspended: row.clientSuspensions > 0,
       clientStarSum,
       clientRatingCount,
     },
@@ -108,6 +117,7 @@ function decodeRecord(row: StoredRecord, shifts: ShiftRow[]): OrderRecord {
             name: row.providerName ?? '',
             photoId: row.providerPhotoId,
             phone: row.providerPhone,
+            suspended: row.providerSuspensions > 0,
             ratingAvg: row.ratingAvg ?? 0,
             ratingCount: row.ratingCount ?? 0,
           },

@@ -7,12 +7,12 @@ import { hasDeletedSide, isSideDeleted, type OrderRecord, type Person } from './
 import { placesView } from './placesView'
 import { reviewView } from './reviews'
 
-const DELETED: Party = { name: DELETED_USER, photoUrl: null, phone: null, deleted: true }
+const DELETED: Party = { name: DELETED_USER, photoUrl: null, phone: null, deleted: true, suspended: false }
 
 function partyOf(person: Person, showsPhone: boolean): Party {
   if (isDeleted(person)) return DELETED
-  const { name, photoId, phone } = person
-  return { name, photoUrl: fileUrlOrNull(photoId), phone: showsPhone ? phone : null, deleted: false }
+  const { name, photoId, phone, suspended } = person
+  return { name, photoUrl: fileUrlOrNull(photoId), phone: showsPhone ? phone : null, deleted: false, suspended }
 }
 
 function providerOf({ provider, plate }: OrderRecord, showsPhone: boolean): Order['provider'] {
@@ -29,12 +29,13 @@ function wordsOf(order: OrderRecord, authorId: string | null, words: string | nu
 }
 
 /** A call for help may be about the other side, so they do not read it. */
-function helpReasonFor(order: OrderRecord, viewer: OrderViewer): string | null {
-  const reasons = (['client', 'provider'] as const)
-    .filter((side) => viewer === 'moderator' || viewer === side)
-    .map((side) => wordsOf(order, order[`${side}Id`], order[`${side}HelpReason`]))
-    .filter((reason) => reason !== null)
-  return reasons.length > 0 ? reasons.filter(Boolean).join('\n') : null
+function helpFor(order: OrderRecord, viewer: OrderViewer): Pick<Order, 'helpCalls' | 'helpReason'> {
+  const helpCalls = (['client', 'provider'] as const).flatMap((side) => {
+    const reason = wordsOf(order, order[`${side}Id`], order[`${side}HelpReason`])
+    return reason !== null && (viewer === 'moderator' || viewer === side) ? { side, reason } : []
+  })
+  const reasons = helpCalls.map(({ reason }) => reason).filter(Boolean)
+  return { helpCalls, helpReason: helpCalls.length > 0 ? reasons.join('\n') : null }
 }
 
 export const isChatOpen = (order: OrderRecord, now: number): boolean =>
@@ -46,6 +47,7 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
   // Blocked or not, two people with a load between them can still call.
   const showsPhones = isContactOpen(order, now) && (order.blockCount === 0 || order.endedAt === null)
   const { pickup, stops, dropoff } = placesView(order, viewer === 'client' || showsPhones)
+  const { helpCalls, helpReason } = helpFor(order, viewer)
   return {
     id: order.id,
     viewer,
@@ -72,11 +74,13 @@ export function orderView(order: OrderRecord, viewer: OrderViewer, now: number):
     providerId: order.providerId,
     agreedPrice: order.agreedPrice,
     agreedTotal: order.agreedTotal,
+    completedByModerator: order.completedBy !== null && order.completedBy !== order.providerId,
     cancelledBy: order.cancelledBy,
     cancelledByRole: order.cancelledBy === null ? null : (sideOf(order, order.cancelledBy) ?? 'moderator'),
     cancelReason: wordsOf(order, order.cancelledBy, order.cancelReason),
     helpRequestedAt: toIsoOrNull(order.helpRequestedAt),
-    helpReason: helpReasonFor(order, viewer),
+    helpReason,
+    helpCalls,
     delayed: order.delayingCount > 0,
     offShift: isOffShift(order, now),
     hasLink: order.shareToken !== null,

@@ -35,6 +35,7 @@ const SHOWN_BY_ORDER: NotificationType[] = [
   'cancelled',
   'expired',
   'delayed',
+  'interrupted',
   'amendment',
   'arrived',
   'stop',

@@ -5,7 +5,7 @@ import Mail from 'lucide-react-native/icons/mail'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Icon, Row, Section } from '../../../ui'
-import { openPublicPage } from '../publicPages'
+import { openPublicPage, useHasContact } from '../publicPages'
 
 const PAGES = [
   ['contact', Mail],
@@ -15,9 +15,10 @@ const PAGES = [
 
 export function AboutRows(): ReactElement {
   const { t } = useTranslation()
+  const hasContact = useHasContact()
   return (
     <Section rows title={t('profile.about')}>
-      {PAGES.map(([page, icon]) => (
+      {PAGES.filter(([page]) => hasContact || page !== 'contact').map(([page, icon]) => (
         <Row
           key={page}
           title={t(`page.${page}`)}

@@ -17,6 +17,7 @@ export function Headline({ order }: { order: Order }): ReactElement {
   const heading = headingOf(order)
 
   function words(): [title: string, detail: string] {
+    if (order.provider?.suspended) return [t('safety.interrupted.headline'), order.pickup.address]
     if (order.offShift) return [t('activeOrder.offShift'), t('activeOrder.offShiftHint')]
     if (!isTrackable(order)) {
       return [format.dateTime(order.scheduledAt, order.timeZone), t('activeOrder.booked')]

@@ -13,6 +13,7 @@ import { ReceiptButton } from '../receipt/ReceiptButton'
 import { RateClient } from '../review/RateClient'
 import { ReviewContent } from '../review/ReviewContent'
 import { MoreButton, personOn } from '../safety'
+import { SuspensionNotice } from '../safety/SuspensionNotice'
 import { ShiftSheetLink } from '../shifts/ShiftSheetLink'
 import { useMarkSeen } from './seen'
 
@@ -20,7 +21,14 @@ function Outcome({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const ended = order.endedAt ? format.dateTime(order.endedAt, order.timeZone) : undefined
-  if (order.status === 'completed') return <Banner tone="go" title={t('history.completed')} message={ended} />
+  if (order.status === 'completed')
+    return (
+      <Banner
+        tone="go"
+        title={t(order.completedByModerator ? 'history.completedByModerator' : 'history.completed')}
+        message={ended}
+      />
+    )
   if (!order.cancelledByRole) {
     return <Banner tone="neutral" title={t('history.expired')} message={t('history.expiredWhy')} />
   }
@@ -70,6 +78,7 @@ export function PastOrderDetails({ order }: { order: Order }): ReactElement {
   return (
     <>
       <Outcome order={order} />
+      <SuspensionNotice order={order} />
       {order.bill && <ShiftSheetLink order={order} />}
       {order.providerId && order[otherSide(order)] ? (
         <Plate>

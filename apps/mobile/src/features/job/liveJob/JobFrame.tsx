@@ -7,6 +7,7 @@ import { Column, HazardStripe, Screen, Sheet, type SheetCover, space } from '../
 import { useBillText } from '../bill/useBillText'
 import { otherSide } from '../orders'
 import { MoreButton, targetOn } from '../safety'
+import { SuspensionNotice } from '../safety/SuspensionNotice'
 import { JobLayer } from './JobLayer'
 
 interface JobFrameProps {
@@ -34,11 +35,13 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
     order.amendmentFrom === otherSide(order) || (order.shiftCount !== null && order.status === 'loading')
   const news = [
     order.status,
+    order[otherSide(order)]?.suspended,
     nextStopIndex(order.stops),
     order.amendmentFrom,
     order.shiftsToConfirm,
     order.shiftsToCorrect,
   ]
+  const notice = <SuspensionNotice order={order} style={{ margin: space.lg, marginTop: 0 }} />
   const stripe = isUnderWay(order.status) && <HazardStripe />
 
   if (!map.available) {
@@ -47,6 +50,7 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
         {stripe}
         <Column style={{ paddingTop: stripe ? 0 : space.lg }}>
           {headline}
+          {notice}
           {children}
         </Column>
       </Screen>
@@ -67,6 +71,7 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
           footer={footer}
           onCover={setCover}
         >
+          {notice}
           {children}
         </Sheet>
       </View>

@@ -15,7 +15,9 @@ function targetOf(question: Question, order: Order, isOwn: boolean): SafetyTarge
     const client = personOn(order)
     return client && { ...client, content }
   }
-  return isOwn ? null : { userId: question.providerId, name: i18n.t('common.role.provider'), content }
+  return isOwn
+    ? null
+    : { userId: question.providerId, orderId: order.id, name: i18n.t('common.role.provider'), content }
 }
 
 interface QuestionItemProps {

@@ -16,6 +16,7 @@ export const en = {
   completed: 'Completed',
   expired: 'Expired',
   expiredWhy: 'No offer was accepted in time.',
+  completedByModerator: 'Completed by a moderator',
   cancelledBy: {
     you: 'Cancelled by you',
     client: 'Cancelled by the client',

@@ -16,6 +16,7 @@ export const kk = {
   completed: 'Орындалды',
   expired: 'Мерзімі өтті',
   expiredWhy: 'Бірде-бір ұсыныс уақытында қабылданбады.',
+  completedByModerator: 'Модератор аяқтады',
   cancelledBy: {
     you: 'Өзіңіз тоқтаттыңыз',
     client: 'Клиент тоқтатты',

@@ -16,6 +16,7 @@ export const ru = {
   completed: 'Выполнен',
   expired: 'Срок истёк',
   expiredWhy: 'Ни одно предложение не было принято вовремя.',
+  completedByModerator: 'Завершён модератором',
   cancelledBy: {
     you: 'Отменён вами',
     client: 'Отменён заказчиком',
