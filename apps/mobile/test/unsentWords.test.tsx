@@ -1,6 +1,7 @@
 /** @withServer */
 import { DAY, TIMES } from '@cargo/domain'
 import { screen } from '@testing-library/react-native'
+import { drafts } from '../src/data'
 import { control, market, openApp, press, see, type, until } from './support/app'
 
 const UNSENT = 'Draft, not sent yet'
@@ -88,4 +89,23 @@ test('"Raise the price" takes only a higher one, and an offer does not close the
   await until(() => screen.queryByText('Raise the price') === null)
   await press('Yes, cancel order')
   await until(async () => (await client.read(order)).status === 'cancelled')
+})
+
+test('a report that an earlier release kept opens as unsent, and the next one starts empty', async () => {
+  const { client, provider } = await market.job()
+  await openApp(client)
+  drafts.write(`report.${provider.id}`, 'Asked for a deposit')
+  async function open() {
+    await press(/^Report or block/)
+    await press('Report this person')
+    await control('Send report')
+  }
+  await press(/Industrial Street/)
+  await open()
+  await see(UNSENT)
+  expect(shown('What is wrong?')).toBe('Asked for a deposit')
+  await press('Send report')
+  await press('Done')
+  await open()
+  expect(shown('What is wrong?')).toBe('')
 })

@@ -49,9 +49,11 @@ export const rebased = (draft: FormDraft, base: Fields): FormDraft =>
   withValues(draft, base, Object.fromEntries(changedNames(draft).map((name) => [name, draft.values[name]])))
 
 export const formDrafts = {
-  /** Earlier releases stored every field and no `basedOn`, either bare or under `values`. */
+  /** Earlier releases stored every field and no `basedOn`, bare or under `values`, or a lone field as its text. */
   read(subject: string | null, base: Fields): FormDraft {
     const stored = subject && drafts.read<unknown>(subject)
+    const [lone = ''] = Object.keys(base)
+    if (typeof stored === 'string') return withValues(NO_DRAFT, base, { [lone]: stored })
     if (!isObject(stored)) return NO_DRAFT
     const { values, basedOn, ...extras } = stored
     if (!isObject(values)) return rebased({ ...NO_DRAFT, values: stored }, base)

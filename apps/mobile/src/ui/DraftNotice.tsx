@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from './signs'
+import { raiseTapShield } from './TapShield'
 import type { Draft } from './useDraftForm'
 
 interface DraftNoticeProps {
@@ -15,11 +16,17 @@ export function DraftNotice({ draft, always }: DraftNoticeProps): ReactElement |
   const [isRestored, setRestored] = useState(draft.hasChanges)
   if (isRestored && !draft.hasChanges) setRestored(false)
   if (!draft.hasChanges || !(isRestored || always || draft.isOutdated)) return null
+
+  function discard(): void {
+    // The fields move up to where this button was.
+    raiseTapShield()
+    draft.discard()
+  }
   return (
     <Banner
       title={t('common.draft.title')}
       message={draft.isOutdated ? t('common.draft.outdated') : undefined}
-      action={{ label: t('common.draft.discard'), onPress: draft.discard }}
+      action={{ label: t('common.draft.discard'), onPress: discard }}
     />
   )
 }

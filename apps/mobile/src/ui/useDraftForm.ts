@@ -19,7 +19,7 @@ export interface Draft {
   /** A changed field has been saved with another value since, such as from another device. */
   isOutdated: boolean
   /**
-   * The `key` for a view around fields that `base` leaves undefined. It changes on `discard`,
+   * The `key` for a view around fields that `base` leaves undefined. It changes on `discard` and with the subject,
    * since react-hook-form shows a mounted field's first value in place of `undefined`.
    */
   fieldsKey: number
@@ -73,6 +73,10 @@ export function useDraftForm<Input extends FieldValues, Output>(
     form.reset(valuesWith(next), kept)
     store(next)
   }
+  function startFrom(next: FormDraft): void {
+    show(next)
+    setFieldsKey((key) => key + 1)
+  }
   function keep(extras?: Fields): void {
     store({ ...withValues(latest.current, base, form.getValues()), extras: { ...latest.current.extras, ...extras } })
   }
@@ -87,7 +91,7 @@ export function useDraftForm<Input extends FieldValues, Output>(
   useEffect(() => {
     const before = shown.current
     shown.current = { subject, baseText }
-    if (before.subject !== subject) show(formDrafts.read(subject, base))
+    if (before.subject !== subject) startFrom(formDrafts.read(subject, base))
     else if (before.baseText !== baseText) {
       show(rebased(latest.current, base), { keepErrors: true, keepIsSubmitted: true })
     }
@@ -100,10 +104,7 @@ export function useDraftForm<Input extends FieldValues, Output>(
     extras: () => latest.current.extras,
     keep,
     forget: () => store(NO_DRAFT),
-    discard() {
-      show(NO_DRAFT)
-      setFieldsKey((key) => key + 1)
-    },
+    discard: () => startFrom(NO_DRAFT),
   }
   // Effects depend on the form, so it must stay the same object.
   return Object.assign(form, { draft })
