@@ -28,6 +28,7 @@ export function fieldMessage(error: { message?: string } | undefined): string | 
   if (!error?.message) return undefined
   if (!isIssue(error.message)) return error.message
   const [key, values] = readIssue(error.message)
+  // With the union of all keys, the type of this call is too deep for the compiler.
   return i18n.t(key as string, { defaultValue: i18n.t('field.invalid'), replace: values })
 }
 
