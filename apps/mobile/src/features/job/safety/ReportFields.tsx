@@ -1,9 +1,10 @@
-import type { ReportForm, ReportSubject } from '@cargo/domain'
+import type { ReportSubject } from '@cargo/domain'
 import type { ReactElement } from 'react'
-import { type UseFormReturn, useWatch } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Chip, FormField, Stack } from '../../../ui'
+import { Chip, DraftNotice, FormField, Stack } from '../../../ui'
 import type { en } from './text/en'
+import type { Reporting } from './useReportForm'
 
 const USUAL_REASONS: Record<ReportSubject, (keyof typeof en.reasons)[]> = {
   user: ['abuse', 'fraud', 'noShow', 'unsafe', 'profile'],
@@ -14,14 +15,15 @@ const USUAL_REASONS: Record<ReportSubject, (keyof typeof en.reasons)[]> = {
 }
 
 /** The report's text is the chosen preset reason, followed by anything typed. */
-export function ReportFields({ form }: { form: UseFormReturn<ReportForm> }): ReactElement {
+export function ReportFields({ form, subject }: Pick<Reporting, 'form' | 'subject'>): ReactElement {
   const { t } = useTranslation()
-  const [subject, typed] = useWatch({ control: form.control, name: ['subject', 'reason'] })
+  const typed = useWatch({ control: form.control, name: 'reason' })
   const labels = USUAL_REASONS[subject].map((key) => t(`safety.reasons.${key}`))
   const chosen = labels.find((label) => typed.startsWith(`${label}.`))
   const ownWords = (chosen ? typed.slice(chosen.length + 1) : typed).trimStart()
   return (
     <>
+      <DraftNotice key={form.draft.fieldsKey} draft={form.draft} />
       <Stack row wrap gap="sm" role="radiogroup" aria-label={t('moderation.report.reason')}>
         {labels.map((label) => (
           <Chip

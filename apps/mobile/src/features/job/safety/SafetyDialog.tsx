@@ -43,8 +43,8 @@ function Steps({ target }: { target: SafetyTarget }): ReactElement {
       ),
     }),
     report: () => ({
-      title: t(`safety.report.action.${report.form.getValues('subject')}`),
-      children: <ReportFields form={report.form} />,
+      title: t(`safety.report.action.${report.subject}`),
+      children: <ReportFields form={report.form} subject={report.subject} />,
       footer: (
         <Button label={t('safety.report.send')} busy={report.busy} disabled={report.disabled} onPress={report.submit} />
       ),

@@ -1,33 +1,30 @@
 import { type ReportForm, reportFormSchema } from '@cargo/domain'
-import { useEffect } from 'react'
-import type { UseFormReturn } from 'react-hook-form'
-import { drafts, useAction } from '../../../data'
+import { useState } from 'react'
+import { useAction } from '../../../data'
 import { api } from '../../../session'
-import { showFormErrors, useSchemaForm } from '../../../ui'
+import { type DraftForm, showFormErrors, useDraftForm } from '../../../ui'
 import type { Reportable } from './target'
 
+const reasonSchema = reportFormSchema.pick({ reason: true })
+type Reason = Pick<ReportForm, 'reason'>
+
 export interface Reporting {
-  form: UseFormReturn<ReportForm>
+  form: DraftForm<Reason, Reason>
+  subject: ReportForm['subject']
   start(about: Reportable): void
   submit(): void
   busy: boolean
   disabled: boolean
 }
 
-const draftName = (subjectId: string | undefined): string => `report.${subjectId}`
-
 /** What is typed is kept for each thing reported, until it is sent. */
 export function useReportForm(onSent: () => void): Reporting {
-  const form = useSchemaForm<ReportForm, ReportForm>(reportFormSchema)
-  useEffect(
-    () =>
-      form.watch(({ subjectId, reason }, { name }) => name && drafts.write(draftName(subjectId), reason)).unsubscribe,
-    [form],
-  )
+  const [about, start] = useState<Reportable | null>(null)
+  const form = useDraftForm(about && `report.${about.subjectId}`, reasonSchema, { reason: '' })
   const { run, busy, disabled } = useAction(
     async (body: ReportForm) => {
       await api.createReport({ body })
-      drafts.remove(draftName(body.subjectId))
+      form.draft.forget()
       onSent()
     },
     { onError: (error) => showFormErrors(form, error) },
@@ -36,7 +33,8 @@ export function useReportForm(onSent: () => void): Reporting {
     form,
     busy,
     disabled,
-    start: (about) => form.reset({ ...about, reason: drafts.read<string>(draftName(about.subjectId)) ?? '' }),
-    submit: form.handleSubmit((body) => run(body)),
+    start,
+    subject: about?.subject ?? 'user',
+    submit: form.handleSubmit(({ reason }) => about && run({ ...about, reason })),
   }
 }
