@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
 import { Stack, space, Text } from '../../../ui'
 import { OfferTerms } from './OfferTerms'
+import { UnsettledLines } from './UnsettledLines'
 import { useBillText } from './useBillText'
 
 export function Line({ label, value }: { label: string; value: string }): ReactElement {
@@ -20,11 +21,12 @@ export function BillLines({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
   const text = useBillText(order)
-  const { bill, hourlyRate, shiftsToConfirm, currency } = order
+  const { bill, currency } = order
   if (!bill || !text) return null
   return (
     <Stack gap="xs">
       <Text variant="figure">{text.line}</Text>
+      <UnsettledLines amounts={bill} currency={currency} />
       {bill.overtime > 0 && (
         <>
           <Line label={t('bill.base')} value={text.base} />
@@ -35,11 +37,6 @@ export function BillLines({ order }: { order: Order }): ReactElement | null {
         </>
       )}
       <OfferTerms terms={order} />
-      {hourlyRate !== null && shiftsToConfirm > 0 && (
-        <Text variant="caption" color="inkMuted">
-          {t('bill.unconfirmed')}
-        </Text>
-      )}
     </Stack>
   )
 }

@@ -15,7 +15,7 @@ const reasonSchema = disputeFormSchema.pick({ reason: true })
 export function ShiftAnswers({ order, shift }: { order: Order; shift: Shift }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const worked = useWorked(order, shift)
+  const worked = useWorked(shift)
   const [disputedRevision, setDisputedRevision] = useState<number | null>(null)
   const { day, revision } = shift
   const params = { id: order.id, day }

@@ -1,12 +1,22 @@
-import { isOnBreak, type Order, type Punch, punch, type Shift } from '@cargo/domain'
+import {
+  isForgotten,
+  isOnBreak,
+  type Order,
+  overtimeMinutes,
+  type Punch,
+  punch,
+  type Shift,
+  workedMinutes,
+} from '@cargo/domain'
 import Play from 'lucide-react-native/icons/play'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../../data'
 import { api } from '../../../session'
 import { serverNow } from '../../../state/clock'
 import { Button, GLOVE_TARGET, Stack } from '../../../ui'
 import { useSettled } from '../../../ui/useSettled'
+import { TimesDialog } from './TimesDialog'
 import { putShift } from './useShifts'
 
 interface ShiftClockProps {
@@ -21,16 +31,20 @@ export function ShiftClock({ order, day, shift }: ShiftClockProps): ReactElement
   const { t } = useTranslation()
   const actions: Punch[] = shift ? [isOnBreak(shift) ? 'resume' : 'break', 'end'] : ['start']
   const isSettled = useSettled(`${day} ${actions}`)
+  const [isCheckingEnd, setCheckingEnd] = useState(false)
+  if (isCheckingEnd && !shift) setCheckingEnd(false)
   const press = useAction(async (action: Punch) => {
-    // A day that was left running ends with its job.
-    const now = order.endedAt ? Date.parse(order.endedAt) : serverNow()
-    putShift(order, await api.saveShift({ params: { id: order.id, day }, body: punch(shift, action, now) }))
+    const now = serverNow()
+    const body = punch(shift, action, now)
+    // Overtime may be a clock that was left running, so it is shown before it is sent.
+    const endsLate = action === 'end' && overtimeMinutes(workedMinutes(body, now)) > 0
+    if (endsLate || isForgotten(body, now)) setCheckingEnd(true)
+    else putShift(order, await api.saveShift({ params: { id: order.id, day }, body }))
   })
-  const offered = order.endedAt ? actions.filter((action) => action === 'end') : actions
-  const main = offered.find((action) => action !== 'break')
+  const main = actions.find((action) => action !== 'break')
   return (
     <Stack row gap="sm">
-      {offered.map((action) => (
+      {actions.map((action) => (
         <Button
           key={action}
           grow
@@ -42,6 +56,9 @@ export function ShiftClock({ order, day, shift }: ShiftClockProps): ReactElement
           onPress={() => press.run(action)}
         />
       ))}
+      {isCheckingEnd && (
+        <TimesDialog ending order={order} day={day} shift={shift} onClose={() => setCheckingEnd(false)} />
+      )}
     </Stack>
   )
 }

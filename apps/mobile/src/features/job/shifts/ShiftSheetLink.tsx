@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next'
 import { useAppNavigation } from '../../../navigation/routes'
 import { Icon, makeStyles, radius, Stack, space, Tappable, Text } from '../../../ui'
 import { ShiftBadge, useWorked } from './ShiftPlate'
-import { useShifts } from './useShifts'
+import { useIsSheetOpen, useShifts } from './useShifts'
 
 function Latest({ order, shift }: { order: Order; shift: Shift }): ReactElement {
   const { t } = useTranslation()
-  const time = useWorked(order, shift).text
+  const time = useWorked(shift).text
   return (
     <>
       <Text>{t('shifts.progress', { day: shift.day, days: order.shiftCount ?? shift.day, time })}</Text>
-      <ShiftBadge shift={shift} />
+      <ShiftBadge order={order} shift={shift} />
     </>
   )
 }
@@ -25,13 +25,14 @@ export function ShiftSheetLink({ order }: { order: Order }): ReactElement | null
   const styles = useStyles()
   const navigation = useAppNavigation()
   const { sheet } = useShifts(order)
+  const isOpen = useIsSheetOpen(order)
   const hasNoHours = order.status === 'assigned' || (order.status !== 'completed' && order.endedAt && !sheet?.length)
   if (order.shiftCount === null || hasNoHours) return null
   const waiting = sheet?.find(({ status }) => status === (order.viewer === 'client' ? 'submitted' : 'disputed'))
   const shown = waiting ?? sheet?.at(-1)
   return (
     <Tappable
-      style={[styles.link, waiting && styles.waiting]}
+      style={[styles.link, isOpen && waiting && styles.waiting]}
       onPress={() => navigation.navigate('Shifts', { orderId: order.id })}
     >
       <Icon as={ClipboardList} />

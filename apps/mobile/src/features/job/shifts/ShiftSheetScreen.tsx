@@ -1,24 +1,25 @@
-import { isSheetOpen, type Order, openDay, type Shift } from '@cargo/domain'
+import { type Order, openDay, type Shift } from '@cargo/domain'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ScreenProps } from '../../../navigation/routes'
-import { Button, EmptyState, ErrorState, LoadingState, Plate, Screen, Text, useNow } from '../../../ui'
+import { Button, EmptyState, ErrorState, LoadingState, Plate, Screen, Text } from '../../../ui'
 import { OrderLoader, OrderPrice } from '../orders'
+import { RemoveShift } from './RemoveShift'
 import { ShiftAnswers } from './ShiftAnswers'
 import { ShiftClock } from './ShiftClock'
 import { ShiftPlate } from './ShiftPlate'
 import { TimesDialog } from './TimesDialog'
-import { useShifts } from './useShifts'
+import { useIsSheetOpen, useShifts } from './useShifts'
 
 /** The latest day comes first, since that is the one with something to do. */
 function ShiftSheet({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const { sheet, error, refresh } = useShifts(order)
   const [editedDay, setEditedDay] = useState<number | null>(null)
-  const { status, endedAt, viewer, shiftCount } = order
-  const isOpen = isSheetOpen({ status, endedAt: endedAt ? Date.parse(endedAt) : null }, useNow())
+  const { endedAt, viewer, shiftCount } = order
+  const isOpen = useIsSheetOpen(order)
   const day = sheet && isOpen && viewer === 'provider' ? openDay(sheet, shiftCount ?? 0) : null
   const running = day === null ? undefined : sheet?.[day - 1]
 
@@ -27,7 +28,14 @@ function ShiftSheet({ order }: { order: Order }): ReactElement {
   )
   function actions(shift: Shift): ReactElement | null {
     if (!isOpen || shift.status === 'confirmed') return null
-    if (viewer === 'provider') return editButton(shift.day, t('shifts.correct'))
+    if (viewer === 'provider') {
+      return (
+        <>
+          {editButton(shift.day, t('shifts.correct'))}
+          {shift.day === sheet?.length && <RemoveShift order={order} day={shift.day} />}
+        </>
+      )
+    }
     return viewer === 'client' && shift.endedAt ? <ShiftAnswers order={order} shift={shift} /> : null
   }
 
@@ -36,7 +44,7 @@ function ShiftSheet({ order }: { order: Order }): ReactElement {
       back
       title={t('shifts.title')}
       subtitle={t(`vehicle.${order.vehicleKind}`)}
-      footer={day !== null && (running || !endedAt) && <ShiftClock order={order} day={day} shift={running} />}
+      footer={day !== null && !endedAt && <ShiftClock order={order} day={day} shift={running} />}
     >
       {!sheet && shiftCount !== null && (error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />)}
       {sheet?.length === 0 && (

@@ -1,4 +1,4 @@
-import type { Order, Shift } from '@cargo/domain'
+import { endShift, isForgotten, type Order, type Shift } from '@cargo/domain'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Plus from 'lucide-react-native/icons/plus'
@@ -12,6 +12,7 @@ import { knownZone, useFormat } from '../../../i18n'
 import { api } from '../../../session'
 import { serverNow } from '../../../state/clock'
 import {
+  Banner,
   Button,
   Dialog,
   FieldError,
@@ -23,6 +24,7 @@ import {
   Text,
   useSchemaForm,
 } from '../../../ui'
+import { TimesPreview } from './TimesPreview'
 import { readTimes, type TypedTimes, typedTimesSchema, writeTimes } from './typedTimes'
 import { putShift } from './useShifts'
 
@@ -91,14 +93,18 @@ interface TimesDialogProps {
   order: Order
   day: number
   shift: Shift | undefined
+  /** Opens a running day with its end filled in. */
+  ending?: boolean
   onClose(): void
 }
 
 /** Enters a day's times by hand, after a forgotten punch, a lack of signal or a dispute. */
-export function TimesDialog({ order, day, shift, onClose }: TimesDialogProps): ReactElement {
+export function TimesDialog({ order, day, shift, ending, onClose }: TimesDialogProps): ReactElement {
   const { t } = useTranslation()
   const zone = knownZone(order.timeZone)
-  const form = useSchemaForm(typedTimesSchema, { defaultValues: writeTimes(shift, zone, serverNow()) })
+  const now = serverNow()
+  const times = shift && ending ? endShift(shift, now) : shift
+  const form = useSchemaForm(typedTimesSchema, { defaultValues: writeTimes(times, zone, now) })
   const { isDirty, errors } = form.formState
   const save = useAction(
     async (typed: TypedTimes) => {
@@ -108,15 +114,19 @@ export function TimesDialog({ order, day, shift, onClose }: TimesDialogProps): R
     { onError: (error) => showFormErrors(form, error) },
   )
   const footer = (
-    <Button
-      label={t('common.save')}
-      busy={save.busy}
-      disabled={save.disabled}
-      onPress={form.handleSubmit((typed) => save.run(typed))}
-    />
+    <>
+      <TimesPreview order={order} typed={form.watch()} />
+      <Button
+        label={t(ending && form.watch('endedAt') ? 'shifts.form.send' : 'common.save')}
+        busy={save.busy}
+        disabled={save.disabled}
+        onPress={form.handleSubmit((typed) => save.run(typed))}
+      />
+    </>
   )
   return (
     <Dialog title={t('shifts.day', { day })} footer={footer} unsaved={isDirty} onClose={onClose}>
+      {shift?.status === 'running' && isForgotten(shift, now) && <Banner message={t('shifts.form.forgotten')} />}
       <DateField control={form.control} zone={zone} />
       <Stack gap="xs">
         <Stack row gap="md" style={{ alignItems: 'flex-start' }}>

@@ -1,6 +1,7 @@
-import type { Order, Shift } from '@cargo/domain'
+import { isSheetOpen, type Order, type Shift } from '@cargo/domain'
 import { type Resource, readCached, useCached, writeCached } from '../../../data'
 import { api } from '../../../session'
+import { useNow } from '../../../ui'
 import { isOwnOrder } from '../orders'
 
 const shiftsResource = (order: Order): Resource<Shift[]> => ({
@@ -22,10 +23,14 @@ export function useShifts(order: Order): Sheet {
   return { sheet: data, error, refresh: () => mutate() }
 }
 
+export const useIsSheetOpen = ({ status, endedAt }: Order): boolean =>
+  isSheetOpen({ status, endedAt: endedAt ? Date.parse(endedAt) : null }, useNow())
+
+export const putSheet = (order: Order, sheet: Shift[]): void => writeCached(shiftsResource(order), sheet)
+
 /** Shows a reply at once, so that the next press of the clock builds on it. */
 export function putShift(order: Order, shift: Shift): void {
-  const resource = shiftsResource(order)
-  const sheet = [...(readCached(resource) ?? [])]
+  const sheet = [...(readCached(shiftsResource(order)) ?? [])]
   sheet[shift.day - 1] = shift
-  writeCached(resource, sheet)
+  putSheet(order, sheet)
 }

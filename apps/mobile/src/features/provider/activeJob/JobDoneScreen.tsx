@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppNavigation } from '../../../navigation/routes'
 import { Button, makeStyles, Plate, Screen, Text } from '../../../ui'
+import { UnsettledLines } from '../../job/bill/UnsettledLines'
 import { useBillText } from '../../job/bill/useBillText'
 import { PastOrderDetails } from '../../job/history/PastOrderDetails'
 import { MoreButton, targetOn } from '../../job/safety'
@@ -34,7 +35,7 @@ export function JobDoneScreen({ order }: { order: Order }): ReactElement {
             {bill.line}
           </Text>
         )}
-        {order.hourlyRate !== null && order.shiftsToConfirm > 0 && <Text color="onBar">{t('bill.unconfirmed')}</Text>}
+        {order.bill && <UnsettledLines amounts={order.bill} currency={order.currency} color="onBar" />}
         <Text variant="caption" color="onBarMuted">
           {t('activeJob.done.note')}
         </Text>

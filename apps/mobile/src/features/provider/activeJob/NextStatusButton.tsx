@@ -8,8 +8,8 @@ import { api } from '../../../session'
 import { serverNow } from '../../../state/clock'
 import { Banner, Button, confirm, GLOVE_TARGET } from '../../../ui'
 import { useSettled } from '../../../ui/useSettled'
+import { CompletionDialog } from '../../job/completion/CompletionDialog'
 import { putOrder } from '../../job/orders'
-import { CodeDialog } from '../../job/proof/CodeDialog'
 import { useHeldJobs } from '../useHeldJobs'
 import type { en } from './text/en'
 
@@ -26,19 +26,11 @@ export function NextStatusButton({ order, isMain }: NextStatusButtonProps): Reac
   const heading = headingOf(order)
   const stop = heading?.kind === 'stop' ? heading.number : null
   const isSettled = useSettled(`${order.status} ${stop} ${isMain}`)
-  const [isAskingCode, setAskingCode] = useState(false)
+  const [isCompleting, setCompleting] = useState(false)
   const otherJob = useHeldJobs().find(({ id, status }) => id !== order.id && isUnderWay(status))
 
   async function isMeant(status: OrderStatus): Promise<boolean> {
-    const { shiftCount, scheduledAt, timeZone } = order
-    if (status === 'completed') {
-      return confirm({
-        title: t('activeJob.finish.title'),
-        message: shiftCount ? t('activeJob.finish.shifts', { count: shiftCount }) : t('activeJob.finish.message'),
-        confirmLabel: t('activeJob.finish.confirm'),
-        cancelLabel: t('activeJob.finish.dismiss'),
-      })
-    }
+    const { scheduledAt, timeZone } = order
     if (status !== 'enRoute' || Date.parse(scheduledAt) - serverNow() < TIMES.trip) return true
     return confirm({
       title: t('activeJob.early.title'),
@@ -46,10 +38,13 @@ export function NextStatusButton({ order, isMain }: NextStatusButtonProps): Reac
       confirmLabel: t('activeJob.early.confirm'),
     })
   }
+  async function moveTo(status: OrderStatus, code?: string): Promise<void> {
+    putOrder(await api.setStatus({ params: { id: order.id }, body: { status, code } }))
+  }
   const advance = useAction(async (status: OrderStatus) => {
     if (stop !== null) putOrder(await api.finishStop({ params: { id: order.id, number: stop } }))
-    else if (status === 'completed' && order.wantsCode) setAskingCode(true)
-    else if (await isMeant(status)) putOrder(await api.setStatus({ params: { id: order.id }, body: { status } }))
+    else if (status === 'completed') setCompleting(true)
+    else if (await isMeant(status)) await moveTo(status)
   })
 
   const status = nextStatus(order)
@@ -71,7 +66,19 @@ export function NextStatusButton({ order, isMain }: NextStatusButtonProps): Reac
         style={isMain && { minHeight: GLOVE_TARGET }}
         onPress={() => advance.run(status)}
       />
-      {isAskingCode && order.wantsCode && <CodeDialog order={order} onClose={() => setAskingCode(false)} />}
+      {isCompleting && (
+        <CompletionDialog
+          order={order}
+          text={{
+            title: t('activeJob.finish.title'),
+            message: t('activeJob.finish.message'),
+            confirm: t('activeJob.finish.confirm'),
+            dismiss: t('activeJob.finish.dismiss'),
+          }}
+          onComplete={(code) => moveTo('completed', code)}
+          onClose={() => setCompleting(false)}
+        />
+      )}
     </>
   )
 }

@@ -7,6 +7,7 @@ import { usePaged } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
 import { EmptyState, makeStyles, PagedList, Row, Screen, Stack, space, Text, useNow } from '../../../ui'
+import { UnsettledLines } from '../../job/bill/UnsettledLines'
 import { ExportButton } from './ExportButton'
 import { isEarning, ledgerOf, type Week } from './ledger'
 import { earningsResource } from './resources'
@@ -28,10 +29,13 @@ function WeekHeading({ week: { weekStart, totals } }: { week: Week }): ReactElem
       <Text variant="label" color="inkMuted" heading>
         {t(NEAR_WEEKS[weeksAgo] ?? 'earnings.week', days)}
       </Text>
-      {totals.map(({ currency, total, jobCount }) => (
-        <Stack key={currency} row wrap spread gap="sm">
-          <Text variant="display">{format.money(total, currency)}</Text>
-          <Text color="inkMuted">{t('earnings.jobs', { count: jobCount })}</Text>
+      {totals.map((week) => (
+        <Stack key={week.currency}>
+          <Stack row wrap spread gap="sm">
+            <Text variant="display">{format.money(week.total, week.currency)}</Text>
+            <Text color="inkMuted">{t('earnings.jobs', { count: week.jobCount })}</Text>
+          </Stack>
+          <UnsettledLines amounts={week} currency={week.currency} />
         </Stack>
       ))}
     </Stack>
@@ -59,6 +63,7 @@ function EarningRow({ earning }: { earning: Earning }): ReactElement {
           {t('earnings.overtime', { amount: format.money(earning.overtime, earning.currency) })}
         </Text>
       )}
+      <UnsettledLines amounts={earning} currency={earning.currency} />
     </Row>
   )
 }

@@ -1,10 +1,11 @@
-import { type WeeklySeries, type WeekTotal, weeklySeries, weekStartOf } from '@cargo/domain'
+import { sumUnsettled, type WeeklySeries, type WeekTotal, weeklySeries, weekStartOf } from '@cargo/domain'
 import { DateTime } from 'luxon'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCached } from '../../../data'
 import { useFormat } from '../../../i18n'
 import { BarChart, Plate, Stack, Text, useNow } from '../../../ui'
+import { UnsettledLines } from '../../job/bill/UnsettledLines'
 import { recentWeeksResource } from './resources'
 
 const TALLEST_BAR = 96
@@ -29,6 +30,7 @@ function Chart({ series: { currency, weeks } }: { series: WeeklySeries }): React
         </Text>
         <Text variant="figure">{format.money(sum, currency)}</Text>
       </Stack>
+      <UnsettledLines amounts={sumUnsettled(weeks)} currency={currency} />
       <Text variant="caption" color="inkMuted">
         {chosen ? labelOf(chosen) : t('earnings.chart.best', { amount: format.money(best, currency) })}
       </Text>

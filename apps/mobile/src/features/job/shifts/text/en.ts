@@ -30,6 +30,12 @@ export const en = {
     message: 'Worked: {{time}}. The job’s total will be {{total}}. This cannot be undone.',
     confirm: 'Yes, confirm',
   },
+  removing: {
+    open: 'Remove shift',
+    title: 'Remove shift {{day}}?',
+    message: 'Its times are erased. The price stays the same.',
+    confirm: 'Yes, remove it',
+  },
   dispute: {
     open: 'Dispute',
     title: 'Dispute shift {{day}}',
@@ -54,6 +60,9 @@ export const en = {
     break: 'Break {{number}}',
     from: 'From',
     to: 'To',
+    nextDay: 'Ends the next day',
+    send: 'Send hours',
+    forgotten: 'This shift started over a day ago. Enter when it really ended.',
     addBreak: 'Add a break',
     removeBreak: 'Remove this break',
   },

@@ -24,8 +24,6 @@ export const en = {
   finish: {
     title: 'Is the job done?',
     message: 'The client is told at once. This cannot be undone.',
-    shifts_one: 'It was booked for {{count}} shift. The client is told at once, and this cannot be undone.',
-    shifts_other: 'Complete it only after all {{count}} shifts. The client is told at once, and this cannot be undone.',
     confirm: 'Yes, it is done',
     dismiss: 'Not yet',
   },
