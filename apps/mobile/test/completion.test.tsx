@@ -62,7 +62,7 @@ test('a repeated wrong code costs one try, and a new code clears the digits and 
   await press('Check and complete')
   await see('4 tries left')
   await press('Check and complete')
-  await until(() => requestsTo(`/api/v1/orders/${order.id}/status`).length === 2)
+  await until(() => requestsTo(`/orders/${order.id}/status`).length === 2)
   await see('Code incorrect')
   expect((await provider.read(order)).codeTriesLeft).toBe(4)
 
