@@ -26,7 +26,7 @@ async function runningHire(hours, fields = {}) {
 // The clock runs on during a test, at 200 a minute.
 const TO_CONFIRM = /^\+\D*36.\d00\D* to be confirmed$/
 
-test('completing with a shift running names its overtime before and after, and in the earnings', async () => {
+test('completing with a shift running names its overtime before and after, on Work and in Earnings', async () => {
   await openJob(await runningHire(11))
   await press('Complete job')
   await see('Shift 1 is still running')
@@ -35,6 +35,7 @@ test('completing with a shift running names its overtime before and after, and i
   await see('Collect from the client')
   await see(TO_CONFIRM)
   await press('Back to work')
+  await control(/to be confirmed.*12 Industrial Street/)
   await press('Earnings', 'tab')
   await see('1 job')
   await see(TO_CONFIRM)

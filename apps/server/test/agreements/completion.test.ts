@@ -124,13 +124,28 @@ test.for([
   expect(await confirm(shift)).toMatchObject({ workedMinutes: 420, breaks: [{ to: shift.endedAt }] })
 })
 
-test('both sides are told of a change that completion drops', async ({ market }) => {
-  const { client, provider, order } = await market.job()
-  await client.api.proposeAmendment({ params: order, body: { price: 15_000, reason: 'Half the load' } })
-  const inboxes = [await inboxOf(client), await inboxOf(provider)]
-  await provider.advance(order, 'enRoute', 'loading', 'completed', 'completed')
-  for (const inbox of inboxes)
-    expect(await inbox('amendmentLapsed')).toEqual(['The job ended first. The total stays ₸20,000.'])
+test.for(['provider', 'moderator'])(
+  'when a %s completes a job, the others hear that its change lapsed',
+  async (who, { market }) => {
+    const { client, provider, order } = await market.job()
+    await client.api.proposeAmendment({ params: order, body: { price: 15_000, reason: 'Half the load' } })
+    const [ofClient, ofProvider] = [await inboxOf(client), await inboxOf(provider)]
+    if (who === 'provider') await provider.advance(order, 'enRoute', 'loading', 'completed', 'completed')
+    else await (await market.moderator()).api.completeJob({ params: order })
+    const news = ['The job ended first. The total stays ₸20,000.']
+    expect(await ofClient('amendmentLapsed')).toEqual(news)
+    expect(await ofProvider('amendmentLapsed')).toEqual(who === 'provider' ? [] : news)
+  },
+)
+
+test('a completed hire stays on Work only while money waits for the client', async ({ market }) => {
+  const { provider, order, passTo, save } = await hire(market)
+  const rows = async () => (await provider.api.listOrders({ query: { state: 'unseen' } })).items
+  await passTo(11)
+  await provider.advance(order, 'completed')
+  expect(await rows()).toMatchObject([{ bill: { toConfirm: 36_000 } }])
+  await save(1, 0, 8)
+  expect(await rows()).toEqual([])
 })
 
 test('the latest shift can be removed until it is confirmed', async ({ market }) => {

@@ -58,3 +58,7 @@ export const billOnCompletion = (deal: Deal, sheet: Shift[], now: number): Bill 
     overtimeMinutes: overtimeIn(sheet, 'confirmed'),
     unsettledMinutes: unsettledMinutes(sheet.map((shift) => onCompletion(shift, now))),
   })
+
+/** Whether a hire's hours still concern its viewer: they owe an answer, or their pay waits for one. */
+export const hasHoursWaiting = ({ viewer, shiftsToConfirm, shiftsToCorrect, bill }: Order): boolean =>
+  viewer === 'client' ? shiftsToConfirm > 0 : shiftsToCorrect > 0 || (bill?.toConfirm ?? 0) > 0

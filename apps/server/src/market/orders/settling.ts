@@ -1,4 +1,4 @@
-import { endShift } from '@cargo/domain'
+import { endShift, type OrderStatus } from '@cargo/domain'
 import { found } from '../../infra/refusal'
 import { bothSides, otherSide } from '../../records/orders/access'
 import { lapseAmendments } from '../../records/orders/amendments'
@@ -22,13 +22,15 @@ async function endRunningShift(tx: Transaction, order: OrderRow): Promise<number
 export async function closeOutstanding(
   tx: Transaction,
   order: OrderRow,
-  ending: Pick<OrderRow, 'status'>,
+  status: OrderStatus,
+  endedBy: string | null,
 ): Promise<void> {
   const day = await endRunningShift(tx, order)
   const hasLapsed = await lapseAmendments(tx, order.id, 'all')
   // A cancelled job has no total to tell of.
-  if (ending.status !== 'completed' || !(day || hasLapsed)) return
+  if (status !== 'completed' || !(day || hasLapsed)) return
   const job = found(await loadOrder(tx.db, order.id))
-  if (hasLapsed) await notify(tx, bothSides(job), billNotice('amendmentLapsed', job, tx.now))
+  const others = bothSides(job).filter(({ userId }) => userId !== endedBy)
+  if (hasLapsed) await notify(tx, others, billNotice('amendmentLapsed', job, tx.now))
   if (day) await notify(tx, otherSide(job, 'provider'), billNotice('shift', job, tx.now, { day }))
 }

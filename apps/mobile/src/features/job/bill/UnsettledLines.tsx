@@ -19,10 +19,12 @@ interface UnsettledLinesProps {
 }
 
 /** The overtime that a total leaves out. It goes under every total. */
-export function UnsettledLines({ amounts, currency, color }: UnsettledLinesProps): ReactElement[] {
-  return useUnsettledText()(amounts, currency).map((line) => (
-    <Text key={line} variant="strong" color={color}>
-      {line}
+export function UnsettledLines({ amounts, currency, color }: UnsettledLinesProps): ReactElement | null {
+  const lines = useUnsettledText()(amounts, currency)
+  if (lines.length === 0) return null
+  return (
+    <Text variant="strong" color={color}>
+      {lines.join('\n')}
     </Text>
-  ))
+  )
 }

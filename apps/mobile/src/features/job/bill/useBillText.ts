@@ -27,5 +27,5 @@ export function useBillText({ bill, agreedPrice, shiftCount, currency }: Order):
   const total = money(bill.total)
   const line = bill.total === bill.base ? base : total
   const unsettled = unsettledText(bill, currency)
-  return { total, base, line, summary: unsettled.length > 0 ? `${total} ${unsettled.join(', ')}` : line }
+  return { total, base, line, summary: unsettled.length > 0 ? `${total} ${unsettled.join('\n')}` : line }
 }
