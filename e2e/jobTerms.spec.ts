@@ -52,11 +52,12 @@ test('a spent code is replaced, a link is revoked, and a moderator sees the proo
   await phone.button('Change or add').click()
   await phone.button('Ask for a hand-over code').click()
   const code = phone.text(/^\d{4}$/)
-  const wrong = (await code.textContent()) === '0000' ? '1111' : '0000'
+  const right = await code.textContent()
+  const wrong = [...'0123456'].map((digit) => digit.repeat(4)).filter((guess) => guess !== right)
   await driver.button('Complete job').click()
-  await driver.field('Code').fill(wrong)
   for (let left = LIMITS.handoverTries; left > 0; left--) {
     await expect(driver.text(new RegExp(`^${left} tr(y|ies) left`))).toBeVisible()
+    await driver.field('Code').fill(wrong[left])
     await driver.button('Check and complete').click()
   }
   await expect(driver.text('Ask the client for a new one')).toBeVisible()

@@ -14,7 +14,9 @@ const historyQuery = pageQuery.extend({
   role: choice(['client', 'provider']).optional(),
   state: choice(['active', 'past', 'unseen'])
     .optional()
-    .describe('`unseen` lists the endings that you have not seen, and completed hires whose hours wait for you.'),
+    .describe(
+      '`unseen` lists the endings that you have not seen, and completed hires whose hours wait for you or hold up your pay.',
+    ),
 })
 export type HistoryQuery = z.output<typeof historyQuery>
 

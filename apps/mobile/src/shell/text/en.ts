@@ -11,6 +11,7 @@ import { en as trackingLink } from '../../features/client/trackingLink/text/en'
 import { en as amendments } from '../../features/job/amendments/text/en'
 import { en as bill } from '../../features/job/bill/text/en'
 import { en as chat } from '../../features/job/chat/text/en'
+import { en as completion } from '../../features/job/completion/text/en'
 import { en as favourites } from '../../features/job/favourites/text/en'
 import { en as history } from '../../features/job/history/text/en'
 import { en as orders } from '../../features/job/orders/text/en'
@@ -65,6 +66,7 @@ export const en = {
   bidder,
   activeJob,
   bill,
+  completion,
   amendments,
   shifts,
   proof,

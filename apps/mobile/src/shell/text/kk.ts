@@ -11,6 +11,7 @@ import { kk as trackingLink } from '../../features/client/trackingLink/text/kk'
 import { kk as amendments } from '../../features/job/amendments/text/kk'
 import { kk as bill } from '../../features/job/bill/text/kk'
 import { kk as chat } from '../../features/job/chat/text/kk'
+import { kk as completion } from '../../features/job/completion/text/kk'
 import { kk as favourites } from '../../features/job/favourites/text/kk'
 import { kk as history } from '../../features/job/history/text/kk'
 import { kk as orders } from '../../features/job/orders/text/kk'
@@ -64,6 +65,7 @@ export const kk = {
   bidder,
   activeJob,
   bill,
+  completion,
   amendments,
   shifts,
   proof,

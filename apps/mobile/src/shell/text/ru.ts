@@ -11,6 +11,7 @@ import { ru as trackingLink } from '../../features/client/trackingLink/text/ru'
 import { ru as amendments } from '../../features/job/amendments/text/ru'
 import { ru as bill } from '../../features/job/bill/text/ru'
 import { ru as chat } from '../../features/job/chat/text/ru'
+import { ru as completion } from '../../features/job/completion/text/ru'
 import { ru as favourites } from '../../features/job/favourites/text/ru'
 import { ru as history } from '../../features/job/history/text/ru'
 import { ru as orders } from '../../features/job/orders/text/ru'
@@ -64,6 +65,7 @@ export const ru = {
   bidder,
   activeJob,
   bill,
+  completion,
   amendments,
   shifts,
   proof,

@@ -38,7 +38,7 @@ export async function endOrder(
     await notify(tx, asProviders(bidders), { type, orderId: order.id, vehicleKind: order.vehicleKind })
     await removeFromFeeds(tx, order)
   }
-  await closeOutstanding(tx, order, ending)
+  await closeOutstanding(tx, order, ending.status, endedBy)
   const filing = ending.status === 'completed' && {
     weekStart: weekStartOf(tx.now, order.timeZone),
     priceArea: priceAreaOf(order),

@@ -1,4 +1,12 @@
-import { ACTIVE_STATUSES, type HistoryQuery, type Order, type Page, type Ping, TIMES } from '@cargo/domain'
+import {
+  ACTIVE_STATUSES,
+  type HistoryQuery,
+  hasHoursWaiting,
+  type Order,
+  type Page,
+  type Ping,
+  TIMES,
+} from '@cargo/domain'
 import { sql } from 'kysely'
 import type { Caller } from '../../infra/caller'
 import { literals } from '../../infra/database/literals'
@@ -27,9 +35,6 @@ interface Entry {
 
 const latestFirst = (a: Entry, b: Entry): number => b.time - a.time || Number(a.id < b.id) - Number(a.id > b.id)
 
-/** The shifts that each side has to answer. */
-const AWAITED = { client: 'submitted', provider: 'disputed' } as const
-
 /** A query for each side lets each walk its own index, however long the history. */
 async function entriesOf(
   db: Database,
@@ -42,13 +47,11 @@ async function entriesOf(
   // The short lists come unsorted. With `order by`, the database might read a long history to find a few rows.
   if (state === 'active') return active.select('createdAt as time').execute()
   if (state === 'unseen') {
-    const withHoursWaiting = dated
+    const withOpenHours = dated
       .where('status', '=', sql.lit('completed'))
       .where('endedAt', '>=', now - TIMES.sheetAfterEnd)
-      .where(
-        sql<boolean>`exists (select 1 from "shifts" where "orderId" = "orders"."id" and "status" = ${sql.lit(AWAITED[side])})`,
-      )
-    return dated.where(`${side}Unseen`, '=', TRUE).union(withHoursWaiting).execute()
+      .where(sql<boolean>`exists (select 1 from "shifts" where "orderId" = "orders"."id" and "status" <> 'confirmed')`)
+    return dated.where(`${side}Unseen`, '=', TRUE).union(withOpenHours).execute()
   }
   if (state === 'past') dated = dated.where('id', 'not in', active)
   if (after) dated = dated.where(sql<boolean>`("scheduledAt", "id") < (${after.time}, ${after.id})`)
@@ -70,7 +73,8 @@ export async function listOrders({ db, clock }: Context, caller: Caller, query: 
   const remaining = entries.filter((entry) => !after || latestFirst(after, entry) < 0).sort(latestFirst)
   const page = toPage(remaining, limit, ({ time, id }) => timeCursor(time, id))
   const orders = await loadOrders(db, page.items)
-  return { ...page, items: orders.map((order) => orderView(order, found(sideOf(order, caller.id)), now)) }
+  const items = orders.map((order) => orderView(order, found(sideOf(order, caller.id)), now))
+  return { ...page, items: items.filter((order) => state !== 'unseen' || order.unseen || hasHoursWaiting(order)) }
 }
 
 export async function getOrderLocation(context: Context, caller: Caller, id: string): Promise<Ping | null> {

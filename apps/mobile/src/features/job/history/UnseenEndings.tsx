@@ -1,4 +1,4 @@
-import { awaitsReview, type Order } from '@cargo/domain'
+import { awaitsReview, hasHoursWaiting, type Order } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../../data'
@@ -14,7 +14,7 @@ function EndingRow({ order }: { order: Order }): ReactElement {
   const navigation = useAppNavigation()
   const hide = useAction(() => api.markOrderSeen({ params: { id: order.id } }))
   const isClient = order.viewer === 'client'
-  const hoursWait = (isClient ? order.shiftsToConfirm : order.shiftsToCorrect) > 0
+  const hoursWait = hasHoursWaiting(order)
 
   function open(): void {
     markSeen(order)

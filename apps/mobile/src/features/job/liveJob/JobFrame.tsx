@@ -27,7 +27,7 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
   const header = {
     back: true,
     title: t(`vehicle.${order.vehicleKind}`),
-    subtitle: bill?.line,
+    subtitle: bill?.summary,
     actions: <MoreButton inHeader target={targetOn(order)} />,
   }
   // The sheet opens fully when a proposal needs an answer, and while a hired machine works on site.

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
 import { Badge, Row, Stack, space, Text, VehiclePlate } from '../../../ui'
+import { UnsettledLines } from '../bill/UnsettledLines'
 import { otherSide } from './PartyCard'
 import { StatusBadge } from './StatusBadge'
 import { useKeptMessages } from './useKeptMessages'
@@ -36,6 +37,7 @@ export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElem
         <Text variant="button">{t(`vehicle.${order.vehicleKind}`)}</Text>
         {total !== null && <Text variant="figure">{format.money(total, order.currency)}</Text>}
       </Stack>
+      {order.bill && <UnsettledLines amounts={order.bill} currency={order.currency} />}
       <Text variant="caption" numberOfLines={1}>
         {order.client?.deleted ? t('common.deletedUser') : order.pickup.address}
       </Text>

@@ -19,6 +19,7 @@ import {
   useNow,
   VehiclePlate,
 } from '../../../ui'
+import { UnsettledLines } from '../../job/bill/UnsettledLines'
 import { nameOf, StatusBadge } from '../../job/orders'
 import { Desk } from '../Desk'
 import { jobsResource } from '../resources'
@@ -48,6 +49,7 @@ function JobRow({ job, trouble, selected, onPress }: JobRowProps): ReactElement 
         <Text variant="button">{t(`vehicle.${job.vehicleKind}`)}</Text>
         <Text variant="button">{format.money(job.agreedTotal ?? 0, job.currency)}</Text>
       </Stack>
+      {job.bill && <UnsettledLines amounts={job.bill} currency={job.currency} />}
       <Text variant="caption" numberOfLines={3}>
         {t('moderation.jobs.parties', parties)}
       </Text>
