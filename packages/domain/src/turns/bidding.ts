@@ -31,6 +31,11 @@ export interface Bidder {
 
 export type BidObstacle = 'clash' | 'limit' | 'changed' | 'offline'
 
+export interface PriceToTake {
+  from: 'counter' | 'order'
+  price: number
+}
+
 export interface BidderMoves {
   /** The offer that the client can accept. It can always be withdrawn. */
   standing: Offer | null
@@ -39,7 +44,7 @@ export interface BidderMoves {
   /** Why no new price can be named. It hides neither of the above. */
   obstacle: BidObstacle | null
   /** The client's latest price, where one tap can take it. */
-  take: { from: 'counter' | 'order'; price: number } | null
+  take: PriceToTake | null
 }
 
 function obstacleTo(revision: number, bidder: Bidder): BidObstacle | null {

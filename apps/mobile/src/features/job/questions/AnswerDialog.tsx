@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { revalidate } from '../../../data'
 import { showToast } from '../../../platform/toast/toast'
 import { api } from '../../../session'
-import { Button, Chip, Dialog, FormField, Stack, Text } from '../../../ui'
+import { Banner, Button, Chip, Dialog, DraftNotice, FormField, Stack, Text } from '../../../ui'
 import { questionsResource } from './useQuestions'
 import { useWordsForm } from './useWordsForm'
 
@@ -18,13 +18,16 @@ interface AnswerDialogProps {
 
 export function AnswerDialog({ order, question, onClose }: AnswerDialogProps): ReactElement {
   const { t } = useTranslation()
-  const { form, submit, ...state } = useWordsForm(`answer.${question.id}`, async (body) => {
-    await api.answerQuestion({ params: { id: question.id }, body })
+  const { id, answer, earlierAnswer } = question
+  const { form, submit, ...state } = useWordsForm(`answer.${id}`, answer ?? earlierAnswer ?? '', async ({ text }) => {
+    await api.answerQuestion({ params: { id }, body: { text, replaces: answer } })
     await revalidate(questionsResource(order))
     showToast({ title: t('questions.answerSent'), kind: 'done' })
     onClose()
   })
-  const isEmpty = form.watch('text') === ''
+  const usualAnswers = USUAL_ANSWERS.map((name): string => t(`questions.${name}`))
+  // A stray tap must not replace the person's own words.
+  const isOwnWording = !['', ...usualAnswers].includes(form.watch('text'))
   return (
     <Dialog
       title={t('questions.answerTitle')}
@@ -32,17 +35,20 @@ export function AnswerDialog({ order, question, onClose }: AnswerDialogProps): R
       footer={<Button label={t('questions.answerSend')} onPress={submit} {...state} />}
     >
       <Text variant="strong">{question.text}</Text>
+      {answer !== null && <Banner message={t('questions.correctHint')} />}
+      {earlierAnswer ? <Banner message={t('questions.recheck')} /> : null}
       <Stack row wrap gap="sm">
-        {USUAL_ANSWERS.map((name) => (
+        {usualAnswers.map((usual) => (
           <Chip
-            key={name}
+            key={usual}
             grow
-            label={t(`questions.${name}`)}
-            disabled={!isEmpty}
-            onPress={() => form.setValue('text', t(`questions.${name}`), { shouldValidate: true })}
+            label={usual}
+            disabled={isOwnWording}
+            onPress={() => form.setValue('text', usual, { shouldValidate: true })}
           />
         ))}
       </Stack>
+      <DraftNotice draft={form.draft} />
       <FormField
         multiline
         control={form.control}

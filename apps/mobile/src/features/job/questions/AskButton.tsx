@@ -4,13 +4,13 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { revalidate } from '../../../data'
 import { api } from '../../../session'
-import { Button, Dialog, FormField, Text } from '../../../ui'
+import { Button, Dialog, DraftNotice, FormField, Text } from '../../../ui'
 import { questionsResource } from './useQuestions'
 import { useWordsForm } from './useWordsForm'
 
 function AskDialog({ order, onClose }: { order: Order; onClose(): void }): ReactElement {
   const { t } = useTranslation()
-  const { form, submit, ...state } = useWordsForm(`question.${order.id}`, async (body) => {
+  const { form, submit, ...state } = useWordsForm(`question.${order.id}`, '', async (body) => {
     await api.askQuestion({ params: { id: order.id }, body })
     await revalidate(questionsResource(order))
     onClose()
@@ -21,6 +21,7 @@ function AskDialog({ order, onClose }: { order: Order; onClose(): void }): React
       onClose={onClose}
       footer={<Button label={t('questions.askSend')} onPress={submit} {...state} />}
     >
+      <DraftNotice draft={form.draft} />
       <FormField
         autoFocus
         multiline

@@ -30,6 +30,7 @@ export function QuestionItem({ question, order, onAnswer }: QuestionItemProps): 
   const { t } = useTranslation()
   const isOwn = question.providerId === useUser().id
   const { text, answer } = question
+  const way = answer === null ? 'answer' : 'correct'
   const reported = order.viewer === 'client' ? text : (answer ?? text)
   return (
     <Stack gap="sm">
@@ -54,12 +55,12 @@ export function QuestionItem({ question, order, onAnswer }: QuestionItemProps): 
           <MoreButton target={targetOf(question, order, isOwn)} label={t('questions.report', { text: reported })} />
         </Stack>
       </Stack>
-      {answer === null && onAnswer && (
+      {onAnswer && (
         <Button
           compact
           variant="secondary"
-          label={t('questions.answer')}
-          accessibilityLabel={t('questions.answerNamed', { question: text })}
+          label={t(`questions.${way}`)}
+          accessibilityLabel={t(`questions.${way}Named`, { question: text })}
           onPress={() => onAnswer(question)}
         />
       )}

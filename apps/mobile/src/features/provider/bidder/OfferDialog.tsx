@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
-import { Button, Chip, Dialog, FormField, Stack, Text } from '../../../ui'
+import { Button, Chip, Dialog, DraftNotice, FormField, Stack, Text } from '../../../ui'
 import { PriceGuideNote } from '../../job/priceGuide/PriceGuideNote'
 import { suggestedPrices } from './suggestedPrices'
 import { TermsFields, TermsSummary } from './TermsFields'
@@ -31,6 +31,10 @@ export function OfferDialog({ form, about, order, profile, standing, offer, onCl
 
   const send = form.handleSubmit((terms) => offer.run(terms))
   const money = (amount: number): string => format.money(amount, order.currency)
+  function choose(amount: number): void {
+    form.setValue('price', format.number(amount), { shouldValidate: true })
+    form.draft.keep()
+  }
   const footer = (
     <>
       <Stack row wrap spread gap="sm" aria-live="polite">
@@ -42,6 +46,7 @@ export function OfferDialog({ form, about, order, profile, standing, offer, onCl
   )
   return (
     <Dialog title={t('bidder.form.title')} footer={footer} onClose={onClose}>
+      <DraftNotice draft={form.draft} />
       <FormField
         autoFocus={about === 'price'}
         selectTextOnFocus
@@ -59,12 +64,7 @@ export function OfferDialog({ form, about, order, profile, standing, offer, onCl
       {about === 'price' && (
         <Stack row wrap gap="sm">
           {suggestedPrices(order, profile).map((amount) => (
-            <Chip
-              key={amount}
-              grow
-              label={money(amount)}
-              onPress={() => form.setValue('price', format.number(amount), { shouldValidate: true })}
-            />
+            <Chip key={amount} grow label={money(amount)} onPress={() => choose(amount)} />
           ))}
         </Stack>
       )}

@@ -1,4 +1,4 @@
-import { bidderMoves, type Order, type ProviderProfile } from '@cargo/domain'
+import { bidderMoves, type Order, type PriceToTake, type ProviderProfile } from '@cargo/domain'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,7 +11,7 @@ import { clashingJob, useHeldJobs } from '../useHeldJobs'
 import { OfferDialog } from './OfferDialog'
 import { OfferNotice } from './OfferNotice'
 import { TermsSummary } from './TermsFields'
-import { useOfferForm } from './useOfferForm'
+import { holdsTerms, useOfferForm } from './useOfferForm'
 import { useOffering } from './useOffering'
 
 /** Three buttons share a row on a small phone, and wrap under large text. */
@@ -37,8 +37,8 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
   const { t } = useTranslation()
   const format = useFormat()
   const [editing, setEditing] = useState<'price' | 'terms' | null>(null)
-  const { offers, latest, terms, seen, offer, withdraw, declineCounter } = useOffering(order, () => setEditing(null))
-  const form = useOfferForm(latest, terms)
+  const { offers, latest, terms, seen, offer, withdraw, declineCounter } = useOffering(order, finish)
+  const form = useOfferForm(order, latest, terms)
   const clash = clashingJob(order, useHeldJobs(), useNow())
   const { standing, counterPrice, obstacle, take } = bidderMoves(order, {
     offers,
@@ -57,15 +57,36 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
   } as const
   const shown = standing ?? (obstacle ? undefined : latest)
 
+  function finish(isSent: boolean): void {
+    if (isSent) form.draft.discard()
+    setEditing(null)
+  }
   function editTerms(): void {
-    if (!standing && take) form.setValue('price', String(take.price))
+    const hasOwnPrice = standing || (form.draft.hasChanges && form.getValues('price') !== '')
+    if (take && !hasOwnPrice) form.setValue('price', String(take.price))
+    setEditing('terms')
+  }
+  function takePrice({ from, price }: PriceToTake): void {
+    if (holdsTerms(form, terms)) {
+      void offer.run(from === 'order' ? { ...terms, isClientPrice: true } : { ...terms, price })
+      return
+    }
+    // Terms that were typed and not sent are neither dropped nor sent unseen.
+    form.setValue('price', String(price))
     setEditing('terms')
   }
 
   return (
     <>
       {shown && <OfferNotice offer={shown} order={order} />}
-      {(standing || take) && <TermsSummary terms={terms} order={order} onEdit={obstacle ? undefined : editTerms} />}
+      {(standing || take) && (
+        <TermsSummary
+          terms={terms}
+          order={order}
+          hasDraft={form.draft.hasChanges}
+          onEdit={obstacle ? undefined : editTerms}
+        />
+      )}
       {clash && <ClashNotice job={clash} />}
       {obstacle === 'limit' && <Banner tone="neutral" message={t('bidder.limit')} />}
       {obstacle === 'changed' && (
@@ -83,9 +104,7 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
           })}
           busy={offer.busy && !editing}
           disabled={isLocked}
-          onPress={() =>
-            offer.run(take.from === 'order' ? { ...terms, isClientPrice: true } : { ...terms, price: take.price })
-          }
+          onPress={() => takePrice(take)}
         />
       )}
       {(standing || !obstacle) && (

@@ -5,28 +5,33 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../../i18n'
-import { Chip, FormField, Icon, Section, Stack, space, Tappable, Text } from '../../../ui'
+import { Badge, Chip, FormField, Icon, Section, Stack, space, Tappable, Text } from '../../../ui'
 import { OfferTerms, type PriceTerms, useTermsText } from '../../job/bill/OfferTerms'
 import type { OwnOfferForm } from './useOfferForm'
 
 interface TermsSummaryProps {
   terms: PriceTerms
   order: Order
+  /** Other terms, or another price, were typed and not sent. */
+  hasDraft?: boolean
   onEdit?(): void
 }
 
 /** The terms that go with the price, and a control to change them where that is possible. */
-export function TermsSummary({ terms, order, onEdit }: TermsSummaryProps): ReactElement {
+export function TermsSummary({ terms, order, hasDraft, onEdit }: TermsSummaryProps): ReactElement {
   const { t } = useTranslation()
   const priced = { ...terms, currency: order.currency }
   const { included, extraTime } = useTermsText()(priced)
   if (!onEdit) return <OfferTerms terms={priced} />
-  const label = [t('bidder.form.includes'), included, extraTime].filter(Boolean).join('. ')
+  const label = [t('bidder.form.includes'), included, extraTime, hasDraft && t('common.draft.title')]
+    .filter(Boolean)
+    .join('. ')
   return (
     <Tappable label={label} style={styles.line} onPress={onEdit}>
       <Stack grow gap="xs">
         {!included && <Text variant="label">{t('bidder.form.includes')}</Text>}
         <OfferTerms terms={priced} />
+        {hasDraft && <Badge tone="notice" label={t('common.draft.title')} />}
       </Stack>
       <Icon as={Pencil} size={20} />
     </Tappable>

@@ -1,20 +1,40 @@
-import { type Offer, offerFormSchema, PRICE_RANGE, wholeNumber } from '@cargo/domain'
-import type { UseFormReturn } from 'react-hook-form'
+import { type Offer, type Order, offerFormSchema, PRICE_RANGE, wholeNumber } from '@cargo/domain'
+import { useEffect, useEffectEvent } from 'react'
 import { z } from 'zod'
-import { useSchemaForm } from '../../../ui'
+import { type DraftForm, useDraftForm } from '../../../ui'
 import type { PriceTerms } from '../../job/bill/OfferTerms'
 
 const { includes, hourlyRate } = offerFormSchema.shape
-export const ownOfferSchema = z.object({ price: wholeNumber(PRICE_RANGE), includes, hourlyRate })
+const termsSchema = z.object({ includes, hourlyRate })
+export const ownOfferSchema = termsSchema.extend({ price: wholeNumber(PRICE_RANGE) })
 
-export type OwnOfferForm = UseFormReturn<z.input<typeof ownOfferSchema>, unknown, z.output<typeof ownOfferSchema>>
+export type OwnOfferForm = DraftForm<z.input<typeof ownOfferSchema>, z.output<typeof ownOfferSchema>>
 
-/** The form lives outside its dialog, so that a typed price is still there when the dialog opens again. */
-export const useOfferForm = (latest: Offer | undefined, terms: PriceTerms): OwnOfferForm =>
-  useSchemaForm(ownOfferSchema, {
-    values: {
-      price: String(latest?.price ?? ''),
-      includes: terms.includes,
-      hourlyRate: String(terms.hourlyRate ?? ''),
-    },
+/** Whether the form says the same as `terms`, however it is spelt. */
+export function holdsTerms(form: OwnOfferForm, terms: PriceTerms): boolean {
+  const typed = termsSchema.safeParse(form.getValues()).data
+  const listed = (names: string[] = []): string => [...names].sort().join()
+  return (
+    typed !== undefined &&
+    (typed.hourlyRate ?? null) === terms.hourlyRate &&
+    listed(typed.includes) === listed(terms.includes)
+  )
+}
+
+/** The form lives outside its dialog, so that the page can say when it holds something unsent. */
+export function useOfferForm(order: Order, latest: Offer | undefined, terms: PriceTerms): OwnOfferForm {
+  const price = String(latest?.price ?? '')
+  const base = { price, includes: terms.includes, hourlyRate: String(terms.hourlyRate ?? '') }
+  const form = useDraftForm(`offer.${order.id}`, ownOfferSchema, base, { suggested: { price } })
+
+  // An offer can arrive though its reply was lost.
+  const endSentDraft = useEffectEvent(() => {
+    const typedPrice = ownOfferSchema.shape.price.safeParse(form.getValues('price')).data
+    if (form.draft.hasChanges && typedPrice === latest?.price && holdsTerms(form, terms)) form.draft.discard()
   })
+  useEffect(() => {
+    if (latest?.id) endSentDraft()
+  }, [latest?.id])
+
+  return form
+}
