@@ -1,6 +1,6 @@
 /** @withServer */
 import { DAY } from '@cargo/domain'
-import { cleanup, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { gps } from 'expo-location'
 import { allowLocation, control, market, north, openApp, press, see, type, until } from './support/app'
 
@@ -32,7 +32,8 @@ test('offline, Work lists a standing offer with its terms, and its counter-offer
   await openApp(provider)
   await see('Your offers')
   await client.api.counterOffer({ params: offer, body: { price: 27_000 } })
-  await press(/Counter-offer: .27,000.*Includes: rigger/)
+  await see('Includes: rigger')
+  await press(/Counter-offer: .27,000/)
   await control('Keep my price')
   await press('Withdraw offer')
   await until(async () => !(await standingOn(order, client)))
@@ -48,7 +49,7 @@ test('the pencil keeps a standing price, and typed terms outlive the app without
   expect(screen.getByLabelText(/^Your price/).props.value).toBe('30000')
   await press('Close')
 
-  cleanup()
+  await screen.unmountAsync()
   await openApp()
   await press(/Your offer: .30,000/)
   await control(/No charge for overtime.*Draft, not sent yet/)
