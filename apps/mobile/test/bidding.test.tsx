@@ -19,6 +19,7 @@ test('a counter-offer below the client’s own price is shown, and can be taken 
   const { client, provider, order, offer } = await standingOffer()
   await client.api.counterOffer({ params: offer, body: { price: 27_000 } })
   await openApp(provider)
+  await see('Waiting for your answer')
   await press(/Counter-offer: .27,000/)
   await control('Withdraw offer')
   await press(/^Take .27,000/)
@@ -52,7 +53,7 @@ test('the pencil keeps a standing price, and typed terms outlive the app without
   await screen.unmountAsync()
   await openApp()
   await press(/Your offer: .30,000/)
-  await control(/No charge for overtime.*Draft, not sent yet/)
+  await control(/No charge for overtime.*You have unsent changes/)
   await press(/^Accept .32,000/)
   await control('Discard')
   expect(await standingOn(order, client)).toMatchObject({ price: 30_000, hourlyRate: null })
@@ -97,6 +98,14 @@ test('the client corrects an answer, and is asked for it again after an edit', a
   await until(async () => (await answer()) === 'Only a small one')
 })
 
+test('signing out warns of the offers that it would withdraw', async () => {
+  await openApp((await standingOffer()).provider)
+  await see(/Your offer: .30,000/)
+  await press('Profile', 'tab')
+  await press('Sign out')
+  await see(/your offers on orders for now are withdrawn/)
+})
+
 test('going offline names each offer that it withdraws, however far down the feed its order is', async () => {
   const vehicleKind = 'tractor'
   const [client, provider] = [await market.client(), await market.provider({ vehicleKind })]
@@ -111,6 +120,6 @@ test('going offline names each offer that it withdraws, however far down the fee
   await press('Online', 'switch')
   await see(/^This withdraws your offer on an order for now\.\s+.41,000 · 12 Industrial Street[^·]*$/)
   await press('Go offline')
-  await until(() => !isShown(/41,000/))
   await see(/Your offer: .42,000/)
+  await until(() => !isShown(/41,000/))
 })

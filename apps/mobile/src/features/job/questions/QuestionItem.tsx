@@ -58,7 +58,7 @@ export function QuestionItem({ question, order, onAnswer }: QuestionItemProps): 
       {onAnswer && (
         <Button
           compact
-          variant="secondary"
+          variant={answer === null ? 'secondary' : 'quiet'}
           label={t(`questions.${way}`)}
           accessibilityLabel={t(`questions.${way}Named`, { question: text })}
           onPress={() => onAnswer(question)}

@@ -23,7 +23,7 @@ export function TermsSummary({ terms, order, hasDraft, onEdit }: TermsSummaryPro
   const priced = { ...terms, currency: order.currency }
   const { included, extraTime } = useTermsText()(priced)
   if (!onEdit) return <OfferTerms terms={priced} />
-  const label = [t('bidder.form.includes'), included, extraTime, hasDraft && t('common.draft.title')]
+  const label = [t('bidder.form.includes'), included, extraTime, hasDraft && t('bidder.unsent')]
     .filter(Boolean)
     .join('. ')
   return (
@@ -31,7 +31,7 @@ export function TermsSummary({ terms, order, hasDraft, onEdit }: TermsSummaryPro
       <Stack grow gap="xs">
         {!included && <Text variant="label">{t('bidder.form.includes')}</Text>}
         <OfferTerms terms={priced} />
-        {hasDraft && <Badge tone="notice" label={t('common.draft.title')} />}
+        {hasDraft && <Badge tone="notice" label={t('bidder.unsent')} />}
       </Stack>
       <Icon as={Pencil} size={20} />
     </Tappable>

@@ -10,7 +10,6 @@ import {
   Button,
   EmptyState,
   NumberPlate,
-  type PagedItems,
   PagedList,
   Rating,
   Row,
@@ -25,10 +24,11 @@ import { OrderRow } from '../../job/orders'
 import { StatusNotice } from '../verification/StatusNotice'
 import { UnsentChanges } from '../verification/UnsentChanges'
 import { FeedRow } from './FeedRow'
+import type { Feed } from './useFeed'
 
 interface FeedListProps {
   profile: ProviderProfile
-  feed: PagedItems<FeedOrder>
+  feed: Feed
   jobs: Order[]
 }
 
@@ -91,19 +91,13 @@ function NoOrders({ profile: { status, online } }: { profile: ProviderProfile })
 export function FeedList({ profile, feed, jobs }: FeedListProps): ReactElement {
   const { t } = useTranslation()
   const now = useNow()
-  function sectionAt(index: number): string | undefined {
-    const order = feed.items[index]
-    return order && t(order.myOffer ? 'feed.offers' : 'feed.orders')
-  }
-  function renderRow(order: FeedOrder, index: number): ReactElement {
-    const section = sectionAt(index)
-    return (
-      <>
-        {section && section !== sectionAt(index - 1) && <Section rows title={section} />}
-        <FeedRow order={order} now={now} showsDistance={profile.online} />
-      </>
-    )
-  }
+  const renderRow = (order: FeedOrder, index: number): ReactElement => (
+    <>
+      {index === 0 && feed.counteredCount > 0 && <Section rows title={t('feed.yourTurn')} />}
+      {index === feed.counteredCount && <Section rows title={t(profile.online ? 'feed.orders' : 'feed.offers')} />}
+      <FeedRow order={order} now={now} showsDistance={profile.online} />
+    </>
+  )
   const header = (
     <>
       <OwnVehicle profile={profile} />

@@ -9,7 +9,7 @@ import { api } from '../../../session'
 import { HazardStripe, Icon, makeStyles, radius, Stack, space, Tappable, Text, useTheme } from '../../../ui'
 import { useLocationGate } from '../../shared/location/useLocationGate'
 import { useProviderProfile } from '../useProviderProfile'
-import { useMayGoOffline } from './standingOffers'
+import { useMayGoOffline } from './useMayGoOffline'
 
 const INK = { on: 'onBar', off: 'onSignal', locked: 'inkMuted' } as const
 

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react'
 import { isInFront, type PagedResource, revalidate, useCached, usePaged } from '../../../data'
 import { api, realtime } from '../../../session'
 import type { PagedItems } from '../../../ui'
-import { standingOffersResource } from './standingOffers'
+import { standingOffersResource } from '../../job/orders/standingOffers'
 import { withOrder } from './withOrder'
 
 const feedResource: PagedResource<Page<FeedOrder>> = {
@@ -36,15 +36,32 @@ function useOpenOrders(isOnline: boolean): PagedItems<FeedOrder> {
   return feed
 }
 
-/** The orders on Work: first those with the provider's standing offer, then, while online, the other open ones. */
-export function useFeed(isOnline: boolean): PagedItems<FeedOrder> {
+export interface Feed extends PagedItems<FeedOrder> {
+  /** How many orders at the top have a counter-offer to answer. */
+  counteredCount: number
+}
+
+const isCountered = ({ myOffer }: FeedOrder): boolean => myOffer !== null && waitingCounter(myOffer) !== null
+
+/**
+ * The orders on Work: the open ones, or offline, those on which an offer stands. An order whose client waits for an
+ * answer comes first, however old it is.
+ */
+export function useFeed(isOnline: boolean): Feed {
   const open = useOpenOrders(isOnline)
   const { data: standing, mutate } = useCached(standingOffersResource)
+  const countered = useMemo(() => standing?.filter(isCountered) ?? [], [standing])
   const items = useMemo(() => {
-    const all = [...new Map([...(standing ?? []), ...open.items].map((order) => [order.id, order])).values()]
-    return [...all.filter(({ myOffer }) => myOffer), ...all.filter(({ myOffer }) => !myOffer)]
-  }, [standing, open.items])
-  // Below the offers, the rest may still be loading, or have failed to.
+    const listed = isOnline ? open.items : (standing ?? [])
+    return [...countered, ...listed.filter(({ id }) => countered.every((order) => order.id !== id))]
+  }, [isOnline, standing, countered, open.items])
+  // Below those, the open orders may still be loading, or have failed to.
   const hasMore = open.hasMore || (open.isLoading && items.length > 0)
-  return { ...open, items, hasMore, refresh: () => Promise.all([open.refresh(), mutate()]) }
+  return {
+    ...open,
+    items,
+    hasMore,
+    counteredCount: countered.length,
+    refresh: () => Promise.all([open.refresh(), mutate()]),
+  }
 }

@@ -8,6 +8,7 @@ export const en = {
   offer: 'Offer your price',
   change: 'Change price',
   withdraw: 'Withdraw offer',
+  unsent: 'You have unsent changes',
   form: {
     title: 'Your offer',
     trip: 'Your price for the trip',

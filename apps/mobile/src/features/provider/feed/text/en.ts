@@ -9,6 +9,7 @@ export const en = {
   cluster_one: '{{count}} order',
   cluster_other: '{{count}} orders',
   jobs: 'Your jobs',
+  yourTurn: 'Waiting for your answer',
   offers: 'Your offers',
   orders: 'Open orders',
   switch: {

@@ -9,6 +9,7 @@ export const kk = {
   cluster_one: '{{count}} тапсырыс',
   cluster_other: '{{count}} тапсырыс',
   jobs: 'Жұмыстарыңыз',
+  yourTurn: 'Жауабыңызды күтуде',
   offers: 'Ұсыныстарыңыз',
   orders: 'Ашық тапсырыстар',
   switch: {

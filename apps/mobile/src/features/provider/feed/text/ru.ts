@@ -11,6 +11,7 @@ export const ru = {
   cluster_many: '{{count}} заказов',
   cluster_other: '{{count}} заказа',
   jobs: 'Ваши заказы',
+  yourTurn: 'Ждут вашего ответа',
   offers: 'Ваши предложения',
   orders: 'Открытые заказы',
   switch: {

@@ -1,22 +1,8 @@
-import { type FeedOrder, LIMITS, lapsesOffline } from '@cargo/domain'
+import { lapsesOffline } from '@cargo/domain'
 import { useTranslation } from 'react-i18next'
-import type { Resource } from '../../../data'
 import { useFormat } from '../../../i18n'
-import { api } from '../../../session'
 import { confirm } from '../../../ui'
-
-async function fetchStandingOffers(cursor?: string): Promise<FeedOrder[]> {
-  const { items, next } = await api.listStandingOffers({ query: { cursor, limit: LIMITS.pageSize } })
-  return next ? [...items, ...(await fetchStandingOffers(next))] : items
-}
-
-/** Every order on which the provider's offer can be accepted, whether they are online or not. */
-export const standingOffersResource: Resource<FeedOrder[]> = {
-  key: ['standingOffers'],
-  fetch: () => fetchStandingOffers(),
-  refreshOn: 'anyChange',
-  keep: true,
-}
+import { fetchStandingOffers } from '../../job/orders/standingOffers'
 
 /** Asks before going offline, if that withdraws offers, and names each as the server has it now. */
 export function useMayGoOffline(): () => Promise<boolean> {
