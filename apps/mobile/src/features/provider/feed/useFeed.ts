@@ -1,4 +1,4 @@
-import type { FeedOrder, Page } from '@cargo/domain'
+import { type FeedOrder, type Page, waitingCounter } from '@cargo/domain'
 import { useEffect, useEffectEvent, useMemo } from 'react'
 import { isInFront, type PagedResource, revalidate, useCached, usePaged } from '../../../data'
 import { api, realtime } from '../../../session'
