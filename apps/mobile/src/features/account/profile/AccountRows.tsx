@@ -1,13 +1,15 @@
 import { hasCode } from '@cargo/client'
+import { lapsesOffline } from '@cargo/domain'
 import LogOut from 'lucide-react-native/icons/log-out'
 import Trash from 'lucide-react-native/icons/trash'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useAction } from '../../../data'
+import { readCached, useAction } from '../../../data'
 import { countUnsent } from '../../../data/Outbox'
 import { showToast } from '../../../platform/toast/toast'
 import { deleteAccount, signOut } from '../../../session'
 import { confirm, Dialog, Icon, Row, Section, Text } from '../../../ui'
+import { standingOffersResource } from '../../job/orders/standingOffers'
 
 export function AccountRows(): ReactElement {
   const { t } = useTranslation()
@@ -28,7 +30,9 @@ export function AccountRows(): ReactElement {
       confirmLabel: t('uploads.signOut.confirm'),
       danger: true,
     }
-    if (await confirm({ title, message, confirmLabel: action, ...warning })) await signOut()
+    const question = { title, message, confirmLabel: action, ...warning }
+    const offers = readCached(standingOffersResource)?.some(lapsesOffline) ? `\n\n${t('profile.signOut.offers')}` : ''
+    if (await confirm({ ...question, message: question.message + offers })) await signOut()
   }
 
   async function askToDelete(): Promise<void> {

@@ -32,6 +32,7 @@ const Home = memo(function Home({ center, cityName, needsLocation }: HomeProps):
   const order = (vehicleKind?: VehicleKind): void => navigation.navigate('NewOrder', { vehicleKind })
   const parts: HomeParts = {
     center,
+    position: cityName === null ? center : null,
     nearby,
     currency,
     onOrder: order,

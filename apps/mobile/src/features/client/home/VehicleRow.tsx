@@ -6,19 +6,19 @@ import { Rating, Row, Stack, Text, VehiclePlate } from '../../../ui'
 
 interface VehicleRowProps {
   marker: Marker
-  center: Point
+  position: Point | null
   currency: string | undefined
   onOrder?(kind: VehicleKind): void
 }
 
 export const VehicleRow = memo(function VehicleRow(props: VehicleRowProps): ReactElement {
-  const { marker, center, currency, onOrder } = props
+  const { marker, position, currency, onOrder } = props
   const { t } = useTranslation()
   const format = useFormat()
   return (
     <Row
       title={t(`vehicle.${marker.vehicleKind}`)}
-      subtitle={t('home.away', { distance: format.distance(distanceKm(center, marker)) })}
+      subtitle={position ? t('home.away', { distance: format.distance(distanceKm(position, marker)) }) : undefined}
       leading={<VehiclePlate kind={marker.vehicleKind} />}
       trailing={
         <Stack style={{ alignItems: 'flex-end' }}>

@@ -1,4 +1,4 @@
-import { type Amendment, type Order, totalAfter } from '@cargo/domain'
+import { type Amendment, changeAnswers, type Order, totalAfter } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { revalidate, useAction } from '../../../data'
@@ -8,7 +8,7 @@ import { Button, confirm, Plate, Stack, Text, useTheme } from '../../../ui'
 import { AmendmentTerms } from './AmendmentTerms'
 import { amendmentsResource, useAmendments } from './useAmendments'
 
-function Answers({ order, amendment }: { order: Order; amendment: Amendment }): ReactElement {
+function Answers({ order, amendment }: { order: Order; amendment: Amendment }): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
   const { id, price, scheduledAt } = amendment
@@ -29,7 +29,8 @@ function Answers({ order, amendment }: { order: Order; amendment: Amendment }): 
     await api[`${way}Amendment`]({ params: { id } })
     await revalidate(amendmentsResource(order))
   })
-  const ways = amendment.proposedBy === order.viewer ? (['withdraw'] as const) : (['refuse', 'accept'] as const)
+  const ways = changeAnswers({ viewer: order.viewer, amendmentFrom: amendment.proposedBy })
+  if (ways.length === 0) return null
   return (
     <Stack row gap="sm">
       {ways.map((way) => (
@@ -60,7 +61,7 @@ export function PendingChange({ order }: { order: Order }): ReactElement | null 
         {title}
       </Text>
       <AmendmentTerms order={order} amendment={amendment} />
-      {order.viewer !== 'moderator' && <Answers order={order} amendment={amendment} />}
+      <Answers order={order} amendment={amendment} />
     </Plate>
   )
 }

@@ -1,4 +1,4 @@
-import { type AmendmentForm, amendmentFormSchema, type Order, totalAfter } from '@cargo/domain'
+import { type AmendmentForm, amendmentFormSchema, canProposeChange, type Order, totalAfter } from '@cargo/domain'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
@@ -95,7 +95,7 @@ export function ProposeChange({ order }: { order: Order }): ReactElement {
   )
   return (
     <>
-      {order.amendmentFrom === null && (
+      {canProposeChange(order) && (
         <Button
           compact
           variant="secondary"

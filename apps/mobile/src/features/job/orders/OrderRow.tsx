@@ -1,7 +1,5 @@
 import { awaitsReview, isActive, type Order, totalPrice } from '@cargo/domain'
-import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import MessageSquare from 'lucide-react-native/icons/message-square'
-import Pencil from 'lucide-react-native/icons/pencil'
 import Star from 'lucide-react-native/icons/star'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,8 +7,8 @@ import { useFormat } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
 import { Badge, Row, Stack, space, Text, VehiclePlate } from '../../../ui'
 import { UnsettledLines } from '../bill/UnsettledLines'
-import { otherSide } from './PartyCard'
 import { StatusBadge } from './StatusBadge'
+import { TurnBadges } from './TurnBadges'
 import { useKeptMessages } from './useKeptMessages'
 
 interface OrderRowProps {
@@ -49,21 +47,10 @@ export function OrderRow({ order, onPress, children }: OrderRowProps): ReactElem
         {order.status === 'open' && order.offerCount > 0 && (
           <Badge tone="signal" label={t('orders.offers', { count: order.offerCount })} />
         )}
-        {order.viewer === 'client' && order.unansweredCount > 0 && (
-          <Badge tone="notice" label={t('questions.unanswered', { count: order.unansweredCount })} />
-        )}
         {order.unreadCount > 0 && (
           <Badge tone="stop" icon={MessageSquare} label={t('orders.unread', { count: order.unreadCount })} />
         )}
-        {order.amendmentFrom === otherSide(order) && order.viewer !== 'moderator' && (
-          <Badge tone="stop" icon={Pencil} label={t('amendments.needsAnswer')} />
-        )}
-        {order.viewer === 'client' && order.shiftsToConfirm > 0 && (
-          <Badge tone="stop" icon={ClipboardList} label={t('shifts.toConfirm')} />
-        )}
-        {order.viewer === 'provider' && order.shiftsToCorrect > 0 && (
-          <Badge tone="stop" icon={ClipboardList} label={t('shifts.toCorrect')} />
-        )}
+        <TurnBadges order={order} />
         {awaitsReview(order) && <Badge icon={Star} label={t('orders.notRated')} />}
       </Stack>
       {children}

@@ -1,5 +1,5 @@
 import { distanceKm, type Point, SECOND } from '@cargo/domain'
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import type { LocationAccess, LocationSource } from '../../../platform/location/types'
 import { createStore, useStore } from '../../../state/store'
 import { isUsable, useLocationAccess, useLocationSource } from './locationAccess'
@@ -17,6 +17,7 @@ const NOISE_KM = 0.01
 
 /** One watch serves every screen: a second one would wait for the next fix, which a phone at rest is slow to give. */
 const latest = createStore<Point | null>(null)
+const hasWaited = createStore(false)
 const watches = new Map<LocationSource, { users: number; stop(): void }>()
 
 function take({ lat, lng }: Point): void {
@@ -24,15 +25,25 @@ function take({ lat, lng }: Point): void {
   if (!known || distanceKm(known, { lat, lng }) >= NOISE_KM) latest.set({ lat, lng })
 }
 
+function startWatch(source: LocationSource): () => void {
+  const timer = setTimeout(() => hasWaited.set(latest.get() === null), PATIENCE_MS)
+  const stop = source.watch(take)
+  return () => {
+    clearTimeout(timer)
+    stop()
+    latest.set(null)
+    hasWaited.set(false)
+  }
+}
+
 function joinWatch(source: LocationSource): () => void {
-  const watch = watches.get(source) ?? { users: 0, stop: source.watch(take) }
+  const watch = watches.get(source) ?? { users: 0, stop: startWatch(source) }
   watches.set(source, watch)
   watch.users++
   return () => {
     if (--watch.users > 0) return
     watch.stop()
     watches.delete(source)
-    latest.set(null)
   }
 }
 
@@ -42,19 +53,9 @@ export function useLocation(): OwnLocation {
   const access = useLocationAccess()
   const isAllowed = isUsable(access, 'client')
   const position = useStore(latest)
-  const [hasWaited, setHasWaited] = useState(false)
+  const isOverdue = useStore(hasWaited)
 
   useEffect(() => (isAllowed ? joinWatch(source) : undefined), [source, isAllowed])
 
-  const isAwaited = isAllowed && !position
-  useEffect(() => {
-    if (!isAwaited) return
-    const timer = setTimeout(() => setHasWaited(true), PATIENCE_MS)
-    return () => {
-      clearTimeout(timer)
-      setHasWaited(false)
-    }
-  }, [isAwaited])
-
-  return { access, position, isLocating: access === 'checking' || (isAwaited && !hasWaited) }
+  return { access, position, isLocating: access === 'checking' || (isAllowed && !position && !isOverdue) }
 }

@@ -26,6 +26,7 @@ export const en = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'Drafts and unsent messages are removed from this device. Your orders stay in your account.',
+    offers: 'If this is your only device, your offers on orders for now are withdrawn.',
   },
   delete: {
     action: 'Delete my account and data',
