@@ -35,9 +35,9 @@ const namesHouse = (text: string): boolean => /\d/.test(text) && LETTER.test(tex
 const endsPart = (text: string): boolean => /(^|[,;(]) *$/.test(text)
 
 /** Joins the parts that are not empty with commas. */
-export const joinParts = (...parts: string[]): string =>
+export const joinParts = (...parts: (string | undefined)[]): string =>
   parts
-    .map((part) => part.replace(/^[ ,;]+|[ ,;-]+$/g, ''))
+    .map((part) => part?.replace(/^[ ,;]+|[ ,;-]+$/g, ''))
     .filter(Boolean)
     .join(', ')
 

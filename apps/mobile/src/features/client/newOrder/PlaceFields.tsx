@@ -1,12 +1,13 @@
-import { needsDropoff, type Point } from '@cargo/domain'
+import { type Directions, needsDropoff, type Point } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
-import { useController, useWatch } from 'react-hook-form'
+import { type FieldErrors, useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Pin } from '../../../map'
 import { FieldError, fieldMessage, Stack, Text } from '../../../ui'
 import { PlacePicker, useTownOnly, useWhereabouts } from '../../shared/places'
 import type { OrderFormProps } from './orderValues'
 import { PlaceBox } from './PlaceBox'
+import { PlaceDirections } from './PlaceDirections'
 import { StopFields } from './StopFields'
 
 interface PlaceFieldProps extends OrderFormProps {
@@ -20,7 +21,9 @@ function PlaceField({ form, name, near, prompt, optional }: PlaceFieldProps): Re
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control: form.control, name })
   const [isPicking, setPicking] = useState(false)
+  const [isOpen, setOpen] = useState(false)
   const place = field.value
+  const hasDirections = Boolean(place?.note || place?.contactName || place?.contactPhone)
   const label = t(`newOrder.${name}`)
   return (
     <Stack gap="xs">
@@ -32,8 +35,23 @@ function PlaceField({ form, name, near, prompt, optional }: PlaceFieldProps): Re
         isWrong={fieldState.invalid}
         clear={optional && place ? { label: t('newOrder.clearDropoff'), onPress: () => field.onChange(null) } : null}
         onPress={() => setPicking(true)}
+      >
+        {place && (hasDirections || isOpen) && (
+          <PlaceDirections
+            label={t('newOrder.placeLabel', { label: t('newOrder.stop.contact'), place: label })}
+            place={place}
+            errors={fieldState.error as FieldErrors<Directions> | undefined}
+            isOpen={isOpen}
+            onOpenChange={setOpen}
+            onChange={field.onChange}
+          />
+        )}
+      </PlaceBox>
+      <FieldError
+        message={
+          fieldState.error && (fieldMessage(fieldState.error) ?? (hasDirections ? undefined : t('field.placeRequired')))
+        }
       />
-      <FieldError message={fieldState.error && (fieldMessage(fieldState.error) ?? t('field.placeRequired'))} />
       <PlacePicker
         visible={isPicking}
         title={label}
@@ -41,7 +59,7 @@ function PlaceField({ form, name, near, prompt, optional }: PlaceFieldProps): Re
         pickup={name === 'dropoff' ? form.getValues('pickup') : null}
         near={near}
         initial={place}
-        onPick={field.onChange}
+        onPick={(picked) => field.onChange({ ...place, ...picked })}
         onClose={() => setPicking(false)}
       />
     </Stack>

@@ -1,11 +1,11 @@
-import { LIMITS, type Place } from '@cargo/domain'
+import { LIMITS, type OrderPlaceInput } from '@cargo/domain'
 import Plus from 'lucide-react-native/icons/plus'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { type FieldErrors, useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Button, FieldError, fieldMessage } from '../../../ui'
-import { PlacePicker } from '../../shared/places'
-import type { OrderFormProps, StopValues } from './orderValues'
+import { type PickedPlace, PlacePicker } from '../../shared/places'
+import type { OrderFormProps } from './orderValues'
 import { StopBox } from './StopBox'
 
 /** The stops, then the drop-off, then the way to add a stop, which shows once there is a trip to stop on. */
@@ -16,23 +16,19 @@ export function StopFields({ form, dropoffField }: OrderFormProps & { dropoffFie
   const [opened, setOpened] = useState<number | null>(null)
   const [picking, setPicking] = useState<number | null>(null)
   const stops = field.value ?? []
-  const errors = fieldState.error as FieldErrors<StopValues>[] | undefined
+  const errors = fieldState.error as FieldErrors<OrderPlaceInput>[] | undefined
 
-  const splice = (list: StopValues[], index: number, removed: number, ...added: StopValues[]): StopValues[] => [
-    ...list.slice(0, index),
-    ...added,
-    ...list.slice(index + removed),
-  ]
-  function change(index: number, stop: StopValues): void {
-    field.onChange(splice(stops, index, 1, stop))
-    // A stop that opened to show an error stays open while it is corrected.
-    setOpened(index)
-  }
-  function rearrange(arranged: StopValues[]): void {
+  const splice = (
+    list: OrderPlaceInput[],
+    index: number,
+    removed: number,
+    ...added: OrderPlaceInput[]
+  ): OrderPlaceInput[] => [...list.slice(0, index), ...added, ...list.slice(index + removed)]
+  function rearrange(arranged: OrderPlaceInput[]): void {
     field.onChange(arranged)
     setOpened(null)
   }
-  const locate = (index: number, place: Place): void =>
+  const locate = (index: number, place: PickedPlace): void =>
     rearrange(splice(stops, index, 1, { ...stops[index], ...place }))
 
   return (
@@ -40,13 +36,13 @@ export function StopFields({ form, dropoffField }: OrderFormProps & { dropoffFie
       {stops.map((stop, index) => (
         <StopBox
           key={index}
-          stop={stop}
+          place={stop}
           number={index + 1}
           count={stops.length}
           errors={errors?.[index]}
           isOpen={opened === index}
-          onToggle={() => setOpened(opened === index ? null : index)}
-          onChange={(changed) => change(index, changed)}
+          onOpenChange={(isOpen) => setOpened(isOpen ? index : null)}
+          onChange={(changed) => field.onChange(splice(stops, index, 1, changed))}
           onRelocate={() => setPicking(index)}
           onMove={(by) => rearrange(splice(splice(stops, index, 1), index + by, 0, stop))}
           onRemove={() => rearrange(splice(stops, index, 1))}

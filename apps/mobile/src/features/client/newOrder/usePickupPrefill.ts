@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react'
 import { useWatch } from 'react-hook-form'
-import { nameOf, useWhereabouts } from '../../shared/places'
+import { nameOf, type PickedPlace, useWhereabouts } from '../../shared/places'
 import type { OrderFormState } from './orderValues'
 
 /** Fills an empty pickup with the phone's position. Returns whether that is still under way. */
@@ -10,7 +10,12 @@ export function usePickupPrefill(form: OrderFormState): boolean {
 
   const prefill = useEffectEvent(async () => {
     if (!position) return
-    const place = { address: await nameOf(position), lat: position.lat, lng: position.lng }
+    const place: PickedPlace = {
+      address: await nameOf(position),
+      lat: position.lat,
+      lng: position.lng,
+      followsPin: true,
+    }
     if (!form.getValues('pickup')) form.setValue('pickup', place, { shouldValidate: form.formState.isSubmitted })
   })
   const canPrefill = !pickup && position !== null

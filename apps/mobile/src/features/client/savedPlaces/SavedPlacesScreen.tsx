@@ -1,4 +1,4 @@
-import { LIMITS, type Place, type SavedPlace } from '@cargo/domain'
+import { joinParts, LIMITS, type NotedPlace, type SavedPlace } from '@cargo/domain'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import Trash from 'lucide-react-native/icons/trash'
 import { type ReactElement, useState } from 'react'
@@ -26,7 +26,7 @@ export function SavedPlacesScreen(): ReactElement {
   const list = useSavedPlaces()
   const { center } = useWhereabouts()
   const [isPicking, setPicking] = useState(false)
-  const [naming, setNaming] = useState<Place | null>(null)
+  const [naming, setNaming] = useState<NotedPlace | null>(null)
   const stopNaming = (): void => setNaming(null)
   const isFull = list.items.length >= LIMITS.savedPlaces
   const add = (
@@ -44,7 +44,7 @@ export function SavedPlacesScreen(): ReactElement {
           <PlaceRow
             icon={Bookmark}
             title={place.label}
-            subtitle={place.address}
+            subtitle={joinParts(place.address, place.note)}
             action={<RemoveButton place={place} />}
             onPress={() => setNaming(place)}
           />

@@ -1,4 +1,4 @@
-import { formatPhone, isActive, type Order, receiptNumber } from '@cargo/domain'
+import { formatPhone, isActive, joinParts, type Order, type OrderPlace, receiptNumber } from '@cargo/domain'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Clock from 'lucide-react-native/icons/clock'
 import Flag from 'lucide-react-native/icons/flag'
@@ -59,17 +59,19 @@ export function OrderPrice({ order }: { order: Order }): ReactElement {
   )
 }
 
+const describePlace = ({ address, note, contactName, contactPhone }: OrderPlace): string =>
+  [address, note, joinParts(contactName, formatPhone(contactPhone))].filter(Boolean).join('\n')
+
 function StopFacts({ order }: { order: Order }): ReactElement[] {
   const { t } = useTranslation()
   const format = useFormat()
-  return order.stops.map(({ address, contactName, contactPhone, note, doneAt }, index) => {
+  return order.stops.map((stop, index) => {
+    const { doneAt } = stop
     const number = index + 1
     const label = doneAt
       ? t('activeOrder.stopDoneAt', { number, time: format.time(doneAt, order.timeZone) })
       : t('vehicleDetails.stop', { number })
-    const contact = [contactName, formatPhone(contactPhone)].filter(Boolean).join(', ')
-    const value = [address, contact, note].filter(Boolean).join('\n')
-    return <Fact key={number} icon={doneAt ? CircleCheck : Signpost} label={label} value={value} />
+    return <Fact key={number} icon={doneAt ? CircleCheck : Signpost} label={label} value={describePlace(stop)} />
   })
 }
 
@@ -91,9 +93,9 @@ export function OrderSummary({ order, hidePrice }: { order: Order; hidePrice?: b
         <Text color="inkMuted">{t('orders.erased')}</Text>
       ) : (
         <>
-          <Fact icon={MapPin} label={t(dropoff ? 'orders.pickup' : 'orders.site')} value={pickup.address} />
+          <Fact icon={MapPin} label={t(dropoff ? 'orders.pickup' : 'orders.site')} value={describePlace(pickup)} />
           <StopFacts order={order} />
-          {dropoff && <Fact icon={Flag} label={t('orders.dropoff')} value={dropoff.address} />}
+          {dropoff && <Fact icon={Flag} label={t('orders.dropoff')} value={describePlace(dropoff)} />}
           <Fact icon={Package} label={load} value={order.description || t('safety.hidden.description')} />
           {details !== '' && <Fact icon={ListChecks} label={t('vehicleDetails.title')} value={details} />}
           {order.wantsCode && (order.status === 'open' || (isActive(order.status) && !order.handoverCode)) && (

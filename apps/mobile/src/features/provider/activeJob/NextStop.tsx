@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next'
 import { Button, Plate, Text } from '../../../ui'
 import { call } from '../../job/orders'
 
-/** Whom to find at the next stop, and what to do there. */
+/** Whom to find at the place that the driver is at or heading for, and how to get in. */
 export function NextStop({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation()
-  const heading = headingOf(order)
-  if (heading?.kind !== 'stop') return null
-  const { contactName, contactPhone, note } = heading.place
+  const { contactName, contactPhone, note } = headingOf(order)?.place ?? order.pickup
   if (!contactName && !contactPhone && !note) return null
   const phone = formatPhone(contactPhone)
   return (

@@ -1,4 +1,4 @@
-import type { Place } from '@cargo/domain'
+import { joinParts, type NotedPlace } from '@cargo/domain'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus'
 import Clock from 'lucide-react-native/icons/clock'
@@ -12,19 +12,22 @@ import { recentPlaces } from './recentPlaces'
 
 interface KnownPlacesProps {
   typed: string
-  current: Place | null
-  onPick(place: Place): void
-  onAdjust(place: Place): void
-  onSave(place: Place): void
+  current: NotedPlace | null
+  onPick(place: NotedPlace): void
+  onAdjust(place: NotedPlace): void
+  onSave(place: NotedPlace): void
 }
+
+const inFull = ({ address, note }: NotedPlace): string => joinParts(address, note)
 
 /** Saved places first, then the chosen and recent ones, which can be saved. Typing leaves the saved ones of that name. */
 export function KnownPlaces({ typed, current, onPick, onAdjust, onSave }: KnownPlacesProps): ReactElement {
   const { t } = useTranslation()
   const saved = useSavedPlaces().items
-  const isNew = (place: Place): boolean => !saved.some(({ address }) => address === place.address)
+  const isNew = (place: NotedPlace): boolean =>
+    !saved.some(({ address, note }) => address === place.address && (!place.note || note === place.note))
   const recent = typed ? [] : recentPlaces().filter((place) => place.address !== current?.address && isNew(place))
-  const saveButton = (place: Place): ReactElement => (
+  const saveButton = (place: NotedPlace): ReactElement => (
     <IconButton
       icon={BookmarkPlus}
       label={t('savedPlaces.saveNamed', { address: place.address })}
@@ -40,7 +43,7 @@ export function KnownPlaces({ typed, current, onPick, onAdjust, onSave }: KnownP
             key={place.id}
             icon={Bookmark}
             title={place.label}
-            subtitle={place.address}
+            subtitle={inFull(place)}
             onPress={() => onPick(place)}
           />
         ))}
@@ -48,7 +51,7 @@ export function KnownPlaces({ typed, current, onPick, onAdjust, onSave }: KnownP
         <PlaceRow
           icon={Pencil}
           title={t('places.adjust')}
-          subtitle={current.address}
+          subtitle={inFull(current)}
           action={isNew(current) && saveButton(current)}
           onPress={() => onAdjust(current)}
         />
@@ -57,7 +60,7 @@ export function KnownPlaces({ typed, current, onPick, onAdjust, onSave }: KnownP
         <PlaceRow
           key={place.address}
           icon={Clock}
-          title={place.address}
+          title={inFull(place)}
           subtitle={t('places.recent')}
           action={saveButton(place)}
           onPress={() => onPick(place)}

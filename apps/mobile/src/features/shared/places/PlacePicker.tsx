@@ -1,39 +1,57 @@
-import type { Place, Point } from '@cargo/domain'
-import { type ReactElement, useState } from 'react'
+import { isSamePlace, type Point } from '@cargo/domain'
+import { type ReactElement, useRef, useState } from 'react'
+import { i18n } from '../../../i18n'
 import { type PinKind, useMapAvailability } from '../../../map'
-import { Overlay } from '../../../ui'
+import { confirm, confirmLeaving, Overlay } from '../../../ui'
 import { SavePlacePage } from '../savedPlaces/SavePlacePage'
 import { PlaceSearch } from './PlaceSearch'
 import { rememberPlace } from './recentPlaces'
 import { SpotPage } from './SpotPage'
-import type { Spot } from './spot'
+import { type PickedPlace, type Spot, withNoteApart } from './spot'
 
 interface PlacePickerProps {
   visible: boolean
   title: string
   /** Nearer suggestions come first, and the map opens here. */
   near: Point | null
-  initial?: Place | null
+  initial?: PickedPlace | null
   pin?: PinKind
   /** Shown on the map as a reference while the user chooses a drop-off. */
   pickup?: Point | null
-  onPick(place: Place): void
+  onPick(place: PickedPlace): void
   onClose(): void
+}
+
+/** The flat of the last address is wrong at the next, but "ring first" is not, so the person decides. */
+async function inheritedNote(place: PickedPlace, before: PickedPlace | null | undefined): Promise<string> {
+  if (!before?.note) return ''
+  const question = {
+    title: i18n.t('places.oldNote.title'),
+    message: before.note,
+    confirmLabel: i18n.t('places.oldNote.remove'),
+    cancelLabel: i18n.t('places.oldNote.keep'),
+  }
+  return isSamePlace(place, before) || !(await confirm(question)) ? before.note : ''
 }
 
 function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }: PlacePickerProps): ReactElement {
   const map = useMapAvailability()
   const [text, setText] = useState('')
   const [spot, setSpot] = useState<Spot | null>(null)
-  const [saving, setSaving] = useState<Place | null>(null)
+  const [saving, setSaving] = useState<PickedPlace | null>(null)
+  const hasTyped = useRef(false)
 
-  function pick({ address, lat, lng }: Place): void {
-    rememberPlace({ address, lat, lng })
-    onPick({ address, lat, lng })
+  async function pick(chosen: PickedPlace): Promise<void> {
+    const place = withNoteApart(chosen)
+    if (!place.note && spot?.precision !== 'kept') place.note = await inheritedNote(place, initial)
+    rememberPlace(place)
+    onPick(place)
     onClose()
   }
 
-  function backToSearch(): void {
+  async function backToSearch(): Promise<void> {
+    if (hasTyped.current && !(await confirmLeaving())) return
+    hasTyped.current = false
     setSpot(null)
     setSaving(null)
   }
@@ -42,7 +60,18 @@ function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }
       {saving ? (
         <SavePlacePage place={saving} onClose={backToSearch} />
       ) : spot ? (
-        <SpotPage title={title} start={spot} pin={pin} pickup={pickup} map={map} onPick={pick} onBack={backToSearch} />
+        <SpotPage
+          title={title}
+          start={spot}
+          pin={pin}
+          pickup={pickup}
+          map={map}
+          onType={() => {
+            hasTyped.current = true
+          }}
+          onPick={pick}
+          onBack={backToSearch}
+        />
       ) : (
         <PlaceSearch
           title={title}

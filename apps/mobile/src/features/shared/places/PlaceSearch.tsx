@@ -1,4 +1,4 @@
-import type { FoundPlace, Place, Point } from '@cargo/domain'
+import { type FoundPlace, type Point, splitAddress } from '@cargo/domain'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import MapPinned from 'lucide-react-native/icons/map-pinned'
 import { type ReactElement, useState } from 'react'
@@ -6,24 +6,25 @@ import { useTranslation } from 'react-i18next'
 import { Button, Icon, Row, Stack } from '../../../ui'
 import { checkAccess } from '../location/locationAccess'
 import { useLocationGate } from '../location/useLocationGate'
-import { geocoder, nameOf } from './geocoder'
+import { nameOf } from './geocoder'
 import { KnownPlaces } from './KnownPlaces'
 import { SearchPage } from './SearchPage'
 import { SuggestionRow } from './SuggestionRow'
-import { type Spot, spotOf } from './spot'
+import { type PickedPlace, type Spot, spotOf, spotToEdit } from './spot'
+import { suggestAddresses } from './suggestAddresses'
 import { useSuggestions } from './useSuggestions'
 
 interface PlaceSearchProps {
   title: string
   text: string
   near: Point | null
-  current: Place | null
+  current: PickedPlace | null
   hasMap: boolean
   onChangeText(text: string): void
-  onPick(place: Place): void
+  onPick(place: PickedPlace): void
   /** The place needs its pin or its wording checked first. */
   onRefine(spot: Spot): void
-  onSave(place: Place): void
+  onSave(place: PickedPlace): void
   onClose(): void
 }
 
@@ -41,16 +42,18 @@ export function PlaceSearch({
   const { t } = useTranslation()
   const gate = useLocationGate('client')
   const [isLocating, setLocating] = useState(false)
-  const { places, state } = useSuggestions(page.text, (text) => geocoder.suggest(text, near ?? undefined))
+  const { places, state } = useSuggestions(page.text, (text) => suggestAddresses(text, near ?? undefined))
   const isUnmatched = state === 'failed' || (state === 'found' && places.length === 0)
   // Keep a typed address and ask only for its point, unless it is just the first few letters.
   const typed = page.text.trim()
   const ownWording = isUnmatched || /\s/.test(typed) ? typed : ''
   const mapStart = current ?? near
-  const markOnMap = hasMap && mapStart && (() => refineAt(mapStart, current ? 'street' : 'elsewhere'))
+  const mark =
+    mapStart && (() => (current && !ownWording ? onRefine(spotToEdit(current)) : refineAt(mapStart, 'elsewhere')))
+  const markOnMap = hasMap && mark
   // Without imported streets, a search for an address finds only towns with similar names.
   const findsOnlyTowns = /\d/.test(ownWording) && state === 'found' && places.every(({ kind }) => kind === 'city')
-  const markTyped = findsOnlyTowns && markOnMap
+  const markTyped = (findsOnlyTowns || isUnmatched) && mark
 
   function choose(place: FoundPlace): void {
     const spot = spotOf(place, page.text)
@@ -59,18 +62,18 @@ export function PlaceSearch({
   }
 
   async function refineAt({ lat, lng }: Point, precision: Spot['precision']): Promise<void> {
-    const address = ownWording || (await nameOf({ lat, lng }))
-    onRefine({ address, lat, lng, precision, isOwnWording: ownWording !== '' })
+    const words = ownWording ? splitAddress(ownWording) : { address: await nameOf({ lat, lng }) }
+    onRefine({ ...words, lat, lng, precision, followsPin: !ownWording })
   }
 
   async function locate(): Promise<void> {
     setLocating(true)
     const position = await gate.locate()
-    if (position) await refineAt(position, (await checkAccess()) === 'approximate' ? 'street' : 'exact')
+    if (position) await refineAt(position, (await checkAccess()) === 'approximate' ? 'elsewhere' : 'exact')
     setLocating(false)
   }
 
-  const unmatchedNote = markOnMap ? t('places.none') : t('places.noneWithoutMap')
+  const unmatchedNote = mark ? t('places.none') : t('places.noneWithoutMap')
   const searchingNote = state === 'searching' && places.length === 0 ? t('places.searching') : null
   const shortcuts = (
     <Stack row wrap gap="sm" style={{ alignItems: 'stretch' }}>
@@ -92,12 +95,12 @@ export function PlaceSearch({
         current={current}
         onPick={onPick}
         onSave={onSave}
-        onAdjust={(place) => onRefine({ ...place, precision: 'exact', isOwnWording: false })}
+        onAdjust={(place) => onRefine(spotToEdit(place))}
       />
       {markTyped && (
         <Row
           title={t('places.useTyped', { address: ownWording })}
-          subtitle={t('places.useTypedHint')}
+          subtitle={hasMap ? t('places.useTypedHint') : undefined}
           leading={<Icon as={MapPinned} />}
           onPress={markTyped}
         />

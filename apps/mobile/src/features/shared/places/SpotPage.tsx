@@ -1,16 +1,19 @@
-import { distanceKm, type Place, type Point, placeSchema } from '@cargo/domain'
-import { type ReactElement, useRef, useState } from 'react'
+import { distanceKm, type Point } from '@cargo/domain'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormat } from '../../../i18n'
 import { CentrePin, type MapAvailability, MapView, type PinKind, PlacePin } from '../../../map'
-import { Banner, Button, Column, FormField, Screen, Stack, useSchemaForm } from '../../../ui'
+import { type Action, Banner, Button, FormField, Screen, Stack } from '../../../ui'
 import { OwnMarker } from '../location/OwnMarker'
-import { nameOf } from './geocoder'
-import type { Spot } from './spot'
-import { useTownOnly } from './useTownOnly'
+import { NearestPlace } from './NearestPlace'
+import { isPinOn, type PickedPlace, type Spot } from './spot'
+import { useTownOnly } from './usePlaceAt'
+import { useSpotForm } from './useSpotForm'
 
-const ZOOMS = { exact: 16.5, street: 15.5, elsewhere: 13.5, city: 12 }
+const ZOOMS = { exact: 16.5, kept: 16.5, street: 15.5, elsewhere: 13.5, city: 12 }
+/** Zooming alone does not place the pin. */
+const NUDGE_KM = 0.001
 
 interface SpotPageProps {
   title: string
@@ -18,91 +21,94 @@ interface SpotPageProps {
   pin: PinKind
   pickup?: Point | null
   map: MapAvailability
-  onPick(place: Place): void
+  onType(): void
+  onPick(place: PickedPlace): void
   onBack(): void
 }
 
 /** The exact spot under a fixed pin, and its address in the user's own words. */
-export function SpotPage({ title, start, pin, pickup, map, onPick, onBack }: SpotPageProps): ReactElement {
+export function SpotPage({ title, start, pin, pickup, map, onType, onPick, onBack }: SpotPageProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const form = useSchemaForm(placeSchema, { defaultValues: { address: start.address, lat: start.lat, lng: start.lng } })
-  const [movedTo, setMovedTo] = useState<Point | null>(null)
-  const hasMoved = movedTo !== null
-  const [isNaming, setNaming] = useState(false)
-  const [isRefused, setRefused] = useState(false)
-  const suggested = useRef(start.isOwnWording ? null : start.address)
-  const latestPoint = useRef<Point>(start)
-  const isOwnWording = (): boolean => ![suggested.current, ''].includes(form.getValues('address'))
+  const { form, movedTo, isNaming, otherAddress, followsPin, moveTo, adopt } = useSpotForm(start)
+  const [hasTried, setTried] = useState(false)
+  const isRefused = hasTried && !movedTo
+  const town = useTownOnly(start)
 
-  async function moveTo(point: Point): Promise<void> {
-    latestPoint.current = point
-    form.setValue('lat', point.lat)
-    form.setValue('lng', point.lng)
-    setMovedTo(point)
-    setRefused(false)
-    setNaming(!isOwnWording())
-    if (isOwnWording()) return
-    const address = await nameOf(point)
-    if (latestPoint.current !== point) return
-    setNaming(false)
-    if (isOwnWording()) return
-    suggested.current = address
-    form.setValue('address', address, { shouldValidate: true })
+  const submit = (isPlaced: boolean): Promise<void> =>
+    form.handleSubmit((place) => {
+      if (isPlaced || isPinOn(place, start, map.available)) onPick({ ...place, followsPin: followsPin() })
+      else setTried(true)
+    })()
+
+  function guidance(): { message: string; action?: Action } | null {
+    if (isRefused && start.precision === 'kept') {
+      return { message: t('places.pinNotMoved'), action: { label: t('places.sameSpot'), onPress: () => submit(true) } }
+    }
+    if (!map.available) return needsNearest ? { message: t('places.nearest.why') } : null
+    if (isRefused) return { message: t(start.precision === 'city' ? 'places.cityIsNoSpot' : 'places.pinNotPlaced') }
+    if (otherAddress) {
+      const action = { label: t('places.adopt'), onPress: () => adopt(otherAddress) }
+      return { message: t('places.pinAt', { address: otherAddress }), action }
+    }
+    if (!pickup || !movedTo) return { message: t('places.moveMap') }
+    return { message: t('places.fromPickup', { distance: format.distance(distanceKm(pickup, movedTo)) }) }
   }
 
-  const confirm = form.handleSubmit((place) => {
-    // A city's centre or the map's starting point is not a real address.
-    const isSettled =
-      start.precision === 'exact' || start.precision === 'street' || (map.available ? hasMoved : isOwnWording())
-    if (isSettled) onPick(place)
-    else setRefused(true)
-  })
+  const needsNearest = hasTried || !isPinOn(start, start, false)
+  const advice = guidance()
+  const banner = advice && <Banner tone={isRefused ? 'stop' : 'notice'} {...advice} />
+  const fields = (
+    <>
+      <FormField
+        control={form.control}
+        name="address"
+        label={t('places.address')}
+        hint={town ? t('places.noStreets') : undefined}
+        onChangeText={onType}
+      />
+      <FormField
+        control={form.control}
+        name="note"
+        label={t('places.note')}
+        placeholder={t('places.noteHint')}
+        onChangeText={onType}
+      />
+    </>
+  )
+  const button = <Button label={t('places.confirm')} busy={isNaming} onPress={() => submit(movedTo !== null)} />
 
-  const isRough = start.precision !== 'exact' && !hasMoved
-  const hint = useTownOnly(start) ? t('places.noStreets') : undefined
-  const guidance =
-    pickup && movedTo
-      ? t('places.fromPickup', { distance: format.distance(distanceKm(pickup, movedTo)) })
-      : t(start.precision === 'city' && isRefused ? 'places.cityIsNoSpot' : 'places.moveMap')
+  if (!map.available) {
+    return (
+      <Screen title={title} back onBack={onBack} footer={button}>
+        {banner}
+        {needsNearest && <NearestPlace near={start} onPick={moveTo} />}
+        {fields}
+      </Screen>
+    )
+  }
+  const footer = (
+    <Stack gap="sm">
+      {fields}
+      {button}
+    </Stack>
+  )
   return (
-    <Screen
-      title={title}
-      back
-      onBack={onBack}
-      scroll={false}
-      padded={false}
-      wide={map.available}
-      footer={
-        <Stack gap="md">
-          {map.available && <FormField control={form.control} name="address" label={t('places.address')} hint={hint} />}
-          <Button label={t('places.confirm')} busy={isNaming} onPress={confirm} />
-        </Stack>
-      }
-    >
-      {map.available ? (
-        <>
-          <Banner tone={isRefused ? 'stop' : 'notice'} message={guidance} />
-          <View style={{ flex: 1 }}>
-            <MapView
-              label={t('places.map')}
-              center={start}
-              zoom={ZOOMS[start.precision]}
-              onUnavailable={map.onUnavailable}
-              onMoveEnd={(point, byUser) => byUser && moveTo(point)}
-            >
-              <OwnMarker />
-              {pickup && <PlacePin point={pickup} kind="pickup" label={t('newOrder.pickup')} />}
-            </MapView>
-            <CentrePin kind={pin} />
-          </View>
-        </>
-      ) : (
-        <Column pad gap="lg">
-          {isRough && <Banner tone={isRefused ? 'stop' : 'notice'} message={t('places.roughWithoutMap')} />}
-          <FormField control={form.control} name="address" label={t('places.address')} hint={t('places.addressHint')} />
-        </Column>
-      )}
+    <Screen title={title} back onBack={onBack} scroll={false} padded={false} wide footer={footer}>
+      {banner}
+      <View style={{ flex: 1 }}>
+        <MapView
+          label={t('places.map')}
+          center={start}
+          zoom={ZOOMS[start.precision]}
+          onUnavailable={map.onUnavailable}
+          onMoveEnd={(point, byUser) => byUser && distanceKm(point, movedTo ?? start) > NUDGE_KM && moveTo(point)}
+        >
+          <OwnMarker />
+          {pickup && <PlacePin point={pickup} kind="pickup" label={t('newOrder.pickup')} />}
+        </MapView>
+        <CentrePin kind={pin} />
+      </View>
     </Screen>
   )
 }

@@ -1,9 +1,10 @@
 import { distanceKm, type FoundPlace, type Point } from '@cargo/domain'
 import { useState } from 'react'
-import { drafts } from '../../../data'
-import { updateUser } from '../../../session'
+import { drafts, type Resource, useCached } from '../../../data'
+import { updateUser, useSession } from '../../../session'
 import { createStore, useStore } from '../../../state/store'
 import { useLocation } from '../location/useLocation'
+import { suggestCities } from './suggestCities'
 
 const CITY_KEY = 'city'
 /** A smaller move, such as a walk around a site, does not change which vehicles are near. */
@@ -16,6 +17,26 @@ export function chooseCity(city: FoundPlace): void {
   cityChoices.set(cityChoices.get() + 1)
   // The phone's copy is the one in use, so a failure here loses nothing.
   updateUser({ city: city.formatted }).catch(() => {})
+}
+
+/** The account holds only the city's name. */
+const cityResource = (name: string): Resource<FoundPlace | null> => ({
+  key: ['city', name],
+  async fetch() {
+    const cities = await suggestCities(name)
+    return cities.find(({ formatted }) => formatted === name) ?? cities[0] ?? null
+  },
+  refreshOn: 'mount',
+  keep: true,
+})
+
+/** The city chosen on this device, else the account's. */
+function useCity(isNeeded: boolean): FoundPlace | null {
+  useStore(cityChoices)
+  const name = useSession().user?.city
+  const chosen = isNeeded ? drafts.read<FoundPlace>(CITY_KEY) : undefined
+  const { data } = useCached(isNeeded && !chosen && name ? cityResource(name) : null, { shouldRetryOnError: true })
+  return chosen ?? data ?? null
 }
 
 export interface Whereabouts {
@@ -31,8 +52,7 @@ export interface Whereabouts {
 
 export function useWhereabouts(): Whereabouts {
   const { access, position, isLocating } = useLocation()
-  useStore(cityChoices)
-  const city = position ? null : drafts.read<FoundPlace>(CITY_KEY)
+  const city = useCity(!position)
   const latest = position ?? city ?? null
   const [center, setCenter] = useState<Point | null>(latest)
   const hasMoved = latest && center ? distanceKm(latest, center) > NOTICEABLE_KM : latest !== center

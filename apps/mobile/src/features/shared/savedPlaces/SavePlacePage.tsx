@@ -1,33 +1,33 @@
-import { type Place, type SavedPlace, type SavedPlaceForm, savedPlaceFormSchema } from '@cargo/domain'
+import { type NotedPlace, type SavedPlace, type SavedPlaceForm, savedPlaceFormSchema } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { drafts, revalidate, useAction } from '../../../data'
+import { revalidate, useAction } from '../../../data'
 import { errorMessage } from '../../../i18n'
 import { api } from '../../../session'
-import { Banner, Button, Chip, FormField, Screen, Stack, Text, useDraftForm } from '../../../ui'
+import { Banner, Button, Chip, DraftNotice, FormField, Screen, Stack, Text, useDraftForm } from '../../../ui'
 import { savedPlacesResource, useSavedPlaces } from './useSavedPlaces'
 
 const USUAL_LABELS = ['home', 'warehouse', 'site'] as const
 
 interface SavePlacePageProps {
   /** A place that is already saved is renamed. */
-  place: Place & Partial<SavedPlace>
+  place: NotedPlace & Partial<SavedPlace>
   onClose(): void
 }
 
 export function SavePlacePage({ place, onClose }: SavePlacePageProps): ReactElement {
   const { t } = useTranslation()
   const [failure, setFailure] = useState<string | null>(null)
-  const draftName = `place.${place.id ?? [place.lat, place.lng, place.address]}`
-  const form = useDraftForm(draftName, savedPlaceFormSchema, { label: '', ...place })
+  const { id: replaces, label = '', note = '', address, lat, lng } = place
+  const subject = `place.${replaces ?? [lat, lng, address]}`
+  const form = useDraftForm(subject, savedPlaceFormSchema, { label, note, address, lat, lng })
   const typed = useWatch({ control: form.control, name: 'label' }).trim().toLowerCase()
-  const replaced = useSavedPlaces().items.find(({ id, label }) => id !== place.id && label.toLowerCase() === typed)
+  const replaced = useSavedPlaces().items.find((other) => other.id !== replaces && other.label.toLowerCase() === typed)
 
   async function save(body: SavedPlaceForm): Promise<void> {
-    const saved = await api.savePlace({ body })
-    if (place.id && place.id !== saved.id) await api.removePlace({ params: { id: place.id } })
-    drafts.remove(draftName)
+    await api.savePlace({ body: { ...body, replaces } })
+    form.draft.forget()
     await revalidate(savedPlacesResource)
     onClose()
   }
@@ -44,7 +44,8 @@ export function SavePlacePage({ place, onClose }: SavePlacePageProps): ReactElem
       onBack={onClose}
       footer={<Button label={t('common.save')} busy={busy} disabled={disabled} onPress={submit} />}
     >
-      <Text variant="strong">{place.address}</Text>
+      <DraftNotice draft={form.draft} />
+      <Text variant="strong">{address}</Text>
       <FormField
         control={form.control}
         name="label"
@@ -62,6 +63,7 @@ export function SavePlacePage({ place, onClose }: SavePlacePageProps): ReactElem
           />
         ))}
       </Stack>
+      <FormField control={form.control} name="note" label={t('places.note')} placeholder={t('places.noteHint')} />
       {failure && <Banner tone="stop" message={failure} />}
     </Screen>
   )
