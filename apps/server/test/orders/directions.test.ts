@@ -43,6 +43,19 @@ test('notes and contacts open and close with the phone numbers', async ({ market
   expect(await client.read(order)).toMatchObject(PLACES)
 })
 
+test('an edit keeps them, and editing only them keeps the offers', async ({ market }) => {
+  const [client, provider] = [await market.client(), await market.provider()]
+  const order = await client.order(PLACES)
+  await provider.offer(order)
+  const edit = (body) => client.api.editOrder({ params: order, body })
+  expect(await edit({ clientPrice: 90_000 })).toMatchObject(PLACES)
+
+  const changes = { pickup: { ...PLACES.pickup, note: '' }, stops: [{ ...PLACES.stops[0], note: 'Gate 3' }] }
+  await edit(changes)
+  expect(await client.read(order)).toMatchObject({ ...PLACES, ...changes, offerCount: 1 })
+  expect(await edit({ stops: [{ ...PLACES.stops[0], ...north(3) }] })).toMatchObject({ offerCount: 0 })
+})
+
 test('they are exported, and erased with the client', async ({ market }) => {
   const { client, provider, order } = await market.job(PLACES)
   await client.api.savePlace({ body: { ...DROPOFF, label: 'Home', note: 'saved-note' } })

@@ -6,11 +6,13 @@ import {
   type OrderChanges,
   type OrderForm,
   type OrderFormInput,
+  type Stop,
   scheduleIssue,
   toIso,
 } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
 import { Refusal } from '../../infra/refusal'
+import { alreadyHolds } from '../../records/codec'
 import { fileUrlOf } from '../../records/files'
 import type { OrderRecord } from '../../records/orders/orderRecord'
 import type { OrderRow } from '../../records/orders/orders'
@@ -61,6 +63,13 @@ export function detailColumns(geography: Geography, form: OrderForm, now: number
     currency,
     timeZone,
   } satisfies Partial<OrderRow>
+}
+
+/** Whether a bidder would see a difference. They see no notes or contacts. */
+export function changesTheJob(order: OrderRow, details: ReturnType<typeof detailColumns>): boolean {
+  const { pickupDirections, dropoffDirections, stops, ...shown } = details
+  const bare = (stop: Stop): Stop => ({ ...stop, ...NO_DIRECTIONS })
+  return !alreadyHolds({ ...order, stops: order.stops.map(bare) }, { ...shown, stops: stops.map(bare) })
 }
 
 /** Every field that an edit can change is required here, since the next edit would wipe one that was left out. */

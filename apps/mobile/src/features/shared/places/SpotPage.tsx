@@ -47,10 +47,6 @@ export function SpotPage({ title, start, pin, pickup, map, onType, onPick, onBac
     }
     if (!map.available) return needsNearest ? { message: t('places.nearest.why') } : null
     if (isRefused) return { message: t(start.precision === 'city' ? 'places.cityIsNoSpot' : 'places.pinNotPlaced') }
-    if (otherAddress) {
-      const action = { label: t('places.adopt'), onPress: () => adopt(otherAddress) }
-      return { message: t('places.pinAt', { address: otherAddress }), action }
-    }
     if (!pickup || !movedTo) return { message: t('places.moveMap') }
     return { message: t('places.fromPickup', { distance: format.distance(distanceKm(pickup, movedTo)) }) }
   }
@@ -88,7 +84,7 @@ export function SpotPage({ title, start, pin, pickup, map, onType, onPick, onBac
     )
   }
   const footer = (
-    <Stack gap="sm">
+    <Stack gap="md">
       {fields}
       {button}
     </Stack>
@@ -109,6 +105,15 @@ export function SpotPage({ title, start, pin, pickup, map, onType, onPick, onBac
         </MapView>
         <CentrePin kind={pin} />
       </View>
+      {otherAddress && (
+        // It lies over the map, which would otherwise jump after each drag.
+        <View style={{ position: 'absolute', top: 0, left: 0, right: 0 }}>
+          <Banner
+            message={t('places.pinAt', { address: otherAddress })}
+            action={{ label: t('places.adopt'), onPress: () => adopt(otherAddress) }}
+          />
+        </View>
+      )}
     </Screen>
   )
 }

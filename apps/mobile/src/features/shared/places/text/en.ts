@@ -28,7 +28,7 @@ export const en = {
   pinNotMoved: 'The address has changed, but its pin has not moved.',
   sameSpot: 'Same spot',
   pinAt: 'The pin is at: {{address}}',
-  adopt: 'Use this address',
+  adopt: 'Replace my address',
   nearest: {
     why: 'There is no map here. Choose a place close by, and the provider will be led to it.',
     label: 'Nearest known place',
