@@ -1,9 +1,9 @@
 import { isSamePlace, type Point } from '@cargo/domain'
-import { type ReactElement, useRef, useState } from 'react'
-import { i18n } from '../../../i18n'
+import { type ReactElement, useState } from 'react'
 import { type PinKind, useMapAvailability } from '../../../map'
-import { confirm, confirmLeaving, Overlay } from '../../../ui'
+import { Overlay } from '../../../ui'
 import { SavePlacePage } from '../savedPlaces/SavePlacePage'
+import { OldNotePage } from './OldNotePage'
 import { PlaceSearch } from './PlaceSearch'
 import { rememberPlace } from './recentPlaces'
 import { SpotPage } from './SpotPage'
@@ -22,42 +22,36 @@ interface PlacePickerProps {
   onClose(): void
 }
 
-/** The flat of the last address is wrong at the next, but "ring first" is not, so the person decides. */
-async function inheritedNote(place: PickedPlace, before: PickedPlace | null | undefined): Promise<string> {
-  if (!before?.note) return ''
-  const question = {
-    title: i18n.t('places.oldNote.title'),
-    message: before.note,
-    confirmLabel: i18n.t('places.oldNote.remove'),
-    cancelLabel: i18n.t('places.oldNote.keep'),
-  }
-  return isSamePlace(place, before) || !(await confirm(question)) ? before.note : ''
-}
-
 function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }: PlacePickerProps): ReactElement {
   const map = useMapAvailability()
   const [text, setText] = useState('')
   const [spot, setSpot] = useState<Spot | null>(null)
   const [saving, setSaving] = useState<PickedPlace | null>(null)
-  const hasTyped = useRef(false)
+  const [inheriting, setInheriting] = useState<PickedPlace | null>(null)
 
-  async function pick(chosen: PickedPlace): Promise<void> {
-    const place = withNoteApart(chosen)
-    if (!place.note && spot?.precision !== 'kept') place.note = await inheritedNote(place, initial)
+  function finish(place: PickedPlace): void {
     rememberPlace(place)
     onPick(place)
     onClose()
   }
 
-  async function backToSearch(): Promise<void> {
-    if (hasTyped.current && !(await confirmLeaving())) return
-    hasTyped.current = false
+  function pick(chosen: PickedPlace): void {
+    const place = withNoteApart(chosen)
+    if (place.note || !initial?.note || spot?.precision === 'kept') finish(place)
+    else if (isSamePlace(place, initial)) finish({ ...place, note: initial.note })
+    else setInheriting({ ...place, note: initial.note })
+  }
+
+  function backToSearch(): void {
+    setInheriting(null)
     setSpot(null)
     setSaving(null)
   }
   return (
-    <Overlay title={title} onBack={spot || saving ? backToSearch : onClose}>
-      {saving ? (
+    <Overlay title={title} onBack={spot || saving || inheriting ? backToSearch : onClose}>
+      {inheriting ? (
+        <OldNotePage title={title} place={inheriting} onPick={finish} onBack={backToSearch} />
+      ) : saving ? (
         <SavePlacePage place={saving} onClose={backToSearch} />
       ) : spot ? (
         <SpotPage
@@ -66,9 +60,7 @@ function Steps({ title, near, initial, pin = 'pickup', pickup, onPick, onClose }
           pin={pin}
           pickup={pickup}
           map={map}
-          onType={() => {
-            hasTyped.current = true
-          }}
+          onType={setText}
           onPick={pick}
           onBack={backToSearch}
         />

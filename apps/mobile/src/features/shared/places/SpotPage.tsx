@@ -1,4 +1,4 @@
-import { distanceKm, type Point } from '@cargo/domain'
+import { distanceKm, joinParts, type Point } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -21,7 +21,8 @@ interface SpotPageProps {
   pin: PinKind
   pickup?: Point | null
   map: MapAvailability
-  onType(): void
+  /** Gets all that is typed, so that Back loses none of it. */
+  onType(text: string): void
   onPick(place: PickedPlace): void
   onBack(): void
 }
@@ -54,6 +55,7 @@ export function SpotPage({ title, start, pin, pickup, map, onType, onPick, onBac
   const needsNearest = hasTried || !isPinOn(start, start, false)
   const advice = guidance()
   const banner = advice && <Banner tone={isRefused ? 'stop' : 'notice'} {...advice} />
+  const reportWords = (): void => onType(joinParts(...form.getValues(['address', 'note'])))
   const fields = (
     <>
       <FormField
@@ -61,14 +63,14 @@ export function SpotPage({ title, start, pin, pickup, map, onType, onPick, onBac
         name="address"
         label={t('places.address')}
         hint={town ? t('places.noStreets') : undefined}
-        onChangeText={onType}
+        onChangeText={reportWords}
       />
       <FormField
         control={form.control}
         name="note"
         label={t('places.note')}
         placeholder={t('places.noteHint')}
-        onChangeText={onType}
+        onChangeText={reportWords}
       />
     </>
   )
