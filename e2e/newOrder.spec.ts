@@ -72,15 +72,17 @@ test('a house that the map does not know keeps its number, and asks for the exac
   await describeJob(phone, 'Crane')
   await searchPlace(phone, 'Pickup', '9999 Industrial Street')
   await phone.button(/^Industrial Street/).click()
+  await phone.button('Use this place').click()
   await dragMap(phone, 'Map for choosing the spot', { x: 60, y: 40 })
-  await expect(phone.field('Address')).toHaveValue('9999 Industrial Street')
+  await expect(phone.text(/^The pin is not on this address yet/)).toBeHidden()
+  await expect(phone.field('Address')).toHaveValue('9999 Industrial Street, Springfield')
   await phone.field('Address').fill('9999 Industrial Street, gate 2')
   await phone.button('Use this place').click()
   await phone.button('Post order').click()
 
   await expect(phone.text('Waiting for providers')).toBeVisible()
   const [{ pickup }] = await ordersOf(client)
-  expect(pickup.address).toBe('9999 Industrial Street, gate 2')
+  expect(pickup).toMatchObject({ address: '9999 Industrial Street', note: 'gate 2' })
   const [street] = (await client.api.suggestPlaces({ query: { text: '9999 Industrial Street', ...TOWN } })).items
   // Dragging the map right and down leaves the pin to the north-west.
   expect(pickup.lat).toBeGreaterThan(street.lat)

@@ -52,11 +52,10 @@ test('a house move with two loaders and three stops', async ({ market, phoneOf }
     ])
   })
 
-  await test.step('the provider prices the whole job, without the contacts', async () => {
+  await test.step('the provider prices the whole job, without the notes and contacts', async () => {
     await driver.button(/12 Industrial Street.*3 stops.*2 loaders/).click()
-    await expect(driver.text('Collect the piano')).toBeVisible()
-    await expect(driver.text('The caretaker')).toHaveCount(0)
     await expect(driver.page.getByLabel(starting(`Stop 3: ${STOPS[2]}`))).toBeVisible()
+    await expect(driver.text(/Collect the piano|The caretaker/)).toHaveCount(0)
     await driver.button('Offer your price').click()
     const form = driver.page.getByRole('dialog')
     await driver.field(/^Your price/).fill('45 000')

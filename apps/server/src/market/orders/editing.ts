@@ -18,9 +18,9 @@ import { asProviders, notify } from '../../services/notifications/notify'
 import { freeFor, locateCandidates, matchingNearestFirst, matchingProviders, refreshFeeds } from './alerts'
 import { alertProviders } from './alertWaves'
 import { newHandoverCode } from './handoverCode'
-import { attachPhotos, detailColumns, formOf } from './orderDetails'
+import { attachPhotos, changesTheJob, detailColumns, formOf } from './orderDetails'
 
-/** A new price or hand-over code keeps the offers. Any other change makes it a different job, so it withdraws them. */
+/** A new price, code, note or contact keeps the offers. Any other change makes a different job, and withdraws them. */
 export async function editOrder(context: Context, caller: Caller, id: string, changes: OrderChanges): Promise<Order> {
   const fixOf = await locateCandidates(context, async () => {
     const order = await loadOrderRow(context.db, id)
@@ -36,11 +36,12 @@ export async function editOrder(context: Context, caller: Caller, id: string, ch
     const { photoUrls = [], clientPrice = null, wantsCode } = parsed.data
     const details = detailColumns(context.geography, parsed.data, tx.now, before)
     const hasNewPhotos = photoUrls.join() !== before.photoIds.map(fileUrlOf).join()
-    const isNewJob = hasNewPhotos || !alreadyHolds(before, details)
+    const isNewJob = hasNewPhotos || changesTheJob(before, details)
     const handoverCode = wantsCode ? (before.handoverCode ?? (await newHandoverCode(tx, caller.id))) : null
     if (!isNewJob && clientPrice === before.clientPrice) {
-      // The code is no part of what providers bid on, so it makes no new revision.
-      const saved = handoverCode === before.handoverCode ? before : await saveOrder(tx, before, { handoverCode })
+      // The code, notes and contacts are no part of what providers bid on, so they make no new revision.
+      const columns = { ...details, handoverCode }
+      const saved = alreadyHolds(before, columns) ? before : await saveOrder(tx, before, columns)
       return orderView(saved, 'client', tx.now)
     }
     if (before.revision > LIMITS.orderEdits) throw new Refusal('limit_reached')

@@ -15,8 +15,6 @@ import { inZone } from '../../job/startTime/startTime'
 export type OrderValues = Partial<OrderFormInput>
 export type OrderFormState = UseFormReturn<OrderFormInput, unknown, OrderForm>
 
-export type StopValues = NonNullable<OrderFormInput['stops']>[number]
-
 export interface OrderFormProps {
   form: OrderFormState
 }

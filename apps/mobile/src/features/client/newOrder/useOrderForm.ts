@@ -1,5 +1,5 @@
 import { hasCode, newIdempotencyKey } from '@cargo/client'
-import { type Order, type OrderForm, type OrderFormInput, scheduleIssue } from '@cargo/domain'
+import { goesNowhere, type Order, type OrderForm, type OrderFormInput, scheduleIssue } from '@cargo/domain'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -7,7 +7,7 @@ import { drafts, useAction } from '../../../data'
 import { errorMessage } from '../../../i18n'
 import { api } from '../../../session'
 import { serverNow } from '../../../state/clock'
-import { type Draft, showFormErrors, useDraftForm } from '../../../ui'
+import { confirm, type Draft, showFormErrors, useDraftForm } from '../../../ui'
 import { useAmountsCurrency } from '../../../ui/useAmountsCurrency'
 import { putOrder } from '../../job/orders'
 import { useLocality } from '../../shared/places'
@@ -73,6 +73,10 @@ export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions):
     if (lateness) {
       form.setError('scheduledAt', { message: lateness })
       return onInvalid()
+    }
+    if ((changes.pickup || changes.stops || changes.dropoff) && goesNowhere(values)) {
+      const question = { title: t('places.same.title'), message: values.pickup.address }
+      if (!(await confirm({ ...question, confirmLabel: t('places.same.confirm') }))) return
     }
     const order =
       purpose.type === 'edit'
