@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import { screen } from '@testing-library/react-native'
 import { Storage } from 'expo-sqlite/kv-store'
 import { openRoute } from '../src/navigation/open'
-import { control, market, openApp, press, see, until } from './support/app'
+import { control, market, openApp, press, requestsTo, see, until } from './support/app'
 import { chooser, photo } from './support/chooser'
 import { signal } from './support/signal'
 import { failUploads, mendUploads, stallUploads } from './support/weakSignal'
@@ -68,6 +68,22 @@ test('a slow photo holds up neither the next step nor the chat', async () => {
   await until(async () => (await client.read(order)).unreadCount === 1)
   release()
   await until(async () => (await recorded()).length === 1)
+})
+
+test('a photo that the record refuses stays, and a retry does not upload it again', async () => {
+  const { client, provider, order } = await openLoadingJob()
+  const release = stallUploads()
+  await addPhotos()
+  await see('Sending…')
+  await provider.advance(order, 'inTransit', 'completed')
+  await client.api.deleteMe()
+  release()
+  await press('Photos not sent: 1')
+  await press('Retry upload')
+  const posts = (path) => requestsTo(path).filter(({ method }) => method === 'POST')
+  await until(() => posts(`/orders/${order.id}/proof`).length === 2)
+  expect(posts('/files')).toHaveLength(1)
+  expect(unsentOnPhone()).toHaveLength(1)
 })
 
 test('a photo is sent even when its queue cannot be saved', async () => {

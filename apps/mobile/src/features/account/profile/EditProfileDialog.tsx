@@ -6,7 +6,6 @@ import { z } from 'zod'
 import { useAction } from '../../../data'
 import { updateUser } from '../../../session'
 import { Button, Dialog, FormField, fieldMessage, showFormErrors, useSchemaForm } from '../../../ui'
-import { sentUrl } from '../../shared/uploads/attachments'
 import { useAttachments } from '../../shared/uploads/useAttachments'
 import { AvatarField } from './AvatarField'
 
@@ -16,17 +15,21 @@ export function EditProfileDialog({ user, onClose }: { user: User; onClose(): vo
   const { t } = useTranslation()
   const form = useSchemaForm(profileSchema, { defaultValues: { name: user.name, photoUrl: user.photoUrl } })
   const { field: photo, fieldState } = useController({ control: form.control, name: 'photoUrl' })
-  const uploads = useAttachments(() => [form.getValues('photoUrl') ?? []].flat())
+  const uploads = useAttachments({
+    urls: () => [form.getValues('photoUrl') ?? []].flat(),
+    replace(sent) {
+      const url = form.getValues('photoUrl')
+      // Going on without the new photo keeps the old one.
+      photo.onChange(url && (sent(url) ?? user.photoUrl))
+    },
+  })
   const save = useAction(updateUser, { onError: (error) => showFormErrors(form, error) })
 
   const send = form.handleSubmit(async ({ name, photoUrl }) => {
-    if (!(await uploads.confirmComplete())) return
     const isChanged = photoUrl !== form.formState.defaultValues?.photoUrl
-    // Going on without a new photo keeps the old one.
-    const sent = photoUrl && (sentUrl(photoUrl) ?? undefined)
-    if (await save.run({ name, photoUrl: isChanged ? sent : undefined })) onClose()
+    if (await save.run(isChanged ? { name, photoUrl } : { name })) onClose()
   })
-  const submit = form.handleSubmit(async () => (await uploads.finish()) && send())
+  const submit = form.handleSubmit(async () => (await uploads.settle()) && send())
 
   const footer = (
     <Button

@@ -1,52 +1,39 @@
 import type { Upload } from '@cargo/domain'
-import Camera from 'lucide-react-native/icons/camera'
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { errorMessage } from '../../../i18n'
-import { FieldError, Icon, makeStyles, radius, Stack, space, Tappable, Text } from '../../../ui'
-import { FileStrip, TILE_SIZE } from './FileStrip'
+import type { ReactElement } from 'react'
+import { FieldError, Stack, Text } from '../../../ui'
+import { AddTile } from './AddTile'
+import { attach, attachments, detach, useUnsentAttachments } from './attachments'
+import { FileStrip } from './FileStrip'
+import { referenceTo } from './queuedFile'
 import type { ShownFile } from './shownFile'
-import { useUploader } from './useUploader'
+import { UploadFailures } from './UploadFailures'
+import { usePicker } from './usePicker'
+import { useProgress } from './useProgress'
 
-interface Props<File> {
+interface Props {
   label: string
   hint?: string
   error?: string
-  files: File[]
+  files: ShownFile[]
   max: number
   allowPdf?: boolean
-  disabled?: boolean
-  /** If it rejects, the upload shows the error and can be retried. */
-  onAdd(upload: Upload): unknown
-  onRemove?(file: File): unknown
-  onBusyChange?(isBusy: boolean): void
+  onAdd(file: Upload): void
+  onRemove(file: ShownFile): void
 }
 
-/** A form field of photos or documents, which are uploaded as soon as they are picked. */
-export function AttachmentField<File extends ShownFile>(props: Props<File>): ReactElement {
-  const { label, hint, error, files, max, allowPdf = false, disabled, onAdd, onRemove, onBusyChange } = props
-  const { t } = useTranslation()
-  const styles = useStyles()
-  const [removalError, setRemovalError] = useState<string | null>(null)
-  const { choose, hasRoom, isBusy, panel } = useUploader({ allowPdf, max, held: files.length, onUploaded: onAdd })
+/** A form field of photos or documents. A picked file is a value at once, so the form needs `useAttachments`. */
+export function AttachmentField(props: Props): ReactElement {
+  const { label, hint, error, files, max, allowPdf = false, onAdd, onRemove } = props
+  const unsent = useUnsentAttachments().filter((entry) => files.some(({ url }) => url === referenceTo(entry)))
+  const shown = useProgress(files, unsent)
+  const room = max - files.length
+  const picker = usePicker({ allowPdf, max, room, onPick: (file) => onAdd(attach(file)) })
 
-  const reportBusy = useEffectEvent((busy: boolean) => onBusyChange?.(busy))
-  useEffect(() => {
-    if (!isBusy) return
-    reportBusy(true)
-    return () => reportBusy(false)
-  }, [isBusy])
-
-  async function remove(file: File): Promise<void> {
-    setRemovalError(null)
-    try {
-      await onRemove?.(file)
-    } catch (failure) {
-      setRemovalError(errorMessage(failure))
-    }
+  function remove(file: ShownFile): void {
+    onRemove(file)
+    detach(file.url)
   }
 
-  const message = removalError ?? error
   return (
     <Stack gap="sm">
       <Stack gap="xs">
@@ -57,37 +44,12 @@ export function AttachmentField<File extends ShownFile>(props: Props<File>): Rea
           </Text>
         )}
       </Stack>
-      <FileStrip files={files} label={label} onRemove={onRemove && !disabled ? remove : undefined}>
-        {hasRoom && !disabled && (
-          <Tappable
-            label={t('uploads.addTo', { label })}
-            onPress={choose}
-            style={[styles.add, error ? styles.wanted : null]}
-          >
-            <Icon as={Camera} size={28} />
-            <Text variant="label">{t('uploads.add')}</Text>
-          </Tappable>
-        )}
+      <FileStrip files={shown} label={label} onRemove={remove}>
+        {room > 0 && <AddTile label={label} isWanted={Boolean(error)} onPress={picker.choose} />}
       </FileStrip>
-      {panel}
-      {message && <FieldError message={message} />}
+      {picker.panel}
+      <UploadFailures entries={unsent} outbox={attachments} />
+      {error && <FieldError message={error} />}
     </Stack>
   )
 }
-
-const useStyles = makeStyles((colors) => ({
-  add: {
-    minWidth: TILE_SIZE,
-    minHeight: TILE_SIZE,
-    padding: space.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    borderRadius: radius,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  wanted: { borderColor: colors.stop },
-}))

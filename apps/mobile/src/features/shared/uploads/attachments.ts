@@ -3,6 +3,7 @@ import { drafts } from '../../../data'
 import { Outbox } from '../../../data/Outbox'
 import { unsentFiles } from '../../../platform/files/unsentFiles'
 import { reachable, whileSignedIn } from '../../../session'
+import { useStore } from '../../../state/store'
 import type { CheckedFile } from './checkFile'
 import { holdFile, keyIn, type QueuedFile, referenceTo, uploadedUrl, uploadOnce } from './queuedFile'
 
@@ -14,6 +15,8 @@ export const attachments = new Outbox<QueuedFile>({
   isSent: (entry) => uploadedUrl(entry) !== null,
   onGone: unsentFiles.remove,
 })
+
+export const useUnsentAttachments = (): QueuedFile[] => useStore(attachments.entries).filter((entry) => !uploadedUrl(entry))
 
 /** Queues a file, and gives the value that a form holds in its place. */
 export function attach(picked: CheckedFile): Upload {

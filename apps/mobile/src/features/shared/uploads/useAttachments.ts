@@ -3,58 +3,61 @@ import { useTranslation } from 'react-i18next'
 import { isOnline } from '../../../data'
 import { confirm } from '../../../ui'
 import { discardUnused, finishUploads, sentUrl } from './attachments'
+import { keyIn } from './queuedFile'
+
+interface FormFiles {
+  /** Reads the form's files, which the user may change during the wait. */
+  urls(): string[]
+  /** Puts the server's addresses in the form. `sent` gives null for a file to leave out. */
+  replace(sent: (url: string) => string | null): void
+  /** Whether the form could go without these. By default it can. */
+  canLeaveOut?(failed: string[]): boolean
+}
 
 export interface Attachments {
   isWaiting: boolean
-  /** Waits for the uploads under way. False if the form closed or the signal went meanwhile, and for a second tap. */
-  finish(): Promise<boolean>
-  /** True if the server has every file, or the user agrees to go on without those that failed. */
-  confirmComplete(): Promise<boolean>
+  /** Call it before sending. It waits for the uploads, and asks before leaving one out. False means "do not send". */
+  settle(): Promise<boolean>
 }
 
 let openForms = 0
 
-/** For a form that holds files. `urls` reads its values, which the user may change while it waits. */
-export function useAttachments(urls: () => string[]): Attachments {
+/** For a form that holds files. */
+export function useAttachments({ urls, replace, canLeaveOut = () => true }: FormFiles): Attachments {
   const { t } = useTranslation()
   const [isWaiting, setWaiting] = useState(false)
-  const state = useRef<'open' | 'waiting' | 'closed'>('open')
+  /** A second tap, or closing the form, calls off the wait before it. */
+  const turn = useRef(0)
 
   useEffect(() => {
-    state.current = 'open'
     openForms++
     return () => {
-      state.current = 'closed'
+      turn.current++
       // An open form may hold files that are in no draft.
       if (--openForms === 0) discardUnused()
     }
   }, [])
 
-  function stopWaiting(): boolean {
-    if (state.current === 'closed') return false
-    state.current = 'open'
+  const agreesToLeaveOut = (failed: string[]): Promise<boolean> =>
+    confirm({
+      title: t('uploads.without.title', { failed: failed.length, total: urls().length }),
+      confirmLabel: t('uploads.without.confirm'),
+      cancelLabel: t('common.back'),
+      danger: true,
+    })
+
+  async function settle(): Promise<boolean> {
+    if (!urls().some(keyIn)) return true
+    const mine = ++turn.current
+    setWaiting(true)
+    await finishUploads(urls)
     setWaiting(false)
-    return isOnline()
+    if (mine !== turn.current || !isOnline()) return false
+    const failed = urls().filter((url) => !sentUrl(url))
+    if (failed.length > 0 && !(canLeaveOut(failed) && (await agreesToLeaveOut(failed)))) return false
+    replace(sentUrl)
+    return true
   }
 
-  return {
-    isWaiting,
-    async finish() {
-      if (state.current !== 'open') return false
-      if (urls().every(sentUrl)) return true
-      state.current = 'waiting'
-      setWaiting(true)
-      return finishUploads(urls).then(stopWaiting)
-    },
-    async confirmComplete() {
-      const count = urls().filter((url) => !sentUrl(url)).length
-      if (count === 0) return true
-      return confirm({
-        title: t('uploads.without.title', { failed: count, total: urls().length }),
-        confirmLabel: t('uploads.without.confirm'),
-        cancelLabel: t('common.back'),
-        danger: true,
-      })
-    },
-  }
+  return { isWaiting, settle }
 }
