@@ -3,7 +3,8 @@ import { expect, test } from './support'
 
 const storedFiles = (phone) =>
   phone.page.evaluate(async () => {
-    const resultOf = (request) => new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)))
+    const resultOf = (request) =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)))
     const database = await resultOf(indexedDB.open('unsent'))
     return resultOf(database.transaction('files').objectStore('files').count())
   })

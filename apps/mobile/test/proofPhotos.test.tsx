@@ -1,16 +1,11 @@
 /** @withServer */
-import { existsSync, readdirSync } from 'node:fs'
-import { join } from 'node:path'
 import { screen } from '@testing-library/react-native'
 import { Storage } from 'expo-sqlite/kv-store'
 import { openRoute } from '../src/navigation/open'
 import { control, market, openApp, press, requestsTo, see, until } from './support/app'
 import { chooser, photo } from './support/chooser'
 import { signal } from './support/signal'
-import { failUploads, mendUploads, stallUploads } from './support/weakSignal'
-
-const UNSENT = join(host.cacheDir, 'unsent')
-const unsentOnPhone = () => (existsSync(UNSENT) ? readdirSync(UNSENT) : [])
+import { failUploads, mendUploads, stallUploads, unsentOnPhone } from './support/weakSignal'
 
 async function openLoadingJob() {
   const job = await market.job({ vehicleKind: 'van', dropoff: host.DROPOFF })

@@ -1,3 +1,10 @@
+import { existsSync, readdirSync } from 'node:fs'
+import { join } from 'node:path'
+
+const UNSENT = join(host.cacheDir, 'unsent')
+
+export const unsentOnPhone = () => (existsSync(UNSENT) ? readdirSync(UNSENT) : [])
+
 const workingFetch = globalThis.fetch
 
 afterEach(mendUploads)

@@ -16,7 +16,8 @@ export const attachments = new Outbox<QueuedFile>({
   onGone: unsentFiles.remove,
 })
 
-export const useUnsentAttachments = (): QueuedFile[] => useStore(attachments.entries).filter((entry) => !uploadedUrl(entry))
+export const useUnsentAttachments = (): QueuedFile[] =>
+  useStore(attachments.entries).filter((entry) => !uploadedUrl(entry))
 
 /** Queues a file, and gives the value that a form holds in its place. */
 export function attach(picked: CheckedFile): Upload {

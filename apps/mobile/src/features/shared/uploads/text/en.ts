@@ -3,6 +3,7 @@ export const en = {
   addTo: 'Add: {{label}}',
   origin: { camera: 'Take a photo', gallery: 'From gallery', documents: 'Choose a file' },
   state: { waiting: 'Waiting', sending: 'Sending…', failed: 'Not sent' },
+  failedIn: 'Not sent: {{labels}}',
   finishing: 'Sending files…',
   without: { title: 'Files not sent: {{failed}} of {{total}}', confirm: 'Go on without them' },
   unsent: {

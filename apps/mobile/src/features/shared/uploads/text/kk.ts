@@ -3,6 +3,7 @@ export const kk = {
   addTo: 'Қосу: {{label}}',
   origin: { camera: 'Суретке түсіру', gallery: 'Галереядан', documents: 'Файл таңдау' },
   state: { waiting: 'Кезекте', sending: 'Жіберілуде', failed: 'Қате' },
+  failedIn: 'Жіберілмеді: {{labels}}',
   finishing: 'Файлдар жіберілуде…',
   without: { title: 'Жіберілмеген файл: {{failed}} / {{total}}', confirm: 'Оларсыз жалғастыру' },
   unsent: {

@@ -3,6 +3,7 @@ export const ru = {
   addTo: 'Добавить: {{label}}',
   origin: { camera: 'Сделать фото', gallery: 'Из галереи', documents: 'Выбрать файл' },
   state: { waiting: 'В очереди', sending: 'Отправка…', failed: 'Ошибка' },
+  failedIn: 'Не отправлено: {{labels}}',
   finishing: 'Отправляем файлы…',
   without: { title: 'Не отправлено файлов: {{failed}} из {{total}}', confirm: 'Продолжить без них' },
   unsent: {
