@@ -84,7 +84,7 @@ test('an application keeps a document through Back, and is not sent without one 
   await openApp(provider)
   await openRoute('provider', 'Verification', { step: 'documents' })
   await press('Remove: ID')
-  failUploads()
+  const release = stallUploads()
   await attach('Add: ID')
   await control('View: ID')
   await openRoute('provider', 'Tabs', { screen: 'Profile' })
@@ -93,7 +93,9 @@ test('an application keeps a document through Back, and is not sent without one 
   await openRoute('provider', 'Verification', { step: 'documents' })
   await press('Send again')
   await control('Sending files…')
+  release(Promise.reject(new TypeError('Network request failed')))
   await see('Not sent: ID')
+  await control('Send again')
   expect(screen.queryByText('Go on without them')).toBeNull()
   expect(await idScan()).toBe(before)
 
