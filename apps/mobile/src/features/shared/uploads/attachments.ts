@@ -62,10 +62,11 @@ export function finishUploads(urls: () => string[]): Promise<void> {
   })
 }
 
-/** Discards the files that no draft names, since their forms were sent or abandoned. */
-export function discardUnused(): void {
+/** Discards the files that neither an open form nor a draft holds, since their forms were sent or abandoned. */
+export function discardUnused(inOpenForms: string[] = []): void {
   for (const entry of attachments.entries.get()) {
-    if (!drafts.mention(referenceTo(entry))) attachments.discard(entry.key)
+    const url = referenceTo(entry)
+    if (!inOpenForms.includes(url) && !drafts.mention(url)) attachments.discard(entry.key)
   }
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { isOnline } from '../../../data'
 import { confirm } from '../../../ui'
@@ -20,7 +20,8 @@ export interface Attachments {
   settle(): Promise<boolean>
 }
 
-let openForms = 0
+/** An open form may hold files that are in no draft. */
+const openForms = new Set<() => string[]>()
 
 /** For a form that holds files. */
 export function useAttachments({ urls, replace, canLeaveOut = () => true }: FormFiles): Attachments {
@@ -29,12 +30,14 @@ export function useAttachments({ urls, replace, canLeaveOut = () => true }: Form
   /** A second tap, or closing the form, calls off the wait before it. */
   const turn = useRef(0)
 
+  const readUrls = useEffectEvent(urls)
   useEffect(() => {
-    openForms++
+    const held = (): string[] => readUrls()
+    openForms.add(held)
     return () => {
       turn.current++
-      // An open form may hold files that are in no draft.
-      if (--openForms === 0) discardUnused()
+      openForms.delete(held)
+      discardUnused([...openForms].flatMap((read) => read()))
     }
   }, [])
 
