@@ -49,7 +49,7 @@ test('a message arrives live, and counts as unread until the chat is opened', as
   await expect(customer.button('Chat')).toBeVisible()
 })
 
-test('a long chat loads its earlier messages on scrolling, and an overlong message stays in its field', async ({
+test('a long chat loads its earlier messages on scrolling, sending scrolls back, and an overlong message stays in its field', async ({
   market,
   phoneOf,
 }) => {
@@ -61,6 +61,8 @@ test('a long chat loads its earlier messages on scrolling, and an overlong messa
     await phone.page.mouse.wheel(0, -1500)
     await expect(phone.text('Note 1.')).toBeInViewport({ timeout: 500 })
   }).toPass()
+  await write(phone, 'Written from the top')
+  await expect(phone.text('Written from the top')).toBeInViewport()
 
   await write(phone, 'x'.repeat(2001))
   await expect(phone.text('Keep it to 2000 characters')).toBeVisible()

@@ -44,21 +44,23 @@ test('a file is judged by its bytes, and each refusal names its cause', async ({
     await attach(bytes)
     await expect(phone.page.getByRole('alert')).toHaveText(message)
   }
+  await phone.button(/^Remove: Photos/).click()
   await attach(await photo(), 'notes.txt')
   await expect(phone.button(/^View: Photos/)).toBeVisible()
   await expect(phone.page.getByRole('alert')).toHaveCount(0)
 })
 
-test('a photo that was picked without signal goes up by itself when the signal returns', async ({
-  market,
-  phoneOf,
-}) => {
+test('a photo that was picked without signal survives a reload, and goes up by itself', async ({ market, phoneOf }) => {
   const { phone, attach } = await openPhotoField(market, phoneOf)
   await phone.goOffline()
   await attach(await photo())
-  await expect(phone.button('Retry upload')).toBeVisible()
+  await expect(phone.text(/^Waiting$/)).toBeVisible()
+  await phone.page.reload()
+  await expect(phone.button(/^View: Photos/).locator('img')).toHaveAttribute('src', /^blob:/)
+  const uploaded = phone.page.waitForResponse(/\/files$/)
   await phone.goOnline()
-  await expect(phone.button(/^View: Photos/)).toBeVisible()
+  expect((await uploaded).ok()).toBe(true)
+  await expect(phone.text(/^(Waiting|Sending…|Not sent)$/)).toHaveCount(0)
 })
 
 test('a moderator zooms and drags a document, and pages to the next', async ({ market, phoneOf }) => {

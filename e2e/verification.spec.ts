@@ -124,6 +124,8 @@ test('an upload that waited too long in a draft is asked for again, and nothing 
   await driver.tab('Documents').click()
   await driver.button('Remove: ID').click()
   await attach(driver, 'ID', await photo())
+  await expect(driver.text('Sending…')).toHaveCount(0)
+  // The phone's clock stays behind, or it would upload the file again by itself.
   await market.pass(8 * DAY)
   await driver.button('Send again').click()
   await expect(driver.text('Upload this file again')).toBeVisible()

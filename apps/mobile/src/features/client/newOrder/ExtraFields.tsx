@@ -10,11 +10,10 @@ interface ExtraFieldsProps {
   form: OrderFormState
   /** False while the kind's own questions ask for it. */
   asksWeight: boolean
-  onUploading(isUploading: boolean): void
 }
 
 /** Folded away until they are asked for or hold something, so that nothing is ever posted unseen. */
-export function ExtraFields({ form, asksWeight, onUploading }: ExtraFieldsProps): ReactElement {
+export function ExtraFields({ form, asksWeight }: ExtraFieldsProps): ReactElement {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control: form.control, name: 'photoUrls' })
   const photos = (): string[] => form.getValues('photoUrls') ?? []
@@ -49,7 +48,6 @@ export function ExtraFields({ form, asksWeight, onUploading }: ExtraFieldsProps)
         max={LIMITS.orderPhotos}
         onAdd={({ url }) => field.onChange([...photos(), url])}
         onRemove={({ url }) => field.onChange(photos().filter((kept) => kept !== url))}
-        onBusyChange={onUploading}
       />
       <Stack style={{ marginHorizontal: -space.lg }}>
         <SwitchRow

@@ -32,7 +32,6 @@ export function OrderFormPage({ purpose }: { purpose: Purpose }): ReactElement {
   const parts = useRef(new Map<FieldName, View | null>())
   const top = useRef<View>(null)
   const [refusals, setRefusals] = useState(0)
-  const [isUploading, setUploading] = useState(false)
   const source = purpose.type === 'new' ? undefined : purpose.source
   const isEdit = purpose.type === 'edit'
 
@@ -40,7 +39,7 @@ export function OrderFormPage({ purpose }: { purpose: Purpose }): ReactElement {
     if (isEdit) navigation.goBack()
     else navigation.dispatch(StackActions.replace('Order', { orderId: id }))
   }
-  const { form, draft, isFindingPickup, submit, busy, disabled, failure } = useOrderForm({
+  const { form, draft, isFindingPickup, isUploading, submit, busy, disabled, failure } = useOrderForm({
     purpose,
     onSaved,
     onInvalid: () => setRefusals((count) => count + 1),
@@ -75,9 +74,9 @@ export function OrderFormPage({ purpose }: { purpose: Purpose }): ReactElement {
     <>
       {failure && <Banner tone="stop" message={failure} />}
       <Button
-        label={t(isUploading ? 'newOrder.uploading' : isEdit ? 'newOrder.saveChanges' : 'newOrder.post')}
+        label={t(isUploading ? 'uploads.finishing' : isEdit ? 'newOrder.saveChanges' : 'newOrder.post')}
         busy={busy}
-        disabled={disabled || isUploading}
+        disabled={disabled}
         onPress={submit}
       />
     </>
@@ -111,7 +110,7 @@ export function OrderFormPage({ purpose }: { purpose: Purpose }): ReactElement {
         {part(['pricingMode', 'shiftCount', 'clientPrice'], <PriceFields form={form} currency={locality?.currency} />)}
         {part(
           isWeightAsked ? ['photoUrls'] : ['weightKg', 'photoUrls'],
-          <ExtraFields form={form} asksWeight={!isWeightAsked} onUploading={setUploading} />,
+          <ExtraFields form={form} asksWeight={!isWeightAsked} />,
         )}
       </View>
     </Screen>

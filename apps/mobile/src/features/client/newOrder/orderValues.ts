@@ -11,6 +11,7 @@ import {
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
 import { inZone } from '../../job/startTime/startTime'
+import { keyIn } from '../../shared/uploads/queuedFile'
 
 export type OrderValues = Partial<OrderFormInput>
 export type OrderFormState = UseFormReturn<OrderFormInput, unknown, OrderForm>
@@ -23,9 +24,14 @@ export interface OrderFormProps {
 export const detailsInView = ({ vehicleKind, details }: OrderValues): NonNullable<OrderFormInput['details']> =>
   vehicleKind ? answered(detailNamesOf(vehicleKind), details) : {}
 
+/** Photos that are still in the outbox have no address to check yet. */
+const uploadedPhotos = ({ photoUrls = [] }: OrderValues): string[] => photoUrls.filter((url) => !keyIn(url))
+
 export const shownOrderSchema = z
   .custom<OrderFormInput>()
-  .transform((values): OrderFormInput => ({ ...values, details: detailsInView(values) }))
+  .transform(
+    (values): OrderFormInput => ({ ...values, details: detailsInView(values), photoUrls: uploadedPhotos(values) }),
+  )
   .pipe(orderFormSchema)
 
 /** Why the form is open: the order that it starts from, if any. */

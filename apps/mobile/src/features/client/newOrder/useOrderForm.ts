@@ -11,6 +11,7 @@ import { confirm, type Draft, showFormErrors, useDraftForm } from '../../../ui'
 import { useAmountsCurrency } from '../../../ui/useAmountsCurrency'
 import { putOrder } from '../../job/orders'
 import { useLocality } from '../../shared/places'
+import { useAttachments } from '../../shared/uploads/useAttachments'
 import {
   changesTo,
   type OrderFormState,
@@ -31,6 +32,8 @@ export interface OrderFormControls {
   form: OrderFormState
   draft: Draft
   isFindingPickup: boolean
+  /** The order waits for its photos. */
+  isUploading: boolean
   submit(): void
   busy: boolean
   disabled: boolean
@@ -98,13 +101,27 @@ export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions):
   }
   const { run, busy, disabled } = useAction(save, { onError })
 
+  const photos = (): string[] => form.getValues('photoUrls') ?? []
+  const uploads = useAttachments({
+    urls: photos,
+    replace: (sent) =>
+      form.setValue(
+        'photoUrls',
+        photos().flatMap((url) => sent(url) ?? []),
+      ),
+  })
+  /** The form is read again after the wait, since it may have been edited meanwhile. */
+  async function saveWithPhotos(): Promise<void> {
+    if (await uploads.settle()) await form.handleSubmit((values) => run(values), onInvalid)()
+  }
+
   // A quick user presses the button before the pickup has filled in, and has done nothing wrong.
   const isFindingPickup = usePickupPrefill(form)
   const [isWaiting, setWaiting] = useState(false)
   function submit(): void {
     setFailure(null)
     setWaiting(isFindingPickup)
-    if (!isFindingPickup) void form.handleSubmit((values) => run(values), onInvalid)()
+    if (!isFindingPickup) void form.handleSubmit(saveWithPhotos, onInvalid)()
   }
   const resume = useEffectEvent(submit)
   useEffect(() => {
@@ -115,8 +132,9 @@ export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions):
     form,
     draft,
     isFindingPickup,
+    isUploading: uploads.isWaiting,
     submit,
-    busy: busy || isWaiting,
+    busy: busy || isWaiting || uploads.isWaiting,
     disabled,
     failure,
   }

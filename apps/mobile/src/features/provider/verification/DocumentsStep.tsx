@@ -11,15 +11,9 @@ import { type ApplicationForm, FILES_PER_DOCUMENT } from './application'
 interface DocumentsStepProps {
   form: ApplicationForm
   profile: ProviderProfile | null
-  onBusyChange(isBusy: boolean): void
 }
 
-function DocumentField({
-  form,
-  profile,
-  type,
-  onBusyChange,
-}: DocumentsStepProps & { type: DocumentType }): ReactElement {
+function DocumentField({ form, profile, type }: DocumentsStepProps & { type: DocumentType }): ReactElement {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control: form.control, name: type })
   const outdated = outdatedDocuments(profile?.documents ?? [], useWatch({ control: form.control, name: 'vehicleKind' }))
@@ -34,7 +28,6 @@ function DocumentField({
       max={FILES_PER_DOCUMENT}
       onAdd={(upload) => field.onChange([...form.getValues(type), upload])}
       onRemove={(removed) => field.onChange(form.getValues(type).filter(({ url }) => url !== removed.url))}
-      onBusyChange={onBusyChange}
     />
   )
 }

@@ -1,5 +1,5 @@
 import { DOCUMENT_TYPES, type ProviderProfile } from '@cargo/domain'
-import { type ReactElement, useEffect, useRef, useState } from 'react'
+import { type ReactElement, useEffect, useRef } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ScrollView, ViewStyle } from 'react-native'
@@ -9,6 +9,7 @@ import { useHeldJobs } from '../useHeldJobs'
 import { useProviderProfile } from '../useProviderProfile'
 import type { Step } from './application'
 import { ApprovedDocuments, DocumentsStep } from './DocumentsStep'
+import { FailedDocuments } from './FailedDocuments'
 import { OtherChanges } from './OtherChanges'
 import { StatusNotice } from './StatusNotice'
 import { StepTabs } from './StepTabs'
@@ -27,10 +28,13 @@ interface VerificationProps {
 
 export function Verification({ profile, back, firstStep, onSent }: VerificationProps): ReactElement {
   const { t } = useTranslation()
-  const { form, step, currency, sending, goTo, next, send } = useApplicationForm(profile, onSent, firstStep)
+  const { form, step, currency, sending, isUploading, goTo, next, send } = useApplicationForm(
+    profile,
+    onSent,
+    firstStep,
+  )
   const { draft } = form
   useBackStep(step, goTo)
-  const [uploads, setUploads] = useState(0)
   const scrollRef = useRef<ScrollView>(null)
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false })
@@ -60,11 +64,12 @@ export function Verification({ profile, back, firstStep, onSent }: VerificationP
         <FieldError message={t('verification.missing', { documents: missing.join(', ') })} />
       )}
       {profile && wasSent && canSend && <OtherChanges form={form} profile={profile} step={step} />}
+      <FailedDocuments form={form} />
       {canSend ? (
         <Button
-          label={isSmallEdit ? t('verification.saveChanges') : sendLabel}
-          busy={sending.busy}
-          disabled={sending.disabled || hasNothingNew || isRefused || uploads > 0}
+          label={isUploading ? t('uploads.finishing') : isSmallEdit ? t('verification.saveChanges') : sendLabel}
+          busy={sending.busy || isUploading}
+          disabled={sending.disabled || hasNothingNew || isRefused}
           onPress={send}
         />
       ) : (
@@ -72,7 +77,7 @@ export function Verification({ profile, back, firstStep, onSent }: VerificationP
       )}
     </>
   )
-  // Hidden steps stay mounted, so that an upload goes on while another step is open.
+  // Hidden steps stay mounted, so that a file which is still being picked finds its field.
   const only = (shown: Step): ViewStyle => ({ display: step === shown ? 'flex' : 'none' })
 
   return (
@@ -93,11 +98,7 @@ export function Verification({ profile, back, firstStep, onSent }: VerificationP
           {profile && isSmallEdit ? (
             <ApprovedDocuments profile={profile} />
           ) : (
-            <DocumentsStep
-              form={form}
-              profile={profile}
-              onBusyChange={(isBusy) => setUploads((count) => count + (isBusy ? 1 : -1))}
-            />
+            <DocumentsStep form={form} profile={profile} />
           )}
         </Stack>
         {draft.hasChanges && wasSent && (

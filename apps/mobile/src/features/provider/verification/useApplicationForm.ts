@@ -22,6 +22,7 @@ import {
   valuesOf,
 } from './application'
 import { sendApplication } from './sendApplication'
+import { useDocumentUploads } from './useDocumentUploads'
 
 export interface ApplicationFlow {
   form: DraftForm<ApplicationInput, Application>
@@ -29,6 +30,8 @@ export interface ApplicationFlow {
   /** The rates' currency, once a region has given one. */
   currency: string | undefined
   sending: { busy: boolean; disabled: boolean }
+  /** The application waits for its files. */
+  isUploading: boolean
   goTo(step: Step): void
   /** Moves on once this step's fields are right. */
   next(): void
@@ -109,18 +112,20 @@ export function useApplicationForm(
     onSent(sent)
   })
 
+  const uploads = useDocumentUploads(form)
+  const onInvalid = (errors: object): void => showFirstOf(Object.keys(errors))
+  const sendUploaded = form.handleSubmit((application) => sending.run(application), onInvalid)
+
   return {
     form,
     step,
     currency,
     sending,
+    isUploading: uploads.isWaiting,
     goTo: setStep,
     async next() {
       if (await form.trigger(FIELDS_OF[step], { shouldFocus: true })) setStep(STEPS[STEPS.indexOf(step) + 1] ?? step)
     },
-    send: form.handleSubmit(
-      (application) => sending.run(application),
-      (errors) => showFirstOf(Object.keys(errors)),
-    ),
+    send: form.handleSubmit(async () => (await uploads.settle()) && sendUploaded(), onInvalid),
   }
 }

@@ -93,7 +93,6 @@ export const en = {
   photos: 'Photos (optional)',
   post: 'Post order',
   saveChanges: 'Save changes',
-  uploading: 'Uploading photos…',
   alreadyPosted:
     'An earlier version of this order did go through: it is in your orders. Posting now adds a second one.',
 } as const
