@@ -15,8 +15,9 @@ async function openAt(person, role, ...route) {
   await openRoute(role, ...route)
 }
 
-test('Jobs shows a job that began while the tab was hidden, and then that it is overdue', async () => {
+test('Jobs keeps up with jobs that begin or become overdue, whether it is hidden or open', async () => {
   const [client, provider] = [await market.client(), await market.provider({ name: 'Slow Cranes' })]
+  const prompt = await market.provider({ name: 'Prompt Cranes' })
   await openApp(await market.moderator())
   await press('Jobs', 'tab')
   await see('No unfinished jobs')
@@ -29,6 +30,9 @@ test('Jobs shows a job that began while the tab was hidden, and then that it is 
   await market.pass(HOUR / 2)
   await control(/^Jobs.*2/, 'tab')
   await see(/Late Cranes/)
+
+  await market.job({ client, provider: prompt })
+  await see(/Prompt Cranes/)
 })
 
 test('a new moderator is not told of a removed name, and their own report is shown as undecided', async () => {

@@ -27,6 +27,6 @@ export function FavouriteButton({ providerId }: { providerId: string }): ReactEl
 
 /** Lets the client of a job mark its provider. */
 export function FavouriteOnJob({ order: { viewer, providerId, provider } }: { order: Order }): ReactElement | null {
-  if (viewer !== 'client' || providerId === null || provider?.deleted) return null
+  if (viewer !== 'client' || providerId === null || provider?.deleted || provider?.suspended) return null
   return <FavouriteButton providerId={providerId} />
 }

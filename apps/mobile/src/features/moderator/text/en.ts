@@ -71,7 +71,7 @@ export const en = {
       },
     },
     suspended: 'They cannot use the app. Call both sides, then complete or cancel the job.',
-    noReason: 'No reason was given. Call both sides.',
+    noReason: '(no reason given)',
     complete: {
       open: 'Complete job',
       title: 'Complete this job?',
