@@ -85,6 +85,13 @@ test('the operator shares the way to a later shift, for four hours or until they
   expect(await outlets()).toEqual([])
 })
 
+test('removing a shift that was started by mistake hides the position again', async ({ market }) => {
+  const { provider, order, outlets } = await hire(market)
+  await provider.api.removeShift({ params: { id: order.id, day: 1 } })
+  await provider.ping(HOME)
+  expect(await outlets()).toEqual([])
+})
+
 test('the server keeps no position of an operator who is offline between shifts', async ({ market }) => {
   const { provider, first, start, end } = await hire(market)
   await provider.api.setOnline({ body: { online: false } })

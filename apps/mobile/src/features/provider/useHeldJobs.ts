@@ -1,4 +1,4 @@
-import { clashes, isUnderWay, type Order, timingOf } from '@cargo/domain'
+import { clashAt, isUnderWay, type Order, timingOf } from '@cargo/domain'
 import { useAllPages } from '../../data/useAllPages'
 import { useOrders } from '../job/orders'
 
@@ -10,5 +10,16 @@ export function useHeldJobs(): Order[] {
   return [...jobs].sort((a, b) => startOf(a) - startOf(b))
 }
 
-export const clashingJob = (order: Order, jobs: Order[], now: number): Order | undefined =>
-  jobs.find((job) => job.id !== order.id && clashes(timingOf(order), [timingOf(job)], now))
+export interface Clash {
+  job: Order
+  /** When both would first need the vehicle. */
+  at: number
+}
+
+export function firstClash(order: Order, jobs: Order[], now: number): Clash | undefined {
+  for (const job of jobs) {
+    const at = job.id === order.id ? null : clashAt(timingOf(order), timingOf(job), now)
+    if (at !== null) return { job, at }
+  }
+  return undefined
+}

@@ -18,7 +18,7 @@ export function Headline({ order }: { order: Order }): ReactElement {
 
   function words(): [title: string, detail: string] {
     if (order.provider?.suspended) return [t('safety.interrupted.headline'), order.pickup.address]
-    if (order.offShift) return [t('activeOrder.offShift'), t('activeOrder.offShiftHint')]
+    if (order.offShift) return [t('trackingPage.offShift'), t('trackingPage.offShiftHint')]
     if (!isTrackable(order)) {
       return [format.dateTime(order.scheduledAt, order.timeZone), t('activeOrder.booked')]
     }

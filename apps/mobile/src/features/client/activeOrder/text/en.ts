@@ -5,8 +5,6 @@ export const en = {
   vehicle: '{{vehicle}}: live position',
   staleVehicle: '{{vehicle}}: last seen {{ago}}',
   booked: 'Booked. The vehicle appears on the map when it sets off.',
-  offShift: 'Position hidden',
-  offShiftHint: 'It is shared only on the way to a shift and during it.',
   lastSeen: 'Last seen {{ago}}',
   noSignal: 'No newer position has come through. Call to check.',
   locating: 'Locating the vehicle…',

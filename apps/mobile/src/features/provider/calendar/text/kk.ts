@@ -6,5 +6,6 @@ export const kk = {
   shift: 'Ауысым: {{shift}} / {{shifts}}',
   busyDay_one: '{{date}}: {{count}} жұмыс',
   busyDay_other: '{{date}}: {{count}} жұмыс',
+  onHire: '{{day}}: техникаңыз жалда ({{address}}). Жалдың аяқталуы: {{end}}.',
   empty: { title: 'Барлық күн бос', message: 'Клиент ұсынысыңызды қабылдағанда, жұмыс осында көрінеді.' },
 } as const

@@ -8,5 +8,6 @@ export const ru = {
   busyDay_few: '{{date}}: {{count}} заказа',
   busyDay_many: '{{date}}: {{count}} заказов',
   busyDay_other: '{{date}}: {{count}} заказа',
+  onHire: '{{day}}: техника в аренде по адресу {{address}}. Конец аренды: {{end}}.',
   empty: { title: 'Все дни свободны', message: 'Когда заказчик примет ваше предложение, заказ появится здесь.' },
 } as const
