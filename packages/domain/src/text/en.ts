@@ -170,7 +170,7 @@ export const en = {
     notStarted: 'The driver has not set off yet.',
     booked: 'Booked. The vehicle appears here once it sets off.',
     offShift: 'Position hidden',
-    offShiftHint: 'The vehicle appears here again for the next shift.',
+    offShiftHint: 'It is shared only on the way to a shift and during it.',
     locating: 'Waiting for the vehicle’s position.',
     lastSeen: 'Last seen {{time}} ago',
     noSignal: 'The driver’s phone may have no signal.',

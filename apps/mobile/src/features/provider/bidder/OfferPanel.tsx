@@ -1,13 +1,12 @@
 import { bidderMoves, type Order, type PriceToTake, type ProviderProfile } from '@cargo/domain'
-import CalendarX from 'lucide-react-native/icons/calendar-x'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
-import { useAppNavigation } from '../../../navigation/routes'
 import { Banner, Button, Stack, useFontScale, useNow } from '../../../ui'
 import { useSettled } from '../../../ui/useSettled'
+import { ClashNotice } from '../calendar/ClashNotice'
 import { OnlineSwitch } from '../feed/OnlineSwitch'
-import { clashingJob, useHeldJobs } from '../useHeldJobs'
+import { firstClash, useHeldJobs } from '../useHeldJobs'
 import { OfferDialog } from './OfferDialog'
 import { OfferNotice } from './OfferNotice'
 import { TermsSummary } from './TermsFields'
@@ -17,21 +16,6 @@ import { useOffering } from './useOffering'
 /** Three buttons share a row on a small phone, and wrap under large text. */
 const BUTTON_WIDTH = 100
 
-function ClashNotice({ job }: { job: Order }): ReactElement {
-  const { t } = useTranslation()
-  const format = useFormat()
-  const navigation = useAppNavigation()
-  const details = { address: job.pickup.address, time: format.dateTime(job.scheduledAt, job.timeZone) }
-  return (
-    <Banner
-      icon={CalendarX}
-      title={t('bidder.clash.title')}
-      message={t(job.isBooking ? 'bidder.clash.booked' : 'bidder.clash.now', details)}
-      action={{ label: t('bidder.clash.action'), onPress: () => navigation.push('Order', { orderId: job.id }) }}
-    />
-  )
-}
-
 /** What the provider can do about an open order: offer, change or withdraw, or read why they cannot. */
 export function OfferPanel({ order, profile }: { order: Order; profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation()
@@ -39,7 +23,7 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
   const [editing, setEditing] = useState<'price' | 'terms' | null>(null)
   const { offers, latest, terms, seen, offer, withdraw, declineCounter } = useOffering(order, finish)
   const form = useOfferForm(order, latest, terms)
-  const clash = clashingJob(order, useHeldJobs(), useNow())
+  const clash = firstClash(order, useHeldJobs(), useNow())
   const { standing, counterPrice, obstacle, take } = bidderMoves(order, {
     offers,
     isOnline: profile.online,
@@ -87,7 +71,7 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
           onEdit={obstacle ? undefined : editTerms}
         />
       )}
-      {clash && <ClashNotice job={clash} />}
+      {clash && <ClashNotice {...clash} />}
       {obstacle === 'limit' && <Banner tone="neutral" message={t('bidder.limit')} />}
       {obstacle === 'changed' && (
         <Banner

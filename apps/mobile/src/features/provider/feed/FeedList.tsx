@@ -107,7 +107,6 @@ export function FeedList({ profile, feed, jobs }: FeedListProps): ReactElement {
           <StatusNotice profile={profile} />
         </Stack>
       )}
-      <UnseenEndings side="provider" />
       {jobs.length > 0 && (
         <Section rows title={t('feed.jobs')}>
           {jobs.map((job) => (
@@ -115,6 +114,7 @@ export function FeedList({ profile, feed, jobs }: FeedListProps): ReactElement {
           ))}
         </Section>
       )}
+      <UnseenEndings side="provider" />
     </>
   )
   return <PagedList list={feed} header={header} empty={<NoOrders profile={profile} />} renderItem={renderRow} />

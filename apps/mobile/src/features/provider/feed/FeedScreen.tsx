@@ -9,7 +9,7 @@ import { useMapAvailability } from '../../../map'
 import { useAppNavigation } from '../../../navigation/routes'
 import { showToast } from '../../../platform/toast/toast'
 import { Column, ErrorState, IconButton, LoadingState, Row, Screen, Stack, Text } from '../../../ui'
-import { StatusBadge } from '../../job/orders'
+import { StatusBadge, useOrders } from '../../job/orders'
 import { useHeldJobs } from '../useHeldJobs'
 import { useProviderProfile } from '../useProviderProfile'
 import { Verification } from '../verification/VerificationScreen'
@@ -51,6 +51,7 @@ function Feed({ profile }: { profile: ProviderProfile }): ReactElement {
   const hasMap = profile.online && map.available
   const showsMap = hasMap && wantsMap
   const nextJob = jobs.at(0)
+  const endedJob = useOrders({ role: 'provider', state: 'unseen' }).items.at(0)
 
   function fallBackToList(): void {
     map.onUnavailable()
@@ -90,6 +91,7 @@ function Feed({ profile }: { profile: ProviderProfile }): ReactElement {
       {showsMap ? (
         <>
           {nextJob && <JobStrip job={nextJob} />}
+          {endedJob && <JobStrip job={endedJob} />}
           <FeedMap profile={profile} feed={feed} onUnavailable={fallBackToList} />
         </>
       ) : (
