@@ -14,7 +14,7 @@ test('an equipment job runs to its end, and a double tap skips no step', async (
 
   await driver.button('Start working').click()
   await driver.button('Complete job').click()
-  await expect(driver.text('only after all 2 shifts')).toBeVisible()
+  await expect(driver.text('Shifts with no hours: 2 of 2')).toBeVisible()
   await driver.button('Not yet').click()
   expect((await provider.read(order)).status).toBe('loading')
   await driver.button('Complete job').click()
