@@ -98,6 +98,15 @@ test('the client corrects an answer, and is asked for it again after an edit', a
   await until(async () => (await answer()) === 'Only a small one')
 })
 
+test('a spent hand-over code shows on the client’s row as their turn', async () => {
+  const { client, provider, order } = await market.job({ wantsCode: true })
+  await provider.advance(order, 'enRoute', 'loading')
+  for (const code of ['1111', '2222', '3333', '4444', '5555', '6666'].filter((code) => code !== order.handoverCode))
+    await provider.send('POST', `/orders/${order.id}/status`, { status: 'completed', code })
+  await openApp(client)
+  await see('Make a new code')
+})
+
 test('signing out warns of the offers that it would withdraw', async () => {
   await openApp((await standingOffer()).provider)
   await see(/Your offer: .30,000/)
