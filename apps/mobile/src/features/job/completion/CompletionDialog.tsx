@@ -1,4 +1,4 @@
-import { billOnCompletion, type Order, outstandingOn, SECOND } from '@cargo/domain'
+import { billOnCompletion, isCodeSpent, type Order, outstandingOn, SECOND } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../../data'
@@ -50,7 +50,7 @@ export function CompletionDialog({ order, text, onComplete, onClose }: Completio
   const outstanding = isKnown ? outstandingOn(order, sheet ?? [], now) : []
   const bill = billOnCompletion(order, sheet ?? [], now)
   const needsCode = order.wantsCode && order.viewer === 'provider'
-  const canSend = isKnown && !complete.disabled && !(needsCode && order.codeTriesLeft === 0)
+  const canSend = isKnown && !complete.disabled && !(needsCode && isCodeSpent(order))
   function send(): void {
     if (canSend) void (needsCode ? form.handleSubmit(({ code }) => complete.run(code))() : complete.run())
   }

@@ -1,4 +1,4 @@
-import { isUnderWay, nextStopIndex, type Order } from '@cargo/domain'
+import { isUnderWay, nextStopIndex, type Order, viewerTurns } from '@cargo/domain'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -31,8 +31,7 @@ export function JobFrame({ order, headline, footer, children }: JobFrameProps): 
     actions: <MoreButton inHeader target={targetOn(order)} />,
   }
   // The sheet opens fully when a proposal needs an answer, and while a hired machine works on site.
-  const needsRoom =
-    order.amendmentFrom === otherSide(order) || (order.shiftCount !== null && order.status === 'loading')
+  const needsRoom = viewerTurns(order).includes('change') || (order.shiftCount !== null && order.status === 'loading')
   const news = [
     order.status,
     order[otherSide(order)]?.suspended,

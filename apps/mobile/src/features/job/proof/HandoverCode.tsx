@@ -1,4 +1,4 @@
-import { LIMITS, type Order } from '@cargo/domain'
+import { isCodeSpent, LIMITS, type Order } from '@cargo/domain'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -31,7 +31,7 @@ export function HandoverCode({ order }: { order: Order }): ReactElement {
       <Text variant="label" color="inkMuted" heading>
         {t('proof.code.title')}
       </Text>
-      {codeTriesLeft === 0 ? (
+      {isCodeSpent(order) ? (
         <>
           <Banner tone="stop" message={t('proof.code.spent')} />
           {ask(t('proof.code.replace'))}

@@ -11,8 +11,14 @@ import { putShift } from './useShifts'
 
 const reasonSchema = disputeFormSchema.pick({ reason: true })
 
+interface ShiftAnswersProps {
+  order: Order
+  shift: Shift
+  canDispute: boolean
+}
+
 /** Each answer sends the revision that was on screen, so that it never applies to a later correction. */
-export function ShiftAnswers({ order, shift }: { order: Order; shift: Shift }): ReactElement {
+export function ShiftAnswers({ order, shift, canDispute }: ShiftAnswersProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const worked = useWorked(shift)
@@ -31,7 +37,7 @@ export function ShiftAnswers({ order, shift }: { order: Order; shift: Shift }): 
   })
   return (
     <Stack row gap="sm">
-      {shift.status === 'submitted' && (
+      {canDispute && (
         <Button
           grow
           variant="secondary"
@@ -42,7 +48,7 @@ export function ShiftAnswers({ order, shift }: { order: Order; shift: Shift }): 
       )}
       <Button
         grow
-        variant={shift.status === 'submitted' ? 'primary' : 'secondary'}
+        variant={canDispute ? 'primary' : 'secondary'}
         label={t('shifts.confirm')}
         busy={agree.busy}
         disabled={agree.disabled}

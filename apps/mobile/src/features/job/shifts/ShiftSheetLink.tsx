@@ -1,10 +1,10 @@
-import type { Order, Shift } from '@cargo/domain'
+import { isShiftTurn, type Order, type Shift } from '@cargo/domain'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppNavigation } from '../../../navigation/routes'
-import { Icon, makeStyles, radius, Stack, space, Tappable, Text } from '../../../ui'
+import { Icon, makeStyles, radius, Stack, space, Tappable, Text, useNow } from '../../../ui'
 import { ShiftBadge, useWorked } from './ShiftPlate'
 import { useIsSheetOpen, useShifts } from './useShifts'
 
@@ -26,9 +26,10 @@ export function ShiftSheetLink({ order }: { order: Order }): ReactElement | null
   const navigation = useAppNavigation()
   const { sheet } = useShifts(order)
   const isOpen = useIsSheetOpen(order)
+  const now = useNow()
   const hasNoHours = order.status === 'assigned' || (order.status !== 'completed' && order.endedAt && !sheet?.length)
   if (order.shiftCount === null || hasNoHours) return null
-  const waiting = sheet?.find(({ status }) => status === (order.viewer === 'client' ? 'submitted' : 'disputed'))
+  const waiting = sheet?.find((shift) => isShiftTurn(order, shift, now))
   const shown = waiting ?? sheet?.at(-1)
   return (
     <Tappable

@@ -1,10 +1,10 @@
-import { type Order, openDay, type Shift } from '@cargo/domain'
+import { type Order, openDay, type Shift, shiftMoves } from '@cargo/domain'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ScreenProps } from '../../../navigation/routes'
-import { Button, EmptyState, ErrorState, LoadingState, Plate, Screen, Text } from '../../../ui'
+import { Button, EmptyState, ErrorState, LoadingState, Plate, Screen, Text, useNow } from '../../../ui'
 import { OrderLoader, OrderPrice } from '../orders'
 import { RemoveShift } from './RemoveShift'
 import { ShiftAnswers } from './ShiftAnswers'
@@ -19,6 +19,7 @@ function ShiftSheet({ order }: { order: Order }): ReactElement {
   const { sheet, error, refresh } = useShifts(order)
   const [editedDay, setEditedDay] = useState<number | null>(null)
   const { endedAt, viewer, shiftCount } = order
+  const now = useNow()
   const isOpen = useIsSheetOpen(order)
   const day = sheet && isOpen && viewer === 'provider' ? openDay(sheet, shiftCount ?? 0) : null
   const running = day === null ? undefined : sheet?.[day - 1]
@@ -27,8 +28,8 @@ function ShiftSheet({ order }: { order: Order }): ReactElement {
     <Button compact variant="secondary" icon={Pencil} label={label} onPress={() => setEditedDay(edited)} />
   )
   function actions(shift: Shift): ReactElement | null {
-    if (!isOpen || shift.status === 'confirmed') return null
-    if (viewer === 'provider') {
+    const moves = shiftMoves(order, shift, now)
+    if (moves.includes('correct')) {
       return (
         <>
           {editButton(shift.day, t('shifts.correct'))}
@@ -36,7 +37,9 @@ function ShiftSheet({ order }: { order: Order }): ReactElement {
         </>
       )
     }
-    return viewer === 'client' && shift.endedAt ? <ShiftAnswers order={order} shift={shift} /> : null
+    return moves.includes('confirm') ? (
+      <ShiftAnswers order={order} shift={shift} canDispute={moves.includes('dispute')} />
+    ) : null
   }
 
   return (

@@ -13,6 +13,7 @@ import { SuggestionRow } from './SuggestionRow'
 import { type PickedPlace, type Spot, spotOf, spotToEdit } from './spot'
 import { suggestAddresses } from './suggestAddresses'
 import { useSuggestions } from './useSuggestions'
+import { useWhereabouts } from './useWhereabouts'
 
 interface PlaceSearchProps {
   title: string
@@ -47,6 +48,9 @@ export function PlaceSearch({
   // Keep a typed address and ask only for its point, unless it is just the first few letters.
   const typed = page.text.trim()
   const ownWording = isUnmatched || /\s/.test(typed) ? typed : ''
+  // The chosen city ranks the suggestions, but a distance from its centre would read as the person's own.
+  const { center, hasPosition } = useWhereabouts()
+  const isCityCenter = !hasPosition && near?.lat === center?.lat && near?.lng === center?.lng
   const mapStart = current ?? near
   const mark =
     mapStart && (() => (current && !ownWording ? onRefine(spotToEdit(current)) : refineAt(mapStart, 'elsewhere')))
@@ -109,7 +113,7 @@ export function PlaceSearch({
         <SuggestionRow
           key={`${place.formatted} ${place.lat} ${place.lng}`}
           place={place}
-          near={near}
+          near={isCityCenter ? null : near}
           onPress={() => choose(place)}
         />
       ))}
