@@ -1,3 +1,4 @@
+import { contract } from '@cargo/domain'
 import { keychain } from 'expo-secure-store'
 import { Storage } from 'expo-sqlite/kv-store'
 // What version 0.1.0 stored for a moderator who also drives, after a look at their own job and at the desk.
@@ -33,12 +34,30 @@ const heldBefore = leftOfOthers()
 // The app reads its storage as it loads.
 const { openApp, press, see } = require('./support/app')
 const { upgradeCopies } = require('../src/data/upgradeCopies')
+const { deviceCopies } = require('../src/data/deviceCopies')
+
+function expectTodaysShapes() {
+  const copy = (...key) => deviceCopies(id).read({ key, keep: true })
+  const [jobs] = copy('orders', 'provider', 'active')
+  const orderId = jobs.items[0].id
+  const replies = {
+    listOrders: jobs,
+    getOrder: copy('order', orderId),
+    getProfile: copy('provider').profile,
+    listProof: copy('proof', orderId),
+    listQuestions: copy('questions', orderId),
+    listMessages: copy('messages', orderId)[0],
+  }
+  for (const [call, reply] of Object.entries(replies))
+    expect([call, contract[call].reply.safeParse(reply).error]).toEqual([call, undefined])
+}
 
 test('an upgrade clears moderation data, and the running job still opens without signal', async () => {
   expect(heldBefore).toEqual(expect.arrayContaining(['Waiting Driver', '+77012000001', 'Never came', 'Rocky ground']))
   expect(leftOfOthers()).toEqual([])
   expect(storedText()).not.toContain('earlier-user')
   for (const [key, value] of Object.entries(UNTOUCHED)) expect(JSON.parse(Storage.getItemSync(key))).toEqual(value)
+  expectTodaysShapes()
 
   await openApp()
   await press(/12 Industrial Street/)

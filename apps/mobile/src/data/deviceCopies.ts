@@ -2,8 +2,8 @@ import { REPLIES, saved } from '../platform/cache/saved'
 import { getUser } from '../session'
 import { idOf, type Keeping } from './resource'
 
-/** Raise the number with the shape of a reply, so that a new app never reads an old copy. See `upgradeCopies`. */
-export const COPIES = `${REPLIES}3/`
+/** Raise the number with the shape of a reply, so that a new app never reads an old copy. See `newFields`. */
+export const COPIES = `${REPLIES}4/`
 const MOST_COPIES = 150
 
 export interface DeviceCopies {

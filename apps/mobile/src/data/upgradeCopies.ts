@@ -4,6 +4,7 @@ import { unstable_serialize as keyOfList } from 'swr/infinite'
 import { REPLIES, saved } from '../platform/cache/saved'
 import { getUser } from '../session'
 import { COPIES, deviceCopies } from './deviceCopies'
+import { withNewFields } from './newFields'
 import type { ResourceKey } from './resource'
 
 // Format 2 kept moderation data too. These lists name the part of it that is the user's own, so they never grow.
@@ -46,5 +47,5 @@ export function upgradeCopies(): void {
   for (const key of outdated) saved.remove(key)
   if (!userId) return
   const copies = deviceCopies(userId)
-  for (const [key, data] of carried) copies.update({ key, keep: true }, data)
+  for (const [key, data] of carried) copies.update({ key, keep: true }, withNewFields(data))
 }
