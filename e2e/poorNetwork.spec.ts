@@ -91,8 +91,8 @@ test(`a whole job on a bad signal ends with both sides agreeing and nothing doub
     await test.step('the client reviews it', async () => {
       await choice(customer, '4 stars').click({ timeout: PATIENCE_MS })
       await expect(customer.text('₸23,000').first()).toBeVisible()
-      // This waits for Home, since the toast can appear and vanish between two polls.
-      await insist([customer.button(/^(Send|Save) review$/)], customer.button('New order'))
+      // This waits for the order's page, since the toast can appear and vanish between two polls.
+      await insist([customer.button(/^(Send|Save) review$/)], customer.button('Post again'))
       await driver.button('Back to work').click()
       await patiently(driver.text('1 review')).toBeVisible()
     })
