@@ -45,7 +45,7 @@ function expectTodaysShapes() {
     getOrder: copy('order', orderId),
     getProfile: copy('provider').profile,
     listProof: copy('proof', orderId),
-    listQuestions: copy('questions', orderId),
+    listQuestions: { items: copy('questions', orderId), nextCursor: null },
     listMessages: copy('messages', orderId)[0],
   }
   for (const [call, reply] of Object.entries(replies))
