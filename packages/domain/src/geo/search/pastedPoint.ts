@@ -1,71 +1,43 @@
-import type { Point } from '../point'
+import type { FoundPlace } from '../geocoder'
+import { readPasted } from '../pasted/readPasted'
+import { distanceKm, type Point } from '../point'
 
-const DEGREES = '(-?\\d{1,3}\\.\\d+)'
-const PAIR = `${DEGREES}[, +]+${DEGREES}`
-const linkForm = (pattern: string, order: 'latFirst' | 'lngFirst'): [RegExp, typeof order] => [
-  new RegExp(pattern, 'i'),
-  order,
-]
+/** A link's words name something this close to its view. Anything further is a namesake. */
+const IN_VIEW_KM = 25
+const NEAR_SEARCHER_KM = 100
+const FAR_FROM_SEARCHER_KM = 1000
+const MOST_BESIDE_VIEW = 7
 
-/** Where links keep a point. A link's marker comes before the middle of its map. */
-const LINK_FORMS = [
-  linkForm(`yandex\\..*[?&]rtext=.*~${PAIR}`, 'latFirst'),
-  linkForm(`yandex\\..*[?&](?:pt|(?:whatshere|poi)\\[point\\])=${PAIR}`, 'lngFirst'),
-  linkForm(`yandex\\..*[?&]ll=${PAIR}`, 'lngFirst'),
-  linkForm(`2gis\\.[^?]*[/|]${PAIR}`, 'lngFirst'),
-  linkForm(`2gis\\..*[?&]m=${PAIR}`, 'lngFirst'),
-  linkForm(`!3d${DEGREES}!4d${DEGREES}`, 'latFirst'),
-  linkForm(`[?&]m?lat=${DEGREES}&m?(?:lon|lng)=${DEGREES}`, 'latFirst'),
-  linkForm(`[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${PAIR}`, 'latFirst'),
-  linkForm(`/maps/(?:place|search)/${PAIR}`, 'latFirst'),
-  linkForm(`(?:[?&](?:ll|center)=|/@|geo:)${PAIR}`, 'latFirst'),
-  linkForm(`#map=[\\d.]+/${DEGREES}/${DEGREES}`, 'latFirst'),
-]
-
-/** "51.12", "51,12° N", "N 51.12" or `51°07'12.0"N`. A whole number needs its degree sign, or it is a house. */
-const ANGLE =
-  "([nsew])? ?([-+]?\\d{1,3})(?:[.,](\\d+) ?°?| ?°(?: ?(\\d{1,2}(?:[.,]\\d+)?) ?['′’](?: ?(\\d{1,2}(?:[.,]\\d+)?) ?(?:[\"″”]|''))?)?)"
-const SIDE_AFTER = ' ?([nsew])?'
-const TYPED_FORMS = [
-  new RegExp(`^${ANGLE.replace('([nsew])?', '([nsew])')}()[ ,;]+${ANGLE}()$`, 'i'),
-  new RegExp(`^${ANGLE}${SIDE_AFTER}[ ,;]+${ANGLE}${SIDE_AFTER}$`, 'i'),
-]
-
-function readAngle([before, whole = '', fraction, minutes, seconds, after]: (string | undefined)[]): [number, string] {
-  const decimal = (text = '0'): number => Number(text.replace(',', '.'))
-  const side = (before || after || '').toLowerCase()
-  const size = Math.abs(Number(`${whole}.${fraction ?? 0}`)) + decimal(minutes) / 60 + decimal(seconds) / 3600
-  return [whole.startsWith('-') || side === 's' || side === 'w' ? -size : size, side]
-}
-
-function typedPoint(text: string): Point | undefined {
-  const bare = text
-    .replace(/[()[\]]/g, '')
-    .replace(/\s+/g, ' ')
-    .replace(/\u2212/g, '-')
-    .trim()
-  const groups = TYPED_FORMS.map((form) => form.exec(bare)).find(Boolean)
-  if (!groups) return undefined
-  const [[first, side], [second]] = [readAngle(groups.slice(1, 7)), readAngle(groups.slice(7))]
-  return side === 'e' || side === 'w' ? { lat: second, lng: first } : { lat: first, lng: second }
-}
-
-function linkedPoint(text: string): Point | undefined {
-  // A link that was cut short may end in half an escape, which decodeURIComponent refuses.
-  const link = text.replace(/%([2-7][\da-f])/gi, (_, hex: string) => String.fromCharCode(Number.parseInt(hex, 16)))
-  for (const [form, order] of LINK_FORMS) {
-    const [first, second] = form.exec(link)?.slice(1).map(Number) ?? []
-    if (first === undefined || second === undefined) continue
-    return order === 'latFirst' ? { lat: first, lng: second } : { lat: second, lng: first }
-  }
-  return undefined
-}
-
-/** The point in pasted coordinates or a map link. Short links hold none, and are never fetched. */
-export function pastedPoint(text: string): Point | undefined {
-  if (!/\d[.,]\d|°/.test(text)) return undefined
-  const point = typedPoint(text) ?? linkedPoint(text)
-  return point && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : undefined
+interface Lookup {
+  search(words: string, near?: Point): FoundPlace[]
+  reverse(point: Point): FoundPlace
 }
 
 export const formatPoint = ({ lat, lng }: Point): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`
+
+/** Answers a text that may hold coordinates or a map link, and leaves plain words to the search. */
+export function suggestPasted(text: string, near: Point | undefined, { search, reverse }: Lookup): FoundPlace[] {
+  function pinAt(point: Point, approximate: boolean): FoundPlace {
+    const { kind, formatted } = reverse(point)
+    const isAddress = kind === 'house' || kind === 'street'
+    return { formatted: isAddress ? formatted : formatPoint(point), ...point, kind: 'pin', approximate }
+  }
+
+  const { pin, view, words, hasLink, unread } = readPasted(text)
+  if (pin) {
+    // Some programs write the longitude first.
+    const swapped = { lat: pin.lng, lng: pin.lat }
+    const isSwapped =
+      near && distanceKm(near, pin) > FAR_FROM_SEARCHER_KM && distanceKm(near, swapped) < NEAR_SEARCHER_KM
+    return isSwapped ? [pinAt(swapped, true), pinAt(pin, false)] : [pinAt(pin, false)]
+  }
+
+  const found = words ? search(words, view ?? near) : []
+  if (!hasLink && !unread) return found
+  // A name alone does not say which branch the sender meant.
+  const inDoubt = (place: FoundPlace): FoundPlace => (place.kind === 'place' ? { ...place, approximate: true } : place)
+  if (!view) return found.map(inDoubt)
+  const inView = found.filter((place) => distanceKm(view, place) < IN_VIEW_KM).slice(0, MOST_BESIDE_VIEW)
+  const exact = inView.filter(({ approximate }) => !approximate)
+  return [...exact.map(inDoubt), pinAt(view, true), ...inView.filter(({ approximate }) => approximate)]
+}

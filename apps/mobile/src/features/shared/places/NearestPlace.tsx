@@ -1,4 +1,4 @@
-import type { FoundPlace, Point } from '@cargo/domain'
+import { type FoundPlace, type Point, readPasted } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Stack, TextField } from '../../../ui'
@@ -13,6 +13,7 @@ export function NearestPlace({ near, onPick }: { near: Point; onPick(point: Poin
   const [chosen, setChosen] = useState<FoundPlace | null>(null)
   const { places, state } = useSuggestions(text, (typed) => geocoder.suggest(typed, near))
   const isUnmatched = places.length === 0 && (state === 'found' || state === 'failed')
+  const { unread } = readPasted(text)
   function pick(place: FoundPlace): void {
     setChosen(place)
     setText('')
@@ -24,7 +25,7 @@ export function NearestPlace({ near, onPick }: { near: Point; onPick(point: Poin
         label={t('places.nearest.label')}
         placeholder={t('places.searchExample')}
         hint={chosen ? t('places.pinAt', { address: chosen.formatted }) : undefined}
-        error={isUnmatched ? t('places.nearest.none') : undefined}
+        error={isUnmatched ? t(unread ? `places.unread.${unread}` : 'places.nearest.none') : undefined}
         value={text}
         autoCorrect={false}
         onChangeText={setText}

@@ -1,4 +1,4 @@
-import { type FoundPlace, type Point, splitAddress } from '@cargo/domain'
+import { type FoundPlace, joinParts, type Point, readPasted, splitAddress } from '@cargo/domain'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import MapPinned from 'lucide-react-native/icons/map-pinned'
 import { type ReactElement, useState } from 'react'
@@ -45,9 +45,10 @@ export function PlaceSearch({
   const [isLocating, setLocating] = useState(false)
   const { places, state } = useSuggestions(page.text, (text) => suggestAddresses(text, near ?? undefined))
   const isUnmatched = state === 'failed' || (state === 'found' && places.length === 0)
+  const pasted = readPasted(page.text)
+  const { words, remark, unread } = pasted
   // Keep a typed address and ask only for its point, unless it is just the first few letters.
-  const typed = page.text.trim()
-  const ownWording = isUnmatched || /\s/.test(typed) ? typed : ''
+  const ownWording = isUnmatched || /\s/.test(words) ? words : ''
   // The chosen city ranks the suggestions, but a distance from its centre would read as the person's own.
   const { center, hasPosition } = useWhereabouts()
   const isCityCenter = !hasPosition && near?.lat === center?.lat && near?.lng === center?.lng
@@ -57,17 +58,17 @@ export function PlaceSearch({
   const markOnMap = hasMap && mark
   // Without imported streets, a search for an address finds only towns with similar names.
   const findsOnlyTowns = /\d/.test(ownWording) && state === 'found' && places.every(({ kind }) => kind === 'city')
-  const markTyped = (findsOnlyTowns || isUnmatched) && mark
+  const markTyped = (findsOnlyTowns || isUnmatched) && words !== '' && mark
 
   function choose(place: FoundPlace): void {
-    const spot = spotOf(place, page.text)
-    if (spot.precision === 'exact' && place.kind !== 'pin') onPick(spot)
+    const spot = spotOf(place, pasted)
+    if (spot.precision === 'exact' && place.kind !== 'pin' && !remark) onPick(spot)
     else onRefine(spot)
   }
 
   async function refineAt({ lat, lng }: Point, precision: Spot['precision']): Promise<void> {
-    const words = ownWording ? splitAddress(ownWording) : { address: await nameOf({ lat, lng }) }
-    onRefine({ ...words, lat, lng, precision, followsPin: !ownWording })
+    const { address, note } = ownWording ? splitAddress(ownWording) : { address: await nameOf({ lat, lng }), note: '' }
+    onRefine({ address, note: joinParts(note, remark), lat, lng, precision, followsPin: !ownWording })
   }
 
   async function locate(): Promise<void> {
@@ -91,11 +92,12 @@ export function PlaceSearch({
       shortcuts={shortcuts}
       label={t('places.search')}
       placeholder={t('places.searchExample')}
-      note={isUnmatched ? unmatchedNote : searchingNote}
+      error={unread && t(`places.unread.${unread}`)}
+      note={isUnmatched && !unread ? unmatchedNote : searchingNote}
       onSubmit={markTyped || (() => state === 'found' && places[0] && choose(places[0]))}
     >
       <KnownPlaces
-        typed={typed}
+        typed={page.text.trim()}
         current={current}
         onPick={onPick}
         onSave={onSave}

@@ -1,3 +1,4 @@
+import { LONGEST_SEARCH } from '@cargo/domain'
 import type { ReactElement, ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import { Column, Screen, Text, TextField } from '../../../ui'
@@ -7,6 +8,7 @@ interface SearchPageProps {
   label: string
   placeholder?: string
   text: string
+  error?: string
   /** A note shown above the rows. */
   note: string | null
   /** Other ways to choose, kept above the rows so that the keyboard never hides them. */
@@ -16,9 +18,6 @@ interface SearchPageProps {
   onClose(): void
   children: ReactNode
 }
-
-/** The longest text that the server searches for; pasted map links run long. */
-const LONGEST_SEARCH = 1000
 
 export function SearchPage({
   title,

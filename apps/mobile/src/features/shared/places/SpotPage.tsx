@@ -11,7 +11,7 @@ import { isPinOn, type PickedPlace, type Spot } from './spot'
 import { useTownOnly } from './usePlaceAt'
 import { useSpotForm } from './useSpotForm'
 
-const ZOOMS = { exact: 16.5, kept: 16.5, street: 15.5, elsewhere: 13.5, city: 12 }
+const ZOOMS = { exact: 16.5, kept: 16.5, street: 15.5, area: 15.5, elsewhere: 13.5, city: 12 }
 /** Zooming alone does not place the pin. */
 const NUDGE_KM = 0.001
 
@@ -47,6 +47,7 @@ export function SpotPage({ title, start, pin, pickup, map, onType, onPick, onBac
       return { message: t('places.pinNotMoved'), action: { label: t('places.sameSpot'), onPress: () => submit(true) } }
     }
     if (!map.available) return needsNearest ? { message: t('places.nearest.why') } : null
+    if (start.precision === 'area' && !movedTo) return { message: t('places.areaIsNoSpot') }
     if (isRefused) return { message: t(start.precision === 'city' ? 'places.cityIsNoSpot' : 'places.pinNotPlaced') }
     if (!pickup || !movedTo) return { message: t('places.moveMap') }
     return { message: t('places.fromPickup', { distance: format.distance(distanceKm(pickup, movedTo)) }) }

@@ -1,7 +1,6 @@
 export { CityPicker } from './CityPicker'
 export { geocoder, nameOf } from './geocoder'
 export { useOfflineSearch } from './localGeocoder'
-export { PlacePicker } from './PlacePicker'
 export type { PickedPlace } from './spot'
 export { useLiveRoute, useRouteText } from './useLiveRoute'
 export { useLocality } from './useLocality'

@@ -1,4 +1,12 @@
-import { completeAddress, type FoundPlace, joinParts, type NotedPlace, type Place, splitAddress } from '@cargo/domain'
+import {
+  completeAddress,
+  type FoundPlace,
+  joinParts,
+  type NotedPlace,
+  type Pasted,
+  type Place,
+  splitAddress,
+} from '@cargo/domain'
 
 export interface PickedPlace extends NotedPlace {
   /** The geocoder named the pin, so the address follows it. Any other address is the person's own words. */
@@ -9,17 +17,24 @@ export interface PickedPlace extends NotedPlace {
 export interface Spot extends PickedPlace {
   /**
    * Where the pin stands: on the address, where it was `kept` from before an edit, somewhere on the address's street,
-   * in its city's centre, or `elsewhere`, which is only where the map opens.
+   * in its city's centre, in the `area` that a link shows, or `elsewhere`, which is only where the map opens.
    */
-  precision: 'exact' | 'kept' | 'street' | 'city' | 'elsewhere'
+  precision: 'exact' | 'kept' | 'street' | 'city' | 'area' | 'elsewhere'
 }
 
-export function spotOf(found: FoundPlace, typed: string): Spot {
-  const { formatted, lat, lng, kind, approximate } = found
-  const words = completeAddress(found, typed)
-  const precision = kind === 'city' ? 'city' : approximate ? 'street' : 'exact'
+function precisionOf({ kind, approximate }: FoundPlace): Spot['precision'] {
+  if (kind === 'city') return 'city'
+  if (!approximate) return 'exact'
+  return kind === 'pin' ? 'area' : 'street'
+}
+
+export function spotOf(found: FoundPlace, { words, remark }: Pasted): Spot {
+  const { formatted, lat, lng, kind } = found
+  const precision = precisionOf(found)
+  // The words that came with an area were not found, so they are kept for the driver to read.
+  const { address, note } = precision === 'area' ? { address: formatted, note: words } : completeAddress(found, words)
   const isVague = precision !== 'exact' || kind === 'pin'
-  return { ...words, lat, lng, precision, followsPin: isVague && words.address === formatted }
+  return { address, note: joinParts(note, remark), lat, lng, precision, followsPin: isVague && address === formatted }
 }
 
 /** Moves a flat or an entrance out of the address, which every bidder reads. */

@@ -4,6 +4,10 @@ export const en = {
   searching: 'Searching…',
   none: 'Nothing found. You can keep what you typed as the address.',
   noneWithoutMap: 'Nothing found. Try the street or the city alone, or use “Where I am”.',
+  unread: {
+    link: 'This link does not name a place. Open it, and paste the address or the coordinates from there.',
+    coordinates: 'These coordinates cannot be read. Write them like 43.2389, 76.8897.',
+  },
   whereIAm: 'Where I am',
   locating: 'Finding you…',
   onMap: 'On the map',
@@ -24,6 +28,7 @@ export const en = {
   map: 'Map for choosing the spot',
   moveMap: 'Move the map until the pin is on the exact spot.',
   cityIsNoSpot: 'This is only the city centre. Move the map to the exact spot.',
+  areaIsNoSpot: 'This is only the area. Move the map to the exact spot.',
   pinNotPlaced: 'The pin is not on this address yet. Move the map to it.',
   pinNotMoved: 'The address has changed, but its pin has not moved.',
   sameSpot: 'Same spot',
