@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { gazetteerDataSchema } from '../geo/gazetteerData'
-import { foundPlaceSchema, localitySchema, routeSchema } from '../geo/geocoder'
+import { foundPlaceSchema, LONGEST_SEARCH, localitySchema, routeSchema, unreadSchema } from '../geo/geocoder'
 import { latInQuery, lngInQuery } from '../geo/point'
 import { choice } from '../input/common'
 import { text } from '../input/text'
@@ -14,8 +14,8 @@ export const geoEndpoints = {
     method: 'GET',
     path: '/geo/suggest',
     summary: 'Find places as they are typed, nearer ones first',
-    query: pointQuery.partial().extend({ text: text({ max: 1000 }) }),
-    reply: pageOf(foundPlaceSchema),
+    query: pointQuery.partial().extend({ text: text({ max: LONGEST_SEARCH }) }),
+    reply: pageOf(foundPlaceSchema).extend({ unread: unreadSchema.optional() }),
   },
   reversePlace: {
     method: 'GET',

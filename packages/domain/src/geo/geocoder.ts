@@ -10,6 +10,14 @@ export const foundPlaceSchema = z.object({
 })
 export type FoundPlace = z.infer<typeof foundPlaceSchema>
 
+/** A route between two Russian addresses makes a link of over 1,000 characters. */
+export const LONGEST_SEARCH = 2000
+
+export const unreadSchema = z
+  .enum(['link', 'coordinates'])
+  .describe('The part of the text that should have given a place and did not, such as a short link.')
+export type Unread = z.infer<typeof unreadSchema>
+
 export const routeSchema = z.object({
   etaMin: z.int(),
   distanceKm: z.number(),

@@ -1,4 +1,4 @@
-import { contract } from '@cargo/domain'
+import { contract, readPasted } from '@cargo/domain'
 import type { FastifyInstance } from 'fastify'
 import { routerFor } from '../../infra/http/router'
 import type { Context } from '../../services/context'
@@ -9,6 +9,7 @@ export function geoRoutes(app: FastifyInstance, { geography, settings }: Context
   const route = routerFor(app)
   route(contract.suggestPlaces, async ({ query: { text, lat, lng } }) => ({
     items: await geography.suggest(text, lat === undefined || lng === undefined ? undefined : { lat, lng }),
+    unread: readPasted(text).unread,
   }))
   route(contract.reversePlace, ({ query }) => geography.reverse(query.lat, query.lng))
   route(contract.getLocality, ({ query }) => geography.localityAt(query))

@@ -5,7 +5,7 @@ import type { Point } from '../point'
 import { findCrossroads } from './crossroads'
 import { type Gazetteer, housePoints } from './Gazetteer'
 import { closestHouse } from './houseNumber'
-import { formatPoint, pastedPoint } from './pastedPoint'
+import { suggestPasted } from './pastedPoint'
 import { inRussianLayout, parseQuery } from './query'
 import { type Candidate, rankCandidates } from './rankCandidates'
 import { reversePlace } from './reversePlace'
@@ -41,13 +41,13 @@ const withoutRepeats = (ranked: Candidate[]): Candidate[] =>
 
 /** What the text could mean, best first. If two gazetteers list a city, the first one's name is used. */
 export function suggestPlaces(gazetteers: Gazetteer[], text: string, near?: Point): FoundPlace[] {
-  const pin = pastedPoint(text)
-  if (pin) {
-    const { kind, formatted } = reversePlace(gazetteers, pin)
-    const isAddress = kind === 'house' || kind === 'street'
-    return [{ formatted: isAddress ? formatted : formatPoint(pin), ...pin, kind: 'pin', approximate: false }]
-  }
-  if (/^\s*https?:\/\//i.test(text)) return []
+  return suggestPasted(text, near, {
+    search: (words, around) => searchInBothLayouts(gazetteers, words, around),
+    reverse: (point) => reversePlace(gazetteers, point),
+  })
+}
+
+function searchInBothLayouts(gazetteers: Gazetteer[], text: string, near?: Point): FoundPlace[] {
   const found = searchText(gazetteers, text, near)
   if (found.length > 0) return found
   const retyped = inRussianLayout(text)
