@@ -69,7 +69,8 @@ const config: ExpoConfig = {
         // Reporting starts in front, as a foreground service on Android, so "always" is not needed.
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library always links Core Motion, and the App Store refuses that without a reason (ITMS-90683).
+        motionUsagePermission: reasons.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },

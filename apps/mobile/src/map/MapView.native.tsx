@@ -10,12 +10,15 @@ import type { Bounds, MapViewProps } from './types'
 const edgePadding = { top: FRAME_MARGIN, right: FRAME_MARGIN, bottom: FRAME_MARGIN, left: FRAME_MARGIN }
 /** The map rounds its centre to a pixel, so a shift this small is not a move. */
 const NOTICEABLE_DP = 3
+/** Android runs a frame's commands before its new props, and new padding stops the camera. So a fit waits this long. */
+const PADDING_SETTLES_MS = 100
 
 export function MapView({ label, center, inset = {}, children, ...props }: MapViewProps): ReactElement {
   const { dark } = useTheme()
   const { width, height } = useWindowDimensions()
   const map = useRef<NativeMap>(null)
   const framed = useRef<Bounds | null>(null)
+  const fitTimer = useRef<ReturnType<typeof setTimeout>>(undefined)
   // Apple's map does not say who moved it.
   const dragged = useRef(false)
   const rested = useRef(center)
@@ -26,7 +29,10 @@ export function MapView({ label, center, inset = {}, children, ...props }: MapVi
 
   const fit = useCallback((bounds: Bounds) => {
     framed.current = bounds
-    map.current?.fitToCoordinates([bounds.southWest, bounds.northEast].map(toLatLng), { edgePadding, animated: true })
+    clearTimeout(fitTimer.current)
+    fitTimer.current = setTimeout(() => {
+      map.current?.fitToCoordinates([bounds.southWest, bounds.northEast].map(toLatLng), { edgePadding, animated: true })
+    }, PADDING_SETTLES_MS)
   }, [])
   useEffect(() => {
     if (padding && framed.current) fit(framed.current)

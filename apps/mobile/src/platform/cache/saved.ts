@@ -1,18 +1,8 @@
+import { attempt } from './attempt'
 import { cache } from './cache'
+import { REPLIES } from './prefixes'
 
-/** Keys under this prefix belong to whoever is signed in, and go when they do. */
-export const PERSONAL = 'personal/'
-/** Copies of the server's replies, which can always be fetched again. */
-export const REPLIES = `${PERSONAL}replies/`
-
-/** Storage that is full, blocked or damaged must not stop the app. */
-function attempt<Result>(action: () => Result): Result | undefined {
-  try {
-    return action()
-  } catch {
-    return undefined
-  }
-}
+export { PERSONAL, REPLIES } from './prefixes'
 
 /** JSON values over the platform's cache. */
 export const saved = {

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@cargo/domain'
+import { MINUTE, SECOND, TIMES } from '@cargo/domain'
 import * as Location from 'expo-location'
 import { defineTask } from 'expo-task-manager'
 import { Linking, Platform } from 'react-native'
@@ -6,6 +6,11 @@ import type { LocationAccess, LocationSource, Reading } from './types'
 
 const TASK = 'report-position'
 const PRECISE = { accuracy: Location.Accuracy.High, timeInterval: 5 * SECOND }
+/**
+ * Android runs each report as a job that lasts until its promise ends, and Android 16 stops an app's jobs after about
+ * 20 minutes in an hour. Timers run only during a job, so the send is still given a moment.
+ */
+const LONGEST_HOLD_MS = 2 * SECOND
 
 const toReading = ({ coords, timestamp }: Location.LocationObject): Reading => ({
   lat: coords.latitude,
@@ -48,13 +53,16 @@ export const deviceLocation: LocationSource = {
 
   onReport(handler) {
     defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error }) => {
-      if (!error) await handler(data.locations.map(toReading))
+      if (error) return
+      const holdEnds = new Promise((resolve) => setTimeout(resolve, LONGEST_HOLD_MS))
+      await Promise.race([handler(data.locations.map(toReading)), holdEnds])
     })
   },
 
   startReporting: ({ title, body }) =>
     Location.startLocationUpdatesAsync(TASK, {
       ...PRECISE,
+      timeInterval: TIMES.pingInterval,
       // By default both systems go silent once the vehicle parks.
       distanceInterval: 0,
       pausesUpdatesAutomatically: false,

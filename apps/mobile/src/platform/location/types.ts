@@ -16,6 +16,7 @@ export interface ReportingNotice {
   body: string
 }
 
+/** It must save the readings before it awaits anything: the app may be stopped before its promise ends. */
 export type ReportHandler = (readings: Reading[]) => Promise<void>
 
 export interface LocationSource {

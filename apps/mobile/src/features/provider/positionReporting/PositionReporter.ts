@@ -5,6 +5,13 @@ import type { Reading } from '../../../platform/location/types'
 /** Allows for jitter, so that a slightly early reading does not delay the ping by a whole interval. */
 const JITTER_MS = SECOND / 2
 const WALKING_PACE = 1.5
+/** A send's own time limit is a timer, and Android stops timers in the background. */
+const SEND_EXPIRES_MS = 15 * SECOND
+
+const isMoving = ({ speed }: Reading): boolean => (speed ?? 0) >= WALKING_PACE
+
+/** The absolute gap, so that setting the clock back does not stop the pings. */
+const isIntervalApart = (one: number, other: number): boolean => Math.abs(one - other) >= TIMES.pingInterval - JITTER_MS
 
 const willNeverBeAccepted = (error: unknown): boolean =>
   error instanceof ApiError && error.status < 500 && error.status !== 429
@@ -18,11 +25,10 @@ export interface PingShelf {
 /** Turns readings at any rate into one ping an interval, and holds pings until the server has them. */
 export class PositionReporter {
   private waiting: Ping[]
-  private isShelved: boolean
   private latest: Reading | null = null
   private isLatestSampled = false
   private sampledAt = Number.NEGATIVE_INFINITY
-  private isSending = false
+  private sendingSince: number | null = null
 
   constructor(
     private readonly send: (batch: PingBatch) => Promise<unknown>,
@@ -30,7 +36,6 @@ export class PositionReporter {
     private readonly now = (): number => Date.now(),
   ) {
     this.waiting = shelf.read()
-    this.isShelved = this.waiting.length > 0
   }
 
   /** Takes readings, oldest first. */
@@ -38,8 +43,12 @@ export class PositionReporter {
     // The server corrects times by `sentAt`, so they must be by the same clock, not by the satellites'.
     const offset = this.now() - (readings.at(-1)?.time ?? 0)
     const sampled = readings.map((reading) => {
+      const at = reading.time + offset
+      // Android reads once an interval but delivers unevenly. Thinning those would leave the vehicle a reading behind.
+      const isPaced = this.latest !== null && isMoving(reading) && isIntervalApart(reading.time, this.latest.time)
       this.latest = reading
-      this.isLatestSampled = this.sample(reading, reading.time + offset)
+      this.isLatestSampled = false
+      if (isPaced || isIntervalApart(at, this.sampledAt)) this.sample(reading, at)
       return this.isLatestSampled
     })
     if (sampled.includes(true)) await this.flush()
@@ -51,45 +60,40 @@ export class PositionReporter {
    */
   async beat(): Promise<void> {
     const { latest } = this
-    const isCurrent = latest && (!this.isLatestSampled || (latest.speed ?? 0) < WALKING_PACE)
-    if (isCurrent && this.sample(latest, this.now())) {
-      this.isLatestSampled = true
+    const isCurrent = latest && (!this.isLatestSampled || !isMoving(latest))
+    if (isCurrent && isIntervalApart(this.now(), this.sampledAt)) {
+      this.sample(latest, this.now())
       await this.flush()
     }
   }
 
-  /** Sends all that waits in one batch. */
+  /** Saves all that waits, and sends it in one batch. The server drops what an expired send delivers twice. */
   async flush(): Promise<void> {
-    if (this.isSending) return this.shelve()
-    if (this.waiting.length === 0) return
     const pings = this.waiting
-    this.isSending = true
-    const isSettled = await this.send({ pings, sentAt: toIso(this.now()) }).then(() => true, willNeverBeAccepted)
-    this.isSending = false
-    const sent = new Set(isSettled ? pings : [])
+    if (pings.length === 0) return
+    this.shelf.write(pings)
+    const now = this.now()
+    if (this.sendingSince !== null && Math.abs(now - this.sendingSince) < SEND_EXPIRES_MS) return
+    this.sendingSince = now
+    const isSettled = await this.send({ pings, sentAt: toIso(now) }).then(() => true, willNeverBeAccepted)
+    if (this.sendingSince === now) this.sendingSince = null
+    if (!isSettled) return
+    const sent = new Set(pings)
     this.waiting = this.waiting.filter((ping) => !sent.has(ping))
-    this.shelve()
+    this.shelf.write(this.waiting)
   }
 
   /** Forgets every position, so that none goes up later or under another account. */
   reset(): void {
     this.waiting = []
-    this.shelve()
+    this.shelf.write([])
     this.latest = null
     this.sampledAt = Number.NEGATIVE_INFINITY
   }
 
-  /** With good signal the queue stays empty, so nothing is written to disk. */
-  private shelve(): void {
-    if (this.isShelved || this.waiting.length > 0) this.shelf.write(this.waiting)
-    this.isShelved = this.waiting.length > 0
-  }
-
-  private sample({ lat, lng }: Reading, at: number): boolean {
-    // The absolute gap, so that setting the clock back does not stop the pings.
-    if (Math.abs(at - this.sampledAt) < TIMES.pingInterval - JITTER_MS) return false
+  private sample({ lat, lng }: Reading, at: number): void {
+    this.isLatestSampled = true
     this.sampledAt = at
     this.waiting = [...this.waiting, { lat, lng, at: toIso(at) }].slice(-LIMITS.pingsPerBatch)
-    return true
   }
 }

@@ -13,7 +13,7 @@ const UNSENT = 'unsentPings'
 
 const reporter = new PositionReporter(send, {
   read: () => drafts.read<Ping[]>(UNSENT) ?? [],
-  write: (pings) => drafts.write(UNSENT, pings),
+  write: (pings) => (pings.length > 0 ? drafts.write(UNSENT, pings) : drafts.remove(UNSENT)),
 })
 let heartbeat: ReturnType<typeof setInterval> | undefined
 /** False at first: when the system starts the app in the background, the location task is already running. */
