@@ -37,5 +37,8 @@ export const inCaches: Cache = {
   get: (key) => copies().getFirstSync<{ value: string }>('SELECT value FROM copies WHERE key = ?', key)?.value ?? null,
   set: (key, value) => void copies().runSync('REPLACE INTO copies (key, value) VALUES (?, ?)', key, value),
   remove: (key) => void copies().runSync('DELETE FROM copies WHERE key = ?', key),
-  keys: () => copies().getAllSync<{ key: string }>('SELECT key FROM copies').map(({ key }) => key),
+  keys: () =>
+    copies()
+      .getAllSync<{ key: string }>('SELECT key FROM copies')
+      .map(({ key }) => key),
 }

@@ -7,8 +7,8 @@ import type { LocationAccess, LocationSource, Reading } from './types'
 const TASK = 'report-position'
 const PRECISE = { accuracy: Location.Accuracy.High, timeInterval: 5 * SECOND }
 /**
- * Android runs each report as a job that lasts until its promise ends, and Android 16 stops an app's jobs after about
- * 20 minutes in an hour. Timers run only during a job, so the send is still given a moment.
+ * Android runs each report as a job that lasts until its promise ends, and Android 16 counts that time against a
+ * quota. Timers run only during a job, so the send is still given a moment.
  */
 const LONGEST_HOLD_MS = 2 * SECOND
 
