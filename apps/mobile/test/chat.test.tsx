@@ -1,8 +1,8 @@
 /** @withServer */
 import { DAY } from '@cargo/domain'
 import { fireEvent } from '@testing-library/react-native'
-import { Storage } from 'expo-sqlite/kv-store'
 import { openRoute } from '../src/navigation/open'
+import { cache } from '../src/platform/cache/cache'
 import { control, market, openApp, press, see, until } from './support/app'
 import { signal } from './support/signal'
 
@@ -19,7 +19,7 @@ async function endedWithUnread() {
 }
 
 const isAllRead = async ({ client, order }) => (await client.read(order)).unreadCount === 0
-const isOnPhone = (text) => Storage.getAllKeysSync().some((key) => Storage.getItemSync(key).includes(text))
+const isOnPhone = (text) => cache.keys().some((key) => cache.get(key).includes(text))
 
 test('a message that arrived while the job was on screen can be read without signal', async () => {
   const job = await market.job()

@@ -86,6 +86,7 @@ test('iOS gives a reason for each permission in each language, and runs behind o
   expect(reasons.sort()).toEqual([
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ])
   expect(info.UIBackgroundModes).toEqual(['location'])
@@ -100,6 +101,23 @@ test('iOS gives a reason for each permission in each language, and runs behind o
     expect(new Set(texts).size).toBe(LANGUAGES.length)
     expect(texts).toContain(info[key])
   }
+})
+
+// The App Store asks for a reason when a class is linked, whether or not the app calls it.
+test.each([
+  ['CLLocationManager', 'NSLocationWhenInUseUsageDescription'],
+  ['CMMotionActivityManager', 'NSMotionUsageDescription'],
+  ['AVCaptureDevice', 'NSCameraUsageDescription'],
+  ['PHPhotoLibrary', 'NSPhotoLibraryUsageDescription'],
+  ['CNContactStore', 'NSContactsUsageDescription'],
+  ['CBCentralManager', 'NSBluetoothAlwaysUsageDescription'],
+])('iOS has a reason for %s exactly when a module links it', (guarded, reason) => {
+  const sources = Object.keys(require('../package.json').dependencies)
+    .map((name) => join(MODULES, name, 'ios'))
+    .filter(existsSync)
+    .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => join(folder, file)))
+    .filter((file) => /\.(swift|mm?)$/.test(file))
+  expect(reason in info).toBe(sources.some((file) => readFileSync(file, 'utf8').includes(guarded)))
 })
 
 test('both apps claim the scheme, and the web app’s links on the server’s host', () => {

@@ -1,6 +1,6 @@
 import { contract } from '@cargo/domain'
 import { keychain } from 'expo-secure-store'
-import { Storage } from 'expo-sqlite/kv-store'
+import { cache } from '../src/platform/cache/cache'
 // What version 0.1.0 stored for a moderator who also drives, after a look at their own job and at the desk.
 import { ofOthers, stored } from './support/releasedStore.json'
 import { signal } from './support/signal'
@@ -18,11 +18,12 @@ const OF_ANOTHER_USER = Object.entries(stored)
   .map(([key, value]) => [key.replace(id, 'earlier-user'), value])
 
 const store = (entries) => {
-  for (const [key, value] of entries) Storage.setItemSync(key, JSON.stringify(value))
+  for (const [key, value] of entries) cache.set(key, JSON.stringify(value))
 }
 const storedText = () =>
-  Storage.getAllKeysSync()
-    .map((key) => key + Storage.getItemSync(key))
+  cache
+    .keys()
+    .map((key) => key + cache.get(key))
     .join('\n')
 const leftOfOthers = () => ofOthers.filter((text) => storedText().includes(text))
 
@@ -56,7 +57,7 @@ test('an upgrade clears moderation data, and the running job still opens without
   expect(heldBefore).toEqual(expect.arrayContaining(['Waiting Driver', '+77012000001', 'Never came', 'Rocky ground']))
   expect(leftOfOthers()).toEqual([])
   expect(storedText()).not.toContain('earlier-user')
-  for (const [key, value] of Object.entries(UNTOUCHED)) expect(JSON.parse(Storage.getItemSync(key))).toEqual(value)
+  for (const [key, value] of Object.entries(UNTOUCHED)) expect(JSON.parse(cache.get(key))).toEqual(value)
   expectTodaysShapes()
 
   await openApp()
@@ -69,5 +70,5 @@ test('an upgrade clears moderation data, and the running job still opens without
 test('it is cleared when nobody is signed in, too', () => {
   store(OF_ANOTHER_USER)
   upgradeCopies()
-  expect(Storage.getAllKeysSync().sort()).toEqual(['config', 'language'])
+  expect(cache.keys().sort()).toEqual(['config', 'language'])
 })

@@ -15,7 +15,9 @@ import { signal } from './support/signal'
 
 const uploadsSent = () => requestsTo('/files').filter(({ method }) => method === 'POST')
 const filesOnPhone = () =>
-  readdirSync(host.cacheDir, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile())
+  [host.cacheDir, host.documentDir]
+    .flatMap((folder) => readdirSync(folder, { recursive: true, withFileTypes: true }))
+    .filter((entry) => entry.isFile() && !entry.parentPath.endsWith('SQLite'))
 
 async function showField(props = {}) {
   const attached = []

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import NativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js'
+import Sqlite from 'libsql'
 import sharp from 'sharp'
 import { tsImport } from 'tsx/esm/api'
 import { WebSocket } from 'ws'
@@ -44,7 +45,8 @@ export default class PhoneEnvironment extends NativeEnvironment {
 
   async setup() {
     await super.setup()
-    this.host = { cacheDir: mkdtempSync(join(tmpdir(), 'cargo-phone-')), fetch, sharp, WebSocket }
+    const newFolder = () => mkdtempSync(join(tmpdir(), 'cargo-phone-'))
+    this.host = { cacheDir: newFolder(), documentDir: newFolder(), fetch, sharp, Sqlite, WebSocket }
     this.global.host = this.host
     if (!this.needsServer) return
     serverKit ??= await tsImport('@cargo/server/testing', import.meta.url)
@@ -54,7 +56,7 @@ export default class PhoneEnvironment extends NativeEnvironment {
 
   async teardown() {
     this.cancelTimers()
-    rmSync(this.host.cacheDir, { recursive: true, force: true })
+    for (const folder of [this.host.cacheDir, this.host.documentDir]) rmSync(folder, { recursive: true, force: true })
     await super.teardown()
     await this.host.market?.stop()
     // V8 would let finished sandboxes pile up past 1 GB. On a busy machine, freeing that much at exit also takes a

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'
 
-const UNSENT = join(host.cacheDir, 'unsent')
+const UNSENT = join(host.documentDir, 'unsent')
 
 export const unsentOnPhone = () => (existsSync(UNSENT) ? readdirSync(UNSENT) : [])
 

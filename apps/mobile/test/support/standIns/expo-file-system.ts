@@ -48,4 +48,4 @@ export class File extends Entry {
   }
 }
 
-export const Paths = { cache: new Directory(host.cacheDir), document: new Directory(host.cacheDir) }
+export const Paths = { cache: new Directory(host.cacheDir), document: new Directory(host.documentDir) }

@@ -1,8 +1,11 @@
-const rows = new Map()
+import { openDatabaseSync } from 'expo-sqlite'
+
+const database = openDatabaseSync('ExpoSQLiteStorage')
+database.execSync('CREATE TABLE IF NOT EXISTS storage (key TEXT PRIMARY KEY NOT NULL, value TEXT)')
 
 export const Storage = {
-  getItemSync: (key) => rows.get(key) ?? null,
-  setItemSync: (key, value) => void rows.set(key, value),
-  removeItemSync: (key) => rows.delete(key),
-  getAllKeysSync: () => [...rows.keys()],
+  getItemSync: (key) => database.getFirstSync('SELECT value FROM storage WHERE key = ?', key)?.value ?? null,
+  setItemSync: (key, value) => void database.runSync('REPLACE INTO storage VALUES (?, ?)', key, value),
+  removeItemSync: (key) => database.runSync('DELETE FROM storage WHERE key = ?', key).changes > 0,
+  getAllKeysSync: () => database.getAllSync('SELECT key FROM storage').map(({ key }) => key),
 }
