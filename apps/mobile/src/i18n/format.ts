@@ -1,4 +1,4 @@
-import { DAY, formatMoney, formatPrice, HOUR, type Language, MINUTE } from '@cargo/domain'
+import { currencySign, DAY, formatMoney, formatPrice, HOUR, knownZone, type Language, MINUTE } from '@cargo/domain'
 import { DateTime, Duration, Info } from 'luxon'
 import { serverNow } from '../state/clock'
 import { type DateStyle, writeDate } from './calendar'
@@ -6,18 +6,6 @@ import { i18n, localeOf, useLanguage } from './instance'
 
 /** An ISO time, or milliseconds. */
 type Moment = string | number
-
-/** These moved from UTC+6 to UTC+5 on 1 March 2024. A phone that was never updated has the old rules. */
-const MOVED_ZONES = ['Asia/Almaty', 'Asia/Qostanay']
-const SINCE_THE_MOVE = Date.UTC(2024, 2, 2)
-
-/** An old phone may not know a zone at all. Its own zone is then used. */
-export function knownZone(name: string | undefined): string {
-  if (!name) return 'system'
-  const zone = Info.normalizeZone(name)
-  if (MOVED_ZONES.includes(name) && zone.offset(SINCE_THE_MOVE) !== 5 * 60) return 'UTC+5'
-  return zone.isValid ? name : 'system'
-}
 
 export interface Format {
   number(value: number): string
@@ -65,7 +53,7 @@ function createFormat(language: Language): Format {
     date,
     rating: (average) => tenths.format(average),
     money: (amount, currency) => formatMoney(amount, currency, locale),
-    currencySign: (currency) => formatMoney(0, currency, locale).replace(/[\d\s]/g, ''),
+    currencySign: (currency) => currencySign(currency, locale),
     price: (price, order) => formatPrice(price, order, locale, (values) => t('price.perShift', values)),
     distance: (km) =>
       km < 0.975
@@ -84,7 +72,8 @@ function createFormat(language: Language): Format {
     },
     dateTime(moment, zone) {
       const { days } = at(moment, zone).startOf('day').diff(at(serverNow(), zone).startOf('day'), 'days')
-      return t(NEAR_DAYS[days] ?? 'unit.onDate', { date: date(moment, zone), time: time(moment, zone) })
+      // Where clocks change at midnight, that day starts at one o'clock.
+      return t(NEAR_DAYS[Math.round(days)] ?? 'unit.onDate', { date: date(moment, zone), time: time(moment, zone) })
     },
     // Hermes has no Intl.RelativeTimeFormat.
     ago(moment, now) {

@@ -1,7 +1,5 @@
 import { z } from 'zod'
-import { LIMITS } from '../limits'
-
-export const PRICE_RANGE = { min: 1, max: LIMITS.price, unit: 'money' } as const
+import { currencySign } from '../input/currencies'
 
 /** Overtime that is recorded but not agreed. It is no part of a total, and is shown beside each. */
 export const unsettledSchema = z.object({
@@ -77,21 +75,17 @@ export const totalAfter = (deal: Deal, change: { price?: number | null; overtime
     overtimeMinutes: (deal.bill?.overtimeMinutes ?? 0) + (change.overtime ?? 0),
   }).total
 
-const moneyFormats = new Map<string, Intl.NumberFormat>()
+const wholeFormats = new Map<string, Intl.NumberFormat>()
+const NO_BREAK_SPACE = '\u00a0'
 
+/** "₸20,000" and "CHF 200" in English, and "20 000 ₸" otherwise. Only the digits come from `Intl`. */
 export function formatMoney(amount: number, currency: string, locale: string): string {
-  const key = `${locale} ${currency}`
-  const format =
-    moneyFormats.get(key) ??
-    new Intl.NumberFormat(locale, {
-      style: 'currency',
-      currency,
-      currencyDisplay: 'narrowSymbol',
-      minimumFractionDigits: 0,
-      maximumFractionDigits: 0,
-    })
-  moneyFormats.set(key, format)
-  return format.format(amount)
+  const format = wholeFormats.get(locale) ?? new Intl.NumberFormat(locale, { maximumFractionDigits: 0 })
+  wholeFormats.set(locale, format)
+  const sign = currencySign(currency, locale)
+  if (!locale.startsWith('en')) return format.format(amount) + NO_BREAK_SPACE + sign
+  const gap = /[a-zčł]$/i.test(sign) ? NO_BREAK_SPACE : ''
+  return (amount < 0 ? '-' : '') + sign + gap + format.format(Math.abs(amount))
 }
 
 export interface PricedOrder {

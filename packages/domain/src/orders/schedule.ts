@@ -1,6 +1,6 @@
 import { issue } from '../input/issue'
-import { TIMES } from '../limits'
-import { DAY } from '../time'
+import { LIMITS, TIMES } from '../limits'
+import { addDays } from '../timeZone'
 import { isHeld, isUnderWay, type OrderStatus } from './status'
 
 export interface Timing {
@@ -8,25 +8,35 @@ export interface Timing {
   /** For an order for "now": when it was posted, or once assigned, when it was accepted. */
   startsAt: number
   shiftCount: number | null
+  /** The pickup's. Its calendar says when each shift starts. */
+  timeZone: string
 }
 
+export const latestStart = (now: number, timeZone: string | undefined): number =>
+  addDays(now, LIMITS.daysAhead, timeZone)
+
 /** Why a start time cannot be booked, as an `issue`. */
-export function scheduleIssue(startsAt: number, now: number): string | null {
+export function scheduleIssue(startsAt: number, now: number, timeZone: string | undefined): string | null {
   if (startsAt < now - TIMES.scheduleGrace) return issue('timePast')
-  if (startsAt > now + TIMES.scheduleAhead) return issue('timeTooFar', { days: TIMES.scheduleAhead / DAY })
+  if (startsAt > latestStart(now, timeZone)) return issue('timeTooFar', { days: LIMITS.daysAhead })
   return null
 }
 
 export const expiryOf = ({ isBooking, startsAt }: Pick<Timing, 'isBooking' | 'startsAt'>): number =>
   startsAt + (isBooking ? TIMES.bookingLifetimeAfterStart : TIMES.immediateOrderLifetime)
 
-/** The hours of work that a job plans: its trip, or each of its shifts. */
-export function spansOf({ startsAt, shiftCount }: Timing): [start: number, end: number][] {
-  if (shiftCount === null) return [[startsAt, startsAt + TIMES.trip]]
-  return Array.from({ length: shiftCount }, (_, day) => [startsAt + day * DAY, startsAt + day * DAY + TIMES.shift])
+type Span = [start: number, end: number]
+
+function spanOn({ startsAt, shiftCount, timeZone }: Timing, day: number): Span {
+  const start = day === 0 ? startsAt : addDays(startsAt, day, timeZone)
+  return [start, start + (shiftCount === null ? TIMES.trip : TIMES.shift)]
 }
 
-export const plannedEnd = (job: Timing): number => Math.max(...spansOf(job).map(([, end]) => end))
+/** The hours of work that a job plans: its trip, or its shifts, which start at the same time on the clock each day. */
+export const spansOf = (job: Timing): Span[] =>
+  Array.from({ length: job.shiftCount ?? 1 }, (_, day) => spanOn(job, day))
+
+export const plannedEnd = (job: Timing): number => spanOn(job, (job.shiftCount ?? 1) - 1)[1]
 
 /** When a held job starts to need a moderator: its provider has not set off, or has not finished. */
 export const overdueAt = (job: Timing & { status: OrderStatus }): number =>
@@ -40,8 +50,8 @@ export function clashAt(order: Timing, job: Timing & { status: OrderStatus }, no
   if (!isHeld(job.status)) return null
   if (!order.isBooking && occupiesNow(job)) return now
   const wanted = order.isBooking ? order : { ...order, startsAt: now }
-  const from = Math.max(wanted.startsAt, job.startsAt)
-  return from < Math.min(plannedEnd(wanted), plannedEnd(job)) ? from : null
+  const [earlier, later] = wanted.startsAt < job.startsAt ? [wanted, job] : [job, wanted]
+  return later.startsAt < plannedEnd(earlier) ? later.startsAt : null
 }
 
 /** Whether an open order clashes in time with the jobs that a provider holds. */

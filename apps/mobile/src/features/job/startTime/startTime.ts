@@ -1,4 +1,4 @@
-import { DAY, MINUTE, scheduleIssue, TIMES, toIso } from '@cargo/domain'
+import { LIMITS, latestStart, MINUTE, toIso } from '@cargo/domain'
 import { DateTime } from 'luxon'
 
 // A start is kept as ISO text with its zone's offset, so it holds both the instant and the time that the user chose.
@@ -23,18 +23,18 @@ export const dayOf = (start: string, zone: string): number =>
 /** The half hours of a day that can still be booked. A day on which clocks change has two more or two fewer. */
 export function slotsOn(day: number, zone: string, now: number): string[] {
   const end = DateTime.fromMillis(day, { zone }).endOf('day').toMillis()
+  const latest = latestStart(now, zone)
   return Array.from({ length: Math.ceil((end - day) / SLOT_MS) }, (_, index) => day + index * SLOT_MS)
-    .filter((slot) => slot > now && scheduleIssue(slot, now) === null)
+    .filter((slot) => slot > now && slot <= latest)
     .map((slot) => isoOf(DateTime.fromMillis(slot, { zone })))
 }
 
 /** The first moment of each day that has a slot left. */
 export function bookableDays(zone: string, now: number): number[] {
   const today = DateTime.fromMillis(now, { zone })
-  return Array.from({ length: TIMES.scheduleAhead / DAY + 1 }, (_, days) => today.plus({ days }))
+  return Array.from({ length: LIMITS.daysAhead + 1 }, (_, days) => today.plus({ days }))
     .filter((day) => day.endOf('day').toMillis() - SLOT_MS >= now)
     .map((day) => day.startOf('day').toMillis())
-    .filter((day) => day <= now + TIMES.scheduleAhead)
 }
 
 /** The same time on another day, or the nearest that the day still has. */

@@ -1,6 +1,5 @@
-import { type Order, spansOf, timingOf } from '@cargo/domain'
+import { knownZone, type Order, spansOf, timingOf } from '@cargo/domain'
 import { DateTime } from 'luxon'
-import { knownZone } from '../../../i18n'
 
 export interface Entry {
   job: Order
