@@ -27,6 +27,7 @@ test('the order form checks a price against the currency of its pickup', async (
   allowLocation()
   await openApp(await market.client())
   await press('New order')
+  await see('₸')
   await type(/^Your price/, '$200')
   await press(/^Post/)
   await see(IN_DOLLARS)

@@ -1,5 +1,5 @@
 import { currencySign, DAY, formatMoney, formatPrice, HOUR, knownZone, type Language, MINUTE } from '@cargo/domain'
-import { DateTime, Duration, Info } from 'luxon'
+import { DateTime, Duration } from 'luxon'
 import { serverNow } from '../state/clock'
 import { type DateStyle, writeDate } from './calendar'
 import { i18n, localeOf, useLanguage } from './instance'

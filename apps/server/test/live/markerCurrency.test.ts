@@ -36,5 +36,5 @@ test('a rate keeps its region’s currency across a border, polled, live and aft
 })
 
 test('a program that does not ask for currencies gets only the records that it knows', async ({ market }) => {
-  expect((await snapshot(await meetInBishkek(market))).bytes).toBe(1 + 3 * 23)
+  expect((await snapshot(await meetInBishkek(market), { currencies: undefined })).bytes).toBe(1 + 3 * 23)
 })
