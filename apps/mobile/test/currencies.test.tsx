@@ -1,5 +1,7 @@
 /** @withServer */
+
 import { screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { allowLocation, market, openApp, press, see, type, until } from './support/app'
 
 const BISHKEK = { lat: 42.8746, lng: 74.5698 }
@@ -52,7 +54,8 @@ test('a vehicle from across the border shows its rate in its own currency', asyn
   await market.provider({ shiftRate: 80_000 })
   allowLocation()
   await openApp(await market.client())
-  await press(/list/i)
+  // Android has no map key here, so it starts with the list.
+  if (Platform.OS === 'ios') await press(/list/i)
   await see(/^KGS\s15,000$/)
   await see('₸80,000')
 })
