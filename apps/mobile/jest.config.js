@@ -14,7 +14,11 @@ const project = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/test/support/environment.mjs',
-  setupFilesAfterEnv: ['<rootDir>/test/support/network.ts', '<rootDir>/test/support/safeArea.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/hermesIntl.ts',
+    '<rootDir>/test/support/network.ts',
+    '<rootDir>/test/support/safeArea.ts',
+  ],
   moduleNameMapper: { ...Object.fromEntries(standIns), '^lucide-react-native/icons/(.*)$': `${ICONS}/$1.js` },
 })
 

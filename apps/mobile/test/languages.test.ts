@@ -1,18 +1,10 @@
 import { DateTime } from 'luxon'
 
-const { PluralRules } = Intl
-
-/** Starts the app's text as Hermes would: with no plural rules of its own. */
 function startText() {
-  delete Intl.PluralRules
   jest.resetModules()
   require('../src/shell/text/setUpText')
   return require('../src/i18n')
 }
-
-afterEach(() => {
-  Intl.PluralRules = PluralRules
-})
 
 test('Russian counts right on an engine without plural rules', async () => {
   const { chooseLanguage, i18n } = startText()

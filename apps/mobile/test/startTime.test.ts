@@ -22,7 +22,7 @@ test.each(['00:00', '00:10', '09:00', '23:29', '23:30', '23:45'])(
     const days = bookableDays(ZONE, now).map((day) => slotsOn(day, ZONE, now))
     expect(days.length).toBeGreaterThanOrEqual(30)
     expect(days.filter((slots) => slots.length === 0)).toEqual([])
-    expect(days.flat().filter((slot) => at(slot) <= now || scheduleIssue(at(slot), now))).toEqual([])
+    expect(days.flat().filter((slot) => at(slot) <= now || scheduleIssue(at(slot), now, ZONE))).toEqual([])
   },
 )
 

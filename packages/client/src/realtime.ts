@@ -118,7 +118,7 @@ export class Realtime {
   }
 
   private request(channel: string, center?: Point): void {
-    this.connection.send({ type: 'subscribe', channel, lat: center?.lat, lng: center?.lng })
+    this.connection.send({ type: 'subscribe', channel, lat: center?.lat, lng: center?.lng, currencies: center && true })
   }
 
   private route(frame: ServerFrame): void {

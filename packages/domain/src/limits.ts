@@ -23,6 +23,8 @@ export const LIMITS = {
   documents: 20,
   blocks: 1000,
   openReports: 20,
+  /** How far off a booking can start, in calendar days at its pickup. */
+  daysAhead: 30,
   fileBytes: 10 * 1024 * 1024,
   uploadsAtOnce: 25,
   recentUploads: { files: 1000, bytes: 500 * 1024 * 1024 },
@@ -42,7 +44,6 @@ export const LIMITS = {
 export const TIMES = {
   codeLifetime: 5 * MINUTE,
   codeResend: MINUTE,
-  scheduleAhead: 30 * DAY,
   /** How far in the past a start may be: forms take time to fill and clocks differ. */
   scheduleGrace: 5 * MINUTE,
   immediateOrderLifetime: DAY,

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { characterCount, orderFormSchema, plateKey, readWholeNumber, text } from '../src'
+import { amountIn, characterCount, issue, orderFormSchema, plateKey, priceField, readWholeNumber, text } from '../src'
 import { describeIssue } from '../src/translate'
 
 test.for([
@@ -19,7 +19,7 @@ test.for([
   '٢٠٠٠٠',
   '２００００',
 ])('%j is twenty thousand', (typed) => {
-  expect(readWholeNumber(typed, 'money')).toBe(20_000)
+  expect(amountIn('KZT', typed)).toBe(20_000)
 })
 
 test.for([
@@ -36,7 +36,7 @@ test.for([
   ['₸', 'notNumber'],
   [' ', 'required'],
 ])('%j is not guessed at: %s', ([typed, cause]) => {
-  expect(readWholeNumber(typed, 'money')).toBe(cause)
+  expect(priceField.safeParse(typed).error.issues[0].message).toBe(issue(cause))
 })
 
 test('an amount reads back from the way that any of these locales writes it', () => {

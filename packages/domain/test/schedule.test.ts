@@ -6,6 +6,7 @@ const booking = (hour, shiftCount = null, status = 'assigned') => ({
   isBooking: true,
   startsAt: hour * HOUR,
   shiftCount,
+  timeZone: 'UTC',
   status,
 })
 const forNow = (hour, status = 'assigned') => ({ ...booking(hour, null, status), isBooking: false })

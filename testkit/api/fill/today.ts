@@ -57,6 +57,7 @@ export async function addToday(filler: Filler, cast: Cast, size: Size, now: numb
     providerId: driver,
     acceptedOfferId: childId(idIn(4), 0),
     acceptedAt: now - HOUR,
+    plannedEndAt: now + 2 * HOUR,
     agreedPrice: 20_000,
     agreedTotal: 20_000,
     tallied: 1,

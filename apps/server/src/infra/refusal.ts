@@ -1,4 +1,4 @@
-import { type IssueKey, issue, type ProblemCode } from '@cargo/domain'
+import { foreignPrices, type IssueKey, issue, type Priced, type ProblemCode, withPlainPrices } from '@cargo/domain'
 import type { z } from 'zod'
 
 export interface FieldIssue {
@@ -22,6 +22,13 @@ export const fieldRefusal = (field: string, key: IssueKey, code: ProblemCode = '
 
 export const inputRefusal = ({ issues }: z.ZodError): Refusal =>
   new Refusal('invalid_input', { issues: issues.map(({ path, message }) => ({ field: path.join('.'), message })) })
+
+/** The form with its prices as numbers. One that was typed in another currency is refused. */
+export function inCurrency<Form extends object>(currency: string, form: Form): Priced<Form> {
+  const issues = foreignPrices(form, currency)
+  if (issues.length > 0) throw new Refusal('invalid_input', { issues })
+  return withPlainPrices(form)
+}
 
 /** "Missing" and "not yours" get the same answer. */
 export function found<Value>(value: Value | null | undefined): Value {

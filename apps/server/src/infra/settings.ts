@@ -1,6 +1,7 @@
 import { resolve } from 'node:path'
-import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max'
+import { type CountryCode, isSupportedCountry } from 'libphonenumber-js/max'
 import { z } from 'zod'
+import { isAllowedPhone, parsePhone } from './phoneNumber'
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
 
@@ -131,12 +132,9 @@ const settingsSchema = z
       complain(isPost ? 'SMS_RELAY_BODY' : 'SMS_RELAY_URL', 'must hold {to} and {text}, or no code would reach anyone')
     }
     const MODERATOR_PHONES = settings.MODERATOR_PHONES.map((typed): string => {
-      const phone = parsePhoneNumberFromString(typed, settings.PHONE_COUNTRIES[0])
-      if (!phone?.isValid()) complain('MODERATOR_PHONES', `"${typed}" is not a phone number such as +77011234567`)
-      else if (
-        settings.PHONE_COUNTRIES.length > 0 &&
-        !settings.PHONE_COUNTRIES.some((code) => code === phone.country)
-      ) {
+      const phone = parsePhone(typed, settings.PHONE_COUNTRIES)
+      if (!phone) complain('MODERATOR_PHONES', `"${typed}" is not a phone number such as +77011234567`)
+      else if (!isAllowedPhone(phone, settings.PHONE_COUNTRIES)) {
         complain('MODERATOR_PHONES', `"${typed}" could never sign in: PHONE_COUNTRIES lacks its country`)
       }
       return phone?.number ?? typed

@@ -16,3 +16,7 @@ export function offsetOf(zone: string, time: number): number {
   const offset = on(day)
   return offset === on(day + 1) ? offset : exactOffset(zone, time)
 }
+
+/** The midnight at which a day begins in a zone. Days are numbered from 1 January 1970. */
+export const startOfDay = (zone: string, day: number): number =>
+  day * DAY - offsetOf(zone, day * DAY - offsetOf(zone, day * DAY))

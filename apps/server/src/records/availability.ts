@@ -1,4 +1,4 @@
-import { HELD_STATUSES, isHireUnderWay, type Marker, occupiesNow } from '@cargo/domain'
+import { HELD_STATUSES, isHireUnderWay, type Marker, occupiesNow, type Point } from '@cargo/domain'
 import { literals } from '../infra/database/literals'
 import type { Database } from '../infra/database/tables'
 import { announceChange } from './events'
@@ -6,7 +6,9 @@ import { allOrders, findOrders, heldJobs, type OrderQuery, type OrderRow, timing
 import { isOnline, lockProfile, type ProfileRow, profiles } from './people/profiles'
 import type { Transaction } from './transaction'
 
-export type Listing = Omit<Marker, 'id' | 'lat' | 'lng'>
+type Listing = Omit<Marker, 'id' | 'lat' | 'lng' | 'currency'> & { regionCenter: Point }
+
+const COLUMNS = ['online', 'vehicleKind', 'ratingAvg', 'ratingCount', 'shiftRate', 'regionLat', 'regionLng'] as const
 
 /**
  * A provider is either on a job, or free and listed on the map.
@@ -19,11 +21,17 @@ export interface Availability {
 
 const isOccupying = (job: OrderRow): boolean => occupiesNow(timingOfRow(job))
 
-function availabilityOf(profile: Listing & Pick<ProfileRow, 'online'>, job: OrderRow | undefined): Availability | null {
+function availabilityOf(
+  profile: Pick<ProfileRow, (typeof COLUMNS)[number]>,
+  job: OrderRow | undefined,
+): Availability | null {
   if (job && !profile.online && isHireUnderWay(job) && job.sharedUntil === null) return null
   if (job) return { orderId: job.id, listing: null }
   const { vehicleKind, ratingAvg, ratingCount, shiftRate } = profile
-  return profile.online ? { orderId: null, listing: { vehicleKind, ratingAvg, ratingCount, shiftRate } } : null
+  const regionCenter = { lat: profile.regionLat, lng: profile.regionLng }
+  return profile.online
+    ? { orderId: null, listing: { vehicleKind, ratingAvg, ratingCount, shiftRate, regionCenter } }
+    : null
 }
 
 /** Call it after any change to a provider's profile or jobs. */
@@ -44,7 +52,7 @@ export async function loadAvailabilities(db: Database, onlyId?: string): Promise
   const holders = held(allOrders(db)).clearSelect().select('providerId').$narrowType<{ providerId: string }>()
   const rows = await db
     .selectFrom('profiles')
-    .select(['userId', 'online', 'vehicleKind', 'ratingAvg', 'ratingCount', 'shiftRate'])
+    .select(['userId', ...COLUMNS])
     .where(({ eb, or }) => or([isOnline, eb('userId', 'in', holders)]))
     .$if(onlyId !== undefined, (all) => all.where('userId', '=', onlyId ?? ''))
     .execute()

@@ -33,6 +33,7 @@ test('the map shows free providers within 15 km, nearest first, rounded and unna
       ratingAvg: 0,
       ratingCount: 0,
       shiftRate: 40_000,
+      currency: 'KZT',
     },
   ])
 })

@@ -45,7 +45,7 @@ export class TestSocket {
   /** Gives 'subscribed', 'refused' or 'closed'. */
   subscribe(channel, center) {
     return this.#ask(
-      { type: 'subscribe', channel, ...center },
+      { type: 'subscribe', channel, currencies: true, ...center },
       (frame) => frame.channel === channel && frame.type !== 'event',
     )
   }

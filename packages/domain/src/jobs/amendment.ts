@@ -1,10 +1,9 @@
 import { z } from 'zod'
 import { alongsideOtherIssues, isoTime } from '../input/common'
 import { issue } from '../input/issue'
+import { optionalPriceField, type Priced } from '../input/money'
 import { text } from '../input/text'
-import { optionalWholeNumber } from '../input/wholeNumber'
 import { LIMITS } from '../limits'
-import { PRICE_RANGE } from '../orders/price'
 
 const AMENDMENT_STATUSES = ['pending', 'accepted', 'refused', 'withdrawn', 'lapsed'] as const
 export type AmendmentStatus = (typeof AMENDMENT_STATUSES)[number]
@@ -28,7 +27,7 @@ export type Amendment = z.infer<typeof amendmentSchema>
 
 export const amendmentFormSchema = z
   .object({
-    price: optionalWholeNumber(PRICE_RANGE),
+    price: optionalPriceField,
     scheduledAt: isoTime.nullish().describe('Only until the provider sets off.'),
     reason: text({ min: 1, ...LIMITS.reason }),
   })
@@ -37,4 +36,5 @@ export const amendmentFormSchema = z
     error: issue('nothingChanged'),
     when: alongsideOtherIssues,
   })
-export type AmendmentForm = z.output<typeof amendmentFormSchema>
+export type TypedAmendmentForm = z.output<typeof amendmentFormSchema>
+export type AmendmentForm = Priced<TypedAmendmentForm>

@@ -1,10 +1,9 @@
 import { z } from 'zod'
 import { choice, isoTime } from '../input/common'
 import { issue } from '../input/issue'
-import { optionalWholeNumber, wholeNumber } from '../input/wholeNumber'
+import { optionalPriceField, type Priced, pricedIn, priceField } from '../input/money'
 import { vehicleLimitsSchema } from '../vehicles/details'
 import { INCLUSIONS } from '../vehicles/inclusions'
-import { PRICE_RANGE } from './price'
 
 export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'withdrawn'] as const
 export type OfferStatus = (typeof OFFER_STATUSES)[number]
@@ -43,23 +42,25 @@ export type Offer = z.infer<typeof offerSchema>
 
 export const offerFormSchema = z
   .object({
-    price: optionalWholeNumber(PRICE_RANGE),
+    price: optionalPriceField,
     isClientPrice: z.boolean().optional(),
     includes: z.array(choice(INCLUSIONS)).max(INCLUSIONS.length).optional(),
-    hourlyRate: optionalWholeNumber(PRICE_RANGE),
+    hourlyRate: optionalPriceField,
     revision: z.int().optional().describe('The revision of the order that the provider saw; a stale one gets 409.'),
   })
   .refine((offer) => Boolean(offer.price) !== Boolean(offer.isClientPrice), {
     path: ['price'],
     error: issue('priceOrClientPrice'),
   })
-export type OfferForm = z.output<typeof offerFormSchema>
+export type TypedOfferForm = z.output<typeof offerFormSchema>
+export type OfferForm = Priced<TypedOfferForm>
 
-export const counterFormSchema = z.object({ price: wholeNumber(PRICE_RANGE) })
+export const counterFormSchema = z.object({ price: priceField })
+export type PriceFormSchema = z.ZodType<{ price: number }, z.input<typeof counterFormSchema>>
 
 /** "Raise the price". Editing the order can still lower it. */
-export const raiseFormSchema = (current: number | null): typeof counterFormSchema =>
-  counterFormSchema.refine(({ price }) => price > (current ?? 0), {
+export const raiseFormSchema = (current: number | null, currency: string): PriceFormSchema =>
+  pricedIn(currency, counterFormSchema).refine(({ price }) => price > (current ?? 0), {
     path: ['price'],
     error: issue('priceNotHigher', { price: current ?? 0 }),
   })

@@ -111,6 +111,7 @@ export const timingOf = (order: Order): Timing & { status: OrderStatus } => ({
   status: order.status,
   isBooking: order.isBooking,
   shiftCount: order.shiftCount,
+  timeZone: order.timeZone,
   startsAt: Date.parse(order.isBooking ? order.scheduledAt : (order.acceptedAt ?? order.scheduledAt)),
 })
 

@@ -1,13 +1,13 @@
 import { z } from 'zod'
 import { alongsideOtherIssues, choice, fileUrl, isoTime } from '../input/common'
 import { issue } from '../input/issue'
+import { optionalPriceField, type Priced } from '../input/money'
 import { text } from '../input/text'
 import { optionalWholeNumber } from '../input/wholeNumber'
 import { LIMITS } from '../limits'
 import { detailsFormSchema } from '../vehicles/details'
 import { needsDropoff, VEHICLE_KINDS } from '../vehicles/kinds'
 import { orderPlaceFormSchema } from './orderPlace'
-import { PRICE_RANGE } from './price'
 
 export const PRICING_MODES = ['trip', 'shift'] as const
 export type PricingMode = (typeof PRICING_MODES)[number]
@@ -30,7 +30,7 @@ const orderFields = z.object({
     .optional(),
   pricingMode: choice(PRICING_MODES),
   shiftCount: optionalWholeNumber({ min: 1, max: LIMITS.shifts }),
-  clientPrice: optionalWholeNumber(PRICE_RANGE),
+  clientPrice: optionalPriceField,
   wantsCode: z.boolean().optional().describe('The provider needs a code from the client to complete the job.'),
 })
 
@@ -54,11 +54,13 @@ export const orderFormSchema = orderFields
     error: issue('shiftCountRequired'),
     when: alongsideOtherIssues,
   })
-export type OrderForm = z.output<typeof orderFormSchema>
+export type TypedOrderForm = z.output<typeof orderFormSchema>
+export type OrderForm = Priced<TypedOrderForm>
 export type OrderFormInput = z.input<typeof orderFormSchema>
 
 /** Null clears an optional field. The changed order has to pass `orderFormSchema` as a whole. */
 export const orderChangesSchema = orderFields.partial()
-export type OrderChanges = z.output<typeof orderChangesSchema>
+export type TypedOrderChanges = z.output<typeof orderChangesSchema>
+export type OrderChanges = Priced<TypedOrderChanges>
 
 export const optionalReasonSchema = z.object({ reason: text(LIMITS.reason).nullish() })

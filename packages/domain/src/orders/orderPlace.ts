@@ -8,6 +8,8 @@ import { text } from '../input/text'
 const contactPhone = z
   .string()
   .overwrite((typed) => plainDigits(typed).replace(/[\s().‐-―-]/g, ''))
+  // "+" can be dialled everywhere, and "00" cannot.
+  .overwrite((phone) => phone.replace(/^00(?=[2-9]\d{7}|1\d{10}$)/, '+'))
   .refine((phone) => /^(\+?\d{5,15})?$/.test(phone), { error: issue('phoneInvalid') })
 
 /** The pickup, a stop or the drop-off. */

@@ -2,10 +2,10 @@ import { z } from 'zod'
 import { pointSchema } from '../geo/point'
 import { choice, fileUrl, isoTime } from '../input/common'
 import { issue } from '../input/issue'
-import { optionalWholeNumber, wholeNumber } from '../input/wholeNumber'
+import { optionalPriceField, type Priced, priceField } from '../input/money'
+import { wholeNumber } from '../input/wholeNumber'
 import { LIMITS } from '../limits'
 import { priceKeptSchema } from '../orders/offer'
-import { PRICE_RANGE } from '../orders/price'
 import { limitsFormSchema, vehicleLimitsSchema } from '../vehicles/details'
 import { VEHICLE_KINDS, type VehicleKind } from '../vehicles/kinds'
 import { plateKey, plateSchema } from './plate'
@@ -50,12 +50,13 @@ export const profileFormSchema = z.object({
   plate: plateSchema,
   capacityKg: wholeNumber({ min: 1, max: LIMITS.weightKg, unit: 'kg' }),
   limits: limitsFormSchema.optional().describe('Absent keeps those already stated.'),
-  shiftRate: wholeNumber(PRICE_RANGE),
-  tripRateFrom: optionalWholeNumber(PRICE_RANGE),
+  shiftRate: priceField,
+  tripRateFrom: optionalPriceField,
   regionCenter: pointSchema,
   regionRadiusKm: wholeNumber({ ...LIMITS.regionRadiusKm, unit: 'km' }),
 })
-export type ProfileForm = z.output<typeof profileFormSchema>
+export type TypedProfileForm = z.output<typeof profileFormSchema>
+export type ProfileForm = Priced<TypedProfileForm>
 
 /** What a change can cost a provider. */
 export const LOSSES = ['approval', 'offers'] as const
@@ -73,7 +74,8 @@ export const applicationFormSchema = profileFormSchema.extend({
     .default([])
     .describe('Any other loss gets 409 `needs_consent`, whose `errors` name and describe each.'),
 })
-export type ApplicationForm = z.output<typeof applicationFormSchema>
+export type TypedApplicationForm = z.output<typeof applicationFormSchema>
+export type ApplicationForm = Priced<TypedApplicationForm>
 
 export const providerProfileSchema = z.object({
   userId: z.string(),
@@ -112,5 +114,6 @@ export const markerSchema = z.object({
   ratingAvg: z.number(),
   ratingCount: z.int(),
   shiftRate: z.int(),
+  currency: z.string().optional().describe('The rate’s. Only a socket that did not ask for it goes without.'),
 })
 export type Marker = z.infer<typeof markerSchema>

@@ -18,10 +18,12 @@ export const STEPS_PER_DEGREE = 1000
 export const LONGEST_MOVE_STEPS = 127
 
 // A flag byte, then records that start with tag u8, id u32. A move adds north i8, east i8.
+// A currency's record has its code in place of an id, and holds for the markers after it in the frame.
 // Any other tag is an index into `VEHICLE_KINDS`, and adds lat i32, lng i32, rating u16, reviews u32, rate u32.
+const CURRENCY = 253
 const MOVED = 254
 const HIDDEN = 255
-const RECORD_BYTES = { hidden: 5, moved: 7, shown: 23 }
+const RECORD_BYTES = { currency: 5, hidden: 5, moved: 7, shown: 23 }
 const STAR = 100
 
 export const toSteps = (degrees: number): number => Math.round(degrees * STEPS_PER_DEGREE) | 0
@@ -30,9 +32,10 @@ export const toSteps = (degrees: number): number => Math.round(degrees * STEPS_P
 export class MarkerFrameWriter {
   private readonly view: DataView
   private length = 1
+  private currency: string | undefined
 
   constructor(maxRecords: number) {
-    this.view = new DataView(new ArrayBuffer(1 + maxRecords * RECORD_BYTES.shown))
+    this.view = new DataView(new ArrayBuffer(1 + maxRecords * (RECORD_BYTES.currency + RECORD_BYTES.shown)))
   }
 
   get isEmpty(): boolean {
@@ -47,6 +50,15 @@ export class MarkerFrameWriter {
   begin(isSnapshot: boolean): void {
     this.view.setUint8(0, Number(isSnapshot))
     this.length = 1
+    this.currency = undefined
+  }
+
+  /** Names the currency of the markers that follow. A reader that did not ask for it does not know this record. */
+  priceIn(currency: string): void {
+    if (currency === this.currency) return
+    this.currency = currency
+    const letters = (currency.charCodeAt(0) << 16) | (currency.charCodeAt(1) << 8) | currency.charCodeAt(2)
+    this.record(CURRENCY, letters, RECORD_BYTES.currency)
   }
 
   show(marker: Marker): void {
@@ -77,7 +89,7 @@ export class MarkerFrameWriter {
   }
 }
 
-function readChange(view: DataView, at: number): MarkerChange {
+function readChange(view: DataView, at: number, currency: string | undefined): MarkerChange {
   const tag = view.getUint8(at)
   const id = String(view.getUint32(at + 1))
   if (tag === HIDDEN) return { type: 'hidden', id }
@@ -91,6 +103,7 @@ function readChange(view: DataView, at: number): MarkerChange {
     ratingAvg: view.getUint16(at + 13) / STAR,
     ratingCount: view.getUint32(at + 15),
     shiftRate: view.getUint32(at + 19),
+    ...(currency && { currency }),
   }
   return { type: 'shown', marker }
 }
@@ -98,8 +111,14 @@ function readChange(view: DataView, at: number): MarkerChange {
 export function decodeMarkerFrame(buffer: ArrayBuffer): MarkerFrame {
   const view = new DataView(buffer)
   const changes: MarkerChange[] = []
+  let currency: string | undefined
   for (let at = 1; at < view.byteLength; ) {
-    const change = readChange(view, at)
+    if (view.getUint8(at) === CURRENCY) {
+      currency = String.fromCharCode(...new Uint8Array(buffer, at + 2, 3))
+      at += RECORD_BYTES.currency
+      continue
+    }
+    const change = readChange(view, at, currency)
     changes.push(change)
     at += RECORD_BYTES[change.type]
   }

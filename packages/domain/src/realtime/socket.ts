@@ -11,7 +11,12 @@ const channelName = z.string().max(300)
 
 export const clientFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string().max(200) }),
-  z.object({ type: z.literal('subscribe'), channel: channelName, ...pointSchema.partial().shape }),
+  z.object({
+    type: z.literal('subscribe'),
+    channel: channelName,
+    ...pointSchema.partial().shape,
+    currencies: z.boolean().optional(),
+  }),
   z.object({ type: z.literal('unsubscribe'), channel: channelName }),
   z.object({ type: z.literal('heartbeat') }),
   z.object({ type: z.literal('location'), id: z.int(), ...pingBatchSchema.shape }),

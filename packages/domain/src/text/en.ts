@@ -59,6 +59,7 @@ export const en = {
     unknownPushHost: 'This browser’s push service is not supported',
     documentMissing: 'Add this document',
     documentOutdated: 'This is for your earlier vehicle. Replace it',
+    foreignCurrency: 'This is in {{typed}}. Enter the price in {{currency}}',
     otherCurrency: 'The currency has changed. Enter this in {{currency}}',
     losesApproval: 'You go offline, and get no orders until a moderator approves these changes.',
     losesOffers: 'Your offers that will be withdrawn: {{number}}.',

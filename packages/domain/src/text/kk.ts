@@ -58,6 +58,7 @@ export const kk = {
     unknownPushHost: 'Бұл браузерде хабарландырулар жұмыс істемейді',
     documentMissing: 'Осы құжатты қосыңыз',
     documentOutdated: 'Бұл бұрынғы техниканікі. Ауыстырыңыз',
+    foreignCurrency: 'Бұл — {{typed}}. Бағаны {{currency}} валютасында жазыңыз',
     otherCurrency: 'Валюта өзгерді. Бағаны {{currency}} валютасында жазыңыз',
     losesApproval: 'Желіден кетесіз, модератор өзгерістерді мақұлдағанша тапсырыс келмейді.',
     losesOffers: 'Кері қайтарылатын ұсыныстарыңыз: {{number}}.',

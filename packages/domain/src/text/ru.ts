@@ -58,6 +58,7 @@ export const ru = {
     unknownPushHost: 'Уведомления в этом браузере не поддерживаются',
     documentMissing: 'Добавьте этот документ',
     documentOutdated: 'Это от прежней техники. Замените файл',
+    foreignCurrency: 'Это {{typed}}. Укажите цену в {{currency}}',
     otherCurrency: 'Валюта изменилась. Укажите цену в {{currency}}',
     losesApproval: 'Вы уйдёте с линии и не получите заказов, пока модератор не одобрит изменения.',
     losesOffers: 'Будет отозвано ваших предложений: {{number}}.',

@@ -1,7 +1,7 @@
+import { PRICE_RANGE } from '../input/money'
 import { LIMITS } from '../limits'
 import type { Offer } from '../orders/offer'
 import type { Order } from '../orders/order'
-import { PRICE_RANGE } from '../orders/price'
 
 /** The client's counter-offer, while it is the provider's turn to answer it. Otherwise the client is to choose. */
 export const waitingCounter = ({ status, counter }: Pick<Offer, 'status' | 'counter'>): number | null =>

@@ -64,7 +64,10 @@ export class Hub {
     }
   }
 
-  private async subscribe(peer: Peer, { channel, lat, lng }: ClientFrame & { type: 'subscribe' }): Promise<void> {
+  private async subscribe(
+    peer: Peer,
+    { channel, lat, lng, currencies }: ClientFrame & { type: 'subscribe' },
+  ): Promise<void> {
     if ((await this.subscribing(peer.caller.id)) > 0) return peer.socket.close(CLOSE_TRY_AGAIN)
     if (!peer.isOpen) return
     const target = parseChannel(channel)
@@ -74,7 +77,7 @@ export class Hub {
       await this.context.presence.cover({ lat, lng })
       if (!peer.isOpen) return
       peer.send({ type: 'subscribed', channel })
-      this.regions.watch(peer, channel, target.kind, { lat, lng })
+      this.regions.watch(peer, channel, target.kind, { lat, lng }, currencies)
     } else {
       peer.send({ type: channel === channels.user(peer.caller.id) ? 'subscribed' : 'refused', channel })
     }

@@ -26,6 +26,7 @@ export class MapView {
     private readonly filter: KindFilter,
     readonly center: Point,
     private readonly viewerId: string,
+    private readonly wantsCurrencies: boolean,
   ) {}
 
   /** A snapshot at first, then changes, or null if there are none. Send or copy it before any view makes another. */
@@ -75,9 +76,14 @@ export class MapView {
       const isNew = numbers[slot] !== 0
       numbers[slot] = 0
       if (slot === ownSlot) continue
-      if (isNew) writer.show(this.map.markers[slot] as Marker)
+      if (isNew) this.show(this.map.markers[slot] as Marker)
       copyRecord(records, at, this.held, kept++ * FIELDS)
     }
     this.size = kept
+  }
+
+  private show(marker: Marker): void {
+    if (this.wantsCurrencies && marker.currency) writer.priceIn(marker.currency)
+    writer.show(marker)
   }
 }

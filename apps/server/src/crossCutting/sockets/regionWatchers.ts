@@ -36,12 +36,12 @@ export class RegionWatchers {
   constructor(private readonly context: Pick<Context, 'presence' | 'log'>) {}
 
   /** Replaces the region that this socket was watching. The centre must be covered. */
-  watch(peer: Peer, channel: string, filter: KindFilter, center: Point): void {
+  watch(peer: Peer, channel: string, filter: KindFilter, center: Point, wantsCurrencies = false): void {
     this.unwatch(peer)
     const group =
       this.groups.find(({ size }) => size < GROUP_SIZE) ??
       this.groups.reduce((smallest, other) => (other.size < smallest.size ? other : smallest))
-    const view = new MapView(this.context.presence.markers, filter, center, peer.caller.id)
+    const view = new MapView(this.context.presence.markers, filter, center, peer.caller.id, wantsCurrencies)
     const watch = { peer, channel, group, view, coveredAt: performance.now() }
     this.byPeer.set(peer, watch)
     group.add(watch)

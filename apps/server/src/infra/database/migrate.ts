@@ -7,12 +7,14 @@ import { oversight } from './migrations/0003-oversight'
 import { lookups } from './migrations/0004-lookups'
 import { alertWaves } from './migrations/0005-alert-waves'
 import { overdue } from './migrations/0006-overdue'
+import { addPlannedEnds } from './migrations/0007/plannedEnds'
 import { looseEnds } from './migrations/0007-loose-ends'
 import type { Database } from './tables'
 
-const fromSql = (statements: string): Migration => ({
+const fromSql = (statements: string, then?: Migration['up']): Migration => ({
   async up(db) {
     for (const statement of statements.split(';')) await sql.raw(statement).execute(db)
+    await then?.(db)
   },
 })
 
@@ -24,7 +26,7 @@ const MIGRATIONS = {
   '0004-lookups': fromSql(lookups),
   '0005-alert-waves': fromSql(alertWaves),
   '0006-overdue': fromSql(overdue),
-  '0007-loose-ends': fromSql(looseEnds),
+  '0007-loose-ends': fromSql(looseEnds, addPlannedEnds),
 }
 
 /** The formats that data has had, oldest first. */

@@ -162,6 +162,8 @@ interface OrdersTable {
   providerUnread: Generated<number>
   createdAt: number
   acceptedAt: number | null
+  /** A job's `plannedEnd`, which SQL cannot work out. `saveOrder` keeps it. */
+  plannedEndAt: number | null
   endedAt: number | null
   /** Set only on completion: the week that the job's earnings count in. */
   weekStart: string | null

@@ -7,12 +7,13 @@ import {
   type Offer,
   type OfferForm,
   type Route,
+  type TypedOfferForm,
   totalPrice,
 } from '@cargo/domain'
 import { describePrice, translate } from '@cargo/domain/translate'
 import { v7 as uuid } from 'uuid'
 import type { Caller } from '../../infra/caller'
-import { fieldRefusal, found, Refusal } from '../../infra/refusal'
+import { fieldRefusal, found, inCurrency, Refusal } from '../../infra/refusal'
 import { alreadyHolds } from '../../records/codec'
 import { createOnce } from '../../records/idempotency'
 import { otherSide, suits } from '../../records/orders/access'
@@ -30,7 +31,7 @@ import { requireRoomForOffer } from './offerLimits'
 
 interface Bid {
   orderId: string
-  form: OfferForm
+  form: TypedOfferForm
   key: string | undefined
 }
 
@@ -65,13 +66,14 @@ const takesCounter = (countered: OfferRow, price: number, { includes = [], hourl
 async function placeOffer(
   tx: Transaction,
   { order, profile }: { order: OrderRow; profile: ProfileRow },
-  form: OfferForm,
+  typed: TypedOfferForm,
   approach: Route | null,
 ): Promise<string> {
   if (!isOpen(order, tx.now)) throw new Refusal('order_closed')
-  if (form.revision !== undefined && form.revision !== order.revision) throw new Refusal('order_changed')
+  if (typed.revision !== undefined && typed.revision !== order.revision) throw new Refusal('order_changed')
   const blocked = await blockedWith(tx.db, profile.userId)
   if (!suits(demandOf(order), { supply: supplyOf(profile), blocked })) throw new Refusal('not_found')
+  const form = inCurrency(order.currency, typed)
   const price = form.isClientPrice ? order.clientPrice : form.price
   if (!price) throw fieldRefusal('price', 'noClientPrice')
   const terms = {

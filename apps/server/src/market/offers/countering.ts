@@ -1,7 +1,7 @@
-import { LIMITS, type Offer } from '@cargo/domain'
+import { LIMITS, type NamedPrice, type Offer } from '@cargo/domain'
 import { describePrice } from '@cargo/domain/translate'
 import type { Caller } from '../../infra/caller'
-import { fieldRefusal, found, Refusal } from '../../infra/refusal'
+import { fieldRefusal, found, inCurrency, Refusal } from '../../infra/refusal'
 import type { Side } from '../../records/orders/access'
 import { loadOffer, type OfferRecord, offerView, saveOffer } from '../../records/orders/offers'
 import { isOpen, lockOrder, type OrderRow } from '../../records/orders/orders'
@@ -28,9 +28,10 @@ async function lockPendingOffer(
   return { offer, order }
 }
 
-export function counterOffer(context: Context, caller: Caller, id: string, price: number): Promise<Offer> {
+export function counterOffer(context: Context, caller: Caller, id: string, typed: number | NamedPrice): Promise<Offer> {
   return transact(context, async (tx) => {
     const { offer, order } = await lockPendingOffer(tx, caller, id, 'client')
+    const { price } = inCurrency(order.currency, { price: typed })
     if (offer.counterPrice === price) return offerView(offer)
     if (price >= offer.price) throw fieldRefusal('price', 'counterNotLower')
     if (offer.counterCount >= LIMITS.countersPerOffer) throw new Refusal('limit_reached')

@@ -1,17 +1,17 @@
 import {
   type Amendment,
-  type AmendmentForm,
   billOf,
   clashes,
   isHeld,
   LIMITS,
   type Page,
   scheduleIssue,
+  type TypedAmendmentForm,
 } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import type { Caller } from '../../infra/caller'
 import type { AmendmentRow } from '../../infra/database/agreementTables'
-import { fieldRefusal, found, Refusal } from '../../infra/refusal'
+import { fieldRefusal, found, inCurrency, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
 import { createOnce } from '../../records/idempotency'
 import { loadJob, lockOwnOrder, otherSide, type Side } from '../../records/orders/access'
@@ -42,17 +42,17 @@ async function viewOf({ db }: Transaction, id: string): Promise<Amendment> {
 /** Checked on proposing, and again on accepting, when the provider may have taken other work. */
 async function checkNewTime(tx: Transaction, order: OrderRow, startsAt: number): Promise<void> {
   if (order.status !== 'assigned') throw new Refusal('wrong_status')
-  const message = scheduleIssue(startsAt, tx.now)
+  const message = scheduleIssue(startsAt, tx.now, order.timeZone)
   if (message) throw new Refusal('invalid_input', { issues: [{ field: 'scheduledAt', message }] })
   const providerId = found(order.providerId)
   await lockProfile(tx, providerId)
   const others = (await heldJobs(tx.db, [providerId])).filter(({ id }) => id !== order.id).map(timingOfRow)
-  if (clashes({ isBooking: true, startsAt, shiftCount: order.shiftCount }, others, tx.now))
-    throw new Refusal('provider_busy')
+  if (clashes({ ...timingOfRow(order), isBooking: true, startsAt }, others, tx.now)) throw new Refusal('provider_busy')
 }
 
-async function propose(tx: Transaction, order: OrderRow, side: Side, form: AmendmentForm): Promise<string> {
+async function propose(tx: Transaction, order: OrderRow, side: Side, typed: TypedAmendmentForm): Promise<string> {
   if (!isHeld(order.status)) throw new Refusal('wrong_status')
+  const form = inCurrency(order.currency, typed)
   const previous = { previousPrice: termsOf(order).price, previousScheduledAt: order.scheduledAt }
   const asked = form.scheduledAt ? Date.parse(form.scheduledAt) : null
   const scheduledAt = asked === order.scheduledAt ? null : asked
@@ -90,7 +90,7 @@ async function propose(tx: Transaction, order: OrderRow, side: Side, form: Amend
 export function proposeAmendment(
   context: Context,
   caller: Caller,
-  { orderId, form, key }: { orderId: string; form: AmendmentForm; key: string | undefined },
+  { orderId, form, key }: { orderId: string; form: TypedAmendmentForm; key: string | undefined },
 ): Promise<Amendment> {
   return transact(context, async (tx) => {
     const { order, side } = await lockOwnOrder(tx, caller, { id: orderId })

@@ -1,6 +1,6 @@
-import { LIMITS, type Order, type OrderChanges, orderFormSchema } from '@cargo/domain'
+import { LIMITS, type Order, orderFormSchema, pricedIn, type TypedOrderChanges } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
-import { found, inputRefusal, Refusal } from '../../infra/refusal'
+import { found, inCurrency, inputRefusal, Refusal } from '../../infra/refusal'
 import { alreadyHolds } from '../../records/codec'
 import { announceChange } from '../../records/events'
 import { fileUrlOf } from '../../records/files'
@@ -14,6 +14,7 @@ import { setAnswersAside } from '../../records/orders/questions'
 import { transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { releaseFiles } from '../../services/files/attachments'
+import { currencyAt } from '../../services/geo/search/locality'
 import { asProviders, notify } from '../../services/notifications/notify'
 import { freeFor, locateCandidates, matchingNearestFirst, matchingProviders, refreshFeeds } from './alerts'
 import { alertProviders } from './alertWaves'
@@ -21,7 +22,12 @@ import { newHandoverCode } from './handoverCode'
 import { attachPhotos, changesTheJob, detailColumns, formOf } from './orderDetails'
 
 /** A new price, code, note or contact keeps the offers. Any other change makes a different job, and withdraws them. */
-export async function editOrder(context: Context, caller: Caller, id: string, changes: OrderChanges): Promise<Order> {
+export async function editOrder(
+  context: Context,
+  caller: Caller,
+  id: string,
+  changes: TypedOrderChanges,
+): Promise<Order> {
   const fixOf = await locateCandidates(context, async () => {
     const order = await loadOrderRow(context.db, id)
     if (order?.clientId !== caller.id) return undefined
@@ -31,7 +37,9 @@ export async function editOrder(context: Context, caller: Caller, id: string, ch
     await lockOwnOrder(tx, caller, { id, only: 'client' })
     const before = found(await loadOrder(tx.db, id))
     if (!isOpen(before, tx.now)) throw new Refusal('order_closed')
-    const parsed = orderFormSchema.safeParse({ ...formOf(before), ...changes })
+    const currency = currencyAt(changes.pickup ?? pickupOf(before))
+    const edited = { ...formOf(before), ...inCurrency(currency, changes) }
+    const parsed = pricedIn(currency, orderFormSchema).safeParse(edited)
     if (!parsed.success) throw inputRefusal(parsed.error)
     const { photoUrls = [], clientPrice = null, wantsCode } = parsed.data
     const details = detailColumns(context.geography, parsed.data, tx.now, before)

@@ -26,12 +26,12 @@ import type { Geography } from '../../services/geo/geography'
 type Schedule = Pick<OrderRow, 'isBooking' | 'scheduledAt' | 'expiresAt'>
 
 /** A start that has already come means "now". An edit that leaves the start alone keeps it, even once it has passed. */
-function scheduleOf(form: OrderForm, now: number, before?: OrderRow): Schedule {
+function scheduleOf(form: OrderForm, now: number, timeZone: string, before?: OrderRow): Schedule {
   const asked = form.scheduledAt ? Date.parse(form.scheduledAt) : null
   if (before && (asked === null ? !before.isBooking : asked === before.scheduledAt)) {
     return { isBooking: before.isBooking, scheduledAt: before.scheduledAt, expiresAt: before.expiresAt }
   }
-  const message = asked === null ? null : scheduleIssue(asked, now)
+  const message = asked === null ? null : scheduleIssue(asked, now, timeZone)
   if (message) throw new Refusal('invalid_input', { issues: [{ field: 'scheduledAt', message }] })
   const timing = { isBooking: asked !== null && asked > now, startsAt: Math.max(asked ?? now, now) }
   return { isBooking: timing.isBooking, scheduledAt: timing.startsAt, expiresAt: expiryOf(timing) }
@@ -45,7 +45,7 @@ const storedDirections = ({ contactName, contactPhone, note }: Directions): Part
 export function detailColumns(geography: Geography, form: OrderForm, now: number, before?: OrderRow) {
   const { currency, timeZone } = geography.localityAt(form.pickup)
   return {
-    ...scheduleOf(form, now, before),
+    ...scheduleOf(form, now, timeZone, before),
     vehicleKind: form.vehicleKind,
     pickupAddress: form.pickup.address,
     pickupLat: form.pickup.lat,

@@ -1,8 +1,8 @@
-import { LIMITS, type Order, type OrderForm } from '@cargo/domain'
+import { LIMITS, type Order, type OrderForm, type TypedOrderForm } from '@cargo/domain'
 import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 import type { Caller } from '../../infra/caller'
-import { found, Refusal } from '../../infra/refusal'
+import { found, inCurrency, Refusal } from '../../infra/refusal'
 import { createOnce } from '../../records/idempotency'
 import { announceOrder } from '../../records/orders/orderRecord'
 import { insertOrder, loadOrderRow } from '../../records/orders/orders'
@@ -11,6 +11,7 @@ import { lockCaller } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import type { Geography } from '../../services/geo/geography'
+import { currencyAt } from '../../services/geo/search/locality'
 import type { Locator } from '../../services/presence/presence'
 import { freeFor, locateCandidates, matchingNearestFirst, refreshFeeds } from './alerts'
 import { alertProviders } from './alertWaves'
@@ -59,7 +60,13 @@ async function post(tx: Transaction, caller: Caller, { form, geography, fixOf }:
   return order.id
 }
 
-export async function createOrder(context: Context, caller: Caller, form: OrderForm, key?: string): Promise<Order> {
+export async function createOrder(
+  context: Context,
+  caller: Caller,
+  typed: TypedOrderForm,
+  key?: string,
+): Promise<Order> {
+  const form = inCurrency(currencyAt(typed.pickup), typed)
   const posting = { form, geography: context.geography, fixOf: await locateCandidates(context, async () => form) }
   return transact(context, async (tx) => {
     await lockCaller(tx, caller, 'client')

@@ -1,7 +1,7 @@
-import { type ApplicationForm, issue, type Loss, type ProviderProfile } from '@cargo/domain'
+import { issue, type Loss, type ProviderProfile, type TypedApplicationForm } from '@cargo/domain'
 import { sql } from 'kysely'
 import type { Caller } from '../../infra/caller'
-import { Refusal } from '../../infra/refusal'
+import { inCurrency, Refusal } from '../../infra/refusal'
 import { lockProfile } from '../../records/people/profiles'
 import { lockCaller } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
@@ -26,7 +26,7 @@ function requireConsent(lost: { approval: boolean; offers: number }, givesUp: Lo
 export async function saveApplication(
   context: Context,
   caller: Caller,
-  { currency, documents, givesUp, ...details }: ApplicationForm,
+  { currency, documents, givesUp, ...details }: TypedApplicationForm,
 ): Promise<ProviderProfile> {
   const local = context.geography.localityAt(details.regionCenter).currency
   const saved = await transact(context, async (tx) => {
@@ -39,7 +39,7 @@ export async function saveApplication(
     const offersBefore = await countStandingOffers(tx, caller.id)
 
     await attachDocuments(tx, caller, documents, (index) => `documents.${index}.fileUrl`)
-    let profile = await saveDetails(tx, caller, before, details)
+    let profile = await saveDetails(tx, caller, before, inCurrency(local, details))
     if (await replaceDocuments(tx, caller.id, documents)) {
       if (profile.status === 'approved') profile = await sendToModerators(tx, profile)
       else profile = await noteNewDocuments(tx, profile, documents)

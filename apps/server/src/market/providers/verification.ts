@@ -7,9 +7,10 @@ import {
   outdatedDocuments,
   type ProfileForm,
   type ProviderProfile,
+  type TypedProfileForm,
 } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
-import { found, Refusal } from '../../infra/refusal'
+import { found, inCurrency, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
 import { alreadyHolds } from '../../records/codec'
 import { withdrawProviderOffers } from '../../records/orders/offerClosing'
@@ -27,6 +28,7 @@ import { indexPeople } from '../../records/people/searchIndex'
 import { lockCaller } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
+import { currencyAt } from '../../services/geo/search/locality'
 import { asModerators, notify } from '../../services/notifications/notify'
 import { loadDocuments, profileView } from './profileView'
 
@@ -92,7 +94,8 @@ export async function saveDetails(
   return created
 }
 
-export async function saveProfile(context: Context, caller: Caller, form: ProfileForm): Promise<ProviderProfile> {
+export async function saveProfile(context: Context, caller: Caller, typed: TypedProfileForm): Promise<ProviderProfile> {
+  const form = inCurrency(currencyAt(typed.regionCenter), typed)
   const profile = await transact(context, async (tx) => {
     await lockCaller(tx, caller, 'provider')
     return saveDetails(tx, caller, await lockProfile(tx, caller.id), form)

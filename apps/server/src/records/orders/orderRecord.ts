@@ -1,11 +1,11 @@
-import { UNDER_WAY_STATUSES } from '@cargo/domain'
+import { plannedEnd, UNDER_WAY_STATUSES } from '@cargo/domain'
 import { type RawBuilder, sql } from 'kysely'
 import { literals } from '../../infra/database/literals'
 import type { Database } from '../../infra/database/tables'
 import type { ProfileRow } from '../people/profiles'
 import { isDeleted, isNotDeleted, type UserRow } from '../people/users'
 import type { Transaction } from '../transaction'
-import { type OrderRow, orders } from './orders'
+import { type OrderRow, orders, timingOfRow } from './orders'
 import { type ReviewRow, reviews } from './reviews'
 import { type ShiftRow, sheetsOf } from './shifts'
 
@@ -152,9 +152,10 @@ export async function announceOrder(tx: Transaction, id: string): Promise<OrderR
 
 /** Changes a locked order, gives it its next version and announces it. */
 export async function saveOrder(tx: Transaction, order: OrderRow, changes: Partial<OrderRow>): Promise<OrderRecord> {
+  const plannedEndAt = plannedEnd(timingOfRow({ ...order, ...changes }))
   await tx.db
     .updateTable('orders')
-    .set(orders.encode({ ...changes, version: order.version + 1 }))
+    .set(orders.encode({ ...changes, plannedEndAt, version: order.version + 1 }))
     .where('id', '=', order.id)
     .execute()
   return announceOrder(tx, order.id)

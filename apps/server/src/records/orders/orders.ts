@@ -1,6 +1,5 @@
 import {
   ACTIVE_STATUSES,
-  DAY,
   type Demand,
   HELD_STATUSES,
   type OrderStatus,
@@ -118,6 +117,7 @@ export const timingOfRow = (order: OrderRow): Timing & { status: OrderStatus } =
   status: order.status,
   isBooking: order.isBooking,
   shiftCount: order.shiftCount,
+  timeZone: order.timeZone,
   startsAt: order.isBooking ? order.scheduledAt : (order.acceptedAt ?? order.scheduledAt),
 })
 
@@ -147,8 +147,7 @@ export async function findOpenOrdersNear(
 
 /** The domain's `overdueAt` in SQL, so that the database can sort and count jobs by it. */
 export const overdueAtSql = sql<number>`(
-  case when "isBooking" = 1 then "scheduledAt" else coalesce("acceptedAt", "scheduledAt") end
-  + case when "status" = 'assigned' then ${sql.lit(TIMES.lateStart)}
-      when "shiftCount" is null then ${sql.lit(TIMES.trip + TIMES.lateEnd)}
-      else ("shiftCount" - 1) * ${sql.lit(DAY)} + ${sql.lit(TIMES.shift + TIMES.lateEnd)} end
+  case when "status" = 'assigned'
+    then case when "isBooking" = 1 then "scheduledAt" else "acceptedAt" end + ${sql.lit(TIMES.lateStart)}
+    else "plannedEndAt" + ${sql.lit(TIMES.lateEnd)} end
 )`

@@ -6,8 +6,9 @@ import type { Context } from '../context'
 import { MarkerMap } from './markerMap'
 import { loadPositions } from './persistence'
 import { type FixListener, isFresh, type Locator, newMarkerId, type Presence, type UnsavedPositions } from './presence'
+import { type PresenceState, presenceStateOf } from './presenceState'
 
-interface Provider extends Availability {
+interface Provider extends PresenceState {
   id: string
   track: Track
   markerId: string | null
@@ -136,7 +137,7 @@ export class LocalPresence implements Presence {
   private setAvailability(providerId: string, availability: Availability | null, savedFix: Fix | null = null): void {
     const provider = this.providers.get(providerId) ?? newProvider(providerId, savedFix)
     provider.orderId = availability?.orderId ?? null
-    provider.listing = availability?.listing ?? null
+    provider.listing = presenceStateOf(availability)?.listing ?? null
     this.placeMarker(provider)
     if (availability) this.providers.set(providerId, provider)
     else if (this.providers.delete(providerId) || savedFix) this.gone.add(providerId)
@@ -151,9 +152,12 @@ export class LocalPresence implements Presence {
     if (listing && isFresh(track.fix, this.context.clock.now())) {
       provider.markerId ??= this.unusedMarkerId()
       // Field by field: spreading two objects is slow enough to show in a profile.
-      const { vehicleKind, ratingAvg, ratingCount, shiftRate } = listing
+      const { vehicleKind, ratingAvg, ratingCount, shiftRate, currency } = listing
       const { lat, lng } = blur(track.fix)
-      this.markers.put({ id: provider.markerId, vehicleKind, lat, lng, ratingAvg, ratingCount, shiftRate }, provider.id)
+      this.markers.put(
+        { id: provider.markerId, vehicleKind, lat, lng, ratingAvg, ratingCount, shiftRate, currency },
+        provider.id,
+      )
     } else if (markerId) {
       this.markers.hide(markerId)
       provider.markerId = null

@@ -12,7 +12,8 @@ const isSameListing = (a: Marker, b: Marker): boolean =>
   a.vehicleKind === b.vehicleKind &&
   a.ratingAvg === b.ratingAvg &&
   a.ratingCount === b.ratingCount &&
-  a.shiftRate === b.shiftRate
+  a.shiftRate === b.shiftRate &&
+  a.currency === b.currency
 
 /** The free providers as clients may know them. Each kind has its own index, so a rare one is found as fast. */
 export class MarkerMap {

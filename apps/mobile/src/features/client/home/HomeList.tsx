@@ -11,14 +11,14 @@ import { OwnOrders } from './OwnOrders'
 import type { HomeParts } from './parts'
 import { VehicleRow } from './VehicleRow'
 
-function Vehicles({ header, nearby, position, currency, onOrder }: HomeParts & { header: ReactElement }): ReactElement {
+function Vehicles({ header, nearby, position, onOrder }: HomeParts & { header: ReactElement }): ReactElement {
   const markers = useStore(nearby)
   return (
     <FlatList
       data={markers}
       contentContainerStyle={columnStyle}
       ListHeaderComponent={header}
-      renderItem={({ item }) => <VehicleRow marker={item} position={position} currency={currency} onOrder={onOrder} />}
+      renderItem={({ item }) => <VehicleRow marker={item} position={position} onOrder={onOrder} />}
     />
   )
 }

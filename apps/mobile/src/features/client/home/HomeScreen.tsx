@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useMapAvailability } from '../../../map'
 import { useAppNavigation } from '../../../navigation/routes'
 import { Button } from '../../../ui'
-import { useLocality, useOfflineSearch, useWhereabouts } from '../../shared/places'
+import { useOfflineSearch, useWhereabouts } from '../../shared/places'
 import { KindChips } from '../../shared/vehicleDetails/KindChips'
 import { HomeList } from './HomeList'
 import { HomeMap } from './HomeMap'
@@ -26,7 +26,6 @@ const Home = memo(function Home({ center, cityName, needsLocation }: HomeProps):
   const [kind, setKind] = useState<KindFilter>('all')
   const [prefersList, setPrefersList] = useState(false)
   const nearby = useNearby(center, kind)
-  const currency = useLocality(center)?.currency
   useOfflineSearch(center)
 
   const order = (vehicleKind?: VehicleKind): void => navigation.navigate('NewOrder', { vehicleKind })
@@ -34,7 +33,6 @@ const Home = memo(function Home({ center, cityName, needsLocation }: HomeProps):
     center,
     position: cityName === null ? center : null,
     nearby,
-    currency,
     onOrder: order,
     chips: <KindChips value={kind} onChange={setKind} />,
     locationHelp: needsLocation ? <LocationHelp cityName={cityName} /> : null,

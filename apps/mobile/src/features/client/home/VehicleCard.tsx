@@ -7,7 +7,7 @@ import { VehicleRow } from './VehicleRow'
 
 /** The vehicle whose marker was pressed. It closes when that vehicle leaves the map. */
 export function VehicleCard(props: HomeParts & { id: string; onClose(): void }): ReactElement | null {
-  const { id, nearby, position, currency, onOrder, onClose } = props
+  const { id, nearby, position, onOrder, onClose } = props
   const { t } = useTranslation()
   const marker = useSyncExternalStore(nearby.subscribe, () => nearby.get()?.find((vehicle) => vehicle.id === id))
   useEffect(() => {
@@ -16,7 +16,7 @@ export function VehicleCard(props: HomeParts & { id: string; onClose(): void }):
   if (!marker) return null
   return (
     <Stack role="group" aria-label={t('home.card.label')}>
-      <VehicleRow marker={marker} position={position} currency={currency} />
+      <VehicleRow marker={marker} position={position} />
       <Stack row gap="sm" style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
         <Button
           compact

@@ -7,12 +7,12 @@ import { Rating, Row, Stack, Text, VehiclePlate } from '../../../ui'
 interface VehicleRowProps {
   marker: Marker
   position: Point | null
-  currency: string | undefined
   onOrder?(kind: VehicleKind): void
 }
 
 export const VehicleRow = memo(function VehicleRow(props: VehicleRowProps): ReactElement {
-  const { marker, position, currency, onOrder } = props
+  const { marker, position, onOrder } = props
+  const { shiftRate, currency } = marker
   const { t } = useTranslation()
   const format = useFormat()
   return (
@@ -22,9 +22,7 @@ export const VehicleRow = memo(function VehicleRow(props: VehicleRowProps): Reac
       leading={<VehiclePlate kind={marker.vehicleKind} />}
       trailing={
         <Stack style={{ alignItems: 'flex-end' }}>
-          <Text variant="figure">
-            {currency ? format.money(marker.shiftRate, currency) : format.number(marker.shiftRate)}
-          </Text>
+          <Text variant="figure">{currency ? format.money(shiftRate, currency) : format.number(shiftRate)}</Text>
           <Text variant="caption" color="inkMuted">
             {t('home.perShift')}
           </Text>

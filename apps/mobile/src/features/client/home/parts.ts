@@ -8,7 +8,6 @@ export interface HomeParts {
   /** Null while `center` is only the chosen city's, from which no distance is given. */
   position: Point | null
   nearby: Nearby
-  currency: string | undefined
   chips: ReactNode
   locationHelp: ReactNode
   mainButton: ReactNode

@@ -1,10 +1,8 @@
-import { PRICE_RANGE, wholeNumber } from '@cargo/domain'
+import { amountIn } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
 import { Plate, Text } from '../../../ui'
-
-const priceSchema = wholeNumber(PRICE_RANGE)
 
 interface ShiftTotalProps {
   typed: unknown
@@ -16,7 +14,7 @@ interface ShiftTotalProps {
 export function ShiftTotal({ typed, ...order }: ShiftTotalProps): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
-  const { data: price } = priceSchema.safeParse(typed)
+  const price = amountIn(order.currency, typed)
   if (order.shiftCount === null || price === undefined) return null
   return (
     <Plate gap="xs" aria-live="polite">

@@ -1,7 +1,7 @@
+import { knownZone } from '@cargo/domain'
 import { type ReactElement, useEffect } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { knownZone } from '../../../i18n'
 import { serverNow } from '../../../state/clock'
 import { FieldError, fieldMessage, Segmented, Stack, Text } from '../../../ui'
 import { DayAndTime } from '../../job/startTime/DayAndTime'

@@ -6,6 +6,7 @@ import {
   type OrderForm,
   type OrderFormInput,
   orderFormSchema,
+  type TypedOrderForm,
   type VehicleKind,
 } from '@cargo/domain'
 import type { UseFormReturn } from 'react-hook-form'
@@ -81,7 +82,7 @@ export function suggestedValues(purpose: Purpose, now: number): OrderValues {
 
 /** Only changed fields are sent, since changing anything but the price or the code closes the order's offers. */
 export function changesTo(order: Order, edited: OrderForm): OrderChanges {
-  const comparable = ({ scheduledAt, ...rest }: OrderForm): Record<string, unknown> => ({
+  const comparable = ({ scheduledAt, ...rest }: TypedOrderForm): Record<string, unknown> => ({
     ...rest,
     scheduledAt: scheduledAt && Date.parse(scheduledAt),
   })

@@ -1,5 +1,5 @@
 import { hasCode, newIdempotencyKey } from '@cargo/client'
-import { goesNowhere, type Order, type OrderForm, type OrderFormInput, scheduleIssue } from '@cargo/domain'
+import { goesNowhere, type Order, type OrderForm, type OrderFormInput, pricedIn, scheduleIssue } from '@cargo/domain'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -60,7 +60,8 @@ export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions):
   const { t } = useTranslation()
   const [subject] = useState(() => draftSubject(purpose))
   const [failure, setFailure] = useState<string | null>(null)
-  const form = useDraftForm<OrderFormInput, OrderForm>(subject, shownOrderSchema, savedValues(purpose), {
+  const schema = pricedIn(() => currency, shownOrderSchema)
+  const form = useDraftForm<OrderFormInput, OrderForm>(subject, schema, savedValues(purpose), {
     suggested: suggestedValues(purpose, serverNow()),
     // The screen scrolls to the first error itself, since most fields here cannot take focus.
     shouldFocusError: false,
@@ -68,11 +69,12 @@ export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions):
   const { draft } = form
   const source = purpose.type === 'edit' || purpose.type === 'repeat' ? purpose.source : undefined
   const locality = useLocality(useWatch({ control: form.control, name: 'pickup' }))
-  useAmountsCurrency(form, ['clientPrice'], locality?.currency, source)
+  const currency: string | undefined = useAmountsCurrency(form, ['clientPrice'], locality?.currency, source)
 
   async function save(values: OrderForm): Promise<void> {
     const changes = purpose.type === 'edit' ? changesTo(purpose.source, values) : values
-    const lateness = changes.scheduledAt && scheduleIssue(Date.parse(changes.scheduledAt), serverNow())
+    const lateness =
+      changes.scheduledAt && scheduleIssue(Date.parse(changes.scheduledAt), serverNow(), locality?.timeZone)
     if (lateness) {
       form.setError('scheduledAt', { message: lateness })
       return onInvalid()

@@ -34,7 +34,7 @@ export function RaiseDialog({ order, onClose }: { order: Order; onClose(): void 
       label={t(`offers.newPrice.${order.pricingMode}`)}
       hint={order.offerCount > 0 ? t('offers.cameMeanwhile') : undefined}
       action={t('offers.savePrice')}
-      schema={raiseFormSchema(price)}
+      schema={raiseFormSchema(price, order.currency)}
       suggestions={raisesOn(price)}
       onSave={save}
       onClose={onClose}

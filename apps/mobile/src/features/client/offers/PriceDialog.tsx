@@ -1,4 +1,4 @@
-import { counterFormSchema, type Order } from '@cargo/domain'
+import { counterFormSchema, type Order, type PriceFormSchema, pricedIn } from '@cargo/domain'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useAction } from '../../../data'
@@ -20,7 +20,7 @@ interface PriceDialogProps {
   label: string
   hint?: string
   action: string
-  schema?: typeof counterFormSchema
+  schema?: PriceFormSchema
   /** The first is filled in. */
   suggestions: number[]
   onSave(price: number): Promise<void>
@@ -36,7 +36,7 @@ export function PriceDialog(props: PriceDialogProps): ReactElement {
     label,
     hint,
     action,
-    schema = counterFormSchema,
+    schema = pricedIn(order.currency, counterFormSchema),
     suggestions,
     onSave,
     onClose,

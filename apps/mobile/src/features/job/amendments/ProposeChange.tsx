@@ -1,10 +1,19 @@
-import { type AmendmentForm, amendmentFormSchema, canProposeChange, type Order, totalAfter } from '@cargo/domain'
+import {
+  type AmendmentForm,
+  amendmentFormSchema,
+  amountIn,
+  canProposeChange,
+  knownZone,
+  type Order,
+  pricedIn,
+  totalAfter,
+} from '@cargo/domain'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactElement, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { revalidate, useAction } from '../../../data'
-import { knownZone, useFormat } from '../../../i18n'
+import { useFormat } from '../../../i18n'
 import { api } from '../../../session'
 import { serverNow } from '../../../state/clock'
 import {
@@ -57,9 +66,10 @@ export function ProposeChange({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
   const [isOpen, setOpen] = useState(false)
-  const form = useDraftForm(`amendment.${order.id}`, amendmentFormSchema, { price: '', scheduledAt: null, reason: '' })
+  const schema = pricedIn(order.currency, amendmentFormSchema)
+  const form = useDraftForm(`amendment.${order.id}`, schema, { price: '', scheduledAt: null, reason: '' })
   const start = useController({ control: form.control, name: 'scheduledAt' })
-  const price = amendmentFormSchema.shape.price.safeParse(useWatch({ control: form.control, name: 'price' })).data
+  const price = amountIn(order.currency, useWatch({ control: form.control, name: 'price' }))
   const canMove = order.status === 'assigned'
   const propose = useAction(
     async (body: AmendmentForm) => {

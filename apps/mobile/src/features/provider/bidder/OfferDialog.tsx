@@ -1,4 +1,4 @@
-import type { Offer, Order, ProviderProfile } from '@cargo/domain'
+import { amountIn, type Offer, type Order, type ProviderProfile } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -7,7 +7,7 @@ import { Button, Chip, Dialog, DraftNotice, FormField, Stack, Text } from '../..
 import { PriceGuideNote } from '../../job/priceGuide/PriceGuideNote'
 import { suggestedPrices } from './suggestedPrices'
 import { TermsFields, TermsSummary } from './TermsFields'
-import { type OwnOfferForm, ownOfferSchema } from './useOfferForm'
+import type { OwnOfferForm } from './useOfferForm'
 import type { Offering } from './useOffering'
 
 interface OfferDialogProps {
@@ -25,9 +25,9 @@ export function OfferDialog({ form, about, order, profile, standing, offer, onCl
   const { t } = useTranslation()
   const format = useFormat()
   const typed = useWatch({ control: form.control })
-  const price = ownOfferSchema.shape.price.safeParse(typed.price).data
-  const rate = ownOfferSchema.shape.hourlyRate.safeParse(typed.hourlyRate)
-  const [showsTerms, setShowsTerms] = useState(about === 'terms' || !rate.success)
+  const price = amountIn(order.currency, typed.price)
+  const rate = amountIn(order.currency, typed.hourlyRate)
+  const [showsTerms, setShowsTerms] = useState(about === 'terms' || (!rate && Boolean(typed.hourlyRate)))
 
   const send = form.handleSubmit((terms) => offer.run(terms))
   const money = (amount: number): string => format.money(amount, order.currency)
@@ -73,7 +73,7 @@ export function OfferDialog({ form, about, order, profile, standing, offer, onCl
         <TermsFields form={form} order={order} />
       ) : (
         <TermsSummary
-          terms={{ includes: typed.includes ?? [], hourlyRate: rate.data ?? null }}
+          terms={{ includes: typed.includes ?? [], hourlyRate: rate ?? null }}
           order={order}
           onEdit={() => setShowsTerms(true)}
         />

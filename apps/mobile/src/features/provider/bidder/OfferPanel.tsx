@@ -51,7 +51,7 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
     setEditing('terms')
   }
   function takePrice({ from, price }: PriceToTake): void {
-    if (holdsTerms(form, terms)) {
+    if (holdsTerms(form, terms, order.currency)) {
       void offer.run(from === 'order' ? { ...terms, isClientPrice: true } : { ...terms, price })
       return
     }

@@ -1,4 +1,4 @@
-import { type Offer, type Order, offerFormSchema, PRICE_RANGE, wholeNumber } from '@cargo/domain'
+import { amountIn, type Offer, type Order, offerFormSchema, type Priced, pricedIn, priceField } from '@cargo/domain'
 import { useEffect, useEffectEvent } from 'react'
 import { z } from 'zod'
 import { type DraftForm, useDraftForm } from '../../../ui'
@@ -6,13 +6,13 @@ import type { PriceTerms } from '../../job/bill/OfferTerms'
 
 const { includes, hourlyRate } = offerFormSchema.shape
 const termsSchema = z.object({ includes, hourlyRate })
-export const ownOfferSchema = termsSchema.extend({ price: wholeNumber(PRICE_RANGE) })
+const ownOfferSchema = termsSchema.extend({ price: priceField })
 
-export type OwnOfferForm = DraftForm<z.input<typeof ownOfferSchema>, z.output<typeof ownOfferSchema>>
+export type OwnOfferForm = DraftForm<z.input<typeof ownOfferSchema>, Priced<z.output<typeof ownOfferSchema>>>
 
 /** Whether the form says the same as `terms`, however it is spelt. */
-export function holdsTerms(form: OwnOfferForm, terms: PriceTerms): boolean {
-  const typed = termsSchema.safeParse(form.getValues()).data
+export function holdsTerms(form: OwnOfferForm, terms: PriceTerms, currency: string): boolean {
+  const typed = pricedIn(currency, termsSchema).safeParse(form.getValues()).data
   const listed = (names: string[] = []): string => [...names].sort().join()
   return (
     typed !== undefined &&
@@ -25,12 +25,15 @@ export function holdsTerms(form: OwnOfferForm, terms: PriceTerms): boolean {
 export function useOfferForm(order: Order, latest: Offer | undefined, terms: PriceTerms): OwnOfferForm {
   const price = String(latest?.price ?? '')
   const base = { price, includes: terms.includes, hourlyRate: String(terms.hourlyRate ?? '') }
-  const form = useDraftForm(`offer.${order.id}`, ownOfferSchema, base, { suggested: { price } })
+  const form = useDraftForm(`offer.${order.id}`, pricedIn(order.currency, ownOfferSchema), base, {
+    suggested: { price },
+  })
 
   // An offer can arrive though its reply was lost.
   const endSentDraft = useEffectEvent(() => {
-    const typedPrice = ownOfferSchema.shape.price.safeParse(form.getValues('price')).data
-    if (form.draft.hasChanges && typedPrice === latest?.price && holdsTerms(form, terms)) form.draft.discard()
+    const typedPrice = amountIn(order.currency, form.getValues('price'))
+    if (form.draft.hasChanges && typedPrice === latest?.price && holdsTerms(form, terms, order.currency))
+      form.draft.discard()
   })
   useEffect(() => {
     if (latest?.id) endSentDraft()

@@ -4,10 +4,13 @@ import {
   DOCUMENT_TYPES,
   issue,
   LIMITS,
+  type Priced,
   type ProviderProfile,
+  pricedIn,
   profileFormSchema,
   type Upload,
   VEHICLES,
+  withPlainPrices,
 } from '@cargo/domain'
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
@@ -27,7 +30,7 @@ const applicationFields = profileFormSchema.extend({
   registration: files,
   vehiclePhoto: files,
 })
-export type Application = z.output<typeof applicationFields>
+export type Application = Priced<z.output<typeof applicationFields>>
 export type ApplicationInput = z.input<typeof applicationFields>
 export type ApplicationForm = UseFormReturn<ApplicationInput, unknown, Application>
 
@@ -70,7 +73,7 @@ export function valuesOf(profile: ProviderProfile | null): Partial<ApplicationIn
 }
 
 export const bodyOf = (application: Application): Omit<ApplicationBody, 'givesUp'> => ({
-  ...profileFormSchema.parse(application),
+  ...withPlainPrices(profileFormSchema.parse(application)),
   documents: DOCUMENT_TYPES.flatMap((type) => application[type].map(({ url }) => ({ type, fileUrl: url }))),
 })
 
@@ -81,7 +84,7 @@ export const changedFields = (profile: ProviderProfile | null, values: Partial<A
 export function hasUnsentChanges(profile: ProviderProfile): boolean {
   const saved = valuesOf(profile)
   const [before, after] = [saved, { ...saved, ...formDrafts.read(APPLICATION_DRAFT, saved).values }].map((values) => {
-    const { data } = applicationSchema.safeParse(values)
+    const { data } = pricedIn(profile.currency, applicationSchema).safeParse(values)
     return JSON.stringify(data ? bodyOf(data) : values)
   })
   return before !== after

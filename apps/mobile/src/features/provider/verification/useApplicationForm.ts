@@ -1,5 +1,5 @@
 import { ApiError } from '@cargo/client'
-import type { DocumentForm, Locality, Point, ProviderProfile } from '@cargo/domain'
+import { type DocumentForm, type Locality, type Point, type ProviderProfile, pricedIn } from '@cargo/domain'
 import { useEffect, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -52,7 +52,8 @@ export function useApplicationForm(
   firstStep?: Step,
 ): ApplicationFlow {
   const { t } = useTranslation()
-  const form = useDraftForm<ApplicationInput, Application>(APPLICATION_DRAFT, applicationSchema, valuesOf(profile))
+  const schema = pricedIn(() => currency, applicationSchema)
+  const form = useDraftForm<ApplicationInput, Application>(APPLICATION_DRAFT, schema, valuesOf(profile))
   const { draft } = form
   const leftAt = STEPS.find((step) => draft.hasChanges && step === draft.extras().step)
   const [step, setStep] = useState<Step>(
@@ -75,7 +76,12 @@ export function useApplicationForm(
 
   const center: Point | undefined = useWatch({ control: form.control, name: 'regionCenter' })
   const { data: region } = useCached(center ? regionResource(center) : null)
-  const currency = useAmountsCurrency(form, ['shiftRate', 'tripRateFrom'], region?.currency, profile)
+  const currency: string | undefined = useAmountsCurrency(
+    form,
+    ['shiftRate', 'tripRateFrom'],
+    region?.currency,
+    profile,
+  )
 
   const showFirstOf = (fields: string[]): void => setStep(firstStepWith(fields) ?? step)
 

@@ -16,11 +16,7 @@ const ROWS_PER_BATCH = 200
 /** Every zone's day starts on a quarter of an hour. */
 const QUARTER_HOUR = 15 * MINUTE
 
-function localDayOf(time: number, zone: string): { day: number; dayStart: number } {
-  const offset = offsetOf(zone, time)
-  const day = Math.floor((time + offset) / DAY)
-  return { day, dayStart: day * DAY - offset }
-}
+const localDayOf = (time: number, zone: string): number => Math.floor((time + offsetOf(zone, time)) / DAY)
 
 async function ordersToTally(db: Database) {
   const orders = await db
@@ -36,7 +32,7 @@ async function ordersToTally(db: Database) {
     .orderBy('createdAt')
     .limit(ROWS_PER_BATCH)
     .execute()
-  return orders.map((order) => ({ ...order, ...localDayOf(order.createdAt, order.timeZone) }))
+  return orders.map((order) => ({ ...order, day: localDayOf(order.createdAt, order.timeZone) }))
 }
 
 type Counted = Awaited<ReturnType<typeof ordersToTally>>[number]
@@ -91,7 +87,7 @@ export async function countUntallied(db: Database, kind: VehicleKind | undefined
     .execute()
   const days = new Map<number, number>()
   for (const { timeZone, quarter, count } of groups) {
-    const { day } = localDayOf(quarter * QUARTER_HOUR, timeZone)
+    const day = localDayOf(quarter * QUARTER_HOUR, timeZone)
     days.set(day, (days.get(day) ?? 0) + count)
   }
   return days

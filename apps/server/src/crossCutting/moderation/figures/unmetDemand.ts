@@ -1,8 +1,9 @@
-import { DAY, type DemandQuery, PERIOD_DAYS, PERIODS, type Point, type UnmetArea } from '@cargo/domain'
+import { type DemandQuery, PERIOD_DAYS, PERIODS, type Point, type UnmetArea } from '@cargo/domain'
 import { v7 as uuid } from 'uuid'
 import { inBatches } from '../../../infra/batches'
 import type { UnmetPlace } from '../../../infra/database/oversightTables'
 import type { Database } from '../../../infra/database/tables'
+import { startOfDay } from '../../../infra/zoneOffset'
 import type { OrderRow } from '../../../records/orders/orders'
 import type { Transaction } from '../../../records/transaction'
 import type { Context } from '../../../services/context'
@@ -44,16 +45,16 @@ async function changeTotals(db: Database, places: UnmetPlace[], change: 1 | -1):
   }
 }
 
-type UnmetOrder = Pick<OrderRow, 'vehicleKind' | 'pickupLat' | 'pickupLng'> & { dayStart: number }
+type UnmetOrder = Pick<OrderRow, 'vehicleKind' | 'pickupLat' | 'pickupLng' | 'timeZone'> & { day: number }
 
 export async function addUnmetOrders({ db, now }: Transaction, orders: UnmetOrder[]): Promise<void> {
   const expiries = orders
-    .flatMap(({ vehicleKind: kind, pickupLat, pickupLng, dayStart }) =>
+    .flatMap(({ vehicleKind: kind, pickupLat, pickupLng, timeZone, day }) =>
       PERIODS.map((period) => ({
         period,
         kind,
         cell: cellOf(pickupLat, pickupLng),
-        leavesAt: dayStart + PERIOD_DAYS[period].days * DAY,
+        leavesAt: startOfDay(timeZone, day + PERIOD_DAYS[period].days),
       })),
     )
     .filter(({ leavesAt }) => leavesAt > now)

@@ -47,6 +47,12 @@ export function cityAt({ lat, lng }: Point): { city: City; zone: Zone } {
   return { city, zone }
 }
 
+const currencyOf = ({ country }: Zone): string => CURRENCIES[country] ?? 'USD'
+
+/** The currency of `localityAt`, without the cost of naming the city. */
+export const currencyAt = (point: Point): string =>
+  currencyOf(zoneAt(point, worldTowns().towns.nearest(point, 1)[0] as City))
+
 /** The city, currency and time zone of any point on Earth. An imported region knows its own towns best. */
 export function localityAt(point: Point, regions: Gazetteer[] = []): Locality {
   const { city, zone } = cityAt(point)
@@ -55,7 +61,7 @@ export function localityAt(point: Point, regions: Gazetteer[] = []): Locality {
     .find((found) => found && found.km <= TRUST_TOWN_KM)
   return {
     city: (local?.entry ?? city).names[0] ?? '',
-    currency: CURRENCIES[zone.country] ?? 'USD',
+    currency: currencyOf(zone),
     timeZone: zone.timeZone,
   }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { type Marker, MINUTE, type Track } from '@cargo/domain'
 import { inBatches } from '../../../infra/batches'
 import type { ValkeyLink } from '../../../infra/cluster/valkeyLink'
-import type { Availability } from '../../../records/availability'
+import type { PresenceState } from '../presenceState'
 import { areaOf } from './areas'
 
 /** Servers tell each other whose marker it is. Clients are never told. */
@@ -10,7 +10,7 @@ export interface OwnedMarker extends Marker {
   ownerId: string
 }
 
-export interface ProviderState extends Availability {
+export interface ProviderState extends PresenceState {
   track: Track
   marker: OwnedMarker | null
 }

@@ -2,11 +2,12 @@ import { isDeepStrictEqual } from 'node:util'
 import { applyPings, blur, EMPTY_TRACK, type Fix, type PingBatch, type Point, TIMES, type Track } from '@cargo/domain'
 import { inBatches } from '../../../infra/batches'
 import type { ValkeyLink } from '../../../infra/cluster/valkeyLink'
-import { type Availability, loadAvailabilities } from '../../../records/availability'
+import { loadAvailabilities } from '../../../records/availability'
 import type { Context } from '../../context'
 import { MarkerMap } from '../markerMap'
 import { loadPositions } from '../persistence'
 import { type FixListener, isFresh, type Locator, newMarkerId, type Presence, type UnsavedPositions } from '../presence'
+import { type PresenceState, presenceStateOf } from '../presenceState'
 import { AreaMirror } from './areaMirror'
 import { areaOf } from './areas'
 import { type ProviderState, ProviderStore, type StoredProvider } from './providerStore'
@@ -103,7 +104,7 @@ export class SharedPresence implements Presence {
     const mend = async (id: string): Promise<void> => {
       const stored = known.get(id) ?? { id, text: '', state: null }
       const { state } = stored
-      const availability = availabilities.get(id) ?? null
+      const availability = presenceStateOf(availabilities.get(id))
       const track = state?.track.fix ? state.track : { ...EMPTY_TRACK, fix: fixes.get(id) ?? null }
       const isRight = availability
         ? isDeepStrictEqual(state, { ...state, ...availability, track })
@@ -124,14 +125,14 @@ export class SharedPresence implements Presence {
   private async shareAvailability(providerId: string): Promise<void> {
     for (;;) {
       const [stored] = await this.store.read([providerId])
-      const availability = (await loadAvailabilities(this.context.db, providerId)).get(providerId) ?? null
+      const availability = presenceStateOf((await loadAvailabilities(this.context.db, providerId)).get(providerId))
       if (stored && (await this.write(stored, availability, stored.state?.track))) return
     }
   }
 
   private write(
     before: StoredProvider,
-    availability: Availability | null,
+    availability: PresenceState | null,
     track: Track = EMPTY_TRACK,
   ): Promise<boolean> {
     if (!availability) return this.store.write(before, null)
