@@ -1,5 +1,6 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, types } from '@react-native-documents/picker'
 import { viewDocument } from '@react-native-documents/viewer'
+import { reloadAppAsync } from 'expo'
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
@@ -25,6 +26,17 @@ export function toLocalFile(uri: string): LocalFile {
 
 const toLocalFiles = ({ assets }: ImagePicker.ImagePickerResult): LocalFile[] =>
   (assets ?? []).map(({ uri }) => toLocalFile(uri))
+
+let isPickingPhotos = false
+
+async function pickPhotos(launched: Promise<ImagePicker.ImagePickerResult>): Promise<LocalFile[]> {
+  isPickingPhotos = true
+  try {
+    return toLocalFiles(await launched)
+  } finally {
+    isPickingPhotos = false
+  }
+}
 
 function downloadNamed(name: string): File {
   const folder = new Directory(Paths.cache, DOWNLOADS)
@@ -55,10 +67,20 @@ export const files: Files = {
     if (origin === 'gallery') {
       // The system's picker needs no permission.
       const options = { allowsMultipleSelection: limit > 1, selectionLimit: limit }
-      return toLocalFiles(await ImagePicker.launchImageLibraryAsync(options))
+      return pickPhotos(ImagePicker.launchImageLibraryAsync(options))
     }
     const { granted } = await ImagePicker.requestCameraPermissionsAsync()
-    return granted ? toLocalFiles(await ImagePicker.launchCameraAsync()) : 'cameraRefused'
+    return granted ? pickPhotos(ImagePicker.launchCameraAsync()) : 'cameraRefused'
+  },
+
+  async recoverPick() {
+    // When the process outlives its activity, the library never ends that pick, and cancels all later ones.
+    if (isPickingPhotos) {
+      await reloadAppAsync()
+      return 'restarting'
+    }
+    const result = await ImagePicker.getPendingResultAsync()
+    return result && 'assets' in result ? toLocalFiles(result) : []
   },
 
   async shrink({ uri }, { longestSide, quality }) {

@@ -20,6 +20,8 @@ export const files: Files = {
     return (assets ?? []).flatMap(({ file, uri }) => (file ? [toLocalFile(file, uri)] : []))
   },
 
+  recoverPick: null,
+
   async shrink({ blob }, { longestSide, quality }) {
     const bitmap = await createImageBitmap(blob)
     const { width, height } = fitWithin(bitmap, longestSide)

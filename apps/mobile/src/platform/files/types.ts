@@ -17,6 +17,9 @@ export interface PickRequest {
   limit: number
 }
 
+/** Empty when the user backs out. */
+export type Picked = LocalFile[] | 'cameraRefused'
+
 export interface PhotoTarget {
   longestSide: number
   /** JPEG quality, from 0 to 1. */
@@ -26,8 +29,9 @@ export interface PhotoTarget {
 export interface Files {
   /** Where a file can come from here. */
   origins(allowPdf: boolean): FileOrigin[]
-  /** Empty when the user backs out. */
-  pick(request: PickRequest): Promise<LocalFile[] | 'cameraRefused'>
+  pick(request: PickRequest): Promise<Picked>
+  /** What was picked after the system had closed the app's screens. It may restart the app. Null in a browser. */
+  recoverPick: (() => Promise<LocalFile[] | 'restarting'>) | null
   /** An upright JPEG within the target. Rejects for anything that this device cannot decode. */
   shrink(file: LocalFile, target: PhotoTarget): Promise<LocalFile>
   /** The first bytes, which tell the type. */

@@ -11,6 +11,8 @@ import { usePicker } from './usePicker'
 import { useProgress } from './useProgress'
 
 interface Props {
+  /** See `usePicker`. */
+  name: string
   label: string
   hint?: string
   error?: string
@@ -23,11 +25,11 @@ interface Props {
 
 /** A form field of photos or documents. A picked file is a value at once, so the form needs `useAttachments`. */
 export function AttachmentField(props: Props): ReactElement {
-  const { label, hint, error, files, max, allowPdf = false, onAdd, onRemove } = props
+  const { name, label, hint, error, files, max, allowPdf = false, onAdd, onRemove } = props
   const unsent = useUnsentAttachments().filter((entry) => files.some(({ url }) => url === referenceTo(entry)))
   const shown = useProgress(files, unsent)
   const room = max - files.length
-  const picker = usePicker({ allowPdf, max, room, onPick: (file) => onAdd(attach(file)) })
+  const picker = usePicker({ name, allowPdf, max, room, onPick: (file) => onAdd(attach(file)) })
 
   function remove(file: ShownFile): void {
     onRemove(file)

@@ -5,13 +5,16 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 import { files } from '../../../platform/files/files'
-import type { FileOrigin } from '../../../platform/files/types'
+import type { FileOrigin, Picked } from '../../../platform/files/types'
 import { Banner, Button, FieldError, Stack } from '../../../ui'
 import { type CheckedFile, checkFile, type Refusal } from './checkFile'
+import { pickFor, useRecoveredFiles } from './interruptedPick'
 
 const ORIGIN_ICONS = { camera: Camera, gallery: Images, documents: FileText }
 
 interface Options {
+  /** Names the field, so that a photo finds it again after a restart. */
+  name: string
   allowPdf: boolean
   max: number
   /** How many more files fit. */
@@ -25,16 +28,15 @@ export interface Picker {
   panel: ReactNode
 }
 
-type Mishap = Refusal | 'uploads.cameraRefused' | 'uploads.tooMany'
+type Mishap = Refusal | 'uploads.cameraRefused' | 'uploads.tooMany' | 'uploads.interrupted'
 
-export function usePicker({ allowPdf, max, room, onPick }: Options): Picker {
+export function usePicker({ name, allowPdf, max, room, onPick }: Options): Picker {
   const { t } = useTranslation()
   const [isChoosing, setIsChoosing] = useState(false)
   const [mishap, setMishap] = useState<Mishap | null>(null)
   const origins = files.origins(allowPdf)
 
-  async function takeFrom(origin: FileOrigin): Promise<void> {
-    const picked = await files.pick({ origin, allowPdf, limit: room })
+  async function take(picked: Picked): Promise<void> {
     if (picked === 'cameraRefused') return setMishap('uploads.cameraRefused')
     if (picked.length > room) setMishap('uploads.tooMany')
     for (const file of picked.slice(0, room)) {
@@ -44,11 +46,18 @@ export function usePicker({ allowPdf, max, room, onPick }: Options): Picker {
     }
   }
 
-  function pick(origin: FileOrigin): void {
+  function receive(picking: Promise<Picked>): void {
     setIsChoosing(false)
     setMishap(null)
-    takeFrom(origin).catch(() => setMishap('uploads.unreadable'))
+    picking.then(take).catch(() => setMishap('uploads.unreadable'))
   }
+
+  const pick = (origin: FileOrigin): void => receive(pickFor(name, { origin, allowPdf, limit: room }))
+
+  useRecoveredFiles(name, (picked) => {
+    if (picked.length > 0) receive(Promise.resolve(picked))
+    else setMishap('uploads.interrupted')
+  })
 
   function choose(): void {
     const [only, other] = origins

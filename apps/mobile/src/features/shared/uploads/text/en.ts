@@ -27,6 +27,7 @@ export const en = {
   photoOnly: 'Use a JPEG, PNG or WebP photo.',
   unreadable: 'This file could not be read. Choose another.',
   cameraRefused: 'The camera is not allowed. Allow it in the settings, or choose from the gallery.',
+  interrupted: 'The phone closed the app, and no file was added. Take the photo first, then add it from the gallery.',
   openSettings: 'Open settings',
   viewer: {
     position: '{{number}} of {{total}}',
