@@ -28,7 +28,18 @@ async function showField(props = {}) {
       setFiles((held) => [...held, upload])
     }
     const remove = ({ url }) => setFiles(files.filter((file) => file.url !== url))
-    return <AttachmentField label="Licence" files={files} max={2} allowPdf onAdd={add} onRemove={remove} {...props} />
+    return (
+      <AttachmentField
+        name="licence"
+        label="Licence"
+        files={files}
+        max={2}
+        allowPdf
+        onAdd={add}
+        onRemove={remove}
+        {...props}
+      />
+    )
   }
   await signInAs(await market.client())
   render(<Form />)

@@ -5,7 +5,20 @@ import { switchRole } from '../session'
 import { createStore, useStore } from '../state/store'
 import { navigationRef, type Routes } from './routes'
 
-const wanted = createStore<{ name: keyof Routes; params?: object } | null>(null)
+export interface OpenRoute {
+  name: keyof Routes
+  params?: Routes[keyof Routes]
+}
+
+const wanted = createStore<OpenRoute | null>(null)
+
+/** The screen on top, as `openRoute` takes it. */
+export function currentRoute(): OpenRoute | null {
+  const route = navigationRef.isReady() && navigationRef.getCurrentRoute()
+  if (!route) return null
+  const isTab = navigationRef.getRootState()?.routes.at(-1)?.name === 'Tabs'
+  return (isTab ? { name: 'Tabs', params: { screen: route.name } } : route) as OpenRoute
+}
 
 /** Opens a screen in a role, from outside React too. On a cold start it waits for the navigator. */
 export async function openRoute<Name extends keyof Routes>(

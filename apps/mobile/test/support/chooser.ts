@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto'
 import { Directory, File, Paths } from 'expo-file-system'
 
 /** What the user picks next in the camera, the gallery or the document picker. With nothing, they back out. */
-export const chooser = { next: [], isCameraAllowed: true }
+export const chooser = {
+  next: [],
+  isCameraAllowed: true,
+  /** When set, the system destroys the app's activity while the picker is open, by calling it. */
+  closeScreens: null,
+}
 
 export function writeToCache(folderName, bytes) {
   const folder = new Directory(Paths.cache, folderName)

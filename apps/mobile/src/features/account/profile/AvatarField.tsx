@@ -9,6 +9,8 @@ import { referenceTo } from '../../shared/uploads/queuedFile'
 import { UploadFailures } from '../../shared/uploads/UploadFailures'
 import { usePicker } from '../../shared/uploads/usePicker'
 
+export const AVATAR_FIELD = 'avatar'
+
 interface Props {
   name: string
   url: string | null
@@ -23,7 +25,13 @@ export function AvatarField({ name, url, error, onChange }: Props): ReactElement
     onChange(next)
     if (url) detach(url)
   }
-  const picker = usePicker({ allowPdf: false, max: 1, room: 1, onPick: (photo) => replace(attach(photo).url) })
+  const picker = usePicker({
+    name: AVATAR_FIELD,
+    allowPdf: false,
+    max: 1,
+    room: 1,
+    onPick: (photo) => replace(attach(photo).url),
+  })
   return (
     <>
       <Stack row gap="lg">

@@ -11,9 +11,11 @@ import { ROLE_TABS, useAppNavigation } from '../../../navigation/routes'
 import { choosableRoles, switchRole, useUser } from '../../../session'
 import { Icon, Row, Screen, Section, Segmented, Stack, space, Text } from '../../../ui'
 import { PersonAvatar } from '../../job/orders'
+import { useWhenPickReturns } from '../../shared/uploads/interruptedPick'
 import { LanguageSwitch } from '../language/LanguageSwitch'
 import { AboutRows } from './AboutRows'
 import { AccountRows } from './AccountRows'
+import { AVATAR_FIELD } from './AvatarField'
 import { EditProfileDialog } from './EditProfileDialog'
 import { NotificationSwitches } from './NotificationSwitches'
 import { SafetyRows } from './SafetyRows'
@@ -24,6 +26,7 @@ export function ProfileScreen(): ReactElement {
   const navigation = useAppNavigation()
   const user = useUser()
   const [editing, setEditing] = useState(false)
+  useWhenPickReturns(AVATAR_FIELD, () => setEditing(true))
   const changeRole = useAction(async (role: Role) => {
     await switchRole(role)
     await openRoute(role, 'Tabs', { screen: ROLE_TABS[role][0] })

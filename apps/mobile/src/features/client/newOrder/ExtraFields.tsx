@@ -4,7 +4,10 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Fold, FormField, fieldMessage, Stack, SwitchRow, space } from '../../../ui'
 import { AttachmentField } from '../../shared/uploads/AttachmentField'
+import { useWhenPickReturns } from '../../shared/uploads/interruptedPick'
 import type { OrderFormState } from './orderValues'
+
+const PHOTOS_FIELD = 'orderPhotos'
 
 interface ExtraFieldsProps {
   form: OrderFormState
@@ -20,6 +23,7 @@ export function ExtraFields({ form, asksWeight }: ExtraFieldsProps): ReactElemen
   const { field: code } = useController({ control: form.control, name: 'wantsCode' })
   const weight = useWatch({ control: form.control, name: 'weightKg' })
   const [isOpen, setOpen] = useState(false)
+  useWhenPickReturns(PHOTOS_FIELD, () => setOpen(true))
   if (!isOpen && ((asksWeight && weight) || photos().length > 0 || code.value)) setOpen(true)
   if (!isOpen) {
     return (
@@ -42,6 +46,7 @@ export function ExtraFields({ form, asksWeight }: ExtraFieldsProps): ReactElemen
         />
       )}
       <AttachmentField
+        name={PHOTOS_FIELD}
         label={t('newOrder.photos')}
         error={fieldMessage(fieldState.error)}
         files={(field.value ?? []).map((url) => ({ url }))}

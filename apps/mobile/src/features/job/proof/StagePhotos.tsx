@@ -32,7 +32,13 @@ export function StagePhotos({ order, stage, proof, queued }: Props): ReactNode {
   const canAdd = canAddPhotos(order, stage)
   const max = LIMITS.proofPhotos
   const room = canAdd ? max - photos.length - unsent.length : 0
-  const picker = usePicker({ allowPdf: false, max, room, onPick: (photo) => queueProof(order.id, stage, photo) })
+  const picker = usePicker({
+    name: `proof/${order.id}/${stage}`,
+    allowPdf: false,
+    max,
+    room,
+    onPick: (photo) => queueProof(order.id, stage, photo),
+  })
   if (!canAdd && photos.length + unsent.length === 0) return null
 
   const timely = photos.filter(({ late }) => !late)

@@ -20,6 +20,7 @@ function DocumentField({ form, profile, type }: DocumentsStepProps & { type: Doc
   const isOutdated = outdated.some((old) => old.type === type && field.value.some(({ url }) => url === old.fileUrl))
   return (
     <AttachmentField
+      name={`document/${type}`}
       allowPdf={type !== 'vehiclePhoto'}
       label={t(`verification.document.${type}`)}
       hint={t(`verification.documentHint.${type}`)}

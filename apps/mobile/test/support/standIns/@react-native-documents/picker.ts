@@ -8,6 +8,8 @@ let picked
 
 export async function pick() {
   picked = chooser.next.shift()
+  // This picker's call outlives the activity.
+  chooser.closeScreens?.()
   if (!picked) throw Object.assign(new Error('user canceled'), { code: errorCodes.OPERATION_CANCELED })
   return [{ uri: 'content://documents/1' }]
 }
