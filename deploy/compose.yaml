@@ -8,10 +8,11 @@ services:
     init: true
     env_file: .env
     environment:
-      HOST: 0.0.0.0
+      # Both IPv4 and IPv6, since Caddy may come by either.
+      HOST: "::"
       PORT: 3000
       DATA_DIR: /data
-      TRUSTED_PROXIES: 172.30.77.0/24
+      TRUSTED_PROXIES: 172.30.77.0/24,fd5c:a760:b00c:77::/64
     volumes:
       - data:/data
     read_only: true
@@ -38,9 +39,12 @@ services:
 
 networks:
   default:
+    # Without it, Docker relays IPv6 users from the gateway's address, and they all share one sign-in limit.
+    enable_ipv6: true
     ipam:
       config:
         - subnet: 172.30.77.0/24
+        - subnet: fd5c:a760:b00c:77::/64
 
 volumes:
   data:

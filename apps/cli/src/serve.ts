@@ -1,4 +1,4 @@
-import { startServer } from '@cargo/server'
+import { legalTextFaults, startServer } from '@cargo/server'
 import { regionNameOf, servedFolders } from '@cargo/server/geo'
 import type { Settings } from '@cargo/server/settings'
 import { stopOnSignal } from './lifetime'
@@ -29,6 +29,7 @@ Cargo Transport Booking is ready.
 }
 
 export async function serve(settings: Settings, webDir?: string): Promise<void> {
+  for (const fault of await legalTextFaults(settings.DATA_DIR)) console.error(fault)
   const server = await startServer(settings, { webDir })
   stopOnSignal(server.stop)
   console.log(welcome(server.url, settings))

@@ -8,12 +8,20 @@ type Shaped = Pick<GlyphRun, 'glyphs' | 'positions'>
 const { resolve } = createRequire(import.meta.url)
 const LETTERS_KEPT = 20_000
 
+const readFont = (file: string): Font => create(readFileSync(resolve(`@expo-google-fonts/inter/${file}.ttf`))) as Font
+const regular = readFont('400Regular/Inter_400Regular')
+const bold = readFont('700Bold/Inter_700Bold')
+/** Both weights have the same ones. */
+const codePoints = new Set(regular.characterSet.filter((codePoint) => regular.hasGlyphForCodePoint(codePoint)))
+
+export const hasGlyphs = (text: string): boolean =>
+  [...text].every((character) => codePoints.has(character.codePointAt(0) ?? 0))
+
 /**
  * Parsing a font and shaping its words is nine tenths of the cost of a receipt, so every receipt shares both.
  * PDFKit takes a parsed font wherever it takes a path, though its types do not say so.
  */
-function sharedFont(file: string): string {
-  const font = create(readFileSync(resolve(`@expo-google-fonts/inter/${file}.ttf`))) as Font
+function sharedFont(font: Font): string {
   const words = new LRUCache<string, Shaped>({
     maxSize: LETTERS_KEPT,
     sizeCalculation: (_, word) => word.length + 1,
@@ -34,5 +42,5 @@ function sharedFont(file: string): string {
   return Object.create(font, { layout: { value: layout } })
 }
 
-export const REGULAR = sharedFont('400Regular/Inter_400Regular')
-export const BOLD = sharedFont('700Bold/Inter_700Bold')
+export const REGULAR = sharedFont(regular)
+export const BOLD = sharedFont(bold)

@@ -3,6 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 import PdfDocument from 'pdfkit'
 import { APP_NAME } from '../wording'
 import { BOLD, REGULAR } from './fonts'
+import { printable } from './printable'
 import type { Line, Receipt } from './receipt'
 
 type Pdf = PDFKit.PDFDocument
@@ -38,20 +39,19 @@ interface Cell {
   align?: 'right'
 }
 
-/** A run of line breaks could make a row taller than a page. */
-const flatten = (text: string): string => text.normalize().replace(/[\n\r\t\u2028\u2029 ]+/g, ' ')
-
 function withStyle(pdf: Pdf, { style }: Cell): Pdf {
   const [font, size, colour] = STYLES[style]
   return pdf.font(font).fontSize(size).fillColor(colour)
 }
 
 const heightOf = (pdf: Pdf, cell: Cell): number =>
-  cell.text ? withStyle(pdf, cell).heightOfString(flatten(cell.text), { width: cell.width ?? WIDTH, lineGap: 1.5 }) : 0
+  cell.text
+    ? withStyle(pdf, cell).heightOfString(printable(cell.text), { width: cell.width ?? WIDTH, lineGap: 1.5 })
+    : 0
 
 function write(pdf: Pdf, cell: Cell, y: number): void {
   const { text, left = 0, width = WIDTH, align } = cell
-  withStyle(pdf, cell).text(flatten(text), MARGIN + left, y, { width, align, lineGap: 1.5 })
+  withStyle(pdf, cell).text(printable(text), MARGIN + left, y, { width, align, lineGap: 1.5 })
 }
 
 function makeRoom(pdf: Pdf, height: number): number {

@@ -32,6 +32,7 @@ export async function readFeatures(file: PbfFile, sink: FeatureSink, report: Rep
     report('ways', index / wayBlocks.length)
     for (const object of await file.objectsIn(block)) if (object.type === 'way') reader.readWay(object)
   }
+  reader.requireShapes()
   reader.readMultipolygons()
   return reader.counts
 }
@@ -42,6 +43,8 @@ class FeatureReader {
   private readonly lastIds = { node: -Infinity, way: -Infinity, relation: -Infinity }
   private readonly multipolygons: { tags: Tags; outer: number[]; inner: number[] }[] = []
   private readonly memberWays = new Map<number, number[]>()
+  private untaggedNodes = 0
+  private wantedWays = 0
 
   constructor(private readonly sink: FeatureSink) {}
 
@@ -54,6 +57,7 @@ class FeatureReader {
     if (object.type !== 'node' || Math.abs(object.lat) > 90 || Math.abs(object.lon) > 180) return
     const { id, lat, lon: lng, tags } = object
     this.counts.nodes++
+    if (!tags) this.untaggedNodes++
     this.nodes.add(id, lat, lng)
     if (tags && this.sink.wants(tags)) this.sink.add({ tags, shape: 'point', points: [{ lat, lng }] })
   }
@@ -62,6 +66,7 @@ class FeatureReader {
     this.counts.ways++
     if (this.memberWays.has(id)) this.memberWays.set(id, refs)
     if (!tags || !this.sink.wants(tags)) return
+    this.wantedWays++
     const runs = this.unbrokenRuns(refs)
     if (runs[0]?.length !== refs.length) this.counts.incompleteWays++
     if (isRing(refs) && isArea(tags)) {
@@ -69,6 +74,18 @@ class FeatureReader {
     } else {
       for (const points of runs) this.sink.add({ tags, shape: 'line', points })
     }
+  }
+
+  /**
+   * A file with locations on its ways drops the untagged nodes, which are most of any extract, even a clipped one.
+   * Valhalla reads only nodes, so it would fail or keep a few scraps of road.
+   */
+  requireShapes(): void {
+    if (this.counts.incompleteWays <= this.wantedWays / 2 || this.untaggedNodes > this.counts.nodes / 2) return
+    throw new GeoError(
+      'Most ways in the file lack their nodes, as in a file with locations on ways. Import the original extract, ' +
+        'or run `osmium add-locations-to-ways` on it with `--keep-untagged-nodes`.',
+    )
   }
 
   readMultipolygons(): void {

@@ -1,0 +1,27 @@
+import anyAscii from 'any-ascii'
+import { hasGlyphs } from './fonts'
+
+/** Controls, joiners, direction marks, and the parts that only vary an emoji. */
+const UNSEEN = /[\p{Cc}\p{Me}\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu
+/** The font has drawings of its own at private codes, which are not what the writer saw. */
+const PRIVATE = /\p{Co}/gu
+
+/** A letter or a mark may have no sound to spell. Anything else leaves a sign that it was there. */
+const inLatin = (character: string): string => anyAscii(character) || (/[\p{L}\p{M}]/u.test(character) ? '' : '?')
+
+/**
+ * Text that the font can draw, on one line, since a run of breaks could make a row taller than a page.
+ * Fonts for every script would be far larger than the product, so the rest is spelt in Latin letters.
+ */
+export function printable(text: string): string {
+  const plain = text
+    .normalize()
+    .replace(/[\t-\r\u0085\u2028\u2029 ]+/g, ' ')
+    .replace(UNSEEN, '')
+    .replace(PRIVATE, '?')
+  return Array.from(plain, (character) => (hasGlyphs(character) ? character : inLatin(character))).join('')
+}
+
+/** A sign that the font lacks gives way to the currency's code. Spelt out, the taka's would read as rupees. */
+export const printableMoney = (money: string, currency: string): string =>
+  hasGlyphs(money) ? money : `${money.replace(/^\D+|\D+$/g, '')}\u00a0${currency}`
