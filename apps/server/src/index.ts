@@ -1,3 +1,4 @@
+export { legalTextFaults } from './crossCutting/pages/legalFiles'
 export type { Clock } from './infra/clock'
 export type { Router } from './infra/http/router'
 export { readSettings, type Settings, SetupError } from './infra/settings'

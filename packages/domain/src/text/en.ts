@@ -120,6 +120,7 @@ export const en = {
     image_too_large: 'This photo has too many pixels. Send a smaller one.',
     unsupported_file: 'Use a JPEG, PNG, WebP or HEIC photo, or a PDF.',
     damaged_file: 'This file is damaged. Choose another.',
+    locked_file: 'This PDF needs a password. Use a copy without one, or a photo.',
     unsupported_media: 'Send the request as JSON.',
     idempotency_key_reused: 'This request key was already used for something else.',
     resend_too_soon: 'A code was just sent. You can ask again in a minute.',

@@ -119,6 +119,7 @@ export const kk = {
     image_too_large: 'Фотоның өлшемі тым үлкен. Кішірегін жіберіңіз.',
     unsupported_file: 'JPEG, PNG, WebP, HEIC фотосы немесе PDF керек.',
     damaged_file: 'Файл бүлінген. Басқасын таңдаңыз.',
+    locked_file: 'PDF құпиясөзбен қорғалған. Құпиясөзсіз көшірме не фото керек.',
     unsupported_media: 'Сұрауды JSON түрінде жіберіңіз.',
     idempotency_key_reused: 'Бұл кілт басқа сұрауға қолданылған.',
     resend_too_soon: 'Код жаңа ғана жіберілді. Бір минуттан кейін қайта сұрай аласыз.',

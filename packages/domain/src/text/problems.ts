@@ -51,6 +51,7 @@ export const PROBLEM_STATUS: Record<ProblemCode, number> = {
   image_too_large: 413,
   unsupported_file: 415,
   damaged_file: 415,
+  locked_file: 415,
   unsupported_media: 415,
   idempotency_key_reused: 422,
   app_outdated: 426,

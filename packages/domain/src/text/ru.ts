@@ -119,6 +119,7 @@ export const ru = {
     image_too_large: 'У фото слишком большое разрешение. Отправьте поменьше.',
     unsupported_file: 'Нужно фото JPEG, PNG, WebP или HEIC либо файл PDF.',
     damaged_file: 'Файл повреждён. Выберите другой.',
+    locked_file: 'PDF защищён паролем. Нужна копия без пароля или фото.',
     unsupported_media: 'Отправьте запрос в формате JSON.',
     idempotency_key_reused: 'Этот ключ уже использован для другого запроса.',
     resend_too_soon: 'Код только что отправлен. Новый можно запросить через минуту.',

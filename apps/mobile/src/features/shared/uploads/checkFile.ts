@@ -1,4 +1,4 @@
-import { LIMITS } from '@cargo/domain'
+import { LIMITS, PDF_START_BYTES, startsLikePdf } from '@cargo/domain'
 import { files } from '../../../platform/files/files'
 import type { LocalFile, PhotoTarget } from '../../../platform/files/types'
 
@@ -22,12 +22,13 @@ const PHOTO_START = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|.{4}ftyp(hei|hev|mif|ms
 export const shrinkPhoto = (file: LocalFile): Promise<LocalFile | null> => files.shrink(file, PHOTO).catch(() => null)
 
 async function check(file: LocalFile, allowPdf: boolean): Promise<CheckedFile | Refusal> {
-  const start = String.fromCharCode(...(await files.readStart(file, 12)))
-  const isPdf = start.startsWith('%PDF-')
+  const start = await files.readStart(file, PDF_START_BYTES)
+  const isPhoto = PHOTO_START.test(String.fromCharCode(...start))
+  const isPdf = !isPhoto && startsLikePdf(start)
   if (isPdf && !allowPdf) return 'uploads.photoOnly'
   if (file.size > (isPdf ? LIMITS.fileBytes : LARGEST_TO_SHRINK)) return 'problem.file_too_large'
   // Shrinking takes seconds on a cheap phone, so it waits until the photo is safe in the queue.
-  if (isPdf || PHOTO_START.test(start)) return { file, isPdf, needsShrinking: !isPdf }
+  if (isPdf || isPhoto) return { file, isPdf, needsShrinking: isPhoto }
   const converted = await shrinkPhoto(file)
   if (converted) return { file: converted, isPdf, needsShrinking: false }
   if (file.size > LIMITS.fileBytes) return 'problem.file_too_large'

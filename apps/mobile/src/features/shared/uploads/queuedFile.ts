@@ -41,7 +41,15 @@ export const uploadedUrl = ({ upload }: QueuedFile): string | null =>
   upload && serverNow() - upload.at < TIMES.unusedUpload - DAY ? upload.url : null
 
 function blameFile(error: unknown): never {
-  const isAtFault = hasCode(error, 'file_too_large', 'too_large', 'image_too_large', 'unsupported_file', 'damaged_file')
+  const isAtFault = hasCode(
+    error,
+    'file_too_large',
+    'too_large',
+    'image_too_large',
+    'unsupported_file',
+    'damaged_file',
+    'locked_file',
+  )
   throw isAtFault ? new Undeliverable(errorMessage(error)) : error
 }
 
