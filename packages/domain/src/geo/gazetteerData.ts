@@ -1,15 +1,22 @@
 import { z } from 'zod'
+import { LANGUAGES } from '../text/languages'
 import { distanceKm, type Point, pointSchema } from './point'
 
 const packedPoints = z
   .array(z.int())
   .describe('Latitude and longitude in turn, in 0.00001°. Each pair after the first is a step from the one before.')
 
+const labels = z
+  .partialRecord(z.enum(LANGUAGES), z.string())
+  .optional()
+  .describe("A town's name in the languages that write it differently.")
+
 const entrySchema = z.object({
   kind: z.enum(['street', 'district', 'place', 'city']),
   names: z.array(z.string()).describe('The name to show, then others that find it.'),
   town: z.int().optional().describe('An index into `towns`.'),
   ...pointSchema.shape,
+  labels,
   people: z.int().optional(),
   lines: z.array(packedPoints).optional(),
   houses: z.object({ numbers: z.array(z.string()), points: packedPoints }).optional(),
@@ -18,6 +25,7 @@ export type GazetteerEntry = z.infer<typeof entrySchema>
 
 const townSchema = z.object({
   names: z.array(z.string()).describe('The name to show, then others that an address may give.'),
+  labels,
   numberLast: z.boolean().optional().describe('House numbers follow the street name here.'),
 })
 export type GazetteerTown = z.infer<typeof townSchema>

@@ -24,7 +24,7 @@ export interface Name {
 const [KEY_WORDS, TYPES, TOWN, KIND_COST, IS_CITY, LAT, LNG, REACH_KM, FIELDS_PER_NAME] = [0, 1, 2, 3, 4, 5, 6, 7, 8]
 
 /** How many names go on to the exact comparison. */
-const SHORTLIST = 32
+export const SHORTLIST = 32
 /** A typed number is more often a house than part of a name. */
 const NUMBER_GAIN = 0.6
 
@@ -33,6 +33,7 @@ const countBits = (bits: number): number => (bits === 0 ? 0 : 1 + countBits(bits
 /** Narrows all names down to a few likely ones, by a rough score that is cheap enough for tens of thousands. */
 export class NameIndex {
   private readonly names: Name[] = []
+  private readonly firstIds = new Map<GazetteerEntry, number>()
   private readonly newFields: number[] = []
   private fields = new Float32Array(0)
   private readonly terms = new TermIndex()
@@ -46,6 +47,7 @@ export class NameIndex {
 
   add(listing: Listing): void {
     const { entry, reachKm } = listing
+    this.firstIds.set(entry, this.names.length)
     entry.names.forEach((text, index) => {
       const words = this.post(text, this.names.length)
       const types = words.reduce((all, word) => all | word.types, 0)
@@ -53,6 +55,11 @@ export class NameIndex {
       this.newFields.push(words.filter(isKeyWord).length, types, entry.town ?? -1, kindCost(entry))
       this.newFields.push(Number(entry.kind === 'city'), entry.lat, entry.lng, reachKm)
     })
+  }
+
+  of(entry: GazetteerEntry): Name[] {
+    const first = this.firstIds.get(entry) as number
+    return this.names.slice(first, first + entry.names.length)
   }
 
   /** Adds the next town, and returns the words of each of its names. */

@@ -1,3 +1,4 @@
+import type { Language } from '../../text/languages'
 import { nearestOnLine, pointBetween } from '../flatEarth'
 import { type GazetteerEntry, unpackPoints } from '../gazetteerData'
 import type { FoundPlace } from '../geocoder'
@@ -37,7 +38,7 @@ const likeliestStreets = (candidates: Candidate[]): Candidate[] =>
   candidates.filter(({ entry }) => entry.lines).slice(0, STREETS_TRIED)
 
 /** "Абая угол Жарокова": when the best street leaves words over, they may name a street that crosses it. */
-export function findCrossroads(tokens: Token[], ranked: Candidate[]): FoundPlace | undefined {
+export function findCrossroads(tokens: Token[], ranked: Candidate[], language?: Language): FoundPlace | undefined {
   const [best] = ranked
   if (!best?.unknown || best.house?.index !== undefined || best.entry.kind !== 'street') return undefined
   const { gazetteer, named, unknown } = best
@@ -49,7 +50,12 @@ export function findCrossroads(tokens: Token[], ranked: Candidate[]): FoundPlace
       if (!point) continue
       const asTyped = named < unknown ? [entry, other.entry] : [other.entry, entry]
       const names = [asTyped.map((street) => street.names[0]).join(' / ')]
-      return { formatted: gazetteer.format({ ...entry, names }), ...point, kind: 'street', approximate: true }
+      return {
+        formatted: gazetteer.format({ ...entry, names }, { language }),
+        ...point,
+        kind: 'street',
+        approximate: true,
+      }
     }
   }
   return undefined

@@ -7,8 +7,8 @@ import { suggestPlaces } from './suggestPlaces'
 /** A geocoder that needs no network. List detailed gazetteers before the world's cities. */
 export function createLocalGeocoder(gazetteers: () => Promise<Gazetteer[]> | Gazetteer[]): Geocoder {
   return {
-    suggest: async (text, near) => suggestPlaces(await gazetteers(), text, near),
-    reverse: async (lat, lng) => reversePlace(await gazetteers(), { lat, lng }),
+    suggest: async (text, near, language) => suggestPlaces(await gazetteers(), text, near, language),
+    reverse: async (lat, lng, language) => reversePlace(await gazetteers(), { lat, lng }, language),
     eta: async (from, to) => estimateRoute(from, to),
   }
 }

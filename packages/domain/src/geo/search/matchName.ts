@@ -37,6 +37,8 @@ export interface NameMatch {
   used: number
   /** The name's street types that were not typed. */
   missingTypes: number
+  /** One of the name's key words was not typed. */
+  isPartial: boolean
 }
 
 interface Pairing {
@@ -44,21 +46,32 @@ interface Pairing {
   token: number
   tokenCount: number
   wordCount: number
+  isInitial: boolean
 }
+
+/** "Б." stands for "Большой", "М." for "Мухтара", and "Ст." for "Старая". */
+const isInitial = ({ plain, sound, role }: Token, word: Word): boolean =>
+  role !== 'number' &&
+  word.role === 'name' &&
+  (plain.length === 1 || plain === 'ст' || plain === 'ср') &&
+  (word.plain.startsWith(plain) || (sound !== '' && word.sound.startsWith(sound)))
 
 function bestPairing(tokens: Token[], used: number, word: Word, nextWord: Word | undefined): Pairing | undefined {
   let best: Pairing | undefined
   const offer = (cost: number, token: number, tokenCount: number, wordCount: number): void => {
-    if (cost < (best?.cost ?? Infinity)) best = { cost, token, tokenCount, wordCount }
+    if (cost < (best?.cost ?? Infinity)) best = { cost, token, tokenCount, wordCount, isInitial: false }
   }
   tokens.forEach((token, index) => {
     if (used & (1 << index) || token.isHouse) return
+    if (token.isBound && !((used << 1) & (1 << index))) return
     const cost = wordCost(token, word)
     if (word.role !== 'minor' || cost <= COST.unfinishedWord) offer(cost, index, 1, 1)
     if (!(used & (2 << index)) && isJoined(word, token, tokens[index + 1])) offer(COST.joinedWords, index, 2, 1)
     if (isJoined(token, word, nextWord)) offer(COST.joinedWords, index, 1, 2)
   })
-  return best
+  if (best) return best
+  const initial = tokens.findIndex((token, index) => !(used & (1 << index)) && !token.isBound && isInitial(token, word))
+  return initial < 0 ? undefined : { cost: COST.initial, token: initial, tokenCount: 1, wordCount: 1, isInitial: true }
 }
 
 /** A number is part of a name when it stands beside the rest: in "Самал 2 5" the 5 is a house, not "Самал-5". */
@@ -74,9 +87,9 @@ function strayNumberCost(tokens: Token[], used: number, hasNameWord: boolean): n
   }, 0)
 }
 
-/** Pairs a name's words with typed ones, in any order. There is no match unless a key word was typed. */
-export function matchName(tokens: Token[], words: Word[]): NameMatch | undefined {
-  const match: NameMatch = { cost: 0, used: 0, missingTypes: 0 }
+/** Pairs a name's words with the unused tokens, in any order. There is no match unless a key word was typed. */
+export function matchName(tokens: Token[], words: Word[], used = 0): NameMatch | undefined {
+  const match: NameMatch = { cost: 0, used, missingTypes: 0, isPartial: false }
   let lastKeyToken = -1
   let hasTypedName = false
   for (let index = 0; index < words.length; ) {
@@ -86,11 +99,12 @@ export function matchName(tokens: Token[], words: Word[]): NameMatch | undefined
     if (!pairing) {
       match.cost += isKeyWord(word) ? COST.missingWord : COST.missingMinorWord
       match.missingTypes |= word.types
+      match.isPartial ||= isKeyWord(word)
       continue
     }
     match.cost += pairing.cost
     match.used |= ((1 << pairing.tokenCount) - 1) << pairing.token
-    if (!isKeyWord(word) && pairing.wordCount === 1) continue
+    if (pairing.isInitial || (!isKeyWord(word) && pairing.wordCount === 1)) continue
     if (pairing.token < lastKeyToken)
       match.cost += word.role === 'number' ? COST.strayNumberInName : COST.wordsOutOfOrder
     lastKeyToken = pairing.token

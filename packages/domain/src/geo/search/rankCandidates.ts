@@ -3,11 +3,12 @@ import type { GazetteerEntry } from '../gazetteerData'
 import type { Point } from '../point'
 import { COST, distanceCost, kindCost } from './costs'
 import type { Gazetteer } from './Gazetteer'
-import { type HouseReading, longerHouses, readHouse } from './houseNumber'
+import { longerHouses } from './houseNumber'
 import { type EntryMatch, MIN_CITY_LETTERS, matchEntry } from './matchEntry'
-import { matchName, type NameMatch } from './matchName'
+import { NEAR_STREET_KM } from './matchStreetOf'
+import { type Name, SHORTLIST } from './NameIndex'
 import type { Token } from './query'
-import type { Word } from './words'
+import { readingsOf } from './readings'
 
 export interface Candidate extends EntryMatch {
   gazetteer: Gazetteer
@@ -42,21 +43,13 @@ const startsMetropolis = (tokens: Token[], { cost }: EntryMatch, { people = 0 }:
 
 const rulerFor = (near: Point | undefined): ((point: Point) => number) => (near ? rulerFrom(near) : () => 0)
 
-function remembered<Key, Value>(known: Map<Key, Value>, key: Key, find: () => Value): Value {
-  if (!known.has(key)) known.set(key, find())
-  return known.get(key) as Value
-}
-
-function candidatesIn(gazetteer: Gazetteer, tokens: Token[], near: Point | undefined): Candidate[] {
+function matchAll(gazetteer: Gazetteer, names: Name[], tokens: Token[], near: Point | undefined): Candidate[] {
   const kmTo = rulerFor(near)
   const candidates: Candidate[] = []
-  // Results are reused, since many towns share street names and most names leave the same house tokens.
-  const nameMatches = new Map<Word[], NameMatch | undefined>()
-  const houseReadings = new Map<number, HouseReading[]>()
-  for (const name of gazetteer.names.shortlist(tokens, kmTo)) {
-    const named = remembered(nameMatches, name.words, () => matchName(tokens, name.words))
+  const readings = readingsOf(tokens, names)
+  for (const name of names) {
+    const named = readings.asName(name.words)
     if (!named) continue
-    const readings = remembered(houseReadings, named.used, () => readHouse(tokens, named.used))
     const match = matchEntry(tokens, name, named, readings, gazetteer)
     const { entry, reachKm } = name.listing
     const km = kmTo(entry)
@@ -67,6 +60,27 @@ function candidatesIn(gazetteer: Gazetteer, tokens: Token[], near: Point | undef
     candidates.push(Object.assign(match, { gazetteer, entry }))
   }
   return candidates
+}
+
+/** A chain can have more branches than a shortlist holds, so those on the typed street are looked for along it. */
+function branchesOnStreet({ gazetteer, entry, unknown }: Candidate, tokens: Token[], near: Point | undefined): Name[] {
+  const rest = tokens.filter((_, index) => unknown & (1 << index))
+  const street =
+    entry.kind === 'street'
+      ? entry
+      : gazetteer.names.shortlist(rest, rulerFor(near)).find(({ listing }) => listing.entry.kind === 'street')?.listing
+          .entry
+  if (!street) return []
+  const places = gazetteer.placesAlong(street, NEAR_STREET_KM)
+  return [street, ...places].flatMap((nearby) => gazetteer.names.of(nearby))
+}
+
+function candidatesIn(gazetteer: Gazetteer, tokens: Token[], near: Point | undefined): Candidate[] {
+  const names = gazetteer.names.shortlist(tokens, rulerFor(near))
+  const found = matchAll(gazetteer, names, tokens, near).sort(byCost)
+  const isCrowded = names.filter(({ listing }) => listing.entry.kind === 'place').length > SHORTLIST / 2
+  if (!isCrowded || !found[0]?.unknown) return found
+  return [...found, ...matchAll(gazetteer, branchesOnStreet(found[0], tokens, near), tokens, near)]
 }
 
 /** A known house that matches every typed word. Towns with similar names are not listed beside it. */

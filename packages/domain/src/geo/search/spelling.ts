@@ -48,6 +48,16 @@ export function latinSpelling(plain: string): string {
   return latin
 }
 
+const ENGLISH_FOR_CYRILLIC = { ...LATIN_FOR_CYRILLIC, ...pairs('ёyo йy хkh щshch ыy юyu яya') }
+
+/** A name as English maps write it: "Шымкент" is "Shymkent". */
+export const romanise = (name: string): string =>
+  name.replace(/[\u0400-\u04ff]/g, (letter) => {
+    const small = letter.toLowerCase()
+    const latin = ENGLISH_FOR_CYRILLIC[small] ?? latinSpelling(plainSpelling(small))
+    return letter === small ? latin : latin.charAt(0).toUpperCase() + latin.slice(1)
+  })
+
 /** One key for the ways to spell a word: "джандосова" and "zhandosova", "solvgade" and "soelvgade". */
 export const soundOf = (plain: string): string =>
   SAME_SOUNDS.reduce((word, [spellings, sound]) => word.replace(spellings, sound), latinSpelling(plain))

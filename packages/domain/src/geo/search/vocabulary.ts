@@ -23,11 +23,14 @@ const STREET_TYPES = [
   'doctor dr doktor',
 ].map((line) => plainSpelling(line).split(' ').map(latinSpelling))
 
+/** The first line's type. */
+export const ANY_STREET = 1
+
 /** Words that people leave out of a name, or put around an address. */
 const MINOR_WORDS = new Set(
   plainSpelling(
     'the of and og de du des la le les di del der den am an im на имени им атындағы город гор қаласы қала city ' +
-      'поселок пос село ауылы дом үй house no nr building жк',
+      'поселок пос село ауылы дом үй house no nr building жк sv nv',
   )
     .split(' ')
     .map(latinSpelling),

@@ -12,16 +12,17 @@ export interface Word {
 // Ranges instead of \p{L}, which a phone's build expands into a very large table.
 export const LETTER = '[a-z\\u00df-\\u00f6\\u00f8-\\u02af\\u0370-\\u1fff\\u3040-\\ud7ff]'
 const SUFFIX = `(?:(?:bis|ter|[a-z]{1,2}|${LETTER})(?!${LETTER}))`
-const WORD = new RegExp(`\\d+${SUFFIX}?(?:/(?:\\d+${SUFFIX}?|${SUFFIX}))?|${LETTER}+`, 'g')
+export const WORD = new RegExp(`\\d+${SUFFIX}?(?:/(?:\\d+${SUFFIX}?|${SUFFIX}))?|${LETTER}+`, 'g')
 
 const alone = (pattern: string): RegExp => new RegExp(`(^|[ ,.;(\\d])(?:${pattern})(?!${LETTER})`, 'g')
 
 /** Normalises variant spellings before the text is split into words. */
 const REWRITES: [RegExp, string][] = [
-  [new RegExp(`(\\d)(?:-?(?:st|nd|rd|th|er|ere|eme|ая|ыи|ии|ои|го|ши|шы|ya|aya)|-[яи])(?!${LETTER})`, 'g'), '$1'],
-  [/(\d) *дробь *(?=\d)/g, '$1/'],
+  [/[\u2010-\u2015\u2212]/g, '-'],
+  [/([a-z]{2})['’](?=[a-z])/g, '$1'],
+  [new RegExp(`(\\d)(?:-?(?:st|nd|rd|th|er|ere|eme|ая|ыи|ии|ои|го|ши|шы|ya|aya)|-[яи])(?!${LETTER}|\\d)`, 'g'), '$1'],
+  [/(\d[a-zа-я]?) *(?:дробь|drob'?) *(?=\d)/g, '$1/'],
   [/(\d[a-zа-я]?) *[/\\\u2044] *(?=[\da-zа-я])/g, '$1/'],
-  [/(\d[a-zа-я]?),? *(?:корпус|корп|к|korpus|korp|k)\.? ?(?=\d{1,2}(?!\d))/g, '$1/'],
   [/(\d)(?:-([a-zа-я])| (bis|ter))(?![a-zа-я])/g, '$1$2$3'],
   // At the very end, "str" may be an unfinished "Industrial".
   [/([a-z]{3}[ -]?)str(?=[^a-z])/g, '$1strasse'],
@@ -41,7 +42,7 @@ const REWRITES: [RegExp, string][] = [
 export const normalise = (text: string): string =>
   REWRITES.reduce((rewritten, [form, single]) => rewritten.replace(form, single), plainSpelling(text))
 
-export const splitWords = (normalised: string): string[] => normalised.match(WORD) ?? []
+const splitWords = (normalised: string): string[] => normalised.match(WORD) ?? []
 
 export function toWord(plain: string): Word {
   const latin = latinSpelling(plain)

@@ -1,6 +1,6 @@
-import { type Locality, type Point, rulerFrom, settlementRadiusKm } from '@cargo/domain'
+import { type Language, type Locality, type Point, rulerFrom, settlementRadiusKm } from '@cargo/domain'
 import type { City, Zone } from '@cargo/domain/cities'
-import { type Gazetteer, nearestSettlement } from '@cargo/domain/search'
+import { type Gazetteer, nearestSettlement, townLabel } from '@cargo/domain/search'
 import tzLookup from '@photostructure/tz-lookup'
 import countryToCurrency from 'country-to-currency'
 import { worldTowns } from './worldTowns'
@@ -54,14 +54,14 @@ export const currencyAt = (point: Point): string =>
   currencyOf(zoneAt(point, worldTowns().towns.nearest(point, 1)[0] as City))
 
 /** The city, currency and time zone of any point on Earth. An imported region knows its own towns best. */
-export function localityAt(point: Point, regions: Gazetteer[] = []): Locality {
+export function localityAt(point: Point, regions: Gazetteer[] = [], language?: Language): Locality {
   const { city, zone } = cityAt(point)
   const local = regions
     .map((region) => nearestSettlement(region, point))
     .find((found) => found && found.km <= TRUST_TOWN_KM)
   return {
-    city: (local?.entry ?? city).names[0] ?? '',
     currency: currencyOf(zone),
+    city: townLabel(local?.entry ?? city, language),
     timeZone: zone.timeZone,
   }
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 import { promisify } from 'node:util'
 import { gzip } from 'node:zlib'
-import type { FoundPlace, GazetteerData, Point } from '@cargo/domain'
+import type { FoundPlace, GazetteerData, Language, Point } from '@cargo/domain'
 import { citiesAsGazetteer, worldCities } from '@cargo/domain/cities'
 import { createLocalGeocoder, Gazetteer, reversePlace } from '@cargo/domain/search'
 import { LRUCache } from 'lru-cache'
@@ -14,8 +14,8 @@ export interface CityFile {
 }
 
 export interface PlaceSearch {
-  suggest(text: string, near?: Point): Promise<FoundPlace[]>
-  reverse(point: Point): Promise<FoundPlace>
+  suggest(text: string, near?: Point, language?: Language): Promise<FoundPlace[]>
+  reverse(point: Point, language?: Language): Promise<FoundPlace>
   /** The streets and places around a point, for the app to search offline. */
   cityGazetteer(point: Point): Promise<GazetteerData>
   /** The same streets and places, compressed for sending. */
@@ -45,10 +45,12 @@ export function createPlaceSearch(regions: () => Gazetteer[]): PlaceSearch {
   let filesCutFrom: WeakRef<Gazetteer>[] = []
   return {
     suggest: geocoder.suggest,
-    async reverse(point) {
+    async reverse(point, language) {
       // A house or a street needs no wait for the world's index.
-      const found = reversePlace(regions(), point)
-      return found.kind === 'house' || found.kind === 'street' ? found : geocoder.reverse(point.lat, point.lng)
+      const found = reversePlace(regions(), point, language)
+      return found.kind === 'house' || found.kind === 'street'
+        ? found
+        : geocoder.reverse(point.lat, point.lng, language)
     },
     cityGazetteer: (point) => cutCity(regions(), cityCentreFor(point)),
     cityFile(point) {

@@ -1,8 +1,8 @@
 import { type Point, packPoints, rulerFrom, unpackPoints } from '@cargo/domain'
-import { identityOf, pointsAlong } from '@cargo/domain/search'
+import { hasCyrillic, identityOf, pointsAlong } from '@cargo/domain/search'
 import { groupBy } from './clusters'
 import type { Piece } from './mergeStreets'
-import { keyOf, namesIn } from './osmTags'
+import { keyOf, namesIn, townIn } from './osmTags'
 import type { TownFinder } from './TownFinder'
 
 interface Way {
@@ -51,14 +51,20 @@ export class StreetPieces {
 
   addHouse(street: string, city: string | undefined, number: string, point: Point): void {
     const id = `${street}\n${city ?? ''}`
-    const row = this.rows.get(id) ?? { names: namesIn(street), city: namesIn(city)[0], numbers: [], points: [] }
+    const row = this.rows.get(id) ?? { names: namesIn(street), city: townIn(city), numbers: [], points: [] }
     if (row.names.length === 0) return
     this.rows.set(id, row)
     row.numbers.push(number)
     row.points.push(...packPoints([point]))
   }
 
+  areCyrillic(): boolean {
+    const all = [...this.ways, ...this.rows.values()]
+    return 2 * all.filter(({ names }) => hasCyrillic(names[0] ?? '')).length > all.length
+  }
+
   *byName(towns: TownFinder): Generator<[key: string, pieces: Piece[]]> {
+    this.nameTowns(towns)
     const ways = groupBy(this.ways, keyOf)
     const aliases = groupBy(
       this.ways.flatMap((way) => way.names.slice(1).map((name) => ({ way, names: [name] }))),
@@ -81,6 +87,16 @@ export class StreetPieces {
         points: pointsAlong(unpackPoints(line)),
       }))
       yield [key, [...stretches, ...(rows.get(key) ?? []).flatMap((row) => housesIn(row, towns))]]
+    }
+  }
+
+  /** A town that the file does not map keeps the first name that it is given, so the commonest spelling goes first. */
+  private nameTowns(towns: TownFinder): void {
+    const spellings = [...groupBy(this.rows.values(), ({ city }) => city).values()]
+      .map((rows) => ({ rows, houses: rows.reduce((sum, { numbers }) => sum + numbers.length, 0) }))
+      .sort((a, b) => b.houses - a.houses)
+    for (const { city, points } of spellings.flatMap(({ rows }) => rows)) {
+      if (city) towns.named(city, unpackPoints(points.slice(0, 2))[0] as Point)
     }
   }
 }

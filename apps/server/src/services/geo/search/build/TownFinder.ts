@@ -2,9 +2,9 @@ import { type GazetteerTown, type Point, rulerFrom, settlementRadiusKm } from '@
 import { identityOf, PointGrid } from '@cargo/domain/search'
 import { cityAt } from '../locality'
 import { worldTowns } from '../worldTowns'
+import { isLatin } from './osmTags'
 
-export interface Settlement extends Point {
-  names: string[]
+export interface Settlement extends Point, GazetteerTown {
   people: number
 }
 
@@ -22,6 +22,24 @@ const NUMBER_FIRST = new Set(
 
 const keyOf = (name: string): string => identityOf(name).key
 
+const fromGeoNames = (point: Point): Settlement[] => [cityAt(point).city, ...worldTowns().towns.nearest(point, 6)]
+
+const shownAs = (name: string, listed: Settlement): Settlement => ({ ...listed, names: [name, ...listed.names] })
+
+function sharesName(a: GazetteerTown, b: GazetteerTown): boolean {
+  const keys = new Set(a.names.map(keyOf))
+  return b.names.some((name) => keys.has(keyOf(name)))
+}
+
+/** Fills in the labels that the map lacks from GeoNames, so that Москва is "Moscow" on an English screen. */
+export function withListedLabels<Town extends GazetteerTown & Point>(town: Town): Town {
+  const [name = ''] = town.names
+  const { city } = cityAt(town)
+  if (!sharesName({ names: [name] }, city)) return town
+  const labels = { ...(isLatin(name) ? city.labels : { en: city.names[0] }), ...town.labels }
+  return Object.keys(labels).length > 0 ? { ...town, labels } : town
+}
+
 /** Says which town a point or an `addr:city` tag belongs to. Each town is one object. */
 export class TownFinder {
   private readonly grid = new PointGrid<Settlement>(0.25)
@@ -29,7 +47,11 @@ export class TownFinder {
   private readonly bySquare = new Map<number, GazetteerTown>()
   private readonly byTag = new Map<string, GazetteerTown>()
 
-  constructor(settlements: Settlement[]) {
+  /** In a Cyrillic region, a town that only GeoNames knows takes its Russian name. */
+  constructor(
+    settlements: Settlement[],
+    private readonly isCyrillic: boolean,
+  ) {
     for (const settlement of settlements) this.grid.add(settlement, settlement)
   }
 
@@ -43,34 +65,29 @@ export class TownFinder {
       (settlement) => kmTo(settlement) - settlementRadiusKm(settlement.people) <= OUTSKIRTS_KM,
     )
     const inRadii = (settlement: Settlement): number => kmTo(settlement) / settlementRadiusKm(settlement.people)
-    const candidates = mapped.length > 0 ? mapped : this.fromGeoNames(point)
-    const town = this.townFor(candidates.reduce((a, b) => (inRadii(b) < inRadii(a) ? b : a)))
+    const candidates = mapped.length > 0 ? mapped : fromGeoNames(point)
+    const nearest = candidates.reduce((a, b) => (inRadii(b) < inRadii(a) ? b : a))
+    const russian = this.isCyrillic && mapped.length === 0 && nearest.labels?.ru
+    const town = this.townFor(russian ? shownAs(russian, nearest) : nearest, nearest)
     this.bySquare.set(square, town)
     return town
   }
 
-  /** "Almaty" and "Алма-Ата" are Алматы, and the postal district "København K" is København. */
+  /** "Almaty" and "Алма-Ата" are Алматы. */
   named(tag: string, point: Point): GazetteerTown {
     const tagHere = `${tag}|${Math.round(point.lat * 2)}|${Math.round(point.lng * 2)}`
     const known = this.byTag.get(tagHere)
     if (known) return known
-    const key = keyOf(tag.replace(/^(?:г\.|город) ?| [A-ZÆØÅ]{1,2}\.?$/g, ''))
-    const isCalledSo = ({ names }: GazetteerTown): boolean => names.some((name) => keyOf(name) === key)
+    const tagged = { ...point, people: 0, names: [tag] }
     const mapped = [...this.grid.around(point, SEARCH_KM)]
-    const listed = this.fromGeoNames(point).find(isCalledSo)
-    const isListed = ({ names }: Settlement): boolean =>
-      names.some((a) => listed?.names.some((b) => keyOf(a) === keyOf(b)))
-    const settlement = mapped.find(isCalledSo) ?? (listed && mapped.find(isListed))
-    const town = this.townFor(
-      settlement ?? { ...point, people: 0, names: [tag, ...(listed?.names ?? [])] },
-      settlement ?? key,
-    )
+    const listed = fromGeoNames(point).find((city) => sharesName(tagged, city))
+    const settlement =
+      mapped.find((city) => sharesName(tagged, city)) ?? (listed && mapped.find((city) => sharesName(listed, city)))
+    const town = settlement
+      ? this.townFor(settlement)
+      : this.townFor(listed ? shownAs(tag, listed) : tagged, listed ?? keyOf(tag))
     this.byTag.set(tagHere, town)
     return town
-  }
-
-  private fromGeoNames(point: Point): Settlement[] {
-    return [cityAt(point).city, ...worldTowns().towns.nearest(point, 6)]
   }
 
   /** A suburb's addresses are also found under the name of the city around it, and of the country. */
@@ -79,8 +96,9 @@ export class TownFinder {
     if (known) return known
     const { city, zone } = cityAt(settlement)
     const wider = rulerFrom(settlement)(city) <= 1.5 * settlementRadiusKm(city.people) + 2 ? city.names : []
-    const names = [...new Set([...settlement.names, ...wider, ...zone.countryNames])]
-    const town = NUMBER_FIRST.has(zone.country) ? { names } : { names, numberLast: true }
+    const { labels } = withListedLabels(settlement)
+    const names = [...new Set([...settlement.names, ...Object.values(labels ?? {}), ...wider, ...zone.countryNames])]
+    const town = { names, ...(labels && { labels }), ...(!NUMBER_FIRST.has(zone.country) && { numberLast: true }) }
     this.towns.set(id, town)
     return town
   }

@@ -4,9 +4,9 @@ import type { OsmFeature, RegionPartBuilder } from '../../import/osmFeature'
 import { type GazetteerLine, writeGazetteer } from '../gazetteerFile'
 import { clusters, groupBy } from './clusters'
 import { centreOf, type Located, mergeStreets, mostCentral, rounded } from './mergeStreets'
-import { distinctNames, houseNumbersOf, keyOf, kindOf, namesOf, peopleIn } from './osmTags'
+import { distinctNames, houseNumbersOf, keyOf, kindOf, labelsOf, namesOf, peopleIn } from './osmTags'
 import { StreetPieces } from './StreetPieces'
-import { TownFinder } from './TownFinder'
+import { TownFinder, withListedLabels } from './TownFinder'
 
 export interface GazetteerSummary {
   streets: number
@@ -47,8 +47,11 @@ function repeatsStreet(spot: Spot, { entry }: Located): boolean {
 
 function* locateAll(streets: StreetPieces, spots: Spot[]): Generator<Located> {
   const cities = spots.filter(({ kind }) => kind === 'city')
-  const towns = new TownFinder(cities.map((city) => ({ ...city, people: city.people ?? 0 })))
-  for (const entry of cities) yield { entry, town: undefined }
+  const towns = new TownFinder(
+    cities.map((city) => ({ ...city, people: city.people ?? 0 })),
+    streets.areCyrillic(),
+  )
+  for (const entry of cities) yield { entry: withListedLabels(entry), town: undefined }
   const places = groupBy(
     spots.filter(({ kind }) => kind !== 'city'),
     keyOf,
@@ -98,7 +101,12 @@ export function createGazetteerBuilder(folder: string): RegionPartBuilder<Gazett
       const names = kind ? namesOf(tags) : []
       if (!kind || names.length === 0) return
       if (kind !== 'street') {
-        spots.push({ kind, names, ...rounded(pointOf(feature)), ...(kind === 'city' && { people: peopleIn(tags) }) })
+        spots.push({
+          kind,
+          names,
+          ...rounded(pointOf(feature)),
+          ...(kind === 'city' && { people: peopleIn(tags), ...labelsOf(tags) }),
+        })
       } else if (feature.shape !== 'point') streets.addWay(names, feature.points)
     },
     async finish() {

@@ -1,5 +1,5 @@
 import { type GazetteerEntry, type GazetteerTown, type Point, packPoints, rulerFrom, unpackPoints } from '@cargo/domain'
-import { houseKey, identityOf } from '@cargo/domain/search'
+import { houseKey, identityOf, latinSpelling, mainNumber } from '@cargo/domain/search'
 import { clusters, groupBy } from './clusters'
 import { distinctNames } from './osmTags'
 import type { TownFinder } from './TownFinder'
@@ -100,11 +100,11 @@ function toEntry(pieces: Piece[]): GazetteerEntry {
   const shown = spellings.find((name) => identityOf(name).types !== 0) ?? spellings[0] ?? ''
   const byNumber = groupBy(
     pieces.filter(({ number }) => number),
-    ({ number = '' }) => (/^\d+$/.test(number) ? number : houseKey(number)),
+    ({ number = '' }) => latinSpelling(houseKey(number)),
   )
   const houses = [...byNumber.values()]
     .map((same) => ({ number: same[0]?.number ?? '', point: mostCentral(same.map(middleOf)) }))
-    .sort((a, b) => Number.parseInt(a.number, 10) - Number.parseInt(b.number, 10) || (a.number < b.number ? -1 : 1))
+    .sort((a, b) => mainNumber(a.number) - mainNumber(b.number) || (a.number < b.number ? -1 : 1))
   const lines = ways.flatMap(({ line = [] }) => (line.length > 2 ? [line] : []))
   return {
     kind: 'street',

@@ -1,3 +1,4 @@
+import { findHouseNumbers, type GazetteerTown, LANGUAGES } from '@cargo/domain'
 import { hasCyrillic, identityOf } from '@cargo/domain/search'
 
 type Tags = Record<string, string>
@@ -81,6 +82,8 @@ export function peopleIn(tags: Tags): number {
     : (PEOPLE_BY_PLACE.get(tags.place ?? '') ?? 0)
 }
 
+export const isLatin = (name: string): boolean => /^\P{L}*\p{Script=Latin}/u.test(name)
+
 const tidy = (text: string): string =>
   text
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -94,6 +97,12 @@ export const namesIn = (value = ''): string[] =>
     .flatMap((name) => [name.replace(/\(.*?\)/g, ' '), ...(name.match(/(?<=\().*?(?=\))/g) ?? [])])
     .map(tidy)
     .filter((name) => /[\p{L}\d]/u.test(name))
+
+/** The town in an `addr:city` tag: "г. Москва" is Москва, "København K" is København, and "Басманный район" is none. */
+export function townIn(tag: string | undefined): string | undefined {
+  const name = namesIn(tag)[0]?.replace(/^(?:г\. ?|г |город )| [A-ZÆØÅ]{1,2}\.?$/g, '')
+  return /(?:^| )(?:район|р-н|округ|ауданы|district)(?: |$)/i.test(name ?? '') ? undefined : name
+}
 
 /** What all spellings of a thing's shown name have in common. */
 export const keyOf = ({ names }: { names: string[] }): string => identityOf(names[0] ?? '').key
@@ -117,9 +126,28 @@ export function namesOf(tags: Tags): string[] {
   return distinctNames([...NAME_KEYS, ...otherLanguages].flatMap((key) => namesIn(tags[key])))
 }
 
-/** "7;9" and "1 & 3" are two houses. A number starts with a digit: mappers also put shop names in this tag. */
+/** A town's name in the app's languages. English and Russian screens keep one that is in their own alphabet. */
+export function labelsOf(tags: Tags): Pick<GazetteerTown, 'labels'> {
+  const [name = ''] = namesIn(tags.name)
+  const isReadable = { en: isLatin(name), ru: /^[а-яё\P{L}]+$/iu.test(name), kk: false }
+  const labels = LANGUAGES.flatMap((language) => {
+    const [label] = namesIn(tags[`name:${language}`])
+    return !label || label === name || isReadable[language] ? [] : [[language, label]]
+  })
+  return labels.length > 0 ? { labels: Object.fromEntries(labels) } : {}
+}
+
+const isWholeNumber = (text: string): boolean => findHouseNumbers(text)[0]?.text === text
+
+/** Mappers also put shop names in the tag, so what the grammar cannot read must be short and start with a digit. */
+const isHouseNumber = (number: string): boolean =>
+  (/^\d/.test(number) && !/^\d+\. /.test(number) && number.length <= MAX_NUMBER_LENGTH) || isWholeNumber(number)
+
+/** "7;9", "87, 89" and "1 & 3" are two houses, but "13, стр. 2" is one. */
 export const houseNumbersOf = (tags: Tags): string[] =>
   (tags['addr:housenumber'] ?? '')
-    .split(/[;,&]/)
-    .map((number) => tidy(number.replace(/["«»“”]|\(.*?\)/g, '')))
-    .filter((number) => /^\d/.test(number) && !/^\d+\. /.test(number) && number.length <= MAX_NUMBER_LENGTH)
+    .replace(/["«»“”]|\(.*?\)|^(?:дом|д|№)[ .]*(?=\d)/gi, '')
+    .split(/[;&]/)
+    .flatMap((number) => (number.includes(',') && isWholeNumber(tidy(number)) ? [number] : number.split(',')))
+    .map(tidy)
+    .filter(isHouseNumber)

@@ -1,0 +1,49 @@
+import { COST } from './costs'
+import { readHouse, type TypedHouse } from './matchHouse'
+import { matchName, type NameMatch, wordCost } from './matchName'
+import type { NamedStreet } from './matchStreetOf'
+import type { Name } from './NameIndex'
+import type { Token } from './query'
+import type { Word } from './words'
+
+function remembered<Key, Value>(find: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>()
+  return (key) => {
+    if (!known.has(key)) known.set(key, find(key))
+    return known.get(key) as Value
+  }
+}
+
+function townCost(token: Token, townNames: Word[][]): number {
+  let best = Infinity
+  townNames.forEach((words, index) => {
+    for (const word of words) best = Math.min(best, wordCost(token, word) + (index === 0 ? 0 : COST.widerTown))
+  })
+  return best
+}
+
+/** What one search's tokens could be. Each is worked out once, since most names share a town and leave the same tokens. */
+export interface Readings {
+  asName(words: Word[]): NameMatch | undefined
+  asHouse(used: number): TypedHouse | undefined
+  asStreets(used: number): NamedStreet[]
+  /** The cost of a token as a word of one of a town's names. */
+  asTown(townNames: Word[][]): (token: Token) => number
+}
+
+export function readingsOf(tokens: Token[], shortlist: Name[]): Readings {
+  const asName = remembered((words: Word[]) => matchName(tokens, words))
+  const nameTokens = tokens.reduce((all, { role }, index) => (role === 'name' ? all | (1 << index) : all), 0)
+  const streetsAmong = (used: number): NamedStreet[] =>
+    shortlist.flatMap(({ listing, words }) => {
+      const isTyped = listing.entry.kind === 'street' && (asName(words)?.used ?? 0) & nameTokens & ~used
+      const named = isTyped ? matchName(tokens, words, used) : undefined
+      return named ? [{ listing, named }] : []
+    })
+  return {
+    asName,
+    asHouse: remembered((used) => readHouse(tokens, used)),
+    asStreets: remembered((used) => (nameTokens & ~used ? streetsAmong(used) : [])),
+    asTown: remembered((townNames) => remembered((token) => townCost(token, townNames))),
+  }
+}
