@@ -3,7 +3,7 @@
 /** The words for each part of a house, under the capital that stands for it in a key. */
 const PART_WORDS = {
   K: 'корпус|корп|кор|[kc]orpus|[kc]orp|kor',
-  S: 'строение|строен|стр|stro[yj]?eni[yj]?e|str',
+  S: 'стро?е?н[иь]?е?|стр-е|стр|stro[yj]?eni[yj]?e|str',
   R: 'сооружение|соор|sooruzheni[yj]?e|soor',
   /** English does not say which of the three it is. */
   B: 'building|bldg|bld',
@@ -36,7 +36,7 @@ const NUMBERS = `${NUMBER}(?: *(?:[/\\\\–—-]|дробь) *${NUMBER})*`
 const FIRST_WORD = `(?:${PLOT}|${Object.values(PART_WORDS).join('|')})[ .№]*|к(?=\\d)`
 const HOUSE = `${NUMBERS}(?:[ ,-]*${PART}(?:${NUMBERS}|${LETTER}\\d*))*`
 // Before the first number, "str" is a street.
-const HOUSES = new RegExp(`(^|[ ,.;(])(?!(?:str|стр)[ .\\d])(?:${FIRST_WORD})${HOUSE}|${HOUSE}`, 'gi')
+const HOUSES = new RegExp(`(^|[ ,.;(])(?!str[ .\\d])(?:${FIRST_WORD})${HOUSE}|${HOUSE}`, 'gi')
 
 export interface HouseNumber {
   text: string
@@ -55,7 +55,7 @@ export function findHouseNumbers(text: string): HouseNumber[] {
 }
 
 const MARKS = [...PARTS, ['K', 'к(?=\\d)'], ['V', `(?:${PLOT})[ .№]*(?=\\d)`]]
-const MARKED = new RegExp(`(^|\\d${LETTER}??|[ ,.-])(?:${MARKS.map(([, source]) => `(${source})`).join('|')})`, 'g')
+const MARKED = new RegExp(`(^|\\d${LETTER}??|[ ,.;(-])(?:${MARKS.map(([, source]) => `(${source})`).join('|')})`, 'g')
 
 /** Replaces the words in a lower-case house number with capitals: "13, стр. 20" becomes "13, S20". */
 export const markParts = (number: string): string =>
