@@ -4,8 +4,8 @@ import { readFileSync, writeFileSync } from 'node:fs'
 import tzLookup from '@photostructure/tz-lookup'
 import { around } from 'geokdbush'
 import KDBush from 'kdbush'
-import type { CityTable } from '../packages/domain/src/geo/cities/cityTable'
-import { hasCyrillic, plainSpelling, soundOf } from '../packages/domain/src/geo/search/spelling'
+import { type CityTable, RUSSIAN_NAMED_COUNTRIES } from '../packages/domain/src/geo/cities/cityTable'
+import { hasCyrillic, plainSpelling, romanise, soundOf } from '../packages/domain/src/geo/search/spelling'
 
 const CREDIT = 'GeoNames (geonames.org), CC BY 4.0; filtered and rounded'
 const APP_TABLE = 'packages/domain/src/geo/cities/cities.generated.json'
@@ -39,15 +39,34 @@ const isCapital = (place: Place): boolean => place.code === 'PPLC'
 const isHome = (place: Place): boolean => HOME_COUNTRIES.includes(place.country)
 const isLarge = (place: Place): boolean => isCapital(place) || place.people >= (isHome(place) ? 10_000 : 100_000)
 
+const keyOf = (name: string): string =>
+  plainSpelling(name)
+    .split(/[ '’-]+/)
+    .map(soundOf)
+    .join('')
+
+/** Of the names in Russian letters: the one that the main name spells in Latin, else the one that most others sound like. */
+function russianNameOf({ name: main, otherNames, country }: Place): string | undefined {
+  if (!RUSSIAN_NAMED_COUNTRIES.includes(country)) return undefined
+  const letters = (name: string): string => plainSpelling(name).replace(/['’]/g, '')
+  const keys = otherNames.map(keyOf)
+  const score = (name: string): number =>
+    (letters(romanise(name.replace(/(^|[аеиоуыэюяь -])е/gi, '$1йе'))) === letters(main) ? 200 : 0) +
+    (keyOf(name) === keyOf(main) ? 100 : 0) +
+    keys.filter((key) => key === keyOf(name)).length +
+    // Other languages drop the soft sign and the hyphen, and spell "ц" and "щ" with two letters.
+    (/[ьцщ-]/.test(name) ? 0.5 : 0)
+  // The second pattern is of Ukrainian and Bulgarian spellings.
+  const russian = otherNames.filter((name) => /^[А-ЯЁ][а-яё -]+$/i.test(name) && !/[сз]ьк|ць|еньск|ъ|ьо/.test(name))
+  return russian.sort((a, b) => score(b) - score(a))[0]
+}
+
 /** GeoNames does not say which language a name is in, so keep each that search would not find anyway. */
 function namesOf(place: Place): string[] {
   const hasExonyms = isCapital(place) || place.people >= 1_000_000 || isHome(place)
-  const keyOf = (name: string): string =>
-    plainSpelling(name)
-      .split(/[ '’-]+/)
-      .map(soundOf)
-      .join('')
   const names = new Map([[keyOf(place.name), place.name]])
+  const russian = russianNameOf(place)
+  if (russian) names.set(names.has(keyOf(russian)) ? russian : keyOf(russian), russian)
   const russianOrKazakh = place.otherNames.filter((name) => /^[А-ЯЁӘҒҚӨҰҮ][а-яёәғқңөұүһі -]+$/i.test(name))
   const latin = hasExonyms ? place.otherNames.filter((name) => /^[A-Z][a-zà-ž][A-Za-zà-ž -]+$/.test(name)) : []
   for (const name of [...russianOrKazakh, ...latin]) {

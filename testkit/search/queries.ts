@@ -1,5 +1,6 @@
 import type { Point } from '@cargo/domain'
 import type { Random } from '../random'
+import { hasParts, inEnglish, respell, withShortQualifier } from './houseSpellings'
 import * as typing from './typing'
 
 /** An address, street or place as the map file gives it, before any merging or cleaning. */
@@ -7,6 +8,8 @@ export interface Target extends Point {
   name: string
   number?: string
   city?: string
+  /** The street in a place's address. */
+  street?: string
 }
 
 export interface QueryKind {
@@ -16,6 +19,8 @@ export interface QueryKind {
   isFromAnywhere?: true
   /** The house does not exist, so the right answer is its street. */
   isUnknownHouse?: true
+  /** The text says which branch of a chain is meant. */
+  isOneBranch?: true
   /** Returns nothing if this kind does not apply to the target. */
   write(target: Target, random: Random): string | undefined | false
 }
@@ -99,4 +104,42 @@ export const QUERY_KINDS: QueryKind[] = [
   { ...house('unknown house', ({ name }, random) => `${name} ${900 + random.below(99)}`), isUnknownHouse: true },
   { name: 'street alone', of: 'streets', write: ({ name }) => name.toLowerCase() },
   { name: 'named place', of: 'places', write: ({ name }) => name.toLowerCase() },
+  {
+    name: 'place with its street',
+    of: 'places',
+    isOneBranch: true,
+    write: ({ name, street, number = '' }, random) =>
+      street && random.pick([`${name} ${street}`, `${name}, ${street} ${number}`, `${street}, ${name}`]),
+  },
+  house('строение, корпус or владение', ({ name, number = '' }, random) => {
+    const street = random.pick([`${name} `, `${typing.splitType(name).name} `, `${name}, д. `])
+    return hasParts(number) && street + respell(number, random)
+  }),
+  house('the same in Latin letters', ({ name, number = '' }, random) => {
+    const typed = random.pick([respell, respell, inEnglish])(number, random)
+    return hasParts(number) && random.pick(typing.ROMANISATIONS)(`${name} ${typed}`)
+  }),
+  house('fraction or range', ({ name, number = '' }, random) => {
+    const typed = respell(number, random)
+      .replaceAll('-', random.pick(['-', ' - ', '–', '—']))
+      .replaceAll('/', random.pick(['/', ' / ', '\\', ' дробь ']))
+    return /\d[/-]\d/.test(number) && `${name} ${typed}`
+  }),
+  house('Б. or М. in the name', ({ name, number = '' }, random) =>
+    address(withShortQualifier(name, random), respell(number, random)),
+  ),
+  house('staircase and flat', ({ name, number = '' }, random) => {
+    const [, digits, letter = random.pick([...'RSTU'])] = /^(\d+) ?([A-Z])?$/.exec(number) ?? []
+    return digits && !typing.isCyrillic(name) && `${name} ${digits} ${letter} ${1 + random.below(90)}`
+  }),
+  {
+    ...house(
+      'unknown строение',
+      ({ name, number = '' }, random) =>
+        typing.isCyrillic(name) &&
+        /^\d+$/.test(number) &&
+        `${name} ${respell(`${number} с${70 + random.below(20)}`, random)}`,
+    ),
+    isUnknownHouse: true,
+  },
 ]

@@ -25,10 +25,10 @@ function noteTargets({ tags, shape, points }: OsmFeature, targets: Survey['targe
   if (!point) return
   const { name, 'addr:street': street, 'addr:housenumber': number, 'addr:city': city } = tags
   // Nobody types a list of numbers, or a shop's name that was tagged as one.
-  if (street && number && /^\d[^;,&]*$/.test(number)) targets.houses.push({ ...point, name: street, number, city })
+  if (street && number && /^(вл)?\d[^;,&]*$/.test(number)) targets.houses.push({ ...point, name: street, number, city })
   if (!name || name.includes(';')) return
   if (tags.highway && shape === 'line') targets.streets.push({ ...point, name })
-  else if (tags.amenity || tags.shop || tags.place) targets.places.push({ ...point, name })
+  else if (tags.amenity || tags.shop || tags.place) targets.places.push({ ...point, name, street, number })
 }
 
 export type Feed = (add: (feature: OsmFeature) => void) => Promise<unknown>

@@ -24,6 +24,7 @@ const SEARCHER_KM = 3
 const SAME_HOUSE_KM = 0.15
 /** A street is answered with its middle, and a chain with its branch nearest to the searcher. */
 const SAME_NAME_KM = 10
+const SAME_BRANCH_KM = 0.3
 const TRIES_PER_QUERY = 200
 
 /** Up to `perKind` different queries of each kind; fewer where the map has few targets that a kind applies to. */
@@ -52,20 +53,22 @@ export function writeQueries(targets: Survey['targets'], perKind: number, random
 const lettersOf = (text: string): string => withoutDiacritics(text).replace(/[^\p{L}\d]/gu, '')
 const nameOf = (text: string): string => lettersOf(splitType(text.replace(/ ?\(.*?\)/g, '')).name)
 
+/** The numbers in a label, each with its letter and its строение or корпус. */
+const phrasesOf = (label: string): string[] =>
+  label.match(/[^ ,]*\d[^ ,]*(?: (?:\p{L}|bis|[ск]\d[^ ,]*)(?=,|$| ))*/gu) ?? []
+
 export function isRight({ kind, target }: Query, found: FoundPlace): boolean {
   const km = distanceKm(target, found)
   if (kind.of === 'houses' && !kind.isUnknownHouse) {
-    const shown = found.formatted
-      .replace(/(?<=\d) (?=\p{L}(?:,|$| )|bis)/gu, '')
-      .split(/[ ,]+/)
-      .map(lettersOf)
     const number = lettersOf(target.number ?? '')
+    const shown = phrasesOf(found.formatted).map(lettersOf)
     return (
       found.kind === 'house' &&
       km <= SAME_HOUSE_KM &&
       (shown.includes(number) || shown.includes(inOtherAlphabet(number)))
     )
   }
+  if (kind.isOneBranch && km > SAME_BRANCH_KM) return false
   if (kind.isUnknownHouse && !(found.kind === 'street' && found.approximate)) return false
   const parts = found.formatted.split(', ')
   return (

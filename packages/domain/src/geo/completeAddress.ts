@@ -1,15 +1,15 @@
 import type { FoundPlace } from './geocoder'
+import { findHouseNumbers } from './houseGrammar'
 import { type AddressAndNote, joinParts, splitAddress } from './splitAddress'
 
-const LETTER = '[a-z\\u0400-\\u04ff]'
-const SUFFIX = `(?:-?${LETTER}(?!${LETTER}|\\d)| ${LETTER}(?=,|$))?`
-/** "22", "22а", "341/5", "22 корпус 1" */
-const NUMBERS = new RegExp(`\\d+${SUFFIX}(?:(?: ?[/-] ?|,? ?(?:корпус|корп|к|стр)\\.? ?)\\d+${SUFFIX})*`, 'gi')
 const POSTCODE = /^\d{5,}$/
+const MAX_FLAT_DIGITS = 3
 
 /** The typed numbers that the name does not account for: 22, of "8 марта 22" and "ул. 8 Марта". */
 function numbersBeyond(name: string, typed: string): string[] {
-  const numbers = [...(typed.match(NUMBERS) ?? [])].filter((number) => !POSTCODE.test(number))
+  const numbers = findHouseNumbers(typed)
+    .map(({ text }) => text)
+    .filter((number) => !POSTCODE.test(number))
   for (const digits of name.match(/\d+/g) ?? []) {
     const index = numbers.findIndex((number) => Number.parseInt(number, 10) === Number(digits))
     // "Самал 2-33" is house 33 of Самал-2.
@@ -30,13 +30,29 @@ function withHouseNumber(formatted: string, typed: string): string {
 function addressOf({ formatted, kind, approximate }: FoundPlace, typed: string): string {
   // Only the town was found, so the street is known from the person's words alone.
   if (kind === 'city') return numbersBeyond(formatted, typed).length > 0 ? typed : formatted
-  return approximate ? withHouseNumber(formatted, typed) : formatted
+  if (kind === 'street' || kind === 'district') return withHouseNumber(formatted, typed)
+  if (kind !== 'place' || approximate) return formatted
+  // A place's label is its name, its street and its town.
+  const parts = formatted.split(', ')
+  return joinParts(...parts.slice(0, 2), numbersBeyond(formatted, typed).join(' '), ...parts.slice(2))
 }
 
-/** "59-12" is flat 12, if the chosen house is plain 59. */
+/** The typed number, if it says more than the chosen house: "59-12" and "9 B 12" end in a flat. */
 function houseWithFlat({ formatted, kind }: FoundPlace, typed: string): string {
-  const [both = '', house] = /(\d[^\s,-]*)-\d+$/.exec(typed) ?? []
-  return kind === 'house' && house && formatted.split(/[ ,]+/).includes(house) ? both : ''
+  if (kind !== 'house') return ''
+  const shown: string[] = formatted.match(/\d+/g) ?? []
+  const isUnsaid = (digits: string): boolean => {
+    const index = shown.indexOf(digits)
+    if (index >= 0) shown.splice(index, 1)
+    return index < 0 && digits.length <= MAX_FLAT_DIGITS
+  }
+  let [from, to] = [0, -1]
+  for (const { text, start } of findHouseNumbers(typed)) {
+    if (to < 0 || typed.slice(to, start).trim()) from = start
+    to = start + text.length
+    if (text.match(/\d+/g)?.some(isUnsaid)) return typed.slice(from, to)
+  }
+  return ''
 }
 
 /** A chosen suggestion, together with what the person typed that it lacks: the house number, the flat, the entrance. */
@@ -45,5 +61,7 @@ export function completeAddress(found: FoundPlace, text: string): AddressAndNote
   const address = addressOf(found, typed.address)
   const said = address.toLowerCase().split(', ')
   const unsaid = typed.note.split(', ').filter((part) => !said.includes(part.toLowerCase()))
-  return { address, note: joinParts(houseWithFlat(found, typed.address), ...unsaid) }
+  // The search did not understand every word, but the driver may.
+  const isGuess = found.approximate && (found.kind === 'house' || found.kind === 'place')
+  return { address, note: joinParts(isGuess ? typed.address : houseWithFlat(found, typed.address), ...unsaid) }
 }

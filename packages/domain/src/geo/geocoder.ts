@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import type { Language } from '../text/languages'
 import type { VehicleKind } from '../vehicles/kinds'
 import { type Point, pointSchema } from './point'
 
@@ -34,7 +35,7 @@ export const localitySchema = z.object({
 export type Locality = z.infer<typeof localitySchema>
 
 export interface Geocoder {
-  suggest(text: string, near?: Point): Promise<FoundPlace[]>
-  reverse(lat: number, lng: number): Promise<FoundPlace>
+  suggest(text: string, near?: Point, language?: Language): Promise<FoundPlace[]>
+  reverse(lat: number, lng: number, language?: Language): Promise<FoundPlace>
   eta(from: Point, to: Point, vehicleKind?: VehicleKind): Promise<Route>
 }

@@ -1,3 +1,5 @@
+import { findHouseNumbers } from './houseGrammar'
+
 export interface AddressAndNote {
   address: string
   note: string
@@ -6,7 +8,7 @@ export interface AddressAndNote {
 const LETTERS = 'a-z\\u00c0-\\u024f\\u0400-\\u04ff'
 const WORD_END = `(?!-?[${LETTERS}])`
 const FLAT =
-  'квартира|кв|офис|оф|кабинет|каб|комната|комн|п[әа]тер[іи]?|kvartira|kv|pater|ofis|flat|apartment|apt|suite'
+  'квартира|кв|офис|оф|кабинет|каб|комната|комн?|помещение|помещ|пом|п[әа]тер[іи]?|kvartira|kv|pater|ofis|flat|apartment|apt|suite'
 const FLOOR = 'этаж|эт|[қк]абат|etazh|floor'
 const WAY_IN =
   'под[ъь]?езд|под(?=[. ]*(?:\\d|,|$))|парадная|вход|въезд|заезд|ворота|калитка|шлагбаум|домофон|код|' +
@@ -27,11 +29,13 @@ const REVERSED_PAIRS = pattern(
 const LAST_NUMBER = pattern(`(^|[ ,;(])(\\d+(${ORDINAL})?[ -]*)$`)
 const STARTS_WITH_FLAT = pattern(`^(?:${FLAT})${WORD_END}`)
 const STARTS_WITH_FLOOR = pattern(`^(?:${FLOOR})`)
-const HOUSE = pattern(`^ *(?:(?:дом|д|корпус|корп|house)[ .]*\\d\\S*|\\d\\S*[ -]*[үу]й) *$`)
+const HOUSE = pattern(`^ *(?:(?:дом|д|house)[ .]*\\d\\S*|\\d\\S*[ -]*[үу]й) *$`)
 const HOUSE_WORD_LAST = /(^|[ ,])(дом|д|house)[ .]*$/i
 const LETTER = pattern(`[${LETTERS}]`)
 
 const namesHouse = (text: string): boolean => /\d/.test(text) && LETTER.test(text)
+/** "дом 15", or more of the number, as in "стр. 2". */
+const isOfHouse = (part: string): boolean => HOUSE.test(part) || findHouseNumbers(`1,${part}`)[0]?.text === `1,${part}`
 const endsPart = (text: string): boolean => /(^|[,;(]) *$/.test(text)
 
 /** Joins the parts that are not empty with commas. */
@@ -88,10 +92,18 @@ export function splitAddress(typed: string): AddressAndNote {
     // What follows a flat is more likely "ring twice" than more of the address.
     const parts = from(span.start).split(',')
     return {
-      address: joinParts(head, ...parts.filter((part) => HOUSE.test(part))),
-      note: joinParts(...parts.filter((part) => !HOUSE.test(part))),
+      address: joinParts(head, ...parts.filter(isOfHouse)),
+      note: joinParts(...parts.filter((part) => !isOfHouse(part))),
     }
   }
   const { address, note } = splitAddress(joinParts(head, from(span.end)))
   return address ? { address, note: joinParts(text.slice(span.start, span.end), note) } : whole
 }
+
+const DIRECTIONS = pattern(
+  `(?:^|,)[^,\\d]*${KEYWORD}[^,\\d]*(?=,|$)|(?:\\d+(?:${ORDINAL})?[ -]*)?${KEYWORD}(?:${VALUE})?`,
+  'g',
+)
+
+/** The words of the note that are known to tell the way in. Its other words could be a town. */
+export const directionsIn = (typed: string): string => splitAddress(typed).note.match(DIRECTIONS)?.join(' ') ?? ''

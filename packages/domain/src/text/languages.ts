@@ -7,10 +7,12 @@ export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', kk: 'Қ
 export type TextValues = Record<string, string | number>
 
 /** The first supported language among tags such as `ru-KZ`, or in an `Accept-Language` header. */
-export function pickLanguage(tags = ''): Language {
+export function namedLanguage(tags = ''): Language | undefined {
   const wanted = tags
     .toLowerCase()
     .split(',')
     .map((tag) => tag.trim().split(/[-_;]/)[0])
-  return wanted.find((code): code is Language => LANGUAGES.includes(code as Language)) ?? DEFAULT_LANGUAGE
+  return wanted.find((code): code is Language => LANGUAGES.includes(code as Language))
 }
+
+export const pickLanguage = (tags?: string): Language => namedLanguage(tags) ?? DEFAULT_LANGUAGE

@@ -31,12 +31,17 @@ export async function profileViews(
   const ids = profiles.map(({ userId }) => userId)
   if (ids.length === 0) return []
   const documents = await loadDocuments(sources.db, ids)
-  const users = await sources.db.selectFrom('users').select(['id', 'name', 'phone']).where('id', 'in', ids).execute()
+  const users = await sources.db
+    .selectFrom('users')
+    .select(['id', 'name', 'phone', 'language'])
+    .where('id', 'in', [...ids, readerId])
+    .execute()
+  const language = users.find(({ id }) => id === readerId)?.language
   const ownFix = ids.includes(readerId) ? await sources.presence.fixOf(readerId) : null
   return profiles.map((profile) => {
     const supply = supplyOf(profile)
     const user = users.find(({ id }) => id === profile.userId)
-    const { currency, city } = sources.geography.localityAt(supply.regionCenter)
+    const { currency, city } = sources.geography.localityAt(supply.regionCenter, language)
     const fix = profile.userId === readerId ? ownFix : null
     const isRejected = profile.status === 'rejected'
     return {

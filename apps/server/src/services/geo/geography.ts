@@ -1,4 +1,4 @@
-import type { Geocoder, Locality, Point } from '@cargo/domain'
+import type { Geocoder, Language, Locality, Point } from '@cargo/domain'
 import type { Logger } from 'pino'
 import { type BaseMap, createBaseMap } from './map/baseMap'
 import { LiveRegions } from './regions/LiveRegions'
@@ -7,7 +7,7 @@ import { type CityFile, createPlaceSearch, localityAt } from './search'
 
 export interface Geography extends Geocoder {
   eta: RouteFinder
-  localityAt(point: Point): Locality
+  localityAt(point: Point, language?: Language): Locality
   /** The streets and places around a point, for the app to search offline. */
   cityFile(point: Point): Promise<CityFile>
   map: BaseMap
@@ -19,9 +19,9 @@ export async function openGeography({ dataDir, log }: { dataDir: string; log: Lo
   const regions = new LiveRegions(dataDir, log)
   const search = createPlaceSearch(() => regions.gazetteers())
   return {
-    localityAt: (point) => localityAt(point, regions.gazetteers()),
-    suggest: (text, near) => regions.waitForIndexes().then(() => search.suggest(text, near)),
-    reverse: (lat, lng) => regions.waitForIndexes().then(() => search.reverse({ lat, lng })),
+    localityAt: (point, language) => localityAt(point, regions.gazetteers(), language),
+    suggest: (text, near, language) => regions.waitForIndexes().then(() => search.suggest(text, near, language)),
+    reverse: (lat, lng, language) => regions.waitForIndexes().then(() => search.reverse({ lat, lng }, language)),
     cityFile: (point) => regions.waitForIndexes().then(() => search.cityFile(point)),
     eta: createRouter(() => regions.current()),
     map: createBaseMap(() => regions.current()),

@@ -1,4 +1,4 @@
-import type { GazetteerData } from '../gazetteerData'
+import type { GazetteerData, GazetteerTown } from '../gazetteerData'
 import type { Point } from '../point'
 
 /** GeoNames places as `scripts/generateCities.ts` writes them. */
@@ -12,14 +12,16 @@ export interface CityTable {
   wideNames?: string
 }
 
+/** Here, the first of a place's other names is its Russian one. */
+export const RUSSIAN_NAMED_COUNTRIES = ['KZ', 'RU', 'KG', 'UZ', 'TJ', 'TM', 'BY']
+
 export interface Zone {
   timeZone: string
   country: string
   countryNames: string[]
 }
 
-export interface City extends Point {
-  names: string[]
+export interface City extends Point, Pick<GazetteerTown, 'names' | 'labels'> {
   people: number
   zone: Zone
 }
@@ -32,12 +34,16 @@ export function readCities({ zones, rows, wideNames = '' }: CityTable): City[] {
   })
   return rows.map((row) => {
     const fields = row.split('|')
+    const zone = parsedZones[Number(fields[3])] as Zone
+    const names = fields.slice(4).map((name) => name || (leftOut.next().value ?? ''))
+    const hasRussianName = RUSSIAN_NAMED_COUNTRIES.includes(zone.country) && /^[а-яё -]+$/i.test(names[1] ?? '')
     return {
       lat: Number(fields[0]),
       lng: Number(fields[1]),
       people: Number(fields[2]) * 100,
-      zone: parsedZones[Number(fields[3])] as Zone,
-      names: fields.slice(4).map((name) => name || (leftOut.next().value ?? '')),
+      zone,
+      names,
+      labels: hasRussianName ? { ru: names[1] } : undefined,
     }
   })
 }
@@ -48,10 +54,11 @@ export function citiesAsGazetteer(cities: City[], credit: string): GazetteerData
   const indexes = new Map([...countries.keys()].map((country, index) => [country, index]))
   return {
     credit,
-    towns: [...countries.values()].map((names) => ({ names })),
-    entries: cities.map(({ names, lat, lng, people, zone }) => ({
+    towns: [...countries.values()].map((names) => ({ names, labels: { ru: names[1], kk: names[2] } })),
+    entries: cities.map(({ names, labels, lat, lng, people, zone }) => ({
       kind: 'city',
       names,
+      labels,
       town: indexes.get(zone.country),
       lat,
       lng,

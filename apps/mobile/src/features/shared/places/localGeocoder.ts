@@ -12,6 +12,7 @@ import {
 import type { Gazetteer } from '@cargo/domain/search'
 import { useEffect } from 'react'
 import { useOnline } from '../../../data'
+import { currentLanguage } from '../../../i18n'
 import { largeValue } from '../../../platform/cache/largeValue'
 import { api, getUser, whileSignedIn } from '../../../session'
 
@@ -63,14 +64,14 @@ async function openGeocoder(): Promise<Geocoder> {
 
 /** Searches the user's city, the build's own gazetteer and the world's cities, with no network. */
 export const localGeocoder: Geocoder = {
-  suggest: async (text, near) => (await openGeocoder()).suggest(text, near),
-  reverse: async (lat, lng) => (await openGeocoder()).reverse(lat, lng),
+  suggest: async (text, near) => (await openGeocoder()).suggest(text, near, currentLanguage()),
+  reverse: async (lat, lng) => (await openGeocoder()).reverse(lat, lng, currentLanguage()),
   eta: async (from, to) => estimateRoute(from, to),
 }
 
 export async function suggestWorldCities(text: string): Promise<FoundPlace[]> {
   const [{ suggestPlaces }, cities] = await Promise.all([loadSearch(), loadCities()])
-  return suggestPlaces([await indexOf(cities)], text)
+  return suggestPlaces([await indexOf(cities)], text, undefined, currentLanguage())
 }
 
 async function saveCityAround(point: Point): Promise<void> {

@@ -31,7 +31,7 @@ export async function vehicleMap(geography: Geography, at: Point, language: Lang
   const [lat, lng] = [at.lat.toFixed(5), at.lng.toFixed(5)]
   const link = html`<a rel="noreferrer" href="https://www.openstreetmap.org/?mlat=${lat}&amp;mlon=${lng}#map=15/${lat}/${lng}">${translate(language, 'trackingPage.openMap')}</a>`
   if (pictures.length === 0) {
-    return html`<div class="below"><b>${translate(language, 'trackingPage.city', { city: geography.localityAt(at).city })}</b>${link}</div>`
+    return html`<div class="below"><b>${translate(language, 'trackingPage.city', { city: geography.localityAt(at, language).city })}</b>${link}</div>`
   }
   return html`<div class="map" role="img" aria-label="${translate(language, 'trackingPage.map')}">${pictures}<i${isStale && html` class="stale"`}></i></div>
 <a class="credit" lang="en" rel="noreferrer" href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a><div class="below">${link}</div>`
