@@ -47,9 +47,10 @@ test('every money field takes its own currency, and refuses another by name', as
 
 test('a price sent with a new pickup is in that pickup’s currency', async ({ market }) => {
   const client = await market.client()
-  const params = await client.order()
+  const params = await client.order({ clientPrice: 20_000 })
   const move = (clientPrice) => client.api.editOrder({ params, body: { pickup: BISHKEK, clientPrice } })
   expect(await fieldErrors(move('4000 тг'))).toEqual({ clientPrice: 'This is in KZT. Enter the price in KGS' })
+  expect(await fieldErrors(move())).toEqual({ clientPrice: 'The currency has changed. Enter this in KGS' })
   expect(await move('4000 сом')).toMatchObject({ clientPrice: 4000, currency: 'KGS' })
 })
 

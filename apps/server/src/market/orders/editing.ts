@@ -1,4 +1,4 @@
-import { LIMITS, type Order, orderFormSchema, pricedIn, type TypedOrderChanges } from '@cargo/domain'
+import { issue, LIMITS, type Order, orderFormSchema, pricedIn, type TypedOrderChanges } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
 import { found, inCurrency, inputRefusal, Refusal } from '../../infra/refusal'
 import { alreadyHolds } from '../../records/codec'
@@ -38,6 +38,15 @@ export async function editOrder(
     const before = found(await loadOrder(tx.db, id))
     if (!isOpen(before, tx.now)) throw new Refusal('order_closed')
     const currency = currencyAt(changes.pickup ?? pickupOf(before))
+    if (
+      changes.pickup &&
+      currency !== before.currency &&
+      before.clientPrice !== null &&
+      changes.clientPrice === undefined
+    ) {
+      const issues = [{ field: 'clientPrice', message: issue('otherCurrency', { currency }) }]
+      throw new Refusal('invalid_input', { issues })
+    }
     const edited = { ...formOf(before), ...inCurrency(currency, changes) }
     const parsed = pricedIn(currency, orderFormSchema).safeParse(edited)
     if (!parsed.success) throw inputRefusal(parsed.error)

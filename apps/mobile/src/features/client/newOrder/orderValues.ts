@@ -89,5 +89,7 @@ export function changesTo(order: Order, edited: OrderForm): OrderChanges {
   const before = comparable(orderFormSchema.parse(valuesOf(order)))
   const after = comparable(edited)
   const differs = ([name]: [string, unknown]): boolean => JSON.stringify(before[name]) !== JSON.stringify(after[name])
-  return Object.fromEntries(Object.entries(edited).filter(differs))
+  const changes: OrderChanges = Object.fromEntries(Object.entries(edited).filter(differs))
+  // At a new pickup, the same number may be a price in another currency.
+  return changes.pickup ? { ...changes, clientPrice: edited.clientPrice } : changes
 }
