@@ -2,7 +2,7 @@ import type { Browser, BrowserContextOptions, Request } from '@playwright/test'
 
 export const HOME_BUDGET = 550_000
 
-const LANGUAGE_SCRIPT = /\/(ru|kk)-\w+\.js$/
+const LANGUAGE_SCRIPT = /\/(en|ru|kk)-\w+\.js$/
 
 export type Weight = Record<'scripts' | 'fonts' | 'data' | 'other' | 'total', number>
 

@@ -1,5 +1,5 @@
 import { ApiError, NetworkError } from '@cargo/client'
-import { DEFAULT_LANGUAGE, LANGUAGES, type Language, pickLanguage } from '@cargo/domain'
+import { DEFAULT_LANGUAGE, LANGUAGES, type Language, pickLanguage, SECOND } from '@cargo/domain'
 import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
 import { initReactI18next, useTranslation } from 'react-i18next'
@@ -8,6 +8,7 @@ import type { Languages } from './types'
 
 /** The choice belongs to the device, so it outlasts a sign-out. */
 const CHOICE_KEY = 'language'
+const RETRY_MS = 2 * SECOND
 
 const phoneTags = (): string[] => getLocales().map(({ languageTag }) => languageTag)
 
@@ -35,16 +36,28 @@ export function provideText(provided: Languages): void {
   }
 }
 
-async function show(language: Language): Promise<void> {
+async function fetchText(language: Language): Promise<void> {
   const catalogue = languages?.catalogues[language]
   if (catalogue && 'fetch' in catalogue) i18n.addResourceBundle(language, 'translation', await catalogue.fetch())
+}
+
+async function show(language: Language): Promise<void> {
+  await fetchText(language)
   if (language !== wanted) return
   await i18n.changeLanguage(language)
   languages?.announce?.(language)
 }
 
 /** Call it after Expo has set up the web's chunk loader. If the text cannot be fetched, English is used. */
-export const loadText = (): Promise<void> => show(wanted).catch(() => {})
+export async function loadText(): Promise<void> {
+  try {
+    await show(wanted).catch(() => fetchText(DEFAULT_LANGUAGE))
+  } catch {
+    // Nothing can be shown without any text.
+    await new Promise((resolve) => setTimeout(resolve, RETRY_MS))
+    await loadText()
+  }
+}
 
 /** Rejects, and changes nothing, when the language's text cannot be fetched. */
 export async function chooseLanguage(language: Language): Promise<void> {

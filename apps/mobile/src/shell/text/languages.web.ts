@@ -1,9 +1,8 @@
 import type { Languages } from '../../i18n/types'
-import { en } from './en'
 
 export const languages: Languages = {
   catalogues: {
-    en: { text: en },
+    en: { fetch: async () => (await import('./en')).en },
     kk: { fetch: async () => (await import('./kk')).kk },
     ru: { fetch: async () => (await import('./ru')).ru },
   },
