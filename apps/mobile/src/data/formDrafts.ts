@@ -19,7 +19,7 @@ const isObject = (value: unknown): value is Fields => typeof value === 'object' 
 const keysOf = (one: Fields, other: Fields): string[] => Object.keys({ ...one, ...other })
 
 /** An empty field is the same however it is spelt. */
-function isSame(one: unknown, other: unknown): boolean {
+export function isSame(one: unknown, other: unknown): boolean {
   if (!isObject(one) || !isObject(other)) return (one ?? '') === (other ?? '')
   return keysOf(one, other).every((key) => isSame(one[key], other[key]))
 }
@@ -47,6 +47,16 @@ export function withValues(draft: FormDraft, base: Fields, shown: Fields): FormD
 /** Drops the changes that `base` already has, as it does after a save whose reply was lost. */
 export const rebased = (draft: FormDraft, base: Fields): FormDraft =>
   withValues(draft, base, Object.fromEntries(changedNames(draft).map((name) => [name, draft.values[name]])))
+
+/** `values`, with null for each answer in a group, such as a floor, that only `before` has. */
+export function withBlanks(values: Fields, before: Fields): Fields {
+  const isGroup = (value: unknown): value is Fields => isObject(value) && !Array.isArray(value)
+  const blanked = (value: unknown, old: unknown): unknown =>
+    isGroup(value) && isGroup(old)
+      ? { ...Object.fromEntries(Object.keys(old).map((name) => [name, null])), ...value }
+      : value
+  return Object.fromEntries(Object.entries(values).map(([name, value]) => [name, blanked(value, before[name])]))
+}
 
 export const formDrafts = {
   /** Earlier releases stored every field and no `basedOn`, bare or under `values`, or a lone field as its text. */

@@ -8,10 +8,12 @@ interface DraftNoticeProps {
   draft: Draft
   /** Shows it for changes of this visit too, on a page that has no button to send them. */
   always?: boolean
+  /** In place of "not sent", where that is not certain. */
+  title?: string
 }
 
 /** Says that a form opened with changes that were never sent. It does not appear while the person types. */
-export function DraftNotice({ draft, always }: DraftNoticeProps): ReactElement | null {
+export function DraftNotice({ draft, always, title }: DraftNoticeProps): ReactElement | null {
   const { t } = useTranslation()
   const [isRestored, setRestored] = useState(draft.hasChanges)
   if (isRestored && !draft.hasChanges) setRestored(false)
@@ -24,7 +26,7 @@ export function DraftNotice({ draft, always }: DraftNoticeProps): ReactElement |
   }
   return (
     <Banner
-      title={t('common.draft.title')}
+      title={title ?? t('common.draft.title')}
       message={draft.isOutdated ? t('common.draft.outdated') : undefined}
       action={{ label: t('common.draft.discard'), onPress: discard }}
     />

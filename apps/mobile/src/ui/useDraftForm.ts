@@ -7,8 +7,10 @@ import {
   formDrafts,
   hasChanges,
   isOutdated,
+  isSame,
   NO_DRAFT,
   rebased,
+  withBlanks,
   withValues,
 } from '../data/formDrafts'
 import { useSchemaForm } from './form'
@@ -38,6 +40,8 @@ export type DraftForm<Input extends FieldValues, Output> = UseFormReturn<Input, 
 interface DraftOptions<Input extends FieldValues> extends Pick<UseFormProps<Input>, 'shouldFocusError'> {
   /** What the app fills in when there is no draft. Neither that nor a `setValue` of these fields starts one. */
   suggested?: Partial<Input>
+  /** Whether these values say what `base` says, however they are spelt. By default, whether they parse the same. */
+  isSaved?(values: Input): boolean
 }
 
 /**
@@ -49,10 +53,13 @@ export function useDraftForm<Input extends FieldValues, Output>(
   subject: string | null,
   schema: z.ZodType<Output, Input>,
   base: DefaultValues<Input>,
-  { suggested = {}, ...options }: DraftOptions<NoInfer<Input>> = {},
+  { suggested = {}, isSaved, ...options }: DraftOptions<NoInfer<Input>> = {},
 ): DraftForm<Input, Output> {
+  // A mounted field would go on showing an answer that `base` has lost, unless it is given null.
+  const blanked = useRef<Fields>(base)
   const valuesWith = (draft: FormDraft): DefaultValues<Input> => ({
     ...base,
+    ...blanked.current,
     ...(hasChanges(draft) ? draft.values : suggested),
   })
   const [restored] = useState(() => formDrafts.read(subject, base))
@@ -91,11 +98,22 @@ export function useDraftForm<Input extends FieldValues, Output>(
   useEffect(() => {
     const before = shown.current
     shown.current = { subject, baseText }
+    blanked.current = withBlanks(base, blanked.current)
     if (before.subject !== subject) startFrom(formDrafts.read(subject, base))
     else if (before.baseText !== baseText) {
       show(rebased(latest.current, base), { keepErrors: true, keepIsSubmitted: true })
     }
   })
+
+  function parsesAsBase(values: Input): boolean {
+    const saved = schema.safeParse(base)
+    return saved.success && isSame(schema.safeParse(values).data, saved.data)
+  }
+  // A save can arrive though its reply was lost, and then a draft's "95 000" is the 95000 that was saved.
+  const endIfSaved = useEffectEvent(() => {
+    if (hasChanges(latest.current) && (isSaved ?? parsesAsBase)(form.getValues())) startFrom(NO_DRAFT)
+  })
+  useEffect(() => endIfSaved(), [subject, baseText])
 
   const draft: Draft = {
     hasChanges: isChanged,

@@ -31,7 +31,8 @@ export function OrderFormPage({ purpose }: { purpose: Purpose }): ReactElement {
   const scroller = useRef<ScrollView>(null)
   const parts = useRef(new Map<FieldName, View | null>())
   const top = useRef<View>(null)
-  const [refusals, setRefusals] = useState(0)
+  // A new object each time, so that the same field can be asked for twice.
+  const [wanted, setWanted] = useState<{ name?: FieldName }>()
   const source = purpose.type === 'new' ? undefined : purpose.source
   const isEdit = purpose.type === 'edit'
 
@@ -42,7 +43,7 @@ export function OrderFormPage({ purpose }: { purpose: Purpose }): ReactElement {
   const { form, draft, isFindingPickup, isUploading, submit, busy, disabled, failure } = useOrderForm({
     purpose,
     onSaved,
-    onInvalid: () => setRefusals((count) => count + 1),
+    reveal: (name) => setWanted({ name }),
   })
   const { control } = form
   const locality = useLocality(useWatch({ control, name: 'pickup' })) ?? source
@@ -52,13 +53,15 @@ export function OrderFormPage({ purpose }: { purpose: Purpose }): ReactElement {
   if (unfolded !== kind && Object.keys(detailsInView(form.getValues())).length > 0) setUnfolded(kind)
   const isWeightAsked = hasQuestions(kind) && unfolded === kind && VEHICLES[kind].questions.includes('heaviestLoad')
 
-  const showFirstError = useEffectEvent(() => {
-    const [, wrong] = [...parts.current].find(([name, view]) => view && form.getFieldState(name).invalid) ?? []
-    if (top.current) wrong?.measureLayout(top.current, (_, y) => scroller.current?.scrollTo({ y }))
+  const scrollToWanted = useEffectEvent(() => {
+    const isWanted = (name: FieldName): boolean =>
+      wanted?.name ? name === wanted.name : form.getFieldState(name).invalid
+    const [, found] = [...parts.current].find(([name, view]) => view && isWanted(name)) ?? []
+    if (top.current) found?.measureLayout(top.current, (_, y) => scroller.current?.scrollTo({ y }))
   })
   useEffect(() => {
-    if (refusals > 0) showFirstError()
-  }, [refusals])
+    if (wanted) scrollToWanted()
+  }, [wanted])
   const part = (names: FieldName[], children: ReactNode): ReactElement => (
     <View
       collapsable={false}
@@ -84,7 +87,10 @@ export function OrderFormPage({ purpose }: { purpose: Purpose }): ReactElement {
   return (
     <Screen back title={t(`newOrder.title.${purpose.type}`)} footer={footer} scrollRef={scroller}>
       <View key={draft.fieldsKey} ref={top} collapsable={false} style={{ gap: space.lg }}>
-        <DraftNotice draft={draft} />
+        <DraftNotice
+          draft={draft}
+          title={draft.extras().mayBePosted && !busy ? t('newOrder.mayBePosted') : undefined}
+        />
         {isEdit && source && source.offerCount > 0 && (
           <Banner message={t('newOrder.offersAtRisk', { count: source.offerCount })} />
         )}

@@ -6,6 +6,7 @@ import {
   type OrderForm,
   type OrderFormInput,
   orderFormSchema,
+  pricedIn,
   type TypedOrderForm,
   type VehicleKind,
 } from '@cargo/domain'
@@ -80,7 +81,7 @@ export function suggestedValues(purpose: Purpose, now: number): OrderValues {
   return { ...EMPTY_ORDER, pickup: values.pickup, scheduledAt }
 }
 
-/** Only changed fields are sent, since changing anything but the price or the code closes the order's offers. */
+/** Only changed fields are sent, so that another device's changes to the rest stand. */
 export function changesTo(order: Order, edited: OrderForm): OrderChanges {
   const comparable = ({ scheduledAt, ...rest }: TypedOrderForm): Record<string, unknown> => ({
     ...rest,
@@ -92,4 +93,10 @@ export function changesTo(order: Order, edited: OrderForm): OrderChanges {
   const changes: OrderChanges = Object.fromEntries(Object.entries(edited).filter(differs))
   // At a new pickup, the same number may be a price in another currency.
   return changes.pickup ? { ...changes, clientPrice: edited.clientPrice } : changes
+}
+
+/** Whether saving these values would change nothing. */
+export function isSavedIn(order: Order, values: OrderValues): boolean {
+  const { data } = pricedIn(order.currency, shownOrderSchema).safeParse(values)
+  return data !== undefined && !values.photoUrls?.some(keyIn) && Object.keys(changesTo(order, data)).length === 0
 }

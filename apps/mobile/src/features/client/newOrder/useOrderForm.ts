@@ -1,4 +1,4 @@
-import { hasCode, newIdempotencyKey } from '@cargo/client'
+import { ApiError, hasCode, newIdempotencyKey } from '@cargo/client'
 import { goesNowhere, type Order, type OrderForm, type OrderFormInput, pricedIn, scheduleIssue } from '@cargo/domain'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useWatch } from 'react-hook-form'
@@ -10,10 +10,11 @@ import { serverNow } from '../../../state/clock'
 import { confirm, type Draft, showFormErrors, useDraftForm } from '../../../ui'
 import { useAmountsCurrency } from '../../../ui/useAmountsCurrency'
 import { putOrder } from '../../job/orders'
-import { useLocality } from '../../shared/places'
+import { loadLocality, useLocality } from '../../shared/places/useLocality'
 import { useAttachments } from '../../shared/uploads/useAttachments'
 import {
   changesTo,
+  isSavedIn,
   type OrderFormState,
   type Purpose,
   savedValues,
@@ -25,7 +26,8 @@ import { usePickupPrefill } from './usePickupPrefill'
 interface OrderFormOptions {
   purpose: Purpose
   onSaved(order: Order): void
-  onInvalid(): void
+  /** Brings a field into view: by default, the first one with an error. */
+  reveal(name?: keyof OrderFormInput): void
 }
 
 export interface OrderFormControls {
@@ -49,27 +51,35 @@ function draftSubject(purpose: Purpose): string {
   return subject
 }
 
-/** It stays with the draft, so that posting again after a lost reply or a killed app makes no second order. */
-function idempotencyKeyOf(draft: Draft): string {
+/** The key stays with the draft, so that posting again after a lost reply or a killed app makes no second order. */
+async function post(body: OrderForm, draft: Draft): Promise<Order> {
+  const { mayBePosted } = draft.extras()
   const idempotencyKey = String(draft.extras().idempotencyKey ?? newIdempotencyKey())
-  draft.keep({ idempotencyKey })
-  return idempotencyKey
+  draft.keep({ idempotencyKey, mayBePosted: true })
+  try {
+    return await api.createOrder({ body, idempotencyKey })
+  } catch (error) {
+    if (error instanceof ApiError && error.status < 500) draft.keep({ mayBePosted })
+    throw error
+  }
 }
 
-export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions): OrderFormControls {
+export function useOrderForm({ purpose, onSaved, reveal }: OrderFormOptions): OrderFormControls {
   const { t } = useTranslation()
   const [subject] = useState(() => draftSubject(purpose))
   const [failure, setFailure] = useState<string | null>(null)
   const schema = pricedIn(() => currency, shownOrderSchema)
   const form = useDraftForm<OrderFormInput, OrderForm>(subject, schema, savedValues(purpose), {
     suggested: suggestedValues(purpose, serverNow()),
+    isSaved: (values) => purpose.type === 'edit' && isSavedIn(purpose.source, values),
     // The screen scrolls to the first error itself, since most fields here cannot take focus.
     shouldFocusError: false,
   })
   const { draft } = form
   const source = purpose.type === 'edit' || purpose.type === 'repeat' ? purpose.source : undefined
   const locality = useLocality(useWatch({ control: form.control, name: 'pickup' }))
-  const currency: string | undefined = useAmountsCurrency(form, ['clientPrice'], locality?.currency, source)
+  const currency: string | undefined = useAmountsCurrency(form, ['clientPrice'], locality?.currency, source, reveal)
+  const onInvalid = (): void => reveal()
 
   async function save(values: OrderForm): Promise<void> {
     const changes = purpose.type === 'edit' ? changesTo(purpose.source, values) : values
@@ -79,6 +89,9 @@ export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions):
       form.setError('scheduledAt', { message: lateness })
       return onInvalid()
     }
+    // On a weak signal the form may still show the last pickup's currency. The answer empties the price.
+    const isPricedMove = changes.pickup && values.clientPrice && currency
+    if (isPricedMove && (await loadLocality(values.pickup)).currency !== currency) return
     if ((changes.pickup || changes.stops || changes.dropoff) && goesNowhere(values)) {
       const question = { title: t('places.same.title'), message: values.pickup.address }
       if (!(await confirm({ ...question, confirmLabel: t('places.same.confirm') }))) return
@@ -86,7 +99,7 @@ export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions):
     const order =
       purpose.type === 'edit'
         ? await api.editOrder({ params: { id: purpose.source.id }, body: changes })
-        : await api.createOrder({ body: values, idempotencyKey: idempotencyKeyOf(draft) })
+        : await post(values, draft)
     draft.forget()
     putOrder(order)
     onSaved(order)
@@ -115,6 +128,7 @@ export function useOrderForm({ purpose, onSaved, onInvalid }: OrderFormOptions):
   /** The form is read again after the wait, since it may have been edited meanwhile. */
   async function saveWithPhotos(): Promise<void> {
     if (await uploads.settle()) await form.handleSubmit((values) => run(values), onInvalid)()
+    else reveal('photoUrls')
   }
 
   // A quick user presses the button before the pickup has filled in, and has done nothing wrong.

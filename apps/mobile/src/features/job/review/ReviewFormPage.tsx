@@ -86,7 +86,7 @@ export function ReviewFormPage({ order }: { order: Order }): ReactElement {
     <Screen back title={t(review ? 'review.title' : 'review.jobDone')} footer={footer}>
       <DraftNotice draft={form.draft} />
       {!review && <AmountDue order={order} />}
-      <PartyCard order={order} />
+      <PartyCard order={order} contact={order.unreadCount > 0} />
       <Stack gap="xs">
         <Text variant="title" center aria-live="polite">
           {t(`review.verdict.${VERDICTS[Number(stars.value)] ?? 'none'}`)}

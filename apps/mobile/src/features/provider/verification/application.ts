@@ -80,12 +80,15 @@ export const bodyOf = (application: Application): Omit<ApplicationBody, 'givesUp
 export const changedFields = (profile: ProviderProfile | null, values: Partial<ApplicationInput>): string[] =>
   Object.keys(withValues(NO_DRAFT, valuesOf(profile), values).values)
 
-/** Judges by meaning: after a lost reply, a draft's "95 000" is the 95000 that was saved. */
-export function hasUnsentChanges(profile: ProviderProfile): boolean {
+/** Whether sending these values would change nothing. */
+export function isSavedIn(profile: ProviderProfile, changes: Partial<ApplicationInput>): boolean {
   const saved = valuesOf(profile)
-  const [before, after] = [saved, { ...saved, ...formDrafts.read(APPLICATION_DRAFT, saved).values }].map((values) => {
+  const [before, after] = [saved, { ...saved, ...changes }].map((values) => {
     const { data } = pricedIn(profile.currency, applicationSchema).safeParse(values)
     return JSON.stringify(data ? bodyOf(data) : values)
   })
-  return before !== after
+  return before === after
 }
+
+export const hasUnsentChanges = (profile: ProviderProfile): boolean =>
+  !isSavedIn(profile, formDrafts.read(APPLICATION_DRAFT, valuesOf(profile)).values)

@@ -16,7 +16,7 @@ import {
   bodyOf,
   FIELDS_OF,
   firstStepWith,
-  hasUnsentChanges,
+  isSavedIn,
   STEPS,
   type Step,
   valuesOf,
@@ -53,7 +53,9 @@ export function useApplicationForm(
 ): ApplicationFlow {
   const { t } = useTranslation()
   const schema = pricedIn(() => currency, applicationSchema)
-  const form = useDraftForm<ApplicationInput, Application>(APPLICATION_DRAFT, schema, valuesOf(profile))
+  const form = useDraftForm<ApplicationInput, Application>(APPLICATION_DRAFT, schema, valuesOf(profile), {
+    isSaved: (values) => profile !== null && isSavedIn(profile, values),
+  })
   const { draft } = form
   const leftAt = STEPS.find((step) => draft.hasChanges && step === draft.extras().step)
   const [step, setStep] = useState<Step>(
@@ -62,9 +64,6 @@ export function useApplicationForm(
   useEffect(() => {
     if (draft.hasChanges) draft.keep({ step })
   }, [step, draft.hasChanges])
-  useEffect(() => {
-    if (profile && draft.hasChanges && !hasUnsentChanges(profile)) draft.discard()
-  }, [profile?.revision])
 
   // "Next" shows errors without submitting, so the form would not clear them by itself.
   useEffect(() => {
@@ -75,7 +74,7 @@ export function useApplicationForm(
   }, [form])
 
   const center: Point | undefined = useWatch({ control: form.control, name: 'regionCenter' })
-  const { data: region } = useCached(center ? regionResource(center) : null)
+  const { data: region } = useCached(center ? regionResource(center) : null, { shouldRetryOnError: true })
   const currency: string | undefined = useAmountsCurrency(
     form,
     ['shiftRate', 'tripRateFrom'],

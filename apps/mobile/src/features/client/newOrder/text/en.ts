@@ -3,8 +3,8 @@ import type { KindWithQuestions, VehicleKind } from '@cargo/domain'
 export const en = {
   title: { new: 'New order', edit: 'Edit order', repeat: 'Post again', alongside: 'Another vehicle' },
   alongside: 'Another vehicle here',
-  offersAtRisk_one: 'Changing anything but the price withdraws your {{count}} offer.',
-  offersAtRisk_other: 'Changing anything but the price withdraws your {{count}} offers.',
+  offersAtRisk_one: 'Changing anything but the price or a note withdraws your {{count}} offer.',
+  offersAtRisk_other: 'Changing anything but the price or a note withdraws your {{count}} offers.',
   vehicle: 'Vehicle',
   pickup: 'Pickup',
   dropoff: 'Drop-off',
@@ -93,6 +93,7 @@ export const en = {
   photos: 'Photos (optional)',
   post: 'Post order',
   saveChanges: 'Save changes',
+  mayBePosted: 'This may be posted already. Check your orders',
   alreadyPosted:
     'An earlier version of this order did go through: it is in your orders. Posting now adds a second one.',
 } as const

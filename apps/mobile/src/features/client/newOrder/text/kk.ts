@@ -3,8 +3,8 @@ import type { KindWithQuestions, VehicleKind } from '@cargo/domain'
 export const kk = {
   title: { new: 'Жаңа тапсырыс', edit: 'Тапсырысты өзгерту', repeat: 'Қайта тапсырыс беру', alongside: 'Тағы техника' },
   alongside: 'Осында тағы техника',
-  offersAtRisk_one: 'Бағадан басқаны өзгертсеңіз, {{count}} ұсыныс алынып тасталады.',
-  offersAtRisk_other: 'Бағадан басқаны өзгертсеңіз, {{count}} ұсыныс алынып тасталады.',
+  offersAtRisk_one: 'Баға мен ескертпеден басқаны өзгертсеңіз, {{count}} ұсыныс алынып тасталады.',
+  offersAtRisk_other: 'Баға мен ескертпеден басқаны өзгертсеңіз, {{count}} ұсыныс алынып тасталады.',
   vehicle: 'Техника',
   pickup: 'Келетін жері',
   dropoff: 'Түсіретін жері',
@@ -93,5 +93,6 @@ export const kk = {
   photos: 'Фото (міндетті емес)',
   post: 'Тапсырыс беру',
   saveChanges: 'Сақтау',
+  mayBePosted: 'Тапсырыс беріліп қойған болуы мүмкін. Тізімді тексеріңіз',
   alreadyPosted: 'Тапсырыстың алдыңғы нұсқасы жіберіліп кеткен: ол тізіміңізде тұр. Қазір берсеңіз, екіншісі қосылады.',
 } as const
