@@ -72,13 +72,16 @@ test('an answer that another device removed leaves the open form, and is not sav
 
 test('a price is not saved in a currency that the form has yet to hear of', async ({ market, phoneOf }) => {
   const { client, order, phone } = await openEdit(market, phoneOf, { clientPrice: 20_000 })
-  const answer = Promise.withResolvers<void>()
-  await phone.context.route(/locality\?/, (route) => answer.promise.then(() => route.fallback()))
+  let answer
+  const answered = new Promise((resolve) => {
+    answer = resolve
+  })
+  await phone.context.route(/locality\?/, (route) => answered.then(() => route.fallback()))
   await phone.button(/^Pickup/).click()
   await phone.button(/^Bishkek yard/).click()
   await phone.button('Save changes').click()
   await expect(phone.button('Save changes')).toHaveAttribute('aria-busy', 'true')
-  answer.resolve()
+  answer()
   await expect(phone.text('The currency has changed. Enter this in KGS')).toBeInViewport()
   expect(await client.read(order)).toMatchObject({ currency: 'KZT', clientPrice: 20_000 })
 
