@@ -23,7 +23,7 @@ test('offers come and go live, and only a change of price keeps them', async ({ 
   await expect(offerFrom('Far Driver')).toBeHidden()
 
   await phone.button('Edit order').click()
-  await expect(phone.text('Changing anything but the price withdraws your 1 offer.')).toBeVisible()
+  await expect(phone.text('Changing anything but the price or a note withdraws your 1 offer.')).toBeVisible()
   await phone.field(/^Your price/).fill('22 000')
   await phone.button('Save changes').click()
   await expect(phone.text('₸22,000')).toBeVisible()

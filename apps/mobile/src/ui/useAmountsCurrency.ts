@@ -13,6 +13,7 @@ export function useAmountsCurrency<Input extends FieldValues, Output, Name exten
   names: Name[],
   local: string | undefined,
   saved: (Record<Name, number | null> & { currency: string }) | null | undefined,
+  onEmptied?: (name: Name) => void,
 ): string | undefined {
   const { draft } = form
   const [currency, setCurrency] = useState(() => {
@@ -25,8 +26,10 @@ export function useAmountsCurrency<Input extends FieldValues, Output, Name exten
       const isHome = saved?.currency === next
       const isLost = !isHome && Boolean(form.getValues(name))
       form.setValue(name, String(isHome ? (saved[name] ?? '') : '') as PathValue<Input, Name>)
-      if (isLost) form.setError(name, { message: issue('otherCurrency', { currency: next }) })
-      else form.clearErrors(name)
+      if (isLost) {
+        form.setError(name, { message: issue('otherCurrency', { currency: next }) })
+        onEmptied?.(name)
+      } else form.clearErrors(name)
     }
     setCurrency(next)
     if (draft.hasChanges) draft.keep({ currency: next })

@@ -1,5 +1,4 @@
 import { amountIn, type Offer, type Order, offerFormSchema, type Priced, pricedIn, priceField } from '@cargo/domain'
-import { useEffect, useEffectEvent } from 'react'
 import { z } from 'zod'
 import { type DraftForm, useDraftForm } from '../../../ui'
 import type { PriceTerms } from '../../job/bill/OfferTerms'
@@ -25,19 +24,12 @@ export function holdsTerms(form: OwnOfferForm, terms: PriceTerms, currency: stri
 export function useOfferForm(order: Order, latest: Offer | undefined, terms: PriceTerms): OwnOfferForm {
   const price = String(latest?.price ?? '')
   const base = { price, includes: terms.includes, hourlyRate: String(terms.hourlyRate ?? '') }
-  const form = useDraftForm(`offer.${order.id}`, pricedIn(order.currency, ownOfferSchema), base, {
+  const form: OwnOfferForm = useDraftForm(`offer.${order.id}`, pricedIn(order.currency, ownOfferSchema), base, {
     suggested: { price },
+    isSaved: (values) =>
+      latest !== undefined &&
+      amountIn(order.currency, values.price) === latest.price &&
+      holdsTerms(form, terms, order.currency),
   })
-
-  // An offer can arrive though its reply was lost.
-  const endSentDraft = useEffectEvent(() => {
-    const typedPrice = amountIn(order.currency, form.getValues('price'))
-    if (form.draft.hasChanges && typedPrice === latest?.price && holdsTerms(form, terms, order.currency))
-      form.draft.discard()
-  })
-  useEffect(() => {
-    if (latest?.id) endSentDraft()
-  }, [latest?.id])
-
   return form
 }
