@@ -65,9 +65,11 @@ export function useLiveRoute({ from, to, vehicleKind }: Trip): Route | null {
 }
 
 /** "12 min · 4.1 km", and "about 12 min · 4.1 km" where no road data stands behind the figures. */
-export function useRouteText(): (route: Pick<Route, 'etaMin' | 'distanceKm' | 'source'>) => string {
+export function useRouteText(): (route: Pick<Route, 'etaMin' | 'distanceKm' | 'source' | 'noRoadFits'>) => string {
   const { t } = useTranslation()
   const format = useFormat()
-  return ({ etaMin, distanceKm, source }) =>
-    t(`places.route.${source}`, { time: format.minutes(etaMin), distance: format.distance(distanceKm) })
+  return ({ etaMin, distanceKm, source, noRoadFits }) =>
+    noRoadFits
+      ? t('places.noRoad.short')
+      : t(`places.route.${source}`, { time: format.minutes(etaMin), distance: format.distance(distanceKm) })
 }

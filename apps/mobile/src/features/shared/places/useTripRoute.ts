@@ -1,6 +1,14 @@
-import { estimateRoute, type Order, type Point, type Route, type VehicleKind } from '@cargo/domain'
+import { estimateRoute, type Point, type Route, type VehicleKind } from '@cargo/domain'
 import { type Resource, useCached } from '../../../data'
 import { geocoder } from './geocoder'
+
+/** An order, or as much of one as a form holds so far. */
+export interface Trip {
+  pickup?: Point | null
+  stops?: Point[]
+  dropoff?: Point | null
+  vehicleKind?: VehicleKind
+}
 
 async function routeThrough(points: Point[], vehicleKind: VehicleKind): Promise<Route> {
   const legs = await Promise.all(
@@ -15,6 +23,7 @@ async function routeThrough(points: Point[], vehicleKind: VehicleKind): Promise<
     distanceKm: sum('distanceKm'),
     source: legs.every(({ source }) => source === 'road') ? 'road' : 'estimate',
     line: legs.flatMap(({ line }) => line),
+    noRoadFits: legs.some(({ noRoadFits }) => noRoadFits),
   }
 }
 
@@ -25,8 +34,8 @@ const tripResource = (points: Point[], vehicleKind: VehicleKind): Resource<Route
 })
 
 /** The way from the pickup through each stop to the drop-off; null for work on one site. */
-export function useTripRoute({ pickup, stops, dropoff, vehicleKind }: Order): Route | null {
-  const points = dropoff && [pickup, ...stops, dropoff].map(({ lat, lng }) => ({ lat, lng }))
-  const { data } = useCached(points && tripResource(points, vehicleKind))
+export function useTripRoute({ pickup, stops = [], dropoff, vehicleKind }: Trip): Route | null {
+  const points = pickup && dropoff && [pickup, ...stops, dropoff].map(({ lat, lng }) => ({ lat, lng }))
+  const { data } = useCached(points && vehicleKind ? tripResource(points, vehicleKind) : null)
   return data ?? null
 }

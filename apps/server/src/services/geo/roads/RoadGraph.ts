@@ -11,7 +11,14 @@ export interface RoadPath {
   shape: string
 }
 
-type Answer = { id: number; path: RoadPath | null }
+/** In Valhalla's words. The value is in metres, tonnes or axles. */
+export interface RoadLimit {
+  type: string
+  value: number
+  except_destination: boolean
+}
+
+type Reply = { id: number; answer: unknown }
 
 /** For one route. Time spent in the queue does not count, so a busy process is not taken for a stuck one. */
 const ANSWER_WITHIN_MS = 10_000
@@ -22,16 +29,25 @@ const REST_AFTER_FAILURE_MS = 30_000
 const ROUTING_PROCESS = `
   const { Actor } = require(process.argv[1])
   const actor = new Actor(process.argv[2])
+  const actions = {
+    async route(request) {
+      const { trip } = await actor.route(request)
+      return { km: trip.summary.length, seconds: trip.summary.time, shape: trip.legs[0].shape }
+    },
+    async limits(request) {
+      const found = await actor.locate({ ...request, verbose: true })
+      return found.flatMap(({ edges }) => edges?.[0]?.access_restrictions ?? [])
+    },
+  }
   let queue = Promise.resolve()
   // Ctrl-C reaches this process too, but it should end only with the server.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {})
   process.on('disconnect', () => process.exit())
-  process.on('message', ({ id, request }) => {
+  process.on('message', ({ id, action, request }) => {
     queue = queue
-      .then(() => actor.route(request))
-      .then(({ trip }) => ({ km: trip.summary.length, seconds: trip.summary.time, shape: trip.legs[0].shape }))
+      .then(() => actions[action](request))
       .catch(() => null)
-      .then((path) => process.send({ id, path }))
+      .then((answer) => process.send({ id, answer }))
   })
 `
 
@@ -41,7 +57,7 @@ const ROUTING_PROCESS = `
  */
 export class RoadGraph {
   private child: ChildProcess | undefined
-  private readonly waiting = new Map<number, (path: RoadPath | null | undefined) => void>()
+  private readonly waiting = new Map<number, (answer: unknown) => void>()
   private watchdog: NodeJS.Timeout | undefined
   private lastId = 0
   private restingUntil = 0
@@ -53,18 +69,27 @@ export class RoadGraph {
 
   /** `null` means that no road joins the points; `undefined`, that there is no answer for now. Never rejects. */
   route(request: object): Promise<RoadPath | null | undefined> {
+    return this.ask('route', request)
+  }
+
+  /** The limits on the road at each of the request's locations. */
+  limits(request: object): Promise<RoadLimit[] | null | undefined> {
+    return this.ask('limits', request)
+  }
+
+  private ask<Answer>(action: 'route' | 'limits', request: object): Promise<Answer | null | undefined> {
     if (performance.now() < this.restingUntil || this.waiting.size >= MAX_WAITING) return Promise.resolve(undefined)
     this.child ??= this.start()
     const { child } = this
     const id = ++this.lastId
     return new Promise((resolve) => {
-      this.waiting.set(id, (path) => {
+      this.waiting.set(id, (answer) => {
         this.waiting.delete(id)
         this.watch(child)
-        resolve(path)
+        resolve(answer as Answer | null | undefined)
       })
       if (this.waiting.size === 1) this.watch(child)
-      child.send({ id, request })
+      child.send({ id, action, request })
     })
   }
 
@@ -81,7 +106,7 @@ export class RoadGraph {
     child.stderr?.on('data', (text) => {
       lastWords = `${lastWords}${text}`.slice(-2000)
     })
-    child.on('message', ({ id, path }: Answer) => this.waiting.get(id)?.(path))
+    child.on('message', ({ id, answer }: Reply) => this.waiting.get(id)?.(answer))
     child.on('error', (error) => this.fail(child, error.message))
     child.on('close', (code, signal) => this.fail(child, lastWords || `it ended with ${signal ?? code}`))
     return child

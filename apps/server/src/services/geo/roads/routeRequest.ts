@@ -1,15 +1,15 @@
 import type { Point, RoutingSize } from '@cargo/domain'
 
 /** Lorry bans apply above this weight. */
-const LORRY_ABOVE_T = 3.5
-const AXLES = 4
+export const LORRY_ABOVE_T = 3.5
 /** A street that is closed to lorries is used only where the job cannot be reached without it. */
 const LORRY_BAN_PENALTY_S = 3600
 
-export function routeRequest(from: Point, to: Point, { heightM, weightT, topKmh }: RoutingSize): object {
+export function routeRequest(from: Point, to: Point, vehicle: RoutingSize): object {
+  const { heightM, widthM, lengthM, weightT, axles, topKmh } = vehicle
   const costing = weightT > LORRY_ABOVE_T ? 'truck' : 'auto'
-  const size = { height: heightM, weight: weightT, top_speed: topKmh }
-  const lorry = { axle_load: weightT / AXLES, length: 10, width: 2.5, hgv_no_access_penalty: LORRY_BAN_PENALTY_S }
+  const size = { height: heightM, width: widthM, length: lengthM, weight: weightT, top_speed: topKmh }
+  const lorry = { axle_load: weightT / axles, axle_count: axles, hgv_no_access_penalty: LORRY_BAN_PENALTY_S }
   return {
     locations: [from, to].map(({ lat, lng }) => ({ lat, lon: lng })),
     costing,

@@ -4,17 +4,17 @@ import {
   estimateRoute,
   type Point,
   type Route,
+  type RoutingSize,
   VEHICLES,
   type VehicleKind,
 } from '@cargo/domain'
-import polyline from '@mapbox/polyline'
 import { LRUCache } from 'lru-cache'
 import { FairQueue } from '../../../infra/fairQueue'
 import { isNear } from '../bounds'
 import type { OpenRegion } from '../regions/LiveRegions'
 import { drivingMinutes } from './drivingMinutes'
+import { fittingPath, pointsOf } from './fittingPath'
 import type { RoadPath } from './RoadGraph'
-import { routeRequest } from './routeRequest'
 
 const CACHED_ROUTES = 5000
 /** Keeps the cache under 50 MB by leaving out trips across a country. */
@@ -24,6 +24,8 @@ const CACHE_DECIMALS = 4
 const REGION_MARGIN_DEGREES = 0.02
 /** Above the legs of an order with every stop. Past it, that person gets estimates. */
 const ROUTES_PER_USER = 20
+/** No limit stops it, so its route shows that a road exists. */
+const SMALLEST: RoutingSize = { heightM: 1, widthM: 1, lengthM: 1, weightT: 0.5, axles: 2, topKmh: 90 }
 
 /** With `userId`, the route waits behind that person's others and not in front of everyone's. */
 export type RouteFinder = (from: Point, to: Point, kind?: VehicleKind, userId?: string) => Promise<Route>
@@ -33,14 +35,19 @@ export function createRouter(regions: () => OpenRegion[]): RouteFinder {
   const turns = new FairQueue({ atOnce: Infinity, mostPerUser: ROUTES_PER_USER })
   const cache = new LRUCache<string, Promise<RoadPath | null | undefined>>({ max: CACHED_ROUTES })
 
-  async function pathIn(region: OpenRegion, from: Point, to: Point, kind: VehicleKind): Promise<RoadPath | null> {
+  async function pathIn(
+    region: OpenRegion,
+    from: Point,
+    to: Point,
+    size: RoutingSize,
+  ): Promise<RoadPath | null | undefined> {
     const ends = [from.lat, from.lng, to.lat, to.lng].map((degrees) => degrees.toFixed(CACHE_DECIMALS))
-    const key = [region.folder, kind, ...ends].join()
-    const answer = cache.get(key) ?? region.roads?.route(routeRequest(from, to, VEHICLES[kind].routing))
+    const key = [region.folder, ...Object.values(size), ...ends].join()
+    const answer = cache.get(key) ?? (region.roads && fittingPath(region.roads, from, to, size))
     cache.set(key, answer)
     const path = await answer
     if (path === undefined || (path && path.shape.length > LONGEST_CACHED_SHAPE)) cache.delete(key)
-    return path ?? null
+    return path
   }
 
   async function routeAlongRoads(from: Point, to: Point, kind: VehicleKind): Promise<Route> {
@@ -48,9 +55,14 @@ export function createRouter(regions: () => OpenRegion[]): RouteFinder {
     const covering = regions()
       .filter(({ bounds }) => [from, to].every((point) => isNear(bounds, point, REGION_MARGIN_DEGREES)))
       .sort((a, b) => b.counts.roads - a.counts.roads)
+    let isCertain = true
     for (const region of covering) {
-      const path = await pathIn(region, from, to, kind)
+      const path = await pathIn(region, from, to, VEHICLES[kind].routing)
       if (path) return toRoute(path, from, to)
+      if (path === undefined) isCertain = false
+    }
+    for (const region of isCertain ? covering : []) {
+      if (await pathIn(region, from, to, SMALLEST)) return { ...estimateRoute(from, to), noRoadFits: true }
     }
     return estimateRoute(from, to)
   }
@@ -63,7 +75,7 @@ export function createRouter(regions: () => OpenRegion[]): RouteFinder {
 
 /** The line runs from door to door, so it adds the steps between each point and its road. */
 function toRoute(path: RoadPath, from: Point, to: Point): Route {
-  const road = polyline.decode(path.shape, 6).map(([lat, lng]) => ({ lat, lng }))
+  const road = pointsOf(path)
   const km = distanceKm(from, road[0] ?? from) + path.km + distanceKm(road.at(-1) ?? to, to)
   return {
     etaMin: drivingMinutes(km, path.seconds > 0 ? (path.km / path.seconds) * 3600 : 0),

@@ -34,7 +34,7 @@ export const valhallaConfig = (regionFolder: string): object => ({
     data_processing: { use_admin_db: false },
   },
   loki: {
-    actions: ['route'],
+    actions: ['route', 'locate'],
     use_connectivity: false,
     service_defaults: {
       radius: 0,

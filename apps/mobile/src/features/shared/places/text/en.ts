@@ -52,6 +52,11 @@ export const en = {
     none: 'No city has that name. Try the nearest large one.',
     failed: 'The search did not answer. Check your connection and type again.',
   },
+  noRoad: {
+    short: 'No road fits',
+    title: 'No road fits this vehicle',
+    hint: 'On our map, every way between these places is too low, narrow or weak for a typical one. Agree on the way before setting off.',
+  },
   route: {
     road: '{{time}} · {{distance}}',
     estimate: 'about {{time}} · {{distance}}',
