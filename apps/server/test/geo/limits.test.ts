@@ -48,6 +48,7 @@ const LIMITS = [
   [{ 'maxweight:bus': '2' }, []],
   [{ 'hgv:conditional': 'no @ (weight > 12)' }, OVER_12_T],
   [{ maxweightrating: '12', 'maxweightrating:conditional': 'none @ delivery' }, []],
+  [{ maxweight: '12', 'maxweight:destination': 'none' }, []],
   [{ maxaxleload: '8' }, ['crane']],
   [{ maxaxles: '3' }, ['excavator']],
   [{ maxwidth: '2.1' }, LORRIES],

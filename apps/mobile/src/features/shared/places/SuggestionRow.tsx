@@ -21,10 +21,11 @@ interface SuggestionRowProps {
 export function SuggestionRow({ place, near, onPress }: SuggestionRowProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const kind = place.kind === 'pin' && place.approximate ? 'area' : place.kind
   return (
     <Row
       title={place.formatted}
-      subtitle={place.kind === 'city' ? undefined : t(`places.kind.${place.kind}`)}
+      subtitle={kind === 'city' ? undefined : t(`places.kind.${kind}`)}
       leading={<Icon as={ICONS[place.kind]} />}
       trailing={
         near && (

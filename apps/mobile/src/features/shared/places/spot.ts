@@ -1,4 +1,5 @@
 import {
+  type AddressAndNote,
   completeAddress,
   type FoundPlace,
   joinParts,
@@ -28,11 +29,14 @@ function precisionOf({ kind, approximate }: FoundPlace): Spot['precision'] {
   return kind === 'pin' ? 'area' : 'street'
 }
 
+/** The words that came with an area are its address if they name a house, and otherwise a hint for the driver. */
+const wordsForArea = ({ formatted }: FoundPlace, words: string): AddressAndNote =>
+  /\d/.test(words) ? splitAddress(words) : { address: formatted, note: words }
+
 export function spotOf(found: FoundPlace, { words, remark }: Pasted): Spot {
   const { formatted, lat, lng, kind } = found
   const precision = precisionOf(found)
-  // The words that came with an area were not found, so they are kept for the driver to read.
-  const { address, note } = precision === 'area' ? { address: formatted, note: words } : completeAddress(found, words)
+  const { address, note } = precision === 'area' ? wordsForArea(found, words) : completeAddress(found, words)
   const isVague = precision !== 'exact' || kind === 'pin'
   return { address, note: joinParts(note, remark), lat, lng, precision, followsPin: isVague && address === formatted }
 }

@@ -89,7 +89,9 @@ function limitTags(tags: Tags, measure: Measure): Tags {
     // Valhalla knows no direction for axles.
     const direction = name.startsWith('maxaxle') ? '' : (/:(forward|backward)/.exec(key)?.[0] ?? '')
     limits[name + direction] = `${Number(Math.min(limit, Number(limits[name + direction] ?? limit)).toFixed(2))}`
-    const isSpared = plain(tags[`${key}:conditional`]).some((rule) => SPARES_DELIVERIES.test(rule))
+    const isSpared =
+      tags[`${key}:destination`] === 'none' ||
+      plain(tags[`${key}:conditional`]).some((rule) => SPARES_DELIVERIES.test(rule))
     sparesDeliveries = isSpared && sparesDeliveries !== false
   }
   return sparesDeliveries ? { ...limits, [`${name}:conditional`]: 'none @ destination' } : limits

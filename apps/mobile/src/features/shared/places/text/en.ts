@@ -24,6 +24,7 @@ export const en = {
     district: 'District',
     place: 'Place',
     pin: 'Point on the map',
+    area: 'Area on the map',
   },
   map: 'Map for choosing the spot',
   moveMap: 'Move the map until the pin is on the exact spot.',
@@ -55,7 +56,7 @@ export const en = {
   noRoad: {
     short: 'No road fits',
     title: 'No road fits this vehicle',
-    hint: 'On our map, every way between these places is too low, narrow or weak for a typical one. Agree on the way before setting off.',
+    hint: 'On our map, every road between these places is too low, narrow or weak. Agree on the way first.',
   },
   route: {
     road: '{{time}} · {{distance}}',
