@@ -19,9 +19,9 @@ const IS_LATITUDE = pattern(`^(?:${NORTH}|${SOUTH}|${LATITUDE})$`)
 const FRACTION = '[.,]\\d+'
 const DEGREES = '[-+−–]?\\d{1,3}'
 const SIXTIETHS = `\\d\\d?(?:${FRACTION})?`
-const DEGREE_MARK = ' ?[°º˚*]'
-const MINUTE_MARK = " ?['′’‘´`]"
-const SECOND_MARK = `(?: ?["″”“]|${MINUTE_MARK}${MINUTE_MARK})`
+const DEGREE_MARK = ' ?(?:[°º˚*]|deg|град\\.?)'
+const MINUTE_MARK = " ?(?:['′’‘´`]|min|мин\\.?)"
+const SECOND_MARK = `(?: ?(?:["″”“]|sec|сек\\.?)|${MINUTE_MARK}${MINUTE_MARK})`
 
 /** Both angles are written alike, or "Abay 10 43.2389, 76.8897" would begin with 10° 43.2389′. */
 const ANGLES = [
@@ -41,7 +41,7 @@ const PAIRS = ANGLES.flatMap((angle) =>
 )
 
 /** Without one of these, numbers among words may be a house, a time or a phone number. */
-const IS_UNMISTAKABLE = pattern(`[${LETTERS}°º˚]|[.,]\\d{3}`)
+const IS_UNMISTAKABLE = pattern(`[${LETTERS}°º˚]|[.,]\\d{4}`)
 /** A side or a piece of a number that the pair left out would change its meaning. */
 const LOOSE_START = /(?:^|[ (])[nsewюз][ :]*$|\d[.,]$/i
 const LOOSE_END = pattern(`^ ?(?:n|e|${SOUTH}|${WEST})(?![${LETTERS}])`)
@@ -51,6 +51,7 @@ const LOOKALIKES = [
   /\d\.\d\d+[ ,;]+-?\d{1,3}\.\d\d|\d,\d{3,}\D{1,12}\d{1,3},\d{3}/,
   pattern(`\\d${FRACTION} ?[°º˚]|\\d ?[°º˚] ?${SIXTIETHS}${MINUTE_MARK}|\\d ?° ?${SIDE}(?![${LETTERS}])`),
   pattern(`^[^${LETTERS}]*\\d(?:\\.\\d|,\\d{3})[^${LETTERS}]*$`),
+  /\dd ?\d\d?m ?\d|(?:\d \d\d? \d\d?[.,]\d.{1,9}){2}|^\d\d?, \d{4,},? \d{1,3}, \d{4,}$/i,
   // Bare numbers between sides, UTM and MGRS.
   /\d[\d .]{4,12}[nsсю][ ,;]*\d[\d .]{4,12}[ewвз]\.?$|^[ns][\d .]{6,13},? ?[ew][\d .]{5,13}$/i,
   /\b\d\d? ?[c-x] \d{6}(?: ?m?e)?,? \d{7}|\b\d\d?[c-x] ?[a-z]{2} ?\d{4,5} ?\d{4,5}\b/i,
@@ -90,7 +91,7 @@ export function findCoordinates(text: string): { point: Point; before: string; a
     if (!match) continue
     const [all, edge = '', ...groups] = match
     const [before, after] = [text.slice(0, match.index) + edge, text.slice(match.index + all.length)]
-    const standsAlone = /(?:^|:)[ ([]*$/.test(before) && /^[ )\].,;]*$/.test(after)
+    const standsAlone = /(?:^|:|gps|coordinates|координат(?:ы|тар))[ ([]*$/i.test(before) && /^[ )\].,;]*$/.test(after)
     const hasSpacedNumbers = /^[^°º˚]*\d[ :-]\d/.test(groups[2] ?? '') && !groups[1] && !groups[3]
     if (!standsAlone && (hasSpacedNumbers || !IS_UNMISTAKABLE.test(all))) continue
     if (LOOSE_START.test(before) || LOOSE_END.test(after) || [before, after].some(looksLikeCoordinates)) continue
