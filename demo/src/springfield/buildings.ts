@@ -1,4 +1,4 @@
-import type { Tags } from '../osm/OsmPbfWriter'
+import type { Tags } from '@cargo/server/geo'
 import { type Character, districtAt, fromHub, HUB, RINGS } from './districts'
 import {
   along,

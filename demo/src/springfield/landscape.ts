@@ -1,4 +1,4 @@
-import type { Tags } from '../osm/OsmPbfWriter'
+import type { Tags } from '@cargo/server/geo'
 import { distance, headingOf, noise, radians, spaced, step, type Xy } from './geometry'
 
 /** The river, the railway and the main roads run on this far, so that they leave the screen rather than stop. */

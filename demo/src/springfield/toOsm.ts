@@ -1,4 +1,4 @@
-import { OsmPbfWriter, type Tags } from '../osm/OsmPbfWriter'
+import { OsmPbfWriter, type Tags } from '@cargo/server/geo'
 import { borderOf, DISTRICTS, type District, HUB, middleOf } from './districts'
 import { bend, between, segmentsOf, toPoint, type Xy } from './geometry'
 import {

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { VectorTile } from '@mapbox/vector-tile'
 import { PbfReader } from 'pbf'
 import { onTestFinished } from 'vitest'
-import { OsmPbfWriter } from '../../../../demo/src/osm/OsmPbfWriter'
+import { OsmPbfWriter } from '../../src/services/geo'
 import { tileAt as tileAround } from '../../src/services/geo/map/tileGrid'
 import { send } from '../support'
 
@@ -20,19 +20,27 @@ export const square = (east, north, side) => [
   [east, north],
 ]
 
-/** An .osm.pbf. A way is `[tags, ...points]`; a point is `[east, north]`, or `null` for a node that the file lacks. */
+/** An .osm.pbf. A way is `[tags, ...points]`; a point is `[east, north, tags?]`, or `null` for a missing node. */
 export function extract(ways, relations = []) {
   const chunks = []
   const writer = new OsmPbfWriter((bytes) => chunks.push(bytes))
   const ids = new Map()
   const idOf = (point) => {
     if (!point) return 9_000_000_000
-    if (!ids.has(`${point}`)) writer.node(ids.set(`${point}`, ids.size + 1).size, spot(...point))
-    return ids.get(`${point}`)
+    const [east, north, tags] = point
+    const key = `${east} ${north}`
+    if (!ids.has(key)) writer.node(ids.set(key, ids.size + 1).size, spot(east, north), tags)
+    return ids.get(key)
   }
   const refs = ways.map(([, ...points]) => points.map(idOf))
   for (const [index, [tags]] of ways.entries()) writer.way(index + 1, refs[index], tags)
-  for (const [index, [tags, ...members]] of relations.entries()) writer.relation(index + 1, members, tags)
+  for (const [index, [tags, ...members]] of relations.entries()) {
+    writer.relation(
+      index + 1,
+      members.map(({ type = 'way', id, role }) => ({ type, ref: id, role })),
+      tags,
+    )
+  }
   writer.flush()
   return Buffer.concat(chunks)
 }

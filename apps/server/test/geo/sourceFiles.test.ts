@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest'
-import { OsmPbfWriter } from '../../../../demo/src/osm/OsmPbfWriter'
-import { importRegion, servedFolders } from '../../src/services/geo'
+import { importRegion, OsmPbfWriter, servedFolders } from '../../src/services/geo'
 import { regionNameFor } from '../../src/services/geo/regions/regionName'
 import { fileOf, scratchFolder, spot, village } from './extracts'
 

@@ -1,3 +1,4 @@
+export * from './barredRoad'
 export * from './crowd'
 export * from './market'
 export * from './outsideServices'

@@ -24,6 +24,10 @@ export const routeSchema = z.object({
   distanceKm: z.number(),
   source: z.enum(['road', 'estimate']),
   line: z.array(pointSchema),
+  noRoadFits: z
+    .boolean()
+    .optional()
+    .describe('Roads join the points, but each is too low, narrow or weak for this kind of vehicle.'),
 })
 export type Route = z.infer<typeof routeSchema>
 

@@ -12,7 +12,7 @@ const OFF_ROUTE_KM = 0.08
  */
 export function remainingRoute(route: Route, position: Point): Route | null {
   const destination = route.line.at(-1)
-  if (destination && route.source === 'estimate') return estimateRoute(position, destination)
+  if (destination && route.source === 'estimate') return { ...route, ...estimateRoute(position, destination) }
   const spot = nearestOnLine(route.line, position)
   if (!spot || spot.km > OFF_ROUTE_KM) return null
   const line = [spot.point, ...route.line.slice(spot.next)]

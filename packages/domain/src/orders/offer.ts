@@ -24,9 +24,13 @@ export const offerSchema = z.object({
   countersLeft: z.int(),
   includes: z.array(z.enum(INCLUSIONS)),
   hourlyRate: z.int().nullable().describe('For overtime and waiting. Null means that neither costs extra.'),
-  etaMin: z.int().nullable().describe("Null, like the next two, if the provider's position was unknown."),
+  etaMin: z
+    .int()
+    .nullable()
+    .describe("Null, like the next two, if the provider's position was unknown or no road fits."),
   distanceKm: z.number().nullable(),
   etaSource: z.enum(['road', 'estimate']).nullable(),
+  noRoadFits: z.boolean().describe('Every road from the provider to the pickup is too low, narrow or weak.'),
   status: z.enum(OFFER_STATUSES),
   createdAt: isoTime,
   provider: z.object({

@@ -4,7 +4,10 @@ import type { Inclusion } from './inclusions'
 /** A typical loaded vehicle, for which routes are found. */
 export interface RoutingSize {
   heightM: number
+  widthM: number
+  lengthM: number
   weightT: number
+  axles: number
   topKmh: number
 }
 
@@ -32,29 +35,33 @@ const MACHINE = { needsDropoff: false, questions: [], limits: [], inclusions: ['
 
 // The map's binary frame sends a kind as its position here, and installed apps read it so. Add rows only at the end.
 const TABLE = {
-  lightVan: { ...VAN, largestLoadM3: 8, routing: { heightM: 2.4, weightT: 3.5, topKmh: 100 } },
-  van: { ...VAN, routing: { heightM: 3.0, weightT: 7.5, topKmh: 90 } },
+  lightVan: {
+    ...VAN,
+    largestLoadM3: 8,
+    routing: { heightM: 2.4, widthM: 2.0, lengthM: 5.5, weightT: 3.5, axles: 2, topKmh: 100 },
+  },
+  van: { ...VAN, routing: { heightM: 3.0, widthM: 2.3, lengthM: 7, weightT: 7.5, axles: 2, topKmh: 90 } },
   crane: {
     ...MACHINE,
     questions: ['heaviestLoad', 'height', 'reach'],
     limits: ['heightM', 'reachM'],
     inclusions: [...MACHINE.inclusions, 'rigger'],
-    routing: { heightM: 3.9, weightT: 26, topKmh: 70 },
+    routing: { heightM: 3.9, widthM: 2.5, lengthM: 10, weightT: 26, axles: 3, topKmh: 70 },
   },
   excavator: {
     ...MACHINE,
     questions: ['depth', 'attachment'],
     limits: ['depthM', 'attachments'],
     // It travels on a low-loader.
-    routing: { heightM: 4.0, weightT: 38, topKmh: 70 },
+    routing: { heightM: 4.0, widthM: 2.5, lengthM: 16.5, weightT: 38, axles: 5, topKmh: 70 },
   },
-  loader: { ...MACHINE, routing: { heightM: 3.5, weightT: 14, topKmh: 35 } },
-  tractor: { ...MACHINE, routing: { heightM: 2.9, weightT: 7, topKmh: 35 } },
+  loader: { ...MACHINE, routing: { heightM: 3.5, widthM: 2.5, lengthM: 7.5, weightT: 14, axles: 2, topKmh: 35 } },
+  tractor: { ...MACHINE, routing: { heightM: 2.9, widthM: 2.3, lengthM: 5, weightT: 7, axles: 2, topKmh: 35 } },
   towTruck: {
     ...MACHINE,
     questions: ['towedVehicle', 'towedModel', 'wheelsRoll'],
     limits: ['towedVehicles', 'hasWinch'],
-    routing: { heightM: 3.1, weightT: 10, topKmh: 90 },
+    routing: { heightM: 3.1, widthM: 2.4, lengthM: 8, weightT: 10, axles: 2, topKmh: 90 },
   },
 } as const satisfies Record<string, VehicleSpec>
 

@@ -206,6 +206,7 @@ interface OffersTable {
   etaMin: number | null
   distanceKm: number | null
   etaSource: Route['source'] | null
+  noRoadFits: Flag
   status: OfferStatus
   createdAt: number
 }

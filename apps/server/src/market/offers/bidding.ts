@@ -6,6 +6,7 @@ import {
   matches,
   type Offer,
   type OfferForm,
+  type Point,
   type Route,
   type TypedOfferForm,
   totalPrice,
@@ -49,7 +50,12 @@ async function approachTo(
   if (!matches(demandOf(order), supply) && (await offersBy(db, caller.id, orderId)).length === 0)
     throw new Refusal('not_found')
   const fix = await presence.fixOf(caller.id)
-  return isFresh(fix, clock.now()) ? geography.eta(blur(fix), pickupOf(order), supply.vehicleKind, caller.id) : null
+  if (!isFresh(fix, clock.now())) return null
+  const routeFrom = (start: Point): Promise<Route> =>
+    geography.eta(start, pickupOf(order), supply.vehicleKind, caller.id)
+  const route = await routeFrom(blur(fix))
+  // The rounded position may lie in a yard that the vehicle could never have entered.
+  return route.noRoadFits ? { ...route, noRoadFits: (await routeFrom(fix)).noRoadFits } : route
 }
 
 const describeArrival = (etaMin: number | null, language: Language): string =>
@@ -92,7 +98,8 @@ async function placeOffer(
   else await requireRoomForOffer(tx.db, profile.userId, order.id)
 
   const id = uuid()
-  const { etaMin = null, distanceKm = null, source: etaSource = null } = approach ?? {}
+  const noRoadFits = approach?.noRoadFits === true
+  const { etaMin = null, distanceKm = null, source: etaSource = null } = approach && !noRoadFits ? approach : {}
   await insertOffer(tx, {
     ...terms,
     id,
@@ -106,6 +113,7 @@ async function placeOffer(
     etaMin,
     distanceKm,
     etaSource,
+    noRoadFits,
     status: 'pending',
     createdAt: tx.now,
   })

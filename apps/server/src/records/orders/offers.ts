@@ -11,6 +11,7 @@ const offers = codecOf<'offers'>({
   isClientPrice: 'flag',
   isCounterPrice: 'flag',
   counterDeclined: 'flag',
+  noRoadFits: 'flag',
   includes: 'json',
 })
 
@@ -88,6 +89,7 @@ export function offerView(offer: OfferRecord): Offer {
     etaMin: offer.etaMin,
     distanceKm: offer.distanceKm,
     etaSource: offer.etaSource,
+    noRoadFits: offer.noRoadFits,
     status: offer.status,
     createdAt: toIso(offer.createdAt),
     provider: {

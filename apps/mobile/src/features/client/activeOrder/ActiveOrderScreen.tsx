@@ -12,6 +12,7 @@ import { HandoverCode } from '../../job/proof/HandoverCode'
 import { ProofRecord } from '../../job/proof/ProofRecord'
 import { Questions } from '../../job/questions/Questions'
 import { ShiftSheetLink } from '../../job/shifts/ShiftSheetLink'
+import { NoRoadNotice } from '../../shared/places/NoRoadNotice'
 import { AnotherVehicleButton } from '../newOrder/AnotherVehicleButton'
 import { TrackingLink } from '../trackingLink/TrackingLink'
 import { Headline } from './Headline'
@@ -40,6 +41,7 @@ function Details({ order }: { order: Order }): ReactElement {
   return (
     <Stack gap="lg" style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>
       {order.delayed && <Banner title={t('activeOrder.delayed')} message={t('activeOrder.delayedHint')} />}
+      <NoRoadNotice trip={order} />
       <PendingChange order={order} />
       <ShiftSheetLink order={order} />
       {isCodeDue && code}

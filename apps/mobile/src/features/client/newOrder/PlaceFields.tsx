@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Pin } from '../../../map'
 import { FieldError, fieldMessage, Stack, Text } from '../../../ui'
 import { useTownOnly, useWhereabouts } from '../../shared/places'
+import { NoRoadNotice } from '../../shared/places/NoRoadNotice'
 import { PlacePicker } from '../../shared/places/PlacePicker'
 import type { OrderFormProps } from './orderValues'
 import { PlaceBox } from './PlaceBox'
@@ -70,7 +71,10 @@ function PlaceField({ form, name, near, prompt, optional }: PlaceFieldProps): Re
 export function PlaceFields({ form, isFindingPickup }: OrderFormProps & { isFindingPickup: boolean }): ReactElement {
   const { t } = useTranslation()
   const { center } = useWhereabouts()
-  const [pickup, kind] = useWatch({ control: form.control, name: ['pickup', 'vehicleKind'] })
+  const [pickup, stops, dropoff, kind] = useWatch({
+    control: form.control,
+    name: ['pickup', 'stops', 'dropoff', 'vehicleKind'],
+  })
 
   const town = useTownOnly(pickup)
   const isOptional = kind !== undefined && !needsDropoff(kind)
@@ -99,6 +103,7 @@ export function PlaceFields({ form, isFindingPickup }: OrderFormProps & { isFind
           />
         }
       />
+      <NoRoadNotice trip={{ pickup, stops, dropoff, vehicleKind: kind }} />
     </Stack>
   )
 }

@@ -36,6 +36,7 @@ export function OfferRow(props: OfferRowProps): ReactElement {
   const isAsAsked = offer.isCounterPrice || offer.price === order.clientPrice
   const badges = (
     <>
+      {offer.noRoadFits && <Badge tone="stop" label={t('places.noRoad.title')} />}
       {isFavourite && <Badge tone="notice" icon={Heart} label={t('favourites.mark')} />}
       {isAsAsked && <Badge tone="go" label={t('offers.yourPrice')} />}
       {isCheapest && <Badge label={t('offers.cheapest')} />}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n'
 import { Banner, HazardStripe, Rule, Stack, space, Text, useNow, useTheme } from '../../../ui'
+import { NoRoadNotice } from '../../shared/places/NoRoadNotice'
 
 function Stopwatch({ since }: { since: string }): ReactElement {
   const { t } = useTranslation()
@@ -36,6 +37,7 @@ export function WaitingSign({ order, offerCount }: { order: Order; offerCount: n
           </Stack>
           <Stopwatch since={order.createdAt} />
         </Stack>
+        <NoRoadNotice trip={order} />
         {isUnheard && <Banner title={t('offers.nobodyAlerted')} message={t('offers.nobodyAlertedHint')} />}
         {offerCount === 0 && (
           <Text variant="caption" color="inkMuted">

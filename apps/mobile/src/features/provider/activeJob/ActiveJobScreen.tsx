@@ -13,6 +13,7 @@ import { Questions } from '../../job/questions/Questions'
 import { ShiftSheetLink } from '../../job/shifts/ShiftSheetLink'
 import { LocationNotice } from '../../shared/location/LocationNotice'
 import { useLocation } from '../../shared/location/useLocation'
+import { NoRoadNotice } from '../../shared/places/NoRoadNotice'
 import { SharingNotice } from '../positionReporting/SharingNotice'
 import { Destination } from './Destination'
 import { JobActions } from './JobActions'
@@ -36,6 +37,7 @@ export function ActiveJobScreen({ order }: { order: Order }): ReactElement {
       <JobFrame order={order} headline={<Destination order={order} />} footer={footer}>
         <Stack gap="lg" style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>
           <LocationNotice purpose="provider" />
+          <NoRoadNotice trip={order} />
           <PendingChange order={order} />
           <NextStop order={order} />
           <ShiftSheetLink order={order} />

@@ -11,6 +11,7 @@ import { Questions } from '../../job/questions/Questions'
 import { ClientRating } from '../../job/review/ClientRating'
 import { MoreButton, targetOn } from '../../job/safety'
 import { useLiveRoute, useRouteText, useTripRoute } from '../../shared/places'
+import { NoRoadNotice } from '../../shared/places/NoRoadNotice'
 import { PositionNotice } from '../feed/PositionNotice'
 import { useVehiclePosition } from '../feed/useVehiclePosition'
 import { useProviderProfile } from '../useProviderProfile'
@@ -66,6 +67,7 @@ function Journey({ order }: { order: Order }): ReactElement {
           />
           {dropoff && <Leg label={t('bidder.trip')} route={trip} />}
         </Stack>
+        <NoRoadNotice trip={order} />
         <Rule />
       </Stack>
     </>

@@ -55,6 +55,7 @@ export async function headlineOf(
       translate(language, `trackingPage.near.${heading.kind}`, place),
     ]
   const route = await routeFor({ id: order.id, vehicleKind: order.vehicleKind, from: fix, to: heading.place })
+  if (route.noRoadFits) return [status]
   const time = writeDuration(language, route.etaMin)
   return [
     route.source === 'road' ? time : translate(language, 'trackingPage.estimate', { time }),

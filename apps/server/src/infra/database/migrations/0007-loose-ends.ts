@@ -4,7 +4,10 @@ import { figures } from './0007/figures'
 import { moderation } from './0007/moderation'
 import { places } from './0007/places'
 import { proofs } from './0007/proofs'
+import { routes } from './0007/routes'
 import { settling } from './0007/settling'
 import { timeline } from './0007/timeline'
 
-export const looseEnds = [places, moderation, bidding, settling, applications, figures, proofs, timeline].join(';')
+export const looseEnds = [places, moderation, bidding, settling, applications, figures, proofs, timeline, routes].join(
+  ';',
+)

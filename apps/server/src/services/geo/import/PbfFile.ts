@@ -8,13 +8,10 @@ import { GeoError } from '../GeoError'
 
 export type Tags = Record<string, string>
 export type OsmWay = { type: 'way'; id: number; refs: number[]; tags?: Tags }
-export type OsmRelation = {
-  type: 'relation'
-  id: number
-  members: { type: OsmObject['type']; ref: number; role: string }[]
-  tags?: Tags
-}
-export type OsmObject = { type: 'node'; id: number; lat: number; lon: number; tags?: Tags } | OsmWay | OsmRelation
+export type OsmNode = { type: 'node'; id: number; lat: number; lon: number; tags?: Tags }
+export type Member = { type: OsmObject['type']; ref: number; role: string }
+export type OsmRelation = { type: 'relation'; id: number; members: Member[]; tags?: Tags }
+export type OsmObject = OsmNode | OsmWay | OsmRelation
 
 export interface Block {
   type: string
@@ -55,6 +52,10 @@ export class PbfFile {
     return this.decode(block, (bytes) => parse(bytes, { withTags: true }) as OsmObject[])
   }
 
+  blobOf({ offset, size }: Block): Promise<Buffer> {
+    return this.read(offset, size)
+  }
+
   close(): Promise<void> {
     return this.handle.close()
   }
@@ -88,7 +89,7 @@ export class PbfFile {
   }
 
   private async decode<Result>(block: Block, read: (bytes: Buffer) => Result): Promise<Result> {
-    const blob = new PbfReader(await this.read(block.offset, block.size))
+    const blob = new PbfReader(await this.blobOf(block))
     try {
       for (let field = blob.nextField(); field; field = blob.nextField()) {
         if (field === 1) return read(Buffer.from(blob.readBytes()))

@@ -2,6 +2,7 @@ import type { Point } from '@cargo/domain'
 import { boundsOf, emptyBounds, toPosition } from '../bounds'
 import type { OsmFeature } from './osmFeature'
 import type { Tags } from './PbfFile'
+import { limitsOf } from './roadLimits'
 
 /** About 2 km. */
 const CELLS_PER_DEGREE = 50
@@ -34,8 +35,9 @@ export class RoadSurvey {
     if (shape !== 'line' || !start || !next || !isRoad(tags)) return
     boundsOf(points.map(toPosition), this.bounds)
     this.counts.roads++
-    if (/^\d/.test(tags.maxheight ?? '')) this.counts.heightLimits++
-    if (/^\d/.test(tags.maxweight ?? '')) this.counts.weightLimits++
+    const limits = limitsOf(tags)
+    if (limits.maxheight) this.counts.heightLimits++
+    if (limits.maxweight) this.counts.weightLimits++
 
     const cell = Math.floor(start.lat * CELLS_PER_DEGREE) * 100_000 + Math.floor(start.lng * CELLS_PER_DEGREE)
     const inCell = (this.roadsByCell.get(cell) ?? 0) + 1

@@ -13,6 +13,7 @@ import { PbfFile } from './PbfFile'
 import type { ReportProgress } from './progress'
 import { RoadSurvey } from './RoadSurvey'
 import { type FeatureSink, type FileCounts, readFeatures } from './readFeatures'
+import { writeRoadFile } from './writeRoadFile'
 
 export interface ImportOptions {
   dataDir: string
@@ -37,7 +38,7 @@ export async function importRegion({ dataDir, source, name, onProgress, signal }
     const path = isUrl(source) ? downloaded : resolve(source)
     const facts = await buildSearchAndMap(path, folder, report)
     report('roads')
-    const noRoutesBecause = await buildRoadGraph(path, folder, signal)
+    const noRoutesBecause = await buildRoadGraph((target) => writeRoadFile(path, target, signal), folder, signal)
     await rm(downloaded, { force: true })
     await flushToDisk(folder)
     signal?.throwIfAborted()
