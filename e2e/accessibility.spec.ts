@@ -170,7 +170,7 @@ async function firstDay(market, { t, like, inspect, visit, phoneFor }) {
   await inspect(unplaced, 'home-unplaced', unplaced.text(t('home.nearby.unplaced')))
   await unplaced.button(new RegExp(`^${t('home.chooseCity')}`)).click()
   await unplaced.field(t('places.city.label')).fill('Almaty')
-  await inspect(unplaced, 'city-picker', unplaced.button(/Almaty/))
+  await inspect(unplaced, 'city-picker', unplaced.button(/Almaty|Алматы/))
 
   const phone = await phoneFor(client)
   await phone.button(like('home.marker.unrated')).click()

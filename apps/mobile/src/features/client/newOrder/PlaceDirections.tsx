@@ -4,7 +4,20 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen'
 import type { ReactElement, ReactNode } from 'react'
 import type { FieldErrors } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { fieldMessage, Icon, Rule, Stack, space, Tappable, Text, TextField, type TextFieldProps } from '../../../ui'
+import {
+  fieldMessage,
+  Icon,
+  Rule,
+  Stack,
+  space,
+  Tappable,
+  Text,
+  TextField,
+  type TextFieldProps,
+  useLargeText,
+} from '../../../ui'
+
+const ROW = { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md } as const
 
 export interface PlaceDirectionsProps {
   place: OrderPlaceInput
@@ -18,6 +31,7 @@ export interface PlaceDirectionsProps {
 export function PlaceDirections(props: PlaceDirectionsProps & { label: string; children?: ReactNode }): ReactElement {
   const { place, errors, label, onOpenChange, onChange, children } = props
   const { t } = useTranslation()
+  const isLargeText = useLargeText()
   const isOpen = props.isOpen || Boolean(errors)
   const summary = [place.note, place.contactName, place.contactPhone].filter(Boolean).join(' · ')
   const showsSummary = !isOpen && summary !== ''
@@ -34,11 +48,11 @@ export function PlaceDirections(props: PlaceDirectionsProps & { label: string; c
   return (
     <>
       <Rule />
-      <Stack row>
+      <Stack row={!isLargeText}>
         <Tappable
           label={label}
           aria-expanded={isOpen}
-          style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md }}
+          style={[ROW, !isLargeText && { flex: 1 }]}
           onPress={() => onOpenChange(!isOpen)}
         >
           <Icon as={isOpen ? ChevronUp : UserRoundPen} size={22} color="inkMuted" />
@@ -46,7 +60,7 @@ export function PlaceDirections(props: PlaceDirectionsProps & { label: string; c
             {showsSummary ? summary : t('newOrder.stop.contact')}
           </Text>
         </Tappable>
-        {children}
+        {children && <Stack row>{children}</Stack>}
       </Stack>
       {isOpen && (
         <Stack gap="md" pad="md" style={{ paddingTop: 0 }}>

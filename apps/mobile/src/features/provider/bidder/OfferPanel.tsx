@@ -1,8 +1,9 @@
 import { bidderMoves, type Order, type PriceToTake, type ProviderProfile } from '@cargo/domain'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ScrollView, useWindowDimensions } from 'react-native'
 import { useFormat } from '../../../i18n'
-import { Banner, Button, Stack, useFontScale, useNow } from '../../../ui'
+import { Banner, Button, Stack, scrolling, space, useFontScale, useNow } from '../../../ui'
 import { useSettled } from '../../../ui/useSettled'
 import { ClashNotice } from '../calendar/ClashNotice'
 import { OnlineSwitch } from '../feed/OnlineSwitch'
@@ -20,6 +21,7 @@ const BUTTON_WIDTH = 100
 export function OfferPanel({ order, profile }: { order: Order; profile: ProviderProfile }): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
+  const { height } = useWindowDimensions()
   const [editing, setEditing] = useState<'price' | 'terms' | null>(null)
   const { offers, latest, terms, seen, offer, withdraw, declineCounter } = useOffering(order, finish)
   const form = useOfferForm(order, latest, terms)
@@ -61,7 +63,8 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
   }
 
   return (
-    <>
+    // Under large text, a counter-offer with its buttons would leave no room for the order.
+    <ScrollView {...scrolling} style={{ maxHeight: height * 0.6 }} contentContainerStyle={{ gap: space.sm }}>
       {shown && <OfferNotice offer={shown} order={order} />}
       {(standing || take) && (
         <TermsSummary
@@ -135,6 +138,6 @@ export function OfferPanel({ order, profile }: { order: Order; profile: Provider
           onClose={() => setEditing(null)}
         />
       )}
-    </>
+    </ScrollView>
   )
 }
