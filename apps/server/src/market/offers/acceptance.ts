@@ -3,7 +3,7 @@ import { describePrice } from '@cargo/domain/translate'
 import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
-import { closeOrderOffers, withdrawClashingOffers } from '../../records/orders/offerClosing'
+import { closeOrderOffers } from '../../records/orders/offerClosing'
 import { loadOffer, offerView, saveOffer } from '../../records/orders/offers'
 import { saveOrder } from '../../records/orders/orderRecord'
 import { heldJobs, isOpen, lockOrder, reminderFor, timingOfRow } from '../../records/orders/orders'
@@ -13,6 +13,7 @@ import { transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { asProviders, notify } from '../../services/notifications/notify'
 import { removeFromFeeds } from '../orders/alerts'
+import { withdrawClashingOffers } from '../orders/clashingOffers'
 
 export function acceptOffer(context: Context, caller: Caller, id: string): Promise<Offer> {
   return transact(context, async (tx) => {
@@ -31,7 +32,7 @@ export function acceptOffer(context: Context, caller: Caller, id: string): Promi
 
     const accepted = await saveOffer(tx, offer, { status: 'accepted' })
     const losers = await closeOrderOffers(tx, orderId, 'declined')
-    await saveOrder(tx, order, {
+    const job = await saveOrder(tx, order, {
       status: 'assigned',
       acceptedOfferId: id,
       providerId,
@@ -43,10 +44,9 @@ export function acceptOffer(context: Context, caller: Caller, id: string): Promi
       acceptedAt: tx.now,
       remindAt: reminderFor(order.scheduledAt, tx.now),
     })
-    await withdrawClashingOffers(tx, providerId)
     await announceAvailability(tx, providerId)
     await removeFromFeeds(tx, order)
-    await notify(tx, asProviders([providerId]), {
+    await withdrawClashingOffers(tx, job, {
       type: 'offerAccepted',
       orderId,
       vehicleKind: order.vehicleKind,

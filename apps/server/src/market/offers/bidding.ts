@@ -1,6 +1,7 @@
 import {
   blur,
   INCLUSIONS,
+  isHireUnderWay,
   type Language,
   LIMITS,
   matches,
@@ -20,7 +21,15 @@ import { createOnce } from '../../records/idempotency'
 import { otherSide, suits } from '../../records/orders/access'
 import { withdrawProviderOffers } from '../../records/orders/offerClosing'
 import { insertOffer, loadOffer, type OfferRow, offersBy, offerView } from '../../records/orders/offers'
-import { demandOf, isOpen, loadOrderRow, lockOrder, type OrderRow, pickupOf } from '../../records/orders/orders'
+import {
+  demandOf,
+  heldJobs,
+  isOpen,
+  loadOrderRow,
+  lockOrder,
+  type OrderRow,
+  pickupOf,
+} from '../../records/orders/orders'
 import { blockedWith } from '../../records/people/blocks'
 import { approved, loadProfile, lockProfile, type ProfileRow, supplyOf, working } from '../../records/people/profiles'
 import { lockCaller } from '../../records/people/users'
@@ -37,8 +46,8 @@ interface Bid {
 }
 
 /**
- * Null while the provider's position is unknown. Routing is slow, so it comes before the transaction. It starts from
- * the blurred position, like all that a client sees.
+ * Null while the provider's position is unknown or private. Routing is slow, so it comes before the transaction. It
+ * starts from the blurred position, like all that a client sees.
  */
 async function approachTo(
   { db, clock, presence, geography }: Context,
@@ -49,6 +58,8 @@ async function approachTo(
   const order = found(await loadOrderRow(db, orderId))
   if (!matches(demandOf(order), supply) && (await offersBy(db, caller.id, orderId)).length === 0)
     throw new Refusal('not_found')
+  // A few distances would show a hire's client where its operator spends the night.
+  if ((await heldJobs(db, [caller.id])).some(isHireUnderWay)) return null
   const fix = await presence.fixOf(caller.id)
   if (!isFresh(fix, clock.now())) return null
   const routeFrom = (start: Point): Promise<Route> =>

@@ -16,7 +16,6 @@ import { announceAvailability } from '../../records/availability'
 import { createOnce } from '../../records/idempotency'
 import { loadJob, lockOwnOrder, otherSide, type Side } from '../../records/orders/access'
 import { amendmentsOf, amendmentView } from '../../records/orders/amendments'
-import { withdrawClashingOffers } from '../../records/orders/offerClosing'
 import { loadOrder, type OrderRecord, saveOrder, touchOrder } from '../../records/orders/orderRecord'
 import { heldJobs, type OrderRow, reminderFor, termsOf, timingOfRow } from '../../records/orders/orders'
 import { lockProfile } from '../../records/people/profiles'
@@ -24,6 +23,7 @@ import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { notify } from '../../services/notifications/notify'
 import { billNotice } from './billNotice'
+import { withdrawClashingOffers } from './clashingOffers'
 
 export async function listAmendments(
   { db, clock }: Context,
@@ -111,7 +111,6 @@ async function apply(tx: Transaction, order: OrderRow, { price, scheduledAt }: A
     delayed: false,
     remindAt: reminderFor(scheduledAt, tx.now),
   })
-  await withdrawClashingOffers(tx, found(order.providerId))
   await announceAvailability(tx, found(order.providerId))
   return moved
 }
@@ -133,10 +132,11 @@ export function decideAmendment(
     if (amendment.status !== 'pending') throw new Refusal('amendment_closed')
     await tx.db.updateTable('amendments').set({ status, decidedAt: tx.now }).where('id', '=', id).execute()
     const saved = await (status === 'accepted' ? apply(tx, order, amendment) : touchOrder(tx, order))
-    if (status !== 'withdrawn') {
-      const type = status === 'accepted' ? 'amendmentAccepted' : 'amendmentRefused'
-      await notify(tx, otherSide(order, side), billNotice(type, saved, tx.now))
-    }
+    const news = billNotice(status === 'accepted' ? 'amendmentAccepted' : 'amendmentRefused', saved, tx.now)
+    const isMoved = saved.scheduledAt !== order.scheduledAt
+    if (isMoved && side === 'provider') await withdrawClashingOffers(tx, saved)
+    if (isMoved && side === 'client') await withdrawClashingOffers(tx, saved, news)
+    else if (status !== 'withdrawn') await notify(tx, otherSide(order, side), news)
     return viewOf(tx, id)
   })
 }

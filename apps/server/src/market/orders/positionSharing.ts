@@ -1,21 +1,17 @@
-import { isHireUnderWay, type Order, SHARED_FOR, type SharingWindow, windowAfterStep, windowUntil } from '@cargo/domain'
+import { CLOSED_WINDOW, isHireUnderWay, type Order, windowAfterStep, windowForShift } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
 import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
 import { lockOwnOrder } from '../../records/orders/access'
 import { type OrderRecord, saveOrder } from '../../records/orders/orderRecord'
-import type { OrderRow } from '../../records/orders/orders'
+import { type OrderRow, withPlaces } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
 import { shiftsOf } from '../../records/orders/shifts'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 
 /** `saveOrder` for changes that may open or close a hire's window, which presence has to hear of. */
-export async function saveWindow(
-  tx: Transaction,
-  order: OrderRow,
-  changes: SharingWindow & Partial<OrderRow>,
-): Promise<OrderRecord> {
+export async function saveWindow(tx: Transaction, order: OrderRow, changes: Partial<OrderRow>): Promise<OrderRecord> {
   const saved = await saveOrder(tx, order, changes)
   if (saved.sharedUntil !== order.sharedUntil) await announceAvailability(tx, found(order.providerId))
   return saved
@@ -29,8 +25,8 @@ export async function followSheet(
 ): Promise<OrderRecord> {
   const sheet = isHireUnderWay(order) ? await shiftsOf(tx.db, [order.id]) : []
   const running = sheet.find(({ endedAt }) => endedAt === null)
-  const until = running ? running.startedAt + SHARED_FOR.shift : null
-  return saveWindow(tx, order, { ...changes, ...windowUntil(order, until, tx.now) })
+  const window = running ? windowForShift(withPlaces(order), running.startedAt, tx.now) : CLOSED_WINDOW
+  return saveWindow(tx, order, { ...changes, ...window })
 }
 
 export function shareLocation(context: Context, caller: Caller, id: string, isShared: boolean): Promise<Order> {
@@ -38,7 +34,7 @@ export function shareLocation(context: Context, caller: Caller, id: string, isSh
     const { order } = await lockOwnOrder(tx, caller, { id, only: 'provider' })
     if (!isHireUnderWay(order)) throw new Refusal('wrong_status')
     const saved = isShared
-      ? await saveWindow(tx, order, windowAfterStep(order, 'enRoute', tx.now))
+      ? await saveWindow(tx, order, windowAfterStep(withPlaces(order), 'enRoute', tx.now))
       : await followSheet(tx, order)
     return orderView(saved, 'provider', tx.now)
   })

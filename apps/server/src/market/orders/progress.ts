@@ -13,14 +13,14 @@ import { found, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
 import { lockOwnOrder, otherSide } from '../../records/orders/access'
 import { lapseAmendments } from '../../records/orders/amendments'
-import { withdrawClashingOffers } from '../../records/orders/offerClosing'
 import { loadOrder, type OrderRecord, saveOrder } from '../../records/orders/orderRecord'
-import { dropoffOf, heldJobs, type OrderRow } from '../../records/orders/orders'
+import { dropoffOf, heldJobs, type OrderRow, withPlaces } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
 import { lockProfile } from '../../records/people/profiles'
 import { type Transaction, transact } from '../../records/transaction'
 import type { Context } from '../../services/context'
 import { notify, type Recipient } from '../../services/notifications/notify'
+import { withdrawClashingOffers } from './clashingOffers'
 import { endOrder } from './ending'
 import { checkHandoverCode } from './handoverCode'
 import { saveWindow } from './positionSharing'
@@ -54,9 +54,9 @@ async function setOff(tx: Transaction, order: OrderRow, providerId: string): Pro
     status: 'enRoute',
     delayed: false,
     remindAt: null,
-    ...windowAfterStep(order, 'enRoute', tx.now),
+    ...windowAfterStep(withPlaces(order), 'enRoute', tx.now),
   })
-  await withdrawClashingOffers(tx, providerId)
+  await withdrawClashingOffers(tx, started)
   await announceAvailability(tx, providerId)
   return started
 }
@@ -74,7 +74,8 @@ async function moveOn(
   providerId: string,
 ): Promise<OrderRecord | Refusal> {
   if (status === 'enRoute') return setOff(tx, order, providerId)
-  if (status !== 'completed') return saveWindow(tx, order, { status, ...windowAfterStep(order, status, tx.now) })
+  if (status !== 'completed')
+    return saveWindow(tx, order, { status, ...windowAfterStep(withPlaces(order), status, tx.now) })
   if (nextStopIndex(order.stops) !== -1) throw new Refusal('stops_remaining')
   return (await checkHandoverCode(tx, order, code)) ?? endOrder(tx, order, { status }, providerId)
 }

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { isOffShift, UNDER_WAY_STATUSES, windowUntil } from '@cargo/domain'
+import { CLOSED_WINDOW, isOffShift, UNDER_WAY_STATUSES } from '@cargo/domain'
 import { sql } from 'kysely'
 import { DateTime } from 'luxon'
 import { literals } from '../../infra/database/literals'
@@ -66,7 +66,7 @@ export function remindOfBookings(context: Context): Promise<void> {
 export function closeLapsedWindows(context: Context): Promise<void> {
   const due = context.db.selectFrom('orders').select('id').where('sharedUntil', '<=', context.clock.now())
   return forEachOrder(context, due, async (tx, order) => {
-    if (isOffShift(order, tx.now)) await saveWindow(tx, order, windowUntil(order, null, tx.now))
+    if (isOffShift(order, tx.now)) await saveWindow(tx, order, CLOSED_WINDOW)
   })
 }
 

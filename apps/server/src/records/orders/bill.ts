@@ -7,6 +7,8 @@ import { overtimeOf, type ShiftRow } from './shifts'
 export const openSheetOf = (order: OrderRecord, now: number): ShiftRow[] => (isSheetOpen(order, now) ? order.sheet : [])
 
 export function billOfJob(order: OrderRecord, now: number): Bill {
-  const days = openSheetOf(order, now).map((shift) => ({ status: shift.status, overtimeMinutes: overtimeOf(shift) }))
-  return billOf({ ...termsOf(order), unsettledMinutes: unsettledMinutes(days) })
+  // A cancelled job asks for no money, so its hours are only a record.
+  const sheet = order.status === 'cancelled' ? [] : order.sheet
+  const days = sheet.map((shift) => ({ status: shift.status, overtimeMinutes: overtimeOf(shift) }))
+  return billOf({ ...termsOf(order), unsettledMinutes: unsettledMinutes(days), hasLapsed: !isSheetOpen(order, now) })
 }

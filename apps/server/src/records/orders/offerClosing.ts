@@ -1,9 +1,8 @@
-import { clashes } from '@cargo/domain'
 import { sql } from 'kysely'
 import { inBatches } from '../../infra/batches'
 import type { Transaction } from '../transaction'
 import { announceOffers } from './offers'
-import { heldJobs, type OrderRow, orders, timingOfRow } from './orders'
+import { type OrderRow, orders } from './orders'
 
 /** Closes a locked order's pending offers, and gives their providers' ids. */
 export async function closeOrderOffers(
@@ -22,12 +21,12 @@ export async function closeOrderOffers(
   return closed.map(({ providerId }) => providerId)
 }
 
-/** Withdraws a provider's pending offers on the chosen orders. Needs their profile locked, as acceptance does. */
+/** Withdraws a provider's pending offers on the chosen orders, and gives those orders. Needs their profile locked. */
 export async function withdrawProviderOffers(
   tx: Transaction,
   providerId: string,
   isAffected: (order: OrderRow) => boolean,
-): Promise<void> {
+): Promise<OrderRow[]> {
   const pending = await tx.db
     .selectFrom('offers')
     .innerJoin('orders', 'orders.id', 'offers.orderId')
@@ -36,12 +35,8 @@ export async function withdrawProviderOffers(
     .where('offers.providerId', '=', providerId)
     .where('offers.status', '=', sql.lit('pending'))
     .execute()
-  for (const ids of inBatches(
-    pending
-      .map(orders.decode)
-      .filter(isAffected)
-      .map(({ offerId }) => offerId),
-  )) {
+  const affected = pending.map(orders.decode).filter(isAffected)
+  for (const ids of inBatches(affected.map(({ offerId }) => offerId))) {
     const withdrawal = tx.db
       .updateTable('offers')
       .set({ status: 'withdrawn' })
@@ -49,9 +44,5 @@ export async function withdrawProviderOffers(
       .where('status', '=', sql.lit('pending'))
     await announceOffers(tx, await withdrawal.returning('id').execute())
   }
-}
-
-export async function withdrawClashingOffers(tx: Transaction, providerId: string): Promise<void> {
-  const jobs = (await heldJobs(tx.db, [providerId])).map(timingOfRow)
-  await withdrawProviderOffers(tx, providerId, (order) => clashes(timingOfRow(order), jobs, tx.now))
+  return affected
 }

@@ -76,6 +76,12 @@ export const pickupOf = (order: Pick<OrderRow, 'pickupAddress' | 'pickupLat' | '
 export const dropoffOf = ({ dropoffAddress, dropoffLat, dropoffLng }: OrderRow): Place | null =>
   dropoffAddress === null ? null : { address: dropoffAddress, lat: dropoffLat ?? 0, lng: dropoffLng ?? 0 }
 
+/** What the rules for sharing a position need of a job. */
+export const withPlaces = (order: OrderRow): OrderRow & { places: Place[] } => ({
+  ...order,
+  places: [pickupOf(order), ...order.stops, dropoffOf(order)].filter((place) => place !== null),
+})
+
 /** What `billOf` needs of a job. */
 export const termsOf = ({
   agreedPrice,

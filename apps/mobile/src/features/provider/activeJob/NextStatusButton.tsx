@@ -3,14 +3,14 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAction } from '../../../data'
 import { useFormat } from '../../../i18n'
-import { useAppNavigation } from '../../../navigation/routes'
 import { api } from '../../../session'
 import { serverNow } from '../../../state/clock'
-import { Banner, Button, confirm, GLOVE_TARGET } from '../../../ui'
+import { Button, confirm, GLOVE_TARGET } from '../../../ui'
 import { useSettled } from '../../../ui/useSettled'
 import { CompletionDialog } from '../../job/completion/CompletionDialog'
 import { putOrder } from '../../job/orders'
 import { useHeldJobs } from '../useHeldJobs'
+import { BlockedNotice } from './BlockedNotice'
 import type { en } from './text/en'
 
 interface NextStatusButtonProps {
@@ -22,7 +22,6 @@ interface NextStatusButtonProps {
 export function NextStatusButton({ order, isMain }: NextStatusButtonProps): ReactElement | null {
   const { t } = useTranslation()
   const format = useFormat()
-  const navigation = useAppNavigation()
   const heading = headingOf(order)
   const stop = heading?.kind === 'stop' ? heading.number : null
   const isSettled = useSettled(`${order.status} ${stop} ${isMain}`)
@@ -49,10 +48,7 @@ export function NextStatusButton({ order, isMain }: NextStatusButtonProps): Reac
 
   const status = nextStatus(order)
   if (!status) return null
-  if (status === 'enRoute' && otherJob) {
-    const onPress = (): void => navigation.push('Order', { orderId: otherJob.id })
-    return <Banner title={t('activeJob.blocked.title')} action={{ label: t('activeJob.blocked.action'), onPress }} />
-  }
+  if (status === 'enRoute' && otherJob) return <BlockedNotice order={order} current={otherJob} />
   const word = statusWord({ status, dropoff: order.dropoff }) as keyof typeof en.next
   const label = stop === null ? t(`activeJob.next.${word}`) : t('activeJob.stop.done', { number: stop })
   return (

@@ -28,6 +28,10 @@ export const en = {
     dismiss: 'Not yet',
   },
   blocked: { title: 'Finish your current job first', action: 'Open that job' },
+  onHire: {
+    title: 'This job falls inside your hire',
+    message: 'The hire ends: {{end}}. Propose a later time for this job, or cancel it.',
+  },
   done: {
     collect: 'Collect from the client',
     note: 'All of it is yours. The client pays you directly, and we take no fee.',
