@@ -51,7 +51,7 @@ function Feed({ profile }: { profile: ProviderProfile }): ReactElement {
   const hasMap = profile.online && map.available
   const showsMap = hasMap && wantsMap
   const nextJob = jobs.at(0)
-  const endedJob = useOrders({ role: 'provider', state: 'unseen' }).items.at(0)
+  const endedJob = useOrders({ role: 'provider', state: 'unseen' }).items.find(({ unseen }) => unseen)
 
   function fallBackToList(): void {
     map.onUnavailable()
