@@ -21,7 +21,7 @@ test('the alert of a won job names the offers that it withdrew', async ({ market
   const socket = await provider.connect()
   await client.accept(offer)
   await client.accept(offer)
-  expect(await bodiesOn(socket)).toEqual([`Crane for ₸20,000\n${WITHDRAWN}`])
+  expect(await bodiesOn(socket)).toEqual([`Crane for ₸20,000. ${WITHDRAWN}`])
   expect([await offerStatus(provider, clashing), await offerStatus(provider, later)]).toEqual(['withdrawn', 'pending'])
 })
 
@@ -35,7 +35,7 @@ test('setting off tells of the offers for now that it withdrew', async ({ market
 
 test.for([
   ['client', 'provider', WITHDRAWN],
-  ['provider', 'client', `The total is ₸20,000.\n${WITHDRAWN}`],
+  ['provider', 'client', `The total is ₸20,000. ${WITHDRAWN}`],
 ])('a new time from the %s tells of the offers that it withdrew', async ([proposer, decider, body], { market }) => {
   const job = await market.job({ scheduledAt: market.in(DAY) })
   const scheduledAt = market.in(2 * DAY)
