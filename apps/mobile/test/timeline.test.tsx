@@ -84,3 +84,16 @@ test('a clash with a hire names the day that clashes', async () => {
   await press(/Clashes with your job/)
   await see(new RegExp(`\\b${wanted.getUTCDate()}\\b.*: your vehicle is on hire`))
 })
+
+test('a trip that an earlier release let in between two shifts says what to do', async () => {
+  const { provider, order: hire } = await market.job({ pricingMode: 'shift', shiftCount: 3 })
+  const pickup = { ...hire.pickup, address: '7 Mill Lane' }
+  const { order: trip } = await market.job({ provider, pickup, scheduledAt: market.in(5 * DAY) })
+  const scheduledAt = market.now() + 12 * HOUR
+  await market.db.updateTable('orders').set({ scheduledAt }).where('id', '=', trip.id).execute()
+  await provider.advance(hire, 'enRoute')
+  allowLocation()
+  await openApp(provider)
+  await press(/7 Mill Lane/)
+  await see(/Propose a later time for this job, or cancel it/)
+})

@@ -5,7 +5,7 @@ const NEW_FIELDS: Record<string, object> = {
   viewer: { completedByModerator: false, helpCalls: [], offShift: false, hasLink: false, unseen: false },
   deleted: { suspended: false },
   address: NO_DIRECTIONS,
-  total: { toConfirm: 0, disputed: 0 },
+  total: { toConfirm: 0, disputed: 0, lapsed: 0 },
   answer: { earlierAnswer: null },
   at: { late: false, addedAt: null },
   rejectReason: { earlierRejectReason: null },

@@ -57,12 +57,15 @@ test.for(['provider', 'moderator'])(
   },
 )
 
-test('earnings, receipt and CSV show what is unsettled, until the sheet closes', async ({ market }) => {
+test('briefs, earnings, receipt and CSV show what is unsettled, and the bill keeps what lapsed', async ({ market }) => {
   const { client, provider, order, passTo, sheet, dispute } = await hire(market)
   await passTo(11)
   await provider.advance(order, 'completed')
+  const moderator = await market.moderator()
   async function expectEverywhere(toConfirm, disputed) {
     const amounts = { total: 90_000, toConfirm, disputed }
+    const briefs = await moderator.api.listPersonOrders({ params: { userId: client.id } })
+    expect(briefs.items).toMatchObject([{ bill: amounts }])
     expect((await provider.read(order)).bill).toMatchObject(amounts)
     expect(await provider.api.getEarnings()).toMatchObject({ items: [amounts], weeks: [amounts] })
     expect((await provider.api.getRecentWeeks()).items).toMatchObject([amounts])
@@ -77,6 +80,11 @@ test('earnings, receipt and CSV show what is unsettled, until the sheet closes',
   expect(await receiptText(client, order)).toContain('Overtime in dispute ₸36,000')
   await market.pass(8 * DAY)
   await expectEverywhere(0, 0)
+  expect((await provider.api.getEarnings()).items).toMatchObject([{ lapsed: 36_000 }])
+  for (const side of [client, provider]) {
+    expect((await side.read(order)).bill.lapsed).toBe(36_000)
+    expect(await receiptText(side, order)).toContain('Overtime not confirmed in time ₸36,000')
+  }
 })
 
 test('the CSV gives the order number that the app shows, after the columns that it always had', async ({ market }) => {

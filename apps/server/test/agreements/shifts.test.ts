@@ -41,6 +41,7 @@ test('overtime joins the total only when the client confirms the very times that
     overtimeMinutes: 90,
     overtime: 9000,
     fee: 0,
+    lapsed: 0,
     total: 49_000,
     toConfirm: 0,
     disputed: 0,

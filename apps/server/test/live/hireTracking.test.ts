@@ -1,13 +1,14 @@
 import { channels, DAY, HOUR, MINUTE } from '@cargo/domain'
 import { expect } from 'vitest'
 import { alertsOn, outcome, test } from '../fixtures'
-import { north, send, TOWN, until } from '../support'
+import { DROPOFF, north, send, TOWN, until } from '../support'
 
 const HOME = north(0.25)
+const FAR_HOME = north(6)
 
 /** A hire of three shifts, with the first one running. */
-async function hire(market) {
-  const { client, provider, order } = await market.job({ pricingMode: 'shift', shiftCount: 3 })
+async function hire(market, fields = {}) {
+  const { client, provider, order } = await market.job({ pricingMode: 'shift', shiftCount: 3, ...fields })
   await provider.advance(order, 'enRoute', 'loading')
   const { sharePath } = await client.api.shareOrder({ params: order })
   const channel = channels.location(provider.id)
@@ -66,6 +67,60 @@ test('a shift that was left running stops sharing after 12 hours, even before th
   await market.pass()
   expect(await socket.events('status')).toMatchObject([{ offShift: true }])
   await until(() => socket.frames.some((frame) => frame.type === 'refused' && frame.channel === channel))
+})
+
+test('an operator who goes home without End shift is not followed there', async ({ market }) => {
+  const { client, provider, channel, share, outlets } = await hire(market)
+  await market.pass(6 * HOUR)
+  const socket = await client.connect(channel)
+  await provider.ping(FAR_HOME)
+  expect(await socket.events('location')).toMatchObject([TOWN])
+  expect(await outlets()).toEqual([])
+
+  market.moveClock(MINUTE)
+  await share(true)
+  expect(await outlets()).toEqual([])
+  await provider.ping(FAR_HOME)
+  expect(await outlets()).toEqual(ALL)
+  expect(await socket.events('location')).toMatchObject([TOWN, FAR_HOME])
+})
+
+test('a hire with a drop-off is followed for 8 hours, and after them only at its places', async ({ market }) => {
+  const { provider, order, outlets } = await hire(market, { dropoff: DROPOFF })
+  await provider.advance(order, 'inTransit')
+  for (const [hours, place, shown] of [
+    [7, FAR_HOME, ALL],
+    [2, DROPOFF, ALL],
+    [1, FAR_HOME, []],
+  ]) {
+    await market.pass(hours * HOUR)
+    await provider.ping(place)
+    expect(await outlets()).toEqual(shown)
+  }
+})
+
+test('a hire for now that waits for the morning hides the night, and shows the way', async ({ market }) => {
+  const { client, provider, order } = await market.job({ pricingMode: 'shift', shiftCount: 2 })
+  async function seenAfter(time) {
+    await market.pass(time)
+    await provider.ping(FAR_HOME)
+    return (await client.api.getOrderLocation({ params: order })).location
+  }
+  expect(await seenAfter(5 * HOUR)).toBeNull()
+  await provider.advance(order, 'enRoute')
+  const body = { startedAt: market.in(0), breaks: [], endedAt: null }
+  await provider.api.saveShift({ params: { id: order.id, day: 1 }, body })
+  expect(await seenAfter(MINUTE)).toMatchObject(FAR_HOME)
+})
+
+test('an offer made during a hire gives no distance', async ({ market }) => {
+  const { client, provider, first, end } = await hire(market)
+  await market.pass(8 * HOUR)
+  await end(first)
+  await provider.ping(FAR_HOME)
+  const later = await client.order({ scheduledAt: market.in(5 * DAY) })
+  await provider.offer(later)
+  expect(await client.offers(later)).toMatchObject([{ distanceKm: null, etaMin: null }])
 })
 
 test('the operator shares the way to a later shift, for four hours or until they stop', async ({ market }) => {

@@ -15,6 +15,8 @@ export interface Notification {
     userId: string
     /** The role in which the recipient should open it. */
     role: Role
+    /** The body also tells of something that the order's screen does not show. */
+    hasPostscript?: true
   }
 }
 

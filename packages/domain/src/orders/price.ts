@@ -13,10 +13,12 @@ export const sumUnsettled = (all: Unsettled[]): Unsettled => ({
   disputed: all.reduce((sum, { disputed }) => sum + disputed, 0),
 })
 
+type LeftOut = Unsettled & { lapsed?: number }
+
 /** The amounts that are worth a word. Each state is a key under `price.`. */
-export const unsettledParts = (amounts: Unsettled): { state: keyof Unsettled; amount: number }[] =>
-  (['toConfirm', 'disputed'] as const)
-    .map((state) => ({ state, amount: amounts[state] }))
+export const unsettledParts = (amounts: LeftOut): { state: keyof LeftOut; amount: number }[] =>
+  (['toConfirm', 'disputed', 'lapsed'] as const)
+    .map((state) => ({ state, amount: amounts[state] ?? 0 }))
     .filter(({ amount }) => amount > 0)
 
 export const billSchema = unsettledSchema.extend({
@@ -25,6 +27,7 @@ export const billSchema = unsettledSchema.extend({
   overtime: z.int(),
   fee: z.literal(0),
   total: z.int(),
+  lapsed: z.int().describe("Overtime that was still unconfirmed when a completed job's sheet closed."),
 })
 export type Bill = z.infer<typeof billSchema>
 
@@ -38,10 +41,19 @@ export interface Terms {
   overtimeMinutes?: number
   /** The overtime of the other days that have ended. */
   unsettledMinutes?: Unsettled
+  /** Those days can no longer be confirmed. */
+  hasLapsed?: boolean
 }
 
 /** Every total that anyone sees comes from here: offers, both sides of a job, the receipt and the earnings. */
-export function billOf({ price, shiftCount, hourlyRate, overtimeMinutes = 0, unsettledMinutes }: Terms): Bill {
+export function billOf({
+  price,
+  shiftCount,
+  hourlyRate,
+  overtimeMinutes = 0,
+  unsettledMinutes,
+  hasLapsed,
+}: Terms): Bill {
   const { toConfirm = 0, disputed = 0 } = unsettledMinutes ?? {}
   // Rounding the running sum makes the parts add up to the total that confirming them all would give.
   const overtimeWith = (more: number): number => Math.round(((hourlyRate ?? 0) * (overtimeMinutes + more)) / 60)
@@ -53,8 +65,9 @@ export function billOf({ price, shiftCount, hourlyRate, overtimeMinutes = 0, uns
     overtime,
     fee: 0,
     total: base + overtime,
-    toConfirm: overtimeWith(toConfirm) - overtime,
-    disputed: overtimeWith(toConfirm + disputed) - overtimeWith(toConfirm),
+    toConfirm: hasLapsed ? 0 : overtimeWith(toConfirm) - overtime,
+    disputed: hasLapsed ? 0 : overtimeWith(toConfirm + disputed) - overtimeWith(toConfirm),
+    lapsed: hasLapsed ? overtimeWith(toConfirm + disputed) - overtime : 0,
   }
 }
 

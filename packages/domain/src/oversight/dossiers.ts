@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { ROLES } from '../accounts/user'
 import { isoTime } from '../input/common'
 import { orderSchema } from '../orders/order'
+import { billSchema } from '../orders/price'
 import { ORDER_STATUSES } from '../orders/status'
 import { providerProfileSchema } from '../providers/profile'
 import { accountSchema, reportSchema, verdictSchema } from '../safety/report'
@@ -21,6 +22,7 @@ export const orderBriefSchema = z.object({
   hasDropoff: z.boolean(),
   createdAt: isoTime,
   agreedTotal: z.int().nullable(),
+  bill: billSchema.nullable(),
   currency: z.string(),
 })
 export type OrderBrief = z.infer<typeof orderBriefSchema>

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon'
 import { z } from 'zod'
 import { isoTime } from '../input/common'
-import { unsettledSchema } from '../orders/price'
+import { billSchema, unsettledSchema } from '../orders/price'
 import { VEHICLE_KINDS } from '../vehicles/kinds'
 
 export const earningSchema = unsettledSchema.extend({
@@ -14,6 +14,7 @@ export const earningSchema = unsettledSchema.extend({
   price: z.int(),
   shiftCount: z.int().nullable(),
   overtime: z.int(),
+  lapsed: billSchema.shape.lapsed,
   total: z.int(),
   currency: z.string(),
 })

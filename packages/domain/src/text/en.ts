@@ -25,6 +25,7 @@ export const en = {
   price: {
     perShift: '{{price}} × {{shifts}} = {{total}}',
     toConfirm: '+{{amount}} to be confirmed',
+    lapsed: '{{amount}} of overtime not confirmed in time',
     disputed: '+{{amount}} in dispute',
   },
   sms: { code: '{{code}} is your Cargo Booking code. Do not share it.' },
@@ -248,6 +249,7 @@ export const en = {
     number: 'Order number',
     toConfirm: 'Overtime to be confirmed',
     disputed: 'Overtime in dispute',
+    lapsed: 'Overtime not confirmed in time',
     notInTotal: 'Not in the total',
     unitPrice: 'Price of a trip or shift',
     shifts: 'Shifts',
@@ -264,6 +266,7 @@ export const en = {
     },
     offerAccepted: { title: 'You got the job', body: '{{vehicle}} for {{price}}' },
     offerDeclined: { title: 'Offer declined', body: 'The client chose another provider.' },
+    offersWithdrawn: { title: 'Offers withdrawn', body: 'Your offers for the same time were withdrawn: {{list}}' },
     orderEdited: { title: 'The order changed', body: 'Your offer was withdrawn. Check the order and offer again.' },
     status: { title: '{{vehicle}}: {{status}}', body: 'Your order has moved on.' },
     cancelled: { title: '{{vehicle}}: order cancelled', body: 'Open the order for details.' },

@@ -24,6 +24,7 @@ export const kk = {
   price: {
     perShift: '{{price}} × {{shifts}} = {{total}}',
     toConfirm: '+{{amount}} растауды күтуде',
+    lapsed: '{{amount}} үстеме уақыт мерзімінде расталмады',
     disputed: '+{{amount}} даулы',
   },
   sms: { code: '{{code}} - Cargo Booking кодыңыз. Оны ешкімге айтпаңыз.' },
@@ -247,6 +248,7 @@ export const kk = {
     number: 'Тапсырыс нөмірі',
     toConfirm: 'Растауды күткен үстеме уақыт',
     disputed: 'Даулы үстеме уақыт',
+    lapsed: 'Үстеме уақыт мерзімінде расталмады',
     notInTotal: 'Жалпы сомаға кірмейді',
     unitPrice: 'Рейс не ауысым бағасы',
     shifts: 'Ауысымдар',
@@ -263,6 +265,7 @@ export const kk = {
     },
     offerAccepted: { title: 'Тапсырыс сіздікі', body: '{{vehicle}}, бағасы {{price}}' },
     offerDeclined: { title: 'Ұсыныс қабылданбады', body: 'Клиент басқа орындаушыны таңдады.' },
+    offersWithdrawn: { title: 'Ұсыныстар қайтарылды', body: 'Сол уақыттағы ұсыныстарыңыз қайтарылды: {{list}}' },
     orderEdited: {
       title: 'Тапсырыс өзгерді',
       body: 'Ұсынысыңыз алынып тасталды. Тапсырысты тексеріп, қайта ұсыныңыз.',

@@ -24,6 +24,7 @@ export const ru = {
   price: {
     perShift: '{{price}} × {{shifts}} = {{total}}',
     toConfirm: '+{{amount}} ждёт подтверждения',
+    lapsed: 'Переработка на {{amount}} не подтверждена в срок',
     disputed: '+{{amount}} оспаривается',
   },
   sms: { code: '{{code}} - ваш код Cargo Booking. Никому его не сообщайте.' },
@@ -248,6 +249,7 @@ export const ru = {
     number: 'Номер заказа',
     toConfirm: 'Переработка к подтверждению',
     disputed: 'Оспоренная переработка',
+    lapsed: 'Переработка не подтверждена в срок',
     notInTotal: 'Не входит в итог',
     unitPrice: 'Цена рейса или смены',
     shifts: 'Смены',
@@ -264,6 +266,7 @@ export const ru = {
     },
     offerAccepted: { title: 'Заказ ваш', body: '{{vehicle}} за {{price}}' },
     offerDeclined: { title: 'Предложение отклонено', body: 'Выбран другой исполнитель.' },
+    offersWithdrawn: { title: 'Предложения отозваны', body: 'Ваши предложения на то же время отозваны: {{list}}' },
     orderEdited: {
       title: 'Заказ изменился',
       body: 'Ваше предложение снято. Проверьте заказ и предложите цену заново.',

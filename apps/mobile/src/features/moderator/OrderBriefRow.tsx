@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../i18n'
 import { Row, Stack, space, Text, VehiclePlate } from '../../ui'
+import { UnsettledLines } from '../job/bill/UnsettledLines'
 import { StatusBadge } from '../job/orders'
 
 interface OrderBriefRowProps {
@@ -27,6 +28,7 @@ export function OrderBriefRow({ order, side, selected, onPress }: OrderBriefRowP
         <Text variant="strong">{t('orders.numbered', { number: receiptNumber(order.id) })}</Text>
         {order.agreedTotal !== null && <Text variant="button">{format.money(order.agreedTotal, order.currency)}</Text>}
       </Stack>
+      {order.bill && <UnsettledLines amounts={order.bill} currency={order.currency} />}
       <Text variant="caption" color="inkMuted">
         {t(`vehicle.${order.vehicleKind}`)} · {format.date(order.createdAt)}
       </Text>

@@ -112,6 +112,6 @@ export async function searchMarket(context: Context, text: string): Promise<Sear
   return {
     people: await loadPeople(db, ids.slice(0, MOST_PEOPLE)),
     hasMorePeople: ids.length > MOST_PEOPLE,
-    orders: number ? await loadOrderBriefs(db, (all) => all.where(orderNumber, '=', number)) : [],
+    orders: number ? await loadOrderBriefs(context, (all) => all.where(orderNumber, '=', number)) : [],
   }
 }

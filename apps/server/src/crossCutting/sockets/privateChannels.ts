@@ -1,8 +1,9 @@
-import { type ChannelEvent, channels, type Fix, type Offer, sharesPosition } from '@cargo/domain'
+import { type ChannelEvent, channels, type Fix, type Offer, sharesPosition, showsFix } from '@cargo/domain'
 import { MultiMap } from '../../infra/multiMap'
 import { standingOf } from '../../records/orders/access'
 import { type MessageRow, messageView } from '../../records/orders/messages'
 import type { OrderRecord } from '../../records/orders/orderRecord'
+import { withPlaces } from '../../records/orders/orders'
 import { orderView } from '../../records/orders/orderView'
 import type { Context } from '../../services/context'
 import { pingOf } from '../../services/presence/presence'
@@ -85,7 +86,9 @@ export class PrivateChannels {
       const job = grant?.type === 'location' ? grant.job : null
       const isOutdated =
         job?.id === order.id &&
-        (job.sharedUntil !== order.sharedUntil || !sharesPosition(order, this.context.clock.now()))
+        (job.sharedUntil !== order.sharedUntil ||
+          job.roamsUntil !== order.roamsUntil ||
+          !sharesPosition(order, this.context.clock.now()))
       if (!grant || isOutdated) void this.check(subscription)
     }
   }
@@ -132,7 +135,7 @@ export class PrivateChannels {
   private deliverFix(subscription: Subscription, fix: Fix | null): void {
     const { grant } = subscription
     if (!fix || grant?.type !== 'location') return
-    if (!grant.job || sharesPosition(grant.job, this.context.clock.now(), fix.at))
+    if (!grant.job || showsFix(withPlaces(grant.job), fix, this.context.clock.now()))
       deliver(subscription, { name: 'location', data: pingOf(fix) })
   }
 

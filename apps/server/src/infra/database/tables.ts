@@ -154,6 +154,7 @@ interface OrdersTable {
   /** When a hire shares its provider's position. See `SharingWindow`. */
   sharedFrom: Generated<number>
   sharedUntil: number | null
+  roamsUntil: Generated<number>
   /** Someone else ended the order, and that side has not looked at it since. */
   clientUnseen: Generated<Flag>
   providerUnseen: Generated<Flag>

@@ -1,5 +1,4 @@
 import {
-  billOf,
   CHART_WEEKS,
   DAY,
   type Earning,
@@ -20,7 +19,8 @@ import { inPages, readTimeCursor, timeCursor, toPage } from '../../infra/paging'
 import { Refusal } from '../../infra/refusal'
 import { billOfJob } from '../../records/orders/bill'
 import { loadOrders } from '../../records/orders/orderRecord'
-import { type OrderRow, termsOf } from '../../records/orders/orders'
+import type { OrderRow } from '../../records/orders/orders'
+import { sheetsOf } from '../../records/orders/shifts'
 import { isDeleted, loadUser } from '../../records/people/users'
 import type { Context } from '../../services/context'
 
@@ -32,6 +32,7 @@ type Completed = { endedAt: number; weekStart: string; agreedPrice: number; agre
 interface Ledger {
   db: Database
   providerId: string
+  now: number
   openHires: (Unsettled & Pick<OrderRow, 'id' | 'weekStart' | 'currency'>)[]
 }
 
@@ -52,7 +53,7 @@ async function openLedger({ db, clock }: Context, caller: Caller): Promise<Ledge
     const { toConfirm, disputed } = billOfJob(job, now)
     return { id: job.id, weekStart: job.weekStart, currency: job.currency, toConfirm, disputed }
   })
-  return { db, providerId: caller.id, openHires }
+  return { db, providerId: caller.id, now, openHires }
 }
 
 async function weekTotals({ db, providerId, openHires }: Ledger, weeks: string[]): Promise<WeekTotal[]> {
@@ -86,14 +87,14 @@ export async function getRecentWeeks(context: Context, caller: Caller): Promise<
 
 /** Gives the newest first. `before` is the end time and the id of the last job on the previous page. */
 async function loadEarnings(
-  { db, providerId, openHires }: Ledger,
+  { db, providerId, now }: Ledger,
   limit: number,
   before?: [number, string],
 ): Promise<Earning[]> {
   let jobs = db
     .selectFrom('orders')
     .innerJoin('users as client', 'client.id', 'orders.clientId')
-    .select(['orders.id', 'vehicleKind', 'pickupAddress', 'endedAt', 'timeZone', 'weekStart', 'currency'])
+    .select(['orders.id', 'providerId', 'vehicleKind', 'pickupAddress', 'endedAt', 'timeZone', 'weekStart', 'currency'])
     .select(['agreedPrice', 'agreedTotal', 'shiftCount', 'hourlyRate', 'overtimeMinutes', 'client.phone'])
     .where('providerId', '=', providerId)
     .where('status', '=', sql.lit('completed'))
@@ -105,20 +106,27 @@ async function loadEarnings(
     .limit(limit)
     .$narrowType<Completed>()
     .execute()
-  return rows.map((job) => ({
-    orderId: job.id,
-    vehicleKind: job.vehicleKind,
-    address: isDeleted(job) ? '' : job.pickupAddress,
-    completedAt: toIso(job.endedAt),
-    timeZone: job.timeZone,
-    weekStart: job.weekStart,
-    price: job.agreedPrice,
-    shiftCount: job.shiftCount,
-    overtime: billOf(termsOf(job)).overtime,
-    total: job.agreedTotal,
-    ...sumUnsettled(openHires.filter(({ id }) => id === job.id)),
-    currency: job.currency,
-  }))
+  const shifts = await sheetsOf(db, rows)
+  return rows.map((job) => {
+    const sheet = shifts.filter(({ orderId }) => orderId === job.id)
+    const { overtime, toConfirm, disputed, lapsed } = billOfJob({ status: 'completed', sheet, ...job }, now)
+    return {
+      orderId: job.id,
+      vehicleKind: job.vehicleKind,
+      address: isDeleted(job) ? '' : job.pickupAddress,
+      completedAt: toIso(job.endedAt),
+      timeZone: job.timeZone,
+      weekStart: job.weekStart,
+      price: job.agreedPrice,
+      shiftCount: job.shiftCount,
+      overtime,
+      total: job.agreedTotal,
+      toConfirm,
+      disputed,
+      lapsed,
+      currency: job.currency,
+    }
+  })
 }
 
 const cursorOf = ({ completedAt, orderId }: Earning): [number, string] => [Date.parse(completedAt), orderId]

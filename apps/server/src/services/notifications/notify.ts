@@ -26,6 +26,8 @@ export interface Notice {
   orderId: string | null
   vehicleKind?: VehicleKind
   values?: (language: Language) => TextValues
+  /** Its body is added to this one's, since a second alert would cover the first. */
+  postscript?: Notice
 }
 
 export const asProviders = (userIds: string[]): Recipient[] => userIds.map((userId) => ({ userId, role: 'provider' }))
@@ -35,9 +37,11 @@ export const asModerators = (userIds: string[]): Recipient[] => userIds.map((use
 const LONGEST_BODY = 500
 const NEW_ORDER_LIFETIME = 30 * MINUTE
 
-function wordsFor({ type, vehicleKind, values }: Notice, language: Language): Pick<Notification, 'title' | 'body'> {
+function wordsFor(notice: Notice, language: Language): Pick<Notification, 'title' | 'body'> {
+  const { type, vehicleKind, values, postscript } = notice
   const all = { ...values?.(language), vehicle: vehicleKind ? translate(language, `vehicle.${vehicleKind}`) : '' }
-  const body = [...translate(language, `notification.${type}.body`, all)]
+  const own = translate(language, `notification.${type}.body`, all)
+  const body = [...(postscript ? `${own.replace(/\.$/, '')}. ${wordsFor(postscript, language).body}` : own)]
   return {
     title: translate(language, `notification.${type}.title`, all),
     body: body.length > LONGEST_BODY ? `${body.slice(0, LONGEST_BODY - 1).join('')}…` : body.join(''),
@@ -78,7 +82,7 @@ async function notifyBatch(tx: Transaction, recipients: Recipient[], notice: Not
     const notification: Notification = {
       title: text.title,
       body: text.body,
-      data: { id: uuid(), type, orderId, userId, role },
+      data: { id: uuid(), type, orderId, userId, role, ...(notice.postscript && { hasPostscript: true }) },
     }
     notified.push({ userId, notification })
     for (const { sessionId, forBrowser } of devices.get(userId) ?? []) {

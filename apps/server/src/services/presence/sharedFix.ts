@@ -1,5 +1,5 @@
-import { type Fix, sharesPosition } from '@cargo/domain'
-import type { OrderRow } from '../../records/orders/orders'
+import { type Fix, showsFix } from '@cargo/domain'
+import { type OrderRow, withPlaces } from '../../records/orders/orders'
 import type { Context } from '../context'
 
 /** The position that a job shows of its provider. Null while it is unknown or not shared. */
@@ -8,5 +8,5 @@ export async function sharedFixOf(
   job: OrderRow,
 ): Promise<Fix | null> {
   const fix = job.providerId === null ? null : await presence.fixOf(job.providerId)
-  return fix && sharesPosition(job, clock.now(), fix.at) ? fix : null
+  return fix && showsFix(withPlaces(job), fix, clock.now()) ? fix : null
 }

@@ -9,6 +9,7 @@ const dataSchema = z.object({
   orderId: z.string().nullable().default(null),
   userId: z.string(),
   role: z.enum(ROLES),
+  hasPostscript: z.literal(true).optional(),
 })
 
 export interface InboxContext {
@@ -33,7 +34,8 @@ export class Inbox {
     const user = this.context.user()
     const data = this.read(message)
     if (!user || !data || !isWanted(data.type, user.notifications)) return false
-    if (this.markShown(data.id) && !this.context.isNeedless(data)) this.context.show({ ...message, data })
+    const isNews = data.hasPostscript || !this.context.isNeedless(data)
+    if (this.markShown(data.id) && isNews) this.context.show({ ...message, data })
     return data.type === 'newOrder'
   }
 

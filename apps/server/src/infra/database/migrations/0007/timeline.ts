@@ -1,4 +1,4 @@
-const TWELVE_HOURS = 12 * 60 * 60 * 1000
+const [FOUR_HOURS, TWELVE_HOURS] = [4 * 3_600_000, 12 * 3_600_000]
 
 /** A hire that is in a shift, or in its first day with no sheet, goes on sharing. Earlier endings count as seen. */
 export const timeline = `
@@ -10,6 +10,9 @@ update "orders" set "sharedUntil" = ${TWELVE_HOURS} + case
     when "isBooking" = 1 then "scheduledAt"
     else "acceptedAt" end
   where "shiftCount" is not null and "status" in ('enRoute', 'loading', 'inTransit');
+alter table "orders" add column "roamsUntil" bigint not null default 0;
+update "orders" set "roamsUntil" = "sharedUntil" - ${FOUR_HOURS}
+  where "sharedUntil" is not null and ("status" = 'enRoute' or "dropoffAddress" is not null);
 create index "ordersToStopSharing" on "orders" ("sharedUntil") where "sharedUntil" is not null;
 
 alter table "orders" add column "clientUnseen" integer not null default 0;
