@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { i18n } from '../i18n'
 import { createStore, useStore } from '../state/store'
 import { Button, IconButton } from './Button'
-import { useWindowInsets } from './Insets'
 import { Overlay } from './Overlay'
+import { OverlayHost } from './OverlayHost'
 import { Footer } from './Screen'
 import { Column, Stack } from './Stack'
 import { Text } from './Text'
@@ -21,33 +22,71 @@ interface DialogProps {
   children?: ReactNode
 }
 
+/** In less room than this, as beside a keyboard, a pinned title and buttons would leave none for the field. */
+const ROOM_TO_PIN = 320
+
+/** One for each dialog that is open, from the bottom up. Each says whether its dialog closed. */
+const closers = new Set<() => Promise<boolean>>()
+
+/** Clears the way to another screen. It is false if the user chooses to stay with unsaved input. */
+export async function closeDialogs(): Promise<boolean> {
+  for (const close of [...closers].reverse()) {
+    if (!(await close())) return false
+  }
+  return true
+}
+
 /** A question or a small form, within reach of the thumb. Render it only while it is open. */
-export function Dialog({ title, unsaved, onClose, footer, children }: DialogProps): ReactElement {
+export function Dialog({ unsaved, onClose, ...panel }: DialogProps): ReactElement {
+  async function close(): Promise<boolean> {
+    const mayClose = !unsaved || (await confirmLeaving())
+    if (mayClose) onClose()
+    return mayClose
+  }
+  const closeLatest = useEffectEvent(close)
+  useEffect(() => {
+    const closer = (): Promise<boolean> => closeLatest()
+    closers.add(closer)
+    return () => void closers.delete(closer)
+  }, [])
+  return (
+    <Overlay title={panel.title} onBack={close}>
+      <Panel {...panel} onClose={close} />
+    </Overlay>
+  )
+}
+
+function Panel({ title, onClose, footer, children }: Omit<DialogProps, 'unsaved'>): ReactElement {
   const styles = useStyles()
   const { t } = useTranslation()
-  const { top, bottom } = useWindowInsets()
+  const { bottom } = useSafeAreaInsets()
   const wide = useIsWide()
-  async function close(): Promise<void> {
-    if (!unsaved || (await confirmLeaving())) onClose()
-  }
+  const [isPinned, setPinned] = useState(true)
+  const head = (
+    <Stack row style={styles.head}>
+      <Text variant="title" heading style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+    </Stack>
+  )
+  const foot = footer ? <Footer>{footer}</Footer> : null
   return (
-    <Overlay transparent title={title} onBack={close}>
-      <View style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
-        <Column style={[styles.panel, !footer && { paddingBottom: bottom }]}>
-          <Stack row style={styles.head}>
-            <Text variant="title" heading style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={close} />
-          </Stack>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {footer ? <Footer>{footer}</Footer> : null}
-        </Column>
-      </View>
-    </Overlay>
+    <View
+      style={[styles.scrim, wide && styles.centred]}
+      onLayout={({ nativeEvent }) => setPinned(nativeEvent.layout.height >= ROOM_TO_PIN)}
+    >
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <Column style={[styles.panel, !footer && { paddingBottom: bottom }]}>
+        {isPinned && head}
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {!isPinned && head}
+          <View style={styles.body}>{children}</View>
+          {!isPinned && foot}
+        </ScrollView>
+        {isPinned && foot}
+      </Column>
+    </View>
   )
 }
 
@@ -61,9 +100,14 @@ interface Question {
 
 const asked = createStore<(Question & { resolve(confirmed: boolean): void }) | null>(null)
 
+function settle(confirmed: boolean): void {
+  asked.get()?.resolve(confirmed)
+  asked.set(null)
+}
+
 /** Asks before something that cannot be undone. `Alert.alert` would do nothing on the web. */
 export function confirm(question: Question): Promise<boolean> {
-  asked.get()?.resolve(false)
+  settle(false)
   return new Promise((resolve) => asked.set({ ...question, resolve }))
 }
 
@@ -75,14 +119,13 @@ const confirmLeaving = (): Promise<boolean> =>
     danger: true,
   })
 
-export function ConfirmHost(): ReactElement | null {
+function OpenQuestion(): ReactElement | null {
   const { t } = useTranslation()
   const question = useStore(asked)
+  // A question must not wait for the next person who signs in.
+  useEffect(() => () => settle(false), [])
   if (!question) return null
-  const answer = (confirmed: boolean) => (): void => {
-    asked.set(null)
-    question.resolve(confirmed)
-  }
+  const answer = (confirmed: boolean) => (): void => settle(confirmed)
   const footer = (
     <>
       <Button variant={question.danger ? 'danger' : 'primary'} label={question.confirmLabel} onPress={answer(true)} />
@@ -96,8 +139,18 @@ export function ConfirmHost(): ReactElement | null {
   )
 }
 
+/** Lets its children open dialogs and other overlays, and shows the questions of `confirm`. */
+export function DialogHost({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <OverlayHost>
+      {children}
+      <OpenQuestion />
+    </OverlayHost>
+  )
+}
+
 const useStyles = makeStyles((colors) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrim: { flex: 1, justifyContent: 'flex-end', paddingTop: space.xl, backgroundColor: colors.scrim },
   centred: { justifyContent: 'center', paddingBottom: space.xl },
   panel: {
     flexShrink: 1,

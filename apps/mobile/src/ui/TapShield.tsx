@@ -14,7 +14,7 @@ export function raiseTapShield(): void {
   timer = setTimeout(() => raised.set(false), DOUBLE_TAP_MS)
 }
 
-/** Each window needs one as its last child, since a modal lies over everything outside it. */
+/** Render it last, so that it lies over everything. */
 export function TapShield(): ReactElement | null {
   if (!useStore(raised)) return null
   return <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />

@@ -3,3 +3,10 @@ export interface Toast {
   message?: string
   kind?: 'done' | 'error' | 'info'
 }
+
+/** Something that another person did. */
+export interface News {
+  title: string
+  message: string
+  open(): void
+}

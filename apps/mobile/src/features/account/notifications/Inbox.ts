@@ -14,7 +14,7 @@ const dataSchema = z.object({
 
 export interface InboxContext {
   user(): User | null
-  /** Whether a toast would only be in the way of the current screen. */
+  /** Whether a banner would only be in the way of the current screen. */
   isNeedless(data: Notification['data']): boolean
   show(notification: Notification): void
   open(data: Notification['data']): void

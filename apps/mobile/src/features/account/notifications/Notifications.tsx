@@ -6,8 +6,9 @@ import { useLanguage } from '../../../i18n'
 import { openRoute } from '../../../navigation/open'
 import { navigationRef } from '../../../navigation/routes'
 import { push } from '../../../platform/push/push'
-import { showToast } from '../../../platform/toast/toast'
+import { banners } from '../../../platform/toast/banners'
 import { getUser, realtime, updateUser, useConfig, whileSignedIn } from '../../../session'
+import { closeDialogs } from '../../../ui'
 import { orderResource } from '../../job/orders/resources'
 import { Inbox } from './Inbox'
 import { registerForPush } from './registerForPush'
@@ -17,7 +18,9 @@ const SHOWN_BY_SHEET: NotificationType[] = ['shift', 'shiftConfirmed', 'shiftDis
 const screenOf = (type: NotificationType): 'Chat' | 'Shifts' | 'Order' =>
   type === 'message' ? 'Chat' : SHOWN_BY_SHEET.includes(type) ? 'Shifts' : 'Order'
 
-function openScreen({ type, role, orderId }: Notification['data']): void {
+async function openScreen({ type, role, orderId }: Notification['data']): Promise<void> {
+  if (!(await closeDialogs())) return
+  banners.hide('news')
   // At a cold start the saved role may look right, though another device has changed it since.
   if (getUser()?.activeRole === role) void updateUser({ activeRole: role }).catch(() => {})
   if (orderId) void openRoute(role, screenOf(type), { orderId })
@@ -43,22 +46,43 @@ const SHOWN_BY_ORDER: NotificationType[] = [
   'shiftDisputed',
 ]
 
-/** A toast is needless when the open screen shows the same event, or when it would distract a driver on a job. */
-function isNeedless({ type, orderId }: Notification['data']): boolean {
+function currentScreen(): { name?: string; shownId?: string } {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
-  const shownId = (route?.params as { orderId?: string } | undefined)?.orderId
-  if (route?.name === 'Chat' || route?.name === 'Shifts') return screenOf(type) === route.name && shownId === orderId
+  return { name: route?.name, shownId: (route?.params as { orderId?: string } | undefined)?.orderId }
+}
+
+function isOpen({ type, orderId }: Notification['data']): boolean {
+  const { name, shownId } = currentScreen()
+  return name === screenOf(type) && shownId === orderId
+}
+
+/** A banner is needless when the open screen shows the same event, or when it would distract a driver on a job. */
+function isNeedless(data: Notification['data']): boolean {
+  const { type, orderId } = data
+  const { name, shownId } = currentScreen()
+  if (name === 'Chat' || name === 'Shifts') return isOpen(data)
   // The same event opens Review, possibly before the notification arrives.
-  if (route?.name !== 'Order' && route?.name !== 'Review') return false
+  if (name !== 'Order' && name !== 'Review') return false
   if (SHOWN_BY_ORDER.includes(type)) return shownId === orderId
   const shown = shownId ? readCached(orderResource(shownId)) : undefined
   return type === 'newOrder' && shown?.viewer === 'provider' && isUnderWay(shown.status)
 }
 
-// Clear notifications at sign-out, so that the next user cannot read them.
-whileSignedIn(() => () => void push.leave().catch(() => {}))
+/** Long enough for a driver to pull over, and too short for an order to be shown as new once it is old. */
+const NEWS_LIFETIME_MS = 5 * 60_000
 
-/** Turns pushes and socket events into toasts, and taps on pushes into screens. */
+whileSignedIn(() => {
+  // Whatever went wrong while signing in is over.
+  banners.hide('outcome')
+  // The next user must not read what this one was told.
+  return () => {
+    banners.hide('news')
+    banners.hide('outcome')
+    void push.leave().catch(() => {})
+  }
+})
+
+/** Turns pushes and socket events into banners, and taps on either into screens. */
 export function Notifications(): null {
   const config = useConfig()
   const webPushKey = push.browser && config?.webPushKey
@@ -67,11 +91,19 @@ export function Notifications(): null {
   useEffect(() => registerForPush(webPushKey), [webPushKey, language])
 
   useEffect(() => {
+    let latest: Notification['data'] | undefined
     const inbox = new Inbox({
       user: getUser,
       isNeedless,
-      show: ({ title, body }) => showToast({ title, message: body, kind: 'info' }),
+      show({ title, body, data }) {
+        latest = data
+        banners.show('news', { title, message: body, open: () => void openScreen(data) }, NEWS_LIFETIME_MS)
+      },
       open: openScreen,
+    })
+    // Whoever gets there by another way need not close the banner.
+    const stopFollowing = navigationRef.addListener('state', () => {
+      if (latest && (isOpen(latest) || isNeedless(latest))) banners.hide('news')
     })
     const stopPushes = push.listen({
       onReceived: (message) => inbox.receive(message),
@@ -82,6 +114,7 @@ export function Notifications(): null {
       if (event.name === 'notification' && AppState.currentState !== 'background') inbox.receive(event.data)
     })
     return () => {
+      stopFollowing()
       stopPushes()
       stopEvents()
     }

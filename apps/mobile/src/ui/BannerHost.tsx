@@ -1,0 +1,100 @@
+import Bell from 'lucide-react-native/icons/bell'
+import Check from 'lucide-react-native/icons/check'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Info from 'lucide-react-native/icons/info'
+import X from 'lucide-react-native/icons/x'
+import { type ReactElement, type ReactNode, useLayoutEffect, useSyncExternalStore } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { type Banners, banners } from '../platform/toast/banners'
+import { IconButton } from './Button'
+import { Icon } from './Icon'
+import { columnStyle, Stack } from './Stack'
+import { Tappable } from './Tappable'
+import { raiseTapShield } from './TapShield'
+import { Text } from './Text'
+import { PinnedText } from './textScale'
+import { type ColorName, makeStyles, space, useTheme } from './theme'
+import { useAnnouncement } from './useAnnouncement'
+
+const LOOKS = {
+  done: { icon: Check, fill: 'goSoft', ink: 'go' },
+  error: { icon: CircleAlert, fill: 'stopSoft', ink: 'stop' },
+  info: { icon: Info, fill: 'surface', ink: 'ink' },
+} as const
+
+interface StripProps {
+  slot: keyof Banners
+  words: { title: string; message?: string }
+  fill: ColorName
+  children: ReactNode
+}
+
+function Strip({ slot, words, fill, children }: StripProps): ReactElement {
+  const styles = useStyles()
+  const { colors } = useTheme()
+  const { t } = useTranslation()
+  useAnnouncement([words.title, words.message].filter(Boolean).join('. '))
+  // The screen moves as a banner comes and goes, so a tap already on its way would hit something else.
+  useLayoutEffect(() => {
+    raiseTapShield()
+    return raiseTapShield
+  }, [words])
+  return (
+    <View role="alert" style={[styles.strip, { backgroundColor: colors[fill] }]}>
+      <Stack row style={[columnStyle, styles.row]}>
+        <PinnedText>{children}</PinnedText>
+        <IconButton icon={X} label={t('common.hideNotice')} onPress={() => banners.hide(slot)} />
+      </Stack>
+    </View>
+  )
+}
+
+/** Takes room of its own above the screens and their dialogs, so it covers nothing and need not be closed. */
+export function BannerHost(): ReactElement {
+  const styles = useStyles()
+  const { news, outcome } = useSyncExternalStore(banners.subscribe, banners.get)
+  const look = LOOKS[outcome?.kind ?? 'info']
+  return (
+    <>
+      {news && (
+        <Strip slot="news" words={news} fill="noticeSoft">
+          <Tappable style={styles.content} onPress={news.open}>
+            <Icon as={Bell} />
+            <Stack grow>
+              <Text variant="strong">{news.title}</Text>
+              {/* A chat message can be pages long, and a tap shows the rest. */}
+              <Text variant="caption" numberOfLines={3}>
+                {news.message}
+              </Text>
+            </Stack>
+          </Tappable>
+        </Strip>
+      )}
+      {outcome && (
+        <Strip slot="outcome" words={outcome} fill={look.fill}>
+          <View style={styles.content}>
+            <Icon as={look.icon} color={look.ink} />
+            <Stack grow>
+              <Text variant="strong">{outcome.title}</Text>
+              {outcome.message ? <Text selectable>{outcome.message}</Text> : null}
+            </Stack>
+          </View>
+        </Strip>
+      )}
+    </>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  strip: { borderBottomWidth: 1, borderBottomColor: colors.rule },
+  row: { paddingRight: space.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingVertical: space.sm,
+  },
+}))
