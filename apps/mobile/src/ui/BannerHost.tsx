@@ -9,11 +9,12 @@ import { View } from 'react-native'
 import { type Banners, banners } from '../platform/toast/banners'
 import { IconButton } from './Button'
 import { Icon } from './Icon'
+import { useKeyboardShown } from './Insets'
 import { columnStyle, Stack } from './Stack'
 import { Tappable } from './Tappable'
 import { raiseTapShield } from './TapShield'
 import { Text } from './Text'
-import { PinnedText } from './textScale'
+import { PinnedText, useLargeText } from './textScale'
 import { type ColorName, makeStyles, space, useTheme } from './theme'
 import { useAnnouncement } from './useAnnouncement'
 
@@ -54,6 +55,9 @@ function Strip({ slot, words, fill, children }: StripProps): ReactElement {
 export function BannerHost(): ReactElement {
   const styles = useStyles()
   const { news, outcome } = useSyncExternalStore(banners.subscribe, banners.get)
+  // The keyboard and large text leave the screen little room to give.
+  const isTyping = useKeyboardShown()
+  const isLarge = useLargeText()
   const look = LOOKS[outcome?.kind ?? 'info']
   return (
     <>
@@ -62,9 +66,11 @@ export function BannerHost(): ReactElement {
           <Tappable style={styles.content} onPress={news.open}>
             <Icon as={Bell} />
             <Stack grow>
-              <Text variant="strong">{news.title}</Text>
+              <Text variant="strong" numberOfLines={2}>
+                {news.title}
+              </Text>
               {/* A chat message can be pages long, and a tap shows the rest. */}
-              <Text variant="caption" numberOfLines={3}>
+              <Text variant="caption" numberOfLines={isTyping || isLarge ? 1 : 3}>
                 {news.message}
               </Text>
             </Stack>
