@@ -18,6 +18,7 @@ const project = (platform) => ({
     '<rootDir>/test/support/hermesIntl.ts',
     '<rootDir>/test/support/network.ts',
     '<rootDir>/test/support/safeArea.ts',
+    '<rootDir>/test/support/modal.ts',
   ],
   moduleNameMapper: { ...Object.fromEntries(standIns), '^lucide-react-native/icons/(.*)$': `${ICONS}/$1.js` },
 })

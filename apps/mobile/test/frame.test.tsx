@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native'
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CrashBoundary } from '../src/shell/CrashBoundary'
 import '../src/shell/text/setUpText'
-import { AboveKeyboard, CoveredEdges, Dialog, OfflineFrame, Text } from '../src/ui'
+import { AboveKeyboard, CoveredEdges, Dialog, DialogHost, OfflineFrame, Text } from '../src/ui'
 
 const NOTCHED = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, bottom: 34, left: 0, right: 0 } }
 
@@ -10,7 +10,9 @@ const onPhone = (children) =>
   render(
     <SafeAreaProvider initialMetrics={NOTCHED}>
       <AboveKeyboard>
-        <OfflineFrame online>{children}</OfflineFrame>
+        <OfflineFrame online>
+          <DialogHost>{children}</DialogHost>
+        </OfflineFrame>
       </AboveKeyboard>
     </SafeAreaProvider>,
   )
@@ -27,8 +29,8 @@ test('a dialog opened from a tab keeps clear of the home bar, which the tab bar 
       <Dialog title="Question" onClose={() => {}} footer={<Edges name="dialog" />} />
     </CoveredEdges>,
   )
-  expect(screen.getByText('tab 0 0')).toBeTruthy()
-  expect(screen.getByText('dialog 47 34')).toBeTruthy()
+  expect(screen.getByText('tab 0 0', { includeHiddenElements: true })).toBeTruthy()
+  expect(screen.getByText('dialog 0 34')).toBeTruthy()
 })
 
 test('a screen that crashes offers a way back, and can be tried again', () => {

@@ -9,6 +9,7 @@ import { AttachmentField } from '../src/features/shared/uploads/AttachmentField'
 import { sentUrl } from '../src/features/shared/uploads/attachments'
 import { downloadFile } from '../src/features/shared/uploads/downloads'
 import { api, signOut } from '../src/session'
+import { DialogHost } from '../src/ui'
 import { control, market, press, requestsTo, see, signInAs, until } from './support/app'
 import { chooser, pdf, photo } from './support/chooser'
 import { signal } from './support/signal'
@@ -42,7 +43,7 @@ async function showField(props = {}) {
     )
   }
   await signInAs(await market.client())
-  render(<Form />)
+  render(<Form />, { wrapper: DialogHost })
   return attached
 }
 

@@ -27,7 +27,7 @@ async function appeaseSafari(push: Pushed): Promise<void> {
   for (const shown of await self.registration.getNotifications({ tag: push.data.id })) shown.close()
 }
 
-/** An app in front shows its own toast, and knows whether the socket has brought the same news. */
+/** An app in front shows its own banner, and knows whether the socket has brought the same news. */
 async function receive(push: Pushed): Promise<void> {
   const inFront = (await windows()).filter(({ visibilityState }) => visibilityState === 'visible')
   for (const window of inFront) tell(window, { event: 'received', push })

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 import { errorMessage } from '../i18n'
-import { showToast } from '../platform/toast/toast'
+import { hideProblem, showToast } from '../platform/toast/toast'
 import { useOnline } from './connection'
 import { revalidateAll } from './freshness'
 
@@ -30,6 +30,7 @@ export function useAction<Input extends unknown[]>(
     if (running.current) return false
     running.current = true
     setBusy(true)
+    hideProblem()
     try {
       await write(...input)
       return true

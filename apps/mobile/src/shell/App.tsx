@@ -10,7 +10,7 @@ import { UnsentProof } from '../features/job/proof/UnsentProof'
 import { loadText } from '../i18n'
 import { outdated, useSession } from '../session'
 import { useStore } from '../state/store'
-import { AboveKeyboard, ConfirmHost, OfflineFrame, SIGN_FONT, TapShield } from '../ui'
+import { AboveKeyboard, BannerHost, DialogHost, OfflineFrame, SIGN_FONT, TapShield } from '../ui'
 import { ToastHost } from '../ui/ToastHost'
 import { CrashBoundary } from './CrashBoundary'
 import { AppNavigator } from './navigator/AppNavigator'
@@ -27,9 +27,11 @@ function Session(): ReactElement | null {
   if (!user.name || !user.activeRole) return <WelcomeScreen user={user} />
   return (
     <DataProvider key={user.id} userId={user.id}>
-      <UnsentProof />
-      <AppNavigator activeRole={user.activeRole} />
-      <SignedInServices />
+      <DialogHost>
+        <UnsentProof />
+        <AppNavigator activeRole={user.activeRole} />
+        <SignedInServices />
+      </DialogHost>
     </DataProvider>
   )
 }
@@ -40,19 +42,16 @@ export function App(): ReactElement {
   useEffect(() => void loadText().then(() => setHasText(true)), [])
   useEffect(stayConnected, [])
   return (
-    <>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style="light" />
-        <AboveKeyboard>
-          <OfflineFrame online={useOnline()}>
-            <CrashBoundary>{hasText && (fontLoaded || fontError) ? <Session /> : null}</CrashBoundary>
-          </OfflineFrame>
-        </AboveKeyboard>
-        <ConfirmHost />
-        <TapShield />
-      </SafeAreaProvider>
-      {/* Outside every view, or a browser would draw modals over it. */}
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="light" />
+      <AboveKeyboard>
+        <OfflineFrame online={useOnline()}>
+          <BannerHost />
+          <CrashBoundary>{hasText && (fontLoaded || fontError) ? <Session /> : null}</CrashBoundary>
+        </OfflineFrame>
+      </AboveKeyboard>
+      <TapShield />
       <ToastHost />
-    </>
+    </SafeAreaProvider>
   )
 }

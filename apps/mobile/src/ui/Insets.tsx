@@ -1,6 +1,6 @@
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo, useState } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react'
 import { Keyboard, KeyboardAvoidingView, Platform } from 'react-native'
-import { type EdgeInsets, SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 interface CoveredEdgesProps {
   top?: boolean
@@ -18,14 +18,6 @@ export function CoveredEdges({ top, bottom, children }: CoveredEdgesProps): Reac
   return <SafeAreaInsetsContext value={left}>{children}</SafeAreaInsetsContext>
 }
 
-const WindowInsets = createContext<EdgeInsets | null>(null)
-
-/** Resets the covered edges inside a modal, which lies over the banner and the tab bar. */
-export function useWindowInsets(): EdgeInsets {
-  const nearest = useSafeAreaInsets()
-  return use(WindowInsets) ?? nearest
-}
-
 export function useKeyboardShown(): boolean {
   const [isShown, setShown] = useState(false)
   useEffect(() => {
@@ -40,18 +32,13 @@ export function useKeyboardShown(): boolean {
   return isShown
 }
 
-/** Wraps a whole window, the app's or a modal's, and ends it where the keyboard starts. */
+/** Wraps the whole window, dialogs included, and ends it where the keyboard starts. */
 export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
-  const insets = useWindowInsets()
   const typing = useKeyboardShown()
   // Android draws edge to edge, so its window no longer shrinks by itself.
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <WindowInsets value={insets}>
-        <SafeAreaInsetsContext value={insets}>
-          <CoveredEdges bottom={typing}>{children}</CoveredEdges>
-        </SafeAreaInsetsContext>
-      </WindowInsets>
+      <CoveredEdges bottom={typing}>{children}</CoveredEdges>
     </KeyboardAvoidingView>
   )
 }

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react'
+import { type ReactElement, type ReactNode, type Ref, useLayoutEffect, useState } from 'react'
 import { TextInput, type TextInputProps, View } from 'react-native'
 import { Icon } from './Icon'
 import { Stack } from './Stack'
@@ -30,10 +30,13 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, hideLabel, hint, error, suffix, keypad, style, onFocus, onBlur, ...input } = props
+  const { label, hideLabel, hint, error, suffix, keypad, style, value, onChangeText, onFocus, onBlur, ...input } = props
   const styles = useStyles()
   const { colors } = useTheme()
   const [focused, setFocused] = useState(false)
+  // In an overlay a new `value` comes one commit late. Given the old one, TextInput would undo the keystroke.
+  const [justTyped, setJustTyped] = useState<string | null>(null)
+  useLayoutEffect(() => setJustTyped(null), [justTyped])
   const largest = keypad ? LARGEST_FIGURE_SCALE : undefined
   return (
     <Stack gap="xs">
@@ -53,6 +56,11 @@ export function TextField(props: TextFieldProps): ReactElement {
           {...input}
           maxFontSizeMultiplier={largest}
           style={scaled([styles.input, keypad && styles.figures, input.multiline && styles.multiline, style], largest)}
+          value={justTyped ?? value}
+          onChangeText={(text) => {
+            if (value !== undefined) setJustTyped(text)
+            onChangeText?.(text)
+          }}
           onFocus={(event) => {
             setFocused(true)
             onFocus?.(event)

@@ -1,4 +1,5 @@
 export * from './Avatar'
+export * from './BannerHost'
 export * from './BarChart'
 export * from './Button'
 export * from './choices'

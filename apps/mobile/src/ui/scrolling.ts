@@ -1,9 +1,6 @@
 import { Platform, type ScrollViewProps } from 'react-native'
 
-/**
- * For whatever scrolls: a tap works at once while typing, also in a dialog that is rendered inside it,
- * and in a browser the arrow keys reach plain text too.
- */
+/** For whatever scrolls: a tap works at once while typing, and in a browser the arrow keys reach plain text too. */
 export const scrolling: Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'tabIndex'> = {
   keyboardShouldPersistTaps: 'handled',
   ...(Platform.OS === 'web' && { tabIndex: 0 }),

@@ -10,9 +10,9 @@ export const useLargeText = (): boolean => useFontScale() >= 1.4
 const Ceiling = createContext(Number.POSITIVE_INFINITY)
 const PINNED_SCALE = 1.4
 
-/** Limits the text size in fixed bars, which would otherwise fill the screen. A modal opened from a bar turns this `off`. */
-export function PinnedText({ off, children }: { off?: boolean; children: ReactNode }): ReactElement {
-  return <Ceiling value={off ? Number.POSITIVE_INFINITY : PINNED_SCALE}>{children}</Ceiling>
+/** Limits the text size in fixed bars, which would otherwise fill the screen. */
+export function PinnedText({ children }: { children: ReactNode }): ReactElement {
+  return <Ceiling value={PINNED_SCALE}>{children}</Ceiling>
 }
 
 /** The most that text may grow here, given its own limit. */

@@ -4,6 +4,7 @@ import { gps } from 'expo-location'
 import { tray } from 'expo-notifications'
 import { AppState, Linking } from 'react-native'
 import '../../index'
+import { banners } from '../../src/platform/toast/banners'
 import { signIn, signOut } from '../../src/session'
 import { App } from '../../src/shell/App'
 import { chooser } from './chooser'
@@ -27,6 +28,11 @@ export function moveApp(state) {
 
 let complaints
 
+const bannersShown = new Set()
+banners.subscribe(() => {
+  for (const banner of Object.values(banners.get())) if (banner) bannersShown.add(banner)
+})
+
 beforeEach(() => {
   // Replies and socket events arrive when they like, as on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false
@@ -35,6 +41,7 @@ beforeEach(() => {
   Linking.openSettings.mockReset().mockResolvedValue()
   Linking.sendIntent.mockReset().mockResolvedValue()
   toast.mockClear()
+  bannersShown.clear()
   gps.reset()
   tray.reset()
   signal.requests = []
@@ -84,7 +91,7 @@ export const type = async (label, text) => fireEvent.changeText(await find(() =>
 
 export const see = (text) => find(() => screen.getAllByText(text))
 
-/** Each toast's title, without the message that Android adds to it. */
-export const toastTitles = () => toast.mock.calls.map(([{ title }]) => title.split('\n')[0])
+/** The title of each toast so far, and then of each banner. */
+export const toastTitles = () => [...toast.mock.calls.flat(), ...bannersShown].map(({ title }) => title)
 
 export const requestsTo = (start) => signal.requests.filter(({ path }) => path.startsWith(start))

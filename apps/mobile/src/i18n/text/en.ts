@@ -6,6 +6,7 @@ export const en = {
     cancel: 'Cancel',
     back: 'Back',
     close: 'Close',
+    hideNotice: 'Hide notice',
     save: 'Save',
     done: 'Done',
     loading: 'Loading…',

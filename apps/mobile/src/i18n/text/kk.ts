@@ -6,6 +6,7 @@ export const kk = {
     cancel: 'Бас тарту',
     back: 'Артқа',
     close: 'Жабу',
+    hideNotice: 'Хабарды жасыру',
     save: 'Сақтау',
     done: 'Дайын',
     loading: 'Жүктелуде…',

@@ -6,6 +6,7 @@ export const ru = {
     cancel: 'Отмена',
     back: 'Назад',
     close: 'Закрыть',
+    hideNotice: 'Скрыть уведомление',
     save: 'Сохранить',
     done: 'Готово',
     loading: 'Загрузка…',

@@ -16,7 +16,6 @@ type StepPage = Omit<ComponentProps<typeof Dialog>, 'onClose'>
 
 const close = (): void => openTarget.set(null)
 
-/** One dialog for all steps: iOS cannot present a modal while another is leaving. */
 function Steps({ target }: { target: SafetyTarget }): ReactElement {
   const { t } = useTranslation()
   const [step, setStep] = useState<Step>('menu')

@@ -65,7 +65,6 @@ export function usePicker({ name, allowPdf, max, room, onPick }: Options): Picke
     else setIsChoosing(!isChoosing)
   }
 
-  // The choice is drawn in place: iOS cannot open a picker while a dialog is closing.
   const choices = isChoosing && room > 0 ? origins : []
   const panel = (choices.length > 0 || mishap !== null) && (
     <Stack gap="sm">
