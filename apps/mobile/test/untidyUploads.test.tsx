@@ -22,7 +22,17 @@ async function attach(bytes) {
       attached.push(file)
       setFiles([file])
     }
-    return <AttachmentField label="Licence" files={files} max={2} allowPdf onAdd={add} onRemove={() => setFiles([])} />
+    return (
+      <AttachmentField
+        name="licence"
+        label="Licence"
+        files={files}
+        max={2}
+        allowPdf
+        onAdd={add}
+        onRemove={() => setFiles([])}
+      />
+    )
   }
   await signInAs(await market.client())
   render(<Form />)
