@@ -14,8 +14,7 @@ const bold = readFont('700Bold/Inter_700Bold')
 /** Both weights have the same ones. */
 const codePoints = new Set(regular.characterSet.filter((codePoint) => regular.hasGlyphForCodePoint(codePoint)))
 
-export const hasGlyphs = (text: string): boolean =>
-  [...text].every((character) => codePoints.has(character.codePointAt(0) ?? 0))
+export const hasGlyph = (character: string): boolean => codePoints.has(character.codePointAt(0) ?? 0)
 
 /**
  * Parsing a font and shaping its words is nine tenths of the cost of a receipt, so every receipt shares both.

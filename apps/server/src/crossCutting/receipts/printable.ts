@@ -1,5 +1,5 @@
 import anyAscii from 'any-ascii'
-import { hasGlyphs } from './fonts'
+import { hasGlyph } from './fonts'
 
 /** Controls, joiners, direction marks, and the parts that only vary an emoji. */
 const UNSEEN = /[\p{Cc}\p{Me}\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu
@@ -19,9 +19,5 @@ export function printable(text: string): string {
     .replace(/[\t-\r\u0085\u2028\u2029 ]+/g, ' ')
     .replace(UNSEEN, '')
     .replace(PRIVATE, '?')
-  return Array.from(plain, (character) => (hasGlyphs(character) ? character : inLatin(character))).join('')
+  return Array.from(plain, (character) => (hasGlyph(character) ? character : inLatin(character))).join('')
 }
-
-/** A sign that the font lacks gives way to the currency's code. Spelt out, the taka's would read as rupees. */
-export const printableMoney = (money: string, currency: string): string =>
-  hasGlyphs(money) ? money : `${money.replace(/^\D+|\D+$/g, '')}\u00a0${currency}`
