@@ -142,11 +142,9 @@ export async function loadReceipt(context: Context, caller: Caller, id: string, 
   const amendments = (await amendmentsOf(db, id)).map((row) => amendmentView(row, record))
   const shifts = (await shiftsOf(db, [id])).map((row) => shiftView(row, record))
   const codeAt = (await listProof(context, caller, id)).items.find(({ type }) => type === 'code')?.at
-  // The fonts load with the first receipt, not at start.
-  const { printableMoney } = await import('./printable')
   const words: Words = {
     t: (key, values) => translate(language, key, values),
-    money: (amount) => printableMoney(formatMoney(amount, order.currency, language), order.currency),
+    money: (amount) => formatMoney(amount, order.currency, language),
     moment: (iso) => writeMoment(language, iso, order.timeZone),
     duration: (minutes) => writeDuration(language, minutes),
   }
