@@ -35,6 +35,8 @@ const region = await build([
     node({ shop: 'food', name: 'Добрый Повар' }, at(MOSCOW, -2 - (index % 5), index * 2)),
   ),
   node({ shop: 'food', name: 'Добрый Повар' }, at(MOSCOW, 4.05, 0)),
+  node({ tourism: 'hotel', name: 'Дом на Мясницкой' }, at(MOSCOW, 0.05, 8)),
+  node({ amenity: 'parking', name: 'Парковка Мясницкая' }, at(MOSCOW, 0.05, 6)),
   ...street(HELSINKI, 0, 'Mikonkatu', ['9', '11', '11 A', '15 C']),
   node({ place: 'city', name: 'Алматы' }, ALMATY),
   node({ place: 'village', name: 'Қызылту', 'name:ru': 'Кызыл Ту' }, at(ALMATY, 30, 100)),
@@ -132,6 +134,8 @@ test.each([
   ['М. Козловский пер., Ромашка', 3.05, 0],
   ['Ромашка, Мясницкая улица, 13', 0.05, 0],
   ['Ромашка, Мясницкая улица, 10В, Москва', 0.05, 14],
+  ['Дом на Мясницкой, Мясницкая улица', 0.05, 8],
+  ['Парковка Мясницкая, Мясницкая улица, Москва', 0.05, 6],
   ['Добрый повар на Разина', 4.05, 0],
 ])('"%s" is the branch at that address', async (text, row, step) => {
   const { lat, lng } = at(MOSCOW, row, step)
@@ -217,5 +221,18 @@ test('every address in any import is first for its own label, in each language',
       }
     },
   )
-  await fc.assert(check, { seed: 1, numRuns: 100 })
+  await fc.assert(check, {
+    seed: 1,
+    numRuns: 100,
+    examples: [
+      [
+        MOSCOW,
+        [
+          ['S 5th Street', ['7 B 1 с1']],
+          ['5th Street', []],
+        ],
+        'en',
+      ],
+    ],
+  })
 })

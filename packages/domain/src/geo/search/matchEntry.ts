@@ -110,7 +110,7 @@ export function matchEntry(
     // "Q8" is a name, not house 8.
     const startsCode = token.plain.length === 1 && token.role === 'minor' && tokens[index + 1]?.gap === ''
     const asExtra = startsCode ? COST.unknownWord : extraCost(token, street || named, Boolean(address))
-    let cost = Math.min(asExtra, readings.asTown(gazetteer.townWordsOf(entry))(token))
+    let cost = Math.min(asExtra, readings.asTown(gazetteer.townWordsOf(entry))(index))
     if (cost === COST.unknownWord && isInOtherName(token, name, gazetteer)) cost = COST.extraMinorWord
     if (cost === asExtra && raisesDoubt(token, street || named)) match.misfits |= 1 << index
     // Unknown words side by side are one thing, such as a landmark or a province.

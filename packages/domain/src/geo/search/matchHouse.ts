@@ -1,7 +1,7 @@
 import type { GazetteerEntry } from '../gazetteerData'
 import { COST } from './costs'
 import { findHouse, houseKey, mainNumber } from './houseNumber'
-import type { Token } from './query'
+import { maskOf, type Token } from './query'
 import { hasCyrillic } from './spelling'
 
 /** One way to read the typed house number, and the tokens that it takes, one bit for each. */
@@ -41,7 +41,7 @@ export function readHouse(tokens: Token[], used: number): TypedHouse | undefined
   if (!number) return undefined
   const read = (taken: Token[]): HouseReading => ({
     key: houseKey(taken.map(({ gap, plain }, index) => (index === 0 ? plain : gap + plain)).join('')),
-    used: taken.reduce((all, token) => all | (1 << tokens.indexOf(token)), 0),
+    used: maskOf(tokens, (token) => taken.includes(token)),
   })
   const whole = wholeOf(number)
   // A part may stand apart, as in "13 Myasnitskaya Street, building 20".

@@ -24,6 +24,10 @@ export interface Token extends Word {
   gap: string
 }
 
+/** One bit for each token that passes the test. */
+export const maskOf = (tokens: Token[], test: (token: Token) => boolean): number =>
+  tokens.reduce((all, token, index) => (test(token) ? all | (1 << index) : all), 0)
+
 /** No address is longer, and the limits keep the cost of a search bounded. */
 const MAX_CHARACTERS = 200
 const MAX_TOKENS = 14
@@ -110,7 +114,7 @@ export function parseQuery(text: string): Token[] {
 /** A bitmask of the tokens that only tell the way in, such as "вход со двора". */
 export function directionsAmong(tokens: Token[], text: string): number {
   const words: string[] = normalise(directionsIn(text.slice(0, MAX_CHARACTERS))).match(WORD) ?? []
-  return tokens.reduce((all, { plain }, index) => (words.includes(plain) ? all | (1 << index) : all), 0)
+  return maskOf(tokens, ({ plain }) => words.includes(plain))
 }
 
 const LATIN_KEYS = "qwertyuiop[]asdfghjkl;'zxcvbnm,.`"

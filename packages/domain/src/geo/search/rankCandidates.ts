@@ -7,6 +7,7 @@ import { longerHouses } from './houseNumber'
 import { type EntryMatch, MIN_CITY_LETTERS, matchEntry } from './matchEntry'
 import { NEAR_STREET_KM } from './matchStreetOf'
 import { type Name, SHORTLIST } from './NameIndex'
+import { withLabel } from './ownLabel'
 import type { Token } from './query'
 import { readingsOf } from './readings'
 
@@ -77,10 +78,11 @@ function branchesOnStreet({ gazetteer, entry, unknown }: Candidate, tokens: Toke
 
 function candidatesIn(gazetteer: Gazetteer, tokens: Token[], near: Point | undefined): Candidate[] {
   const names = gazetteer.names.shortlist(tokens, rulerFor(near))
-  const found = matchAll(gazetteer, names, tokens, near).sort(byCost)
+  const found = matchAll(gazetteer, names, tokens, near)
   const isCrowded = names.filter(({ listing }) => listing.entry.kind === 'place').length > SHORTLIST / 2
-  if (!isCrowded || !found[0]?.unknown) return found
-  return [...found, ...matchAll(gazetteer, branchesOnStreet(found[0], tokens, near), tokens, near)]
+  const [best] = isCrowded ? found.sort(byCost) : []
+  if (!best?.unknown) return found
+  return [...found, ...matchAll(gazetteer, branchesOnStreet(best, tokens, near), tokens, near)]
 }
 
 /** A known house that matches every typed word. Towns with similar names are not listed beside it. */
@@ -113,10 +115,18 @@ function withLongerHouses(candidate: Candidate): Candidate[] {
   return [candidate, ...indexes.map((index) => ({ ...candidate, cost, house: { ...house, index } }))]
 }
 
-/** Everything that the tokens could mean, best first. */
-export function rankCandidates(gazetteers: Gazetteer[], tokens: Token[], near: Point | undefined): Candidate[] {
+/** Everything that the tokens could mean, best first. A house whose label is the `text` is the best. */
+export function rankCandidates(
+  gazetteers: Gazetteer[],
+  tokens: Token[],
+  near: Point | undefined,
+  text = '',
+): Candidate[] {
   const kmTo = rulerFor(near)
-  const [best, ...others] = allCandidates(gazetteers, tokens, near).sort(byCost)
+  const all = allCandidates(gazetteers, tokens, near).sort(byCost)
+  const labelled = text.includes(', ') ? all.flatMap((candidate) => withLabel(candidate, text) ?? []) : []
+  for (const house of labelled) house.cost = (all[0] as Candidate).cost
+  const [best, ...others] = labelled.concat(all)
   if (!best) return []
   // Beside a good answer nearby, another continent is listed only when it was asked for by name.
   const range = kmTo(best.entry) <= ANOTHER_CITY_KM ? DRIVING_RANGE_KM : Infinity

@@ -3,7 +3,7 @@ import { readHouse, type TypedHouse } from './matchHouse'
 import { matchName, type NameMatch, wordCost } from './matchName'
 import type { NamedStreet } from './matchStreetOf'
 import type { Name } from './NameIndex'
-import type { Token } from './query'
+import { maskOf, type Token } from './query'
 import type { Word } from './words'
 
 function remembered<Key, Value>(find: (key: Key) => Value): (key: Key) => Value {
@@ -27,23 +27,36 @@ export interface Readings {
   asName(words: Word[]): NameMatch | undefined
   asHouse(used: number): TypedHouse | undefined
   asStreets(used: number): NamedStreet[]
-  /** The cost of a token as a word of one of a town's names. */
-  asTown(townNames: Word[][]): (token: Token) => number
+  /** The cost of the token at an index as a word of one of a town's names. */
+  asTown(townNames: Word[][]): (index: number) => number
 }
 
 export function readingsOf(tokens: Token[], shortlist: Name[]): Readings {
   const asName = remembered((words: Word[]) => matchName(tokens, words))
-  const nameTokens = tokens.reduce((all, { role }, index) => (role === 'name' ? all | (1 << index) : all), 0)
-  const streetsAmong = (used: number): NamedStreet[] =>
-    shortlist.flatMap(({ listing, words }) => {
-      const isTyped = listing.entry.kind === 'street' && (asName(words)?.used ?? 0) & nameTokens & ~used
-      const named = isTyped ? matchName(tokens, words, used) : undefined
-      return named ? [{ listing, named }] : []
-    })
+  const nameTokens = maskOf(tokens, ({ role }) => role === 'name')
+  const streetsAmong = (used: number): NamedStreet[] => {
+    const spare = tokens.filter((_, index) => nameTokens & ~used & (1 << index))
+    // A place may be named after its street, and then the same word is typed twice.
+    const likeSpare = maskOf(tokens, ({ plain }) => spare.some((token) => token.plain === plain))
+    const streets: NamedStreet[] = []
+    for (const { listing, words } of shortlist) {
+      const isTyped = listing.entry.kind === 'street' && (asName(words)?.used ?? 0) & likeSpare
+      const named = isTyped && matchName(tokens, words, used)
+      if (named) streets.push({ listing, named })
+    }
+    return streets
+  }
+  const asTown = (townNames: Word[][]): ((index: number) => number) => {
+    const costs: number[] = []
+    return (index) => {
+      costs[index] ??= townCost(tokens[index] as Token, townNames)
+      return costs[index]
+    }
+  }
   return {
     asName,
     asHouse: remembered((used) => readHouse(tokens, used)),
     asStreets: remembered((used) => (nameTokens & ~used ? streetsAmong(used) : [])),
-    asTown: remembered((townNames) => remembered((token) => townCost(token, townNames))),
+    asTown: remembered(asTown),
   }
 }

@@ -6,7 +6,6 @@ import type { Point } from '../point'
 import { findCrossroads } from './crossroads'
 import { type Gazetteer, housePoints } from './Gazetteer'
 import { closestHouse } from './houseNumber'
-import { findByLabel } from './ownLabel'
 import { suggestPasted } from './pastedPoint'
 import { directionsAmong, inRussianLayout, parseQuery } from './query'
 import { type Candidate, rankCandidates } from './rankCandidates'
@@ -60,9 +59,7 @@ function searchInBothLayouts(gazetteers: Gazetteer[], text: string, near?: Point
 
 function searchText(gazetteers: Gazetteer[], text: string, near?: Point, language?: Language): FoundPlace[] {
   const tokens = parseQuery(text)
-  const candidates = rankCandidates(gazetteers, tokens, near)
-  const labelled = findByLabel(text, candidates)
-  const ranked = withoutRepeats(labelled ? [labelled, ...candidates] : candidates)
+  const ranked = withoutRepeats(rankCandidates(gazetteers, tokens, near, text.trim()))
   const crossroads = findCrossroads(tokens, ranked, language)
   const directions = ranked[0]?.unknown || ranked[0]?.misfits ? directionsAmong(tokens, text) : 0
   const found = new Map<string, FoundPlace>(crossroads && [[crossroads.formatted.toLowerCase(), crossroads]])
