@@ -1,5 +1,5 @@
 /** @withServer */
-import { TIMES } from '@cargo/domain'
+import { DAY, TIMES } from '@cargo/domain'
 import { screen } from '@testing-library/react-native'
 import { openRoute } from '../src/navigation/open'
 import { refreshConfig } from '../src/session'
@@ -136,4 +136,27 @@ test("a draft's photo is uploaded again once the server has cleared it away", as
 
   await press('Post order')
   expect((await until(async () => (await orders())[0])).photoUrls).toHaveLength(1)
+})
+
+test('a photo outlives a posting that was called off, and the week after it', async () => {
+  const orders = await fillOrder()
+  await attach(/^Add: Photos/)
+  await control(/^View: Photos/)
+  await press(/^Drop-off/)
+  await press('Where I am')
+  await press('Use this place')
+  await control(/^Drop-off: Astana/)
+  await press('Post order')
+  await see('Same pickup and drop-off?')
+  await press('Cancel')
+  await press('Back')
+  await control('New order')
+  await market.pass(TIMES.unusedUpload + DAY)
+  await refreshConfig()
+
+  await press('New order')
+  await press('Post order')
+  await press('Yes, one place')
+  expect((await until(async () => (await orders())[0])).photoUrls).toHaveLength(1)
+  await until(() => unsentOnPhone().length === 0)
 })

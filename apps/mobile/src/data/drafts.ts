@@ -9,9 +9,9 @@ export const drafts = {
   write(name: string, value: unknown): void {
     if (getUser()) saved.write(keyOf(name), value)
   },
-  /** Whether any draft holds this text. */
-  mention: (text: string): boolean =>
-    saved.keys(keyOf('')).some((key) => JSON.stringify(saved.read(key) ?? '').includes(text)),
+  /** Whether any draft but `except` holds this text. */
+  mention: (text: string, except: string): boolean =>
+    saved.keys(keyOf('')).some((key) => key !== keyOf(except) && JSON.stringify(saved.read(key) ?? '').includes(text)),
   remove: (name: string): void => saved.remove(keyOf(name)),
   rename(from: string, to: string): void {
     const value = drafts.read(from)

@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { isOnline } from '../../../data'
 import { confirm } from '../../../ui'
-import { discardUnused, finishUploads, sentUrl } from './attachments'
-import { keyIn } from './queuedFile'
+import { discardUnused, finishUploads, keyOf, sentUrl, takeSentUrl } from './attachments'
 
 interface FormFiles {
   /** Reads the form's files, which the user may change during the wait. */
@@ -50,7 +49,7 @@ export function useAttachments({ urls, replace, canLeaveOut = () => true }: Form
     })
 
   async function settle(): Promise<boolean> {
-    if (!urls().some(keyIn)) return true
+    if (!urls().some(keyOf)) return true
     const mine = ++turn.current
     setWaiting(true)
     await finishUploads(urls)
@@ -58,7 +57,7 @@ export function useAttachments({ urls, replace, canLeaveOut = () => true }: Form
     if (mine !== turn.current || !isOnline()) return false
     const failed = urls().filter((url) => !sentUrl(url))
     if (failed.length > 0 && !(canLeaveOut(failed) && (await agreesToLeaveOut(failed)))) return false
-    replace(sentUrl)
+    replace(takeSentUrl)
     return true
   }
 
