@@ -39,7 +39,6 @@ type CaseRecord = Awaited<ReturnType<ReturnType<typeof cases>['executeTakeFirstO
 const caseView = (report: CaseRecord): ReportCase => ({
   content: report.content,
   photoUrls: report.photoIds?.split(' ').map(fileUrlOf) ?? [],
-  orderId: report.orderId,
   reporter: { id: report.reporterId, name: report.reporterName, phone: report.reporterPhone },
   accused: {
     id: report.accusedId,

@@ -71,7 +71,7 @@ export function JobsScreen(): ReactElement {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const format = useFormat()
-  const now = useNow()
+  const now = useNow(TIMES.pollInterval)
   const wide = useIsWide()
   // No event says that a job has begun or ended. Each read is a logged view, so a hidden tab does not poll.
   const list = usePaged({ ...jobsResource, refreshEvery: useIsFocused() ? TIMES.pollInterval : undefined })
