@@ -105,6 +105,15 @@ test('the client reads that the provider is suspended, and their report names th
   expect(items.at(-1)).toMatchObject({ reason: 'Kept my load', orderId: order.id })
 })
 
+test('the chat says that a suspended person cannot read it', async () => {
+  const { client, provider, order } = await market.job()
+  await provider.advance(order, 'enRoute', 'loading')
+  await openAt(client, 'client', 'Chat', { orderId: order.id })
+  await see('No messages yet')
+  await suspend(provider)
+  await see(/They cannot open the app or the chat/)
+})
+
 test('a job that a moderator completed says so, and its blocked provider cannot be made a favourite', async () => {
   const { client, provider, order } = await market.job()
   await (await market.moderator()).api.completeJob({ params: order })

@@ -14,10 +14,18 @@ export const reportPhotoIds = sql<string | null>`(
   select string_agg("fileId", ' ') from "reportPhotos" where "reportId" = "reports"."id"
 )`
 
-export const reportView = ({ id, subject, subjectId, reason, createdAt }: Omit<ReportRow, 'verdict'>): Report => ({
+export const reportView = ({
   id,
   subject,
   subjectId,
+  orderId,
+  reason,
+  createdAt,
+}: Omit<ReportRow, 'verdict'>): Report => ({
+  id,
+  subject,
+  subjectId,
+  orderId,
   reason,
   createdAt: toIso(createdAt),
 })

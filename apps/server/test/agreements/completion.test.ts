@@ -1,7 +1,6 @@
 import { DAY, HOUR, MINUTE, receiptNumber, toIso } from '@cargo/domain'
-import { sql } from 'kysely'
 import { expect } from 'vitest'
-import { settling } from '../../src/infra/database/migrations/0007/settling'
+import { endRunningShifts } from '../../src/infra/database/migrations/0007/runningShifts'
 import { outcome, test } from '../fixtures'
 import { csvBytes, csvRows, receiptText } from '../papers/reading'
 
@@ -118,19 +117,23 @@ test('a shift forgotten for days claims no overtime, and can be corrected but no
 })
 
 test.for([
-  [11, 11],
-  [60, 8],
-])('the upgrade ends a shift that a job left running after %i hours', async ([hours, end], { market }) => {
-  const { provider, order, at, passTo, sheet, confirm } = await hire(market)
-  await passTo(hours)
-  await provider.advance(order, 'completed')
-  const breaks = JSON.stringify([{ from: at(7), to: null }])
-  await market.db.updateTable('shifts').set({ status: 'running', endedAt: null, breaks }).execute()
-  await sql.raw(settling.split(';').at(-1)).execute(market.db)
-  const [shift] = await sheet()
-  expect(shift.endedAt.slice(0, 16)).toBe(at(end).slice(0, 16))
-  expect(await confirm(shift)).toMatchObject({ workedMinutes: 420, breaks: [{ to: shift.endedAt }] })
-})
+  [11, 7, 11],
+  [60, 7, 8],
+  [60, 9, 9],
+])(
+  'the upgrade ends a shift that a job left running after %i hours, on a break from hour %i',
+  async ([hours, pause, end], { market }) => {
+    const { provider, order, at, passTo, sheet, confirm } = await hire(market)
+    await passTo(hours)
+    await provider.advance(order, 'completed')
+    const breaks = JSON.stringify([{ from: at(pause), to: null }])
+    await market.db.updateTable('shifts').set({ status: 'running', endedAt: null, breaks }).execute()
+    await endRunningShifts(market.db)
+    const [shift] = await sheet()
+    expect(shift.endedAt.slice(0, 16)).toBe(at(end).slice(0, 16))
+    expect(await confirm(shift)).toMatchObject({ workedMinutes: pause * 60, breaks: [{ to: shift.endedAt }] })
+  },
+)
 
 test.for(['provider', 'moderator'])(
   'when a %s completes a job, the others hear that its change lapsed',

@@ -18,6 +18,7 @@ export const reportSchema = z.object({
   id: z.string(),
   subject: z.enum(REPORT_SUBJECTS),
   subjectId: z.string(),
+  orderId: z.string().nullable().describe('The order on which it happened.'),
   reason: z.string(),
   createdAt: isoTime,
 })
@@ -35,7 +36,6 @@ export type Account = z.infer<typeof accountSchema>
 export const reportCaseSchema = reportSchema.extend({
   content: z.string().describe('The words as they stood when they were reported.'),
   photoUrls: z.array(z.string()),
-  orderId: z.string().nullable().describe('The order on which it happened.'),
   reporter: accountSchema,
   accused: accountSchema.extend({ suspended: z.boolean(), reportCount: z.int() }),
   resolvedAt: isoTime.nullable(),

@@ -8,15 +8,17 @@ import { lookups } from './migrations/0004-lookups'
 import { alertWaves } from './migrations/0005-alert-waves'
 import { overdue } from './migrations/0006-overdue'
 import { addPlannedEnds } from './migrations/0007/plannedEnds'
+import { endRunningShifts } from './migrations/0007/runningShifts'
 import { looseEnds } from './migrations/0007-loose-ends'
 import type { Database } from './tables'
 
-const fromSql = (statements: string, then?: Migration['up']): Migration => ({
-  async up(db) {
-    for (const statement of statements.split(';')) await sql.raw(statement).execute(db)
-    await then?.(db)
-  },
-})
+const fromSql =
+  (statements: string | ((engine: Engine) => string), ...steps: Migration['up'][]) =>
+  async (db: Database, engine: Engine): Promise<void> => {
+    const text = typeof statements === 'string' ? statements : statements(engine)
+    for (const statement of text.split(';')) await sql.raw(statement).execute(db)
+    for (const step of steps) await step(db)
+  }
 
 /** A released migration never changes: add another. */
 const MIGRATIONS = {
@@ -26,7 +28,7 @@ const MIGRATIONS = {
   '0004-lookups': fromSql(lookups),
   '0005-alert-waves': fromSql(alertWaves),
   '0006-overdue': fromSql(overdue),
-  '0007-loose-ends': fromSql(looseEnds, addPlannedEnds),
+  '0007-loose-ends': fromSql(looseEnds, addPlannedEnds, endRunningShifts),
 }
 
 /** The formats that data has had, oldest first. */
@@ -56,7 +58,7 @@ export async function applyMigrations(tx: Database, engine: Engine, wanted = MIG
     await sql`create table if not exists kysely_migration (name text primary key, timestamp text not null)`.execute(tx)
   }
   for (const [name, migration] of Object.entries(MIGRATIONS).slice(applied.length, wanted.length)) {
-    await migration.up(tx)
+    await migration(tx, engine)
     await sql`insert into kysely_migration (name, timestamp) values (${name}, ${new Date().toISOString()})`.execute(tx)
   }
 }

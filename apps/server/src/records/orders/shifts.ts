@@ -41,12 +41,11 @@ export async function upsertShift({ db }: Transaction, shift: ShiftRow): Promise
     .execute()
 }
 
-export function timesOf(shift: ShiftRow): ShiftTimes {
-  const endedAt = toIsoOrNull(shift.endedAt)
-  // A day that an upgrade ended may hold a break that was never closed.
-  const breaks = shift.breaks.map(({ from, to }) => ({ from, to: to ?? endedAt }))
-  return { startedAt: toIso(shift.startedAt), breaks, endedAt }
-}
+export const timesOf = ({ startedAt, breaks, endedAt }: ShiftRow): ShiftTimes => ({
+  startedAt: toIso(startedAt),
+  breaks,
+  endedAt: toIsoOrNull(endedAt),
+})
 
 export const columnsOf = ({
   startedAt,

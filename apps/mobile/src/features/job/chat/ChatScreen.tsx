@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../../navigation/routes'
 import { columnStyle, EmptyState, ErrorState, IconButton, LoadingState, Screen, scrolling, space } from '../../../ui'
 import { call, nameOf, OrderLoader, otherSide } from '../orders'
 import { MoreButton, personOn } from '../safety'
+import { SuspensionNotice } from '../safety/SuspensionNotice'
 import { Bubble, UnsentBubble } from './Bubble'
 import { ClosedNotice } from './ClosedNotice'
 import { Composer } from './Composer'
@@ -74,6 +75,7 @@ function Chat({ order }: { order: Order }): ReactElement {
       }
       footer={order.chatOpen ? <Composer order={order} onSend={showNewest} /> : <ClosedNotice order={order} />}
     >
+      <SuspensionNotice order={order} style={[columnStyle, { padding: space.lg }]} />
       <Messages order={order} otherName={name} listRef={list} />
     </Screen>
   )

@@ -1,3 +1,4 @@
+import type { Engine } from '../engines'
 import { applications } from './0007/applications'
 import { bidding } from './0007/bidding'
 import { figures } from './0007/figures'
@@ -8,6 +9,17 @@ import { routes } from './0007/routes'
 import { settling } from './0007/settling'
 import { timeline } from './0007/timeline'
 
-export const looseEnds = [places, moderation, bidding, settling, applications, figures, proofs, timeline, routes].join(
-  ';',
-)
+export function looseEnds({ setting }: Engine): string {
+  const isSqlite = setting === 'DATA_DIR'
+  return [
+    places,
+    moderation,
+    bidding(isSqlite),
+    settling,
+    applications,
+    figures(isSqlite),
+    proofs,
+    timeline,
+    routes,
+  ].join(';')
+}

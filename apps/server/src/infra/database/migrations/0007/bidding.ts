@@ -1,13 +1,11 @@
-/** SQLite cannot drop "not null" from a column, so the column is replaced. */
-const allowNull = (column: string, type: string): string => `
-alter table "offers" rename column "${column}" to "replaced";
-alter table "offers" add column "${column}" ${type};
-update "offers" set "${column}" = "replaced";
-alter table "offers" drop column "replaced"`
+const ETA_COLUMNS = { etaMin: 'integer', distanceKm: 'double precision', etaSource: 'text' }
 
-export const bidding = [
-  allowNull('etaMin', 'integer'),
-  allowNull('distanceKm', 'double precision'),
-  allowNull('etaSource', 'text'),
-  'alter table "questions" add column "earlierAnswer" text',
-].join(';')
+/** Both spellings change only the schema, however many offers there are. The first is libSQL's own. */
+export const bidding = (isSqlite: boolean): string =>
+  [
+    ...Object.entries(ETA_COLUMNS).map(
+      ([name, type]) =>
+        `alter table "offers" alter column "${name}" ${isSqlite ? `to "${name}" ${type}` : 'drop not null'}`,
+    ),
+    'alter table "questions" add column "earlierAnswer" text',
+  ].join(';')

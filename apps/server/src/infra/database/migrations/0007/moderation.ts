@@ -1,3 +1,5 @@
+// Deadlines missed before the last order was posted are old news, and would otherwise all be pushed at once.
+// A job that only a suspension held up used to stay a call for help after the person was restored.
 export const moderation = `
 alter table "reports" add column "orderId" text;
 update "reports" set "orderId" = case "subject"
@@ -27,10 +29,20 @@ update "orders" set "completedBy" = (
 ) where "id" in (select "orderId" from "auditLog" where "action" = 'completedJob');
 
 alter table "orders" add column "overdueAlertedAt" bigint;
+update "orders" set "overdueAlertedAt" = (select "createdAt" from "orders" order by "id" desc limit 1)
+where "status" in ('assigned', 'enRoute', 'loading', 'inTransit');
+
 alter table "orders" add column "clientHelpAt" bigint;
 alter table "orders" add column "providerHelpAt" bigint;
 update "orders" set
   "clientHelpAt" = case when "clientHelpReason" is not null then "helpRequestedAt" end,
   "providerHelpAt" = case when "providerHelpReason" is not null then "helpRequestedAt" end
-where "helpRequestedAt" is not null
+where "helpRequestedAt" is not null;
+update "orders" set "helpRequestedAt" = null
+where "status" in ('loading', 'inTransit') and "helpRequestedAt" is not null
+  and "clientHelpAt" is null and "providerHelpAt" is null
+  and not exists (
+    select 1 from "users" join "suspensions" on "suspensions"."phoneHash" = "users"."phoneHash"
+    where "users"."id" in ("orders"."clientId", "orders"."providerId")
+  )
 `
