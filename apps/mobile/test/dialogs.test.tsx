@@ -49,7 +49,7 @@ test('the question before closing lies over the dialog, gets Back first, and los
   expect(screen.getByText('Close without saving?')).toBeTruthy()
   expect(screen.queryByLabelText('Price')).toBeNull()
   // Even one would be refused while a picker or a share sheet is up.
-  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([])
+  expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0)
 
   await goBack()
   expect(field().props.text).toBe('200')
