@@ -13,7 +13,7 @@ export interface LinkedPlace {
 const EXACT_WITHIN_M = 100
 
 function numbersIn(text = ''): [number, number] {
-  const [, first, second] = /^(-?\d+(?:\.\d+)?)[, ]+(-?\d+(?:\.\d+)?)(?:$|[,;/])/.exec(text) ?? []
+  const [, first, second] = /^(-?\d+(?:\.\d+)?)[, ]+(-?\d+(?:\.\d+)?)(?:$|[,;/╎])/.exec(text) ?? []
   return [Number(first), Number(second)]
 }
 
@@ -55,15 +55,17 @@ function google({ address, param }: Link): LinkedPlace {
   const route = /\/dir(\/.*)/.exec(address)?.[1]
   if (route) return { ...googleRoute(route, data), view }
   const place = searched(param('query', 'q') || searchIn(address))
-  // Earlier pairs are places that the sender looked at before this one.
-  return { ...place, pin: latFirst(pairsIn(data, /!3d([-\d.]+)!4d([-\d.]+)/g).at(-1)) ?? place.pin, view }
+  // Earlier pairs are places that the sender looked at before, so they cannot stand in for a last one that was cut.
+  const marked = pairsIn(data, /!3d([-\d.]*)(?:!4d(-?\d+\.\d+))?/g).at(-1)
+  return { ...place, pin: latFirst(marked) ?? place.pin, view }
 }
 
 function yandex({ address, param }: Link): LinkedPlace {
   const slug = /\/(?:org|house|geo|street)\/([a-z\d_]+)\/[^/]/.exec(address)?.[1]?.replace(/_/g, ' ')
   const [marker, ...otherMarkers] = param('pt').split('~').map(lngFirst)
   const view = lngFirst(param('ll', 'sll', 'panorama[point]')) ?? marker
-  if (param('rtext')) return { ...searched(param('rtext').split('~').at(-1)), view }
+  if (param('rtext') && !/whatshere|poi|search/.test(param('mode')))
+    return { ...searched(param('rtext').split('~').at(-1)), view }
   const place = searched(slug ?? searchIn(address) ?? param('text'))
   const pin =
     lngFirst(param('whatshere[point]', 'poi[point]')) ??

@@ -17,6 +17,8 @@ const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g
 /** "Coordinates:" or "Come here:" */
 const LEAD_IN = /(^|[,.;!] )[^\d,.;!]*:[ ([]*$/
 const LOOSE_ENDS = /^[ .,;:!?)\]}>»"]+|[ .,;:([{<«"–—-]+$/g
+/** A space after the latitude would end a link that was written by hand. */
+const SPLIT_PAIR = /([=:/@]-?\d+\.\d+,) (?=-?\d+\.\d)/g
 const PLUS_CODE = /\b[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b/i
 
 const tidy = (parts: string[]): string => joinParts(...parts.map((part) => part.replace(LOOSE_ENDS, '')))
@@ -31,7 +33,7 @@ function readWords(text: string): Omit<Pasted, 'hasLink'> {
 
 /** Takes a search text apart into a point, a map's view and words. Plain words come back as they are. */
 export function readPasted(pasted: string): Pasted {
-  const text = pasted.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim()
+  const text = pasted.replace(INVISIBLE, '').replace(/\s+/g, ' ').replace(SPLIT_PAIR, '$1').trim()
   const links = text.match(LINKS)?.map(readMapLink)
   if (!links) return { ...readWords(text), hasLink: false }
 

@@ -40,17 +40,30 @@ function stops({ type, value, except_destination: sparesDeliveries }: RoadLimit,
 }
 
 /** Valhalla checks the limits of every road but the two on which a route starts and ends, so those are checked here. */
-export async function fittingPath(
+async function checkedPath(
   graph: RoadGraph,
   from: Point,
   to: Point,
   vehicle: RoutingSize,
+  snapping?: object,
 ): Promise<RoadPath | null | undefined> {
-  const request = routeRequest(from, to, vehicle)
+  const request = routeRequest(from, to, vehicle, snapping)
   const path = await graph.route(request)
   const locations = path ? endsOf(path) : []
   if (locations.length === 0) return path
   const limits = await graph.limits({ ...request, locations })
   if (!limits) return undefined
   return limits.some((limit) => stops(limit, vehicle)) ? null : path
+}
+
+/** The road nearest to a building may be its underground car park or a back lane, so its other roads are tried next. */
+export async function fittingPath(
+  graph: RoadGraph,
+  from: Point,
+  to: Point,
+  vehicle: RoutingSize,
+): Promise<RoadPath | null | undefined> {
+  const path = await checkedPath(graph, from, to, vehicle)
+  if (path !== null) return path
+  return checkedPath(graph, from, to, vehicle, { radius: vehicle.carryM ?? 0, search_filter: { exclude_tunnel: true } })
 }
