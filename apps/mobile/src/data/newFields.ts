@@ -9,6 +9,7 @@ const NEW_FIELDS: Record<string, object> = {
   answer: { earlierAnswer: null },
   at: { late: false, addedAt: null },
   rejectReason: { earlierRejectReason: null },
+  etaSource: { noRoadFits: false },
   uploadedAt: { sentFor: null },
 }
 

@@ -33,6 +33,11 @@ test.for([
   expect(parsePhone(typed, ['KZ', 'KG'])?.number).toBe(number)
 })
 
+test('a mobile number without its "+" is not taken for a German landline', () => {
+  expect(parsePhone('4915123456789', ['DE', 'KZ'])?.number).toBe(GERMAN)
+  expect(parsePhone('77012345678', ['DE', 'KZ'])?.number).toBe('+77012345678')
+})
+
 test('00 works for signing in and for naming a moderator, and a refusal gives the true cause', async () => {
   const phone = '0049 151 23456789'
   const market = await startMarket({ settings: { PHONE_COUNTRIES: 'KZ,DE', MODERATOR_PHONES: phone } })

@@ -8,6 +8,8 @@ export interface RoutingSize {
   lengthM: number
   weightT: number
   axles: number
+  /** How far its load can be carried, when the street at the door is closed to it. */
+  carryM?: number
   topKmh: number
 }
 
@@ -38,9 +40,9 @@ const TABLE = {
   lightVan: {
     ...VAN,
     largestLoadM3: 8,
-    routing: { heightM: 2.4, widthM: 2.0, lengthM: 5.5, weightT: 3.5, axles: 2, topKmh: 100 },
+    routing: { heightM: 2.4, widthM: 2.0, lengthM: 5.5, weightT: 3.5, axles: 2, topKmh: 100, carryM: 50 },
   },
-  van: { ...VAN, routing: { heightM: 3.0, widthM: 2.3, lengthM: 7, weightT: 7.5, axles: 2, topKmh: 90 } },
+  van: { ...VAN, routing: { heightM: 3.0, widthM: 2.3, lengthM: 7, weightT: 7.5, axles: 2, topKmh: 90, carryM: 50 } },
   crane: {
     ...MACHINE,
     questions: ['heaviestLoad', 'height', 'reach'],
