@@ -3,10 +3,10 @@
 /** The words for each part of a house, under the capital that stands for it in a key. */
 const PART_WORDS = {
   K: 'корпус|корп|кор|[kc]orpus|[kc]orp|kor',
-  S: 'стро?е?н[иь]?е?|стр-е|стр|stro[yj]?eni[yj]?e|str',
+  S: 'стро?е?н[иь]?е?|стр-е|[сc]т[рp]|stro[yj]?eni[yj]?e|str',
   R: 'сооружение|соор|sooruzheni[yj]?e|soor',
-  /** English does not say which of the three it is. */
-  B: 'building|bldg|bld',
+  /** These do not say which of the three it is. */
+  B: 'building|build|bldg|bld|блок|block',
 }
 /** These mean a part only between two numbers. A Latin "c" looks like the Cyrillic one. */
 const SHORT_PART_WORDS = { K: 'к|k', S: 'ст|с|s|c' }
@@ -16,7 +16,7 @@ const PLOT = 'домовладение|двлд|владение|влад|влд
 const LETTER = '[a-z\\u00c0-\\u024f\\u0400-\\u04ff]'
 const WORD_END = `(?!${LETTER})`
 const NOT_ORDINAL = '(?!\\d+(?:st|nd|rd|th)\\b)'
-const beforeValue = (words: string): string => `(?:${words})(?:[ .№]*(?=\\d)|[ .]+(?=${LETTER}${WORD_END}))`
+const beforeValue = (words: string): string => `(?:${words})(?:[ .:#№-]*(?=\\d)|[ .]+(?=${LETTER}${WORD_END}))`
 const beforeShortNumber = (words: string): string => `(?:${words})[ .-]*${NOT_ORDINAL}(?=\\d{1,3}(?!\\d))`
 
 const PARTS: [mark: string, source: string][] = [
@@ -26,8 +26,9 @@ const PARTS: [mark: string, source: string][] = [
 ]
 const PART = `(?:${PARTS.map(([, source]) => source).join('|')})`
 const SUFFIX = [
-  ` ?(?:bis|ter)${WORD_END}`,
+  ` ?(?:bis|ter|½)${WORD_END}`,
   `-?${LETTER}(?:${WORD_END}|(?=${PART}))`,
+  ` ?[("«“]${LETTER}[)"»”]`,
   // Before a word, a letter that stands apart may be an initial or a preposition.
   ` +${LETTER}(?=\\.? *(?:[,;)/\\d]|$|${PART}))`,
 ].join('|')
@@ -53,6 +54,11 @@ export function findHouseNumbers(text: string): HouseNumber[] {
   }
   return numbers
 }
+
+const OPEN_PART = new RegExp(`\\d(?:[ -]?${LETTER})?[ ,(-]*${PART}1$`, 'i')
+
+/** Whether the next number belongs to the house, whatever follows it, as the 20 of "13 стр 20 подъезд со двора" does. */
+export const awaitsPartNumber = (head: string): boolean => OPEN_PART.test(`${head}1`)
 
 const MARKS = [...PARTS, ['K', 'к(?=\\d)'], ['V', `(?:${PLOT})[ .№]*(?=\\d)`]]
 const MARKED = new RegExp(`(^|\\d${LETTER}??|[ ,.;(-])(?:${MARKS.map(([, source]) => `(${source})`).join('|')})`, 'g')

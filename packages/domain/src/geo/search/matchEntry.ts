@@ -22,6 +22,8 @@ export interface EntryMatch {
   isNamedCity: boolean
   /** The typed house number, and its index among the street's houses if it is known. */
   house?: { key: string; index?: number; isUnfinished: boolean }
+  /** For a place typed with a house, that house's street. The number would be wrong on any other. */
+  street?: GazetteerEntry
 }
 
 /** There is no match if a larger share of the typed letters is unknown. */
@@ -67,8 +69,10 @@ function streetBeside(
 ): StreetMatch | undefined {
   // Pieces of two names fit together by chance too often.
   const streets = readings.asStreets(named.used).filter((street) => !(named.isPartial && street.named.isPartial))
-  if (streets.length === 0 || !tokens.some(({ role }, index) => role !== 'minor' && named.used & (1 << index)))
-    return undefined
+  // Two letters after an address are more likely the end of its number than the start of a place's name.
+  const namesPlace = ({ role, plain }: Token, index: number): boolean =>
+    Boolean(named.used & (1 << index)) && role !== 'minor' && (plain.length > 2 || named.cost < COST.unfinishedWord)
+  if (streets.length === 0 || !tokens.some(namesPlace)) return undefined
   return matchStreetOf(place, tokens, streets, gazetteer)
 }
 
@@ -90,9 +94,13 @@ export function matchEntry(
     isGuess: false,
     isNamedCity: (entry.people ?? 0) >= LARGE_CITY_PEOPLE && isWhole,
     house: undefined,
+    street: undefined,
   }
   const street = entry.kind === 'place' && streetBeside(entry, tokens, named, readings, gazetteer)
-  if (street) match.named = street.used
+  if (street) {
+    match.named = street.used
+    match.street = street.street
+  }
   const typedHouse = entry.kind === 'street' && readings.asHouse(named.used)
   const house = typedHouse && matchHouse(typedHouse, entry)
   const address = street || house

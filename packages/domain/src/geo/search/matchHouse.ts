@@ -9,7 +9,7 @@ export interface HouseReading {
   key: string
   used: number
   /** What it makes of the rest of the typed number, if that could be wrong. */
-  rest?: 'unread' | 'staircase'
+  rest?: 'unread' | 'staircase' | 'town'
 }
 
 export interface TypedHouse {
@@ -27,6 +27,8 @@ export interface HouseMatch extends HouseReading {
 }
 
 export const isPostcode = (token: Token): boolean => /^\d{4,}$/.test(token.plain)
+
+const isLetter = ({ role, plain }: Token): boolean => role !== 'number' && plain.length === 1
 
 /** "9 B 12", where a C, K or S has been taken for a part. */
 const STAIRCASE_AND_FLAT = /^(\d+)(?:([a-z])-|[KS])\d+$/
@@ -51,10 +53,18 @@ export function readHouse(tokens: Token[], used: number): TypedHouse | undefined
   const next = tokens[tokens.indexOf(last) + 1]
   const goesOn = next?.part === last.part && free.includes(next)
 
-  if (goesOn && next.role !== 'number' && next.plain.length === 1) {
+  if (goesOn && isLetter(next)) {
     const lettered = read([...whole, next])
-    // "г" may stand for "город".
-    return next.plain === 'г' ? { readings: [lettered, plain], plain } : { readings: [lettered], plain: lettered }
+    if (next.plain !== 'г') return { readings: [lettered], plain: lettered }
+    // Before a word, "г" may stand for "город", and a street that has the lettered house leaves both in doubt.
+    const after = tokens[tokens.indexOf(next) + 1]
+    if (after?.part !== next.part || after.role !== 'name') return { readings: [lettered, plain], plain }
+    return { readings: [{ ...lettered, rest: 'unread' }, { ...plain, rest: 'town' }], plain }
+  }
+  const nextPart = tokens.filter(({ part }) => part === next?.part)
+  // A letter after a comma, as in "13, Б" and "13, к. Б", is more of the number.
+  if (next && nextPart.every((token) => isLetter(token) && free.includes(token))) {
+    return { readings: [read([...whole, ...nextPart]), { ...plain, rest: 'unread' }], plain }
   }
   const isTwoNumbers = goesOn && next.role === 'number' && !isPostcode(next)
   const longest = isTwoNumbers ? read([...whole, next]) : plain
@@ -81,6 +91,7 @@ export function matchHouse({ readings, plain }: TypedHouse, street: GazetteerEnt
   for (const { key, used, rest } of readings) {
     // Where streets are named in Cyrillic, staircases have numbers.
     if (rest === 'staircase' && hasCyrillic(street.names[0] ?? '')) continue
+    if (rest === 'town' && guess) break
     const found = findHouse(numbers, key)
     if (!found) continue
     const isGuess = found.isGuess || rest === 'unread' || (rest === 'staircase' && hasLetteredHouses(numbers, key))

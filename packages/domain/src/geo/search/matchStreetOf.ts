@@ -21,6 +21,8 @@ export interface NamedStreet {
 export interface StreetMatch extends NameMatch {
   /** A house was typed too, and the place is not known to be at it. */
   isGuess: boolean
+  /** The street of the typed house. */
+  street?: GazetteerEntry
 }
 
 function withHouse(
@@ -35,7 +37,7 @@ function withHouse(
   const km = kmToHouses[index ?? closestHouse(street.houses?.numbers ?? [], key)] ?? Infinity
   const isGuess = km > AT_HOUSE_KM
   if (isGuess && index !== undefined) return undefined
-  return { ...named, cost: named.cost + Math.min(km, COST.extraNumber), used: named.used | used, isGuess }
+  return { ...named, cost: named.cost + Math.min(km, COST.extraNumber), used: named.used | used, isGuess, street }
 }
 
 /** Reads the tokens that a place's name leaves over as a street beside it, with or without a house. */

@@ -32,6 +32,11 @@ export function suggestPasted(text: string, near: Point | undefined, { search, r
     return isSwapped ? [pinAt(swapped, true), pinAt(pin, false)] : [pinAt(pin, false)]
   }
 
+  // A name may look like coordinates, as "Longitude 7° 26' Bar" does. A mere likeness to one is no answer.
+  if (unread === 'coordinates' && !words) {
+    return search(text, near).filter(({ kind, approximate }) => kind === 'place' && !approximate)
+  }
+
   const found = words ? search(words, view ?? near) : []
   if (!hasLink && !unread) return found
   // A name alone does not say which branch the sender meant.

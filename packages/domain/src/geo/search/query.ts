@@ -1,4 +1,4 @@
-import { findHouseNumbers } from '../houseGrammar'
+import { awaitsPartNumber, findHouseNumbers } from '../houseGrammar'
 import { directionsIn } from '../splitAddress'
 import { soundOf } from './spelling'
 import { streetTypesLike } from './vocabulary'
@@ -35,29 +35,34 @@ const MAX_TOKENS = 14
 const INSIDE =
   'квартира|кв|kvartira|kv|патер|pater|офис|оф|ofis|подъезд|этаж|кабат|flat|apartment|apt|unit|suite|office|floor|appt|etage'
 const START = '(^|[ ,.;(\\d-])'
-const FLAT_THEN_NUMBER = new RegExp(`${START}(?:${INSIDE})[ .#]*\\d+(?:${LETTER}(?!${LETTER}))?`, 'g')
+const FLAT_THEN_NUMBER = new RegExp(`${START}(?:${INSIDE})[ .#]*(?: ${LETTER}-?)?\\d+(?:${LETTER}(?!${LETTER}))?`, 'g')
+/** "2 подъезд 5 этаж" */
+const NUMBERS_THEN_FLATS = new RegExp(`(\\d.*?[ ,])(?:\\d+[ .-]*(?:${INSIDE})[ .]*){2,}(?=,|$)`)
 const NUMBER_THEN_FLAT = new RegExp(`(\\d.*[ ,])\\d+[ .-]*(?:${INSIDE})(?!${LETTER})`)
+const HASH_THEN_FLAT = /(\d.*)# ?\d+[a-z]?/
 const UNFINISHED_FLAT = new RegExp(`(\\d${LETTER}?[ ,]+)(?:${INSIDE})[ .]*$`)
-const BLOCK = new RegExp(`(\\d.*[ ,])(?:batiment|bat|block|блок)[ .]+(?:\\d+|${LETTER})(?!${LETTER})`)
+const BLOCK = new RegExp(`(\\d.*[ ,])(?:batiment|bat)[ .]+(?:\\d+|${LETTER})(?!${LETTER})`)
 /** A Danish floor and door: "4, 2. th". */
-const FLOOR_AND_SIDE = /(\d[a-z]?)[ ,]+(?:\d{1,2}|st|kl)[ .,]*(?:(?:sal|tv|th|mf)\b[ .]*)+/
+const FLOOR_AND_SIDE = /(\d(?: ?[a-z])?)[ ,]+(?:\d{1,2}|st|kl)[ .,]*(?:(?:sal|tv|th|mf)\b[ .]*)+/
 const NUMBER_THEN_PART = /(\d.*[ ,])(\d+)[ е-]*(корпус|строение)(?= *(?:,|$))/
 const CORNER =
   /(^|[ ,.(])(?:на )?(?:уг(?:ол|лу)?|пересечени[еи]|перекрест(?:ок|ке)|возле|около|corner of|hjornet af)[ .]+|[ ,]киылысы/g
 const CITY_ABBREVIATION = new RegExp(`(^|[ ,])г\\. ?(?=${LETTER}{3})`, 'g')
-const HOUSE_THEN_NUMBER = /(^|[ ,.])(?:дом|д|dom|house|уи)[ .]*(?=\d)/g
+const HOUSE_THEN_NUMBER = /(^|[ ,.])(?:дом|д|здание|зд|dom|house|уи)[ .]*(?=\d)/g
 const NUMBER_THEN_HOUSE = /(\d[\d/a-zа-я]*)[ -]*уи(?![а-я])/g
 /** Marks the house number while the text is split. No typed line break is left by then. */
 const HOUSE_MARK = '\n'
 
+const cutFlat = (found: string, head: string): string => (awaitsPartNumber(head) ? found : `${head},`)
+
 function withoutFlat(text: string): string {
   const once = (typed: string): string => typed.replace(FLAT_THEN_NUMBER, '$1,')
-  return once(once(text))
-    .replace(NUMBER_THEN_FLAT, '$1,')
+  return once(once(text.replace(NUMBERS_THEN_FLATS, cutFlat)))
+    .replace(NUMBER_THEN_FLAT, cutFlat)
     .replace(BLOCK, '$1,')
     .replace(FLOOR_AND_SIDE, '$1,')
     .replace(UNFINISHED_FLAT, '$1')
-    .replace(/(\d.*)# ?\d+[a-z]?/, '$1,')
+    .replace(HASH_THEN_FLAT, cutFlat)
 }
 
 function otherSoundOf({ plain, sound }: Word): string {

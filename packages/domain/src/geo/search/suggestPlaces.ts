@@ -22,7 +22,7 @@ function toFoundPlace(candidate: Candidate, directions: number, language?: Langu
   const index = house && (house.index ?? closestHouse(numbers, house.key))
   const { lat, lng } = (index !== undefined && housePoints(entry, index + 1)[index]) || entry
   const number = house?.index === undefined ? undefined : numbers[house.index]
-  const street = entry.kind === 'place' ? gazetteer.streetOf(entry) : undefined
+  const street = entry.kind === 'place' ? (candidate.street ?? gazetteer.streetOf(entry)) : undefined
   const kind = number ? 'house' : entry.kind
   const isExact = (kind === 'house' || kind === 'place') && !isGuess && !((unknown | misfits) & ~directions)
   const formatted = gazetteer.format(entry, { house: number, street, language })
