@@ -19,5 +19,8 @@ export function printable(text: string): string {
     .replace(/[\t-\r\u0085\u2028\u2029 ]+/g, ' ')
     .replace(UNSEEN, '')
     .replace(PRIVATE, '?')
+    // Armenian writes "u" with two letters, which one by one would give "ow".
+    .replace(/ու/g, 'u')
+    .replace(/Ո[ւՒ]/g, 'U')
   return Array.from(plain, (character) => (hasGlyph(character) ? character : inLatin(character))).join('')
 }

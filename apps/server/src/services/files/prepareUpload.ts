@@ -77,8 +77,9 @@ async function prepare(bytes: Buffer, mayBeHeavy: boolean): Promise<PreparedUplo
     if ((await countPixels(bytes)) > MOST_USUAL_PIXELS && !mayBeHeavy) return null
     return mime === 'image/jpeg' ? prepareJpeg(bytes) : preparePhoto(open(bytes))
   }
-  // An archive that holds a PDF has its header near the start too.
-  if (!['', PDF_TYPE].includes(mime) || !startsLikePdf(bytes)) throw new Refusal('unsupported_file')
+  // An archive that holds a PDF has its header near the start too. Stray bytes may pass for a sound or an icon.
+  const isArchive = /^application\/(?!pdf$|xml$)/.test(mime)
+  if (isArchive || !startsLikePdf(bytes)) throw new Refusal('unsupported_file')
   if (isCutOff(bytes)) throw new Refusal('damaged_file')
   if (mayBeEncrypted(bytes)) {
     if (!mayBeHeavy) return null

@@ -59,7 +59,13 @@ export function readHouse(tokens: Token[], used: number): TypedHouse | undefined
     // Before a word, "г" may stand for "город", and a street that has the lettered house leaves both in doubt.
     const after = tokens[tokens.indexOf(next) + 1]
     if (after?.part !== next.part || after.role !== 'name') return { readings: [lettered, plain], plain }
-    return { readings: [{ ...lettered, rest: 'unread' }, { ...plain, rest: 'town' }], plain }
+    return {
+      readings: [
+        { ...lettered, rest: 'unread' },
+        { ...plain, rest: 'town' },
+      ],
+      plain,
+    }
   }
   const nextPart = tokens.filter(({ part }) => part === next?.part)
   // A letter after a comma, as in "13, Б" and "13, к. Б", is more of the number.
