@@ -6,6 +6,7 @@ import { around } from 'geokdbush'
 import KDBush from 'kdbush'
 import { type CityTable, RUSSIAN_NAMED_COUNTRIES } from '../packages/domain/src/geo/cities/cityTable'
 import { hasCyrillic, plainSpelling, romanise, soundOf } from '../packages/domain/src/geo/search/spelling'
+import { RENAMED_TOWNS, RUSSIAN_NAMES } from './townNames'
 
 const CREDIT = 'GeoNames (geonames.org), CC BY 4.0; filtered and rounded'
 const APP_TABLE = 'packages/domain/src/geo/cities/cities.generated.json'
@@ -21,7 +22,7 @@ const places = readFileSync(new URL('cities500.txt', import.meta.resolve('cities
   .map((line) => {
     const [, name = '', , otherNames = '', lat, lng, , code = '', country = '', ...rest] = line.split('\t')
     return {
-      name,
+      name: RENAMED_TOWNS[country]?.[name] ?? name,
       otherNames: otherNames.split(','),
       lat: Number(lat),
       lng: Number(lng),
@@ -48,6 +49,8 @@ const keyOf = (name: string): string =>
 /** Of the names in Russian letters: the one that the main name spells in Latin, else the one that most others sound like. */
 function russianNameOf({ name: main, otherNames, country }: Place): string | undefined {
   if (!RUSSIAN_NAMED_COUNTRIES.includes(country)) return undefined
+  const corrected = RUSSIAN_NAMES[country]?.[main]
+  if (corrected) return corrected
   const letters = (name: string): string => plainSpelling(name).replace(/['’]/g, '')
   const keys = otherNames.map(keyOf)
   const score = (name: string): number =>

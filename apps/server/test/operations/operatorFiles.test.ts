@@ -1,5 +1,6 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
+import { parseEnv } from 'node:util'
 import { expect } from 'vitest'
 import { freePort } from '../../../../scripts/programs.mjs'
 import { readEnvFile } from '../../../cli/src/envFile'
@@ -23,15 +24,24 @@ const readEnv = async (...parts) => readEnvFile(await write(await newFolder(), '
 const page = async (market, path) =>
   String((await send(market.url + path, { headers: { 'accept-language': 'ru' } })).body)
 
-test.for(['  # The database', '\t# PORT=1', "# It's ours", '   ', 'The database', '[database]', 'LOG_LEVEL', 'HOST='])(
-  'the line %j in .env leaves its neighbours alone',
-  async (line) => {
-    for (const end of ['\n', '\r\n', '\r']) {
-      const values = await readEnv(['export PORT = 80 # HOST', line, `  DATABASE_URL=${DATABASE_URL}`, line].join(end))
-      expect(values).toMatchObject({ PORT: '80', DATABASE_URL })
-    }
-  },
-)
+test.for([
+  '  # The database',
+  '\t# PORT=1',
+  "# It's ours",
+  '   ',
+  'The database',
+  '[database]',
+  'LOG_LEVEL',
+  'HOST=',
+  'Database:',
+  '; HOST=::1',
+  '// HOST=::1',
+])('the line %j in .env leaves its neighbours alone', async (line) => {
+  for (const end of ['\n', '\r\n', '\r']) {
+    const values = await readEnv(['export PORT = 80 # HOST', line, `  DATABASE_URL=${DATABASE_URL}`, line].join(end))
+    expect(values).toMatchObject({ PORT: '80', DATABASE_URL })
+  }
+})
 
 test('a value may be JSON or span lines, and a comment may be in any encoding', async () => {
   const [body, headers] = ['{"to": "{to}", "text": "{text}"}', '{\n  "Key": "a#b$c"\n}']
@@ -42,10 +52,22 @@ test('a value may be JSON or span lines, and a comment may be in any encoding', 
 })
 
 test.for([
+  `SMS_RELAY_BODY='"Cargo": {text} #1'`,
+  `SMS_RELAY_BODY='«Груз» {text}' # or 'Cargo'`,
+  `SMS_RELAY_BODY='{\n  "PORT": 2, "text": "{text}\\n"\n}'`,
+  `SMS_RELAY_BODY='<sms\n  to="{to}">{text}</sms>'`,
+  `EXPO_ACCESS_TOKEN='a#b\\'\n# It is the owners'\nPORT=80`,
+  'SMS_RELAY_BODY=«Груз» {text}',
+  'DATA_DIR="D:\\rigs"',
+])('%j gives the settings that the first release read from it', async (text) => {
+  expect(await readEnv(text)).toEqual(parseEnv(text))
+})
+
+test.for([
   ['no =', [`DATABASE_URL ${DATABASE_URL}`], /^DATABASE_URL: line 2 (?!.*hunter2)/],
   ["cmd's set", [`set DATABASE_URL=${DATABASE_URL}`], /^DATABASE_URL: line 2 /],
   ["PowerShell's $env", [`$env:DATABASE_URL = "${DATABASE_URL}"`], /^DATABASE_URL: line 2 /],
-  ['a quote that closes a line late', [`APP_ID="app\nDATABASE_URL=${DATABASE_URL}"`], /^DATABASE_URL: line 3 /],
+  ['a quote that closes a line late', [`APP_ID="app\nDATABASE_URL=${DATABASE_URL}"`], /^APP_ID: .*quote/],
   ['an unclosed quote', ['DATA_DIR="/srv/market'], /^DATA_DIR: .*quote/],
   ['curly quotes', ['DATA_DIR=“/srv/market”'], /^DATA_DIR: .*quote/],
   ['another encoding', ['DATA_DIR=/srv/', LEGACY], /^DATA_DIR: .*UTF-8/],

@@ -26,6 +26,7 @@ test.for([
   ['Әғқң Nguyễn Ωμέγα № 5 → ₸ € ₽', 'Әғқң Nguyễn Ωμέγα № 5 → ₸ € ₽'],
   ['Андрей'.normalize('NFD'), 'Андрей'],
   ['\u200fAli\u202c\u0007\r\n\vKhan', 'Ali Khan'],
+  ['Հարություն Ուզունյան', "Harut'yun Uzunyan"],
   ['👍🏽 🇰🇿 1️⃣', ':thumbsup: KZ 1'],
   ['𝓐𝓷𝓷𝓪 ５', 'Anna 5'],
   ['\ue000\uffff', '??'],

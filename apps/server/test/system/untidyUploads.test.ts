@@ -18,7 +18,15 @@ function licence(options) {
 test('a PDF may start anywhere in its first kilobyte, and is stored as it came', async ({ market }) => {
   const client = await market.client()
   const after = (start) => Buffer.concat([Buffer.from(start), PDF])
-  for (const start of ['\r\n', '\ufeff', '\0\0\0', '<b>Notice</b>: undefined index\n', ' '.repeat(1000)]) {
+  const likeOtherFiles = [[0xff, 0xfe], [0, 0, 1, 0], '<?xml version="1.0"?>']
+  for (const start of [
+    ...likeOtherFiles,
+    '\r\n',
+    '\ufeff',
+    '\0\0\0',
+    '<b>Notice</b>: undefined index\n',
+    ' '.repeat(1000),
+  ]) {
     expect(await stored(client, after(start))).toEqual(after(start))
   }
   for (const start of [' '.repeat(1024), 'Rar!\x1a\x07\0']) {

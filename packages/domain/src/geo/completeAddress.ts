@@ -1,14 +1,23 @@
 import type { FoundPlace } from './geocoder'
-import { findHouseNumbers } from './houseGrammar'
+import { findHouseNumbers, type HouseNumber } from './houseGrammar'
 import { type AddressAndNote, joinParts, splitAddress } from './splitAddress'
 
 const POSTCODE = /^\d{5,}$/
 const MAX_FLAT_DIGITS = 3
+/** The B of "34 B rue Grimaldi", but no initial, Russian preposition or "г" for "город". */
+const LETTER_APART = /^ (?![вгиксу])([A-Za-zА-Яа-я])(?= )/
+
+function withLetterApart({ text, start }: HouseNumber, name: string, typed: string): string {
+  const letter = LETTER_APART.exec(typed.slice(start + text.length))?.[1]
+  const [street = ''] = name.split(', ')
+  // "12 N Main Street" is on North Main Street.
+  return letter && !` ${street}`.includes(` ${letter.toUpperCase()}`) ? `${text} ${letter}` : text
+}
 
 /** The typed numbers that the name does not account for: 22, of "8 марта 22" and "ул. 8 Марта". */
 function numbersBeyond(name: string, typed: string): string[] {
   const numbers = findHouseNumbers(typed)
-    .map(({ text }) => text)
+    .map((number) => withLetterApart(number, name, typed))
     .filter((number) => !POSTCODE.test(number))
   for (const digits of name.match(/\d+/g) ?? []) {
     const index = numbers.findIndex((number) => Number.parseInt(number, 10) === Number(digits))

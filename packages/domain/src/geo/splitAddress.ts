@@ -1,4 +1,4 @@
-import { findHouseNumbers } from './houseGrammar'
+import { awaitsPartNumber, findHouseNumbers } from './houseGrammar'
 
 export interface AddressAndNote {
   address: string
@@ -12,7 +12,7 @@ const FLAT =
 const FLOOR = 'этаж|эт|[қк]абат|etazh|floor'
 const WAY_IN =
   'под[ъь]?езд|под(?=[. ]*(?:\\d|,|$))|парадная|вход|въезд|заезд|ворота|калитка|шлагбаум|домофон|код|' +
-  'к[іи]ребер[іи]с|[қк]а[қк]па|podezd|entrance|gate|door|intercom|buzzer|code|unit|office'
+  'к[іи]ребер[іи]с|[қк]а[қк]па|podezd|entrance|gate|door|intercom|buzzer|code|unit|office|b[aâ]timent|bât'
 const KEYWORD = `(?:${FLAT}|${FLOOR}|${WAY_IN})${WORD_END}`
 const VALUE = `[ .:#№-]*(?:[${LETTERS}]?\\d[\\d/${LETTERS}]*|[${LETTERS}](?= *(?:[,;)]|$)))`
 const ORDINAL = '-?(?:st|nd|rd|th|[ыои]?й|ш[іыи])'
@@ -58,7 +58,8 @@ function detailAround(text: string, at: number): Span | null {
   if (number && reversed) {
     const head = before.slice(0, -number.length)
     const isNoHouse = ordinal || endsPart(head) || namesHouse(head) || STARTS_WITH_FLOOR.test(rest)
-    if (isNoHouse && !HOUSE_WORD_LAST.test(head)) return { start: head.length, end: at + reversed.length }
+    if (isNoHouse && !HOUSE_WORD_LAST.test(head) && !awaitsPartNumber(head))
+      return { start: head.length, end: at + reversed.length }
   }
   const pairs = PAIRS.exec(rest)?.[0]
   const earlierParts = before.replace(/[^,;(]*$/, '')

@@ -46,7 +46,9 @@ export function PlaceSearch({
   const { places, state } = useSuggestions(page.text, (text) => suggestAddresses(text, near ?? undefined))
   const isUnmatched = state === 'failed' || (state === 'found' && places.length === 0)
   const pasted = readPasted(page.text)
-  const { words, remark, unread } = pasted
+  const { words, remark } = pasted
+  // What looked like coordinates may turn out to be a place's name.
+  const unread = !words && places[0]?.kind === 'place' ? undefined : pasted.unread
   // Keep a typed address and ask only for its point, unless it is just the first few letters.
   const ownWording = isUnmatched || /\s/.test(words) ? words : ''
   // The chosen city ranks the suggestions, but a distance from its centre would read as the person's own.

@@ -12,6 +12,11 @@ import { Icon, Row, Text } from '../../../ui'
 
 const ICONS = { house: House, street: Signpost, district: LandPlot, place: Warehouse, city: Building, pin: MapPin }
 
+function kindOf({ kind, approximate }: FoundPlace): FoundPlace['kind'] | 'area' | 'similar' {
+  if (approximate && kind === 'pin') return 'area'
+  return approximate && kind === 'house' ? 'similar' : kind
+}
+
 interface SuggestionRowProps {
   place: FoundPlace
   near?: Point | null
@@ -21,7 +26,7 @@ interface SuggestionRowProps {
 export function SuggestionRow({ place, near, onPress }: SuggestionRowProps): ReactElement {
   const { t } = useTranslation()
   const format = useFormat()
-  const kind = place.kind === 'pin' && place.approximate ? 'area' : place.kind
+  const kind = kindOf(place)
   return (
     <Row
       title={place.formatted}

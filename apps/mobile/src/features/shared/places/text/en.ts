@@ -20,6 +20,7 @@ export const en = {
   recent: 'Used before',
   kind: {
     house: 'Address',
+    similar: 'Similar address',
     street: 'Street',
     district: 'District',
     place: 'Place',

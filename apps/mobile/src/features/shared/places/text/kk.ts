@@ -20,6 +20,7 @@ export const kk = {
   recent: 'Бұрынғылар',
   kind: {
     house: 'Мекенжай',
+    similar: 'Ұқсас мекенжай',
     street: 'Көше',
     district: 'Аудан',
     place: 'Орын',

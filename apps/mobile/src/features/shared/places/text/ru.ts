@@ -20,6 +20,7 @@ export const ru = {
   recent: 'Недавние',
   kind: {
     house: 'Адрес',
+    similar: 'Похожий адрес',
     street: 'Улица',
     district: 'Район',
     place: 'Место',
