@@ -23,7 +23,11 @@ export type Priced<Form> = { [Field in keyof Form]: Exclude<Form[Field], NamedPr
 /** A dot after a letter ends a short form, as in "Rs.50". In "$.50" it is part of the number. */
 const AROUND_DIGITS = /^((?:[a-zа-я]\.|[^\d.-])*)(.*\d)(\D*)$/i
 
-function readPrice(typed: string | number, context: z.RefinementCtx): number | NamedPrice {
+/** As on a price tag: "20000,-". */
+const NO_CENTS = /(\d)[.,][-–—]\s*$/
+
+function readPrice(input: string | number, context: z.RefinementCtx): number | NamedPrice {
+  const typed = typeof input === 'string' ? input.replace(NO_CENTS, '$1') : input
   const parts = typeof typed === 'string' && typed.length <= LONGEST_TYPED && AROUND_DIGITS.exec(plainDigits(typed))
   const [, before = '', digits = '', after = ''] = parts || []
   const [first = [], second = first] = [before, after].filter(Boolean).map(currenciesSpelt)

@@ -20,6 +20,11 @@ test.each([
   expect(readPasted(text).pin).toEqual(PLACE)
 })
 
+test.each(['33.8688, 70.6693 (S, W)', '33.8688 151.2093 [ю. ш.]'])('%s is not read without its sides', (text) => {
+  expect(readPasted(text)).toMatchObject({ unread: 'coordinates' })
+  expect(readPasted(text).pin).toBeUndefined()
+})
+
 test.each(['\u201133.8688, 151.2093', '—33.8688, 151.2093', 'южная широта 33.8688, восточная долгота 151.2093'])(
   '%s is south',
   (text) => expect(readPasted(text).pin).toEqual({ lat: -33.8688, lng: 151.2093 }),

@@ -54,7 +54,7 @@ const ANNOUNCED = /(?:^|gps|geo|coordinates|координат(?:ы|тар))[ :(
 const LONGITUDE_FIRST = /point ?\([-\d. ]+\)|"coordinates" ?: ?\[/i
 /** A side, a piece of a number or a view's zoom that the pair left out would change its meaning. */
 const LOOSE_START = /(?:^|[ (])[nsewюз][ :]*$|\d[.,]$/i
-const LOOSE_END = pattern(`^ ?(?:n|e|${SOUTH}|${WEST})(?![${LETTERS}])|^,[\\d.]+z`)
+const LOOSE_END = pattern(`^ ?(?:n|e|${SOUTH}|${WEST})(?![${LETTERS}])|^ ?[([](?:${SIDE}[ ,;/]*){1,2}[)\\]]|^,[\\d.]+z`)
 
 const LOOKALIKES = [
   /(?:^|[^\d.]|\D\.)\d+\.\d{4,}(?!\.?\d)/,
