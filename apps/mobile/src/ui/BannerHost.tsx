@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Info from 'lucide-react-native/icons/info'
 import X from 'lucide-react-native/icons/x'
-import { type ReactElement, type ReactNode, useLayoutEffect, useSyncExternalStore } from 'react'
+import { type ReactElement, type ReactNode, useLayoutEffect, useState, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { type Banners, banners } from '../platform/toast/banners'
@@ -36,13 +36,20 @@ function Strip({ slot, words, fill, children }: StripProps): ReactElement {
   const { colors } = useTheme()
   const { t } = useTranslation()
   useAnnouncement([words.title, words.message].filter(Boolean).join('. '))
-  // The screen moves as a banner comes and goes, so a tap already on its way would hit something else.
+  // It shrinks only for the keyboard, so a run of alerts soon leaves the screen still.
+  const [minHeight, setMinHeight] = useState(0)
+  const isTyping = useKeyboardShown()
+  // The screen moves as a banner comes, grows and goes, so a tap already on its way would hit something else.
   useLayoutEffect(() => {
     raiseTapShield()
     return raiseTapShield
-  }, [words])
+  }, [minHeight])
   return (
-    <View role="alert" style={[styles.strip, { backgroundColor: colors[fill] }]}>
+    <View
+      role="alert"
+      style={[styles.strip, { backgroundColor: colors[fill] }, !isTyping && { minHeight }]}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
+    >
       <Stack row style={[columnStyle, styles.row]}>
         <PinnedText>{children}</PinnedText>
         <IconButton icon={X} label={t('common.hideNotice')} onPress={() => banners.hide(slot)} />
@@ -54,7 +61,9 @@ function Strip({ slot, words, fill, children }: StripProps): ReactElement {
 /** Takes room of its own above the screens and their dialogs, so it covers nothing and need not be closed. */
 export function BannerHost(): ReactElement {
   const styles = useStyles()
-  const { news, outcome } = useSyncExternalStore(banners.subscribe, banners.get)
+  const shown = useSyncExternalStore(banners.subscribe, banners.get)
+  const newsSlot = shown.news ? 'news' : 'broadcast'
+  const { [newsSlot]: news, outcome } = shown
   // The keyboard and large text leave the screen little room to give.
   const isTyping = useKeyboardShown()
   const isLarge = useLargeText()
@@ -62,7 +71,7 @@ export function BannerHost(): ReactElement {
   return (
     <>
       {news && (
-        <Strip slot="news" words={news} fill="noticeSoft">
+        <Strip slot={newsSlot} words={news} fill="noticeSoft">
           <Tappable style={styles.content} onPress={news.open}>
             <Icon as={Bell} />
             <Stack grow>
@@ -93,7 +102,7 @@ export function BannerHost(): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => ({
-  strip: { borderBottomWidth: 1, borderBottomColor: colors.rule },
+  strip: { justifyContent: 'center', borderBottomWidth: 1, borderBottomColor: colors.rule },
   row: { paddingRight: space.xs },
   content: {
     flex: 1,

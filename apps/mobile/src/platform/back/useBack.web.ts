@@ -1,6 +1,13 @@
 import { NavigationContext } from '@react-navigation/native'
 import { use, useEffect, useEffectEvent } from 'react'
 
+/** The navigator undoes a refused Back by going forward, and that step is not the user's. */
+let undoingStep: PopStateEvent | undefined
+
+function noteUndoingStep(step: PopStateEvent): void {
+  undoingStep = step
+}
+
 /** Takes Escape, and the browser's Back where it would close the screen underneath. */
 export function useBack(isActive: boolean, onBack: () => void): void {
   const navigation = use(NavigationContext)
@@ -23,6 +30,7 @@ export function useBack(isActive: boolean, onBack: () => void): void {
       const { type, source } = event.data.action
       if (source || (type !== 'GO_BACK' && type !== 'RESET') || !navigation.isFocused()) return
       event.preventDefault()
+      window.addEventListener('popstate', noteUndoingStep, { once: true, capture: true })
       if (isActive) goBack()
     })
   }, [navigation, isActive])
@@ -30,7 +38,9 @@ export function useBack(isActive: boolean, onBack: () => void): void {
   useEffect(() => {
     if (navigation || !isActive) return
     // A dialog outside the navigator cannot block Back, so it closes when the screen changes.
-    const close = (): void => goBack()
+    const close = (step: PopStateEvent): void => {
+      if (step !== undoingStep) goBack()
+    }
     window.addEventListener('popstate', close)
     return () => window.removeEventListener('popstate', close)
   }, [navigation, isActive])

@@ -15,8 +15,9 @@ const APPLE_TYPES: Record<ExportType, string> = {
 }
 
 const DOWNLOADS = 'downloads'
+const PICKED = 'ImagePicker'
 /** Where the picker and the manipulator leave their copies. */
-const LIBRARY_FOLDERS = ['ImagePicker', 'ImageManipulator']
+const LIBRARY_FOLDERS = [PICKED, 'ImageManipulator']
 
 /** Expo's `fetch` takes this `File` in a form, and throws on React Native's `{ uri, name, type }`. */
 export function toLocalFile(uri: string): LocalFile {
@@ -36,6 +37,13 @@ async function pickPhotos(launched: Promise<ImagePicker.ImagePickerResult>): Pro
   } finally {
     isPickingPhotos = false
   }
+}
+
+/** Android's camera writes straight into the picker's folder, and leaves the file empty if no photo was taken. */
+function photoTakenSince(time: number): File | undefined {
+  const folder = new Directory(Paths.cache, PICKED)
+  const found = folder.exists ? folder.list().filter((entry) => entry instanceof File) : []
+  return found.find(({ size, lastModified }) => size > 0 && (lastModified ?? 0) >= time)
 }
 
 function downloadNamed(name: string): File {
@@ -73,14 +81,19 @@ export const files: Files = {
     return granted ? pickPhotos(ImagePicker.launchCameraAsync()) : 'cameraRefused'
   },
 
-  async recoverPick() {
+  async recoverPick(startedAt) {
+    const photo = photoTakenSince(startedAt)
     // When the process outlives its activity, the library never ends that pick, and cancels all later ones.
     if (isPickingPhotos) {
+      // The reload cancels the pick, which then deletes the file that it had named.
+      photo?.moveSync(new File(Paths.cache, PICKED, `kept-${photo.name}`))
       await reloadAppAsync()
       return 'restarting'
     }
     const result = await ImagePicker.getPendingResultAsync()
-    return result && 'assets' in result ? toLocalFiles(result) : []
+    if (result && 'assets' in result) return toLocalFiles(result)
+    // The library keeps no result over a reload, or when the process was killed without warning.
+    return photo ? [toLocalFile(photo.uri)] : []
   },
 
   async shrink({ uri }, { longestSide, quality }) {

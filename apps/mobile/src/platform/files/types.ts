@@ -31,7 +31,7 @@ export interface Files {
   origins(allowPdf: boolean): FileOrigin[]
   pick(request: PickRequest): Promise<Picked>
   /** What was picked after the system had closed the app's screens. It may restart the app. Null in a browser. */
-  recoverPick: (() => Promise<LocalFile[] | 'restarting'>) | null
+  recoverPick: ((startedAt: number) => Promise<LocalFile[] | 'restarting'>) | null
   /** An upright JPEG within the target. Rejects for anything that this device cannot decode. */
   shrink(file: LocalFile, target: PhotoTarget): Promise<LocalFile>
   /** The first bytes, which tell the type. */

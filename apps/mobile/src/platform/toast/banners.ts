@@ -3,6 +3,8 @@ import type { News, Toast } from './types'
 /** There is one of each, so that news cannot push away an unread error, and a busy market leaves no pile to close. */
 export interface Banners {
   news?: News
+  /** News that many get, such as a new order. It waits behind `news`, which is for this user alone. */
+  broadcast?: News
   /** What came of the user's own action. */
   outcome?: Toast
 }

@@ -7,26 +7,35 @@ import type { Toast } from './types'
 const SHORT_TITLE = 28
 const SECONDS = 5
 
-/** Says what came of an action: in a toast if a glance is enough, and otherwise in a banner. */
+let problemShownAt = 0
+
+function hasProblem(): boolean {
+  const { outcome } = banners.get()
+  return outcome !== undefined && outcome.kind !== 'done'
+}
+
+/** Says what came of an action: in a toast if a glance is enough and missing it does no harm, or else in a banner. */
 export function showToast({ title, message, kind = 'info' }: Toast): void {
+  hideReadProblem()
   const isDone = kind === 'done'
   // A success asks nothing of the reader, so it needs the banner only where a toast would cut it.
   const fits = !message && (title.length <= SHORT_TITLE || (isDone && Platform.OS !== 'ios'))
-  if (fits) {
-    banners.hide('outcome')
-    toast({
-      title,
-      from: 'top',
-      preset: kind === 'info' ? 'none' : kind,
-      haptic: kind === 'error' ? 'error' : 'none',
-      duration: isDone ? 3 : SECONDS,
-    })
-  } else {
-    banners.show('outcome', { title, message, kind }, isDone ? SECONDS * 1000 : undefined)
+  if (fits && kind !== 'error') {
+    toast({ title, from: 'top', preset: isDone ? 'done' : 'none', duration: isDone ? 3 : SECONDS })
+  } else if (!isDone) {
+    problemShownAt = Date.now()
+    banners.show('outcome', { title, message, kind })
+  } else if (!hasProblem()) {
+    banners.show('outcome', { title, message, kind }, SECONDS * 1000)
   }
 }
 
-/** The user has tried again or moved on, so the last problem is old. A success leaves by itself. */
+/** The user has tried again, so the last problem is old. A success leaves by itself. */
 export function hideProblem(): void {
-  if (banners.get().outcome?.kind !== 'done') banners.hide('outcome')
+  if (hasProblem()) banners.hide('outcome')
+}
+
+/** Spares a problem that has only just appeared: a screen can change, or another action end, without the user. */
+export function hideReadProblem(): void {
+  if (Date.now() - problemShownAt >= SECONDS * 1000) hideProblem()
 }

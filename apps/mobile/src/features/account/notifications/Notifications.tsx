@@ -18,9 +18,14 @@ const SHOWN_BY_SHEET: NotificationType[] = ['shift', 'shiftConfirmed', 'shiftDis
 const screenOf = (type: NotificationType): 'Chat' | 'Shifts' | 'Order' =>
   type === 'message' ? 'Chat' : SHOWN_BY_SHEET.includes(type) ? 'Shifts' : 'Order'
 
+const NEWS_SLOTS = ['news', 'broadcast'] as const
+type NewsSlot = (typeof NEWS_SLOTS)[number]
+
+const slotOf = (type: NotificationType): NewsSlot => (type === 'newOrder' ? 'broadcast' : 'news')
+
 async function openScreen({ type, role, orderId }: Notification['data']): Promise<void> {
   if (!(await closeDialogs())) return
-  banners.hide('news')
+  banners.hide(slotOf(type))
   // At a cold start the saved role may look right, though another device has changed it since.
   if (getUser()?.activeRole === role) void updateUser({ activeRole: role }).catch(() => {})
   if (orderId) void openRoute(role, screenOf(type), { orderId })
@@ -76,7 +81,7 @@ whileSignedIn(() => {
   banners.hide('outcome')
   // The next user must not read what this one was told.
   return () => {
-    banners.hide('news')
+    for (const slot of NEWS_SLOTS) banners.hide(slot)
     banners.hide('outcome')
     void push.leave().catch(() => {})
   }
@@ -91,19 +96,20 @@ export function Notifications(): null {
   useEffect(() => registerForPush(webPushKey), [webPushKey, language])
 
   useEffect(() => {
-    let latest: Notification['data'] | undefined
+    const latest = new Map<NewsSlot, Notification['data']>()
     const inbox = new Inbox({
       user: getUser,
       isNeedless,
       show({ title, body, data }) {
-        latest = data
-        banners.show('news', { title, message: body, open: () => void openScreen(data) }, NEWS_LIFETIME_MS)
+        const slot = slotOf(data.type)
+        latest.set(slot, data)
+        banners.show(slot, { title, message: body, open: () => void openScreen(data) }, NEWS_LIFETIME_MS)
       },
       open: openScreen,
     })
     // Whoever gets there by another way need not close the banner.
     const stopFollowing = navigationRef.addListener('state', () => {
-      if (latest && (isOpen(latest) || isNeedless(latest))) banners.hide('news')
+      for (const [slot, data] of latest) if (isOpen(data) || isNeedless(data)) banners.hide(slot)
     })
     const stopPushes = push.listen({
       onReceived: (message) => inbox.receive(message),

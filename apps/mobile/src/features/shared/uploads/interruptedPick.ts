@@ -43,10 +43,10 @@ export async function pickFor(field: string, request: PickRequest): Promise<Pick
 }
 
 async function resumePick(): Promise<void> {
-  if (!files.recoverPick || !drafts.read(STARTED)) return
-  const picked = await files.recoverPick().catch(() => [])
   const started = drafts.read<StartedPick>(STARTED)
-  if (!started || picked === 'restarting') return
+  if (!files.recoverPick || !started) return
+  const picked = await files.recoverPick(started.at).catch(() => [])
+  if (!drafts.read(STARTED) || picked === 'restarting') return
   drafts.remove(STARTED)
   if (picked.length > 0 || Date.now() - started.at < LONGEST_PICK_MS) returnTo(started, picked)
 }
