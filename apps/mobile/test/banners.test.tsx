@@ -1,6 +1,7 @@
 /** @withServer */
 import { screen } from '@testing-library/react-native'
 import { toast } from 'burnt'
+import { tray } from 'expo-notifications'
 import { Platform } from 'react-native'
 import { showToast } from '../src/platform/toast/toast'
 import { realtime, signOut } from '../src/session'
@@ -23,6 +24,21 @@ test('a new order shows in a banner, and a tap opens it', async () => {
   await control('Offer your price')
   await gone('New order: Loader')
   expect(toast).not.toHaveBeenCalled()
+})
+
+test('a new order waits behind a message', async () => {
+  const { client, provider, order } = await market.job()
+  await openConnected(provider)
+  await client.say(order, 'Use the north gate')
+  await see('Use the north gate')
+  const { id: userId } = await provider.api.getMe()
+  const data = { id: 'next', type: 'newOrder', orderId: 'another', userId, role: 'provider' }
+  await tray.deliver({ title: 'New order: Crane', body: 'Nearby', data })
+  await press('Profile', 'tab')
+  await control('Edit name and photo')
+  expect(screen.queryByText('New order: Crane')).toBeNull()
+  await press('Hide notice')
+  await see('New order: Crane')
 })
 
 test("an offer's banner goes by itself when the order is opened in the usual way", async () => {
@@ -78,9 +94,17 @@ test('advice stays whole beside news, until it is closed or the user moves on', 
   await press('Save')
   await gone(ADVICE)
 
+  // A change of screen spares it until there has been time to read it.
+  const { now } = Date
+  jest.spyOn(Date, 'now').mockReturnValue(now())
   await fail()
   await press(/^Orders/, 'tab')
+  await control(/^Orders/, 'tab', { selected: true })
+  await see(ADVICE)
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + 5000)
+  await press('Profile', 'tab')
   await gone(ADVICE)
+  Date.now.mockRestore()
   expect(toast).not.toHaveBeenCalled()
 
   await signOut()

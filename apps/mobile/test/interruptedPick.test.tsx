@@ -1,6 +1,7 @@
 /** @withServer */
 import { DAY } from '@cargo/domain'
 import { render, screen } from '@testing-library/react-native'
+import { cancelCamera } from 'expo-image-picker'
 import { Platform } from 'react-native'
 import { allowLocation, control, market, press, see, signInAs, type, until } from './support/app'
 import { chooser, pdf, photo } from './support/chooser'
@@ -73,6 +74,19 @@ test('when only the activity was destroyed, the app reloads, says what was lost,
   await press('From gallery')
   await until(async () => (await recorded()).length === 1)
   expect(screen.queryByText(LOST)).toBeNull()
+})
+
+test('a photo that the camera took outlives that reload', async () => {
+  const { App, recorded } = await openLoadingJob()
+  globalThis.expo.reloadAppAsync = jest.fn(async () => cancelCamera())
+  await pickWhileClosed('Add: Photos at loading', 'Take a photo', await photo())
+  render(<App />)
+  await until(() => globalThis.expo.reloadAppAsync.mock.calls.length === 1, 'a reload')
+
+  await restartApp()
+  await repeatOnIos('Add: Photos at loading')
+  await until(async () => (await recorded()).length === 1)
+  expect(globalThis.expo.reloadAppAsync).toHaveBeenCalledTimes(1)
 })
 
 test("an order's form comes back with its words and the photo", async () => {

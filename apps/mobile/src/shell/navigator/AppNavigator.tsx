@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useWantedRoute } from '../../navigation/open'
 import { navigationRef, ROLE_TABS, type Routes, type TabRoutes } from '../../navigation/routes'
-import { hideProblem } from '../../platform/toast/toast'
+import { hideReadProblem } from '../../platform/toast/toast'
 import { useUser } from '../../session'
 import { CoveredEdges, useIsWide, useTheme } from '../../ui'
 import { CrashBoundary } from '../CrashBoundary'
@@ -61,7 +61,7 @@ export function AppNavigator({ activeRole }: { activeRole: Role }): ReactElement
       theme={theme}
       linking={linking}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onStateChange={hideProblem}
+      onStateChange={hideReadProblem}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator

@@ -26,12 +26,18 @@ export class Directory extends Entry {
   create({ idempotent = false } = {}) {
     if (!(idempotent && this.exists)) fs.mkdirSync(this.path)
   }
+  list() {
+    return fs.readdirSync(this.path).map((name) => new File(this, name))
+  }
 }
 
 /** Like the real one, it has a Blob's methods and is no instance of Blob. */
 export class File extends Entry {
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0
+  }
+  get lastModified() {
+    return this.exists ? fs.statSync(this.path).mtimeMs : null
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path))
