@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 import { rm, writeFile } from 'node:fs/promises'
 import { fileURLToPath } from 'node:url'
 import { gunzipSync } from 'node:zlib'
-import { DAY } from '@cargo/domain'
+import { DAY, HOUR } from '@cargo/domain'
 import { expect, test } from 'vitest'
 import { localData } from '../../src/crossCutting/operations/localData'
 import { move } from '../../src/crossCutting/operations/move'
@@ -101,4 +101,28 @@ test.for([
   expect(pushes).toHaveLength(count)
   // The sweep at start ran before there was a device, so only the row shows whether it alerted.
   expect((await alertedAt()) > record.at).toBe(count > 0)
+})
+
+test.for([
+  ['between shifts', { isWorking: false, dropoffAddress: null }, { sharedUntil: null, roamsUntil: 0 }],
+  [
+    'at work on a site',
+    { isWorking: true, dropoffAddress: null },
+    { sharedUntil: record.at + 11 * HOUR, roamsUntil: 0 },
+  ],
+  [
+    'at work between places',
+    { isWorking: true, dropoffAddress: 'The tip' },
+    { sharedUntil: record.at + 11 * HOUR, roamsUntil: record.at + 7 * HOUR },
+  ],
+])('a hire that is %s shares its position by the new rule', async ([, { isWorking, dropoffAddress }, window]) => {
+  const { market } = await upgraded(async (db) => {
+    await changeJob(db, { status: 'loading', shiftCount: 2, dropoffAddress })
+    await db.deleteFrom('shifts').where('orderId', '=', job.id).execute()
+    const end = isWorking ? { status: 'running' } : { status: 'submitted', endedAt: record.at }
+    const shift = { orderId: job.id, day: 1, revision: 1, startedAt: record.at - HOUR, breaks: '[]', ...end }
+    await db.insertInto('shifts').values(shift).execute()
+  })
+  const row = market.db.selectFrom('orders').select(Object.keys(window)).where('id', '=', job.id)
+  expect(await row.executeTakeFirst()).toEqual(window)
 })
