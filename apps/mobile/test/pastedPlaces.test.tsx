@@ -1,5 +1,6 @@
 /** @withServer */
 import { screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { allowLocation, control, market, openApp, press, see, type, until } from './support/app'
 
 async function pasteDropoff(text) {
@@ -24,7 +25,8 @@ test("the centre of a link's view is not accepted until the pin is placed", asyn
   await pasteDropoff('https://www.google.com/maps/@51.2,71.5,13z')
   await press(/^51.20000, 71.50000/)
   await press('Use this place')
-  await see('This is only the area. Move the map to the exact spot.')
+  // Android has no map without a key.
+  await see(Platform.select({ ios: /^This is only the area/, android: /^There is no map here/ }))
   expect(screen.queryByLabelText('Drop-off: 51.20000, 71.50000')).toBeNull()
 })
 
