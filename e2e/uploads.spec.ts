@@ -63,6 +63,21 @@ test('a photo that was picked without signal survives a reload, and goes up by i
   await expect(phone.text(/^(Waiting|Sending…|Not sent)$/)).toHaveCount(0)
 })
 
+test('a photo whose bytes the browser dropped is explained in words, however late the text loads', async ({
+  market,
+  phoneOf,
+}) => {
+  const { phone, attach } = await openPhotoField(market, phoneOf)
+  await phone.goOffline()
+  await attach(await photo())
+  await expect(phone.text(/^Waiting$/)).toBeVisible()
+  await phone.context.addInitScript(() => indexedDB.deleteDatabase('unsent'))
+  await phone.context.route(/\/en-\w+\.js$/, (route) => setTimeout(() => route.fallback(), 500))
+  await phone.page.reload()
+  await phone.goOnline()
+  await expect(phone.page.getByRole('alert')).toHaveText('This file could not be read. Choose another.')
+})
+
 test('a moderator zooms and drags a document, and pages to the next', async ({ market, phoneOf }) => {
   const provider = await market.pendingProvider()
   const phone = await phoneOf(await market.moderator(), { path: `applications/${provider.id}` })

@@ -1,5 +1,5 @@
 import { ApiError } from '@cargo/client'
-import { errorMessage } from '../i18n'
+import { errorMessage, hasText } from '../i18n'
 import { reachable, whileSignedIn } from '../session'
 import { createStore } from '../state/store'
 import { drafts } from './drafts'
@@ -43,6 +43,10 @@ function failureOf(error: unknown): Omit<Queued, 'key'> {
 
 const NO_FAILURE = { setback: undefined, refusal: undefined }
 
+/** A failure is saved in words, so sending waits for the text as well as for signal. */
+const NEEDS = [reachable, hasText]
+const canSend = (): boolean => NEEDS.every((need) => need.get())
+
 const counters: (() => number)[] = []
 
 /** How many entries a sign-out would delete. */
@@ -61,10 +65,10 @@ export class Outbox<Entry extends Queued> {
     whileSignedIn(() => {
       this.entries.set(this.saved())
       this.startRound()
-      const unsubscribe = reachable.subscribe(() => this.startRound())
+      const stops = NEEDS.map((need) => need.subscribe(() => this.startRound()))
       const timer = setInterval(() => this.startRound(), delivery.retryEveryMs)
       return () => {
-        unsubscribe()
+        for (const stop of stops) stop()
         clearInterval(timer)
         this.entries.set([])
       }
@@ -123,7 +127,7 @@ export class Outbox<Entry extends Queued> {
   private async flush(): Promise<void> {
     if (this.isFlushing) return
     this.isFlushing = true
-    for (let entry = this.next(); entry && reachable.get(); entry = this.next()) await this.deliver(entry)
+    for (let entry = this.next(); entry && canSend(); entry = this.next()) await this.deliver(entry)
     this.isFlushing = false
   }
 

@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
 import { initReactI18next, useTranslation } from 'react-i18next'
 import { saved } from '../platform/cache/saved'
+import { createStore } from '../state/store'
 import type { Languages } from './types'
 
 /** The choice belongs to the device, so it outlasts a sign-out. */
@@ -27,9 +28,13 @@ void i18n.use(initReactI18next).init()
 
 let languages: Languages | undefined
 
+/** False while the web app fetches its first text. */
+export const hasText = createStore(true)
+
 /** Gives i18next the features' text, which is collected above this floor. Call it once, before any text is shown. */
 export function provideText(provided: Languages): void {
   languages = provided
+  hasText.set('text' in provided.catalogues[wanted])
   for (const language of LANGUAGES) {
     const catalogue = provided.catalogues[language]
     if ('text' in catalogue) i18n.addResourceBundle(language, 'translation', catalogue.text)
@@ -52,6 +57,7 @@ async function show(language: Language): Promise<void> {
 export async function loadText(): Promise<void> {
   try {
     await show(wanted).catch(() => fetchText(DEFAULT_LANGUAGE))
+    hasText.set(true)
   } catch {
     // Nothing can be shown without any text.
     await new Promise((resolve) => setTimeout(resolve, RETRY_MS))

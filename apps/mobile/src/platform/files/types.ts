@@ -56,8 +56,8 @@ export interface InlinePdfProps {
 
 /** Picked files that the server does not have yet. They outlive a restart. */
 export interface UnsentFiles {
-  /** Takes the file over, in place of any other of that name. */
-  put(name: string, file: LocalFile): void
+  /** Takes the file over, in place of any other of that name. It resolves once the bytes are stored. */
+  put(name: string, file: LocalFile): Promise<void>
   get(name: string): Promise<LocalFile | null>
   remove(name: string): void
   clear(): void

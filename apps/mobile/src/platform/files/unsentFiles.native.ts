@@ -10,7 +10,7 @@ function remove(entry: Directory | File): void {
 }
 
 export const unsentFiles: UnsentFiles = {
-  put(name, { uri }) {
+  async put(name, { uri }) {
     folder().create({ idempotent: true })
     new File(uri).moveSync(new File(folder(), name), { overwrite: true })
   },

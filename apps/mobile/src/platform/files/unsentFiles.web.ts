@@ -16,9 +16,9 @@ async function attempt<Result>(action: (store: UseStore) => Promise<Result>): Pr
 }
 
 export const unsentFiles: UnsentFiles = {
-  put(name, file) {
+  async put(name, file) {
     inMemory.set(name, file)
-    void attempt((store) => set(name, file.blob, store))
+    await attempt((store) => set(name, file.blob, store))
   },
 
   async get(name) {

@@ -2,8 +2,7 @@ import { MINUTE, type PhotoStage, toIso } from '@cargo/domain'
 import { Outbox } from '../../../data/Outbox'
 import { unsentFiles } from '../../../platform/files/unsentFiles'
 import { serverNow } from '../../../state/clock'
-import type { CheckedFile } from '../../shared/uploads/checkFile'
-import { holdFile, type QueuedFile, uploadOnce } from '../../shared/uploads/queuedFile'
+import { type QueuedFile, uploadOnce } from '../../shared/uploads/queuedFile'
 import { addProof } from './useProof'
 
 export interface QueuedProof extends QueuedFile {
@@ -22,5 +21,5 @@ export const proofOutbox = new Outbox<QueuedProof>({
   onGone: unsentFiles.remove,
 })
 
-export const queueProof = (orderId: string, stage: PhotoStage, photo: CheckedFile): void =>
-  proofOutbox.add({ ...holdFile(photo), orderId, stage, addedAt: toIso(serverNow()) })
+export const queueProof = (orderId: string, stage: PhotoStage, photo: QueuedFile): void =>
+  proofOutbox.add({ ...photo, orderId, stage, addedAt: toIso(serverNow()) })

@@ -4,8 +4,7 @@ import { Outbox } from '../../../data/Outbox'
 import { unsentFiles } from '../../../platform/files/unsentFiles'
 import { reachable, whileSignedIn } from '../../../session'
 import { useStore } from '../../../state/store'
-import type { CheckedFile } from './checkFile'
-import { holdFile, keyIn, type QueuedFile, referenceTo, uploadedUrl, uploadOnce } from './queuedFile'
+import { keyIn, type QueuedFile, referenceTo, uploadedUrl, uploadOnce } from './queuedFile'
 
 const OUTBOX = 'uploads/outbox'
 
@@ -29,10 +28,9 @@ export const useUnsentAttachments = (): QueuedFile[] =>
   useStore(attachments.entries).filter((entry) => !uploadedUrl(entry))
 
 /** Queues a file, and gives the value that a form holds in its place. */
-export function attach(picked: CheckedFile): Upload {
-  const entry = holdFile(picked)
+export function attach(entry: QueuedFile): Upload {
   attachments.add(entry)
-  return { url: referenceTo(entry), contentType: picked.isPdf ? 'application/pdf' : 'image/jpeg' }
+  return { url: referenceTo(entry), contentType: entry.key.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg' }
 }
 
 export function detach(url: string): void {

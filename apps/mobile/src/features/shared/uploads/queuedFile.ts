@@ -23,10 +23,10 @@ export const referenceTo = ({ key }: Queued): string => SCHEME + key
 export const keyIn = (url: string): string | null => (url.startsWith(SCHEME) ? url.slice(SCHEME.length) : null)
 
 /** Keeps the bytes, and gives the entry to queue. */
-export function holdFile({ file, isPdf, needsShrinking }: CheckedFile): QueuedFile {
+export async function holdFile({ file, isPdf, needsShrinking }: CheckedFile): Promise<QueuedFile> {
   // iOS's reader tells a PDF by its ending.
   const key = `${newIdempotencyKey()}${isPdf ? '.pdf' : '.jpg'}`
-  unsentFiles.put(key, file)
+  await unsentFiles.put(key, file)
   return { key, needsShrinking }
 }
 
@@ -58,7 +58,7 @@ type FileOutbox = Pick<Outbox<QueuedFile>, 'find' | 'update'>
 async function upload({ key, needsShrinking }: QueuedFile, outbox: FileOutbox): Promise<Upload> {
   const shrunk = needsShrinking && (await shrinkPhoto(await heldFile(key)))
   if (shrunk && outbox.find(key)) {
-    unsentFiles.put(key, shrunk)
+    await unsentFiles.put(key, shrunk)
     outbox.update(key, { needsShrinking: false })
   }
   // The server may decode a photo that this device cannot, and otherwise says what is wrong with it.

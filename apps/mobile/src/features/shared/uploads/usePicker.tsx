@@ -7,8 +7,9 @@ import { Linking } from 'react-native'
 import { files } from '../../../platform/files/files'
 import type { FileOrigin, Picked } from '../../../platform/files/types'
 import { Banner, Button, FieldError, Stack } from '../../../ui'
-import { type CheckedFile, checkFile, type Refusal } from './checkFile'
+import { checkFile, type Refusal } from './checkFile'
 import { pickFor, useRecoveredFiles } from './interruptedPick'
+import { holdFile, type QueuedFile } from './queuedFile'
 
 const ORIGIN_ICONS = { camera: Camera, gallery: Images, documents: FileText }
 
@@ -19,7 +20,7 @@ interface Options {
   max: number
   /** How many more files fit. */
   room: number
-  onPick(file: CheckedFile): void
+  onPick(file: QueuedFile): void
 }
 
 export interface Picker {
@@ -42,7 +43,7 @@ export function usePicker({ name, allowPdf, max, room, onPick }: Options): Picke
     for (const file of picked.slice(0, room)) {
       const checked = await checkFile(file, allowPdf)
       if (typeof checked === 'string') setMishap(checked)
-      else onPick(checked)
+      else onPick(await holdFile(checked))
     }
   }
 
