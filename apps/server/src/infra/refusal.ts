@@ -17,8 +17,12 @@ export class Refusal extends Error {
   }
 }
 
+/** `message` is made by `issue`. */
+export const issueRefusal = (field: string, message: string, code: ProblemCode = 'invalid_input'): Refusal =>
+  new Refusal(code, { issues: [{ field, message }] })
+
 export const fieldRefusal = (field: string, key: IssueKey, code: ProblemCode = 'invalid_input'): Refusal =>
-  new Refusal(code, { issues: [{ field, message: issue(key) }] })
+  issueRefusal(field, issue(key), code)
 
 export const inputRefusal = ({ issues }: z.ZodError): Refusal =>
   new Refusal('invalid_input', { issues: issues.map(({ path, message }) => ({ field: path.join('.'), message })) })

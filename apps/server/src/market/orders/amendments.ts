@@ -11,7 +11,7 @@ import {
 import { v7 as uuid } from 'uuid'
 import type { Caller } from '../../infra/caller'
 import type { AmendmentRow } from '../../infra/database/agreementTables'
-import { fieldRefusal, found, inCurrency, Refusal } from '../../infra/refusal'
+import { fieldRefusal, found, inCurrency, issueRefusal, Refusal } from '../../infra/refusal'
 import { announceAvailability } from '../../records/availability'
 import { createOnce } from '../../records/idempotency'
 import { loadJob, lockOwnOrder, otherSide, type Side } from '../../records/orders/access'
@@ -43,7 +43,7 @@ async function viewOf({ db }: Transaction, id: string): Promise<Amendment> {
 async function checkNewTime(tx: Transaction, order: OrderRow, startsAt: number): Promise<void> {
   if (order.status !== 'assigned') throw new Refusal('wrong_status')
   const message = scheduleIssue(startsAt, tx.now, order.timeZone)
-  if (message) throw new Refusal('invalid_input', { issues: [{ field: 'scheduledAt', message }] })
+  if (message) throw issueRefusal('scheduledAt', message)
   const providerId = found(order.providerId)
   await lockProfile(tx, providerId)
   const others = (await heldJobs(tx.db, [providerId])).filter(({ id }) => id !== order.id).map(timingOfRow)

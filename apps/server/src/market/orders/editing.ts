@@ -1,6 +1,6 @@
 import { issue, LIMITS, type Order, orderFormSchema, pricedIn, type TypedOrderChanges } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
-import { found, inCurrency, inputRefusal, Refusal } from '../../infra/refusal'
+import { found, inCurrency, inputRefusal, issueRefusal, Refusal } from '../../infra/refusal'
 import { alreadyHolds } from '../../records/codec'
 import { announceChange } from '../../records/events'
 import { fileUrlOf } from '../../records/files'
@@ -44,8 +44,7 @@ export async function editOrder(
       before.clientPrice !== null &&
       changes.clientPrice === undefined
     ) {
-      const issues = [{ field: 'clientPrice', message: issue('otherCurrency', { currency }) }]
-      throw new Refusal('invalid_input', { issues })
+      throw issueRefusal('clientPrice', issue('otherCurrency', { currency }))
     }
     const edited = { ...formOf(before), ...inCurrency(currency, changes) }
     const parsed = pricedIn(currency, orderFormSchema).safeParse(edited)

@@ -11,7 +11,7 @@ import {
   toIso,
 } from '@cargo/domain'
 import type { Caller } from '../../infra/caller'
-import { Refusal } from '../../infra/refusal'
+import { issueRefusal } from '../../infra/refusal'
 import { alreadyHolds } from '../../records/codec'
 import { fileUrlOf } from '../../records/files'
 import type { OrderRecord } from '../../records/orders/orderRecord'
@@ -32,7 +32,7 @@ function scheduleOf(form: OrderForm, now: number, timeZone: string, before?: Ord
     return { isBooking: before.isBooking, scheduledAt: before.scheduledAt, expiresAt: before.expiresAt }
   }
   const message = asked === null ? null : scheduleIssue(asked, now, timeZone)
-  if (message) throw new Refusal('invalid_input', { issues: [{ field: 'scheduledAt', message }] })
+  if (message) throw issueRefusal('scheduledAt', message)
   const timing = { isBooking: asked !== null && asked > now, startsAt: Math.max(asked ?? now, now) }
   return { isBooking: timing.isBooking, scheduledAt: timing.startsAt, expiresAt: expiryOf(timing) }
 }

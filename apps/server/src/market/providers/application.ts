@@ -1,7 +1,7 @@
 import { issue, type Loss, type ProviderProfile, type TypedApplicationForm } from '@cargo/domain'
 import { sql } from 'kysely'
 import type { Caller } from '../../infra/caller'
-import { inCurrency, Refusal } from '../../infra/refusal'
+import { inCurrency, issueRefusal, Refusal } from '../../infra/refusal'
 import { lockProfile } from '../../records/people/profiles'
 import { lockCaller } from '../../records/people/users'
 import { type Transaction, transact } from '../../records/transaction'
@@ -32,8 +32,7 @@ export async function saveApplication(
   const saved = await transact(context, async (tx) => {
     await lockCaller(tx, caller, 'provider')
     if (currency && currency !== local) {
-      const issues = [{ field: 'shiftRate', message: issue('otherCurrency', { currency: local }) }]
-      throw new Refusal('invalid_input', { issues })
+      throw issueRefusal('shiftRate', issue('otherCurrency', { currency: local }))
     }
     const before = await lockProfile(tx, caller.id)
     const offersBefore = await countStandingOffers(tx, caller.id)
